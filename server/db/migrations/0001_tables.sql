@@ -1,0 +1,3 @@
+CREATE TABLE "installation" (
+	"mode" text PRIMARY KEY NOT NULL
+);
