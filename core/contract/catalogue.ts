@@ -1,0 +1,187 @@
+import { z } from 'zod';
+import { ALLERGENS } from '../rules/allergens';
+import { lineOfText } from '../rules/fields';
+import { CART_MAX_LINES, SEARCH_MAX_LENGTH, SEARCH_MIN_LENGTH } from '../rules/limits';
+import { field, id, idParams, instant, latitude, listOf, longitude, money, pageQuery, replyId } from './common';
+import type { RouteTable } from './route';
+
+const clockTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
+export const openHours = z.partialRecord(
+  z.enum(['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun']),
+  z.array(z.tuple([clockTime, clockTime])).max(6),
+);
+
+export const store = z.object({
+  id: replyId,
+  name: z.string(),
+  line1: z.string().nullable(),
+  city: z.string(),
+  postcode: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  timeZone: z.string(),
+  /** Null when the store is always open. */
+  openHours: openHours.nullable(),
+  pickupEnabled: z.boolean(),
+  deliveryRadiusKm: z.number(),
+  baseFee: money,
+  perKmFee: money,
+  prepMinutes: z.number(),
+  minutesPerKm: z.number(),
+  openNow: z.boolean(),
+  closesAt: instant.nullable(),
+  opensAt: instant.nullable(),
+  /** Null when the request gave no position. */
+  distanceKm: z.number().nullable(),
+});
+export type Store = z.output<typeof store>;
+
+const category = z.object({ id: replyId, storeId: replyId, name: z.string(), sort: z.number() });
+export type Category = z.output<typeof category>;
+
+/** A product as lists give it. Picture addresses that start with "/" are relative to the server. */
+export const product = z.object({
+  id: replyId,
+  storeId: replyId,
+  storeName: z.string(),
+  categoryId: replyId,
+  name: z.string(),
+  brand: z.string().nullable(),
+  description: z.string(),
+  unit: z.string(),
+  costPrice: money,
+  unitPrice: z.object({ amount: money, per: z.enum(['kg', 'l', 'each']) }).nullable(),
+  stock: z.number(),
+  barcode: z.string().nullable(),
+  imageUrls: z.array(z.string()),
+  thumbnailUrl: z.string().nullable(),
+  active: z.boolean(),
+});
+export type Product = z.output<typeof product>;
+
+const grams = z.number().min(0).max(100);
+export const nutrition = z
+  .object({
+    energyKcal: z.number().min(0).max(1000),
+    fat: grams,
+    saturates: grams,
+    carbohydrate: grams,
+    sugars: grams,
+    fibre: grams,
+    protein: grams,
+    salt: grams,
+  })
+  .partial()
+  .extend({ per: z.enum(['100g', '100ml']) });
+export type Nutrition = z.output<typeof nutrition>;
+
+/** Null means "not provided". An empty list means "none declared". */
+export const allergens = z.array(z.enum(ALLERGENS)).max(ALLERGENS.length).nullable();
+
+export const productFacts = z.object({
+  supplier: z.string().nullable(),
+  /** Allergens stand between underscores, as in Open Food Facts: "Wholemeal _wheat_ flour". */
+  ingredients: z.string().nullable(),
+  allergens,
+  mayContain: allergens,
+  nutrition: nutrition.nullable(),
+  origin: z.string().nullable(),
+  storage: z.string().nullable(),
+});
+
+const productDetail = product.extend({
+  ...productFacts.shape,
+  store,
+  priceSetAt: instant,
+  /** Oldest first: the price in force 90 days ago, if the product was sold then, and each change since. */
+  priceHistory: z.array(z.object({ costPrice: money, at: instant })),
+  /** The same barcode at stores near this one: in stock first, then nearest. `distanceKm` is from this store. */
+  otherStores: z.array(
+    z.object({
+      productId: replyId,
+      storeId: replyId,
+      storeName: z.string(),
+      lat: z.number(),
+      lng: z.number(),
+      distanceKm: z.number(),
+      costPrice: money,
+      stock: z.number(),
+    }),
+  ),
+  /** Products in stock from the same shelf. Given only when this one cannot be bought. */
+  similar: z.array(product),
+});
+export type ProductDetail = z.output<typeof productDetail>;
+
+const place = z.object({
+  name: z.string(),
+  country: z.string(),
+  postcode: z.string().optional(),
+  lat: z.number(),
+  lng: z.number(),
+});
+export type Place = z.output<typeof place>;
+
+const searchText = field(lineOfText(SEARCH_MAX_LENGTH)).pipe(z.string().min(SEARCH_MIN_LENGTH));
+
+export const catalogueRoutes = {
+  'GET /stores': {
+    summary: 'Stores, nearest first, or by name without a position',
+    access: 'public',
+    query: pageQuery.extend({
+      lat: z.coerce.number<number>().pipe(latitude).optional(),
+      lng: z.coerce.number<number>().pipe(longitude).optional(),
+    }),
+    reply: listOf(store),
+  },
+  'GET /stores/:id': { summary: 'One store', access: 'public', params: idParams, reply: store },
+  'GET /stores/:id/categories': {
+    summary: "A store's categories",
+    access: 'public',
+    params: idParams,
+    reply: listOf(category),
+  },
+  'GET /stores/:id/products': {
+    summary: "A store's products",
+    access: 'public',
+    params: idParams,
+    query: pageQuery.extend({ categoryId: id.optional() }),
+    reply: listOf(product),
+  },
+  'GET /products': {
+    summary: 'Search products, best match first',
+    access: 'public',
+    query: pageQuery.extend({ q: searchText, storeId: id.optional() }),
+    reply: listOf(product),
+  },
+  'GET /products/lookup': {
+    summary: 'The products with a barcode or QR content. Only the one at `storeId`, if that store sells it',
+    access: 'public',
+    query: z.object({ code: z.string().min(1).max(2000), storeId: id.optional() }),
+    reply: listOf(product),
+    refusals: ['barcode_check_digit', 'code_unknown'],
+  },
+  'GET /products/batch': {
+    summary: "Today's price and stock of several products. `ids` is separated by commas",
+    access: 'public',
+    query: z.object({
+      ids: z
+        .string()
+        .transform((ids) => ids.split(','))
+        .pipe(z.array(id).max(CART_MAX_LINES)),
+    }),
+    reply: listOf(product),
+  },
+  'GET /products/:id': {
+    summary: 'Everything on the product page, for a product that is no longer sold too',
+    access: 'public',
+    params: idParams,
+    reply: productDetail,
+  },
+  'GET /geo/search': {
+    summary: 'Cities and postcodes',
+    access: 'public',
+    query: z.object({ q: searchText }),
+    reply: listOf(place),
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,121 @@
+import { z } from 'zod';
+import { lineOfText, paragraphs } from '../rules/fields';
+import { PRODUCT_BATCH_MAX_ITEMS, STOCK_MAX } from '../rules/limits';
+import { allergens, nutrition, openHours, product, productFacts, store } from './catalogue';
+import { field, idParams, latitude, listOf, longitude, pageQuery, price } from './common';
+import type { RouteTable } from './route';
+
+const MEGABYTE = 1024 * 1024;
+const shortText = field(lineOfText(200));
+const longText = field(paragraphs(5000));
+
+export const staffStoreInput = z.object({
+  name: shortText,
+  line1: shortText.nullish(),
+  city: shortText,
+  postcode: shortText,
+  /** ISO 3166 code, shown in the place search. */
+  country: z.string().length(2).toUpperCase().optional(),
+  lat: latitude,
+  lng: longitude,
+  timeZone: z.string().max(60),
+  openHours: openHours.nullish(),
+  pickupEnabled: z.boolean(),
+  deliveryRadiusKm: z.number().min(0).max(500),
+  baseFee: price,
+  perKmFee: price,
+  prepMinutes: z.number().int().min(0).max(10_000).optional(),
+  minutesPerKm: z.number().min(0).max(1000).optional(),
+});
+export type StaffStoreInput = z.output<typeof staffStoreInput>;
+
+/** A field that is left out keeps its value; null clears it. A new product needs `name` and `costPrice`. */
+export const staffProductInput = z
+  .object({
+    name: field(lineOfText(300)),
+    category: shortText,
+    unit: z.string().trim().max(100),
+    costPrice: price,
+    stock: z.number().int().min(0).max(STOCK_MAX),
+    active: z.boolean(),
+    barcode: z.string().max(50).nullable(),
+    /** Further barcodes that find the same product. */
+    otherBarcodes: z.array(z.string().max(50)).max(500),
+    brand: shortText.nullable(),
+    supplier: shortText.nullable(),
+    description: z.string().trim().max(5000),
+    ingredients: longText.nullable(),
+    allergens,
+    mayContain: allergens,
+    nutrition: nutrition.nullable(),
+    origin: shortText.nullable(),
+    storage: longText.nullable(),
+    imageUrls: z.array(z.string().max(500)).max(10),
+  })
+  .partial()
+  .extend({ sku: field(lineOfText(100)) });
+export type StaffProductInput = z.output<typeof staffProductInput>;
+
+const staffProduct = product.extend({
+  ...productFacts.shape,
+  sku: z.string(),
+  category: z.string(),
+  otherBarcodes: z.array(z.string()),
+});
+export type StaffProduct = z.output<typeof staffProduct>;
+
+export const staffCatalogueRoutes = {
+  'POST /staff/stores': { summary: 'Open a store', access: 'staff', body: staffStoreInput, status: 201, reply: store },
+  'PATCH /staff/stores/:id': {
+    summary: 'Change a store',
+    access: 'staff',
+    params: idParams,
+    body: staffStoreInput.partial(),
+    reply: store,
+  },
+  'GET /staff/stores/:id/products': {
+    summary: "All of a store's products, by SKU",
+    access: 'staff',
+    params: idParams,
+    query: pageQuery.extend({
+      limit: z.coerce.number<number>().int().min(1).max(PRODUCT_BATCH_MAX_ITEMS).default(100),
+    }),
+    reply: listOf(staffProduct),
+  },
+  'POST /staff/stores/:id/products': {
+    summary: 'Create or update products by SKU, all or none',
+    access: 'staff',
+    params: idParams,
+    body: z.object({ items: z.array(staffProductInput).min(1).max(PRODUCT_BATCH_MAX_ITEMS) }),
+    bodyLimit: 20 * MEGABYTE,
+    reply: listOf(staffProduct),
+  },
+  'POST /staff/pictures': {
+    summary: 'Store a picture, sent as base64. Put the address in the reply in `imageUrls`',
+    access: 'staff',
+    body: z.object({ base64: z.string().min(1) }),
+    bodyLimit: 28 * MEGABYTE,
+    status: 201,
+    reply: z.object({ url: z.string(), thumbnailUrl: z.string() }),
+  },
+  'POST /staff/postcodes': {
+    summary: 'Add postcodes to the place search',
+    access: 'staff',
+    body: z.object({
+      items: z
+        .array(
+          z.object({
+            country: z.string().length(2).toUpperCase(),
+            postcode: shortText,
+            name: shortText,
+            lat: latitude,
+            lng: longitude,
+          }),
+        )
+        .min(1)
+        .max(5000),
+    }),
+    bodyLimit: 4 * MEGABYTE,
+    reply: z.object({ saved: z.number() }),
+  },
+} as const satisfies RouteTable;

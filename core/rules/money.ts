@@ -1,0 +1,31 @@
+import { normaliseDigits } from './digits';
+
+/** Money on the wire: a decimal string such as "4.00". Inside, money is whole cents. */
+export type Money = string;
+
+export function toCents(amount: Money): number {
+  const [whole = '', fraction = ''] = amount.replace('-', '').split('.');
+  const cents = Number(whole) * 100 + Number(fraction.padEnd(2, '0'));
+  return amount.startsWith('-') ? -cents : cents;
+}
+
+export function formatCents(cents: number): Money {
+  const digits = String(Math.abs(cents)).padStart(3, '0');
+  return `${cents < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
+}
+
+/** Divides whole numbers that are not negative, rounding half-up, without passing through a fraction. */
+export function divideHalfUp(dividend: number, divisor: number): number {
+  const remainder = dividend % divisor;
+  return (dividend - remainder) / divisor + (remainder * 2 >= divisor ? 1 : 0);
+}
+
+export function lineTotalCents(unitPrice: Money, qty: number): number {
+  return toCents(unitPrice) * qty;
+}
+
+/** Reads an amount as people type it. "1.000" and "1,000" are ambiguous, so they give null. */
+export function readTypedAmount(text: string): number | null {
+  const amount = normaliseDigits(text).replace(',', '.');
+  return /^(\d{1,9}(\.\d{0,2})?|\.\d{1,2})$/.test(amount) ? toCents(amount) : null;
+}

@@ -1,0 +1,43 @@
+export const ORDER_STATUSES = [
+  'Processing',
+  'Confirmed',
+  'OutForDelivery',
+  'ReadyForPickup',
+  'Completed',
+  'Cancelled',
+  'PaymentFailed',
+] as const;
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+export const ORDER_MODES = ['delivery', 'pickup'] as const;
+export type OrderMode = (typeof ORDER_MODES)[number];
+
+/** The steps of an order that goes well. */
+export const ORDER_STEPS: Record<OrderMode, readonly OrderStatus[]> = {
+  delivery: ['Processing', 'Confirmed', 'OutForDelivery', 'Completed'],
+  pickup: ['Processing', 'Confirmed', 'ReadyForPickup', 'Completed'],
+};
+
+/** The statuses that staff may set next. Payment adds its own conditions. */
+const STAFF_MOVES: Record<OrderStatus, readonly OrderStatus[]> = {
+  Processing: ['Confirmed', 'OutForDelivery', 'ReadyForPickup', 'Cancelled'],
+  Confirmed: ['OutForDelivery', 'ReadyForPickup'],
+  OutForDelivery: ['Completed', 'PaymentFailed'],
+  ReadyForPickup: ['Completed', 'PaymentFailed'],
+  Completed: [],
+  Cancelled: [],
+  PaymentFailed: [],
+};
+
+const NOT_FOR_MODE: Record<OrderMode, OrderStatus> = { delivery: 'ReadyForPickup', pickup: 'OutForDelivery' };
+
+/** The statuses to record for a move, in order, or null when the move is not allowed. */
+export function stepsOfMove(mode: OrderMode, from: OrderStatus, to: OrderStatus): OrderStatus[] | null {
+  if (to === NOT_FOR_MODE[mode] || !STAFF_MOVES[from].includes(to)) return null;
+  const skipsConfirmation = from === 'Processing' && STAFF_MOVES.Confirmed.includes(to);
+  return skipsConfirmation ? ['Confirmed', to] : [to];
+}
+
+export function canCancel(status: OrderStatus): boolean {
+  return STAFF_MOVES[status].includes('Cancelled');
+}
