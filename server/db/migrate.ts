@@ -1,0 +1,48 @@
+import { sql } from 'drizzle-orm';
+import { readMigrationFiles, type MigrationConfig } from 'drizzle-orm/migrator';
+import { OperatorError } from '../operator-error';
+import { packagePath } from '../paths';
+import { installation } from './schema/installation';
+import type { Db } from './types';
+
+export type Mode = typeof installation.$inferSelect.mode;
+
+export const migrationConfig: MigrationConfig = { migrationsFolder: packagePath('server/db/migrations') };
+
+/** Brings a database up to date, after checking that it is ours to touch. The caller holds the lock. */
+export async function migrateDatabase(
+  db: Db,
+  mode: Mode,
+  apply: (config: MigrationConfig) => Promise<void>,
+): Promise<void> {
+  await refuseNewerDatabase(db);
+  const [marked] = (await tableExists(db, 'installation')) ? await db.select().from(installation) : [];
+  if (marked && marked.mode !== mode) {
+    throw new OperatorError(
+      `This database was made in ${marked.mode} mode and cannot be used in ${mode} mode. Set DATABASE_URL or DATA_DIR to another one.`,
+    );
+  }
+  await apply(migrationConfig);
+  if (!marked) await db.insert(installation).values({ mode });
+}
+
+/** The time stamps of the migrations that this release knows, oldest first. */
+export function knownMigrations(): number[] {
+  return readMigrationFiles(migrationConfig).map((migration) => migration.folderMillis);
+}
+
+async function refuseNewerDatabase(db: Db): Promise<void> {
+  if (!(await tableExists(db, 'drizzle.__drizzle_migrations'))) return;
+  const applied = await db.select({ at: sql`created_at`.mapWith(Number) }).from(sql`drizzle.__drizzle_migrations`);
+  const known = knownMigrations();
+  if (applied.some(({ at }) => !known.includes(at))) {
+    throw new OperatorError(
+      'This database has migrations that this release does not know: a newer release made it. Upgrade store-delivery, or restore a backup.',
+    );
+  }
+}
+
+async function tableExists(db: Db, name: string): Promise<boolean> {
+  const [row] = await db.select({ found: sql<boolean>`found is not null` }).from(sql`to_regclass(${name}) as found`);
+  return row?.found === true;
+}

@@ -1,0 +1,69 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { OperatorError } from '../operator-error';
+import { migrateDatabase, type Mode } from './migrate';
+import { createListener } from './postgres-listener';
+import type { Database } from './types';
+
+const POOL_SIZE = 10;
+
+export async function openPostgres(url: string, mode: Mode): Promise<Database> {
+  const connection: pg.ClientConfig = {
+    connectionString: url,
+    application_name: 'store-delivery',
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // Compiling a query costs more than any of ours takes to run.
+    options: '-c jit=off -c timezone=UTC',
+  };
+  await migrateUnderLock(connection, mode);
+  const pool = createPool(connection);
+  const listener = createListener(connection);
+  return {
+    db: drizzle({ client: pool, casing: 'snake_case' }),
+    listen: listener.listen,
+    async close() {
+      await Promise.all([listener.close(), pool.end()]);
+    },
+  };
+}
+
+async function migrateUnderLock(connection: pg.ClientConfig, mode: Mode): Promise<void> {
+  const client = new pg.Client(connection);
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Cannot connect to the database at DATABASE_URL: ${error.message || error.code}`);
+  });
+  try {
+    await client.query(`select pg_advisory_lock(hashtext('store-delivery migrations'))`);
+    const db = drizzle({ client, casing: 'snake_case' });
+    await migrateDatabase(db, mode, (config) => migrate(db, config));
+  } finally {
+    await client.end();
+  }
+}
+
+function createPool(connection: pg.ClientConfig): pg.Pool {
+  const pool = new pg.Pool({
+    ...connection,
+    max: POOL_SIZE,
+    idleTimeoutMillis: 300_000,
+    statement_timeout: 30_000,
+    idle_in_transaction_session_timeout: 60_000,
+  });
+  const lent = new WeakSet<pg.PoolClient>();
+  pool.on('acquire', (client) => lent.add(client));
+  pool.on('release', (_error, client) => lent.delete(client));
+  // The pool drops an idle connection that dies. Without a listener the error would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => {
+    // Drizzle keeps a connection whose BEGIN failed, so each database restart could shrink the pool for good.
+    client.on('error', (error) => {
+      if (!lent.has(client)) return;
+      client.release(error);
+      client.release = () => {};
+    });
+  });
+  return pool;
+}

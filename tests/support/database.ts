@@ -1,0 +1,41 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { dependencies } from '../../package.json';
+import { migrationConfig } from '../../server/db/migrate';
+import { openDatabase } from '../../server/db/open';
+import type { Database } from '../../server/db/types';
+import { packagePath } from '../../server/paths';
+import { createPostgresDatabase, hasPostgres } from './postgres';
+
+export { hasPostgres };
+
+/** A fresh, migrated database: on TEST_DATABASE_URL if that is set, else PGlite in memory. */
+export async function openTestDatabase(): Promise<Database> {
+  if (!hasPostgres) {
+    const { asDatabase, startPglite } = await import('../../server/db/embedded');
+    return asDatabase(await startPglite({ loadDataDir: await migratedSnapshot() }), 'demo');
+  }
+  const { url, drop } = await createPostgresDatabase();
+  const database = await openDatabase({ url, mode: 'demo' });
+  return { ...database, close: () => database.close().finally(drop) };
+}
+
+/** Creating a PGlite takes seconds and loading one does not, so a migrated one is kept on disk. */
+async function migratedSnapshot() {
+  const contents = JSON.stringify([dependencies['@electric-sql/pglite'], readMigrationFiles(migrationConfig)]);
+  const file = packagePath('node_modules/.cache/store-delivery', createHash('sha1').update(contents).digest('hex'));
+  if (!existsSync(file)) {
+    const { asDatabase, startPglite } = await import('../../server/db/embedded');
+    const pglite = await startPglite({});
+    const database = await asDatabase(pglite, 'demo');
+    const draft = `${file}.${randomUUID()}`;
+    await mkdir(dirname(file), { recursive: true });
+    await writeFile(draft, new Uint8Array(await (await pglite.dumpDataDir('none')).arrayBuffer()));
+    await rename(draft, file);
+    await database.close();
+  }
+  return new Blob([await readFile(file)]);
+}
