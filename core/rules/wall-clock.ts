@@ -1,0 +1,41 @@
+// A "wall time" is what the clocks of a time zone show, counted in milliseconds as if that were UTC.
+
+export const DAY_MS = 86_400_000;
+
+// Making a formatter costs a hundred times more than using one.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+export function toWallTime(instant: number, timeZone: string): number {
+  return instant + offsetAt(instant, timeZone);
+}
+
+/** A time that the clocks show twice is its first occurrence; one that they skip moves forward with them. */
+export function toInstant(wallTime: number, timeZone: string): number {
+  const offsetBefore = offsetAt(wallTime - DAY_MS, timeZone);
+  if (offsetAt(wallTime - offsetBefore, timeZone) === offsetBefore) return wallTime - offsetBefore;
+  const offsetAfter = offsetAt(wallTime + DAY_MS, timeZone);
+  return wallTime - (offsetAt(wallTime - offsetAfter, timeZone) === offsetAfter ? offsetAfter : offsetBefore);
+}
+
+function offsetAt(instant: number, timeZone: string): number {
+  const shown = formatterFor(timeZone).format(instant);
+  const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = (shown.match(/\d+/g) ?? []).map(Number);
+  return Date.UTC(year, month - 1, day, hour, minute) - Math.floor(instant / 60_000) * 60_000;
+}
+
+function formatterFor(timeZone: string): Intl.DateTimeFormat {
+  let formatter = formatters.get(timeZone);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+    formatters.set(timeZone, formatter);
+  }
+  return formatter;
+}
