@@ -1,0 +1,78 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import i18next from 'eslint-plugin-i18next';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const APP = ['app/**/*.{ts,tsx}', 'src/**/*.{ts,tsx}'];
+const WORDS_IN_PROPS = ['accessibilityLabel', 'accessibilityHint', 'aria-label', 'label', 'placeholder', 'title'];
+
+export default defineConfig(
+  globalIgnores(['dist', '.data', '.expo', 'ios', 'android', 'test-results', 'playwright-report', 'expo-env.d.ts']),
+  js.configs.recommended,
+  {
+    files: APP,
+    extends: [expo],
+    // The type checker and dependency-cruiser already check imports, and much faster.
+    rules: Object.fromEntries(
+      [
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-unresolved',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    extends: [typescript.configs.recommended],
+    rules: {
+      '@typescript-eslint/array-type': 'off',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      // Metro finds pictures and fonts by `require`.
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|webp|ttf|wasm)$'] }],
+    },
+  },
+  { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
+  {
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'max-lines': ['error', { max: 300, skipBlankLines: true }],
+    },
+  },
+  {
+    files: APP,
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': ['error', { mode: 'jsx-only', 'jsx-attributes': { include: WORDS_IN_PROPS } }],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['@core/contract', '@core/contract/*', 'zod'],
+              allowTypeImports: true,
+              message: 'Use `import type`, which keeps zod out of the app bundle.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['tests/**'],
+    languageOptions: { globals: globals.jest },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': 'off',
+      '@typescript-eslint/no-explicit-any': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+      // Playwright reads a fixture's dependencies from its first parameter, even when there are none.
+      'no-empty-pattern': 'off',
+    },
+  },
+);

@@ -1,0 +1,82 @@
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { root, runExpo, say } from './run.mjs';
+
+const SERVER_SOURCES = ['server', 'core', 'scripts/lib', 'package.json'];
+const WEB_SOURCES = [
+  ...['app', 'src', 'core', 'assets', 'public', 'scripts/lib'],
+  ...['app.config.ts', 'babel.config.js', 'metro.config.js', 'package-lock.json'],
+];
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|wasm|ico)$/;
+
+export const serverBundle = join(root, 'dist/cli.cjs');
+
+/** One CommonJS file: each command then loads only the libraries that it uses. */
+export function buildServer() {
+  return whenChanged(serverBundle, fingerprint(SERVER_SOURCES), async (draft) => {
+    const esbuild = await import('esbuild');
+    await esbuild.build({
+      entryPoints: [join(root, 'server/cli/main.ts')],
+      outfile: draft,
+      bundle: true,
+      packages: 'external',
+      platform: 'node',
+      target: 'node20',
+      charset: 'utf8',
+      define: { 'import.meta.url': 'bundleUrl' },
+      banner: {
+        js: `#!/usr/bin/env node\n'use strict';\nconst bundleUrl = require('node:url').pathToFileURL(__filename).href;`,
+      },
+    });
+    fs.chmodSync(draft, 0o755);
+  });
+}
+
+export function buildWeb() {
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  const target = join(root, 'dist/web');
+  return whenChanged(target, fingerprint(WEB_SOURCES, settings.sort()), async (draft) => {
+    say('Building the web app (about a minute, again only when its sources change)');
+    runExpo(['export', '--platform', 'web', '--output-dir', draft]);
+    await Promise.all(
+      filesUnder(draft)
+        .filter((file) => COMPRESSIBLE.test(file))
+        .map(precompress),
+    );
+    fs.rmSync(target, { recursive: true, force: true });
+  });
+}
+
+async function precompress(file) {
+  const bytes = fs.readFileSync(file);
+  fs.writeFileSync(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
+  fs.writeFileSync(`${file}.br`, await promisify(zlib.brotliCompress)(bytes));
+}
+
+/** Builds beside the target and renames, so that nothing ever runs a half-written build. */
+async function whenChanged(target, sources, build) {
+  const stamp = `${target}.stamp`;
+  if (fs.existsSync(target) && fs.existsSync(stamp) && fs.readFileSync(stamp, 'utf8') === sources) return;
+  const draft = `${target}.${process.pid}`;
+  await build(draft);
+  fs.renameSync(draft, target);
+  fs.writeFileSync(stamp, sources);
+}
+
+function fingerprint(paths, settings = []) {
+  const hash = createHash('sha1').update(JSON.stringify(settings));
+  for (const file of paths.flatMap((path) => filesUnder(join(root, path)))) {
+    const { size, mtimeMs } = fs.statSync(file);
+    hash.update(`${file} ${size} ${mtimeMs}\n`);
+  }
+  return hash.digest('hex');
+}
+
+function filesUnder(path) {
+  if (!fs.existsSync(path)) return [];
+  if (!fs.statSync(path).isDirectory()) return [path];
+  return fs.readdirSync(path).flatMap((name) => filesUnder(join(path, name)));
+}

@@ -1,0 +1,36 @@
+/** Control and text-direction characters, with which a shopper's text could take over a terminal. */
+const UNSAFE = /[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]/gu;
+
+/** Other people's text on one line, safe to print. */
+export function safe(text: string): string {
+  return text.replace(UNSAFE, (character) => (/\s/.test(character) ? ' ' : '\ufffd'));
+}
+
+/** The same, keeping line breaks. */
+export function safeLines(text: string): string {
+  return text.split(/\r?\n/).map(safe).join('\n');
+}
+
+export function safeJson(value: unknown): string {
+  return JSON.stringify(value ?? null, null, 2).replace(UNSAFE, (character) =>
+    character === '\n' ? character : `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
+type Cell = string | number | boolean | null | undefined;
+
+/** Rows in aligned columns, headed by the first row's keys. */
+export function table(rows: Record<string, Cell>[], whenEmpty = 'None.'): string {
+  if (!rows[0]) return whenEmpty;
+  const headings = Object.keys(rows[0]);
+  const lines = [headings, ...rows.map((row) => headings.map((heading) => safe(String(row[heading] ?? ''))))];
+  const widths = headings.map((_, column) => lines.reduce((widest, line) => Math.max(widest, line[column]!.length), 0));
+  return lines
+    .map((line) =>
+      line
+        .map((cell, column) => cell.padEnd(widths[column]!))
+        .join('  ')
+        .trimEnd(),
+    )
+    .join('\n');
+}
