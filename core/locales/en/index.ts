@@ -1,0 +1,30 @@
+import account from './account.json';
+import addresses from './addresses.json';
+import auth from './auth.json';
+import cart from './cart.json';
+import common from './common.json';
+import deletion from './deletion.json';
+import errors from './errors.json';
+import orders from './orders.json';
+import privacy from './privacy.json';
+import product from './product.json';
+import shop from './shop.json';
+import support from './support.json';
+import wallet from './wallet.json';
+
+/** The app's words. Mail, pages, FAQ and permission prompts stay out of its bundle. */
+export default {
+  account,
+  addresses,
+  auth,
+  cart,
+  common,
+  deletion,
+  errors,
+  orders,
+  privacy,
+  product,
+  shop,
+  support,
+  wallet,
+};

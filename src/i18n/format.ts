@@ -1,0 +1,59 @@
+import type { Language } from '@core/rules/languages';
+import dayjs from 'dayjs';
+import 'dayjs/locale/en-gb';
+import localizedFormat from 'dayjs/plugin/localizedFormat';
+import relativeTime from 'dayjs/plugin/relativeTime';
+
+dayjs.extend(localizedFormat);
+dayjs.extend(relativeTime);
+
+type Moment = string | number | Date;
+
+export interface Format {
+  /** A decimal string from the server, such as "3.28". */
+  money(amount: string): string;
+  distance(km: number): string;
+  number(value: number, maximumFractionDigits?: number): string;
+  date(moment: Moment): string;
+  dayMonth(moment: Moment): string;
+  time(moment: Moment): string;
+  dateTime(moment: Moment): string;
+  /** "3 hours ago" */
+  age(moment: Moment): string;
+}
+
+// Arabic keeps Western digits, so that prices match codes, cards and pack labels.
+const INTL_LOCALES: Partial<Record<Language, string>> = { en: 'en-GB', ar: 'ar-u-nu-latn' };
+const DAYJS_LOCALES: Partial<Record<Language, string>> = { en: 'en-gb', zh: 'zh-cn' };
+
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+/** Building a formatter costs far more than using one, and a grid shows dozens of prices. */
+function formatNumber(locale: string, value: number, options: Intl.NumberFormatOptions): string {
+  const key = locale + JSON.stringify(options);
+  const formatter = numberFormats.get(key) ?? new Intl.NumberFormat(locale, options);
+  numberFormats.set(key, formatter);
+  return formatter.format(value);
+}
+
+export function createFormat(
+  language: Language,
+  currency: string,
+  withKilometres: (distance: string) => string,
+): Format {
+  const locale = INTL_LOCALES[language] ?? language;
+  const local = (moment: Moment): dayjs.Dayjs => dayjs(moment).locale(DAYJS_LOCALES[language] ?? language);
+  const number = (value: number, maximumFractionDigits = 2): string =>
+    formatNumber(locale, value, { maximumFractionDigits });
+  return {
+    number,
+    money: (amount) => formatNumber(locale, Number(amount), { style: 'currency', currency }),
+    distance: (km) => withKilometres(number(km, km < 100 ? 1 : 0)),
+    date: (moment) => local(moment).format('ll'),
+    dayMonth: (moment) => local(moment).toDate().toLocaleDateString(locale, { day: 'numeric', month: 'short' }),
+    time: (moment) => local(moment).format('LT'),
+    dateTime: (moment) => local(moment).format('lll'),
+    // A phone's clock may trail the server's, and nothing is "in a few seconds" old.
+    age: (moment) => local(Math.min(dayjs(moment).valueOf(), Date.now())).fromNow(),
+  };
+}
