@@ -1,0 +1,11 @@
+import type { Db } from './types';
+
+/** Builds a hot query once per database instead of once per request. */
+export function perDatabase<Statement extends object>(build: (db: Db) => Statement): (db: Db) => Statement {
+  const statements = new WeakMap<Db, Statement>();
+  return (db) => {
+    const statement = statements.get(db) ?? build(db);
+    statements.set(db, statement);
+    return statement;
+  };
+}
