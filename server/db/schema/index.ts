@@ -1,2 +1,4 @@
 export * from './installation';
 export * from './accounts';
+export * from './catalogue';
+export * from './cart';
