@@ -64,6 +64,8 @@ export default defineConfig(
       ],
     },
   },
+  // Drizzle's column types cannot be written out by hand.
+  { files: ['server/db/columns.ts'], rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
   {
     files: ['tests/**'],
     languageOptions: { globals: globals.jest },

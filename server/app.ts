@@ -1,21 +1,22 @@
 import cookie from '@fastify/cookie';
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context, Edges } from './context';
+import { createRouteBinder } from './http/bind-route';
+import { registerCaching } from './http/caching';
 import { answerError } from './http/errors';
+import { healthRoutes } from './http/health';
+import { registerOpenapi } from './http/openapi';
 import { registerRoutes } from './http/routes';
+import { type HttpSettings, registerSecurity, serverOptions } from './http/security';
 import { refuseUnstorableInput } from './http/storable-input';
+import { registerWebApp } from './http/web-app';
 import { jobs } from './jobs';
 import { createJobRunner } from './jobs/runner';
 
-const BODY_LIMIT_BYTES = 64 * 1024;
-
 /** The only wiring. Jobs wait for `ctx.jobs.start()`; closing the app stops them. */
-export async function buildApp(
-  edges: Edges,
-  options: FastifyServerOptions = {},
-): Promise<{ app: FastifyInstance; ctx: Context }> {
-  const app = Fastify({ bodyLimit: BODY_LIMIT_BYTES, frameworkErrors: answerError, ...options });
+export async function buildApp(edges: Edges, settings: HttpSettings): Promise<{ app: FastifyInstance; ctx: Context }> {
+  const app = Fastify({ ...serverOptions(settings), frameworkErrors: answerError });
   const ctx: Context = { ...edges, db: edges.database.db, log: app.log, jobs: createJobRunner(jobs, () => ctx) };
 
   app.setValidatorCompiler(validatorCompiler);
@@ -23,7 +24,12 @@ export async function buildApp(
   app.setErrorHandler(answerError);
   app.addHook('preValidation', refuseUnstorableInput);
   app.addHook('onClose', () => ctx.jobs.stop());
+  await registerSecurity(app, edges, settings);
+  await registerCaching(app);
+  await registerOpenapi(app);
   await app.register(cookie);
+  healthRoutes(createRouteBinder(app, ctx), ctx);
   await registerRoutes(app, ctx);
+  await registerWebApp(app, settings.webDir);
   return { app, ctx };
 }

@@ -1,34 +1,21 @@
 import { z } from 'zod';
+import type { Deployment } from './context';
 import type { Mode } from './db/migrate';
 import { DEFAULT_DATA_DIR, DEFAULT_PORT } from './defaults';
 import { ensureDemoKeys } from './demo-keys';
+import type { HttpSettings } from './http/security';
 import { OperatorError } from './operator-error';
 import * as rules from './setting-rules';
 
-export interface Settings {
+export interface Settings extends Deployment, HttpSettings {
   mode: Mode;
   port: number;
   host: string;
   databaseUrl?: string;
   dataDir?: string;
-  secret: string;
-  staffKey: string;
   smtpUrl?: string;
   mailFrom: string;
-  /** An origin, with no slash at its end. */
-  publicUrl: string;
-  operatorName: string;
-  operatorContact: string;
-  retentionYears: number;
-  currency: string;
   cardProcessor?: string;
-  /** How many proxies stand in front of the server, or their addresses. */
-  trustProxy?: number | string[];
-  /** Requests a minute from one address. */
-  ipRateLimit: number | 'off';
-  logLevel: string;
-  webDir?: string;
-  streamHeartbeatSeconds: number;
 }
 
 export type Environment = Record<string, string | undefined>;
@@ -49,7 +36,6 @@ const shared = z.object({
   TRUST_PROXY: rules.trustProxy.optional(),
   LOG_LEVEL: rules.logLevel.optional(),
   WEB_DIR: z.string().optional(),
-  STREAM_HEARTBEAT_SECONDS: rules.wholeNumber(1, 20).default(15),
 });
 
 const SCHEMAS = {
@@ -109,6 +95,5 @@ export function readSettings(mode: Mode, environment: Environment): Settings {
     // The demo's terminal is for its addresses and codes.
     logLevel: env.LOG_LEVEL ?? (mode === 'demo' ? 'warn' : 'info'),
     webDir: env.WEB_DIR,
-    streamHeartbeatSeconds: env.STREAM_HEARTBEAT_SECONDS,
   };
 }

@@ -1,1 +1,49 @@
-export async function runServer(..._: unknown[]): Promise<void> {}
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Mail } from '../adapters/mailer';
+import type { Mode } from '../db/migrate';
+import { DEFAULT_DATA_DIR } from '../defaults';
+import { OperatorError } from '../operator-error';
+import { packagePath } from '../paths';
+import { readSettings, type Settings } from '../settings';
+import type { ServeOptions } from './serve';
+import { safe } from './terminal';
+
+export async function runServer(mode: Mode, { web, inMemory }: ServeOptions): Promise<void> {
+  const settings = readSettings(mode, process.env);
+  if (!inMemory) settings.dataDir ??= DEFAULT_DATA_DIR;
+  settings.webDir = web ? (settings.webDir ?? packagePath('dist/web')) : undefined;
+  if (settings.webDir && !existsSync(join(settings.webDir, 'index.html'))) {
+    throw new OperatorError(`There is no web app in ${settings.webDir}. Set WEB_DIR to a build, or add --no-web.`);
+  }
+
+  if (mode === 'demo') console.error('▸ Starting the demo');
+  const { startServer } = await import('../start');
+  const server = await startServer(settings, printMail);
+  // npm passes on a Ctrl-C that the terminal has sent already, so the listeners stay for the second one.
+  const stopRequested = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  if (mode === 'demo') await printWelcome(settings, server.port);
+  await stopRequested;
+  await server.stop();
+  // An operator's card module may hold connections of its own.
+  process.stdout.write('', () => process.exit());
+}
+
+function printMail({ to, subject, text }: Mail): void {
+  const code = /\b\d{6}\b/.exec(text)?.[0];
+  console.log(safe(code ? `Code for ${to}: ${code}` : `Mail to ${to}: ${subject}`));
+}
+
+async function printWelcome({ host, webDir, databaseUrl, dataDir }: Settings, port: number): Promise<void> {
+  const { DEMO_SHOPPER } = await import('../demo/seed');
+  const origin = `http://localhost:${port}`;
+  const lines = [
+    webDir ? `App        ${origin}` : `API        ${origin}/api`,
+    `Demo desk  ${origin}/demo  (sent mail, and orders to move on)`,
+    `Sign in    ${DEMO_SHOPPER.email}  ${DEMO_SHOPPER.password}`,
+    'Test card  4242 4242 4242 4242',
+    `Data       ${databaseUrl ? 'in PostgreSQL' : (dataDir ?? 'in memory, gone when the server stops')}`,
+  ];
+  console.log(`\nThe demo is listening on ${host}.\n\n${lines.map((line) => `  ${line}`).join('\n')}\n`);
+  console.log('Each code is printed here as it is mailed. Ctrl-C stops the server.');
+}

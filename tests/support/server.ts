@@ -25,7 +25,7 @@ export async function startServer({ changeEdges = (_edges) => ({}), database = u
   const logStream = { write: (line) => logLines.push(line) };
   const { app, ctx } = await buildApp(
     { ...edges, ...changeEdges(edges) },
-    { logger: { stream: logStream }, ...options },
+    { logLevel: 'info', logStream, ipRateLimit: 'off', ...options },
   );
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
