@@ -38,16 +38,20 @@ function formatNumber(locale: string, value: number, options: Intl.NumberFormatO
 
 export function createFormat(
   language: Language,
-  currency: string,
+  currency: string | undefined,
   withKilometres: (distance: string) => string,
 ): Format {
   const locale = INTL_LOCALES[language] ?? language;
   const local = (moment: Moment): dayjs.Dayjs => dayjs(moment).locale(DAYJS_LOCALES[language] ?? language);
   const number = (value: number, maximumFractionDigits = 2): string =>
     formatNumber(locale, value, { maximumFractionDigits });
+  // Until the server has named its currency, an amount shows no sign rather than a guessed one.
+  const moneyStyle: Intl.NumberFormatOptions = currency
+    ? { style: 'currency', currency }
+    : { minimumFractionDigits: 2 };
   return {
     number,
-    money: (amount) => formatNumber(locale, Number(amount), { style: 'currency', currency }),
+    money: (amount) => formatNumber(locale, Number(amount), moneyStyle),
     distance: (km) => withKilometres(number(km, km < 100 ? 1 : 0)),
     date: (moment) => local(moment).format('ll'),
     dayMonth: (moment) => local(moment).toDate().toLocaleDateString(locale, { day: 'numeric', month: 'short' }),

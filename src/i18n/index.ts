@@ -31,6 +31,7 @@ let wanted: Language = 'en';
 /** Loads a language's words and dates, then switches to it, unless another was asked for since. */
 export async function showLanguage(language: Language): Promise<void> {
   wanted = language;
+  if (useShownLanguage.getState().language === language) return;
   const [words] = await Promise.all([LOCALE_LOADERS[language]?.(), DATE_LOCALE_LOADERS[language]?.()]);
   if (wanted !== language) return;
   if (words) i18n.addResourceBundle(language, 'translation', words.default);

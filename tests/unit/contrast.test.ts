@@ -9,9 +9,10 @@ function luminance(hex) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
+/** To two decimals, as contrast ratios are quoted. */
 function contrast(one, other) {
   const [darker, lighter] = [luminance(one), luminance(other)].sort((a, b) => a - b);
-  return (lighter + 0.05) / (darker + 0.05);
+  return Math.round(((lighter + 0.05) / (darker + 0.05)) * 100) / 100;
 }
 
 test('the measure agrees with known ratios', () => {

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+
+export default function NotFoundScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('common.appName')} testID="not-found-screen">
+      <EmptyState
+        icon="compass-outline"
+        title={t('common.notFound.title')}
+        message={t('common.notFound.message')}
+        action={{ label: t('common.notFound.action'), onPress: () => router.replace('/shop') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AppFrame } from '@/components/AppFrame';
+import { CrashScreen } from '@/components/CrashScreen';
+import { ScreenStack } from '@/components/ScreenStack';
+import { FeaturesRoot } from '@/features-root';
+import { useStartUp } from '@/hooks/use-start-up';
+import { QueryProvider } from '@/queries/client';
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement | null {
+  if (!useStartUp()) return null;
+  return (
+    <AppFrame>
+      <QueryProvider>
+        <FeaturesRoot />
+        <ScreenStack />
+      </QueryProvider>
+    </AppFrame>
+  );
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  return <CrashScreen onRetry={retry} />;
+}

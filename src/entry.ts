@@ -1,0 +1,2 @@
+import './platform/opening-link';
+import 'expo-router/entry';

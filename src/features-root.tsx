@@ -1,0 +1,4 @@
+/** Mounted once by the root layout. A feature lists here each hook that must always be running. */
+export function FeaturesRoot(): null {
+  return null;
+}

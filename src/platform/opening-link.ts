@@ -1,0 +1,2 @@
+// A phone's links pass through app/+native-intent.ts.
+export {};

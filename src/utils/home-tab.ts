@@ -1,0 +1,23 @@
+const HOME_TABS: Partial<Record<string, string>> = {
+  store: 'shop',
+  product: 'shop',
+  scanner: 'search',
+  order: 'orders',
+  'qr-pay': 'orders',
+  wallet: 'account',
+  'top-up': 'account',
+  'new-card': 'account',
+  addresses: 'account',
+  address: 'account',
+  support: 'account',
+  'new-ticket': 'account',
+};
+
+const FIRST_SEGMENT = /^(?:https?:\/\/[^/]+|[a-z-]+:\/\/)?\/?(([a-z-]+)(?:[/?#].*)?)$/;
+
+/** Some screens can be pushed on any tab. A link from outside opens each in the tab it belongs to. */
+export function inHomeTab(link: string): string {
+  const [, path, screen = ''] = FIRST_SEGMENT.exec(link) ?? [];
+  const tab = Object.hasOwn(HOME_TABS, screen) && HOME_TABS[screen];
+  return tab ? `/(tabs)/(${tab})/${path}` : link;
+}

@@ -1,0 +1,16 @@
+import { expect, test } from 'vitest';
+import { inHomeTab } from '../../src/utils/home-tab';
+
+test.each([
+  ['/product/42', '/(tabs)/(shop)/product/42'],
+  ['https://shop.example/store/7?category=3', '/(tabs)/(shop)/store/7?category=3'],
+  ['storedelivery://order/9', '/(tabs)/(orders)/order/9'],
+  ['storedelivery:///wallet', '/(tabs)/(account)/wallet'],
+])('%s opens at %s', (link, expected) => {
+  expect(inHomeTab(link)).toBe(expected);
+});
+
+test.each(['/', '/orders', '/constructor', 'http://localhost:8080/welcome', 'storedelivery://'])(
+  '%s is left to the router',
+  (link) => expect(inHomeTab(link)).toBe(link),
+);
