@@ -27,7 +27,7 @@ export function FormField<Name extends string>(props: FormFieldProps<Name>): Rea
   return (
     <Input
       ref={ref}
-      value={value}
+      value={value as string}
       onChangeText={(text) => onChange(format ? format(text) : text)}
       error={problem && t(problem === 'password_wrong' ? 'errors.refusal.password_wrong' : `errors.field.${problem}`)}
       {...(!input.multiline && {

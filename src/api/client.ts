@@ -1,0 +1,15 @@
+import type { Contract, Reply, RequestOf, Route } from '@core/contract';
+import { type AnyRequest, send } from './send';
+import { withAccessToken } from './tokens';
+
+type RoutesFor<Access> = { [R in Route]: Contract[R]['access'] extends Access ? R : never }[Route];
+export type ShopperRoute = RoutesFor<'shopper'>;
+type Arguments<R extends Route> = object extends RequestOf<R> ? [request?: RequestOf<R>] : [request: RequestOf<R>];
+
+export function callPublic<R extends RoutesFor<'public'>>(route: R, ...[request]: Arguments<R>): Promise<Reply<R>> {
+  return send(route, request as AnyRequest) as Promise<Reply<R>>;
+}
+
+export function callSignedIn<R extends ShopperRoute>(route: R, ...[request]: Arguments<R>): Promise<Reply<R>> {
+  return withAccessToken((token) => send(route, request as AnyRequest, token)) as Promise<Reply<R>>;
+}

@@ -1,0 +1,11 @@
+import type { InfiniteData } from '@tanstack/react-query';
+
+/** Spread into `useInfiniteQuery` for any of the server's lists. */
+export const BY_CURSOR = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: { nextCursor: string | null }): string | undefined => page.nextCursor ?? undefined,
+};
+
+export function allItems<Item>(data: InfiniteData<{ items: Item[] }>): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}
