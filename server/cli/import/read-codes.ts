@@ -1,0 +1,51 @@
+import { minify } from 'gtin';
+import { readGtin } from '../../../core/rules/barcode';
+import { normaliseDigits } from '../../../core/rules/digits';
+import { type Cell, quote, textOf, Unreadable } from './table';
+
+const EXPONENT = /^(\d)(?:[.,](\d+))?e\+(\d+)$/i;
+
+export interface Barcodes {
+  valid: string[];
+  /** A store's own codes, and those with a wrong check digit. */
+  others: string[];
+}
+
+/** Undoes what spreadsheets and exports do to a code: `'0123'`, `="0123"` and `1.234E+03`. */
+export function readCode(cell: Cell): string | Unreadable {
+  const code = textOf(cell)
+    .replace(/^="(.*)"$/, '$1')
+    .replace(/^['’`]|['’`]$/g, '')
+    .trim();
+  const [, first, rest = '', exponent] = EXPONENT.exec(code) ?? [];
+  if (first === undefined) return code;
+  if (rest.length === Number(exponent)) return first + rest;
+  return new Unreadable(
+    `a spreadsheet turned this code into ${quote(code)} and lost its digits. Export it with the column as text.`,
+  );
+}
+
+export function readBarcodes(cell: Cell): Barcodes | Unreadable {
+  const text = readCode(cell);
+  if (text instanceof Unreadable) return text;
+  const barcodes: Barcodes = { valid: [], others: [] };
+  for (const part of text.replace(/[.,]0{1,2}$/, '').split(/[,;|](?=\s*\d{7})/)) {
+    const digits = withLeadingZeros(normaliseDigits(part).replaceAll('-', ''));
+    if (/^0*$/.test(digits)) continue;
+    if ('gtins' in readGtin(digits)) barcodes.valid.push(digits);
+    else barcodes.others.push(part.trim());
+  }
+  return barcodes;
+}
+
+/** The shortest form of a barcode, which is the same however many leading zeros it was written with. */
+export function shortestForm(barcode: string): string {
+  const reading = readGtin(barcode);
+  return 'gtins' in reading ? minify(reading.gtins[0]!) : barcode;
+}
+
+/** A column kept as numbers loses its leading zeros. They do not change the check digit, which still has to fit. */
+function withLeadingZeros(digits: string): string {
+  if (digits.length === 7) return `0${digits}`;
+  return digits.length >= 9 ? digits.padStart(12, '0') : digits;
+}

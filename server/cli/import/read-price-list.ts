@@ -1,0 +1,32 @@
+import { type Field, FIELDS } from './headings';
+import { mapColumns } from './map-columns';
+import { type Merged, mergeRepeats } from './merge-repeats';
+import { readRows, type RowOptions } from './read-rows';
+import { readTable, type TableOptions } from './read-table';
+import { flattenShopExport } from './shop-exports';
+import { columnName, type RowProblem } from './table';
+
+export interface PriceList extends Merged {
+  headings: string[];
+  /** The heading that each field was read from. */
+  columns: Partial<Record<Field, string>>;
+  warnings: RowProblem[];
+}
+
+/** Everything that can be known from the file alone. */
+export async function readPriceList(file: string, options: TableOptions & RowOptions): Promise<PriceList> {
+  const raw = await readTable(file, options);
+  const { table, columns } = await flattenShopExport({
+    table: raw,
+    columns: mapColumns(raw.headings, options.mapping),
+  });
+  const { headings } = table;
+  const names: PriceList['columns'] = {};
+  for (const field of FIELDS) {
+    if (columns[field]) names[field] = columns[field].map((column) => columnName(headings, column)).join(' + ');
+  }
+
+  const { entries, refused, warnings } = readRows(table, columns, options);
+  const merged = mergeRepeats(entries, names.costPrice ?? null);
+  return { ...merged, refused: refused.concat(merged.refused), warnings, headings, columns: names };
+}

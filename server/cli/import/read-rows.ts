@@ -1,0 +1,82 @@
+import type { Field } from './headings';
+import type { Columns } from './map-columns';
+import { type CellValues, type DecimalMarks, readCell } from './read-cells';
+import { shortestForm } from './read-codes';
+import { type DecimalMark, decimalMarkOf } from './read-number';
+import { shapeCheck } from './row-shape';
+import { type Cell, columnName, isBlank, quote, type Row, type RowProblem, type Table, Unreadable } from './table';
+
+/** What may serve as a SKU from the barcode column, though it is no barcode. Words such as "n/a" may not. */
+const STORE_CODE = /^(?=.*\d)[\w-]{1,50}$/;
+
+/** One product as the file gives it. */
+export interface Entry {
+  row: number;
+  sku: string;
+  barcodes: string[];
+  values: Omit<CellValues, 'sku' | 'barcode'>;
+}
+
+export interface RowOptions {
+  decimal?: DecimalMark;
+  stock?: number;
+}
+
+export interface ReadRows {
+  entries: Entry[];
+  refused: RowProblem[];
+  /** Rows that load, but without something that the file gave. */
+  warnings: RowProblem[];
+}
+
+export function readRows(table: Table, columns: Columns, options: RowOptions): ReadRows {
+  const result: ReadRows = { entries: [], refused: [], warnings: [] };
+  const checkShape = shapeCheck(table, columns);
+  const marks = decimalMarks(table, columns, options.decimal);
+  const fields = Object.keys(columns) as Field[];
+  const problem = (row: Row, field: Field, cause: string): RowProblem => ({
+    row: row.number,
+    column: columnName(table.headings, columns[field]![0]!),
+    cause,
+  });
+
+  function readRow(row: Row): Entry | RowProblem {
+    const read: CellValues = options.stock === undefined ? {} : { stock: options.stock };
+    for (const field of fields) {
+      const cell = cellOf(row, columns[field]);
+      if (isBlank(cell) && field === 'costPrice') return problem(row, field, 'the price is blank.');
+      if (isBlank(cell)) continue;
+      const value = readCell(field, cell, marks);
+      if (value instanceof Unreadable) return problem(row, field, value.cause);
+      (read as Record<Field, unknown>)[field] = value;
+    }
+
+    const { sku: ownSku, barcode: { valid, others } = { valid: [], others: [] }, ...values } = read;
+    const sku = ownSku || (valid[0] ? shortestForm(valid[0]) : others.find((code) => STORE_CODE.test(code)));
+    if (!sku) return problem(row, columns.sku ? 'sku' : 'barcode', 'the row has neither a SKU nor a barcode.');
+    for (const code of others) {
+      const cause = `${quote(code)} is not a valid barcode (length or check digit), so a scan will not find it.`;
+      result.warnings.push(problem(row, 'barcode', cause));
+    }
+    return { row: row.number, sku, barcodes: valid, values };
+  }
+
+  for (const row of table.rows) {
+    const reading = checkShape(row) ?? readRow(row);
+    if ('cause' in reading) result.refused.push(reading);
+    else result.entries.push(reading);
+  }
+  return result;
+}
+
+function cellOf({ cells }: Row, columns: number[] = []): Cell {
+  return columns.length === 1 ? (cells[columns[0]!] ?? '') : columns.map((column) => cells[column]).join(' ');
+}
+
+/** Stock figures seldom show a decimal mark, so the prices beside them settle it. */
+function decimalMarks({ rows }: Table, columns: Columns, given: DecimalMark | undefined): DecimalMarks {
+  const markOf = (field: Field): DecimalMark | null =>
+    given ?? (columns[field] ? decimalMarkOf(rows.map((row) => cellOf(row, columns[field]))) : null);
+  const price = markOf('costPrice');
+  return { price, stock: markOf('stock') ?? price };
+}

@@ -1,0 +1,34 @@
+import type { Columns } from './map-columns';
+import { columnName, isBlank, type Row, type RowProblem, type Table } from './table';
+
+/** Makes a check for rows whose cells have slipped, where a price would be read from the wrong column. */
+export function shapeCheck({ headings, rows, delimiter }: Table, columns: Columns): (row: Row) => RowProblem | null {
+  if (delimiter === null) return () => null;
+  const usualWidth = commonestWidth(rows);
+  const fewest = Math.min(usualWidth, headings.findLastIndex(Boolean) + 1);
+  const most = Math.max(usualWidth, headings.length);
+  const { sku, name, brand, category, unit } = columns;
+  const oneLineColumns = [sku, name, brand, category, unit].flatMap((column) => column ?? []);
+
+  const holdsRows = (cell: string): boolean => cell.includes('\n') && cell.split(delimiter).length >= fewest;
+
+  return ({ number, cells }) => {
+    const runaway = oneLineColumns.find((column) => holdsRows(String(cells[column])));
+    if (runaway !== undefined) {
+      const cause = 'a quote opens here and runs on over the rows below. Close or remove it.';
+      return { row: number, column: columnName(headings, runaway), cause };
+    }
+    const tooMany = cells.length > most || !cells.slice(headings.length).every(isBlank);
+    if (!tooMany && cells.length >= fewest) return null;
+    const advice = tooMany ? ` Put quotes round any value that holds ${JSON.stringify(delimiter)}.` : '';
+    const cause = `the header has ${headings.length} cells, but this row has ${cells.length}.${advice}`;
+    return { row: number, column: null, cause };
+  };
+}
+
+/** Some exports end every row, or only the header, with a delimiter. */
+function commonestWidth(rows: Row[]): number {
+  const counts = new Map<number, number>();
+  for (const { cells } of rows) counts.set(cells.length, (counts.get(cells.length) ?? 0) + 1);
+  return [...counts].sort((one, other) => other[1] - one[1])[0]?.[0] ?? 0;
+}

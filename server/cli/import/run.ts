@@ -1,0 +1,35 @@
+import { OperatorError } from '../../operator-error';
+import { createStaffClient, print } from '../staff-client';
+import { sendInBatches, storedProducts } from './batches';
+import type { ImportOptions } from './command';
+import { readMapping } from './map-columns';
+import { planImport } from './plan';
+import { readPriceList } from './read-price-list';
+import { buildReport, describeReport, stopAtBadRows } from './report';
+
+// Small enough that a batch with the longest descriptions fits a request, and holds its row locks only briefly.
+const BATCH_SIZE = 400;
+
+export async function runImport(file: string, options: ImportOptions): Promise<void> {
+  const mapping = readMapping(options.map ?? []);
+  const client = createStaffClient(options);
+  const params = { id: options.store };
+
+  const list = await readPriceList(file, { ...options, mapping });
+  const plan = await planImport(list, storedProducts(client, options.store));
+
+  const dryRun = options.dryRun === true;
+  const everyRowIsBad = plan.added.length + plan.changed.length + plan.unchanged === 0;
+  const stopped = everyRowIsBad || (plan.refused.length > 0 && !options.skipBadRows);
+  const written = !dryRun && !stopped;
+  if (written) {
+    await sendInBatches(plan.added.concat(plan.changed.map(({ to }) => to)), BATCH_SIZE, (items) =>
+      client.call('POST /staff/stores/:id/products', { params, body: { items } }),
+    );
+  }
+
+  const report = buildReport(list, plan, { written, dryRun });
+  print(options, report, describeReport(report));
+  if (everyRowIsBad) throw new OperatorError('Nothing was written: no row could be read.');
+  if (stopped) stopAtBadRows();
+}

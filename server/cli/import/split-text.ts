@@ -1,0 +1,22 @@
+import Papa from 'papaparse';
+
+export const DELIMITERS = [',', ';', '\t', '|'];
+
+/** Splits delimited text into rows of cells. Empty lines are kept, so that a row's place is its number. */
+export function splitText(text: string, delimiter: string): string[][] {
+  return Papa.parse<string[]>(mendQuotes(text, delimiter), { delimiter, newline: '\n' }).data;
+}
+
+/**
+ * A cell that starts with a quote but is not a quoted cell, such as `"Bio" milk`, would swallow the rows below it.
+ * This quotes such cells properly, and drops the padding round those that are quoted.
+ */
+function mendQuotes(text: string, delimiter: string): string {
+  const edge = `${delimiter}\\n`;
+  const quoted = `("[^"]*(?:""[^"]*)*") *(?![^${edge}])`;
+  const stray = `("[^${edge}]*)`;
+  return text.replace(
+    new RegExp(`(?<![^${edge}]) *(?:${quoted}|${stray})`, 'g'),
+    (_, proper: string | undefined, literal: string) => proper ?? `"${literal.replaceAll('"', '""')}"`,
+  );
+}
