@@ -144,6 +144,138 @@ CREATE TABLE "cart_items" (
 	CONSTRAINT "cart_items_user_id_product_id_pk" PRIMARY KEY("user_id","product_id")
 );
 --> statement-breakpoint
+CREATE TABLE "order_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "order_events_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "orders_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"store_id" uuid NOT NULL,
+	"store" jsonb NOT NULL,
+	"mode" text NOT NULL,
+	"address_id" uuid,
+	"address" jsonb,
+	"distance_metres" integer,
+	"lines" jsonb NOT NULL,
+	"subtotal_cents" bigint NOT NULL,
+	"delivery_fee_cents" bigint NOT NULL,
+	"total_cents" bigint NOT NULL,
+	"status" text NOT NULL,
+	"current" boolean NOT NULL,
+	"payment_method" text NOT NULL,
+	"payment_state" text NOT NULL,
+	"paid_with" text,
+	"card" jsonb,
+	"payment_ref" text,
+	"retry_until" timestamp (3) with time zone,
+	"status_before_failure" text,
+	"estimated_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "orders_number_unique" UNIQUE("number"),
+	CONSTRAINT "orders_total_adds_up" CHECK ("orders"."total_cents" = "orders"."subtotal_cents" + "orders"."delivery_fee_cents")
+);
+--> statement-breakpoint
+CREATE TABLE "cards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"token_ref" text,
+	"details" jsonb,
+	"is_default" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"tries" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "charges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "charges_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"card_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"order_id" uuid,
+	"store_id" uuid,
+	"amount_cents" bigint NOT NULL,
+	"state" text NOT NULL,
+	"reference" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"tries" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "charges_are_positive" CHECK ("charges"."amount_cents" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "debts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "debts_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"charge_id" uuid NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"due_at" timestamp (3) with time zone,
+	"tries" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "debts_chargeId_unique" UNIQUE("charge_id"),
+	CONSTRAINT "debts_are_positive" CHECK ("debts"."amount_cents" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "qr_codes" (
+	"reference" text PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"store_id" uuid NOT NULL,
+	"order_id" uuid,
+	"user_id" uuid,
+	"amount_cents" bigint NOT NULL,
+	"funds" jsonb,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"payment_id" uuid,
+	CONSTRAINT "qr_codes_paymentId_unique" UNIQUE("payment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "request_keys" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"result_id" uuid NOT NULL,
+	CONSTRAINT "request_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "wallet_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"type" text NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"balance_cents" bigint NOT NULL,
+	"order_id" uuid,
+	"store_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "wallet_is_never_overdrawn" CHECK ("wallet_entries"."balance_cents" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "test_processor_movements" (
+	"key" text PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"reference" text NOT NULL,
+	"behaviour" text NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"status" text NOT NULL,
+	"tries" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "test_processor_tokens" (
+	"token_ref" text PRIMARY KEY NOT NULL,
+	"behaviour" text NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -153,6 +285,16 @@ ALTER TABLE "products" ADD CONSTRAINT "products_category_id_categories_id_fk" FO
 ALTER TABLE "cart_devices" ADD CONSTRAINT "cart_devices_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cart_items" ADD CONSTRAINT "cart_items_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cart_items" ADD CONSTRAINT "cart_items_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "debts" ADD CONSTRAINT "debts_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "debts" ADD CONSTRAINT "debts_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qr_codes" ADD CONSTRAINT "qr_codes_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_keys" ADD CONSTRAINT "request_keys_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_entries" ADD CONSTRAINT "wallet_entries_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "categories_store_id_name_index" ON "categories" USING btree ("store_id","name");--> statement-breakpoint
@@ -160,4 +302,22 @@ CREATE UNIQUE INDEX "products_store_id_sku_index" ON "products" USING btree ("st
 CREATE INDEX "products_store_id_position_index" ON "products" USING btree ("store_id","position");--> statement-breakpoint
 CREATE INDEX "products_category_id_position_index" ON "products" USING btree ("category_id","position") WHERE active;--> statement-breakpoint
 CREATE INDEX "products_search_index" ON "products" USING gin ("search_terms") WITH (gin_pending_list_limit=256);--> statement-breakpoint
-CREATE INDEX "products_gtins_index" ON "products" USING gin ("gtins") WITH (fastupdate=off);
+CREATE INDEX "products_gtins_index" ON "products" USING gin ("gtins") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "order_events_order_id_index" ON "order_events" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "order_events_user_id_position_index" ON "order_events" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "orders_user_id_current_number_index" ON "orders" USING btree ("user_id","current","number");--> statement-breakpoint
+CREATE INDEX "orders_store_id_number_index" ON "orders" USING btree ("store_id","number");--> statement-breakpoint
+CREATE INDEX "orders_current_index" ON "orders" USING btree ("number") WHERE "orders"."current";--> statement-breakpoint
+CREATE INDEX "orders_retry_until_index" ON "orders" USING btree ("retry_until") WHERE "orders"."current" and "orders"."retry_until" is not null;--> statement-breakpoint
+CREATE INDEX "cards_user_id_index" ON "cards" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "cards_due_at_index" ON "cards" USING btree ("due_at") WHERE "cards"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "charges_user_id_state_created_at_index" ON "charges" USING btree ("user_id","state","created_at");--> statement-breakpoint
+CREATE INDEX "charges_due_at_index" ON "charges" USING btree ("due_at") WHERE "charges"."due_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "charges_once_per_order" ON "charges" USING btree ("order_id") WHERE "charges"."state" <> 'declined';--> statement-breakpoint
+CREATE INDEX "debts_user_id_index" ON "debts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "debts_due_at_index" ON "debts" USING btree ("due_at") WHERE "debts"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "qr_codes_user_id_index" ON "qr_codes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "qr_codes_expires_at_index" ON "qr_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "wallet_entries_user_id_position_index" ON "wallet_entries" USING btree ("user_id","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "wallet_entries_order_id_type_index" ON "wallet_entries" USING btree ("order_id","type") WHERE "wallet_entries"."order_id" is not null;--> statement-breakpoint
+CREATE INDEX "test_processor_movements_reference_index" ON "test_processor_movements" USING btree ("reference");
