@@ -1,0 +1,75 @@
+import type { Product, ProductDetail } from '@core/contract/catalogue';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import { callPublic } from '@/api/client';
+import { queryClient } from './client';
+import { allItems, BY_CURSOR } from './paging';
+import { PRODUCT_LISTS, updateCards } from './product-cache';
+import { READABLE_OFFLINE } from './saved-cache';
+
+const WATCH_EVERY_MS = 10_000;
+
+export function useStoreProducts(id: string, categoryId: string | undefined): UseInfiniteQueryResult<Product[]> {
+  return useInfiniteQuery({
+    ...BY_CURSOR,
+    queryKey: [...PRODUCT_LISTS, 'store', id, categoryId ?? null],
+    queryFn: ({ pageParam: cursor }) =>
+      callPublic('GET /stores/:id/products', { params: { id }, query: { categoryId, cursor } }),
+    select: allItems,
+    meta: READABLE_OFFLINE,
+  });
+}
+
+/** Each text has its own cache entry, so a slow reply to an old one cannot replace a newer one. */
+export function useProductSearch(q: string, storeId: string | undefined): UseInfiniteQueryResult<Product[]> {
+  return useInfiniteQuery({
+    ...BY_CURSOR,
+    queryKey: [...PRODUCT_LISTS, 'search', q, storeId ?? null],
+    queryFn: ({ pageParam: cursor }) => callPublic('GET /products', { query: { q, storeId, cursor } }),
+    select: allItems,
+    placeholderData: keepPreviousData,
+    meta: READABLE_OFFLINE,
+  });
+}
+
+/** Today's price and stock of a cart's or an order's products. */
+export function useProductsByIds(productIds: string[]): UseQueryResult<Product[]> {
+  const ids = [...productIds].sort().join(',');
+  return useQuery({
+    queryKey: [...PRODUCT_LISTS, 'batch', ids],
+    queryFn: async () => (await callPublic('GET /products/batch', { query: { ids } })).items,
+    enabled: ids !== '',
+    placeholderData: keepPreviousData,
+    meta: READABLE_OFFLINE,
+  });
+}
+
+/** While `watched`, the product is loaded again every few seconds, and at once each time the watch resumes. */
+export function useProduct(id: string, watched: boolean): UseQueryResult<ProductDetail> {
+  return useQuery({
+    queryKey: ['products', 'one', id],
+    queryFn: async () => {
+      const product = await callPublic('GET /products/:id', { params: { id } });
+      updateCards(product);
+      return product;
+    },
+    enabled: watched,
+    staleTime: 0,
+    refetchInterval: WATCH_EVERY_MS,
+    meta: READABLE_OFFLINE,
+  });
+}
+
+/** The products with a barcode. Only the one at `storeId`, if that store sells it. */
+export function lookUpProducts(code: string, storeId: string | undefined): Promise<Product[]> {
+  return queryClient.fetchQuery({
+    queryKey: [...PRODUCT_LISTS, 'code', code, storeId ?? null],
+    queryFn: async () => (await callPublic('GET /products/lookup', { query: { code, storeId } })).items,
+    staleTime: 0,
+  });
+}
+
+/** Lets the product page paint at once from a product that came from none of the lists above. */
+export function rememberProduct(product: Product): void {
+  queryClient.setQueryData([...PRODUCT_LISTS, 'remembered'], [product], { updatedAt: 0 });
+}
