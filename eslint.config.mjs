@@ -6,7 +6,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const APP = ['app/**/*.{ts,tsx}', 'src/**/*.{ts,tsx}'];
-const WORDS_IN_PROPS = ['accessibilityLabel', 'accessibilityHint', 'aria-label', 'label', 'placeholder', 'title'];
+const WORDED_PROP = /(^l|L)abel$|^(accessibilityHint|aria-label|detail|hint|message|placeholder|(sub)?title)$/;
 
 export default defineConfig(
   globalIgnores(['dist', '.data', '.expo', 'ios', 'android', 'test-results', 'playwright-report', 'expo-env.d.ts']),
@@ -49,7 +49,11 @@ export default defineConfig(
     files: APP,
     plugins: { i18next },
     rules: {
-      'i18next/no-literal-string': ['error', { mode: 'jsx-only', 'jsx-attributes': { include: WORDS_IN_PROPS } }],
+      'i18next/no-literal-string': 'error',
+      'no-restricted-syntax': [
+        'error',
+        { selector: `JSXAttribute[name.name=${WORDED_PROP}] > Literal[value=/[a-z]{2}/]`, message: 'Use t().' },
+      ],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {

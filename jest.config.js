@@ -1,0 +1,22 @@
+/** The real routes under one of jest-expo's phone presets. */
+function project(platform) {
+  const preset = { ...require(`jest-expo/${platform}/jest-preset`) };
+  delete preset.watchPlugins;
+  return {
+    ...preset,
+    roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/core', '<rootDir>/tests/app'],
+    testMatch: ['<rootDir>/tests/app/**/*.test.ts?(x)'],
+    testEnvironment: '<rootDir>/tests/app/support/environment.js',
+    setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.ts'],
+  };
+}
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/tests/app/support/start-servers.js',
+  globalTeardown: '<rootDir>/tests/app/support/stop-servers.js',
+  maxWorkers: 2,
+  testTimeout: 120_000,
+  // The app keeps timers for as long as it runs, such as the cache's.
+  forceExit: true,
+};
