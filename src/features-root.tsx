@@ -1,4 +1,7 @@
+import { useCartSync } from '@/features/cart/use-cart-sync';
+
 /** Mounted once by the root layout. A feature lists here each hook that must always be running. */
 export function FeaturesRoot(): null {
+  useCartSync();
   return null;
 }

@@ -1,0 +1,43 @@
+import type { Product } from '@core/contract/catalogue';
+import { stockForSale } from '@core/rules/availability';
+import { CART_MAX_LINES } from '@core/rules/limits';
+import { useTranslation } from 'react-i18next';
+import { clearCart, qtyOf, setCartLine, useCart } from '@/state/cart';
+import { confirm } from '@/state/dialog';
+import { showToast } from '@/state/toast';
+
+/** Adds at once, without waiting for the server, or says why not. Resolves to whether the cart changed. */
+export function useAddToCart(): (product: Product, qty: number) => Promise<boolean> {
+  const { t } = useTranslation();
+
+  function refuse(reason: string): false {
+    showToast(reason, 'caution');
+    return false;
+  }
+
+  return async (product, qty) => {
+    const { items } = useCart.getState();
+    const inCart = qtyOf(items, product.id);
+    const stock = stockForSale(product);
+    if (stock === 0) return refuse(t('cart.line.soldOut'));
+    if (inCart + qty > stock) return refuse(t('cart.notAdded.stock', { stock, inCart }));
+
+    const otherStore = items.find((item) => item.storeId !== product.storeId)?.product.storeName;
+    if (otherStore !== undefined) {
+      const replace = await confirm({
+        title: t('cart.replace.title'),
+        message: t('cart.replace.onAdd', { current: otherStore, next: product.storeName }),
+        confirmLabel: t('cart.replace.confirm'),
+        cancelLabel: t('cart.replace.keep'),
+      });
+      if (!replace) return false;
+      clearCart();
+    } else if (inCart === 0 && items.length >= CART_MAX_LINES) {
+      return refuse(t('cart.notAdded.full'));
+    }
+
+    setCartLine(product, inCart + qty);
+    showToast(t('cart.added', { qty, name: product.name }));
+    return true;
+  };
+}
