@@ -1,1 +1,6 @@
-export { ScreenStack as default } from '@/components/ScreenStack';
+import type { ReactElement } from 'react';
+import { ScreenStack } from '@/components/ScreenStack';
+
+export default function AuthStack(): ReactElement {
+  return <ScreenStack />;
+}

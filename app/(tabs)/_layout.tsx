@@ -4,7 +4,7 @@ import { TabBar, TABS } from '@/components/TabBar';
 
 export default function TabsLayout(): ReactElement {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={`(${name})`} />
       ))}

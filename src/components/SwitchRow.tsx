@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
 import { useTheme } from '@/hooks/use-theme';
+import { themes } from '@/theme';
 import { RowContent, type RowContentProps } from './RowContent';
 
 interface SwitchRowProps extends Omit<RowContentProps, 'children' | 'value'> {
@@ -10,10 +11,13 @@ interface SwitchRowProps extends Omit<RowContentProps, 'children' | 'value'> {
   testID?: string;
 }
 
+// Light in both themes, like the systems' own switches.
+const THUMB = themes.light.colors.card;
+
 export function SwitchRow({ value, onChange, disabled, testID, ...content }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   // react-native-web has its own name for the thumb of a switch that is on.
-  const thumb = { thumbColor: colors.card, activeThumbColor: colors.card };
+  const thumb = { thumbColor: THUMB, activeThumbColor: THUMB };
   return (
     <RowContent {...content}>
       <Switch
