@@ -16,6 +16,16 @@ CREATE TABLE "addresses" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "device_secrets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sign_in_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"secret_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "device_secrets_signInId_kind_unique" UNIQUE("sign_in_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text,
@@ -33,6 +43,7 @@ CREATE TABLE "profiles" (
 CREATE TABLE "sign_ins" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
+	"rotations" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"last_used_at" timestamp (3) with time zone NOT NULL
 );
@@ -276,7 +287,60 @@ CREATE TABLE "test_processor_tokens" (
 	"behaviour" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "code_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"purpose" text NOT NULL,
+	"email" text NOT NULL,
+	"language" text NOT NULL,
+	"user_id" uuid,
+	"name" text,
+	"password_hash" text,
+	"code_hash" text,
+	"wrong_tries" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "code_passes" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"purpose" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "limit_counters" (
+	"subject_hash" text NOT NULL,
+	"name_hash" text NOT NULL,
+	"count" integer NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "limit_counters_subject_hash_name_hash_pk" PRIMARY KEY("subject_hash","name_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "mail_outbox" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "mail_outbox_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"recipient_hash" text NOT NULL,
+	"sealed_letter" text NOT NULL,
+	"attempt_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"tries" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "support_tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "support_tickets_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"order_id" uuid,
+	"subject" text NOT NULL,
+	"message" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"answer" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "support_tickets_position_unique" UNIQUE("position")
+);
+--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_secrets" ADD CONSTRAINT "device_secrets_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_secrets" ADD CONSTRAINT "device_secrets_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_changes" ADD CONSTRAINT "price_changes_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -295,7 +359,14 @@ ALTER TABLE "debts" ADD CONSTRAINT "debts_charge_id_charges_id_fk" FOREIGN KEY (
 ALTER TABLE "qr_codes" ADD CONSTRAINT "qr_codes_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "request_keys" ADD CONSTRAINT "request_keys_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_entries" ADD CONSTRAINT "wallet_entries_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "code_attempts" ADD CONSTRAINT "code_attempts_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "code_passes" ADD CONSTRAINT "code_passes_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_attempt_id_code_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."code_attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "device_secrets_user_id_index" ON "device_secrets" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "profiles_deletion_requested_at_index" ON "profiles" USING btree ("deletion_requested_at") WHERE "profiles"."deletion_requested_at" is not null;--> statement-breakpoint
+CREATE INDEX "profiles_deleted_at_index" ON "profiles" USING btree ("deleted_at") WHERE "profiles"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "categories_store_id_name_index" ON "categories" USING btree ("store_id","name");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_store_id_sku_index" ON "products" USING btree ("store_id","sku");--> statement-breakpoint
@@ -320,4 +391,13 @@ CREATE INDEX "qr_codes_user_id_index" ON "qr_codes" USING btree ("user_id");--> 
 CREATE INDEX "qr_codes_expires_at_index" ON "qr_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "wallet_entries_user_id_position_index" ON "wallet_entries" USING btree ("user_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "wallet_entries_order_id_type_index" ON "wallet_entries" USING btree ("order_id","type") WHERE "wallet_entries"."order_id" is not null;--> statement-breakpoint
-CREATE INDEX "test_processor_movements_reference_index" ON "test_processor_movements" USING btree ("reference");
+CREATE INDEX "test_processor_movements_reference_index" ON "test_processor_movements" USING btree ("reference");--> statement-breakpoint
+CREATE INDEX "code_attempts_email_index" ON "code_attempts" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "code_attempts_user_id_index" ON "code_attempts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "code_attempts_expires_at_index" ON "code_attempts" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "code_passes_user_id_index" ON "code_passes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "limit_counters_ends_at_index" ON "limit_counters" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "mail_outbox_due_at_index" ON "mail_outbox" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "mail_outbox_attempt_id_index" ON "mail_outbox" USING btree ("attempt_id");--> statement-breakpoint
+CREATE INDEX "support_tickets_user_id_position_index" ON "support_tickets" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "support_tickets_status_position_index" ON "support_tickets" USING btree ("status","position");
