@@ -1,10 +1,10 @@
-import type { Mode } from './migrate';
+import type { OpenMode } from './migrate';
 import type { Database } from './types';
 
 export interface DatabaseOptions {
   url?: string;
   dataDir?: string;
-  mode: Mode;
+  mode: OpenMode;
 }
 
 /** PostgreSQL at `url`, else the embedded database in `dataDir`, else one in memory. Migrated and ready. */

@@ -2,13 +2,13 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { OperatorError } from '../operator-error';
-import { migrateDatabase, type Mode } from './migrate';
+import { migrateDatabase, type OpenMode } from './migrate';
 import { createListener } from './postgres-listener';
 import type { Database } from './types';
 
 const POOL_SIZE = 10;
 
-export async function openPostgres(url: string, mode: Mode): Promise<Database> {
+export async function openPostgres(url: string, mode: OpenMode): Promise<Database> {
   const connection: pg.ClientConfig = {
     connectionString: url,
     application_name: 'store-delivery',
@@ -30,7 +30,7 @@ export async function openPostgres(url: string, mode: Mode): Promise<Database> {
   };
 }
 
-async function migrateUnderLock(connection: pg.ClientConfig, mode: Mode): Promise<void> {
+async function migrateUnderLock(connection: pg.ClientConfig, mode: OpenMode): Promise<void> {
   const client = new pg.Client(connection);
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot connect to the database at DATABASE_URL: ${error.message || error.code}`);
