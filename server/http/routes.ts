@@ -1,11 +1,23 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { createRouteBinder } from './bind-route';
+import { catalogueRoutes } from './routes/catalogue';
+import { pictureRoutes } from './routes/pictures';
+import { staffCatalogueRoutes } from './routes/staff-catalogue';
+import { authRoutes } from './routes/auth';
+import { accountRoutes } from './routes/account';
+import { addressRoutes } from './routes/addresses';
 import { demoRoutes } from './routes/demo';
 import { serverInfoRoutes } from './routes/server-info';
 
 export async function registerRoutes(app: FastifyInstance, ctx: Context): Promise<void> {
   const on = createRouteBinder(app, ctx);
   serverInfoRoutes(on, ctx);
+  catalogueRoutes(on, ctx);
+  staffCatalogueRoutes(on, ctx);
+  pictureRoutes(app, ctx);
+  authRoutes(on, ctx);
+  accountRoutes(on, ctx);
+  addressRoutes(on, ctx);
   demoRoutes(on, ctx);
 }

@@ -1,0 +1,30 @@
+import { type SQL, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { getTableConfig, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
+
+function writableColumns(table: PgTable): PgColumn[] {
+  return getTableConfig(table).columns.filter((column) => !column.generatedIdentity);
+}
+
+function nameOf(column: PgColumn): string {
+  return `"${toSnakeCase(column.name)}"`;
+}
+
+/**
+ * An INSERT that sends all its rows as one JSON parameter, which is many times quicker than a parameter for each value.
+ * Column defaults do not apply.
+ */
+export function insertRows<Table extends PgTable>(table: Table, rows: Table['$inferInsert'][]): SQL {
+  const columns = writableColumns(table);
+  const shape = columns.map((column) => `"${column.name}" ${column.getSQLType()}`);
+  return sql`insert into ${table} (${sql.raw(columns.map(nameOf).join())})
+    select * from json_to_recordset(${JSON.stringify(rows)}::text::json) as given(${sql.raw(shape.join())})`;
+}
+
+/** As `insertRows`, but a row whose `key` is taken replaces the one that is there. */
+export function upsertRows<Table extends PgTable>(table: Table, key: PgColumn[], rows: Table['$inferInsert'][]): SQL {
+  const others = writableColumns(table).filter((column) => !key.includes(column));
+  const changes = others.map(nameOf).map((name) => `${name} = excluded.${name}`);
+  return sql`${insertRows(table, rows)}
+    on conflict (${sql.raw(key.map(nameOf).join())}) do update set ${sql.raw(changes.join())}`;
+}

@@ -1,0 +1,53 @@
+import type { Product } from '../../../core/contract/catalogue';
+import { formatCents } from '../../../core/rules/money';
+import { unitPriceCents } from '../../../core/rules/pack-size';
+import { products, stores } from '../../db/schema/catalogue';
+import { thumbnailOf } from './picture-address';
+
+export type ProductRow = typeof products.$inferSelect;
+
+/** What a list needs of each product. Select it from `products` joined to `stores`. */
+export const cardColumns = {
+  id: products.id,
+  storeId: products.storeId,
+  storeName: stores.name,
+  categoryId: products.categoryId,
+  name: products.name,
+  brand: products.brand,
+  description: products.description,
+  unit: products.unit,
+  priceCents: products.priceCents,
+  packPer: products.packPer,
+  packMicros: products.packMicros,
+  stock: products.stock,
+  barcode: products.barcode,
+  imageUrls: products.imageUrls,
+  active: products.active,
+};
+export type CardRow = Pick<ProductRow, Exclude<keyof typeof cardColumns, 'storeName'>> & { storeName: string };
+
+function unitPriceOf({ priceCents, packPer: per, packMicros: micros }: CardRow): Product['unitPrice'] {
+  if (per === null || micros === null) return null;
+  const cents = unitPriceCents(priceCents, { per, micros });
+  return cents === null ? null : { amount: formatCents(cents), per };
+}
+
+export function presentProduct(row: CardRow): Product {
+  return {
+    id: row.id,
+    storeId: row.storeId,
+    storeName: row.storeName,
+    categoryId: row.categoryId,
+    name: row.name,
+    brand: row.brand,
+    description: row.description,
+    unit: row.unit,
+    costPrice: formatCents(row.priceCents),
+    unitPrice: unitPriceOf(row),
+    stock: row.stock,
+    barcode: row.barcode,
+    imageUrls: row.imageUrls,
+    thumbnailUrl: row.imageUrls[0] ? thumbnailOf(row.imageUrls[0]) : null,
+    active: row.active,
+  };
+}

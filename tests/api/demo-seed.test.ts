@@ -1,0 +1,23 @@
+import { beforeAll, expect, test } from 'vitest';
+import { demoStores } from '../../server/demo/data';
+import { seedDemo } from '../../server/demo/seed';
+import { useServer } from '../support/server';
+import { ok } from '../support/shop';
+
+const server = useServer();
+const get = (path) => ok(server.call(`GET ${path}`));
+
+beforeAll(async () => {
+  await Promise.all([seedDemo(server.ctx), seedDemo(server.ctx)]);
+  await seedDemo(server.ctx);
+});
+
+test('the demo has each store once, with pictures, price history and other stores', async () => {
+  const { items: stores } = await get('/stores?lat=52.3737&lng=4.8828');
+  expect(stores).toHaveLength(demoStores().length);
+  const [apples] = (await get(`/products?q=gala&storeId=${stores[0].id}`)).items;
+  const page = await get(`/products/${apples.id}`);
+  expect(page.priceHistory.length).toBeGreaterThan(1);
+  expect(page.otherStores.length).toBeGreaterThan(0);
+  expect((await server.app.inject(page.thumbnailUrl)).statusCode).toBe(200);
+});
