@@ -64,6 +64,7 @@ export const accountRoutes = {
     access: 'public',
     body: z.object({ attemptId: id }),
     ...MAILS_A_CODE,
+    refusals: ['code_expired', ...MAILS_A_CODE.refusals],
   },
   'POST /auth/login': {
     summary: 'Sign in',

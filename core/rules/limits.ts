@@ -8,6 +8,7 @@ export const PASSWORD_MAX_LENGTH = 128;
 export const NAME_MAX_LENGTH = 100;
 export const EMAIL_MAX_LENGTH = 254;
 
+export const ADDRESSES_MAX = 50;
 export const ADDRESS_TEXT_MAX_LENGTH = 200;
 export const TICKET_SUBJECT_MAX_LENGTH = 150;
 export const TICKET_MESSAGE_MAX_LENGTH = 5000;
@@ -28,3 +29,4 @@ export const TOP_UP_MAX_CENTS = 100_000;
 export const PAYMENT_RETRY_MINUTES = 15;
 export const UNPAID_ORDERS_MAX = 3;
 export const QR_LIFETIME_SECONDS = 300;
+export const SAVED_CARDS_MAX = 20;

@@ -6,13 +6,12 @@ import common from './common.json';
 import deletion from './deletion.json';
 import errors from './errors.json';
 import orders from './orders.json';
-import privacy from './privacy.json';
 import product from './product.json';
 import shop from './shop.json';
 import support from './support.json';
 import wallet from './wallet.json';
 
-/** The app's words. Mail, pages, FAQ and permission prompts stay out of its bundle. */
+/** The app's words. Mail, pages, the policy, FAQ and permission prompts stay out of its bundle. */
 export default {
   account,
   addresses,
@@ -22,7 +21,6 @@ export default {
   deletion,
   errors,
   orders,
-  privacy,
   product,
   shop,
   support,

@@ -1,0 +1,21 @@
+/** Markup that is safe to send. Only `html` makes it. */
+class Html {
+  constructor(readonly markup: string) {}
+}
+export type { Html };
+
+export type HtmlPart = Html | string | number | false | null | undefined | readonly HtmlPart[];
+
+function toMarkup(part: HtmlPart): string {
+  if (part instanceof Html) return part.markup;
+  if (Array.isArray(part)) return part.map(toMarkup).join('');
+  if (part === false || part === null || part === undefined) return '';
+  return String(part).replace(/[&<>"']/g, (character) => ESCAPES[character] ?? character);
+}
+
+const ESCAPES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
+
+/** A template tag that escapes every value, unless that value is itself made by this tag. */
+export function html(template: TemplateStringsArray, ...parts: HtmlPart[]): Html {
+  return new Html(template.map((markup, index) => markup + toMarkup(parts[index])).join(''));
+}

@@ -1,0 +1,39 @@
+import type { FastifyReply } from 'fastify';
+import { isRightToLeft, type Language } from '../../../core/rules/languages';
+import { type HtmlPart, html } from '../../html';
+import { APP_NAME } from '../../words';
+import { STYLE } from './style';
+
+export interface PageContent {
+  language: Language;
+  /** The page's heading, and its name in the browser. */
+  title: string;
+  body: HtmlPart;
+  head?: HtmlPart;
+  footer?: HtmlPart;
+  wide?: boolean;
+}
+
+export function sendPage(
+  reply: FastifyReply,
+  { language, title, body, head, footer, wide }: PageContent,
+): FastifyReply {
+  const page = html`<!doctype html>
+    <html lang="${language}" dir="${isRightToLeft(language) ? 'rtl' : 'ltr'}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${title} · ${APP_NAME}</title>
+        ${STYLE} ${head}
+      </head>
+      <body class="${wide && 'wide'}">
+        <header>${APP_NAME}</header>
+        <main>
+          <h1>${title}</h1>
+          ${body}
+        </main>
+        ${footer && html`<footer>${footer}</footer>`}
+      </body>
+    </html>`;
+  return reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(page.markup);
+}

@@ -1,0 +1,94 @@
+import { and, asc, eq, gt, isNotNull, isNull, lte, type SQL } from 'drizzle-orm';
+import { profiles } from '../../db/schema';
+import type { Db } from '../../db/types';
+import { Refusal } from '../../refusal';
+
+type ProfileRow = typeof profiles.$inferSelect;
+export type Shopper = ProfileRow & { email: string; passwordHash: string };
+export type NewShopper = Pick<Shopper, 'email' | 'name' | 'passwordHash' | 'language' | 'createdAt'>;
+export type ShopperChanges = Partial<Omit<Shopper, 'id' | 'createdAt' | 'deletedAt'>>;
+
+const BATCH_SIZE = 100;
+
+/** Only deletion clears the address and the password. */
+export function isLive(row: ProfileRow | undefined): row is Shopper {
+  return row !== undefined && row.deletedAt === null;
+}
+
+function live(row: ProfileRow | undefined): Shopper {
+  if (!isLive(row)) throw new Refusal('not_signed_in', 'This account has been deleted');
+  return row;
+}
+
+/** For jobs, which also finish the business of deleted shoppers. Undefined once the row has been purged. */
+export async function lockShopperEvenIfDeleted(tx: Db, userId: string): Promise<ProfileRow | undefined> {
+  const [row] = await tx.select().from(profiles).where(eq(profiles.id, userId)).for('update');
+  return row;
+}
+
+/** The first step of every transaction that moves a shopper's money or stores their data, and of their deletion. */
+export async function lockShopper(tx: Db, userId: string): Promise<Shopper> {
+  return live(await lockShopperEvenIfDeleted(tx, userId));
+}
+
+export async function lockShopperByEmail(tx: Db, email: string): Promise<Shopper | undefined> {
+  const [row] = await tx.select().from(profiles).where(eq(profiles.email, email)).for('update');
+  return isLive(row) ? row : undefined;
+}
+
+export async function readShopper(db: Db, userId: string): Promise<Shopper> {
+  const [row] = await db.select().from(profiles).where(eq(profiles.id, userId));
+  return live(row);
+}
+
+export async function findShopperByEmail(db: Db, email: string): Promise<Shopper | undefined> {
+  const [row] = await db.select().from(profiles).where(eq(profiles.email, email));
+  return isLive(row) ? row : undefined;
+}
+
+/** Undefined when the address is taken. */
+export async function createShopper(db: Db, shopper: NewShopper): Promise<Shopper | undefined> {
+  const [row] = await db.insert(profiles).values(shopper).onConflictDoNothing().returning();
+  return isLive(row) ? row : undefined;
+}
+
+export async function updateShopper(db: Db, userId: string, changes: ShopperChanges): Promise<Shopper> {
+  if (Object.values(changes).every((value) => value === undefined)) return readShopper(db, userId);
+  const isTheirs = and(eq(profiles.id, userId), isNull(profiles.deletedAt));
+  const [row] = await db.update(profiles).set(changes).where(isTheirs).returning();
+  return live(row);
+}
+
+export async function anonymiseShopper(tx: Db, userId: string, now: Date): Promise<void> {
+  const blank = { email: null, name: '', phone: null, passwordHash: null, language: 'en', theme: 'system' } as const;
+  await tx
+    .update(profiles)
+    .set({ ...blank, deletionRequestedAt: null, deletedAt: now })
+    .where(eq(profiles.id, userId));
+}
+
+export function awaitingDeletion(db: Db): AsyncGenerator<string> {
+  return idsWhere(db, isNotNull(profiles.deletionRequestedAt));
+}
+
+export function deletedBefore(db: Db, moment: Date): AsyncGenerator<string> {
+  return idsWhere(db, lte(profiles.deletedAt, moment));
+}
+
+async function* idsWhere(db: Db, condition: SQL): AsyncGenerator<string> {
+  let after: string | undefined;
+  do {
+    const rows = await db
+      .select({ id: profiles.id })
+      .from(profiles)
+      .where(and(condition, after === undefined ? undefined : gt(profiles.id, after)))
+      .orderBy(asc(profiles.id))
+      .limit(BATCH_SIZE);
+    yield* rows.map(({ id }) => id);
+    after = rows[BATCH_SIZE - 1]?.id;
+  } while (after);
+}
+
+export async function purgeShopper(tx: Db, userId: string): Promise<void> {
+  await tx.delete(profiles).where(eq(profiles.id, userId));
+}

@@ -1,0 +1,105 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { and, eq, inArray, lte, or } from 'drizzle-orm';
+import { CODE_LENGTH, CODE_LIFETIME_SECONDS, CODE_TRIES } from '../../../core/rules/limits';
+import { secondsAfter } from '../../adapters/clock';
+import type { Context } from '../../context';
+import { codeAttempts as attempts, codePasses } from '../../db/schema';
+import type { Db } from '../../db/types';
+import { Refusal } from '../../refusal';
+import { isSameHash, keyedHash } from '../../secrets';
+
+export type CodeAttempt = typeof attempts.$inferSelect;
+export type Purpose = CodeAttempt['purpose'];
+export type AttemptDraft = Omit<typeof attempts.$inferInsert, 'codeHash' | 'wrongTries' | 'expiresAt'>;
+
+/** How long after its code expired an attempt can still ask for a new one. */
+const ABANDONED_AFTER_SECONDS = 86_400;
+
+export function codeExpired(): Refusal {
+  return new Refusal('code_expired', 'The code has expired or has been used');
+}
+
+function codeLocked(): Refusal {
+  return new Refusal('code_locked', 'Too many wrong tries. Ask for a new code');
+}
+
+export function drawCode(): string {
+  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+}
+
+/** Starts an attempt, or gives one that has an id a fresh start. With a null code, every try will be wrong. */
+export async function saveAttempt(
+  tx: Db,
+  ctx: Context,
+  draft: AttemptDraft,
+  code: string | null,
+): Promise<CodeAttempt> {
+  const id = draft.id ?? randomUUID();
+  const row = {
+    ...draft,
+    id,
+    codeHash: code && keyedHash(ctx, 'code', id, code),
+    wrongTries: 0,
+    expiresAt: secondsAfter(ctx.clock.now(), CODE_LIFETIME_SECONDS),
+  };
+  const [attempt] = await tx
+    .insert(attempts)
+    .values(row)
+    .onConflictDoUpdate({ target: attempts.id, set: row })
+    .returning();
+  return attempt!;
+}
+
+export async function readAttempt(db: Db, id: string): Promise<CodeAttempt> {
+  const [attempt] = await db.select().from(attempts).where(eq(attempts.id, id));
+  if (!attempt) throw codeExpired();
+  return attempt;
+}
+
+export async function lockAttempt(tx: Db, id: string): Promise<CodeAttempt> {
+  const [attempt] = await tx.select().from(attempts).where(eq(attempts.id, id)).for('update');
+  if (!attempt) throw codeExpired();
+  return attempt;
+}
+
+export function requireOpen(attempt: CodeAttempt, now: Date): void {
+  if (attempt.wrongTries >= CODE_TRIES) throw codeLocked();
+  if (attempt.expiresAt <= now) throw codeExpired();
+}
+
+/** Uses up a right code. For a wrong one the refusal is returned, since throwing it would undo the count. */
+export async function judgeCode(tx: Db, ctx: Context, attempt: CodeAttempt, code: string): Promise<Refusal | null> {
+  if (isSameHash(keyedHash(ctx, 'code', attempt.id, code), attempt.codeHash ?? '')) {
+    await tx.delete(attempts).where(eq(attempts.id, attempt.id));
+    return null;
+  }
+  const wrongTries = attempt.wrongTries + 1;
+  await tx.update(attempts).set({ wrongTries }).where(eq(attempts.id, attempt.id));
+  const triesLeft = CODE_TRIES - wrongTries;
+  return triesLeft > 0 ? new Refusal('code_wrong', 'The code is wrong', { triesLeft }) : codeLocked();
+}
+
+/** Makes an account's open codes and passes useless, without showing a stranger who asked for one that it exists. */
+export async function voidCodes(tx: Db, userId: string): Promise<void> {
+  const isTheirs = eq(attempts.userId, userId);
+  await tx.delete(attempts).where(and(isTheirs, inArray(attempts.purpose, SIGNED_IN_PURPOSES)));
+  await tx.update(attempts).set({ userId: null, codeHash: null }).where(isTheirs);
+  await tx.delete(codePasses).where(eq(codePasses.userId, userId));
+}
+
+export const SIGNED_IN_PURPOSES: Purpose[] = ['emailChange', 'deletion'];
+
+export function listAttempts(db: Db, userId: string): Promise<Pick<CodeAttempt, 'purpose' | 'email' | 'expiresAt'>[]> {
+  const { purpose, email, expiresAt } = attempts;
+  return db.select({ purpose, email, expiresAt }).from(attempts).where(eq(attempts.userId, userId));
+}
+
+export async function eraseCodes(tx: Db, userId: string, email: string): Promise<void> {
+  await tx.delete(attempts).where(or(eq(attempts.userId, userId), eq(attempts.email, email)));
+  await tx.delete(codePasses).where(eq(codePasses.userId, userId));
+}
+
+export async function purgeCodes(db: Db, now: Date): Promise<void> {
+  await db.delete(attempts).where(lte(attempts.expiresAt, secondsAfter(now, -ABANDONED_AFTER_SECONDS)));
+  await db.delete(codePasses).where(lte(codePasses.expiresAt, now));
+}

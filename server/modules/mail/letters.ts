@@ -1,0 +1,72 @@
+import { isRightToLeft, type Language } from '../../../core/rules/languages';
+import { CODE_LIFETIME_SECONDS } from '../../../core/rules/limits';
+import type { Money } from '../../../core/rules/money';
+import type { Mail } from '../../adapters/mailer';
+import type { Deployment } from '../../context';
+import { type Html, html } from '../../html';
+import { APP_NAME, formatMoney, translator } from '../../words';
+
+/** A mail before it has words. `kind` names its entry in mail.json. */
+export interface Letter {
+  kind:
+    | 'signUp'
+    | 'alreadyRegistered'
+    | 'reset'
+    | 'emailChange'
+    | 'addressTaken'
+    | 'deletion'
+    | 'emailChanged'
+    | 'passwordChanged'
+    | 'deleted';
+  to: string;
+  language: Language;
+  /** Only from an account, to its own address: a stranger must not get words of their choice into someone's inbox. */
+  name?: string;
+  code?: string;
+  payouts?: { reference: string; amount: Money }[];
+}
+
+function paragraph(text: string): Html {
+  return html`<p style="margin:0 0 16px">${text}</p>`;
+}
+
+export function writeMail(deployment: Deployment, { kind, to, language, name, code, payouts = [] }: Letter): Mail {
+  const t = translator(deployment, language);
+  const subject = t(`mail:${kind}.subject`);
+  const opening = [name ? t('mail:greetingByName', { name }) : t('mail:greeting'), t(`mail:${kind}.lead`)];
+  const closing = [
+    ...(code ? [t('mail:codeRules', { minutes: CODE_LIFETIME_SECONDS / 60 })] : []),
+    ...payouts.map(({ reference, amount }) =>
+      t('mail:payout', { reference, amount: formatMoney(deployment, language, amount) }),
+    ),
+    ...(payouts.length > 0 ? [t('mail:payoutHelp')] : []),
+    t(`mail:${kind}.note`),
+  ];
+  const footer = t('mail:footer');
+  const direction = isRightToLeft(language) ? 'rtl' : 'ltr';
+  // Mail programs drop style sheets and the attributes of <html>, so both are repeated inline.
+  const page = html`<!doctype html>
+    <html lang="${language}" dir="${direction}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${subject}</title>
+      </head>
+      <body style="margin:0;padding:16px;background:#f6d09f">
+        <div
+          lang="${language}"
+          dir="${direction}"
+          style="max-width:480px;margin:0 auto;padding:24px;border-radius:24px;background:#fff8ef;color:#65372e;font:16px/1.5 system-ui,sans-serif;overflow-wrap:anywhere"
+        >
+          <p style="margin:0 0 8px;font-weight:800;color:#943f2e">${APP_NAME}</p>
+          <h1 style="margin:0 0 16px;font-size:22px;line-height:1.3">${subject}</h1>
+          ${opening.map(paragraph)}
+          ${code && html`<p dir="ltr" style="margin:0 0 16px;padding:16px;border-radius:16px;background:#f9e6d2;font:700 32px/1 monospace;letter-spacing:6px;text-align:center;user-select:all">${code}</p>`}
+          ${closing.map(paragraph)}
+          <p style="margin:24px 0 0;font-size:14px;color:#84452b">${footer}</p>
+        </div>
+      </body>
+    </html>`;
+  const text = [...opening, ...(code ? [code] : []), ...closing, footer].join('\n\n');
+  return { to, subject, text, html: page.markup };
+}

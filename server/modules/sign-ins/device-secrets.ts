@@ -1,0 +1,60 @@
+// A device keeps its secret behind biometrics or a PIN. It counts only with its own sign-in, and ends with it.
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { deviceSecrets } from '../../db/schema';
+import type { Db } from '../../db/types';
+import { found, Refusal } from '../../refusal';
+import { keyedHash, randomToken } from '../../secrets';
+import type { SignIn } from './access-tokens';
+
+type Row = typeof deviceSecrets.$inferSelect;
+export type DeviceSecretKind = Row['kind'];
+
+/** Replaces the sign-in's earlier secret of that kind. */
+export async function createDeviceSecret(
+  tx: Db,
+  ctx: Context,
+  { userId, signInId }: SignIn,
+  kind: DeviceSecretKind,
+): Promise<{ id: string; deviceSecret: string }> {
+  const deviceSecret = randomToken();
+  await tx.delete(deviceSecrets).where(and(eq(deviceSecrets.signInId, signInId), eq(deviceSecrets.kind, kind)));
+  const secretHash = keyedHash(ctx, 'device-secret', deviceSecret);
+  const [row] = await tx
+    .insert(deviceSecrets)
+    .values({ userId, signInId, kind, secretHash, createdAt: ctx.clock.now() })
+    .returning();
+  return { id: row!.id, deviceSecret };
+}
+
+export async function requireDeviceSecret(
+  db: Db,
+  ctx: Context,
+  signInId: string,
+  deviceSecret: string,
+  kinds: DeviceSecretKind[],
+): Promise<void> {
+  const secretHash = keyedHash(ctx, 'device-secret', deviceSecret);
+  const [row] = await db
+    .select()
+    .from(deviceSecrets)
+    .where(and(eq(deviceSecrets.signInId, signInId), eq(deviceSecrets.secretHash, secretHash)));
+  if (!row || !kinds.includes(row.kind)) throw new Refusal('proof_refused', 'The device secret is not valid for this');
+}
+
+export function listDeviceSecrets(db: Db, userId: string): Promise<Pick<Row, 'kind' | 'createdAt'>[]> {
+  const { kind, createdAt } = deviceSecrets;
+  return db.select({ kind, createdAt }).from(deviceSecrets).where(eq(deviceSecrets.userId, userId));
+}
+
+export async function revokeDeviceSecret(db: Db, userId: string, id: string): Promise<void> {
+  const [row] = await db
+    .delete(deviceSecrets)
+    .where(and(eq(deviceSecrets.userId, userId), eq(deviceSecrets.id, id)))
+    .returning();
+  found(row, 'device secret');
+}
+
+export async function revokeAllDeviceSecrets(tx: Db, userId: string): Promise<void> {
+  await tx.delete(deviceSecrets).where(eq(deviceSecrets.userId, userId));
+}

@@ -1,0 +1,93 @@
+import { and, eq, gt, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
+import { secondsAfter } from '../../adapters/clock';
+import type { Context } from '../../context';
+import { signIns } from '../../db/schema';
+import type { Db } from '../../db/types';
+import { Refusal } from '../../refusal';
+import { isSameHash, keyedHash } from '../../secrets';
+import { issueAccessToken, type SignIn } from './access-tokens';
+
+/** The NOTIFY channel that names a shopper, once one or more of their sign-ins has ended. */
+export const SIGN_INS_ENDED = 'sign_ins_ended';
+export const IDLE_LIMIT_SECONDS = 30 * 86_400;
+
+export interface TokenPair {
+  accessToken: string;
+  refreshToken: string;
+}
+
+type SignInRow = typeof signIns.$inferSelect;
+
+function refreshTokenFor(ctx: Context, id: string, rotations: number): string {
+  return `${id}.${rotations}.${keyedHash(ctx, 'refresh-token', id, String(rotations))}`;
+}
+
+/** Null unless we issued the token. It may have been replaced since. */
+export function readRefreshToken(ctx: Context, token: string): { signInId: string; rotations: number } | null {
+  const [signInId = '', count] = token.split('.');
+  const rotations = Number(count);
+  return isSameHash(token, refreshTokenFor(ctx, signInId, rotations)) ? { signInId, rotations } : null;
+}
+
+async function tokensFor(ctx: Context, { id, userId, rotations }: SignInRow): Promise<TokenPair> {
+  const accessToken = await issueAccessToken(ctx, { userId, signInId: id });
+  return { accessToken, refreshToken: refreshTokenFor(ctx, id, rotations) };
+}
+
+export async function startSignIn(tx: Db, ctx: Context, userId: string): Promise<TokenPair> {
+  const now = ctx.clock.now();
+  const [row] = await tx.insert(signIns).values({ userId, createdAt: now, lastUsedAt: now }).returning();
+  return tokensFor(ctx, row!);
+}
+
+/** The token just replaced gives the same successor again, in case a reply was lost. An older one has been copied. */
+export async function refreshSignIn(ctx: Context, refreshToken: string): Promise<TokenPair> {
+  const token = readRefreshToken(ctx, refreshToken);
+  if (token) {
+    const now = ctx.clock.now();
+    const [row] = await ctx.db
+      .update(signIns)
+      .set({ rotations: token.rotations + 1, lastUsedAt: now })
+      .where(
+        and(
+          eq(signIns.id, token.signInId),
+          inArray(signIns.rotations, [token.rotations, token.rotations + 1]),
+          gt(signIns.lastUsedAt, secondsAfter(now, -IDLE_LIMIT_SECONDS)),
+        ),
+      )
+      .returning();
+    if (row) return tokensFor(ctx, row);
+    await endSignIn(ctx.db, token.signInId);
+  }
+  throw new Refusal('not_signed_in', 'The refresh token is missing, expired or revoked');
+}
+
+async function endWhere(db: Db, condition: SQL | undefined): Promise<void> {
+  const [ended] = await db.delete(signIns).where(condition).returning({ userId: signIns.userId });
+  if (ended) await db.execute(sql`select pg_notify(${SIGN_INS_ENDED}, ${ended.userId})`);
+}
+
+export function endSignIn(db: Db, signInId: string): Promise<void> {
+  return endWhere(db, eq(signIns.id, signInId));
+}
+
+export function endAllSignIns(tx: Db, userId: string): Promise<void> {
+  return endWhere(tx, eq(signIns.userId, userId));
+}
+
+export function endOtherSignIns(tx: Db, { userId, signInId }: SignIn): Promise<void> {
+  return endWhere(tx, and(eq(signIns.userId, userId), ne(signIns.id, signInId)));
+}
+
+export async function isSignInLive(db: Db, signInId: string): Promise<boolean> {
+  return (await db.$count(signIns, eq(signIns.id, signInId))) > 0;
+}
+
+export function listSignIns(db: Db, userId: string): Promise<Pick<SignInRow, 'createdAt' | 'lastUsedAt'>[]> {
+  const { createdAt, lastUsedAt } = signIns;
+  return db.select({ createdAt, lastUsedAt }).from(signIns).where(eq(signIns.userId, userId)).orderBy(createdAt);
+}
+
+export async function purgeIdleSignIns(db: Db, now: Date): Promise<void> {
+  await db.delete(signIns).where(lte(signIns.lastUsedAt, secondsAfter(now, -IDLE_LIMIT_SECONDS)));
+}
