@@ -32,7 +32,7 @@ const SPELLINGS: [PackUnit, string][] = [
     { per: 'each', micros: 1_000_000 },
     'pc pcs piece pieces each ea ct count pack -pack pk unit units eggs rolls sheets blatt bags sachets capsules tablets ' +
       'st stk stück stueck stuk stuks pièce pièces pz pezzi ud uds un unidad unidades szt adet ' +
-      'ko kom komad komada шт قطعة قطع حبة नग 个 יחידה יחידות',
+      "ko kom komad komada шт قطعة قطع حبة नग 个 יחידה יחידות יח'",
   ],
   [{ per: 'each', micros: 12_000_000 }, 'dozen'],
 ];

@@ -3,7 +3,14 @@ import type { StaffProduct } from '../../../core/contract/staff-catalogue';
 import { PRODUCT_BATCH_MAX_ITEMS } from '../../../core/rules/limits';
 import { OperatorError } from '../../operator-error';
 import { everyItem } from '../pages';
-import type { StaffClient } from '../staff-client';
+import { type StaffClient, StaffRefusal } from '../staff-client';
+
+export async function requireStore(client: StaffClient, id: string): Promise<void> {
+  await client.call('GET /stores/:id', { params: { id } }).catch((error: unknown) => {
+    const isMissing = error instanceof StaffRefusal && error.code === 'not_found';
+    throw isMissing ? new OperatorError(`No store has the id ${id}. \`stores list\` shows them all.`) : error;
+  });
+}
 
 export function storedProducts(client: StaffClient, id: string): AsyncGenerator<StaffProduct> {
   return everyItem((cursor) =>

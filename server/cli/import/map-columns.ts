@@ -5,10 +5,10 @@ import { quote } from './table';
 
 /** The operator's own headings by field. An empty list leaves the field out. */
 export type Mapping = Partial<Record<Field, string[]>>;
-/** Column positions by field. The cells of several columns are joined with a space. */
+/** Column positions by field. Several columns are joined with a space, but for a price the first filled one counts. */
 export type Columns = Partial<Record<Field, number[]>>;
 
-const JOINABLE_FIELDS: Field[] = ['name', 'unit'];
+const REPEATABLE_FIELDS: Field[] = ['name', 'unit', 'costPrice'];
 const USUAL = FIELDS.map((field) => ({ field, keys: USUAL_HEADINGS[field].split(',').map(fold) }));
 const USUAL_KEYS = new Set(USUAL.flatMap(({ keys }) => keys));
 
@@ -19,7 +19,7 @@ export function readMapping(pairs: string[]): Mapping {
     const [, name = '', heading = ''] = /^([^=]+)=(.*)$/s.exec(pair) ?? [];
     const field = FIELDS.find((known) => fold(known) === fold(name));
     if (!field) throw new OperatorError(`--map ${quote(pair)} must be field=Heading. Fields: ${FIELDS.join(', ')}.`);
-    if (mapping[field] && !JOINABLE_FIELDS.includes(field)) throw new OperatorError(`--map names ${field} twice.`);
+    if (mapping[field] && !REPEATABLE_FIELDS.includes(field)) throw new OperatorError(`--map names ${field} twice.`);
     mapping[field] = [...(mapping[field] ?? []), heading.trim()].filter(Boolean);
   }
   return mapping;

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Nutrition } from '../../../core/contract/catalogue';
 import type { StaffProduct, StaffProductInput } from '../../../core/contract/staff-catalogue';
 import { parsePackSize } from '../../../core/rules/pack-size';
-import { fold } from './headings';
+import { categoryKey } from './categories';
 import { missingColumn } from './map-columns';
 import { shortestForm } from './read-codes';
 import { NUTRIENTS } from './read-food-facts';
@@ -82,7 +82,7 @@ function hasBarcodes({ barcode, otherBarcodes }: StaffProduct, barcodes: string[
 function changeOf(stored: StaffProduct, input: StaffProductInput): Change | null {
   const differs = (field: ProductField): boolean =>
     field === 'category'
-      ? fold(stored.category) !== fold(input.category!)
+      ? categoryKey(stored.category) !== categoryKey(input.category!)
       : !isDeepStrictEqual(stored[field], input[field]);
   const fields = (Object.keys(input) as ProductField[]).filter(differs);
   if (fields.length === 0) return null;

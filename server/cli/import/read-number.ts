@@ -21,7 +21,7 @@ const FORMS: Record<DecimalMark, RegExp> = {
 const EXPONENT = /^\d(?:[.,]\d+)?e[+-]\d{1,2}$/i;
 
 export function isCurrency(word: string): boolean {
-  return CURRENCY_WORDS.has(word.toLowerCase()) || (/^[A-Z]{0,2}\p{Sc}$/u.test(word) && word !== '¢');
+  return CURRENCY_WORDS.has(word.toLowerCase()) || (/^[A-Z]{0,2}\p{Sc}([A-Z]{2})?$/u.test(word) && word !== '¢');
 }
 
 /** The decimal mark that a column's own figures prove, if they all agree. */

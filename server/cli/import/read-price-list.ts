@@ -1,3 +1,4 @@
+import { unifyCategories } from './categories';
 import { type Field, FIELDS } from './headings';
 import { mapColumns } from './map-columns';
 import { type Merged, mergeRepeats } from './merge-repeats';
@@ -27,6 +28,7 @@ export async function readPriceList(file: string, options: TableOptions & RowOpt
   }
 
   const { entries, refused, warnings } = readRows(table, columns, options);
+  unifyCategories(entries);
   const merged = mergeRepeats(entries, names.costPrice ?? null);
   return { ...merged, refused: refused.concat(merged.refused), warnings, headings, columns: names };
 }

@@ -4,7 +4,17 @@ import { type CellValues, type DecimalMarks, readCell } from './read-cells';
 import { shortestForm } from './read-codes';
 import { type DecimalMark, decimalMarkOf } from './read-number';
 import { shapeCheck } from './row-shape';
-import { type Cell, columnName, isBlank, quote, type Row, type RowProblem, type Table, Unreadable } from './table';
+import {
+  type Cell,
+  columnName,
+  isBlank,
+  quote,
+  type Row,
+  type RowProblem,
+  type Table,
+  textOf,
+  Unreadable,
+} from './table';
 
 /** What may serve as a SKU from the barcode column, though it is no barcode. Words such as "n/a" may not. */
 const STORE_CODE = /^(?=.*\d)[\w-]{1,50}$/;
@@ -31,19 +41,19 @@ export interface ReadRows {
 
 export function readRows(table: Table, columns: Columns, options: RowOptions): ReadRows {
   const result: ReadRows = { entries: [], refused: [], warnings: [] };
-  const checkShape = shapeCheck(table, columns);
+  const checkShape = shapeCheck(table);
   const marks = decimalMarks(table, columns, options.decimal);
   const fields = Object.keys(columns) as Field[];
   const problem = (row: Row, field: Field, cause: string): RowProblem => ({
     row: row.number,
-    column: columnName(table.headings, columns[field]![0]!),
+    column: columnName(table.headings, columnsFor(row, field, columns)[0]!),
     cause,
   });
 
   function readRow(row: Row): Entry | RowProblem {
     const read: CellValues = options.stock === undefined ? {} : { stock: options.stock };
     for (const field of fields) {
-      const cell = cellOf(row, columns[field]);
+      const cell = cellOf(row, field, columns);
       if (isBlank(cell) && field === 'costPrice') return problem(row, field, 'the price is blank.');
       if (isBlank(cell)) continue;
       const value = readCell(field, cell, marks);
@@ -69,14 +79,22 @@ export function readRows(table: Table, columns: Columns, options: RowOptions): R
   return result;
 }
 
-function cellOf({ cells }: Row, columns: number[] = []): Cell {
-  return columns.length === 1 ? (cells[columns[0]!] ?? '') : columns.map((column) => cells[column]).join(' ');
+function cellOf(row: Row, field: Field, columns: Columns): Cell {
+  const cells = columnsFor(row, field, columns).map((column) => row.cells[column] ?? '');
+  return cells.length === 1 ? cells[0]! : cells.join(' ');
+}
+
+/** Some lists move a price on offer to another column, and leave a blank or a zero in the usual one. */
+function columnsFor({ cells }: Row, field: Field, columns: Columns): number[] {
+  const all = columns[field] ?? [];
+  if (field !== 'costPrice' || all.length < 2) return all;
+  return [all.find((column) => !/^[0.,]*$/.test(textOf(cells[column]))) ?? all[0]!];
 }
 
 /** Stock figures seldom show a decimal mark, so the prices beside them settle it. */
 function decimalMarks({ rows }: Table, columns: Columns, given: DecimalMark | undefined): DecimalMarks {
   const markOf = (field: Field): DecimalMark | null =>
-    given ?? (columns[field] ? decimalMarkOf(rows.map((row) => cellOf(row, columns[field]))) : null);
+    given ?? (columns[field] ? decimalMarkOf(rows.map((row) => cellOf(row, field, columns))) : null);
   const price = markOf('costPrice');
   return { price, stock: markOf('stock') ?? price };
 }

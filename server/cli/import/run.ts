@@ -1,6 +1,6 @@
 import { OperatorError } from '../../operator-error';
 import { createStaffClient, print } from '../staff-client';
-import { sendInBatches, storedProducts } from './batches';
+import { requireStore, sendInBatches, storedProducts } from './batches';
 import type { ImportOptions } from './command';
 import { readMapping } from './map-columns';
 import { planImport } from './plan';
@@ -13,6 +13,7 @@ const BATCH_SIZE = 400;
 export async function runImport(file: string, options: ImportOptions): Promise<void> {
   const mapping = readMapping(options.map ?? []);
   const client = createStaffClient(options);
+  await requireStore(client, options.store);
   const params = { id: options.store };
 
   const list = await readPriceList(file, { ...options, mapping });

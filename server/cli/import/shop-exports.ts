@@ -38,7 +38,7 @@ export async function flattenShopExport({ table, columns }: Sheet): Promise<Shee
   });
   for (const row of rows) {
     rewrite(row, shopColumns.description, (html) => htmlToText(html.replaceAll('\\n', '\n')));
-    rewrite(row, shopColumns.category, (paths) => narrowestCategory(paths || at(row, 'productcategory'), !handle));
+    rewrite(row, shopColumns.category, (paths) => narrowestCategory(paths, !handle));
   }
   return { table: { ...table, rows }, columns: shopColumns };
 }
@@ -55,6 +55,7 @@ function shopifyVariants({ table, columns }: Sheet, at: CellText, handle: string
 
     const variant = inherit(row, first, columns);
     rewrite(variant, columns.name, (title) => title && [title, ...options].join(', '));
+    rewrite(variant, columns.category, (type) => type || at(first ?? row, 'productcategory'));
     return [variant];
   });
 }

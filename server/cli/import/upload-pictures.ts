@@ -3,7 +3,7 @@ import { join, parse } from 'node:path';
 import { OperatorError } from '../../operator-error';
 import type { PictureOptions } from '../pictures';
 import { createStaffClient, print, type StaffClient, StaffRefusal } from '../staff-client';
-import { sendInBatches, storedProducts } from './batches';
+import { requireStore, sendInBatches, storedProducts } from './batches';
 import { shortestForm } from './read-codes';
 import { readBytes } from './read-file';
 
@@ -18,6 +18,7 @@ interface Gallery {
 
 export async function uploadPictures(paths: string[], options: PictureOptions): Promise<void> {
   const client = createStaffClient(options);
+  await requireStore(client, options.store);
   const files = (await Promise.all(paths.map(picturesAt))).flat();
   if (files.length === 0) throw new OperatorError('No JPEG, PNG, WebP, AVIF, GIF or TIFF files are there.');
 
