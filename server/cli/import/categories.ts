@@ -1,19 +1,24 @@
-import type { Entry } from './read-rows';
+interface Categorised {
+  category?: string;
+}
 
 /** "Dairy", "DAIRY" and "Dairy." are one shelf. */
 export function categoryKey(name: string): string {
   return name.normalize('NFKC').toLowerCase().replace(/\.$/, '');
 }
 
-/** Gives each category the spelling that most of its rows use. */
-export function unifyCategories(entries: Entry[]): void {
+/** Gives each category the spelling that most of its products use. */
+export function unifyCategories(products: Categorised[]): void {
   const uses = new Map<string, number>();
-  for (const { values } of entries) {
-    if (values.category) uses.set(values.category, (uses.get(values.category) ?? 0) + 1);
-  }
+  for (const { category } of products) if (category) uses.set(category, (uses.get(category) ?? 0) + 1);
   const commonestFirst = [...uses].sort((one, other) => other[1] - one[1]).map(([name]) => name);
-  const spellings = new Map(commonestFirst.reverse().map((name) => [categoryKey(name), name]));
-  for (const { values } of entries) {
-    if (values.category) values.category = spellings.get(categoryKey(values.category));
+  respellCategories(products, commonestFirst);
+}
+
+/** Where a category is among `names`, it takes the first such spelling. */
+export function respellCategories(products: Categorised[], names: string[]): void {
+  const spellings = new Map(names.toReversed().map((name) => [categoryKey(name), name]));
+  for (const product of products) {
+    if (product.category) product.category = spellings.get(categoryKey(product.category)) ?? product.category;
   }
 }

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Nutrition } from '../../../core/contract/catalogue';
 import type { StaffProduct, StaffProductInput } from '../../../core/contract/staff-catalogue';
 import { parsePackSize } from '../../../core/rules/pack-size';
-import { categoryKey } from './categories';
+import { categoryKey, respellCategories } from './categories';
 import { missingColumn } from './map-columns';
 import { shortestForm } from './read-codes';
 import { NUTRIENTS } from './read-food-facts';
@@ -29,8 +29,10 @@ export interface Plan {
 export async function planImport(list: PriceList, stored: AsyncIterable<StaffProduct>): Promise<Plan> {
   const plan: Plan = { added: [], changed: [], unchanged: 0, refused: [...list.refused] };
   const unknown = new Map(list.products);
+  const categories = new Set<string>();
 
   for await (const product of stored) {
+    categories.add(product.category);
     const entry = unknown.get(product.sku);
     if (!entry) continue;
     unknown.delete(product.sku);
@@ -50,8 +52,13 @@ export async function planImport(list: PriceList, stored: AsyncIterable<StaffPro
       plan.refused.push({ row: entry.row, column: list.columns[lacking] ?? null, cause });
     } else plan.added.push(toInput(entry));
   }
+  respellCategories(inputsOf(plan), [...categories]);
   plan.refused.sort((one, other) => one.row - other.row);
   return plan;
+}
+
+export function inputsOf({ added, changed }: Plan): StaffProductInput[] {
+  return added.concat(changed.map(({ to }) => to));
 }
 
 function toInput({ sku, barcodes, values }: Entry, stored?: StaffProduct): StaffProductInput {

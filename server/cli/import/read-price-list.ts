@@ -28,7 +28,7 @@ export async function readPriceList(file: string, options: TableOptions & RowOpt
   }
 
   const { entries, refused, warnings } = readRows(table, columns, options);
-  unifyCategories(entries);
+  unifyCategories(entries.map(({ values }) => values));
   const merged = mergeRepeats(entries, names.costPrice ?? null);
   return { ...merged, refused: refused.concat(merged.refused), warnings, headings, columns: names };
 }

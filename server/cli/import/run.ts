@@ -3,7 +3,7 @@ import { createStaffClient, print } from '../staff-client';
 import { requireStore, sendInBatches, storedProducts } from './batches';
 import type { ImportOptions } from './command';
 import { readMapping } from './map-columns';
-import { planImport } from './plan';
+import { inputsOf, planImport } from './plan';
 import { readPriceList } from './read-price-list';
 import { buildReport, describeReport, stopAtBadRows } from './report';
 
@@ -24,7 +24,7 @@ export async function runImport(file: string, options: ImportOptions): Promise<v
   const stopped = everyRowIsBad || (plan.refused.length > 0 && !options.skipBadRows);
   const written = !dryRun && !stopped;
   if (written) {
-    await sendInBatches(plan.added.concat(plan.changed.map(({ to }) => to)), BATCH_SIZE, (items) =>
+    await sendInBatches(inputsOf(plan), BATCH_SIZE, (items) =>
       client.call('POST /staff/stores/:id/products', { params, body: { items } }),
     );
   }
