@@ -1,0 +1,107 @@
+import type { CartItem } from '@core/contract/cart';
+import { stockForSale } from '@core/rules/availability';
+import { formatCents, toCents } from '@core/rules/money';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { onServer } from '@/api/server-address';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { Picture } from '@/components/Picture';
+import { Stepper } from '@/components/Stepper';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useFormat } from '@/hooks/use-format';
+import { usePackText } from '@/hooks/use-pack-text';
+import { rememberProduct } from '@/queries/products';
+import { setCartLine } from '@/state/cart';
+import { showToast } from '@/state/toast';
+import { radius, spacing } from '@/theme';
+import { itemTotalCents } from './cart-totals';
+
+export function CartLine({ item }: { item: CartItem }): ReactElement {
+  const { product, qty, priceSnapshot } = item;
+  const { name } = product;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const pack = usePackText(product);
+  const stock = stockForSale(product);
+  const shortStock = stock === 0 ? t('cart.line.soldOut') : t('cart.line.shortStock', { stock });
+
+  function open(): void {
+    rememberProduct(product);
+    router.push(`/product/${product.id}`);
+  }
+
+  function remove(): void {
+    setCartLine(product, 0);
+    showToast(t('cart.line.removed', { name }), 'info');
+  }
+
+  return (
+    <Card style={styles.card} testID="cart-line">
+      <View style={styles.top}>
+        <Touchable onPress={open} style={styles.product} testID="cart-line-open">
+          <Picture uri={onServer(product.thumbnailUrl)} style={styles.picture} />
+          <View style={styles.words}>
+            <Text weight="bold" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="secondary" tone="muted" testID="cart-line-pack">
+              {pack.line}
+            </Text>
+          </View>
+        </Touchable>
+        <IconButton
+          variant="plain"
+          icon="trash-outline"
+          label={t('cart.line.remove', { name })}
+          onPress={remove}
+          testID="cart-line-remove"
+        />
+      </View>
+      {toCents(priceSnapshot) !== toCents(product.costPrice) && (
+        <Notice
+          tone="caution"
+          message={t('cart.line.priceChanged', {
+            was: format.money(priceSnapshot),
+            now: format.money(product.costPrice),
+          })}
+        />
+      )}
+      {qty > stock && <Notice tone={stock === 0 ? 'danger' : 'caution'} message={shortStock} />}
+      {stock > 0 && (
+        <View style={styles.bottom}>
+          <Stepper
+            label={t('cart.line.quantity', { name })}
+            value={qty}
+            max={stock}
+            onChange={(wanted) => setCartLine(product, wanted, priceSnapshot)}
+            onOverMax={() => showToast(shortStock, 'caution')}
+            testID="cart-line-qty"
+          />
+          <Text variant="heading" testID="cart-line-total">
+            {format.money(formatCents(itemTotalCents(item)))}
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.md, padding: spacing.md },
+  top: { flexDirection: 'row', alignItems: 'flex-start' },
+  product: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  picture: { width: 64, height: 64, padding: spacing.xs, borderRadius: radius.input },
+  words: { flex: 1 },
+  bottom: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingEnd: spacing.sm,
+  },
+});

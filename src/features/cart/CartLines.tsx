@@ -1,0 +1,58 @@
+import type { CartItem } from '@core/contract/cart';
+import { formatCents } from '@core/rules/money';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AmountRow } from '@/components/AmountRow';
+import { Card } from '@/components/Card';
+import { PullToRefresh } from '@/components/PullToRefresh';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/use-format';
+import { syncCart } from '@/state/cart-sync';
+import { spacing } from '@/theme';
+import { subtotalCents } from './cart-totals';
+import { CartLine } from './CartLine';
+
+export function CartLines({ items, first }: { items: CartItem[]; first: CartItem }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.productId}
+      renderItem={({ item }) => <CartLine item={item} />}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<PullToRefresh onRefresh={syncCart} />}
+      contentContainerStyle={styles.list}
+      ListHeaderComponentStyle={styles.store}
+      ListHeaderComponent={
+        <RowGroup>
+          <Row
+            icon="storefront-outline"
+            label={first.product.storeName}
+            detail={t('cart.keepShopping')}
+            onPress={() => router.push(`/store/${first.storeId}`)}
+            testID="cart-store"
+          />
+        </RowGroup>
+      }
+      ListFooterComponent={
+        <Card testID="cart-summary">
+          <AmountRow strong label={t('cart.subtotal')} value={format.money(formatCents(subtotalCents(items)))} />
+          <Text variant="secondary" tone="muted">
+            {t('cart.feeNote')}
+          </Text>
+        </Card>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  store: { marginBottom: spacing.md },
+});

@@ -1,0 +1,32 @@
+import type { CartItem } from '@core/contract/cart';
+import { stockForSale } from '@core/rules/availability';
+import { formatCents } from '@core/rules/money';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '@/api/connectivity';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/use-format';
+import { subtotalCents } from './cart-totals';
+
+export function CheckoutBar({ items }: { items: CartItem[] }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const online = useOnline();
+  return (
+    <>
+      {!online && (
+        <Text variant="secondary" tone="muted" align="center">
+          {t('cart.checkoutOffline')}
+        </Text>
+      )}
+      <Button
+        label={t('cart.checkout', { amount: format.money(formatCents(subtotalCents(items))) })}
+        disabled={!online || items.every(({ product }) => stockForSale(product) === 0)}
+        onPress={() => router.push('/checkout')}
+        testID="cart-checkout"
+      />
+    </>
+  );
+}
