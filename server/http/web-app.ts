@@ -19,6 +19,8 @@ export async function registerWebApp(app: FastifyInstance, webDir: string | unde
       if (request.routeOptions.url === '/*' && reply.statusCode < 400 && HASHED_FILE.test(request.url)) {
         reply.header('cache-control', 'public, max-age=31536000, immutable');
       }
+      // The plugin picks a precompressed file without telling caches.
+      if (reply.hasHeader('last-modified')) reply.header('vary', 'Origin, Accept-Encoding');
       done(null, payload);
     });
   }

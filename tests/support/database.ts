@@ -2,8 +2,10 @@ import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
+import { PGlite } from '@electric-sql/pglite';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { dependencies } from '../../package.json';
+import { asDatabase } from '../../server/db/embedded';
 import { migrationConfig } from '../../server/db/migrate';
 import { openDatabase } from '../../server/db/open';
 import type { Database } from '../../server/db/types';
@@ -15,8 +17,7 @@ export { hasPostgres };
 /** A fresh, migrated database: on TEST_DATABASE_URL if that is set, else PGlite in memory. */
 export async function openTestDatabase(): Promise<Database> {
   if (!hasPostgres) {
-    const { asDatabase, startPglite } = await import('../../server/db/embedded');
-    return asDatabase(await startPglite({ loadDataDir: await migratedSnapshot() }), 'demo');
+    return asDatabase(await PGlite.create({ loadDataDir: await migratedSnapshot() }), 'demo');
   }
   const { url, drop } = await createPostgresDatabase();
   const database = await openDatabase({ url, mode: 'demo' });
@@ -28,8 +29,7 @@ async function migratedSnapshot() {
   const contents = JSON.stringify([dependencies['@electric-sql/pglite'], readMigrationFiles(migrationConfig)]);
   const file = packagePath('node_modules/.cache/store-delivery', createHash('sha1').update(contents).digest('hex'));
   if (!existsSync(file)) {
-    const { asDatabase, startPglite } = await import('../../server/db/embedded');
-    const pglite = await startPglite({});
+    const pglite = await PGlite.create();
     const database = await asDatabase(pglite, 'demo');
     const draft = `${file}.${randomUUID()}`;
     await mkdir(dirname(file), { recursive: true });

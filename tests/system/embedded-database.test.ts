@@ -1,9 +1,10 @@
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { PGlite } from '@electric-sql/pglite';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, test, vi } from 'vitest';
-import { startPglite, tidy } from '../../server/db/embedded';
+import { tidy } from '../../server/db/embedded';
 import { openDatabase } from '../../server/db/open';
 
 const dataDir = fs.mkdtempSync(join(tmpdir(), 'embedded-'));
@@ -38,7 +39,7 @@ test('production refuses what the demo made, and a newer database is refused', a
 });
 
 test('upkeep vacuums and analyses a table that changed, and checkpoints', async () => {
-  const pglite = await startPglite({ dataDir: join(dataDir, 'database') });
+  const pglite = await PGlite.create({ dataDir: join(dataDir, 'database') });
   const state = async () =>
     (
       await pglite.query<{ rows: number; at: string }>(
