@@ -1,0 +1,28 @@
+import type { Place } from '../../../core/contract/catalogue';
+import { keyMatches } from '../../db/key-match';
+import { stores } from '../../db/schema/catalogue';
+import type { Db } from '../../db/types';
+
+type Match = Place & { key: string };
+
+const placeColumns = { name: stores.city, country: stores.country, lat: stores.lat, lng: stores.lng };
+
+/** The cities that have a store. Each takes the position of one of its stores. */
+export function findStoreCities(db: Db, start: string, limit: number): Promise<Match[]> {
+  return db
+    .selectDistinctOn([stores.cityKey, stores.country], { ...placeColumns, key: stores.cityKey })
+    .from(stores)
+    .where(keyMatches(stores.cityKey, start))
+    .orderBy(stores.cityKey, stores.country, stores.id)
+    .limit(limit);
+}
+
+export function findStorePostcodes(db: Db, start: string, whole: string[], limit: number): Promise<Match[]> {
+  const { postcodeKey, postcode, cityKey } = stores;
+  return db
+    .selectDistinctOn([postcodeKey, cityKey], { ...placeColumns, postcode, key: postcodeKey })
+    .from(stores)
+    .where(keyMatches(postcodeKey, start, whole))
+    .orderBy(postcodeKey, cityKey, stores.id)
+    .limit(limit);
+}
