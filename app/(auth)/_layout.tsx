@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScreenStack } from '@/components/ScreenStack';
+import { useLeaveWhenSignedIn } from '@/features/auth/use-auth-boundary';
 
-export default function AuthStack(): ReactElement {
+export default function AuthLayout(): ReactElement {
+  useLeaveWhenSignedIn();
   return <ScreenStack />;
 }

@@ -1,8 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { TabBar, TABS } from '@/components/TabBar';
+import { useWelcomeWhenSignedOut } from '@/features/auth/use-auth-boundary';
 
 export default function TabsLayout(): ReactElement {
+  useWelcomeWhenSignedOut();
   return (
     <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ name }) => (

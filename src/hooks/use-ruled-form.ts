@@ -1,6 +1,6 @@
 import type { FieldRule } from '@core/rules/fields';
 import { useRef } from 'react';
-import { type DefaultValues, type Path, useForm, type UseFormReturn } from 'react-hook-form';
+import { type DefaultValues, type Path, useForm, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { isRefusal } from '@/api/errors';
 import { useErrorText } from './use-error-text';
 
@@ -21,6 +21,8 @@ export interface RuledForm<Name extends string> extends Pick<
   'control' | 'setValue' | 'getValues' | 'setFocus' | 'reset'
 > {
   submit: () => void;
+  /** Puts text in a field as if it had been typed. */
+  fill: (name: Name, text: string) => void;
   busy: boolean;
   dirty: boolean;
   /** A failure that belongs to no field. */
@@ -68,7 +70,32 @@ export function useRuledForm<Name extends string>(options: Options<Name>): Ruled
       .finally(() => (submitting.current = false));
   }
 
+  function fill(name: Name, text: string): void {
+    form.setValue(name as string as Path<Values<Name>>, text as never, { shouldDirty: true, shouldValidate: true });
+  }
+
   const { control, setValue, getValues, setFocus, reset, formState } = form;
   const { isSubmitting: busy, isDirty: dirty, errors } = formState;
-  return { control, setValue, getValues, setFocus, reset, submit, busy, dirty, failure: errors.root?.request?.message };
+  return {
+    control,
+    setValue,
+    getValues,
+    setFocus,
+    reset,
+    submit,
+    fill,
+    busy,
+    dirty,
+    failure: errors.root?.request?.message,
+  };
+}
+
+/** Follows one field as it is typed, without drawing the whole form again. */
+export function useFieldState<Name extends string>(
+  form: RuledForm<Name>,
+  field: Name,
+): { text: string; invalid: boolean } {
+  'use no memo';
+  const subscription = { control: form.control, name: field as string as Path<Values<Name>> };
+  return { text: useWatch(subscription) as string, invalid: field in useFormState(subscription).errors };
 }

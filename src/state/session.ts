@@ -1,31 +1,37 @@
 import type { Profile, SignedIn } from '@core/contract/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+import { callPublic, callSignedIn } from '@/api/client';
 import { onConnectivityChange } from '@/api/connectivity';
 import { closeKeyring, openKeyring } from '@/api/tokens';
+import { hasSecureStore } from '@/platform/secure-store';
+import { restoreCodeAttempts } from './code-attempts';
 import { eraseSecrets, wipeDevice } from './device-storage';
 import { dropOwedCookieSignOut, oweSignOut, sendOwedSignOut } from './owed-sign-out';
+import { usePreferences } from './preferences';
 
 /** "refused" means that the server ended the sign-in. */
 export type SignOutReason = 'signedOut' | 'refused' | 'deleted';
 
 interface StoredSession {
-  profile: Profile;
+  profile: Profile | null;
   /** The id of this device's biometric secret, when biometric unlock is on. */
   biometricSecretId: string | null;
+  /** The device's biometrics changed while the sign-in was locked, so only the password opens the app. */
+  needsPassword: boolean;
+  /** A deletion got no answer. If the server now refuses this sign-in, it went through. */
+  mayBeDeleted: boolean;
 }
 
-interface Session {
+interface Session extends StoredSession {
   /** "locked" is a stored sign-in that waits for biometrics or the password. */
   status: 'restoring' | 'guest' | 'locked' | 'signedIn';
-  profile: Profile | null;
-  biometricSecretId: string | null;
-  /** Why the last sign-in ended, until somebody signs in again. */
+  /** Why the last sign-in ended, until Welcome is left. */
   endedBy: SignOutReason | null;
 }
 
 const STORAGE_KEY = 'session';
-const NOBODY = { profile: null, biometricSecretId: null, endedBy: null };
+const NOBODY = { profile: null, biometricSecretId: null, needsPassword: false, mayBeDeleted: false, endedBy: null };
 
 export const useSession = create<Session>(() => ({ status: 'restoring', ...NOBODY }));
 
@@ -34,27 +40,29 @@ export function useProfile(): Profile | null {
   return useSession((session) => (session.status === 'signedIn' ? session.profile : null));
 }
 
-async function store(changes: Partial<Session>): Promise<void> {
+export async function amendSession(changes: Partial<Session>): Promise<void> {
   useSession.setState(changes);
-  const { profile, biometricSecretId } = useSession.getState();
-  if (profile) await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ version: 1, profile, biometricSecretId }));
+  const { profile, biometricSecretId, needsPassword, mayBeDeleted } = useSession.getState();
+  const stored: StoredSession = { profile, biometricSecretId, needsPassword, mayBeDeleted };
+  if (profile) await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ version: 1, ...stored }));
 }
 
 function onRefused(): void {
-  void endSession('refused');
+  void endSession(useSession.getState().mayBeDeleted ? 'deleted' : 'refused');
 }
 
 /** Reads only the device, so that a start without a network is still signed in. */
 export async function restoreSession(): Promise<void> {
-  const json = await AsyncStorage.getItem(STORAGE_KEY);
+  const [json] = await Promise.all([AsyncStorage.getItem(STORAGE_KEY), restoreCodeAttempts()]);
   if (json) {
-    const { profile, biometricSecretId } = JSON.parse(json) as StoredSession;
-    useSession.setState({ profile, biometricSecretId, ...(biometricSecretId && { status: 'locked' }) });
-    if (!biometricSecretId) await unlockSession();
+    const stored = JSON.parse(json) as StoredSession;
+    useSession.setState(stored);
+    if (stored.biometricSecretId || stored.needsPassword) useSession.setState({ status: 'locked' });
+    else await unlockSession();
   } else {
+    useSession.setState({ status: 'guest' });
     // iOS keeps the keychain after an uninstall.
     await eraseSecrets();
-    useSession.setState({ status: 'guest' });
   }
   void sendOwedSignOut();
 }
@@ -64,34 +72,52 @@ export async function unlockSession(): Promise<void> {
   useSession.setState({ status: 'signedIn' });
 }
 
-/** Takes a new sign-in. A guest's cart stays; what another shopper left behind goes. */
-export async function beginSession({ profile, ...tokens }: SignedIn): Promise<void> {
+/** Device secrets belong to the sign-in that made them, so the password reopens a locked one that still works. */
+async function reopenLockedSession({ profile, refreshToken }: SignedIn): Promise<boolean> {
+  const locked = useSession.getState();
+  if (locked.profile?.id !== profile.id || !locked.biometricSecretId) return false;
+  await openKeyring(closeKeyring);
+  try {
+    await callSignedIn('GET /profile');
+    await callPublic('POST /auth/logout', { body: { refreshToken } });
+  } catch {
+    return false;
+  }
+  await unlockSession();
+  return true;
+}
+
+/** Signs in with whichever request gives tokens. A guest's cart stays; what another shopper left behind goes. */
+export async function beginSession(request: () => Promise<SignedIn>, { isNewAccount = false } = {}): Promise<Profile> {
+  // In a browser, a sign-out that went out later would carry the new cookie.
+  await sendOwedSignOut();
+  const signedIn = await request();
+  const { profile, ...tokens } = signedIn;
+  if (await reopenLockedSession(signedIn)) return profile;
+
   const previous = useSession.getState().profile;
   if (previous) await oweSignOut();
-  if (previous && previous.id !== profile.id) await wipeDevice();
-  // Device secrets belong to the sign-in that made them.
-  else await eraseSecrets();
+  await (previous && previous.id !== profile.id ? wipeDevice() : eraseSecrets());
   await dropOwedCookieSignOut();
   await openKeyring(onRefused, tokens);
-  await store({ ...NOBODY, status: 'signedIn', profile });
+  // A new account takes on this device's choices. An old one brings its own.
+  usePreferences.setState({
+    hasSeenWelcome: true,
+    ...(!isNewAccount && { language: profile.language, theme: profile.theme }),
+  });
+  await amendSession({ ...NOBODY, status: 'signedIn', profile });
   void sendOwedSignOut();
+  return profile;
 }
 
 /** Wipes the device at once, whether or not the server can be reached. */
 export async function endSession(reason: SignOutReason): Promise<void> {
   closeKeyring();
-  if (reason === 'signedOut') await oweSignOut();
+  // Only the server can take its cookie out of a browser.
+  if (reason === 'signedOut' || !hasSecureStore) await oweSignOut();
   useSession.setState({ ...NOBODY, status: 'guest', endedBy: reason });
   await wipeDevice();
   void sendOwedSignOut();
-}
-
-export async function rememberProfile(profile: Profile): Promise<void> {
-  if (useSession.getState().profile?.id === profile.id) await store({ profile });
-}
-
-export function rememberBiometricSecret(biometricSecretId: string | null): Promise<void> {
-  return store({ biometricSecretId });
 }
 
 onConnectivityChange((online) => {

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCodeEntry, type CodeEntryOptions } from '@/hooks/use-code-entry';
+import { sizes, spacing } from '@/theme';
+import { Button, type Action, type ButtonProps } from './Button';
+import { CodeInput } from './CodeInput';
+import { Notice } from './Notice';
+import { Span } from './Span';
+import { Text } from './Text';
+
+interface CodeFormProps extends CodeEntryOptions {
+  submitLabel?: string;
+  submitVariant?: ButtonProps['variant'];
+  /** The way out, such as changing the address. */
+  escape: Action;
+  hint?: string;
+}
+
+function asClock(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** Takes a mailed code, for sign-up, password reset, change of address and deletion alike. */
+export function CodeForm({ submitLabel, submitVariant, escape, hint, ...options }: CodeFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { code, setCode, submit, resend, busy, error, spent, secondsToResend } = useCodeEntry(options);
+  return (
+    <View style={styles.form}>
+      <Text tone="muted" testID="code-sent-to">
+        <Trans
+          i18nKey="auth.code.sentTo"
+          values={{ email: options.attempt.email }}
+          components={{ b: <Span tone="text" /> }}
+        />
+      </Text>
+      <CodeInput
+        label={t('auth.code.label')}
+        value={code}
+        onChange={setCode}
+        onComplete={submit}
+        error={error}
+        disabled={spent !== undefined}
+        testID="code-input"
+      />
+      {spent ? (
+        <Notice
+          tone={spent === 'locked' ? 'danger' : 'caution'}
+          icon={spent === 'locked' ? 'lock-closed' : 'time'}
+          title={t(`auth.code.${spent}Title`)}
+          message={t(`errors.refusal.code_${spent}`)}
+          testID={`code-${spent}`}
+        />
+      ) : (
+        <Button
+          label={submitLabel ?? t('auth.code.verify')}
+          variant={submitVariant}
+          onPress={() => submit(code)}
+          busy={busy === 'checking'}
+          testID="code-submit"
+        />
+      )}
+      <View style={styles.links}>
+        {secondsToResend > 0 ? (
+          <View style={styles.countdown}>
+            <Text role="timer" weight="bold" tone="muted" align="center" testID="code-countdown">
+              {t('auth.code.resendIn', { time: asClock(secondsToResend) })}
+            </Text>
+          </View>
+        ) : (
+          <Button
+            label={t('auth.code.resend')}
+            variant={spent ? 'filled' : 'text'}
+            onPress={resend}
+            busy={busy === 'resending'}
+            testID="code-resend"
+          />
+        )}
+        <Button variant="text" testID="code-escape" {...escape} />
+      </View>
+      <Text variant="secondary" tone="muted" align="center">
+        {hint ?? t('auth.code.noMail')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.lg },
+  links: { gap: spacing.xs },
+  countdown: { minHeight: sizes.touch, justifyContent: 'center' },
+});

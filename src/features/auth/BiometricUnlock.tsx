@@ -1,0 +1,24 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { unlockWithBiometrics } from '@/state/device-proof';
+
+/** Asks once by itself, and again at a tap. */
+export function BiometricUnlock(): ReactElement {
+  const { t } = useTranslation();
+  useEffect(() => void unlockWithBiometrics(), []);
+  return (
+    <>
+      <Button
+        icon="finger-print"
+        label={t('auth.welcome.unlock')}
+        onPress={() => void unlockWithBiometrics()}
+        testID="welcome-unlock"
+      />
+      <Text variant="secondary" tone="muted" align="center">
+        {t('auth.welcome.orPassword')}
+      </Text>
+    </>
+  );
+}

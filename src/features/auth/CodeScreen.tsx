@@ -1,0 +1,47 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { goBack } from '@/components/BackButton';
+import { CodeForm } from '@/components/CodeForm';
+import type { CodeEntryOptions } from '@/hooks/use-code-entry';
+import { useCodeAttempts } from '@/state/code-attempts';
+import { useSession } from '@/state/session';
+import { spacing } from '@/theme';
+import { AuthScreen } from './AuthScreen';
+
+const FORMS = { signUp: '/sign-up', reset: '/forgot-password' } as const;
+
+interface CodeScreenProps {
+  purpose: keyof typeof FORMS;
+  verify: CodeEntryOptions['verify'];
+  hint?: string;
+}
+
+/** The code step of signing up or resetting a password. Without a code to wait for, it returns to the form. */
+export function CodeScreen({ purpose, verify, hint }: CodeScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const attempt = useCodeAttempts((attempts) => attempts[purpose]);
+  const signedIn = useSession((session) => session.status === 'signedIn');
+  const backToForm = useCallback(() => goBack(FORMS[purpose]), [purpose]);
+  const stranded = !attempt && !signedIn;
+  useFocusEffect(
+    useCallback(() => {
+      if (stranded) backToForm();
+    }, [stranded, backToForm]),
+  );
+  return (
+    <AuthScreen title={t('auth.code.title')} onBack={backToForm} testID="verify-screen">
+      <View style={styles.underTitle}>
+        {attempt && (
+          <CodeForm
+            {...{ purpose, attempt, verify, hint }}
+            escape={{ label: t('auth.code.changeEmail'), onPress: backToForm }}
+          />
+        )}
+      </View>
+    </AuthScreen>
+  );
+}
+
+const styles = StyleSheet.create({ underTitle: { marginTop: -spacing.sm } });

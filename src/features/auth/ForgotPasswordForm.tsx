@@ -1,0 +1,32 @@
+import { readEmail } from '@core/rules/fields';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { callPublic } from '@/api/client';
+import { EmailField } from '@/components/EmailField';
+import { SubmitButton } from '@/components/SubmitButton';
+import { useRuledForm } from '@/hooks/use-ruled-form';
+import { askForCode, useCodeAttempts } from '@/state/code-attempts';
+import { usePreferences } from '@/state/preferences';
+import { useTypedEmail } from './typed-email';
+
+export function ForgotPasswordForm(): ReactElement {
+  const { t } = useTranslation();
+  const language = usePreferences((preferences) => preferences.language);
+  const earlierEmail = useCodeAttempts((attempts) => attempts.reset?.email);
+  const typedEmail = useTypedEmail((typed) => typed.email);
+  const form = useRuledForm({
+    rules: { email: readEmail },
+    initial: { email: typedEmail || earlierEmail },
+    async onSubmit({ email }) {
+      await askForCode('reset', email, () => callPublic('POST /auth/reset', { body: { email, language } }));
+      router.push('/reset-password');
+    },
+  });
+  return (
+    <>
+      <EmailField form={form} name="email" testID="forgot-email" />
+      <SubmitButton form={form} label={t('auth.reset.submit')} testID="forgot-submit" />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { readNewPassword } from '@core/rules/fields';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { callPublic } from '@/api/client';
+import { isRefusal } from '@/api/errors';
+import { goBack } from '@/components/BackButton';
+import { NewPasswordField } from '@/components/NewPasswordField';
+import { SubmitButton } from '@/components/SubmitButton';
+import { useRuledForm } from '@/hooks/use-ruled-form';
+import { beginSession } from '@/state/session';
+import { showToast } from '@/state/toast';
+
+export function ResetPasswordForm({ resetToken }: { resetToken: string }): ReactElement {
+  const { t } = useTranslation();
+
+  function startAgainIfExpired(error: unknown): void {
+    if (!isRefusal(error, 'code_expired')) throw error;
+    showToast(t('auth.code.startAgain'), 'caution');
+    goBack('/forgot-password');
+  }
+
+  const form = useRuledForm({
+    rules: { password: readNewPassword },
+    onSubmit: ({ password }) =>
+      beginSession(() => callPublic('POST /auth/reset/complete', { body: { resetToken, password } })).then(
+        () => showToast(t('auth.reset.done')),
+        startAgainIfExpired,
+      ),
+  });
+  return (
+    <>
+      <NewPasswordField form={form} name="password" label={t('auth.newPassword')} testID="reset-password" />
+      <SubmitButton form={form} label={t('auth.reset.save')} testID="reset-submit" />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
+import { useSession } from '@/state/session';
+import { leaveAuth } from './leave-auth';
+
+/** For the sign-in screens' layout: however a shopper gets in, these screens close. */
+export function useLeaveWhenSignedIn(): void {
+  const rootStack = useNavigation();
+  const signedIn = useSession((session) => session.status === 'signedIn');
+  useEffect(() => {
+    if (signedIn) leaveAuth(rootStack);
+  }, [signedIn, rootStack]);
+}
+
+/** For the tabs' layout: when a sign-in ends, every stack goes with it and Welcome says why. */
+export function useWelcomeWhenSignedOut(): void {
+  const rootStack = useNavigation();
+  useEffect(
+    () =>
+      useSession.subscribe((session, before) => {
+        if (before.status !== 'signedIn' || session.status !== 'guest') return;
+        const routes = [{ name: '(auth)', state: { routes: [{ name: 'welcome' }] } }];
+        rootStack.dispatch({ type: 'RESET', payload: { routes } });
+      }),
+    [rootStack],
+  );
+}
