@@ -135,7 +135,7 @@ export const orderRoutes = {
     params: idParams,
     body: z.object({ payment }),
     reply: order,
-    refusals: ['retry_closed', 'not_payable', 'too_many_unpaid', ...FUNDS_REFUSALS],
+    refusals: ['retry_closed', 'not_payable', ...FUNDS_REFUSALS],
   },
   'POST /orders/:id/cancel': {
     summary: 'Cancel a Processing order and refund it',
@@ -147,7 +147,7 @@ export const orderRoutes = {
   'GET /staff/orders': {
     summary: 'Orders, newest first',
     access: 'staff',
-    query: listQuery.extend({ storeId: id.optional() }),
+    query: listQuery.extend({ storeId: id.optional(), number: z.coerce.number<number>().int().min(1).optional() }),
     reply: listOf(order),
   },
   'POST /staff/orders/:id/status': {

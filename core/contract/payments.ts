@@ -118,6 +118,13 @@ export const paymentRoutes = {
     reply: qrCode,
     refusals: ['not_payable'],
   },
+  'GET /staff/payment-requests/:reference': {
+    summary: 'Whether a request has been paid',
+    access: 'staff',
+    params: referenceParams,
+    reply: z.object({ amount: money, state: z.enum(['open', 'pending', 'paid', 'expired']) }),
+    refusals: ['qr_unknown'],
+  },
   'POST /staff/pay-codes/redeem': {
     summary: "Take the payment that a shopper's pay-code allows. `code` is the QR's text or its reference",
     access: 'staff',

@@ -41,3 +41,24 @@ export function stepsOfMove(mode: OrderMode, from: OrderStatus, to: OrderStatus)
 export function canCancel(status: OrderStatus): boolean {
   return STAFF_MOVES[status].includes('Cancelled');
 }
+
+interface PaymentStanding {
+  status: OrderStatus;
+  paymentMethod: string;
+  paymentState: string;
+}
+
+export function isAtHandover(status: OrderStatus): boolean {
+  return STAFF_MOVES[status].includes('Completed');
+}
+
+/** Only a QR order travels unpaid, and it is not completed so. */
+export function paymentAllowsMove({ paymentMethod, paymentState }: PaymentStanding, to: OrderStatus): boolean {
+  if (to === 'Cancelled') return true;
+  if (to === 'PaymentFailed') return paymentState === 'unpaid';
+  return paymentState === 'paid' || (paymentMethod === 'qr' && to !== 'Completed');
+}
+
+export function awaitsQrPayment({ status, paymentMethod, paymentState }: PaymentStanding): boolean {
+  return paymentMethod === 'qr' && paymentState === 'unpaid' && STAFF_MOVES[status].length > 0;
+}

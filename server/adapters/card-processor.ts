@@ -17,6 +17,21 @@ export interface CardProcessor {
   charge(charge: { key: string; tokenRef: string; amountCents: number; currency: string }): Promise<ChargeOutcome>;
   /** Null when no charge with this key arrived. */
   lookUp(key: string): Promise<ChargeOutcome | null>;
+  /** Resolves once the money is on its way. It must work after the card has been forgotten. */
   refund(refund: { key: string; reference: string; amountCents: number }): Promise<void>;
+  /** Forgetting a token twice is not an error. */
   forget(tokenRef: string): Promise<void>;
+}
+
+export const PROCESSOR_TIMEOUT_SECONDS = 10;
+
+/** Rejects when the processor has not answered in time. The call itself may still succeed. */
+export function inTime<Answer>(call: Promise<Answer>): Promise<Answer> {
+  return new Promise((resolve, reject) => {
+    const giveUp = (): void => reject(new Error('The card processor did not answer in time'));
+    const timer = setTimeout(giveUp, PROCESSOR_TIMEOUT_SECONDS * 1000);
+    Promise.resolve(call)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 }

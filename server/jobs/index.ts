@@ -1,6 +1,7 @@
 import type { Job } from '../context';
 import { purgeExpired } from '../flows/purge-expired';
 import { sendMail } from '../modules/mail';
+import { moneyJobs } from './money';
 
 /** Listed so that a job comes after those that make work for it. */
-export const jobs: readonly Job[] = [purgeExpired, sendMail];
+export const jobs: readonly Job[] = [...moneyJobs, purgeExpired, sendMail];

@@ -1,0 +1,21 @@
+import type { Context } from '../../context';
+import { cancelOrder } from '../../flows/end-order';
+import { moveOrder, recordTillPayment } from '../../flows/move-order';
+import { placeOrder } from '../../flows/place-order';
+import { quoteBasket } from '../../flows/price-basket';
+import { retryPayment } from '../../flows/retry-payment';
+import { findOrder, listOrders, toOrder } from '../../modules/orders/read-orders';
+import type { On } from '../bind-route';
+
+export function orderRoutes(on: On, ctx: Context): void {
+  on('POST /orders/quote', ({ userId, body }) => quoteBasket(ctx, userId, body));
+  on('POST /orders', (call) => placeOrder(ctx, call, call.body));
+  on('GET /orders', ({ userId, query }) => listOrders(ctx.db, { ...query, userId }));
+  on('GET /orders/:id', async ({ userId, params }) => toOrder(await findOrder(ctx.db, params.id, userId)));
+  on('POST /orders/:id/pay', (call) => retryPayment(ctx, call, call.params.id, call.body.payment));
+  on('POST /orders/:id/cancel', ({ userId, params }) => cancelOrder(ctx, userId, params.id));
+
+  on('GET /staff/orders', ({ query }) => listOrders(ctx.db, query));
+  on('POST /staff/orders/:id/status', ({ params, body }) => moveOrder(ctx, params.id, body.status));
+  on('POST /staff/orders/:id/till-payment', ({ params }) => recordTillPayment(ctx, params.id));
+}

@@ -1,0 +1,46 @@
+import type { Context } from '../../context';
+import { wholeList } from '../../db/paging';
+import { addCard, chooseDefaultCard, removeCard } from '../../flows/keep-cards';
+import {
+  checkPaymentRequest,
+  makePayCode,
+  makePaymentRequest,
+  payPaymentRequest,
+  redeemPayCode,
+  showPaymentRequest,
+} from '../../flows/pay-by-qr';
+import { requirePaymentProof } from '../../flows/proofs';
+import { showWallet, topUp } from '../../flows/top-up';
+import { listSavedCards } from '../../modules/cards/cards';
+import { listOwed } from '../../modules/charges/debts';
+import type { On } from '../bind-route';
+import { ipOf } from '../caller';
+
+export function paymentRoutes(on: On, ctx: Context): void {
+  on('GET /cards', async ({ userId }) => wholeList(await listSavedCards(ctx.db, userId)));
+  on('POST /cards', ({ userId, body }) => addCard(ctx, userId, body));
+  on('POST /cards/:id/default', ({ userId, params }) => chooseDefaultCard(ctx, userId, params.id));
+  on('DELETE /cards/:id', ({ userId, params }) => removeCard(ctx, userId, params.id));
+
+  on('GET /wallet', ({ userId, query }) => showWallet(ctx, userId, query));
+  on('POST /wallet/topup', async (call) => {
+    const result = await topUp(ctx, call, call.body);
+    if (result.pending) call.reply.code(202);
+    return result;
+  });
+
+  on('POST /orders/:id/pay-code', async (call) => {
+    await requirePaymentProof(ctx, call, call.body.proof, ipOf(call.request));
+    return makePayCode(ctx, call.userId, call.params.id, call.body.payment);
+  });
+  on('GET /payment-requests/:reference', ({ userId, params }) => showPaymentRequest(ctx, userId, params.reference));
+  on('POST /payment-requests/:reference/pay', async (call) => {
+    await requirePaymentProof(ctx, call, call.body.proof, ipOf(call.request));
+    return payPaymentRequest(ctx, call, call.params.reference, call.body.payment);
+  });
+
+  on('POST /staff/payment-requests', ({ body }) => makePaymentRequest(ctx, body));
+  on('GET /staff/payment-requests/:reference', ({ params }) => checkPaymentRequest(ctx, params.reference));
+  on('POST /staff/pay-codes/redeem', ({ body }) => redeemPayCode(ctx, body.code));
+  on('GET /staff/payouts', ({ query }) => listOwed(ctx.db, query));
+}

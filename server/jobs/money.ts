@@ -1,0 +1,36 @@
+import type { Context, Job } from '../context';
+import type { Db } from '../db/types';
+import { closeOverdueOrders } from '../flows/end-order';
+import { forgetCard } from '../flows/keep-cards';
+import { payDebt } from '../flows/pay-debt';
+import { settleUnknownCharge } from '../flows/settle-charge';
+import { claimCardsToForget } from '../modules/cards/cards';
+import { claimUnknownCharges } from '../modules/charges/charges';
+import { claimDebts } from '../modules/charges/debts';
+import { dropOldCodes } from '../modules/qr/qr-codes';
+
+/** One row's failure holds up no other, and the row comes due again. Without a processor the rows wait. */
+function processorJob<Row extends { id: string }>(
+  name: string,
+  claim: (db: Db, now: Date) => Promise<Row[]>,
+  work: (ctx: Context, row: Row) => Promise<void>,
+): Job {
+  return {
+    name,
+    everySeconds: 5,
+    async run(ctx) {
+      const rows = ctx.cardProcessor ? await claim(ctx.db, ctx.clock.now()) : [];
+      const warn = (id: string, err: unknown): void => ctx.log.warn({ err, job: name, id }, 'will be tried again');
+      await Promise.all(rows.map((row) => work(ctx, row).catch((error: unknown) => warn(row.id, error))));
+      return rows.length > 0;
+    },
+  };
+}
+
+export const moneyJobs: readonly Job[] = [
+  processorJob('settle-charges', claimUnknownCharges, settleUnknownCharge),
+  { name: 'close-failed-orders', everySeconds: 5, run: closeOverdueOrders },
+  processorJob('pay-debts', claimDebts, payDebt),
+  processorJob('forget-cards', claimCardsToForget, forgetCard),
+  { name: 'drop-old-qr-codes', everySeconds: 3600, run: (ctx) => dropOldCodes(ctx.db, ctx.clock.now()) },
+];

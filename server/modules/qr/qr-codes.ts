@@ -1,0 +1,86 @@
+import { randomBytes } from 'node:crypto';
+import { and, eq, lt } from 'drizzle-orm';
+import type { QrCode } from '../../../core/contract/payments';
+import { QR_LIFETIME_SECONDS } from '../../../core/rules/limits';
+import { formatCents } from '../../../core/rules/money';
+import { paymentQrText } from '../../../core/rules/scanned-code';
+import { secondsAfter } from '../../adapters/clock';
+import { qrCodes } from '../../db/schema';
+import type { Db } from '../../db/types';
+import { Refusal } from '../../refusal';
+
+export type QrRow = typeof qrCodes.$inferSelect;
+type NewCode = Omit<typeof qrCodes.$inferInsert, 'reference' | 'expiresAt' | 'paymentId'>;
+
+/** For this long an old code is called "expired" or "used" rather than "unknown". */
+const KEPT_SECONDS = 86_400;
+
+export async function issueCode(db: Db, code: NewCode, now: Date): Promise<QrCode> {
+  // Hexadecimal, so that a reference never looks like an option on a command line.
+  const reference = randomBytes(16).toString('hex');
+  const expiresAt = secondsAfter(now, QR_LIFETIME_SECONDS);
+  await db.insert(qrCodes).values({ ...code, reference, expiresAt });
+  return {
+    reference,
+    qr: paymentQrText(reference),
+    amount: formatCents(code.amountCents),
+    expiresAt: expiresAt.toISOString(),
+  };
+}
+
+/** To a `shopperId`, the code of another shopper's order is as unknown as a forged one. */
+export async function findCode(db: Db, kind: QrRow['kind'], reference: string, shopperId?: string): Promise<QrRow> {
+  const [code] = await db
+    .select()
+    .from(qrCodes)
+    .where(and(eq(qrCodes.reference, reference.toLowerCase()), eq(qrCodes.kind, kind)));
+  if (!code || (shopperId && code.orderId && code.userId !== shopperId)) {
+    throw new Refusal('qr_unknown', 'This is not a code that can be paid here');
+  }
+  return code;
+}
+
+export function requireFresh(code: QrRow, now: Date): void {
+  if (code.paymentId) throw new Refusal('qr_used', 'This code has been used');
+  if (code.expiresAt <= now) throw new Refusal('qr_expired', 'This code has expired');
+}
+
+/** Locks the code, since two shoppers may scan one request, and gives it to one payment. */
+export async function spendCode(
+  tx: Db,
+  reference: string,
+  payment: { userId: string; paymentId: string },
+  now: Date,
+): Promise<void> {
+  const [code] = await tx.select().from(qrCodes).where(eq(qrCodes.reference, reference)).for('update');
+  if (!code) throw new Refusal('qr_expired', 'This code has expired');
+  requireFresh(code, now);
+  await tx.update(qrCodes).set(payment).where(eq(qrCodes.reference, reference));
+}
+
+/** After a declined card, the store's request can be paid another way. */
+export async function reopenRequest(tx: Db, paymentId: string): Promise<void> {
+  await tx
+    .update(qrCodes)
+    .set({ paymentId: null })
+    .where(and(eq(qrCodes.paymentId, paymentId), eq(qrCodes.kind, 'request')));
+}
+
+export async function expirePayCodes(tx: Db, userId: string, orderId: string, now: Date): Promise<void> {
+  await tx
+    .update(qrCodes)
+    .set({ expiresAt: now })
+    .where(and(eq(qrCodes.userId, userId), eq(qrCodes.orderId, orderId), eq(qrCodes.kind, 'pay_code')));
+}
+
+export async function dropOldCodes(db: Db, now: Date): Promise<void> {
+  await db.delete(qrCodes).where(lt(qrCodes.expiresAt, secondsAfter(now, -KEPT_SECONDS)));
+}
+
+export function listCodes(db: Db, userId: string): Promise<QrRow[]> {
+  return db.select().from(qrCodes).where(eq(qrCodes.userId, userId));
+}
+
+export async function eraseCodes(tx: Db, userId: string): Promise<void> {
+  await tx.delete(qrCodes).where(eq(qrCodes.userId, userId));
+}
