@@ -116,6 +116,12 @@ describe('columns', () => {
     });
   });
 
+  it("restores the zero of seven digits, unless they are a store's own codes", async () => {
+    const barcodesIn = async (text) => (await read(text)).products.flatMap(({ barcodes }) => barcodes);
+    expect(await barcodesIn('ean,cost\n4252614,1')).toEqual(['04252614']);
+    expect(await barcodesIn('ean,cost\n4252614,1\n4252615,1\n4252616,1')).toEqual([]);
+  });
+
   it('spells a category as most rows do', async () => {
     const { products } = await read('sku,category\nA,DAIRY.\nB,Dairy\nC,Dairy');
     expect(products.map(({ category }) => category)).toEqual(['Dairy', 'Dairy', 'Dairy']);

@@ -10,9 +10,11 @@ type LineField = 'sku' | 'name' | 'category' | 'unit' | 'brand' | 'supplier' | '
 type ParagraphField = 'description' | 'ingredients' | 'storage';
 type Reader<Value> = (cell: Cell) => Value | Unreadable;
 
-export interface DecimalMarks {
-  price: DecimalMark | null;
-  stock: DecimalMark | null;
+/** What whole columns say about cells that could be read two ways. */
+export interface Habits {
+  priceMark: DecimalMark | null;
+  stockMark: DecimalMark | null;
+  padsShortCodes: boolean;
 }
 
 /** What a row's cells say. A blank cell gives no value. */
@@ -37,9 +39,9 @@ const READERS = {
   name: text('name'),
   category: text('category'),
   unit: text('unit'),
-  costPrice: (cell: Cell, marks: DecimalMarks) => readPrice(cell, marks.price),
-  stock: (cell: Cell, marks: DecimalMarks) => readStock(cell, marks.stock),
-  barcode: readBarcodes,
+  costPrice: (cell: Cell, habits: Habits) => readPrice(cell, habits.priceMark),
+  stock: (cell: Cell, habits: Habits) => readStock(cell, habits.stockMark),
+  barcode: (cell: Cell, habits: Habits) => readBarcodes(cell, habits.padsShortCodes),
   brand: text('brand'),
   supplier: text('supplier'),
   active: readYesOrNo,
@@ -53,8 +55,8 @@ const READERS = {
   ...nutrientReaders,
 };
 
-export function readCell<F extends Field>(field: F, cell: Cell, marks: DecimalMarks): CellValues[F] | Unreadable {
-  return READERS[field](cell, marks) as CellValues[F] | Unreadable;
+export function readCell<F extends Field>(field: F, cell: Cell, habits: Habits): CellValues[F] | Unreadable {
+  return READERS[field](cell, habits) as CellValues[F] | Unreadable;
 }
 
 /** Text is judged by the server's own rule, so that a batch is never refused halfway through an import. */

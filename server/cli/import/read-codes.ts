@@ -25,12 +25,21 @@ export function readCode(cell: Cell): string | Unreadable {
   );
 }
 
-export function readBarcodes(cell: Cell): Barcodes | Unreadable {
+/**
+ * Seven digits are an eight-digit barcode without its zero, or a store's own code. One in five of the latter passes
+ * the check by chance, so the column as a whole decides.
+ */
+export function shortCodesAreBarcodes(cells: Cell[]): boolean {
+  const short = cells.map(readCode).filter((code) => typeof code === 'string' && /^\d{7}$/.test(code));
+  return short.filter((code) => 'gtins' in readGtin(`0${code}`)).length * 2 >= short.length;
+}
+
+export function readBarcodes(cell: Cell, padsShortCodes = true): Barcodes | Unreadable {
   const text = readCode(cell);
   if (text instanceof Unreadable) return text;
   const barcodes: Barcodes = { valid: [], others: [] };
   for (const part of text.replace(/[.,]0{1,2}$/, '').split(/[,;|](?=\s*\d{7})/)) {
-    const digits = withLeadingZeros(normaliseDigits(part).replaceAll('-', ''));
+    const digits = withLeadingZeros(normaliseDigits(part).replaceAll('-', ''), padsShortCodes);
     if (/^0*$/.test(digits)) continue;
     if ('gtins' in readGtin(digits)) barcodes.valid.push(digits);
     else barcodes.others.push(part.trim());
@@ -45,7 +54,7 @@ export function shortestForm(barcode: string): string {
 }
 
 /** A column kept as numbers loses its leading zeros. They do not change the check digit, which still has to fit. */
-function withLeadingZeros(digits: string): string {
-  if (digits.length === 7) return `0${digits}`;
+function withLeadingZeros(digits: string, padsShortCodes: boolean): string {
+  if (digits.length === 7 && padsShortCodes) return `0${digits}`;
   return digits.length >= 9 ? digits.padStart(12, '0') : digits;
 }

@@ -1,7 +1,7 @@
 import type { Field } from './headings';
 import type { Columns } from './map-columns';
-import { type CellValues, type DecimalMarks, readCell } from './read-cells';
-import { shortestForm } from './read-codes';
+import { type CellValues, type Habits, readCell } from './read-cells';
+import { shortCodesAreBarcodes, shortestForm } from './read-codes';
 import { type DecimalMark, decimalMarkOf } from './read-number';
 import { shapeCheck } from './row-shape';
 import {
@@ -42,7 +42,7 @@ export interface ReadRows {
 export function readRows(table: Table, columns: Columns, options: RowOptions): ReadRows {
   const result: ReadRows = { entries: [], refused: [], warnings: [] };
   const checkShape = shapeCheck(table);
-  const marks = decimalMarks(table, columns, options.decimal);
+  const habits = habitsOf(table, columns, options.decimal);
   const fields = Object.keys(columns) as Field[];
   const problem = (row: Row, field: Field, cause: string): RowProblem => ({
     row: row.number,
@@ -56,7 +56,7 @@ export function readRows(table: Table, columns: Columns, options: RowOptions): R
       const cell = cellOf(row, field, columns);
       if (isBlank(cell) && field === 'costPrice') return problem(row, field, 'the price is blank.');
       if (isBlank(cell)) continue;
-      const value = readCell(field, cell, marks);
+      const value = readCell(field, cell, habits);
       if (value instanceof Unreadable) return problem(row, field, value.cause);
       (read as Record<Field, unknown>)[field] = value;
     }
@@ -91,10 +91,13 @@ function columnsFor({ cells }: Row, field: Field, columns: Columns): number[] {
   return [all.find((column) => !/^[0.,]*$/.test(textOf(cells[column]))) ?? all[0]!];
 }
 
-/** Stock figures seldom show a decimal mark, so the prices beside them settle it. */
-function decimalMarks({ rows }: Table, columns: Columns, given: DecimalMark | undefined): DecimalMarks {
-  const markOf = (field: Field): DecimalMark | null =>
-    given ?? (columns[field] ? decimalMarkOf(rows.map((row) => cellOf(row, field, columns))) : null);
-  const price = markOf('costPrice');
-  return { price, stock: markOf('stock') ?? price };
+function habitsOf({ rows }: Table, columns: Columns, givenMark: DecimalMark | undefined): Habits {
+  const cellsOf = (field: Field): Cell[] => (columns[field] ? rows.map((row) => cellOf(row, field, columns)) : []);
+  const priceMark = givenMark ?? decimalMarkOf(cellsOf('costPrice'));
+  return {
+    priceMark,
+    // Stock figures seldom show a decimal mark, so the prices beside them settle it.
+    stockMark: givenMark ?? decimalMarkOf(cellsOf('stock')) ?? priceMark,
+    padsShortCodes: shortCodesAreBarcodes(cellsOf('barcode')),
+  };
 }
