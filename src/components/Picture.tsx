@@ -6,6 +6,8 @@ import { Icon, type IconName } from './Icon';
 
 interface PictureProps extends Pick<ImageProps, 'contentFit' | 'priority'> {
   uri: string | null | undefined;
+  /** A small copy that is already on the device. It shows until the picture has loaded, or if it cannot. */
+  preview?: string;
   /** Leave out when the words beside the picture already name it. */
   label?: string;
   /** Shown when there is no picture, or it fails to load. */
@@ -17,6 +19,7 @@ interface PictureProps extends Pick<ImageProps, 'contentFit' | 'priority'> {
 
 export function Picture({
   uri,
+  preview,
   label = '',
   standIn = 'basket-outline',
   style,
@@ -24,18 +27,21 @@ export function Picture({
   ...image
 }: PictureProps): ReactElement {
   const styles = useStyles();
-  const [failedUri, setFailedUri] = useState<string>();
+  const [failed, setFailed] = useState<string[]>([]);
+  const shown = [uri, preview].find((address) => address && !failed.includes(address));
   return (
     <View style={[styles.frame, style]} testID={testID}>
-      {uri && uri !== failedUri ? (
+      {shown ? (
         <Image
-          source={{ uri }}
+          source={{ uri: shown }}
+          placeholder={preview && { uri: preview }}
+          placeholderContentFit="contain"
           recyclingKey={uri}
           accessible={label !== ''}
           accessibilityLabel={label}
           contentFit="contain"
           cachePolicy="memory-disk"
-          onError={() => setFailedUri(uri)}
+          onError={() => setFailed([...failed, shown])}
           style={styles.image}
           {...image}
         />

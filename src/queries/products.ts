@@ -32,18 +32,6 @@ export function useProductSearch(q: string, storeId: string | undefined): UseInf
   });
 }
 
-/** Today's price and stock of a cart's or an order's products. */
-export function useProductsByIds(productIds: string[]): UseQueryResult<Product[]> {
-  const ids = [...productIds].sort().join(',');
-  return useQuery({
-    queryKey: [...PRODUCT_LISTS, 'batch', ids],
-    queryFn: async () => (await callPublic('GET /products/batch', { query: { ids } })).items,
-    enabled: ids !== '',
-    placeholderData: keepPreviousData,
-    meta: READABLE_OFFLINE,
-  });
-}
-
 /** While `watched`, the product is loaded again every few seconds, and at once each time the watch resumes. */
 export function useProduct(id: string, watched: boolean): UseQueryResult<ProductDetail> {
   return useQuery({

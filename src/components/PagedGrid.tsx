@@ -1,0 +1,94 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useErrorText } from '@/hooks/use-error-text';
+import { useTheme } from '@/hooks/use-theme';
+import { sizes, spacing } from '@/theme';
+import { Loaded } from './Loaded';
+import { Notice } from './Notice';
+import { PullToRefresh } from './PullToRefresh';
+import { SkeletonGroup } from './SkeletonGroup';
+
+interface PagedGridProps<Item> {
+  query: UseInfiniteQueryResult<Item[]>;
+  /** How many columns fit a width, which is counted in ordinary text sizes. */
+  columnsFor: (width: number) => number;
+  renderItem: (item: Item) => ReactNode;
+  /** The shape of one item while the first page loads. */
+  skeleton: ReactNode;
+  empty: ReactNode;
+  header?: ReactElement;
+  testID?: string;
+}
+
+const SKELETON_ROWS = 3;
+
+function inRows<Item>(items: Item[], columns: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
+    items.slice(row * columns, (row + 1) * columns),
+  );
+}
+
+/** A list that loads as it scrolls and mounts only what is near the screen. Whole rows are its items, so it mirrors. */
+export function PagedGrid<Item>(props: PagedGridProps<Item>): ReactElement {
+  const { query, columnsFor, renderItem, skeleton, empty, header, testID } = props;
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const columns = Math.max(1, columnsFor(Math.min(width, sizes.wide) / Math.max(1, fontScale)));
+  const loadMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
+
+  const row = (cell: (column: number) => ReactNode, key?: number): ReactElement => (
+    <View key={key} style={styles.row}>
+      {Array.from({ length: columns }, (_, column) => (
+        <View key={column} style={styles.cell}>
+          {cell(column)}
+        </View>
+      ))}
+    </View>
+  );
+  const loading = (
+    <SkeletonGroup style={styles.skeleton}>
+      {Array.from({ length: SKELETON_ROWS }, (_, index) => row(() => skeleton, index))}
+    </SkeletonGroup>
+  );
+  const footer = query.isFetchNextPageError ? (
+    <Notice
+      tone="caution"
+      message={errorText(query.error)}
+      action={{ label: t('common.retry'), onPress: loadMore, busy: query.isFetching }}
+    />
+  ) : (
+    query.hasNextPage && <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+  );
+
+  return (
+    <FlashList
+      data={inRows(query.data ?? [], columns)}
+      renderItem={({ item: items }) => row((column) => items[column] && renderItem(items[column]))}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <Loaded query={query} skeleton={loading}>
+          {() => empty}
+        </Loaded>
+      }
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      onEndReached={() => query.hasNextPage && !query.isFetchNextPageError && loadMore()}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+      keyboardShouldPersistTaps="handled"
+      testID={testID}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md / 2, paddingHorizontal: spacing.lg },
+  cell: { flex: 1 },
+  skeleton: { gap: 0 },
+  footer: { paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,133 @@
+import type { Address } from '@core/contract/addresses';
+import { lineOfText } from '@core/rules/fields';
+import { ADDRESS_TEXT_MAX_LENGTH } from '@core/rules/limits';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { goBack } from '@/components/BackButton';
+import { Button } from '@/components/Button';
+import { FormField } from '@/components/FormField';
+import { Notice } from '@/components/Notice';
+import { RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { SwitchRow } from '@/components/SwitchRow';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useRuledForm } from '@/hooks/use-ruled-form';
+import { saveAddress } from '@/queries/addresses';
+import { showToast } from '@/state/toast';
+import { spacing } from '@/theme';
+import { PositionCard } from './PositionCard';
+import { RemoveAddress } from './RemoveAddress';
+import { useAddressPosition } from './use-address-position';
+
+const text = lineOfText(ADDRESS_TEXT_MAX_LENGTH);
+const RULES = { line1: text, postcode: text, city: text, label: text };
+
+interface AddressFormProps {
+  /** Left out for a new address. */
+  address?: Address;
+  isFirst: boolean;
+}
+
+export function AddressForm({ address, isFirst }: AddressFormProps): ReactElement {
+  const { t } = useTranslation();
+  const alreadyDefault = address?.isDefault ?? isFirst;
+  const [makeDefault, setMakeDefault] = useState(false);
+  const [unplaced, setUnplaced] = useState(false);
+  const form = useRuledForm<keyof typeof RULES>({
+    rules: RULES,
+    initial: address ?? { label: isFirst ? t('addresses.form.usualLabel') : '' },
+    onSubmit: (values) => save(values),
+  });
+  const [postcode, city] = useWatch({ control: form.control, name: ['postcode', 'city'] });
+  const choice = useAddressPosition({ postcode, city }, address);
+  const allowLeaving = useDiscardGuard(form.dirty || choice.chosen || makeDefault);
+
+  function leave(message: string): void {
+    showToast(message);
+    allowLeaving();
+    goBack('/addresses');
+  }
+
+  async function save(values: Record<keyof typeof RULES, string>): Promise<void> {
+    const position = await choice.settle();
+    setUnplaced(!position);
+    if (!position) return;
+    const { lat, lng, approximate } = position;
+    await saveAddress({ ...values, lat, lng, approximate, ...(makeDefault && { isDefault: true }) }, address?.id);
+    leave(t('addresses.form.saved'));
+  }
+
+  const failure = form.failure ?? (unplaced && !choice.position && t('addresses.position.notFound'));
+  return (
+    <Screen
+      title={t(address ? 'addresses.edit' : 'addresses.add')}
+      footer={
+        <>
+          {failure ? <Notice tone="danger" message={failure} testID="address-failure" /> : null}
+          <Button label={t('addresses.form.save')} busy={form.busy} onPress={form.submit} testID="address-save" />
+        </>
+      }
+      testID="address-screen"
+    >
+      <FormField
+        form={form}
+        name="line1"
+        next="postcode"
+        label={t('addresses.form.line1')}
+        autoComplete="address-line1"
+        autoCapitalize="words"
+        testID="address-line1"
+      />
+      <View style={styles.pair}>
+        <FormField
+          form={form}
+          name="postcode"
+          next="city"
+          label={t('addresses.form.postcode')}
+          autoComplete="postal-code"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          style={styles.postcode}
+          testID="address-postcode"
+        />
+        <FormField
+          form={form}
+          name="city"
+          next="label"
+          label={t('addresses.form.city')}
+          textContentType="addressCity"
+          autoCapitalize="words"
+          style={styles.city}
+          testID="address-city"
+        />
+      </View>
+      <FormField
+        form={form}
+        name="label"
+        label={t('addresses.form.label')}
+        hint={t('addresses.form.labelHint')}
+        testID="address-label"
+      />
+      <PositionCard choice={choice} />
+      {!alreadyDefault && (
+        <RowGroup>
+          <SwitchRow
+            label={t('addresses.form.makeDefault')}
+            value={makeDefault}
+            onChange={setMakeDefault}
+            testID="address-default"
+          />
+        </RowGroup>
+      )}
+      {address && <RemoveAddress id={address.id} onRemoved={() => leave(t('addresses.remove.done'))} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: spacing.md },
+  postcode: { flex: 2 },
+  city: { flex: 3 },
+});

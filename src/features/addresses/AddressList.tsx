@@ -1,0 +1,32 @@
+import type { Address } from '@core/contract/addresses';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/EmptyState';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { joinFacts } from '@/utils/join-facts';
+
+export function AddressList({ addresses }: { addresses: Address[] }): ReactElement {
+  const { t } = useTranslation();
+  if (addresses.length === 0) {
+    return (
+      <EmptyState icon="location-outline" title={t('addresses.none.title')} message={t('addresses.none.message')} />
+    );
+  }
+  return (
+    <RowGroup>
+      {addresses.map(({ id, label, line1, postcode, city, isDefault, approximate }) => (
+        <Row
+          key={id}
+          icon={isDefault ? 'location' : 'location-outline'}
+          label={label}
+          value={isDefault ? t('addresses.default') : undefined}
+          detail={`${line1}\n${joinFacts(`${postcode} ${city}`, approximate && t('addresses.approximate'))}`}
+          onPress={() => router.push(`/address/${id}`)}
+          testID="address-row"
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Address } from '@core/contract/addresses';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/Card';
+import { Loaded } from '@/components/Loaded';
+import { SignInFirst } from '@/components/SignInFirst';
+import { Skeleton } from '@/components/Skeleton';
+import { SkeletonGroup } from '@/components/SkeletonGroup';
+import { useAddresses } from '@/queries/addresses';
+
+/** Asks a guest to sign in, and shows loading and failure, until the shopper's addresses are there. */
+export function WithAddresses({ children }: { children: (addresses: Address[]) => ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const addresses = useAddresses();
+  const skeleton = (
+    <SkeletonGroup>
+      <Card>
+        <Skeleton width="35%" />
+        <Skeleton width="70%" />
+        <Skeleton width="55%" />
+      </Card>
+    </SkeletonGroup>
+  );
+  return (
+    <SignInFirst reason={t('addresses.signIn')}>
+      <Loaded query={addresses} skeleton={skeleton}>
+        {children}
+      </Loaded>
+    </SignInFirst>
+  );
+}

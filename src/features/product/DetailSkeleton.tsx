@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/Card';
+import { Skeleton } from '@/components/Skeleton';
+import { SkeletonGroup } from '@/components/SkeletonGroup';
+
+/** Stands for the cards, and for the top of the page too when nothing of the product is known yet. */
+export function DetailSkeleton({ withPicture = false }: { withPicture?: boolean }): ReactElement {
+  return (
+    <SkeletonGroup>
+      {withPicture && (
+        <>
+          <Skeleton height={220} corner="card" />
+          <Skeleton width="70%" height={28} />
+          <Skeleton width="35%" height={36} />
+        </>
+      )}
+      <Card>
+        <Skeleton width="30%" height={14} />
+        <Skeleton height={44} />
+        <Skeleton height={44} />
+        <Skeleton height={44} />
+      </Card>
+    </SkeletonGroup>
+  );
+}

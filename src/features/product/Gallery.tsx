@@ -1,0 +1,108 @@
+import type { Product } from '@core/contract/catalogue';
+import { stockForSale } from '@core/rules/availability';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { onServer } from '@/api/server-address';
+import { Directed } from '@/components/Directed';
+import { Icon } from '@/components/Icon';
+import { Picture } from '@/components/Picture';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { makeStyles } from '@/hooks/use-theme';
+import { showToast } from '@/state/toast';
+import { radius, spacing } from '@/theme';
+import { loadViewer } from './load-viewer';
+import { Thumbnails } from './Thumbnails';
+
+interface GalleryProps {
+  product: Product;
+  /** Known ahead, so that the first frame is already right. */
+  width: number;
+  style: StyleProp<ViewStyle>;
+}
+
+export function Gallery({ product, width, style }: GalleryProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const still = useReducedMotion();
+  const pager = useRef<ScrollView>(null);
+  const [index, setIndex] = useState(0);
+  const [viewer, setViewer] = useState<Awaited<ReturnType<typeof loadViewer>>>();
+  const pictures = product.imageUrls.map((address) => onServer(address));
+  const total = pictures.length;
+
+  function show(wanted: number): void {
+    setIndex(wanted);
+    pager.current?.scrollTo({ x: wanted * width, animated: !still && !viewer });
+  }
+
+  if (total === 0) {
+    return (
+      <View style={[styles.well, styles.standIn, style]} testID="product-no-picture">
+        <View style={styles.disc}>
+          <Icon name="basket-outline" size={48} tone="accent" />
+        </View>
+        <Text variant="secondary" weight="bold" tone="muted">
+          {t('product.pictures.none')}
+        </Text>
+      </View>
+    );
+  }
+
+  return (
+    // Phones and browsers count a mirrored scroll from different ends, so pictures always run left to right.
+    <Directed direction="ltr" style={[styles.well, style]}>
+      <ScrollView
+        ref={pager}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setIndex(Math.max(0, Math.min(total - 1, Math.round(nativeEvent.contentOffset.x / width))))
+        }
+        contentContainerStyle={styles.pages}
+        testID="product-pictures"
+      >
+        {pictures.map((uri, page) => (
+          <Touchable
+            key={page}
+            aria-label={t('product.pictures.enlarge', { number: page + 1, total })}
+            onPress={() => void loadViewer().then(setViewer, () => showToast(t('errors.unreachable'), 'danger'))}
+            style={[styles.page, { width }]}
+          >
+            <Picture
+              uri={uri}
+              preview={page === 0 ? onServer(product.thumbnailUrl) : undefined}
+              priority={page === 0 ? 'high' : 'low'}
+              style={[styles.picture, total > 1 && styles.aboveThumbnails, stockForSale(product) === 0 && styles.faded]}
+            />
+          </Touchable>
+        ))}
+      </ScrollView>
+      {total > 1 && <Thumbnails pictures={pictures} index={index} onChoose={show} />}
+      {viewer && (
+        <viewer.PictureViewer
+          name={product.name}
+          pictures={pictures}
+          index={index}
+          onChoose={show}
+          onClose={() => setViewer(undefined)}
+        />
+      )}
+    </Directed>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  well: { overflow: 'hidden', backgroundColor: colors.well },
+  standIn: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  disc: { padding: spacing.xl, borderRadius: radius.pill, backgroundColor: colors.card },
+  pages: { height: '100%' },
+  page: { height: '100%' },
+  picture: { flex: 1, padding: spacing.xl },
+  aboveThumbnails: { paddingBottom: 0 },
+  faded: { opacity: 0.55 },
+}));

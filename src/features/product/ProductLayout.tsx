@@ -1,0 +1,76 @@
+import type { Product } from '@core/contract/catalogue';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PullToRefresh } from '@/components/PullToRefresh';
+import { useScreenInsets } from '@/hooks/use-screen-insets';
+import { radius, sizes, spacing } from '@/theme';
+import { Gallery } from './Gallery';
+import { TOP_BAR_HEIGHT, TopBar } from './TopBar';
+
+interface ProductLayoutProps {
+  product: Product;
+  /** Name, price and all about buying it. */
+  offer: ReactNode;
+  /** What the product is. On a wide screen this goes under the picture. */
+  facts: ReactNode;
+  onRefresh: () => Promise<unknown>;
+}
+
+const TWO_COLUMNS_FROM = 700;
+/** The picture leaves room for name, price and availability on the smallest phones. */
+const PICTURE_SHARE = 0.35;
+const PICTURE_MIN_HEIGHT = 168;
+
+export function ProductLayout({ product, offer, facts, onRefresh }: ProductLayoutProps): ReactElement {
+  const window = useWindowDimensions();
+  const { paddingStart, paddingEnd } = useScreenInsets();
+  const [scrolledPast, setScrolledPast] = useState(false);
+  const width = Math.min(window.width - paddingStart - paddingEnd, sizes.wide);
+  const twoColumns = width >= TWO_COLUMNS_FROM;
+  const columnWidth = (width - spacing.lg * 3) / 2;
+  const pictureHeight = Math.round(
+    twoColumns
+      ? Math.min(columnWidth, window.height / 2)
+      : Math.max(PICTURE_MIN_HEIGHT, (window.height * PICTURE_SHARE) / Math.max(1, window.fontScale)),
+  );
+  const solidFrom = twoColumns ? spacing.xs : pictureHeight - TOP_BAR_HEIGHT;
+
+  return (
+    <>
+      <TopBar product={product} solid={scrolledPast} />
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setScrolledPast(nativeEvent.contentOffset.y > solidFrom)}
+        testID="product-scroll"
+      >
+        {twoColumns ? (
+          <View style={styles.columns}>
+            <View style={styles.column}>
+              <Gallery product={product} width={columnWidth} style={[styles.framed, { height: pictureHeight }]} />
+              {facts}
+            </View>
+            <View style={styles.column}>{offer}</View>
+          </View>
+        ) : (
+          <>
+            <Gallery product={product} width={width} style={{ height: pictureHeight }} />
+            <View style={styles.stack}>
+              {offer}
+              {facts}
+            </View>
+          </>
+        )}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.md, padding: spacing.lg },
+  columns: { flexDirection: 'row', gap: spacing.lg, padding: spacing.lg, paddingTop: TOP_BAR_HEIGHT + spacing.xs },
+  column: { flex: 1, gap: spacing.md },
+  framed: { borderRadius: radius.card },
+});

@@ -1,0 +1,73 @@
+import type { Product } from '@core/contract/catalogue';
+import { stockForSale } from '@core/rules/availability';
+import { formatCents, lineTotalCents } from '@core/rules/money';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Stepper } from '@/components/Stepper';
+import { useAddToCart } from '@/hooks/use-add-to-cart';
+import { useFormat } from '@/hooks/use-format';
+import { useQtyInCart } from '@/state/cart';
+import { showToast } from '@/state/toast';
+import { spacing } from '@/theme';
+import { useChangeNotice } from './use-change-notice';
+
+export function PurchaseBar({ product }: { product: Product }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const addToCart = useAddToCart();
+  const inCart = useQtyInCart(product.id);
+  const [wanted, setWanted] = useState(1);
+  const change = useChangeNotice(product, inCart + wanted);
+  const stock = stockForSale(product);
+  const room = stock - inCart;
+  const qty = Math.max(1, Math.min(wanted, room));
+
+  async function add(): Promise<void> {
+    if (!(await addToCart(product, qty))) return;
+    setWanted(1);
+    change.acknowledge();
+  }
+
+  return (
+    <>
+      {change.message ? <Notice tone="caution" message={change.message} testID="product-change" /> : null}
+      {stock === 0 ? (
+        <Button
+          variant="outlined"
+          icon="storefront-outline"
+          label={t('product.browseStore')}
+          onPress={() => router.push(`/store/${product.storeId}`)}
+        />
+      ) : (
+        <View style={styles.bar}>
+          <Stepper
+            label={t('product.quantity')}
+            value={qty}
+            onChange={setWanted}
+            max={room}
+            disabled={room < 1}
+            onOverMax={() => showToast(t('product.mostYouCanAdd', { number: format.number(room) }), 'caution')}
+            testID="product-qty"
+          />
+          <Button
+            // With all of the stock in the cart it looks spent, but a press still says why.
+            variant={room < 1 ? 'quiet' : 'filled'}
+            label={t('product.addToCart', { total: format.money(formatCents(lineTotalCents(product.costPrice, qty))) })}
+            onPress={() => void add()}
+            style={styles.add}
+            testID="product-add"
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  add: { flexGrow: 1, flexBasis: 140, paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,74 @@
+import type { Product } from '@core/contract/catalogue';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StatusLine } from '@/components/StatusLine';
+import { Text } from '@/components/Text';
+import { useAvailability } from '@/hooks/use-availability';
+import { useFormat } from '@/hooks/use-format';
+import { usePackText } from '@/hooks/use-pack-text';
+import { useQtyInCart } from '@/state/cart';
+import { spacing } from '@/theme';
+import { joinFacts } from '@/utils/join-facts';
+
+/** A name beyond this is set smaller and may be cut short, so that the price stays in view. */
+export const LONG_NAME = 50;
+
+interface SummaryProps {
+  product: Product;
+  /** Given when the figures could not be refreshed: when the server gave them, or zero if that is not known. */
+  staleSince?: number;
+}
+
+export function Summary({ product, staleSince }: SummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { unitPrice } = usePackText(product);
+  const availability = useAvailability(product);
+  const inCart = useQtyInCart(product.id);
+  const pack = joinFacts(product.brand, product.unit);
+  const long = product.name.length > LONG_NAME;
+
+  return (
+    <View style={styles.summary}>
+      <Text heading={1} variant={long ? 'heading' : 'title'} numberOfLines={long ? 3 : undefined} testID="product-name">
+        {product.name}
+      </Text>
+      {pack ? (
+        <Text tone="muted" numberOfLines={2} testID="product-pack">
+          {pack}
+        </Text>
+      ) : null}
+      <View style={styles.prices}>
+        <Text variant="display" tone={product.active ? 'text' : 'muted'} testID="product-price">
+          {format.money(product.costPrice)}
+        </Text>
+        {unitPrice ? (
+          <Text tone="muted" testID="product-unit-price">
+            {unitPrice}
+          </Text>
+        ) : null}
+      </View>
+      <StatusLine
+        text={joinFacts(availability.text, inCart > 0 && t('product.inCart', { count: inCart }))}
+        tone={availability.tone}
+        testID="product-availability"
+      />
+      {!product.active && (
+        <Text variant="secondary" tone="muted">
+          {t('product.withdrawnDetail', { store: product.storeName })}
+        </Text>
+      )}
+      {staleSince !== undefined && (
+        <Text variant="secondary" tone="muted" testID="product-age">
+          {staleSince ? t('product.figuresAge', { age: format.age(staleSince) }) : t('product.figuresSaved')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 2 },
+  prices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+});

@@ -1,0 +1,67 @@
+import type { Product } from '@core/contract/catalogue';
+import { productLink } from '@core/rules/scanned-code';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BackButton } from '@/components/BackButton';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { makeStyles } from '@/hooks/use-theme';
+import { shareLink } from '@/platform/share-link';
+import { useServerConfig } from '@/queries/config';
+import { showToast } from '@/state/toast';
+import { spacing } from '@/theme';
+
+export const TOP_BAR_HEIGHT = 64;
+
+/** Round buttons floating over the picture. Once that has scrolled away, a solid bar with the name. */
+export function TopBar({ product, solid }: { product: Product; solid: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { publicUrl } = useServerConfig();
+
+  function share(origin: string): void {
+    shareLink(product.name, productLink(origin, product.id)).then(
+      (how) => how === 'copied' && showToast(t('product.share.copied')),
+      () => showToast(t('product.share.failed'), 'danger'),
+    );
+  }
+
+  return (
+    <View style={[styles.bar, solid && styles.solid]}>
+      <BackButton />
+      {solid && (
+        <Text aria-hidden variant="heading" numberOfLines={1} style={styles.name}>
+          {product.name}
+        </Text>
+      )}
+      {publicUrl ? (
+        <IconButton
+          icon="share-outline"
+          label={t('product.share.action')}
+          onPress={() => share(publicUrl)}
+          testID="product-share"
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    end: 0,
+    zIndex: 1,
+    height: TOP_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  solid: { backgroundColor: colors.page, pointerEvents: 'auto' },
+  name: { flex: 1 },
+}));

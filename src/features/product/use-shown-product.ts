@@ -1,0 +1,22 @@
+import type { Product, ProductDetail } from '@core/contract/catalogue';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { newestSighting } from '@/queries/product-cache';
+import { useProduct } from '@/queries/products';
+
+export interface ShownProduct {
+  /** The newest figures on the device: the tapped card's, until the server answers. */
+  product: Product | undefined;
+  /** When the server gave them. Zero when that is not known. */
+  figuresAt: number;
+  detail: UseQueryResult<ProductDetail>;
+}
+
+export function useShownProduct(id: string): ShownProduct {
+  const detail = useProduct(id, useIsFocused());
+  const [card] = useState(() => newestSighting(id));
+  return card && (!detail.data || card.at > detail.dataUpdatedAt)
+    ? { product: card.product, figuresAt: card.at, detail }
+    : { product: detail.data, figuresAt: detail.dataUpdatedAt, detail };
+}

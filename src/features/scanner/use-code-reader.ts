@@ -1,0 +1,79 @@
+import type { Product } from '@core/contract/catalogue';
+import { readScannedCode } from '@core/rules/scanned-code';
+import { router, useFocusEffect, type Href } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '@/hooks/use-error-text';
+import { playHaptic } from '@/platform/haptics';
+import { lookUpProducts } from '@/queries/products';
+import { useCartStoreId } from '@/state/cart';
+
+type Outcome = { open: Href } | { choices: Product[] } | { problem: string };
+
+interface CodeReader {
+  read: (code: string, source: 'camera' | 'keyboard') => void;
+  busy: boolean;
+  /** The same barcode at several stores. */
+  choices?: Product[];
+  problem?: { text: string; source: 'camera' | 'keyboard' };
+}
+
+/** A camera reports a code many times a second. It counts as new once it has been out of sight this long. */
+const OUT_OF_SIGHT_MS = 2000;
+
+export function useCodeReader(): CodeReader {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const cartStoreId = useCartStoreId();
+  const [shown, setShown] = useState<Omit<CodeReader, 'read'>>({ busy: false });
+  const listening = useRef(false);
+  const focused = useRef(false);
+  const lastSeen = useRef({ code: '', at: 0 });
+
+  useFocusEffect(
+    useCallback(() => {
+      focused.current = listening.current = true;
+      lastSeen.current = { code: '', at: 0 };
+      return () => {
+        focused.current = listening.current = false;
+      };
+    }, []),
+  );
+
+  async function outcomeOf(text: string): Promise<Outcome> {
+    const code = readScannedCode(text);
+    if (code.kind === 'unknown') return { problem: t('errors.refusal.code_unknown') };
+    if (code.kind === 'wrong_check_digit') return { problem: t('errors.refusal.barcode_check_digit') };
+    if (code.kind === 'payment') return { open: `/qr-pay?request=${code.reference}` };
+    if (code.kind === 'product') return { open: `/product/${code.productId}` };
+    const choices = await lookUpProducts(text.trim(), cartStoreId);
+    if (!choices[0]) return { problem: t('shop.scanner.notSold') };
+    return choices.length === 1 ? { open: `/product/${choices[0].id}` } : { choices };
+  }
+
+  async function follow(code: string, source: 'camera' | 'keyboard'): Promise<void> {
+    listening.current = false;
+    setShown({ busy: true });
+    const outcome = await outcomeOf(code).catch((error): Outcome => ({ problem: errorText(error) }));
+    setShown({
+      busy: false,
+      ...('choices' in outcome && outcome),
+      ...('problem' in outcome && { problem: { text: outcome.problem, source } }),
+    });
+    if (!focused.current) return;
+    playHaptic('problem' in outcome ? 'caution' : 'good');
+    if ('open' in outcome) router.push(outcome.open);
+    else listening.current = true;
+  }
+
+  function read(code: string, source: 'camera' | 'keyboard'): void {
+    if (source === 'camera') {
+      const repeated = code === lastSeen.current.code && Date.now() - lastSeen.current.at < OUT_OF_SIGHT_MS;
+      if (repeated || listening.current) lastSeen.current = { code, at: Date.now() };
+      if (repeated) return;
+    }
+    if (listening.current) void follow(code, source);
+  }
+
+  return { read, ...shown };
+}

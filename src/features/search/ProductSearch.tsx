@@ -1,0 +1,75 @@
+import { SEARCH_MAX_LENGTH, SEARCH_MIN_LENGTH } from '@core/rules/limits';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { SearchField } from '@/components/SearchField';
+import { useDebounced } from '@/hooks/use-debounced';
+import { useShopperPlace } from '@/hooks/use-shopper-place';
+import { useStores } from '@/queries/stores';
+import { spacing } from '@/theme';
+import { SearchResults } from './SearchResults';
+
+export function ProductSearch(): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [storeId, setStoreId] = useState<string>();
+  const text = useDebounced(typed.trim());
+  const stores = useStores(useShopperPlace()).data ?? [];
+
+  return (
+    <>
+      <View style={styles.bar}>
+        <View style={styles.field}>
+          <SearchField
+            label={t('shop.search.label')}
+            value={typed}
+            onChangeText={setTyped}
+            maxLength={SEARCH_MAX_LENGTH}
+            testID="search-input"
+          />
+        </View>
+        <IconButton
+          variant="filled"
+          icon="barcode-outline"
+          label={t('shop.scanner.title')}
+          onPress={() => router.push('/scanner')}
+          testID="search-scan"
+        />
+      </View>
+      <ChipRow label={t('shop.search.filter')}>
+        <Chip label={t('shop.search.allStores')} selected={!storeId} onPress={() => setStoreId(undefined)} />
+        {stores.map(({ id, name }) => (
+          <Chip key={id} label={name} selected={id === storeId} onPress={() => setStoreId(id)} />
+        ))}
+      </ChipRow>
+      {text.length >= SEARCH_MIN_LENGTH ? (
+        <SearchResults text={text} storeId={storeId} onSearchEverywhere={() => setStoreId(undefined)} />
+      ) : (
+        <ScrollView tabIndex={0} contentContainerStyle={styles.start}>
+          <EmptyState
+            icon="search-outline"
+            title={t('shop.search.start.title')}
+            message={t('shop.search.start.message')}
+          />
+        </ScrollView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  field: { flex: 1 },
+  start: { flexGrow: 1 },
+});

@@ -1,0 +1,64 @@
+import type { Store } from '@core/contract/catalogue';
+import { planDelivery } from '@core/rules/delivery';
+import { distanceMetres, type Position } from '@core/rules/distance';
+import { formatCents } from '@core/rules/money';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { StatusLine } from '@/components/StatusLine';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/use-format';
+import { useOpening } from '@/hooks/use-opening';
+import { makeStyles } from '@/hooks/use-theme';
+import { radius, spacing } from '@/theme';
+import { joinFacts } from '@/utils/join-facts';
+
+export function StoreCard({ store, near }: { store: Store; near: Position | null }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const opening = useOpening(store);
+
+  function deliveryText(): string {
+    if (!near) return t('shop.store.deliveryFrom', { fee: format.money(store.baseFee) });
+    const delivery = planDelivery(store, near);
+    if (!delivery) return t('product.getting.outside');
+    return t('shop.store.deliveryAbout', { fee: format.money(formatCents(delivery.feeCents)) });
+  }
+
+  return (
+    <Card onPress={() => router.push(`/store/${store.id}`)} style={styles.card} testID="store-card">
+      <View style={styles.top}>
+        <View style={styles.sign}>
+          <Icon name="storefront" size={28} tone="accent" />
+        </View>
+        <View style={styles.words}>
+          <Text variant="heading" numberOfLines={2}>
+            {store.name}
+          </Text>
+          <Text variant="secondary" tone="muted" numberOfLines={2}>
+            {joinFacts(near && format.distance(distanceMetres(store, near) / 1000), store.line1, store.city)}
+          </Text>
+          <StatusLine text={opening.text} tone={opening.open ? 'good' : 'caution'} />
+        </View>
+        <Icon name="chevron-forward" size={18} tone="muted" />
+      </View>
+      <View style={styles.terms}>
+        <Tag label={deliveryText()} />
+        <Tag label={t(store.pickupEnabled ? 'shop.store.pickup' : 'shop.store.noPickup')} />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.md },
+  top: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  sign: { padding: spacing.lg, borderRadius: radius.input, backgroundColor: colors.well },
+  words: { flex: 1 },
+  terms: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+}));

@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { locateDevice, readLocationPermission, type LocationProblem } from '@/platform/location';
+import { setPlace, usePlace } from '@/state/place';
+
+export type LocatorStatus = 'checking' | 'ready' | 'locating' | LocationProblem;
+
+export interface Locator {
+  status: LocatorStatus;
+  /** Makes the device's position the shopper's place. Resolves to whether it did. */
+  locate: () => Promise<boolean>;
+}
+
+function hasNamedPlace(): boolean {
+  return Boolean(usePlace.getState().place?.name);
+}
+
+async function moveToDevice(report: (status: LocatorStatus) => void): Promise<boolean> {
+  const before = usePlace.getState().place?.name;
+  report('locating');
+  const found = await locateDevice();
+  if (typeof found === 'string') {
+    report(found);
+    return false;
+  }
+  // A city chosen while the position was on its way is the newer wish.
+  const name = usePlace.getState().place?.name;
+  if (!name || name === before) setPlace({ ...found, name: null });
+  report('ready');
+  return true;
+}
+
+/** Follows the device only where that is already allowed, so the system never asks unannounced. */
+async function followPermission(report: (status: LocatorStatus) => void): Promise<void> {
+  const permission = await readLocationPermission();
+  if (!usePlace.persist.hasHydrated()) await usePlace.persist.rehydrate();
+  if (permission === 'granted' && !hasNamedPlace()) return void moveToDevice(report);
+  if (permission === 'declined' && !hasNamedPlace()) setPlace(null);
+  report(permission === 'declined' ? 'declined' : 'ready');
+}
+
+export function useLocator(): Locator {
+  const [status, setStatus] = useState<LocatorStatus>('checking');
+
+  useEffect(() => {
+    void followPermission(setStatus);
+    // The shopper may come back from the phone's settings with another answer.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void followPermission(setStatus);
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return { status, locate: () => moveToDevice(setStatus) };
+}

@@ -1,0 +1,2 @@
+/** A phone decodes barcodes by itself. */
+export async function prepareBarcodeDecoder(): Promise<void> {}
