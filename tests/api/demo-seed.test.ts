@@ -1,6 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
+import { distanceMetres } from '../../core/rules/distance';
 import { demoStores } from '../../server/demo/data';
-import { seedDemo } from '../../server/demo/seed';
+import { DEMO_SHOPPER, seedDemo } from '../../server/demo/seed';
 import { useServer } from '../support/server';
 import { ok } from '../support/shop';
 
@@ -20,4 +21,13 @@ test('the demo has each store once, with pictures, price history and other store
   expect(page.priceHistory.length).toBeGreaterThan(1);
   expect(page.otherStores.length).toBeGreaterThan(0);
   expect((await server.app.inject(page.thumbnailUrl)).statusCode).toBe(200);
+});
+
+test('the demo shopper can sign in, and has an address nearby, a card and one top-up', async () => {
+  const { accessToken: token } = await ok(server.call('POST /auth/login', { body: DEMO_SHOPPER }));
+  const own = (path) => ok(server.call(`GET ${path}`, { token }));
+  const distances = (await own('/addresses')).items.map((address) => distanceMetres(address, demoStores()[0].store));
+  expect(distances).toEqual([expect.closeTo(1200, -2)]);
+  expect((await own('/cards')).items[0].last4).toBe('4242');
+  expect(await own('/wallet')).toMatchObject({ balance: '50.00', items: [{ type: 'topup' }] });
 });
