@@ -150,6 +150,7 @@ export const orderRoutes = {
     query: listQuery.extend({ storeId: id.optional(), number: z.coerce.number<number>().int().min(1).optional() }),
     reply: listOf(order),
   },
+  'GET /staff/orders/:id': { summary: 'One order', access: 'staff', params: idParams, reply: order },
   'POST /staff/orders/:id/status': {
     summary: 'Move or cancel an order',
     access: 'staff',

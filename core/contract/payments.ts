@@ -132,4 +132,9 @@ export const paymentRoutes = {
     reply: order,
     refusals: ['card_declined', ...QR_REFUSALS, ...FUNDS_REFUSALS],
   },
+  'GET /staff/audit': {
+    summary: 'Check that the books add up. `brokenBy` lists the first records that break a rule',
+    access: 'staff',
+    reply: z.object({ ok: z.boolean(), rules: z.array(z.object({ rule: z.string(), brokenBy: z.array(replyId) })) }),
+  },
 } as const satisfies RouteTable;

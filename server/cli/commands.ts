@@ -1,4 +1,8 @@
 import type { Command } from 'commander';
+import { registerAudit } from './audit';
+import { registerCheckProcessor } from './check-processor';
+import { registerOrders } from './orders';
+import { registerPayments } from './payments';
 import { registerImport } from './import/command';
 import { registerPictures } from './pictures';
 import { registerPostcodes } from './postcodes';
@@ -14,4 +18,8 @@ export function registerCommands(program: Command): void {
   registerImport(program);
   registerPictures(program);
   registerPostcodes(program);
+  registerOrders(program);
+  registerPayments(program);
+  registerAudit(program);
+  registerCheckProcessor(program);
 }

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { createRouteBinder } from './bind-route';
+import { registerDemoDesk } from './desk/routes';
 import { catalogueRoutes } from './routes/catalogue';
 import { cartRoutes } from './routes/cart';
 import { placeRoutes } from './routes/places';
@@ -30,4 +31,5 @@ export async function registerRoutes(app: FastifyInstance, ctx: Context): Promis
   await orderEventRoutes(on, ctx, app);
   paymentRoutes(on, ctx);
   demoRoutes(on, ctx);
+  await registerDemoDesk(app, ctx);
 }

@@ -16,6 +16,7 @@ export function orderRoutes(on: On, ctx: Context): void {
   on('POST /orders/:id/cancel', ({ userId, params }) => cancelOrder(ctx, userId, params.id));
 
   on('GET /staff/orders', ({ query }) => listOrders(ctx.db, query));
+  on('GET /staff/orders/:id', async ({ params }) => toOrder(await findOrder(ctx.db, params.id)));
   on('POST /staff/orders/:id/status', ({ params, body }) => moveOrder(ctx, params.id, body.status));
   on('POST /staff/orders/:id/till-payment', ({ params }) => recordTillPayment(ctx, params.id));
 }

@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import { wholeList } from '../../db/paging';
+import { auditBooks } from '../../flows/audit';
 import { addCard, chooseDefaultCard, removeCard } from '../../flows/keep-cards';
 import {
   checkPaymentRequest,
@@ -42,5 +43,6 @@ export function paymentRoutes(on: On, ctx: Context): void {
   on('POST /staff/payment-requests', ({ body }) => makePaymentRequest(ctx, body));
   on('GET /staff/payment-requests/:reference', ({ params }) => checkPaymentRequest(ctx, params.reference));
   on('POST /staff/pay-codes/redeem', ({ body }) => redeemPayCode(ctx, body.code));
+  on('GET /staff/audit', () => auditBooks(ctx.db));
   on('GET /staff/payouts', ({ query }) => listOwed(ctx.db, query));
 }
