@@ -78,6 +78,10 @@ describe('bad rows', () => {
     expect(products.map(({ sku }) => sku)).toEqual(['Y', 'Z']);
   });
 
+  it('refuses a price in a second currency', async () => {
+    expect((await read('sku,cost\nA,€1\nB,2\nC,$3')).refused).toEqual([expect.stringContaining('"$3" is not in €')]);
+  });
+
   it('refuses every row of a SKU that has two prices', async () => {
     expect(await read('sku,cost\nA,1.00\nA,2')).toMatchObject({
       products: [],

@@ -1,9 +1,10 @@
 import { stripVTControlCharacters } from 'node:util';
 import { staffProductInput } from '../../../core/contract/staff-catalogue';
+import type { Money } from '../../../core/rules/money';
 import { type Field, fold } from './headings';
 import { readBarcodes, readCode } from './read-codes';
 import { type Nutrient, NUTRIENTS, readAllergens, readNutrient, readNutritionBasis } from './read-food-facts';
-import { type DecimalMark, readPrice, readStock } from './read-number';
+import { currencySignOf, type DecimalMark, readPrice, readStock } from './read-number';
 import { type Cell, quote, textOf, Unreadable } from './table';
 
 type LineField = 'sku' | 'name' | 'category' | 'unit' | 'brand' | 'supplier' | 'origin';
@@ -15,6 +16,7 @@ export interface Habits {
   priceMark: DecimalMark | null;
   stockMark: DecimalMark | null;
   padsShortCodes: boolean;
+  currencySign: string | undefined;
 }
 
 /** What a row's cells say. A blank cell gives no value. */
@@ -39,7 +41,7 @@ const READERS = {
   name: text('name'),
   category: text('category'),
   unit: text('unit'),
-  costPrice: (cell: Cell, habits: Habits) => readPrice(cell, habits.priceMark),
+  costPrice: readPriceInCurrency,
   stock: (cell: Cell, habits: Habits) => readStock(cell, habits.stockMark),
   barcode: (cell: Cell, habits: Habits) => readBarcodes(cell, habits.padsShortCodes),
   brand: text('brand'),
@@ -67,6 +69,14 @@ function text(field: LineField | ParagraphField, toSpace = /[\s\p{Cc}]+/gu): Rea
     const reading = staffProductInput.shape[field].safeParse(clean);
     return reading.data ?? new Unreadable(clean ? `${clean.length} characters are too many.` : 'it holds no text.');
   };
+}
+
+/** Nothing is converted, so a list must keep to one currency. */
+function readPriceInCurrency(cell: Cell, { currencySign, priceMark }: Habits): Money | Unreadable {
+  const isForeign = (currencySignOf(cell) ?? currencySign) !== currencySign;
+  return isForeign
+    ? new Unreadable(`${quote(cell)} is not in ${currencySign}, as the first price is.`)
+    : readPrice(cell, priceMark);
 }
 
 function readYesOrNo(cell: Cell): boolean | Unreadable {

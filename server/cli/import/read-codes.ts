@@ -11,9 +11,10 @@ export interface Barcodes {
   others: string[];
 }
 
-/** Undoes what spreadsheets and exports do to a code: `'0123'`, `="0123"` and `1.234E+03`. */
+/** Undoes what spreadsheets and exports do to a code: `'0123'`, `="0123"`, `1.234E+03`, invisible marks. */
 export function readCode(cell: Cell): string | Unreadable {
   const code = textOf(cell)
+    .replace(/\p{Cf}/gu, '')
     .replace(/^="(.*)"$/, '$1')
     .replace(/^['’`]|['’`]$/g, '')
     .trim();

@@ -35,6 +35,10 @@ export function decimalMarkOf(cells: Cell[]): DecimalMark | null {
   return proven.size === 1 ? [...proven][0]! : null;
 }
 
+export function currencySignOf(cell: Cell): string | undefined {
+  return /\p{Sc}/u.exec(String(cell))?.[0];
+}
+
 export function readPrice(cell: Cell, mark: DecimalMark | null): Money | Unreadable {
   const amount = readNumber(cell, mark);
   if (amount instanceof Unreadable) return amount;

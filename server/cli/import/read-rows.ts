@@ -2,7 +2,7 @@ import type { Field } from './headings';
 import type { Columns } from './map-columns';
 import { type CellValues, type Habits, readCell } from './read-cells';
 import { shortCodesAreBarcodes, shortestForm } from './read-codes';
-import { type DecimalMark, decimalMarkOf } from './read-number';
+import { currencySignOf, type DecimalMark, decimalMarkOf } from './read-number';
 import { shapeCheck } from './row-shape';
 import {
   type Cell,
@@ -93,9 +93,11 @@ function columnsFor({ cells }: Row, field: Field, columns: Columns): number[] {
 
 function habitsOf({ rows }: Table, columns: Columns, givenMark: DecimalMark | undefined): Habits {
   const cellsOf = (field: Field): Cell[] => (columns[field] ? rows.map((row) => cellOf(row, field, columns)) : []);
-  const priceMark = givenMark ?? decimalMarkOf(cellsOf('costPrice'));
+  const prices = cellsOf('costPrice');
+  const priceMark = givenMark ?? decimalMarkOf(prices);
   return {
     priceMark,
+    currencySign: currencySignOf(prices.find(currencySignOf) ?? ''),
     // Stock figures seldom show a decimal mark, so the prices beside them settle it.
     stockMark: givenMark ?? decimalMarkOf(cellsOf('stock')) ?? priceMark,
     padsShortCodes: shortCodesAreBarcodes(cellsOf('barcode')),

@@ -13,7 +13,8 @@ export function splitText(text: string, delimiter: string): string[][] {
  */
 function mendQuotes(text: string, delimiter: string): string {
   const edge = `${delimiter}\\n`;
-  const quoted = `("[^"]*(?:""[^"]*)*") *(?![^${edge}])`;
+  // The bound keeps the pattern within its stack.
+  const quoted = `("[^"]*(?:""[^"]*){0,100000}") *(?![^${edge}])`;
   const stray = `("[^${edge}]*)`;
   return text.replace(
     new RegExp(`(?<![^${edge}]) *(?:${quoted}|${stray})`, 'g'),
