@@ -1,7 +1,9 @@
+import { useProfileSync } from '@/features/account/use-profile-sync';
 import { useCartSync } from '@/features/cart/use-cart-sync';
 
 /** Mounted once by the root layout. A feature lists here each hook that must always be running. */
 export function FeaturesRoot(): null {
   useCartSync();
+  useProfileSync();
   return null;
 }

@@ -15,6 +15,8 @@ interface CodeFormProps extends CodeEntryOptions {
   /** The way out, such as changing the address. */
   escape: Action;
   hint?: string;
+  /** Gives the form its own heading, on a screen that is named after something else. */
+  titled?: boolean;
 }
 
 function asClock(seconds: number): string {
@@ -22,18 +24,32 @@ function asClock(seconds: number): string {
 }
 
 /** Takes a mailed code, for sign-up, password reset, change of address and deletion alike. */
-export function CodeForm({ submitLabel, submitVariant, escape, hint, ...options }: CodeFormProps): ReactElement {
+export function CodeForm({
+  submitLabel,
+  submitVariant,
+  escape,
+  hint,
+  titled,
+  ...options
+}: CodeFormProps): ReactElement {
   const { t } = useTranslation();
   const { code, setCode, submit, resend, busy, error, spent, secondsToResend } = useCodeEntry(options);
   return (
     <View style={styles.form}>
-      <Text tone="muted" testID="code-sent-to">
-        <Trans
-          i18nKey="auth.code.sentTo"
-          values={{ email: options.attempt.email }}
-          components={{ b: <Span tone="text" /> }}
-        />
-      </Text>
+      <View style={styles.words}>
+        {titled && (
+          <Text heading={2} variant="title">
+            {t('auth.code.title')}
+          </Text>
+        )}
+        <Text tone="muted" testID="code-sent-to">
+          <Trans
+            i18nKey="auth.code.sentTo"
+            values={{ email: options.attempt.email }}
+            components={{ b: <Span tone="text" /> }}
+          />
+        </Text>
+      </View>
       <CodeInput
         label={t('auth.code.label')}
         value={code}
@@ -87,6 +103,7 @@ export function CodeForm({ submitLabel, submitVariant, escape, hint, ...options 
 
 const styles = StyleSheet.create({
   form: { gap: spacing.lg },
+  words: { gap: spacing.xs },
   links: { gap: spacing.xs },
   countdown: { minHeight: sizes.touch, justifyContent: 'center' },
 });

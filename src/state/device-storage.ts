@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { eraseExport } from '@/platform/export-file';
 import { eraseSecret } from '@/platform/secure-store';
 
 /** Language and theme belong to the device. The flag is how a sign-out made offline is remembered. */
@@ -20,5 +21,9 @@ export async function eraseSecrets(): Promise<void> {
 export async function wipeDevice(): Promise<void> {
   listeners.forEach((listener) => listener());
   const keys = await AsyncStorage.getAllKeys();
-  await Promise.all([AsyncStorage.multiRemove(keys.filter((key) => !KEPT_KEYS.includes(key))), eraseSecrets()]);
+  await Promise.all([
+    AsyncStorage.multiRemove(keys.filter((key) => !KEPT_KEYS.includes(key))),
+    eraseSecrets(),
+    eraseExport(),
+  ]);
 }

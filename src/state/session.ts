@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { callPublic, callSignedIn } from '@/api/client';
 import { onConnectivityChange } from '@/api/connectivity';
 import { closeKeyring, openKeyring } from '@/api/tokens';
+import { tagCrashReports } from '@/platform/crash-reports';
 import { hasSecureStore } from '@/platform/secure-store';
 import { restoreCodeAttempts } from './code-attempts';
 import { eraseSecrets, wipeDevice } from './device-storage';
@@ -120,6 +121,7 @@ export async function endSession(reason: SignOutReason): Promise<void> {
   void sendOwedSignOut();
 }
 
+useSession.subscribe(({ profile }) => tagCrashReports(profile?.id));
 onConnectivityChange((online) => {
   if (online) void sendOwedSignOut();
 });

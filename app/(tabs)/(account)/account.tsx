@@ -1,8 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/Screen';
+import { AccountHeader } from '@/features/account/AccountHeader';
+import { GeneralRows } from '@/features/account/GeneralRows';
+import { LeavingRows } from '@/features/account/LeavingRows';
+import { SecurityRows } from '@/features/account/SecurityRows';
+import { ShoppingRows } from '@/features/account/ShoppingRows';
+import { PendingDeletion } from '@/features/deletion/PendingDeletion';
+import { useProfile } from '@/state/session';
 
 export default function AccountScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen header="root" title={t('common.tabs.account')} testID="account-screen" />;
+  const signedIn = useProfile() !== null;
+  return (
+    <Screen header="root" title={t('common.tabs.account')} testID="account-screen">
+      <AccountHeader />
+      {signedIn && <PendingDeletion />}
+      {signedIn && <ShoppingRows />}
+      {signedIn && <SecurityRows />}
+      <GeneralRows />
+      {signedIn && <LeavingRows />}
+    </Screen>
+  );
 }

@@ -19,6 +19,9 @@ const newPhone = () => ({
   secureStore: new Map<string, { value: string; guarded: boolean }>(),
   /** The content of each local notification that was shown. */
   notifications: [] as { title?: string; body?: string; data?: any }[],
+  files: new Map<string, string>(),
+  /** The address of each file that went to the share sheet. */
+  sharedFiles: [] as string[],
   openedLinks: [] as string[],
   /** Each request that the app sent, as "POST /api/orders". */
   requests: [] as string[],

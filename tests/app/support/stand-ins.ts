@@ -58,6 +58,22 @@ function secureStore() {
   };
 }
 
+function fileSystem() {
+  class File {
+    uri: string;
+    constructor(...parts: string[]) {
+      this.uri = parts.join('/');
+    }
+    get exists() {
+      return device.files.has(this.uri);
+    }
+    create = () => device.files.set(this.uri, '');
+    write = (text: string) => device.files.set(this.uri, text);
+    delete = () => device.files.delete(this.uri);
+  }
+  return { File, Paths: { cache: 'file:///cache' } };
+}
+
 function location() {
   const { get, request } = permission('location');
   const position = async () => {
@@ -138,6 +154,8 @@ export const STAND_INS: Record<string, () => unknown> = {
     CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
     digestStringAsync: async (algorithm: string, text: string) => createHash(algorithm).update(text).digest('hex'),
   }),
+  'expo-file-system': fileSystem,
+  'expo-sharing': () => ({ shareAsync: async (uri: string) => void device.sharedFiles.push(uri) }),
   'expo/fetch': () => ({ fetch: globalThis.fetch }),
   'react-native-maps': () => esModule({ default: 'MapView', Marker: 'Marker', PROVIDER_GOOGLE: 'google' }),
   '@bugsnag/expo': () =>

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LanguageChoices } from '@/components/LanguageChoices';
+import { Screen } from '@/components/Screen';
+
+export default function LanguageScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('auth.language')} testID="language-screen">
+      <LanguageChoices />
+    </Screen>
+  );
+}

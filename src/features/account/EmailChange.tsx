@@ -1,0 +1,56 @@
+import { readEmail, readPassword } from '@core/rules/fields';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { callSignedIn } from '@/api/client';
+import { goBack } from '@/components/BackButton';
+import { CodeForm } from '@/components/CodeForm';
+import { EmailField } from '@/components/EmailField';
+import { FormField } from '@/components/FormField';
+import { SubmitButton } from '@/components/SubmitButton';
+import { Text } from '@/components/Text';
+import { useRuledForm } from '@/hooks/use-ruled-form';
+import { confirmNewEmail } from '@/queries/profile';
+import { askForCode, forgetCodeAttempt, useCodeAttempts } from '@/state/code-attempts';
+import { useProfile } from '@/state/session';
+import { showToast } from '@/state/toast';
+
+export function EmailChange(): ReactElement {
+  const { t } = useTranslation();
+  const currentEmail = useProfile()?.email;
+  const attempt = useCodeAttempts((attempts) => attempts.email);
+  const [editing, setEditing] = useState(false);
+  const form = useRuledForm({
+    rules: { email: readEmail, password: readPassword },
+    initial: { email: attempt?.email },
+    async onSubmit(body) {
+      await askForCode('email', body.email, () => callSignedIn('POST /account/email', { body }));
+      setEditing(false);
+    },
+  });
+
+  async function verify(proof: { attemptId: string; code: string }): Promise<void> {
+    await confirmNewEmail(proof);
+    showToast(t('account.email.done'));
+    goBack('/account');
+    forgetCodeAttempt('email');
+  }
+
+  if (attempt && !editing) {
+    const escape = { label: t('account.email.other'), onPress: () => setEditing(true) };
+    return <CodeForm purpose="email" {...{ attempt, verify, escape }} titled />;
+  }
+  return (
+    <>
+      <Text tone="muted">{t('account.email.lead', { email: currentEmail })}</Text>
+      <EmailField
+        form={form}
+        name="email"
+        next="password"
+        label={t('account.email.new')}
+        testID="change-email-address"
+      />
+      <FormField form={form} name="password" secret label={t('auth.password')} testID="change-email-password" />
+      <SubmitButton form={form} label={t('auth.reset.submit')} testID="change-email-submit" />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { readNewPassword, readPassword } from '@core/rules/fields';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { callSignedIn } from '@/api/client';
+import { goBack } from '@/components/BackButton';
+import { FormField } from '@/components/FormField';
+import { NewPasswordField } from '@/components/NewPasswordField';
+import { SubmitButton } from '@/components/SubmitButton';
+import { Text } from '@/components/Text';
+import { useRuledForm } from '@/hooks/use-ruled-form';
+import { forgetDeviceProofs } from '@/state/device-proof';
+import { showToast } from '@/state/toast';
+
+export function PasswordChangeForm(): ReactElement {
+  const { t } = useTranslation();
+  const form = useRuledForm({
+    rules: { currentPassword: readPassword, password: readNewPassword },
+    passwordField: 'currentPassword',
+    async onSubmit(body) {
+      await callSignedIn('POST /account/password', { body });
+      await forgetDeviceProofs();
+      showToast(t('auth.reset.done'));
+      goBack('/account');
+    },
+  });
+  return (
+    <>
+      <Text tone="muted">{t('account.password.lead')}</Text>
+      <FormField
+        form={form}
+        name="currentPassword"
+        next="password"
+        secret
+        label={t('account.password.current')}
+        testID="change-password-current"
+      />
+      <NewPasswordField form={form} name="password" label={t('auth.newPassword')} testID="change-password-new" />
+      <SubmitButton form={form} label={t('common.save')} testID="change-password-submit" />
+    </>
+  );
+}

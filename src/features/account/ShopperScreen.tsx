@@ -1,0 +1,21 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/Screen';
+import { SignInFirst } from '@/components/SignInFirst';
+
+/** A screen under Account that only a signed-in shopper can use. */
+export function ShopperScreen({
+  children,
+  ...screen
+}: {
+  title: string;
+  testID: string;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen {...screen}>
+      <SignInFirst reason={t('account.signInReason')}>{children}</SignInFirst>
+    </Screen>
+  );
+}

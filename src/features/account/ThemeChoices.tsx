@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceRow } from '@/components/ChoiceRow';
+import { RowGroup } from '@/components/RowGroup';
+import { setTheme, usePreferences } from '@/state/preferences';
+
+const THEMES = [
+  { theme: 'system', icon: 'phone-portrait-outline' },
+  { theme: 'light', icon: 'sunny-outline' },
+  { theme: 'dark', icon: 'moon-outline' },
+] as const;
+
+export function ThemeChoices(): ReactElement {
+  const { t } = useTranslation();
+  const chosen = usePreferences((preferences) => preferences.theme);
+  return (
+    <RowGroup choiceLabel={t('account.theme.title')}>
+      {THEMES.map(({ theme, icon }) => (
+        <ChoiceRow
+          key={theme}
+          icon={icon}
+          label={t(`account.theme.${theme}`)}
+          selected={theme === chosen}
+          onPress={() => setTheme(theme)}
+          testID={`theme-${theme}`}
+        />
+      ))}
+    </RowGroup>
+  );
+}

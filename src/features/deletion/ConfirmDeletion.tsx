@@ -1,0 +1,70 @@
+import { isDeleteWord } from '@core/rules/delete-word';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '@/api/connectivity';
+import { Button } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useErrorText } from '@/hooks/use-error-text';
+import { useSession } from '@/state/session';
+import { spacing } from '@/theme';
+import { askForDeletionCode, deleteByBiometrics } from './delete-account';
+
+/** The typed word, then biometrics or the request for a code. */
+export function ConfirmDeletion({ onCodeSent }: { onCodeSent: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const online = useOnline();
+  const hasBiometrics = useSession((session) => session.biometricSecretId !== null);
+  const [typed, setTyped] = useState('');
+  const { mutate, isPending, error } = useMutation({
+    async mutationFn(way: 'biometrics' | 'code') {
+      if (way === 'biometrics' && (await deleteByBiometrics()) !== 'needsCode') return;
+      await askForDeletionCode();
+      onCodeSent();
+    },
+  });
+  const word = t('deletion.word');
+  const ready = online && isDeleteWord(typed, word);
+  const nextStep = hasBiometrics ? t('deletion.nextBiometrics') : t('deletion.nextCode');
+  return (
+    <View style={styles.step}>
+      <Field
+        label={t('deletion.typeWord', { word })}
+        value={typed}
+        onChangeText={setTyped}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="done"
+        testID="deletion-word"
+      />
+      {error && <Notice tone="danger" message={errorText(error)} testID="deletion-failure" />}
+      <Button
+        variant="danger"
+        label={t('deletion.submit')}
+        onPress={() => mutate(hasBiometrics ? 'biometrics' : 'code')}
+        busy={isPending}
+        disabled={!ready}
+        testID="deletion-submit"
+      />
+      <Text variant="secondary" tone="muted" align="center">
+        {online ? nextStep : t('deletion.offline')}
+      </Text>
+      {hasBiometrics && (
+        <Button
+          variant="text"
+          label={t('deletion.useCode')}
+          onPress={() => mutate('code')}
+          disabled={!ready || isPending}
+          testID="deletion-use-code"
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ step: { gap: spacing.md, marginTop: spacing.sm } });

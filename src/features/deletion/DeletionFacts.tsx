@@ -1,0 +1,63 @@
+import type { DeletionPreview } from '@core/contract/deletion';
+import { formatCents, toCents } from '@core/rules/money';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/Card';
+import { useFormat } from '@/hooks/use-format';
+import { joinFacts } from '@/utils/join-facts';
+import { Fact } from './Fact';
+
+const ERASED = ['addresses', 'cards', 'cartLines', 'tickets'] as const;
+const KEPT = ['orders', 'walletEntries'] as const;
+
+/** What goes, what stays and where the money goes, in this shopper's own numbers. */
+export function DeletionFacts({
+  preview: { erased, kept, balance, payouts },
+}: {
+  preview: DeletionPreview;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const erasedCounts = ERASED.filter((kind) => erased[kind] > 0).map((kind) =>
+    t(`deletion.erased.${kind}`, { count: erased[kind] }),
+  );
+  const keptCounts = KEPT.filter((kind) => kept[kind] > 0).map((kind) =>
+    t(`deletion.kept.${kind}`, { count: kept[kind] }),
+  );
+  const keepsRecords = keptCounts.length > 0;
+  const hasBalance = toCents(balance) > 0;
+  const owedCents = payouts.reduce((left, { amount }) => left - toCents(amount), toCents(balance));
+  const payoutLines = [
+    ...payouts.map(({ amount, ...card }) =>
+      t('deletion.balance.toCard', { amount: format.money(amount), card: t('wallet.cards.name', card) }),
+    ),
+    owedCents > 0 && t('deletion.balance.owed', { amount: format.money(formatCents(owedCents)) }),
+  ];
+  return (
+    <Card>
+      <Fact
+        icon="trash-outline"
+        tone="danger"
+        title={t('deletion.erased.title')}
+        lines={[t('deletion.erased.always'), joinFacts(...erasedCounts)]}
+        testID="deletion-erased"
+      />
+      <Fact
+        icon="receipt-outline"
+        tone="accent"
+        title={keepsRecords ? t('deletion.kept.title', { count: kept.years }) : t('deletion.kept.noneTitle')}
+        lines={keepsRecords ? [t('deletion.kept.what'), joinFacts(...keptCounts)] : [t('deletion.kept.none')]}
+        testID="deletion-kept"
+      />
+      <Fact
+        icon="wallet-outline"
+        tone="good"
+        title={
+          hasBalance ? t('deletion.balance.title', { amount: format.money(balance) }) : t('deletion.balance.emptyTitle')
+        }
+        lines={hasBalance ? payoutLines : [t('deletion.balance.empty')]}
+        testID="deletion-balance"
+      />
+    </Card>
+  );
+}

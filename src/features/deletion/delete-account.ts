@@ -1,0 +1,42 @@
+import type { RequestOf } from '@core/contract';
+import { callSignedIn } from '@/api/client';
+import { isRefusal, Unanswered } from '@/api/errors';
+import { refreshDeletionPreview } from '@/queries/deletion';
+import { refreshProfile } from '@/queries/profile';
+import { askForCode } from '@/state/code-attempts';
+import { forgetRefusedProof, proveByBiometrics } from '@/state/device-proof';
+import { amendSession, endSession, useSession } from '@/state/session';
+
+export async function deleteAccount(proof: RequestOf<'DELETE /account'>['body']): Promise<void> {
+  try {
+    await callSignedIn('DELETE /account', { body: proof });
+  } catch (error) {
+    if (isRefusal(error, 'active_orders', 'payment_in_flight')) await refreshDeletionPreview();
+    if (error instanceof Unanswered) {
+      // It may have gone through. The server's next answer tells, now or once it can be reached.
+      await amendSession({ mayBeDeleted: true });
+      await refreshProfile();
+    }
+    throw error;
+  }
+  await endSession('deleted');
+}
+
+/** "needsCode" when this device turns out to have no biometric secret that the server knows. */
+export async function deleteByBiometrics(): Promise<'deleted' | 'cancelled' | 'needsCode'> {
+  const proof = await proveByBiometrics();
+  if (!proof) return useSession.getState().biometricSecretId ? 'cancelled' : 'needsCode';
+  try {
+    await deleteAccount(proof);
+    return 'deleted';
+  } catch (error) {
+    if (!isRefusal(error, 'proof_refused')) throw error;
+    await forgetRefusedProof(proof);
+    return 'needsCode';
+  }
+}
+
+export function askForDeletionCode(): Promise<void> {
+  const email = useSession.getState().profile?.email ?? '';
+  return askForCode('deletion', email, () => callSignedIn('POST /account/deletion/code'));
+}

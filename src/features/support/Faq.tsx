@@ -1,0 +1,38 @@
+import type { FaqItem } from '@core/contract/support';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded } from '@/components/Loaded';
+import { RowGroup } from '@/components/RowGroup';
+import { SearchField } from '@/components/SearchField';
+import { useFaq } from '@/queries/support';
+import { CardsSkeleton } from './CardsSkeleton';
+import { searchFaq } from './faq-search';
+import { Question } from './Question';
+
+function Questions({ items }: { items: FaqItem[] }): ReactElement {
+  const { t } = useTranslation();
+  if (items.length === 0)
+    return <EmptyState icon="search" title={t('support.noMatch')} message={t('support.noMatchHint')} />;
+  return (
+    <RowGroup>
+      {items.map((item) => (
+        <Question key={item.id} item={item} />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function Faq(): ReactElement {
+  const { t } = useTranslation();
+  const faq = useFaq();
+  const [query, setQuery] = useState('');
+  return (
+    <>
+      <SearchField label={t('support.search')} value={query} onChangeText={setQuery} testID="faq-search" />
+      <Loaded query={faq} skeleton={<CardsSkeleton />}>
+        {(items) => <Questions items={searchFaq(items, query)} />}
+      </Loaded>
+    </>
+  );
+}

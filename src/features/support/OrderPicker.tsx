@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceRow } from '@/components/ChoiceRow';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { Sheet } from '@/components/Sheet';
+import { useFormat } from '@/hooks/use-format';
+import { useOrders } from '@/queries/orders';
+import { joinFacts } from '@/utils/join-facts';
+
+interface OrderPickerProps {
+  orderId: string | null;
+  onChange: (orderId: string | null) => void;
+}
+
+export function OrderPicker({ orderId, onChange }: OrderPickerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const orders = useOrders().data;
+  const [open, setOpen] = useState(false);
+  if (!orders?.length) return null;
+
+  const choices = [
+    { id: null, label: t('support.form.noOrder'), detail: undefined },
+    ...orders.map(({ id, number, store, createdAt, total }) => ({
+      id,
+      label: t('orders.number', { number }),
+      detail: joinFacts(store.name, format.date(createdAt), format.money(total)),
+    })),
+  ];
+
+  function choose(id: string | null): void {
+    onChange(id);
+    setOpen(false);
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <Row
+          icon="receipt-outline"
+          label={t('support.form.order')}
+          detail={choices.find(({ id }) => id === orderId)?.label}
+          onPress={() => setOpen(true)}
+          testID="ticket-order"
+        />
+      </RowGroup>
+      <Sheet visible={open} title={t('support.form.order')} onClose={() => setOpen(false)}>
+        <RowGroup choiceLabel={t('support.form.order')}>
+          {choices.map(({ id, ...words }) => (
+            <ChoiceRow key={id ?? 'none'} {...words} selected={id === orderId} onPress={() => choose(id)} />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}

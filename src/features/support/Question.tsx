@@ -1,0 +1,28 @@
+import type { FaqItem } from '@core/contract/support';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { RowContent } from '@/components/RowContent';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { spacing } from '@/theme';
+
+export function Question({ item }: { item: FaqItem }): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <View>
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} testID="faq-question">
+        <RowContent label={item.question}>
+          <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
+        </RowContent>
+      </Touchable>
+      {open && (
+        <Text selectable style={styles.answer} testID="faq-answer">
+          {item.answer}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ answer: { paddingBottom: spacing.lg } });

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded } from '@/components/Loaded';
+import { useTickets } from '@/queries/support';
+import { CardsSkeleton } from './CardsSkeleton';
+import { TicketCard } from './TicketCard';
+
+export function Tickets(): ReactElement {
+  const { t } = useTranslation();
+  const tickets = useTickets();
+  const none = (
+    <EmptyState icon="chatbubbles-outline" title={t('support.noMessages')} message={t('support.noMessagesHint')} />
+  );
+  return (
+    <>
+      <Loaded query={tickets} skeleton={<CardsSkeleton />}>
+        {(items) => (items.length === 0 ? none : items.map((ticket) => <TicketCard key={ticket.id} ticket={ticket} />))}
+      </Loaded>
+      {tickets.hasNextPage && (
+        <Button
+          variant="text"
+          label={t('support.older')}
+          onPress={() => void tickets.fetchNextPage()}
+          busy={tickets.isFetchingNextPage}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { FaqItem } from '@core/contract/support';
+import { SEARCH_MAX_LENGTH } from '@core/rules/limits';
+import Fuse from 'fuse.js';
+
+const OPTIONS = {
+  keys: [{ name: 'question', weight: 3 }, 'answer'],
+  threshold: 0.25,
+  ignoreLocation: true,
+  ignoreDiacritics: true,
+};
+const SHORTEST_TELLING_WORD = 3;
+
+/** Forgives typos. People type whole questions, so answers that match more of the words come first. */
+export function searchFaq(items: FaqItem[], query: string): FaqItem[] {
+  const words = query.slice(0, SEARCH_MAX_LENGTH).match(/[\p{L}\p{M}\p{N}]+/gu);
+  if (!words) return items;
+  const telling = words.filter((word) => word.length >= SHORTEST_TELLING_WORD);
+  const fuse = new Fuse(items, OPTIONS);
+  const points = new Map<FaqItem, number>();
+  for (const word of telling.length > 0 ? telling : words) {
+    // A word that few answers hold says more, and so does a higher place among them.
+    fuse.search(word).forEach(({ item }, place, found) => {
+      points.set(item, (points.get(item) ?? 0) + (2 - place / found.length) / found.length);
+    });
+  }
+  return [...points].sort(([, a], [, b]) => b - a).map(([item]) => item);
+}

@@ -1,0 +1,35 @@
+import type { DeletionPreview } from '@core/contract/deletion';
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { callSignedIn } from '@/api/client';
+import { queryClient } from './client';
+import { refreshProfile } from './profile';
+import { shopperKey, useShopperScope } from './shopper-scope';
+
+const RECHECK_EVERY_MS = 3000;
+
+/** Read afresh whenever its screen comes into view, and again and again while a payment blocks deletion. */
+export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
+  const { queryKey, enabled } = useShopperScope('deletion');
+  const focused = useIsFocused();
+  return useQuery({
+    queryKey,
+    enabled: enabled && focused,
+    queryFn: () => callSignedIn('GET /account/deletion'),
+    staleTime: 0,
+    refetchInterval: ({ state }) => (state.data?.paymentInFlight ? RECHECK_EVERY_MS : false),
+  });
+}
+
+export function refreshDeletionPreview(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: shopperKey('deletion') });
+}
+
+export function useWithdrawDeletion(): UseMutationResult<void, Error, void> {
+  return useMutation({
+    async mutationFn() {
+      await callSignedIn('DELETE /account/deletion');
+      await Promise.all([refreshProfile(), refreshDeletionPreview()]);
+    },
+  });
+}

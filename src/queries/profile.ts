@@ -1,0 +1,53 @@
+import type { Profile } from '@core/contract/accounts';
+import type { RequestOf } from '@core/contract';
+import { useQuery } from '@tanstack/react-query';
+import { callSignedIn } from '@/api/client';
+import { usePreferences } from '@/state/preferences';
+import { amendSession, useSession } from '@/state/session';
+import { queryClient } from './client';
+import { shopperKey, useShopperScope } from './shopper-scope';
+
+type ProfileChanges = RequestOf<'PATCH /profile'>['body'];
+
+/** Keeps the server's profile. A language or theme chosen on another device is taken on, unless one chosen here is newer. */
+async function remember(profile: Profile, justSent: ProfileChanges = {}): Promise<void> {
+  const known = useSession.getState().profile;
+  if (known?.id !== profile.id) return;
+  const here = usePreferences.getState();
+  const follows = (key: 'language' | 'theme'): boolean => here[key] === known[key] && !(key in justSent);
+  usePreferences.setState({
+    ...(follows('language') && { language: profile.language }),
+    ...(follows('theme') && { theme: profile.theme }),
+  });
+  await amendSession({ profile, mayBeDeleted: false });
+}
+
+/** Keeps `useProfile()` fresh. A request that is overtaken by a change is dropped. */
+export function useProfileRefresh(): void {
+  useQuery({
+    ...useShopperScope('profile'),
+    async queryFn({ signal }) {
+      const profile = await callSignedIn('GET /profile');
+      if (!signal.aborted) await remember(profile);
+      return null;
+    },
+    refetchOnReconnect: 'always',
+  });
+}
+
+export function refreshProfile(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: shopperKey('profile') });
+}
+
+async function rememberChange(profile: Profile, justSent?: ProfileChanges): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: shopperKey('profile') });
+  await remember(profile, justSent);
+}
+
+export async function changeProfile(body: ProfileChanges): Promise<void> {
+  await rememberChange(await callSignedIn('PATCH /profile', { body }), body);
+}
+
+export async function confirmNewEmail(body: { attemptId: string; code: string }): Promise<void> {
+  await rememberChange(await callSignedIn('POST /account/email/verify', { body }));
+}

@@ -1,0 +1,44 @@
+import type { Reply, RequestOf } from '@core/contract';
+import type { FaqItem, SupportTicket } from '@core/contract/support';
+import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { callPublic, callSignedIn } from '@/api/client';
+import { useLanguage } from '@/hooks/use-language';
+import { queryClient } from './client';
+import { allItems, BY_CURSOR } from './paging';
+import { READABLE_OFFLINE } from './saved-cache';
+import { shopperKey, useShopperScope } from './shopper-scope';
+
+const SELDOM_CHANGES = { staleTime: 3600_000, meta: READABLE_OFFLINE };
+
+export function useFaq(): UseQueryResult<FaqItem[]> {
+  const language = useLanguage();
+  return useQuery({
+    queryKey: ['faq', language],
+    queryFn: async () => (await callPublic('GET /faq', { query: { language } })).items,
+    ...SELDOM_CHANGES,
+  });
+}
+
+export function usePrivacyPolicy(): UseQueryResult<Reply<'GET /privacy'>> {
+  const language = useLanguage();
+  return useQuery({
+    queryKey: ['privacy', language],
+    queryFn: () => callPublic('GET /privacy', { query: { language } }),
+    ...SELDOM_CHANGES,
+  });
+}
+
+export function useTickets(): UseInfiniteQueryResult<SupportTicket[]> {
+  return useInfiniteQuery({
+    ...BY_CURSOR,
+    ...useShopperScope('tickets'),
+    queryFn: ({ pageParam: cursor }) => callSignedIn('GET /support/tickets', { query: { cursor } }),
+    select: allItems,
+    staleTime: 0,
+  });
+}
+
+export async function sendTicket(body: RequestOf<'POST /support/tickets'>['body']): Promise<void> {
+  await callSignedIn('POST /support/tickets', { body });
+  void queryClient.invalidateQueries({ queryKey: shopperKey('tickets') });
+}
