@@ -5,7 +5,7 @@ import type { Context, Edges } from './context';
 import { createRouteBinder } from './http/bind-route';
 import { registerCaching } from './http/caching';
 import { answerError } from './http/errors';
-import { healthRoutes } from './http/health';
+import { answerOutageOrError, healthRoutes } from './http/health';
 import { registerOpenapi } from './http/openapi';
 import { registerRoutes } from './http/routes';
 import { type HttpSettings, registerSecurity, serverOptions } from './http/security';
@@ -21,7 +21,7 @@ export async function buildApp(edges: Edges, settings: HttpSettings): Promise<{ 
 
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(answerError);
+  app.setErrorHandler(answerOutageOrError);
   app.addHook('preValidation', refuseUnstorableInput);
   app.addHook('onClose', () => ctx.jobs.stop());
   await registerSecurity(app, edges, settings);

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { freePort } from './free-port.cjs';
@@ -26,7 +26,7 @@ export async function startCluster(bin) {
     start,
     stop,
     remove() {
-      stop();
+      if (existsSync(join(folder, 'data/postmaster.pid'))) stop();
       rmSync(folder, { recursive: true });
     },
   };
