@@ -47,7 +47,7 @@ export function translator(deployment: Deployment, language: Language): Translat
     period: t('pages:years', { count: retentionYears }),
     deletionPage: `${publicUrl}/delete-account`,
   };
-  return (key, values) => t(key, { replace: { ...always, ...values } });
+  return (key, values) => t(key, { count: values?.count as number | undefined, replace: { ...always, ...values } });
 }
 
 /** The names of the entries in a list, such as the FAQ. English sets which there are, and their order. */

@@ -9,6 +9,7 @@ import { registerPostcodes } from './postcodes';
 import { registerBackup } from './backup';
 import { registerServe } from './serve';
 import { registerStores } from './stores';
+import { registerTickets } from './tickets';
 
 /** Each command imports its libraries inside its action, so that the others start quickly. */
 export function registerCommands(program: Command): void {
@@ -22,4 +23,5 @@ export function registerCommands(program: Command): void {
   registerPayments(program);
   registerAudit(program);
   registerCheckProcessor(program);
+  registerTickets(program);
 }

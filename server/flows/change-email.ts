@@ -1,8 +1,8 @@
 import type { Received } from '../../core/contract';
 import type { Attempt, Profile } from '../../core/contract/accounts';
 import type { Context } from '../context';
-import { findShopperByEmail, readShopper, updateShopper } from '../modules/accounts';
-import { codeExpired, voidCodes } from '../modules/codes';
+import { moveToEmail, readShopper } from '../modules/accounts';
+import { codeExpired, eraseCodes } from '../modules/codes';
 import { queueMail, sendMail } from '../modules/mail';
 import { invalid } from '../refusal';
 import { issueCode, redeemCode } from './one-time-codes';
@@ -33,12 +33,13 @@ export async function finishEmailChange(
   proof: Received<'POST /account/email/verify', 'body'>,
 ): Promise<Profile> {
   const profile = await redeemCode(ctx, { purpose: 'emailChange', ...proof, userId, ip }, async (tx, { email }) => {
-    if (await findShopperByEmail(tx, email)) throw codeExpired();
     const { email: oldEmail, name, language } = await readShopper(tx, userId);
+    const shopper = await moveToEmail(tx, userId, email);
+    if (!shopper) throw codeExpired();
     // Codes that went to the old address must no longer open the account.
-    await voidCodes(tx, userId);
+    await eraseCodes(tx, userId, oldEmail);
     await queueMail(tx, ctx, { kind: 'emailChanged', to: oldEmail, name, language });
-    return profileOf(tx, await updateShopper(tx, userId, { email }));
+    return profileOf(tx, shopper);
   });
   ctx.jobs.wake(sendMail.name);
   return profile;

@@ -19,8 +19,8 @@ export function refreshCookie(request: FastifyRequest): string | undefined {
   return request.cookies[COOKIE];
 }
 
-export function clearRefreshCookie(ctx: Context, { request, reply }: Exchange): void {
-  if (refreshCookie(request)) reply.clearCookie(COOKIE, privateCookie(ctx, '/api/auth'));
+export function clearRefreshCookie(ctx: Context, reply: FastifyReply): void {
+  reply.clearCookie(COOKIE, privateCookie(ctx, '/api/auth'));
 }
 
 /** The reply's body. A token that `cameByCookie` stays in one whatever the request asks for. */

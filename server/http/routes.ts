@@ -13,6 +13,10 @@ import { addressRoutes } from './routes/addresses';
 import { orderEventRoutes } from './routes/order-events';
 import { orderRoutes } from './routes/orders';
 import { paymentRoutes } from './routes/payments';
+import { supportRoutes } from './routes/support';
+import { deletionRoutes } from './routes/deletion';
+import { privacyPage } from './pages/privacy';
+import { deletionPage } from './pages/deletion';
 import { demoRoutes } from './routes/demo';
 import { serverInfoRoutes } from './routes/server-info';
 
@@ -30,6 +34,10 @@ export async function registerRoutes(app: FastifyInstance, ctx: Context): Promis
   orderRoutes(on, ctx);
   await orderEventRoutes(on, ctx, app);
   paymentRoutes(on, ctx);
+  supportRoutes(on, ctx);
+  deletionRoutes(on, ctx);
+  privacyPage(app, ctx);
+  await deletionPage(app, ctx);
   demoRoutes(on, ctx);
   await registerDemoDesk(app, ctx);
 }

@@ -1,7 +1,14 @@
 import type { Job } from '../context';
+import { finishRequestedDeletions, purgeAfterRetention } from '../flows/delete-account';
 import { purgeExpired } from '../flows/purge-expired';
 import { sendMail } from '../modules/mail';
 import { moneyJobs } from './money';
 
 /** Listed so that a job comes after those that make work for it. */
-export const jobs: readonly Job[] = [...moneyJobs, purgeExpired, sendMail];
+export const jobs: readonly Job[] = [
+  ...moneyJobs,
+  purgeExpired,
+  finishRequestedDeletions,
+  purgeAfterRetention,
+  sendMail,
+];

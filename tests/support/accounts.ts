@@ -17,6 +17,8 @@ export function accountSteps(server) {
     return { attemptId, code: await server.lastCode(email) };
   }
 
+  const deletionCode = (shopper) => withCode(shopper.call('POST /account/deletion/code'), shopper.email);
+
   return {
     post,
     askToSignUp,
@@ -31,6 +33,36 @@ export function accountSteps(server) {
     profile: ({ accessToken }) => server.call('GET /profile', { token: accessToken }),
     deviceSecret: (shopper, kind) =>
       ok(shopper.call('POST /account/device-secrets', { body: { password: shopper.password, kind } })),
-    deletionCode: (shopper) => withCode(shopper.call('POST /account/deletion/code'), shopper.email),
+    deletionCode,
+    deleteAccount: async (shopper) => shopper.call('DELETE /account', { body: await deletionCode(shopper) }),
   };
+}
+
+/** A visitor of the request page, with a cookie jar and no scripts. */
+export function pageVisitor(server) {
+  const cookies = {};
+  let token;
+
+  async function request(options) {
+    const reply = await server.app.inject({ url: '/delete-account', cookies, ...options });
+    for (const { name, value } of reply.cookies) cookies[name] = value;
+    if (reply.statusCode === 303) return request({ url: reply.headers.location });
+    token = /name="token" value="([^"]+)"/.exec(reply.body)?.[1];
+    return { status: reply.statusCode, text: reply.body, token };
+  }
+
+  const submit = (fields, headers = {}) =>
+    request({
+      method: 'POST',
+      headers: { 'content-type': 'application/x-www-form-urlencoded', ...headers },
+      payload: new URLSearchParams({ token, ...fields }).toString(),
+    });
+
+  async function reachSummary({ email }) {
+    await request();
+    await submit({ intent: 'sendCode', email });
+    return submit({ intent: 'checkCode', code: await server.lastCode(email) });
+  }
+
+  return { open: request, submit, reachSummary };
 }

@@ -2,6 +2,7 @@ import account from './account.json';
 import addresses from './addresses.json';
 import auth from './auth.json';
 import cart from './cart.json';
+import checkout from './checkout.json';
 import common from './common.json';
 import deletion from './deletion.json';
 import errors from './errors.json';
@@ -17,6 +18,7 @@ export default {
   addresses,
   auth,
   cart,
+  checkout,
   common,
   deletion,
   errors,

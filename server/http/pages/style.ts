@@ -29,6 +29,12 @@ a { color: var(--accent); }
 .card { margin: 12px 0; padding: 20px; border-radius: 24px; background: var(--card);
   box-shadow: 0 4px 12px rgb(62 39 35 / 8%); }
 .card > :last-child { margin-bottom: 0; }
+.card section + section { margin-top: 16px; padding-top: 16px; border-top: 1px solid var(--separator); }
+.card section:last-child > :last-child { margin-bottom: 0; }
+dl, dd { margin: 0; }
+dl div { display: flex; justify-content: space-between; gap: 16px; }
+dd { flex: none; font-weight: 700; }
+.card + form { margin-top: 24px; }
 .notice { padding: 12px 16px; border-radius: 16px; background: var(--well); font-weight: 700; }
 .error { color: var(--danger); font-weight: 700; }
 label { display: block; margin-bottom: 4px; font-weight: 700; }

@@ -28,7 +28,7 @@ export function authRoutes(on: On, ctx: Context): void {
       readRefreshToken(ctx, call.body?.refreshToken ?? refreshCookie(call.request) ?? '') ??
       (await checkAccessToken(ctx, bearerToken(call.request)));
     if (signIn) await endSignIn(ctx.db, signIn.signInId);
-    clearRefreshCookie(ctx, call);
+    clearRefreshCookie(ctx, call.reply);
   });
 
   on('POST /auth/reset', ({ body, request }) => sendCode(ctx, { purpose: 'reset', ...body }, ipOf(request)));

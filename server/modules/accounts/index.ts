@@ -9,6 +9,7 @@ export type NewShopper = Pick<Shopper, 'email' | 'name' | 'passwordHash' | 'lang
 export type ShopperChanges = Partial<Omit<Shopper, 'id' | 'createdAt' | 'deletedAt'>>;
 
 const BATCH_SIZE = 100;
+const UNIQUE_VIOLATION = '23505';
 
 /** Only deletion clears the address and the password. */
 export function isLive(row: ProfileRow | undefined): row is Shopper {
@@ -57,6 +58,14 @@ export async function updateShopper(db: Db, userId: string, changes: ShopperChan
   const isTheirs = and(eq(profiles.id, userId), isNull(profiles.deletedAt));
   const [row] = await db.update(profiles).set(changes).where(isTheirs).returning();
   return live(row);
+}
+
+/** Undefined when the address is taken, which also spoils the transaction: roll it back. */
+export async function moveToEmail(tx: Db, userId: string, email: string): Promise<Shopper | undefined> {
+  return updateShopper(tx, userId, { email }).catch((error: Error) => {
+    if ((error.cause as { code?: string } | undefined)?.code !== UNIQUE_VIOLATION) throw error;
+    return undefined;
+  });
 }
 
 export async function anonymiseShopper(tx: Db, userId: string, now: Date): Promise<void> {

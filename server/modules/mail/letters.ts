@@ -17,6 +17,7 @@ export interface Letter {
     | 'deletion'
     | 'emailChanged'
     | 'passwordChanged'
+    | 'deletionScheduled'
     | 'deleted';
   to: string;
   language: Language;

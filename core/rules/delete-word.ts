@@ -1,0 +1,13 @@
+/** Without case, accents, or the dot that Turkish keeps on a capital I. */
+function plain(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\p{M}\p{Cf}]/gu, '')
+    .trim()
+    .toUpperCase();
+}
+
+/** The word that confirms a deletion: DELETE, or its translation. */
+export function isDeleteWord(typed: string, translated: string): boolean {
+  return ['DELETE', plain(translated)].includes(plain(typed));
+}

@@ -1,0 +1,21 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../../context';
+import { isSameHash, keyedHash, randomToken } from '../../secrets';
+import { privateCookie } from '../refresh-cookie';
+
+const COOKIE = 'form_key';
+
+/** For a hidden field. It is tied to a cookie, which another site can neither read nor send with a POST. */
+export function formToken(ctx: Context, request: FastifyRequest, reply: FastifyReply, path: string): string {
+  const key = request.cookies[COOKIE] ?? randomToken();
+  if (!request.cookies[COOKIE]) reply.setCookie(COOKIE, key, { ...privateCookie(ctx, path), sameSite: 'lax' });
+  return keyedHash(ctx, 'form', key);
+}
+
+export function isOurForm(ctx: Context, request: FastifyRequest, token: string): boolean {
+  const { origin, host } = request.headers;
+  const key = request.cookies[COOKIE];
+  const isOurOrigin =
+    origin === undefined || [ctx.deployment.publicUrl, `${request.protocol}://${host}`].includes(origin);
+  return isOurOrigin && key !== undefined && isSameHash(token, keyedHash(ctx, 'form', key));
+}

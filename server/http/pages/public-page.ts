@@ -1,0 +1,49 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { closestLanguage, type Language, LANGUAGE_NAMES, LANGUAGES } from '../../../core/rules/languages';
+import type { Context } from '../../context';
+import { type Html, type HtmlPart, html } from '../../html';
+import { type Translate, translator } from '../../words';
+import { sendPage } from './frame';
+
+export const DELETION_PATH = '/delete-account';
+export const PRIVACY_PATH = '/privacy';
+
+export interface Reader {
+  language: Language;
+  t: Translate;
+}
+
+function weightOf(tag: string): number {
+  return Number(/;\s*q=([\d.]+)/.exec(tag)?.[1] ?? 1);
+}
+
+/** The language comes from `?lang`, then from the browser. */
+export function readerOf({ deployment }: Context, request: FastifyRequest): Reader {
+  const { lang } = request.query as { lang?: unknown };
+  const accepted = (request.headers['accept-language'] ?? '').split(',').filter((tag) => weightOf(tag) > 0);
+  const language = closestLanguage([String(lang), ...accepted.toSorted((a, b) => weightOf(b) - weightOf(a))]);
+  return { language, t: translator(deployment, language) };
+}
+
+function footerFor({ language, t }: Reader): Html {
+  const choices = LANGUAGES.map(
+    (choice) =>
+      html`<a href="?lang=${choice}" lang="${choice}" ${choice === language && html`aria-current="true"`}
+        >${LANGUAGE_NAMES[choice]}</a
+      >`,
+  );
+  return html`<p>${t('pages:operator')}</p>
+    <p class="links">
+      <a href="${PRIVACY_PATH}?lang=${language}">${t('privacy:title')}</a>
+      <a href="${DELETION_PATH}?lang=${language}">${t('pages:deletion.title')}</a>
+    </p>
+    <nav class="links" aria-label="${t('pages:languages')}">${choices}</nav>`;
+}
+
+export function sendPublicPage(
+  reply: FastifyReply,
+  reader: Reader,
+  content: { title: string; body: HtmlPart },
+): FastifyReply {
+  return sendPage(reply, { ...content, language: reader.language, footer: footerFor(reader) });
+}

@@ -1,0 +1,62 @@
+import { and, desc, eq, lt } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Page, PageQuery } from '../../../core/contract/common';
+import type { SupportTicket } from '../../../core/contract/support';
+import { readCursor, toPage } from '../../db/paging';
+import { supportTickets as tickets } from '../../db/schema';
+import type { Db } from '../../db/types';
+import { found } from '../../refusal';
+
+type Row = typeof tickets.$inferSelect;
+type NewTicket = Pick<typeof tickets.$inferInsert, 'userId' | 'orderId' | 'subject' | 'message' | 'createdAt'>;
+
+function toTicket({ position, createdAt, ...ticket }: Row): SupportTicket {
+  return { ...ticket, createdAt: createdAt.toISOString() };
+}
+
+export async function addTicket(tx: Db, ticket: NewTicket): Promise<SupportTicket> {
+  const [row] = await tx.insert(tickets).values(ticket).returning();
+  return toTicket(row!);
+}
+
+export async function listTickets(
+  db: Db,
+  { userId, status, cursor, limit }: PageQuery & Partial<Pick<Row, 'userId' | 'status'>>,
+): Promise<Page<SupportTicket>> {
+  const before = readCursor(cursor, z.int());
+  const rows = await db
+    .select()
+    .from(tickets)
+    .where(
+      and(
+        userId === undefined ? undefined : eq(tickets.userId, userId),
+        status && eq(tickets.status, status),
+        before === undefined ? undefined : lt(tickets.position, before),
+      ),
+    )
+    .orderBy(desc(tickets.position))
+    .limit(limit + 1);
+  const { items, nextCursor } = toPage(rows, limit, (last) => last.position);
+  return { items: items.map(toTicket), nextCursor };
+}
+
+export async function changeTicket(
+  db: Db,
+  id: string,
+  changes: { status: Row['status']; answer?: string },
+): Promise<SupportTicket> {
+  const [row] = await db.update(tickets).set(changes).where(eq(tickets.id, id)).returning();
+  return toTicket(found(row, 'ticket'));
+}
+
+export async function allTicketsOf(db: Db, userId: string): Promise<SupportTicket[]> {
+  return (await db.select().from(tickets).where(eq(tickets.userId, userId)).orderBy(tickets.position)).map(toTicket);
+}
+
+export function countTickets(db: Db, userId: string): Promise<number> {
+  return db.$count(tickets, eq(tickets.userId, userId));
+}
+
+export async function eraseTickets(tx: Db, userId: string): Promise<void> {
+  await tx.delete(tickets).where(eq(tickets.userId, userId));
+}

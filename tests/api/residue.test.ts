@@ -1,0 +1,157 @@
+// A table that comes to refer to shoppers fails here until deletion, the export and `useEveryFeature` cover it.
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import { beforeAll, expect, test } from 'vitest';
+import { TEST_CARDS } from '../../server/adapters/test-cards';
+import { accountSteps, pageVisitor } from '../support/accounts';
+import { dumpDatabase } from '../support/dump';
+import { basketOf, byCard, QR } from '../support/money';
+import { useServer } from '../support/server';
+import { ok } from '../support/shop';
+
+/** Each table, and where the export shows it. */
+const ERASED = {
+  addresses: 'addresses',
+  cart_devices: 'cartDevices',
+  cart_items: 'cart',
+  code_attempts: 'openCodes',
+  code_passes: 'confirmedCodes',
+  device_secrets: 'deviceSecrets',
+  qr_codes: 'qrCodes',
+  request_keys: 'requestKeys',
+  sign_ins: 'signIns',
+  support_tickets: 'supportTickets',
+};
+const KEPT = {
+  cards: 'cards',
+  charges: 'cardCharges',
+  debts: 'cardRefunds',
+  order_events: 'orders.0.events',
+  orders: 'orders',
+  profiles: 'profile',
+  wallet_entries: 'wallet.entries',
+};
+
+const TEXTS = ['name', 'label', 'street', 'city', 'postcode', 'subject', 'message', 'answer', 'key'] as const;
+const typed = {
+  ...Object.fromEntries(TEXTS.map((name) => [name, `marker-${name}`])),
+  email: 'marker-email@example.test',
+  nextEmail: 'marker-next@example.test',
+  phone: '+31612349876',
+  lat: 52.3712345,
+  lng: 4.8954321,
+};
+const FIRST_EMAIL = 'marker-first@example.test';
+const PASSWORD = 'marker-password';
+const IP = '192.0.2.77';
+
+const server = useServer();
+const { deviceSecret, deletionCode, withCode, post } = accountSteps(server);
+const tablesHolding = (dump, text) =>
+  Object.keys(dump)
+    .filter((table) => JSON.stringify(dump[table]).includes(text))
+    .sort();
+let shopper, secrets, before, exported, after;
+
+async function useEveryFeature() {
+  const [product] = (await server.openStore()).products;
+  const shopper = await server.signUp({ name: typed.name, email: FIRST_EMAIL, password: PASSWORD, balance: '30.00' });
+  const send = (route, body, options = {}) => ok(shopper.call(route, { body, ip: IP, ...options }));
+  const askToMove = (email) => shopper.call('POST /account/email', { body: { email, password: PASSWORD } });
+
+  await ok(post('/auth/reset', { email: FIRST_EMAIL }, { ip: IP }));
+  await send('POST /account/email/verify', await withCode(askToMove(typed.email), typed.email));
+  shopper.email = typed.email;
+  await ok(askToMove(typed.nextEmail));
+  await send('PATCH /profile', { phone: typed.phone });
+  const { label, street: line1, city, postcode, lat, lng } = typed;
+  const address = await shopper.addAddress(0, { label, line1, city, postcode, lat, lng });
+  await send(`GET /stores?lat=${lat}&lng=${lng}`);
+  const [line] = basketOf(product).lines;
+  await send('POST /cart/edits', { deviceId: randomUUID(), edits: [{ seq: 1, type: 'set', ...line }] });
+
+  const delivery = { mode: 'delivery', addressId: address.id };
+  const { total } = await send('POST /orders/quote', basketOf(product, delivery));
+  const delivered = await ok(shopper.order(product, { ...delivery, expectedTotal: total, key: typed.key }));
+  for (const status of ['OutForDelivery', 'Completed']) await ok(server.moveOrder(delivered, status));
+
+  const card = await shopper.addCard(TEST_CARDS.refundFailsOnce.number);
+  await send(`POST /orders/${(await ok(shopper.order(product, { payment: byCard(card) }))).id}/cancel`);
+
+  const pin = await deviceSecret(shopper, 'pin');
+  const atHandover = await ok(shopper.order(product, { payment: QR }));
+  const payCode = await send(`POST /orders/${atHandover.id}/pay-code`, { payment: byCard(card), proof: pin });
+  await ok(server.staff('POST /staff/pay-codes/redeem', { body: { code: payCode.qr } }));
+  for (const status of ['ReadyForPickup', 'Completed']) await ok(server.moveOrder(atHandover, status));
+
+  const ticket = await send('POST /support/tickets', {
+    subject: typed.subject,
+    message: typed.message,
+    orderId: delivered.id,
+  });
+  await ok(server.staff(`POST /staff/tickets/${ticket.id}/answer`, { body: { answer: typed.answer } }));
+  await pageVisitor(server).reachSummary(shopper);
+  return {
+    shopper,
+    secrets: [PASSWORD, pin.deviceSecret, shopper.refreshToken, TEST_CARDS.refundFailsOnce.number, IP],
+  };
+}
+
+beforeAll(async () => {
+  ({ shopper, secrets } = await useEveryFeature());
+  const proof = await deletionCode(shopper);
+  exported = await ok(shopper.call('GET /account/export'));
+  before = await dumpDatabase(server.db);
+  await ok(shopper.call('DELETE /account', { body: proof }));
+  await server.ctx.jobs.idle();
+  after = await dumpDatabase(server.db);
+});
+
+test('every table that refers to a shopper is on the erase list or the keep list, and is used here', async () => {
+  const listed = Object.keys({ ...ERASED, ...KEPT }).sort();
+  const { rows } = await server.db.execute(sql`
+    select 'profiles' as name
+    union select table_name::text from information_schema.columns
+      where column_name ~ 'user|shopper|profile|email' and table_schema not in ('pg_catalog', 'information_schema')
+    union select conrelid::regclass::text from pg_constraint where confrelid = 'profiles'::regclass`);
+  expect(rows.map(({ name }) => name).sort()).toEqual(listed);
+  expect(tablesHolding(before, shopper.id)).toEqual(listed);
+});
+
+test('the export holds every such table and all that the shopper typed, but no secret', () => {
+  for (const [table, path] of Object.entries({ ...ERASED, ...KEPT })) {
+    const part = path.split('.').reduce((value, key) => value?.[key], exported);
+    expect(Object.keys(part ?? {}), table).not.toHaveLength(0);
+  }
+  const text = JSON.stringify(exported);
+  for (const marker of Object.values(typed)) expect(text).toContain(String(marker));
+  for (const secret of [...secrets, '$argon2']) expect(text).not.toContain(secret);
+});
+
+test('secrets are never stored in clear', () => {
+  for (const secret of secrets) expect(tablesHolding(before, secret), secret).toEqual([]);
+});
+
+test('after deletion no table and no log holds a marker', () => {
+  const everything = { ...after, logs: server.logLines };
+  expect(server.logLines.length).toBeGreaterThan(20);
+  for (const marker of [...Object.values(typed), 'marker', '$argon2', '"last4"', ...secrets].map(String)) {
+    expect(tablesHolding(everything, marker), marker).toEqual([]);
+  }
+  expect(tablesHolding(everything, shopper.id)).toEqual(Object.keys(KEPT).sort());
+  // Sealed, so a search would not find the address in it.
+  expect(after.mail_outbox).toEqual([]);
+});
+
+test('accounts stay whole until the retention period ends, and then nothing is left', async () => {
+  const accounts = ({ orders }) =>
+    orders.map(({ id, lines, total_cents, created_at }) => JSON.stringify([id, lines, total_cents, created_at])).sort();
+  await server.advanceClock(9 * 365 * 86_400);
+  const nineYearsOn = await dumpDatabase(server.db);
+  expect(accounts(nineYearsOn)).toEqual(accounts(before));
+  expect(nineYearsOn.wallet_entries).toEqual(expect.arrayContaining(before.wallet_entries));
+  expect(tablesHolding(nineYearsOn, 'tok_')).toEqual([]);
+
+  await server.advanceClock(370 * 86_400);
+  expect(tablesHolding(await dumpDatabase(server.db), shopper.id)).toEqual([]);
+});
