@@ -1,0 +1,144 @@
+import { sql } from 'drizzle-orm';
+import { describe, expect, test, vi } from 'vitest';
+import { checkCardProcessor } from '../../server/adapters/check-card-processor';
+import { createTestCardProcessor } from '../../server/adapters/test-card-processor';
+import { TEST_CARDS } from '../../server/adapters/test-cards';
+import { runCommand } from '../support/command';
+import { byCard, makePayCode, payRequest, QR, reload, shopperAndApples, testCard } from '../support/money';
+import { useScratchFiles } from '../support/scratch';
+import { startServer, TEST_DEPLOYMENT, useServer } from '../support/server';
+import { ok } from '../support/shop';
+
+const server = useServer();
+const write = useScratchFiles();
+vi.stubEnv('STAFF_KEY', TEST_DEPLOYMENT.staffKey);
+const run = (...args) => runCommand(...args, '--url', server.url);
+
+describe('staff commands', () => {
+  test('list, show, move and cancel orders by number or id', async () => {
+    const { ann, apples } = await shopperAndApples(server, '20.00');
+    const address = await ann.addAddress(4, { line1: '1 Quay Road' });
+    const first = await ok(ann.order(apples, { mode: 'delivery', addressId: address.id, expectedTotal: '8.00' }));
+    const second = await ok(ann.order(apples, { payment: byCard(await testCard(ann, 'refundNeverArrives')) }));
+
+    expect((await run('orders', 'list', '--store', apples.storeId, '--json')).json).toEqual([second, first]);
+    expect((await run('orders', 'show', `#${first.number}`)).text).toMatch(/Gala apples.*Deliver to 1 Quay Road/s);
+    expect((await run('orders', 'move', first.number, 'OutForDelivery')).text).toContain('OutForDelivery');
+    expect((await run('orders', 'cancel', first.id)).error).toContain('cannot move from OutForDelivery to Cancelled');
+    expect((await run('orders', 'cancel', '7')).error).toBe('No order has the number 7.');
+    await run('orders', 'cancel', second.id);
+    expect((await run('orders', 'list', '--past')).text).toMatch(/Cancelled +4\.00 +refund_pending/);
+    expect((await run('payments', 'owed', '--json')).json).toMatchObject([{ kind: 'refund', amount: '4.00' }]);
+  });
+
+  test('take payment by request, pay-code and till', async () => {
+    const { ann, apples } = await shopperAndApples(server, '20.00');
+    const qrOrder = () => ok(ann.order(apples, { payment: QR }));
+    const [asked, redeemed, atTill] = [await qrOrder(), await qrOrder(), await qrOrder()];
+
+    const { json: request } = await run('payments', 'request', '--order', asked.number, '--json');
+    await ok(payRequest(ann, request));
+    expect((await run('payments', 'check', request.reference)).text).toMatch(/4\.00 +paid/);
+    expect((await run('payments', 'request', '--store', apples.storeId, '--amount', '2,5')).text).toMatch(/█.*2\.50/s);
+    expect((await run('payments', 'request', '--amount', '2')).error).toContain('Give either');
+    expect((await run('payments', 'redeem', (await ok(makePayCode(ann, redeemed))).qr)).text).toContain(
+      'paid (wallet)',
+    );
+    await ok(server.moveOrder(atTill, 'ReadyForPickup'));
+    expect((await run('payments', 'till', atTill.number)).text).toContain('paid (till)');
+  });
+
+  test.each([
+    ['wallet_entries', 'balance_cents = balance_cents + 1', 'balance_cents = balance_cents - 1', 'Each balance'],
+    ['charges', 'amount_cents = amount_cents + 1', 'amount_cents = amount_cents - 1', 'Each top-up'],
+    ['orders', `payment_state = 'unpaid'`, `payment_state = 'paid'`, 'Each paid order'],
+    ['orders', `status = 'Confirmed'`, `status = 'Processing'`, "Each order's status"],
+    ['orders', 'current = false', 'current = true', 'No order was completed unpaid'],
+  ])('audit finds %s with %s', async (table, damage, repair, rule) => {
+    const { ann, apples } = await shopperAndApples(server, '20.00');
+    await ok(ann.order(apples));
+    const change = (set) => server.db.execute(sql`update ${sql.raw(`${table} set ${set}`)} where user_id = ${ann.id}`);
+    await change(damage);
+    expect(await run('audit')).toMatchObject({ exitCode: 1, text: expect.stringContaining(`BROKEN  ${rule}`) });
+    await change(repair);
+    expect(await run('audit', '--json')).toMatchObject({ json: { ok: true } });
+  });
+});
+
+describe('the conformance suite', () => {
+  const setting = { payingCard: TEST_CARDS.pays.number, decliningCard: TEST_CARDS.declines.number, currency: 'EUR' };
+  const failures = async (processor) =>
+    (await checkCardProcessor(processor, setting)).filter(({ problem }) => problem).map(({ check }) => check);
+
+  test('passes the test processor, and fails one that ignores keys', async () => {
+    const processor = createTestCardProcessor(server.db);
+    expect(await failures(processor)).toEqual([]);
+    const rekeyed = (method) => (request) => processor[method]({ ...request, key: crypto.randomUUID() });
+    expect(await failures({ ...processor, charge: rekeyed('charge') })).toContainEqual(
+      expect.stringContaining('One key charges once'),
+    );
+    expect(await failures({ ...processor, refund: rekeyed('refund') })).toEqual([
+      expect.stringContaining('One key refunds once'),
+    ]);
+  });
+
+  test("runs on an operator's module", async () => {
+    const module = write(
+      'const no = async () => null;\nexport default { tokenise: no, charge: no, lookUp: no, refund: no, forget: no };',
+      'processor.mjs',
+    );
+    const { text, exitCode } = await runCommand('check-processor', module);
+    expect(text).toMatch(/FAILED +A token.*gave no tokenRef.*ok +A key that was never charged/s);
+    expect(exitCode).toBe(1);
+  });
+});
+
+describe('the demo desk', () => {
+  const post = (fields, options = {}) =>
+    server.app.inject({
+      method: 'POST',
+      url: '/demo',
+      payload: String(new URLSearchParams(fields)),
+      ...options,
+      headers: { 'content-type': 'application/x-www-form-urlencoded', ...options.headers },
+    });
+  const pageAfter = async (fields) => (await server.app.inject((await post(fields)).headers.location)).body;
+
+  test('shows mail and orders as text, moves an order, and takes QR payments', async () => {
+    const [product] = (await server.openStore([{ name: '<b>Plums</b>' }])).products;
+    const ann = await server.signUp({ balance: '20.00' });
+    const order = await ok(ann.order(product, { payment: QR }));
+
+    const page = await pageAfter({ act: 'move', orderId: order.id, status: 'ReadyForPickup' });
+    for (const text of [await server.lastCode(ann.email), '&lt;b&gt;Plums', 'Paid at the till', '4242 4242'])
+      expect(page).toContain(text);
+    expect(await pageAfter({ act: 'request', orderId: order.id })).toMatch(
+      /Request for 4\.00.*storedelivery:\/\/pay\//s,
+    );
+    expect(await pageAfter({ act: 'ask', storeId: product.storeId, amount: '2,50' })).toContain('Request for 2.50');
+    const { qr: code } = await ok(makePayCode(ann, order));
+    expect(await pageAfter({ act: 'redeem', code })).toContain(`#${order.number} was redeemed`);
+    expect(await post({ act: 'redeem', code })).toMatchObject({
+      statusCode: 409,
+      body: expect.stringContaining('has been used'),
+    });
+  });
+
+  test('answers no other computer or site, and does not exist in production', async () => {
+    const { ann, apples } = await shopperAndApples(server, '20.00');
+    const order = await ok(ann.order(apples));
+    const fields = { act: 'move', orderId: order.id, status: 'Confirmed' };
+    for (const from of [{ remoteAddress: '192.0.2.7' }, { headers: { origin: 'https://example.test' } }]) {
+      expect([
+        (await post(fields, from)).statusCode,
+        (await server.app.inject({ url: '/demo', ...from })).statusCode,
+      ]).toEqual([403, 403]);
+    }
+    expect((await reload(server, order)).status).toBe('Processing');
+
+    const production = await startServer({ database: server.ctx.database, changeEdges: () => ({ demo: undefined }) });
+    const { statusCode } = await production.app.inject('/demo');
+    await production.close();
+    expect(statusCode).toBe(404);
+  });
+});
