@@ -14,15 +14,17 @@ interface FormFieldProps<Name extends string> extends Omit<FieldProps, 'value' |
   secret?: boolean;
   /** Rewrites the text as it is typed. */
   format?: (text: string) => string;
+  /** Finds a problem while the text is still being typed. */
+  check?: (text: string) => FieldProblem | undefined;
 }
 
 export function FormField<Name extends string>(props: FormFieldProps<Name>): ReactElement {
-  const { form, name, next, secret, format, ...input } = props;
+  const { form, name, next, secret, format, check, ...input } = props;
   type FieldPath = Path<Record<Name, string>>;
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name: name as string as FieldPath });
   const { ref, value, onChange } = field;
-  const problem = fieldState.error?.type as FieldProblem | 'password_wrong' | undefined;
+  const problem = (fieldState.error?.type as FieldProblem | 'password_wrong' | undefined) ?? check?.(value as string);
   const Input = secret ? PasswordField : Field;
   return (
     <Input

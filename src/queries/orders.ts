@@ -1,9 +1,12 @@
-import type { Order } from '@core/contract/orders';
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { Basket, Order, Quote } from '@core/contract/orders';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { callSignedIn } from '@/api/client';
+import { queryClient } from './client';
 import { allItems, BY_CURSOR } from './paging';
 import { READABLE_OFFLINE } from './saved-cache';
-import { useShopperScope } from './shopper-scope';
+import { shopperKey, useShopperScope } from './shopper-scope';
+import { reloadWallet } from './wallet';
 
 export type OrderSegment = 'current' | 'past';
 
@@ -15,5 +18,62 @@ export function useOrders(segment?: OrderSegment): UseInfiniteQueryResult<Order[
     queryFn: ({ pageParam: cursor }) => callSignedIn('GET /orders', { query: { segment, cursor } }),
     select: allItems,
     meta: READABLE_OFFLINE,
+  });
+}
+
+function listedOrder(id: string): Order | undefined {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: shopperKey('orders', 'list') })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(({ state }) => (state.data ? allItems<Order>(state.data as never) : []))
+    .find((order) => order.id === id);
+}
+
+export function fetchOrder(id: string): Promise<Order> {
+  return callSignedIn('GET /orders/:id', { params: { id } });
+}
+
+/** Starts from the order as a list last showed it, so that it opens at once, and offline too. */
+export function useOrder(id: string): UseQueryResult<Order> {
+  return useQuery({
+    ...useShopperScope('orders', 'one', id),
+    queryFn: () => fetchOrder(id),
+    initialData: () => listedOrder(id),
+    initialDataUpdatedAt: 1,
+    staleTime: 0,
+    meta: READABLE_OFFLINE,
+  });
+}
+
+export function rememberOrder(order: Order): void {
+  const queryKey = ['shopper', order.userId, 'orders', 'one', order.id];
+  queryClient.setQueryDefaults(queryKey.slice(0, -1), { meta: READABLE_OFFLINE });
+  queryClient.setQueryData(queryKey, order);
+}
+
+/** Any change to an order may have moved money too, so the wallet is loaded with it. */
+export async function reloadOrdersAndWallet(): Promise<void> {
+  await Promise.all([queryClient.invalidateQueries({ queryKey: shopperKey('orders') }), reloadWallet()]);
+}
+
+/** Reloads after a refusal too, since that means the order has moved on. */
+export async function cancelOrder(id: string): Promise<void> {
+  try {
+    rememberOrder(await callSignedIn('POST /orders/:id/cancel', { params: { id } }));
+  } finally {
+    void reloadOrdersAndWallet();
+  }
+}
+
+/** Today's prices, stock and fee. `addressVersion` is whatever of the address the fee depends on. */
+export function useQuote(basket: Basket | null, addressVersion: string): UseQueryResult<Quote> {
+  const { queryKey, enabled } = useShopperScope('quote', basket, addressVersion);
+  return useQuery({
+    queryKey,
+    queryFn: () => callSignedIn('POST /orders/quote', { body: basket as Basket }),
+    enabled: enabled && basket !== null,
+    staleTime: 0,
+    gcTime: 0,
   });
 }

@@ -1,8 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/Screen';
+import { SignInFirst } from '@/components/SignInFirst';
+import { OrderList } from '@/features/orders/OrderList';
+import { useProfile } from '@/state/session';
 
 export default function OrdersScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen header="root" title={t('common.tabs.orders')} testID="orders-screen" />;
+  const isGuest = useProfile() === null;
+  return (
+    <Screen header="root" title={t('common.tabs.orders')} scroll={isGuest} testID="orders-screen">
+      <SignInFirst reason={t('orders.signInReason')}>
+        <OrderList />
+      </SignInFirst>
+    </Screen>
+  );
 }

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { CardForm } from '@/hooks/use-card-form';
+import { spacing } from '@/theme';
+import { brandOf, checkTypedExpiry, checkTypedNumber, digitsOf } from '@/utils/typed-card';
+import { formatCardNumber, formatExpiry } from '@/utils/typed-card';
+import { FormField } from './FormField';
+import { Text } from './Text';
+
+// Marked left-to-right and kept on one line, so that its groups stay in order inside any sentence.
+const DEMO_CARD = '\u20664242\u00a04242\u00a04242\u00a04242\u2069';
+
+export function CardFields({ form, demo }: { form: CardForm; demo: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const number = useWatch({ control: form.control, name: 'number' });
+  const digits = { form, inputMode: 'numeric', leftToRight: true, autoCorrect: false } as const;
+  return (
+    <View style={styles.fields}>
+      <FormField
+        {...digits}
+        name="number"
+        next="expiry"
+        label={t('wallet.cards.number')}
+        hint={brandOf(number)}
+        format={formatCardNumber}
+        check={checkTypedNumber}
+        autoComplete="cc-number"
+        testID="card-number"
+      />
+      <View style={styles.pair}>
+        <FormField
+          {...digits}
+          name="expiry"
+          next="cvc"
+          label={t('wallet.cards.expiry')}
+          placeholder={t('wallet.cards.expiryPlaceholder')}
+          format={formatExpiry}
+          check={checkTypedExpiry}
+          autoComplete="cc-exp"
+          style={styles.half}
+          testID="card-expiry"
+        />
+        <FormField
+          {...digits}
+          name="cvc"
+          label={t('wallet.cards.cvc')}
+          format={(text) => digitsOf(text).slice(0, 4)}
+          // Return only closes the keyboard: paying takes a tap on the button that names the amount.
+          onSubmitEditing={undefined}
+          autoComplete="cc-csc"
+          style={styles.half}
+          testID="card-cvc"
+        />
+      </View>
+      <Text variant="secondary" tone="muted">
+        {demo ? t('wallet.cards.demo', { number: DEMO_CARD }) : t('wallet.cards.privacy')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+});

@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasExpired, useCardText } from '@/hooks/use-card-text';
+import { useFormat } from '@/hooks/use-format';
+import type { PayerState } from '@/hooks/use-payer';
+import { Card } from './Card';
+import { CardFields } from './CardFields';
+import { CardsSkeleton } from './CardsSkeleton';
+import { ChoiceRow } from './ChoiceRow';
+import { Loaded } from './Loaded';
+import { Notice } from './Notice';
+import { RowGroup } from './RowGroup';
+import { SwitchRow } from './SwitchRow';
+
+export function PaymentPicker({ payer }: { payer: PayerState }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const cardText = useCardText();
+  const { methods, choice, shortfall } = payer;
+  const takesCards = methods.includes('card');
+  const option = (id: string, usable = true): { selected: boolean; disabled: boolean; onPress: () => void } => ({
+    selected: choice === id,
+    disabled: !usable || payer.busy,
+    onPress: () => payer.choose(id),
+  });
+  const topUp = {
+    label: t('wallet.topUp.action'),
+    onPress: () => router.push({ pathname: '/top-up', params: { amount: shortfall } }),
+    testID: 'payment-top-up',
+  };
+
+  return (
+    <Loaded query={payer.query} skeleton={<CardsSkeleton heights={[200]} />}>
+      {({ balance }) => (
+        <>
+          <RowGroup heading={t('wallet.pay.heading')} choiceLabel={t('wallet.pay.heading')}>
+            {methods.includes('wallet') && (
+              <ChoiceRow
+                icon="wallet-outline"
+                label={t('wallet.title')}
+                detail={t('wallet.pay.balance', { amount: money(balance) })}
+                testID="payment-wallet"
+                {...option('wallet')}
+              />
+            )}
+            {payer.cards.map((card) => (
+              <ChoiceRow
+                key={card.id}
+                icon="card-outline"
+                label={cardText.name(card)}
+                detail={cardText.expiry(card)}
+                testID="payment-card"
+                {...option(card.id, !hasExpired(card))}
+              />
+            ))}
+            {takesCards && (
+              <ChoiceRow
+                icon="add-circle-outline"
+                label={t('wallet.pay.newCard')}
+                testID="payment-new"
+                {...option('new')}
+              />
+            )}
+            {methods.includes('qr') && (
+              <ChoiceRow
+                icon="qr-code-outline"
+                label={t('wallet.pay.qr')}
+                detail={t('wallet.pay.qrDetail')}
+                testID="payment-qr"
+                {...option('qr')}
+              />
+            )}
+          </RowGroup>
+          {shortfall && (
+            <Notice
+              tone="caution"
+              message={t('wallet.pay.short', { amount: money(shortfall) })}
+              action={takesCards ? topUp : undefined}
+              testID="payment-short"
+            />
+          )}
+          {choice === 'new' && (
+            <Card heading={t('wallet.pay.newCard')}>
+              <CardFields form={payer.cardForm} demo={payer.demo} />
+              <SwitchRow
+                label={t('wallet.cards.save')}
+                value={payer.saveCard}
+                onChange={payer.setSaveCard}
+                disabled={payer.busy}
+                testID="card-save"
+              />
+            </Card>
+          )}
+        </>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Quote } from '@core/contract/orders';
+import type { Money } from '@core/rules/money';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
+import { useFormat } from '@/hooks/use-format';
+
+interface ChangesProps {
+  quote: Quote;
+  oldFee: Money | undefined;
+  onAccept: () => void;
+}
+
+export function Changes({ quote, oldFee, onAccept }: ChangesProps): ReactElement {
+  const { t } = useTranslation();
+  const { money, number } = useFormat();
+  const repriced = (was: Money, now: Money): string =>
+    t('checkout.changes.price', { was: money(was), now: money(now) });
+
+  function describe({ type, was, now }: Quote['changes'][number]): string {
+    if (type === 'price') return repriced(was, now);
+    return now === 0 ? t('checkout.changes.gone') : t('checkout.changes.stock', { was: number(was), now: number(now) });
+  }
+
+  return (
+    <Card testID="checkout-changes">
+      <Notice tone="caution" title={t('checkout.changes.title')} message={t('checkout.changes.lead')} />
+      {quote.changes.map((change) => (
+        <Row
+          key={change.productId + change.type}
+          icon={change.type === 'price' ? 'pricetag-outline' : 'basket-outline'}
+          label={change.name}
+          detail={describe(change)}
+        />
+      ))}
+      {oldFee && (
+        <Row icon="bicycle-outline" label={t('orders.deliveryFee')} detail={repriced(oldFee, quote.deliveryFee)} />
+      )}
+      <Button size="medium" label={t('checkout.changes.accept')} onPress={onAccept} testID="checkout-accept" />
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import type { CartItem } from '@core/contract/cart';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardsSkeleton } from '@/components/CardsSkeleton';
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { SignInFirst } from '@/components/SignInFirst';
+import { useAddresses } from '@/queries/addresses';
+import { useStore } from '@/queries/stores';
+import { useMoneyRequest } from '@/state/money-request';
+import { useProfile } from '@/state/session';
+import { CheckoutForm } from './CheckoutForm';
+
+/** Waits for what the form needs: a shopper, a cart, its store and the addresses. */
+export function Checkout({ items }: { items: CartItem[] }): ReactElement {
+  const { t } = useTranslation();
+  const signedIn = useProfile() !== null;
+  const paying = useMoneyRequest((request) => request.openKey !== null);
+  const store = useStore(items[0]?.storeId);
+  const addresses = useAddresses();
+  if (signedIn && store.data && addresses.data) {
+    return <CheckoutForm key={store.data.id} items={items} store={store.data} addresses={addresses.data} />;
+  }
+
+  const skeleton = <CardsSkeleton heights={[52, 96, 200, 160]} />;
+  return (
+    <Screen title={t('checkout.title')} testID="checkout-screen">
+      <SignInFirst reason={t('checkout.signInReason')}>
+        {items.length > 0 || paying ? (
+          <Loaded<unknown> query={store.data ? addresses : store} skeleton={skeleton}>
+            {() => skeleton}
+          </Loaded>
+        ) : (
+          <EmptyState
+            icon="cart-outline"
+            title={t('cart.empty.title')}
+            message={t('cart.empty.message')}
+            action={{ label: t('cart.empty.action'), onPress: () => router.navigate('/shop') }}
+          />
+        )}
+      </SignInFirst>
+    </Screen>
+  );
+}

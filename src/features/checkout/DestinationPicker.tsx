@@ -1,0 +1,112 @@
+import type { Address } from '@core/contract/addresses';
+import type { Store } from '@core/contract/catalogue';
+import type { Quote } from '@core/contract/orders';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { ChoiceRow } from '@/components/ChoiceRow';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { Segments } from '@/components/Segments';
+import { Sheet } from '@/components/Sheet';
+import { useFormat } from '@/hooks/use-format';
+import { useMomentText } from '@/hooks/use-moment-text';
+import { joinFacts } from '@/utils/join-facts';
+import { streetAddress } from '@/utils/street-address';
+import type { Destination } from './use-destination';
+
+interface DestinationPickerProps {
+  store: Store;
+  addresses: Address[];
+  destination: Destination;
+  quote: Quote | undefined;
+  disabled: boolean;
+}
+
+export function DestinationPicker(props: DestinationPickerProps): ReactElement {
+  const { store, addresses, destination, quote, disabled } = props;
+  const { mode, address } = destination;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const momentText = useMomentText();
+  const [picking, setPicking] = useState(false);
+
+  function addAddress(): void {
+    setPicking(false);
+    router.push('/address/new');
+  }
+
+  function choose(id: string): void {
+    setPicking(false);
+    destination.chooseAddress(id);
+  }
+
+  const fee =
+    quote?.distanceKm != null &&
+    joinFacts(t('checkout.fee', { amount: format.money(quote.deliveryFee) }), format.distance(quote.distanceKm));
+
+  return (
+    <>
+      <Segments
+        label={t('checkout.mode')}
+        options={[
+          { value: 'delivery', label: t('orders.mode.delivery'), icon: 'bicycle-outline', disabled },
+          {
+            value: 'pickup',
+            label: t('orders.mode.pickup'),
+            icon: 'bag-handle-outline',
+            disabled: disabled || !store.pickupEnabled,
+          },
+        ]}
+        value={mode}
+        onChange={destination.setMode}
+        testID="checkout-mode"
+      />
+      <RowGroup>
+        {mode === 'pickup' && <Row icon="storefront-outline" label={store.name} detail={streetAddress(store)} />}
+        {address && (
+          <Row
+            icon="location-outline"
+            label={address.label}
+            detail={streetAddress(address)}
+            onPress={() => setPicking(true)}
+            disabled={disabled}
+            testID="checkout-address"
+          />
+        )}
+        {mode === 'delivery' && !address && (
+          <Row
+            icon="add-circle-outline"
+            label={t('checkout.addAddress')}
+            detail={t('checkout.noAddress')}
+            onPress={addAddress}
+            testID="checkout-add-address"
+          />
+        )}
+        {quote && (
+          <Row
+            icon="time-outline"
+            label={t(`orders.estimate.${mode}`, { time: momentText(quote.estimatedAt) })}
+            detail={fee || undefined}
+            testID="checkout-estimate"
+          />
+        )}
+      </RowGroup>
+      <Sheet visible={picking} title={t('orders.destination.delivery')} onClose={() => setPicking(false)}>
+        <RowGroup choiceLabel={t('orders.destination.delivery')}>
+          {addresses.map((option) => (
+            <ChoiceRow
+              key={option.id}
+              label={option.label}
+              detail={streetAddress(option)}
+              selected={option.id === address?.id}
+              onPress={() => choose(option.id)}
+            />
+          ))}
+        </RowGroup>
+        <Button variant="outlined" icon="add" label={t('checkout.addAddress')} onPress={addAddress} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Quote } from '@core/contract/orders';
+import { formatCents, lineTotalCents } from '@core/rules/money';
+import type { OrderMode } from '@core/rules/order-status';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AmountRow } from '@/components/AmountRow';
+import { Card } from '@/components/Card';
+import { CardsSkeleton } from '@/components/CardsSkeleton';
+import { OrderTotals } from '@/components/OrderTotals';
+import { Separator } from '@/components/Separator';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/use-format';
+
+export function Summary({ quote, mode }: { quote: Quote | undefined; mode: OrderMode }): ReactElement {
+  const { t } = useTranslation();
+  const { money, number } = useFormat();
+  if (!quote) return <CardsSkeleton heights={[200]} />;
+  return (
+    <Card heading={t('checkout.summary')}>
+      {quote.lines.map(({ productId, name, qty, unitPrice }) => (
+        <AmountRow
+          key={productId}
+          label={`${number(qty)} × ${name}`}
+          value={money(formatCents(lineTotalCents(unitPrice, qty)))}
+        />
+      ))}
+      <Separator />
+      <OrderTotals amounts={quote} mode={mode} testID="checkout" />
+      <Text variant="secondary" tone="muted">
+        {t('checkout.noOtherFees')}
+      </Text>
+    </Card>
+  );
+}

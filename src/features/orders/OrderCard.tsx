@@ -1,0 +1,66 @@
+import type { Order } from '@core/contract/orders';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { onServer } from '@/api/server-address';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Picture } from '@/components/Picture';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/use-format';
+import { makeStyles } from '@/hooks/use-theme';
+import { radius, spacing } from '@/theme';
+import { joinFacts } from '@/utils/join-facts';
+import { STATUS_LOOKS } from './status-looks';
+
+const PICTURES_SHOWN = 3;
+
+export function OrderCard({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const count = order.lines.reduce((sum, line) => sum + line.qty, 0);
+  return (
+    <Card onPress={() => router.push(`/order/${order.id}`)} testID="order-card">
+      <View>
+        <View style={styles.top}>
+          <Text variant="heading">{t('orders.number', { number: order.number })}</Text>
+          <Tag label={t(`orders.status.${order.status}`)} tone={STATUS_LOOKS[order.status].tone} />
+        </View>
+        <Text variant="secondary" tone="muted">
+          {joinFacts(order.store.name, format.dateTime(order.createdAt))}
+        </Text>
+      </View>
+      <View style={styles.bottom}>
+        <View style={styles.pictures}>
+          {order.lines.slice(0, PICTURES_SHOWN).map((line) => (
+            <Picture key={line.productId} uri={onServer(line.thumbnailUrl)} style={styles.picture} />
+          ))}
+        </View>
+        <Text variant="secondary" tone="muted" style={styles.count}>
+          {t('orders.items', { count })}
+        </Text>
+        <Text variant="heading">{format.money(order.total)}</Text>
+        <Icon name="chevron-forward" size={18} tone="muted" />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  bottom: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  pictures: { flexDirection: 'row', paddingEnd: spacing.md },
+  picture: {
+    width: 48,
+    height: 48,
+    marginEnd: -spacing.md,
+    padding: spacing.xs,
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radius.pill,
+  },
+  count: { flex: 1 },
+}));

@@ -1,0 +1,94 @@
+import type { Order } from '@core/contract/orders';
+import { ORDER_STEPS, type OrderStatus } from '@core/rules/order-status';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { useMomentText } from '@/hooks/use-moment-text';
+import { makeStyles } from '@/hooks/use-theme';
+import { radius, spacing } from '@/theme';
+import { STATUS_LOOKS } from './status-looks';
+
+interface Step {
+  status: OrderStatus;
+  /** Missing for a step that is still to come. */
+  at?: string;
+}
+
+function stepsOf({ events, mode, status }: Order): Step[] {
+  const usual = ORDER_STEPS[mode];
+  const toCome = usual.includes(status) ? usual.slice(usual.indexOf(status) + 1) : [];
+  return [...events, ...toCome.map((next) => ({ status: next }))];
+}
+
+export function Timeline({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const momentText = useMomentText();
+  const styles = useStyles();
+  const currentIndex = order.events.length - 1;
+  return (
+    <View role="list" aria-label={t('orders.timeline')} testID="order-timeline">
+      {stepsOf(order).map(({ status, at }, index) => {
+        const { icon, tone } = STATUS_LOOKS[status];
+        const name = t(`orders.status.${status}`);
+        const current = index === currentIndex;
+        const failed = tone === 'failed';
+        return (
+          <View
+            key={index}
+            accessible
+            role="listitem"
+            aria-label={`${name}, ${at ? momentText(at) : t('orders.stepToCome')}`}
+            testID={at ? `order-step-${status}` : undefined}
+          >
+            {index > 0 && <View style={[styles.line, at !== undefined && styles.reached]} />}
+            <View style={styles.step}>
+              <View style={[styles.ring, current && (failed ? styles.failedRing : styles.currentRing)]}>
+                <View style={[styles.node, at !== undefined && (failed ? styles.failed : styles.reached)]}>
+                  <Icon name={icon} size={16} tone={at ? 'onAccent' : 'muted'} />
+                </View>
+              </View>
+              <Text weight={current ? 'heavy' : 'regular'} tone={at ? 'text' : 'muted'} style={styles.name}>
+                {name}
+              </Text>
+              {at && (
+                <Text variant="secondary" tone="muted" align="end" style={styles.time}>
+                  {momentText(at)}
+                </Text>
+              )}
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const RING = 40;
+
+const useStyles = makeStyles(({ colors }) => ({
+  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  ring: {
+    width: RING,
+    height: RING,
+    padding: 2,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.pill,
+  },
+  currentRing: { borderColor: colors.accentFill },
+  failedRing: { borderColor: colors.danger },
+  node: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.well,
+  },
+  line: { width: 2, height: spacing.md, marginStart: RING / 2 - 1, borderRadius: 1, backgroundColor: colors.separator },
+  reached: { backgroundColor: colors.accentFill },
+  failed: { backgroundColor: colors.danger },
+  name: { flex: 1 },
+  time: { maxWidth: '40%' },
+}));

@@ -1,0 +1,44 @@
+import type { OrderEvent } from '@core/contract/orders';
+import type { OrderStatus } from '@core/rules/order-status';
+import { useEffect } from 'react';
+import { isOnline } from '@/api/connectivity';
+import { i18n } from '@/i18n';
+import { clearNotifications, onOrderNotificationTap, showOrderNotification } from '@/platform/notifications';
+import { createLocalPushChannel } from '@/platform/push-channel';
+import { fetchOrder, reloadOrdersAndWallet, useOrders } from '@/queries/orders';
+import { useProfile } from '@/state/session';
+import { showToast, type ToastTone } from '@/state/toast';
+import { openOrder } from '@/utils/open-order';
+
+const TONES: Partial<Record<OrderStatus, ToastTone>> = { Cancelled: 'info', PaymentFailed: 'danger' };
+
+async function announce({ id, orderId, status }: OrderEvent): Promise<void> {
+  // An order is Processing because the shopper has just placed it, or paid again.
+  if (status === 'Processing') return;
+  const { number, events } = await fetchOrder(orderId);
+  if (events.at(-1)?.id !== id) return;
+  const text = i18n.t('orders.update', { number, status: i18n.t(`orders.status.${status}`) });
+  const shown = await showOrderNotification(orderId, i18n.t('orders.notifications.channel'), text);
+  if (!shown) showToast(text, TONES[status]);
+}
+
+/** Keeps orders and the balance live on every screen, and tells the shopper of each new status. */
+export function useOrderUpdates(): void {
+  const userId = useProfile()?.id;
+  // Current orders are then on the device when it goes offline, even if their tab was never opened.
+  useOrders('current');
+
+  useEffect(() => {
+    if (!userId) return;
+    const channel = createLocalPushChannel(() => isOnline() && void reloadOrdersAndWallet());
+    // The screens show the status even when its announcement fails.
+    channel.onMessage((event) => void announce(event).catch(() => {}));
+    channel.register();
+    const stopTaps = onOrderNotificationTap(openOrder);
+    return () => {
+      channel.unregister();
+      stopTaps();
+      clearNotifications();
+    };
+  }, [userId]);
+}

@@ -1,0 +1,91 @@
+import type { Funds } from '@core/contract/orders';
+import { QR_LIFETIME_SECONDS } from '@core/rules/limits';
+import { awaitsQrPayment } from '@core/rules/order-status';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '@/api/connectivity';
+import { Button } from '@/components/Button';
+import { CardsSkeleton } from '@/components/CardsSkeleton';
+import { Loaded } from '@/components/Loaded';
+import { PayButton } from '@/components/PayButton';
+import { PaymentPicker } from '@/components/PaymentPicker';
+import { usePayer } from '@/hooks/use-payer';
+import { usePaymentProof } from '@/hooks/use-payment-proof';
+import { useOrder } from '@/queries/orders';
+import { makePayCode } from '@/queries/payments';
+import { Bill } from './Bill';
+import { Outcome } from './Outcome';
+import { PayCode } from './PayCode';
+import { QrScreen } from './QrScreen';
+
+/** The shopper picks what pays and confirms it, then shows the code for staff to redeem. */
+export function OrderPayCode({ orderId }: { orderId: string }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const query = useOrder(orderId);
+  const order = query.data;
+  const payer = usePayer(['wallet', 'card'], order?.total);
+  const { askProof, proofSheet } = usePaymentProof();
+  const [code, setCode] = useState<{ text: string; expiresAtMs: number }>();
+
+  async function showCode(funds: Funds): Promise<void> {
+    const proof = await askProof();
+    if (!proof) return;
+    // Timed from the request, not by the server's date, since the device's clock may be wrong.
+    const expiresAtMs = Date.now() + QR_LIFETIME_SECONDS * 1000;
+    setCode({ text: (await makePayCode(orderId, funds, proof)).qr, expiresAtMs });
+  }
+
+  function expire(): void {
+    setCode(undefined);
+    payer.fail(t('wallet.qr.expired'));
+  }
+
+  if (order && !awaitsQrPayment(order)) {
+    const outcomes = { paid: 'done', pending: 'pending' } as Partial<Record<string, 'done' | 'pending'>>;
+    return (
+      <Outcome
+        outcome={outcomes[order.paymentState] ?? 'nothingDue'}
+        amount={order.total}
+        storeName={order.store.name}
+        orderId={orderId}
+      />
+    );
+  }
+
+  const footer = code ? (
+    <Button variant="quiet" label={t('wallet.qr.another')} onPress={() => setCode(undefined)} testID="qr-another" />
+  ) : (
+    <PayButton
+      payer={payer}
+      icon="qr-code-outline"
+      label={t('wallet.qr.show')}
+      onPress={() => payer.pay(showCode)}
+      testID="qr-show"
+    />
+  );
+
+  return (
+    <QrScreen footer={order && footer}>
+      <Loaded query={query} skeleton={<CardsSkeleton heights={[124, 200]} />}>
+        {({ store, total, number }) => (
+          <>
+            <Bill storeName={store.name} amount={total} orderNumber={number}>
+              {code && <PayCode {...code} onExpired={expire} />}
+            </Bill>
+            {!code && <PaymentPicker payer={payer} />}
+            <Button
+              variant="text"
+              icon="scan-outline"
+              label={t('wallet.qr.scan')}
+              disabled={!online}
+              onPress={() => router.push('/scanner')}
+            />
+          </>
+        )}
+      </Loaded>
+      {proofSheet}
+    </QrScreen>
+  );
+}

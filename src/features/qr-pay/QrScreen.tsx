@@ -1,0 +1,13 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/Screen';
+import { SignInFirst } from '@/components/SignInFirst';
+
+export function QrScreen({ footer, children }: { footer?: ReactNode; children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('wallet.qr.title')} footer={footer} testID="qr-pay-screen">
+      <SignInFirst reason={t('wallet.signInReason')}>{children}</SignInFirst>
+    </Screen>
+  );
+}

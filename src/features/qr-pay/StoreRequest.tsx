@@ -1,0 +1,78 @@
+import type { Funds } from '@core/contract/orders';
+import { router } from 'expo-router';
+import { type ComponentProps, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isRefusal } from '@/api/errors';
+import { CardsSkeleton } from '@/components/CardsSkeleton';
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded } from '@/components/Loaded';
+import { PayButton } from '@/components/PayButton';
+import { PaymentPicker } from '@/components/PaymentPicker';
+import { useErrorText } from '@/hooks/use-error-text';
+import { useFormat } from '@/hooks/use-format';
+import { usePayer } from '@/hooks/use-payer';
+import { usePaymentProof } from '@/hooks/use-payment-proof';
+import { payStoreRequest, usePaymentRequest } from '@/queries/payments';
+import { Bill } from './Bill';
+import { Outcome } from './Outcome';
+import { QrScreen } from './QrScreen';
+
+/** Pays what a store's scanned code asks for. The amount and the store come from the server, never from the code. */
+export function StoreRequest({ reference }: { reference: string }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const errorText = useErrorText();
+  const query = usePaymentRequest(reference);
+  const request = query.data;
+  const payer = usePayer(['wallet', 'card'], request?.amount);
+  const { askProof, proofSheet } = usePaymentProof();
+  const [paid, setPaid] = useState<ComponentProps<typeof Outcome>>();
+
+  async function pay(funds: Funds): Promise<void> {
+    const proof = await askProof();
+    if (!proof || !request) return;
+    const settled = await payStoreRequest(reference, funds, proof);
+    if (payer.wentThrough(settled)) setPaid({ ...request, outcome: settled.outcome === 'done' ? 'done' : 'pending' });
+  }
+
+  if (paid) return <Outcome {...paid} />;
+  if (
+    !request &&
+    isRefusal(query.error, 'qr_unknown', 'qr_expired', 'qr_used', 'not_payable', 'invalid', 'not_found')
+  ) {
+    const scan = { label: t('wallet.qr.scan'), onPress: () => router.dismissTo('/scanner') };
+    return (
+      <QrScreen>
+        <EmptyState
+          icon="qr-code-outline"
+          title={t('wallet.qr.unusable')}
+          message={errorText(query.error)}
+          action={scan}
+          testID="qr-unusable"
+        />
+      </QrScreen>
+    );
+  }
+
+  const footer = request && (
+    <PayButton
+      payer={payer}
+      label={t('wallet.qr.pay', { amount: money(request.amount) })}
+      onPress={() => payer.pay(pay)}
+      testID="qr-pay"
+    />
+  );
+  return (
+    <QrScreen footer={footer}>
+      <Loaded query={query} skeleton={<CardsSkeleton heights={[124, 200]} />}>
+        {({ storeName, amount, orderNumber }) => (
+          <>
+            <Bill {...{ storeName, amount, orderNumber }} />
+            <PaymentPicker payer={payer} />
+          </>
+        )}
+      </Loaded>
+      {proofSheet}
+    </QrScreen>
+  );
+}

@@ -1,0 +1,98 @@
+import { readTopUpAmount } from '@core/rules/fields';
+import { TOP_UP_MAX_CENTS, TOP_UP_MIN_CENTS } from '@core/rules/limits';
+import { formatCents, type Money, readTypedAmount } from '@core/rules/money';
+import { useNavigation } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { goBack } from '@/components/BackButton';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { FormField } from '@/components/FormField';
+import { PayButton } from '@/components/PayButton';
+import { PaymentPicker } from '@/components/PaymentPicker';
+import { Screen } from '@/components/Screen';
+import { useFormat } from '@/hooks/use-format';
+import { usePayer } from '@/hooks/use-payer';
+import { useRuledForm } from '@/hooks/use-ruled-form';
+import { useSettledText } from '@/hooks/use-settled-text';
+import { topUp } from '@/queries/payments';
+import { showToast } from '@/state/toast';
+
+const SUGGESTIONS = ['10.00', '20.00', '50.00'];
+/** The screen stays this long, or the second tap of a double tap would land on Place order beneath it. */
+const DOUBLE_TAP_MS = 600;
+
+function startingAmount(wanted: string | undefined): string {
+  const cents = readTypedAmount(wanted ?? '');
+  return cents === null ? '' : formatCents(Math.min(Math.max(cents, TOP_UP_MIN_CENTS), TOP_UP_MAX_CENTS));
+}
+
+export function TopUp({ wanted }: { wanted: string | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const settledText = useSettledText();
+  const navigation = useNavigation();
+  const payer = usePayer(['card'], undefined);
+  const [leaving, setLeaving] = useState(false);
+
+  async function add(amount: Money, cardId: string): Promise<void> {
+    const [settled] = await Promise.all([
+      topUp(amount, cardId),
+      new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)),
+    ]);
+    if (!payer.wentThrough(settled)) return;
+    const { text, tone } = settledText(settled);
+    showToast(text, tone);
+    if (!navigation.isFocused()) return;
+    setLeaving(true);
+    goBack('/wallet');
+  }
+
+  const form = useRuledForm({
+    rules: { amount: readTopUpAmount },
+    initial: { amount: startingAmount(wanted) },
+    onSubmit: async ({ amount }) => payer.pay(({ cardId }) => add(amount, cardId)),
+  });
+  const typed = readTopUpAmount(useWatch({ control: form.control, name: 'amount' }));
+  const amount = typed.ok ? typed.value : undefined;
+  const range = { min: money(formatCents(TOP_UP_MIN_CENTS)), max: money(formatCents(TOP_UP_MAX_CENTS)) };
+
+  const footer = (
+    <PayButton
+      payer={payer}
+      label={amount ? t('wallet.topUp.actionFor', { amount: money(amount) }) : t('wallet.topUp.action')}
+      offlineHint={t('wallet.topUp.offline')}
+      disabled={leaving}
+      onPress={form.submit}
+      testID="top-up-submit"
+    />
+  );
+  const balance = payer.query.data && t('wallet.pay.balance', { amount: money(payer.query.data.balance) });
+
+  return (
+    <Screen title={t('wallet.topUp.action')} subtitle={balance} footer={footer} testID="top-up-screen">
+      <FormField
+        form={form}
+        name="amount"
+        label={t('wallet.topUp.amount')}
+        hint={t('wallet.topUp.range', range)}
+        inputMode="decimal"
+        leftToRight
+        onSubmitEditing={undefined}
+        testID="top-up-amount"
+      />
+      <ChipRow wrap label={t('wallet.topUp.suggestions')}>
+        {SUGGESTIONS.map((suggestion) => (
+          <Chip
+            key={suggestion}
+            label={money(suggestion)}
+            selected={suggestion === amount}
+            onPress={() => form.setValue('amount', suggestion, { shouldValidate: true })}
+          />
+        ))}
+      </ChipRow>
+      <PaymentPicker payer={payer} />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { RequestOf } from '@core/contract';
+import type { SavedCard } from '@core/contract/payments';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { callSignedIn } from '@/api/client';
+import { queryClient } from './client';
+import { READABLE_OFFLINE } from './saved-cache';
+import { shopperKey, useShopperScope } from './shopper-scope';
+
+/** The default comes first. */
+export function useCards(): UseQueryResult<SavedCard[]> {
+  return useQuery({
+    ...useShopperScope('cards'),
+    queryFn: async () => (await callSignedIn('GET /cards')).items,
+    meta: READABLE_OFFLINE,
+  });
+}
+
+function reloadCards(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: shopperKey('cards') });
+}
+
+/** The number and code go straight to the server, and never into a cache or a store. */
+export async function tokeniseCard(body: RequestOf<'POST /cards'>['body']): Promise<SavedCard> {
+  const card = await callSignedIn('POST /cards', { body });
+  if (body.save) await reloadCards();
+  return card;
+}
+
+export async function makeCardDefault(id: string): Promise<void> {
+  await callSignedIn('POST /cards/:id/default', { params: { id } });
+  await reloadCards();
+}
+
+export async function removeCard(id: string): Promise<void> {
+  await callSignedIn('DELETE /cards/:id', { params: { id } });
+  await reloadCards();
+}
