@@ -21,29 +21,36 @@ export function storedProducts(client: StaffClient, id: string): AsyncGenerator<
   );
 }
 
-/** Sends one batch at a time, which leaves the server free for shoppers, and shows a bar on a terminal. */
+/** Sends `items` in order, `atOnce` batches at a time, and shows a bar on a terminal. */
 export async function sendInBatches<Item>(
   items: Item[],
-  batchSize: number,
+  { size, atOnce = 1 }: { size: number; atOnce?: number },
   send: (batch: Item[]) => Promise<unknown>,
 ): Promise<void> {
   if (items.length === 0) return;
   const bar = new SingleBar({ format: 'Saving [{bar}] {value}/{total}', clearOnComplete: true, linewrap: true });
-  bar.start(items.length, 0);
-  let saved = 0;
-  try {
-    while (saved < items.length) {
-      const batch = items.slice(saved, saved + batchSize);
+  const failures: unknown[] = [];
+  let [taken, saved] = [0, 0];
+
+  async function keepSending(): Promise<void> {
+    while (taken < items.length && failures.length === 0) {
+      const batch = items.slice(taken, taken + size);
+      taken += batch.length;
       await send(batch);
       saved += batch.length;
       bar.update(saved);
     }
-  } catch (error) {
-    if (saved === 0 || !(error instanceof OperatorError)) throw error;
-    throw new OperatorError(
-      `${error.message}\n${saved} of ${items.length} were saved. Run the command again to finish.`,
-    );
-  } finally {
-    bar.stop();
   }
+
+  bar.start(items.length, 0);
+  await Promise.all(Array.from({ length: atOnce }, () => keepSending().catch((error) => failures.push(error))));
+  bar.stop();
+
+  const [failure] = failures;
+  if (saved > 0 && failure instanceof OperatorError) {
+    throw new OperatorError(
+      `${failure.message}\n${saved} of ${items.length} were saved. Run the command again to finish.`,
+    );
+  }
+  if (failure) throw failure;
 }

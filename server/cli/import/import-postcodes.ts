@@ -24,7 +24,9 @@ export async function importPostcodes(file: string, options: PostcodeOptions): P
 
   const written = refused.length === 0 || options.skipBadRows === true;
   const toSave = written ? postcodes : [];
-  await sendInBatches(toSave, BATCH_SIZE, (items) => client.call('POST /staff/postcodes', { body: { items } }));
+  await sendInBatches(toSave, { size: BATCH_SIZE }, (items) =>
+    client.call('POST /staff/postcodes', { body: { items } }),
+  );
 
   const summary = `Rows loaded: ${toSave.length}. Refused rows: ${refused.length}.`;
   print(options, { written, loaded: toSave.length, refused }, [...describeRefusals(refused), summary].join('\n'));

@@ -8,7 +8,8 @@ import { readPriceList } from './read-price-list';
 import { buildReport, describeReport, stopAtBadRows } from './report';
 
 // Small enough that a batch with the longest descriptions fits a request, and holds its row locks only briefly.
-const BATCH_SIZE = 400;
+// With two under way, the server unpacks one while the database writes the other.
+const BATCHES = { size: 400, atOnce: 2 };
 
 export async function runImport(file: string, options: ImportOptions): Promise<void> {
   const mapping = readMapping(options.map ?? []);
@@ -24,7 +25,7 @@ export async function runImport(file: string, options: ImportOptions): Promise<v
   const stopped = everyRowIsBad || (plan.refused.length > 0 && !options.skipBadRows);
   const written = !dryRun && !stopped;
   if (written) {
-    await sendInBatches(inputsOf(plan), BATCH_SIZE, (items) =>
+    await sendInBatches(inputsOf(plan), BATCHES, (items) =>
       client.call('POST /staff/stores/:id/products', { params, body: { items } }),
     );
   }

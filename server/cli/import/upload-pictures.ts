@@ -27,7 +27,7 @@ export async function uploadPictures(paths: string[], options: PictureOptions): 
   if (crowded) throw new OperatorError(`${crowded.sku} would have more than ${MAX_PICTURES} pictures.`);
 
   const products: { sku: string; imageUrls: string[] }[] = [];
-  await sendInBatches(galleries, 1, async ([gallery]) => {
+  await sendInBatches(galleries, { size: 1 }, async ([gallery]) => {
     const product = { sku: gallery!.sku, imageUrls: [] as string[] };
     for (const file of gallery!.files) product.imageUrls.push(await upload(file, client));
     await client.call('POST /staff/stores/:id/products', { params: { id: options.store }, body: { items: [product] } });
