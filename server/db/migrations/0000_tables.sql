@@ -254,6 +254,8 @@ CREATE TABLE "qr_codes" (
 CREATE TABLE "request_keys" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
+	"kind" text NOT NULL,
+	"order_id" uuid,
 	"fingerprint" text NOT NULL,
 	"result_id" uuid NOT NULL,
 	CONSTRAINT "request_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
