@@ -110,6 +110,12 @@ export const paymentRoutes = {
     reply: z.object({ pending: z.boolean(), orderId: replyId.nullable() }),
     refusals: ['card_declined', ...QR_REFUSALS, ...PROOF_REFUSALS, ...FUNDS_REFUSALS],
   },
+  'POST /request-keys/:key/settle': {
+    summary: 'Learn what became of a keyed request whose reply was lost. If it has not arrived, its key is withdrawn',
+    access: 'shopper',
+    params: z.object({ key: z.string().min(1).max(100) }),
+    reply: z.object({ outcome: z.enum(['not_received', 'done', 'pending', 'declined']), orderId: replyId.nullable() }),
+  },
   'POST /staff/payment-requests': {
     summary: 'Ask for payment of an order, or of an amount on its own',
     access: 'staff',

@@ -2,7 +2,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/types';
 import type { Shopper } from '../modules/accounts';
 import type { Charge } from '../modules/charges/charges';
-import { claimKey, type KeyedRequest } from '../modules/request-keys/request-keys';
+import { claimKey, type Intent, type KeyedRequest } from '../modules/request-keys/request-keys';
 import { asShopper } from './profile';
 import { awaitCharge, sendCharge } from './settle-charge';
 import type { StartedPayment } from './take-payment';
@@ -22,7 +22,7 @@ interface Outcome<Started> {
 export async function payOnce<Started extends Pick<StartedPayment, 'charge'>>(
   ctx: Context,
   request: KeyedRequest,
-  intent: unknown[],
+  intent: Intent,
   start: (tx: Db, resultId: string, shopper: Shopper) => Promise<Started>,
 ): Promise<Outcome<Started>> {
   const { resultId, started } = await asShopper(ctx, request.userId, async (tx, shopper) => {

@@ -99,7 +99,8 @@ export async function payPaymentRequest(
 ): Promise<Reply<'POST /payment-requests/:reference/pay'>> {
   const { userId } = request;
   const { reference, orderId, storeId, amountCents } = await findCode(ctx.db, 'request', scanned, userId);
-  const { chargeState } = await payOnce(ctx, request, ['request', reference, funds], async (tx, id) => {
+  const intent = { kind: 'store_request', orderId, details: [reference, funds] } as const;
+  const { chargeState } = await payOnce(ctx, request, intent, async (tx, id) => {
     await spendCode(tx, reference, { userId, paymentId: id }, ctx.clock.now());
     if (orderId) return payOrder(tx, ctx, await findOrder(tx, orderId), id, funds);
     return startPayment(tx, ctx, { id, userId, purpose: 'store_request', storeId, amountCents }, funds);

@@ -28,7 +28,8 @@ export async function placeOrder(
   basket: Received<'POST /orders', 'body'>,
 ): Promise<Order> {
   const { userId } = request;
-  const { resultId, started } = await payOnce(ctx, request, ['order', basket], async (tx, id, shopper) => {
+  const intent = { kind: 'order', details: basket } as const;
+  const { resultId, started } = await payOnce(ctx, request, intent, async (tx, id, shopper) => {
     if (shopper.deletionRequestedAt) throw new Refusal('deletion_requested', 'This account is about to be deleted');
     if (basket.payment.method !== 'wallet') await refuseAnotherUnpaidOrder(tx, userId);
     const handover = await planHandover(tx, userId, basket);

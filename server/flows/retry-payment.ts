@@ -14,7 +14,7 @@ export async function retryPayment(
   orderId: string,
   chosen: Payment,
 ): Promise<Order> {
-  await payOnce(ctx, request, ['retry', orderId, chosen], async (tx, id) => {
+  await payOnce(ctx, request, { kind: 'retry', orderId, details: chosen }, async (tx, id) => {
     const order = await findOrder(tx, orderId, request.userId);
     const now = ctx.clock.now();
     if (!order.retryUntil) throw new Refusal('not_payable', 'Only an order whose payment failed can be paid again');

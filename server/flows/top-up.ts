@@ -15,7 +15,8 @@ export async function topUp(
 ): Promise<Reply<'POST /wallet/topup'>> {
   const { userId } = request;
   const amountCents = toCents(amount);
-  const { resultId, chargeState } = await payOnce(ctx, request, ['topup', amountCents, cardId], (tx, id) =>
+  const intent = { kind: 'topup', details: [amountCents, cardId] } as const;
+  const { resultId, chargeState } = await payOnce(ctx, request, intent, (tx, id) =>
     startPayment(tx, ctx, { id, userId, purpose: 'topup', amountCents }, { method: 'card', cardId }),
   );
   if (chargeState === 'declined') throw cardDeclined();

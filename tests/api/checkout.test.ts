@@ -1,6 +1,17 @@
 import { expect, test } from 'vitest';
-import { TEST_CARDS } from '../../server/adapters/test-cards';
-import { basketOf, byCard, QR, stockOf } from '../support/money';
+import {
+  askForPayment,
+  basketOf,
+  byCard,
+  payRequest,
+  QR,
+  retry,
+  shopperAndApples,
+  stockOf,
+  testCard,
+  topUp,
+  WALLET,
+} from '../support/money';
 import { useServer } from '../support/server';
 import { ok } from '../support/shop';
 
@@ -132,8 +143,26 @@ test('the same order sent twice gives one order and one charge, and its key fits
     status: 422,
     body: { error: { code: 'key_reused' } },
   });
-  const topUp = await ann.call('POST /wallet/topup', { key: request.key, body: { amount: '5', cardId: card.id } });
-  expect(topUp.body.error.code).toBe('key_reused');
+  expect((await topUp(ann, card, '5', request.key)).body.error.code).toBe('key_reused');
+});
+
+test('after a lost reply, the key tells what happened, and a request that never arrived cannot arrive late', async () => {
+  const { ann, apples } = await shopperAndApples(server, '20.00');
+  const settle = (key, shopper = ann) => ok(shopper.call(`POST /request-keys/${key}/settle`));
+  const declines = await testCard(ann, 'declines');
+  const order = await ok(ann.order(apples, { key: 'order', payment: byCard(declines) }));
+  await ok(retry(ann, order, QR, 'retry'));
+  await ok(payRequest(ann, await askForPayment(server, { orderId: order.id }), WALLET, 'request'));
+  await topUp(ann, declines, '5', 'declined');
+  await topUp(ann, await testCard(ann, 'paysLate'), '5', 'pending');
+
+  for (const key of ['order', 'retry', 'request'])
+    expect(await settle(key)).toEqual({ outcome: 'done', orderId: order.id });
+  for (const key of ['declined', 'pending']) expect(await settle(key)).toEqual({ outcome: key, orderId: null });
+  expect((await settle('order', await server.signUp())).outcome).toBe('not_received');
+  expect((await settle('lost')).outcome).toBe('not_received');
+  expect((await ann.order(apples, { key: 'lost' })).body.error.code).toBe('key_reused');
+  expect((await settle('lost')).outcome).toBe('not_received');
 });
 
 test('a shopper holds three unpaid orders at most', async () => {
@@ -141,7 +170,7 @@ test('a shopper holds three unpaid orders at most', async () => {
   const ann = await server.signUp({ balance: '20.00' });
   const first = await ok(ann.order(apples, { payment: QR }));
   await ok(ann.order(apples, { payment: QR }));
-  await ok(ann.order(apples, { payment: byCard(await ann.addCard(TEST_CARDS.declines.number)) }));
+  await ok(ann.order(apples, { payment: byCard(await testCard(ann, 'declines')) }));
 
   expect((await ann.order(apples, { payment: QR })).body.error.code).toBe('too_many_unpaid');
   await ok(ann.order(apples));
@@ -152,7 +181,7 @@ test('a shopper holds three unpaid orders at most', async () => {
 test('an order of nothing but free goods is paid without touching a card', async () => {
   const [sample] = (await server.openStore([{ costPrice: '0.00' }])).products;
   const ann = await server.signUp();
-  const order = await ok(ann.order(sample, { payment: byCard(await ann.addCard(TEST_CARDS.declines.number)) }));
+  const order = await ok(ann.order(sample, { payment: byCard(await testCard(ann, 'declines')) }));
   expect(order).toMatchObject({ status: 'Processing', paymentState: 'paid', paidWith: null });
   expect((await ok(ann.call(`POST /orders/${order.id}/cancel`))).status).toBe('Cancelled');
 });

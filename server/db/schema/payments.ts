@@ -142,6 +142,8 @@ export const requestKeys = pgTable(
       .notNull()
       .references(() => profiles.id),
     key: text().notNull(),
+    kind: text({ enum: ['order', 'retry', 'topup', 'store_request', 'withdrawn'] }).notNull(),
+    orderId: uuid(),
     fingerprint: text().notNull(),
     resultId: uuid().notNull(),
   },

@@ -11,6 +11,7 @@ import {
   showPaymentRequest,
 } from '../../flows/pay-by-qr';
 import { requirePaymentProof } from '../../flows/proofs';
+import { settleKey } from '../../flows/settle-key';
 import { showWallet, topUp } from '../../flows/top-up';
 import { listSavedCards } from '../../modules/cards/cards';
 import { listOwed } from '../../modules/charges/debts';
@@ -39,6 +40,8 @@ export function paymentRoutes(on: On, ctx: Context): void {
     await requirePaymentProof(ctx, call, call.body.proof, ipOf(call.request));
     return payPaymentRequest(ctx, call, call.params.reference, call.body.payment);
   });
+
+  on('POST /request-keys/:key/settle', ({ userId, params }) => settleKey(ctx, { userId, idempotencyKey: params.key }));
 
   on('POST /staff/payment-requests', ({ body }) => makePaymentRequest(ctx, body));
   on('GET /staff/payment-requests/:reference', ({ params }) => checkPaymentRequest(ctx, params.reference));
