@@ -17,6 +17,7 @@ import { supportRoutes } from './routes/support';
 import { deletionRoutes } from './routes/deletion';
 import { privacyPage } from './pages/privacy';
 import { deletionPage } from './pages/deletion';
+import { pageAssets } from './pages/assets';
 import { demoRoutes } from './routes/demo';
 import { serverInfoRoutes } from './routes/server-info';
 
@@ -38,6 +39,7 @@ export async function registerRoutes(app: FastifyInstance, ctx: Context): Promis
   deletionRoutes(on, ctx);
   privacyPage(app, ctx);
   await deletionPage(app, ctx);
+  await pageAssets(app);
   demoRoutes(on, ctx);
   await registerDemoDesk(app, ctx);
 }

@@ -53,7 +53,7 @@ describe.runIf(hasPostgres)('accounts under parallel requests', () => {
     const { email } = await server.signUp();
     expect(outcomes(await atOnce(15, () => logIn(email)))).toEqual(Array(15).fill('200'));
     const judged = (await atOnce(30, () => logIn(email, 'a guess'))).filter(({ status }) => status === 401);
-    // Two hashes run side by side, so the tenth guess can have company.
+    // On a large machine two hashes run side by side, so the tenth guess can have company.
     expect(judged.length).toBeOneOf([10, 11]);
   });
 

@@ -2,6 +2,7 @@ import type { FastifyReply } from 'fastify';
 import { isRightToLeft, type Language } from '../../../core/rules/languages';
 import { type HtmlPart, html } from '../../html';
 import { APP_NAME } from '../../words';
+import { FONT_SHEET_URL, MARK_URL } from './assets';
 import { STYLE } from './style';
 
 export interface PageContent {
@@ -24,10 +25,12 @@ export function sendPage(
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title} · ${APP_NAME}</title>
+        <link rel="icon" href="${MARK_URL}" />
+        <link rel="stylesheet" href="${FONT_SHEET_URL}" />
         ${STYLE} ${head}
       </head>
       <body class="${wide && 'wide'}">
-        <header>${APP_NAME}</header>
+        <header><img src="${MARK_URL}" alt="" width="40" height="40" />${APP_NAME}</header>
         <main>
           <h1>${title}</h1>
           ${body}

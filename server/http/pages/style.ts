@@ -13,9 +13,9 @@ export const STYLE = html`<style>
 }
 * { box-sizing: border-box; }
 body { max-width: 40rem; margin: 0 auto; padding: 24px 16px 32px; background: var(--page); color: var(--text);
-  font: 1rem/1.5 Nunito, ui-rounded, system-ui, sans-serif; overflow-wrap: anywhere; }
+  font: 500 1rem/1.5 'Nunito Variable', system-ui, sans-serif; overflow-wrap: anywhere; }
 body.wide { max-width: 70rem; }
-header { margin-bottom: 24px; font-size: 1.125rem; font-weight: 800; color: var(--accent); }
+header { display: flex; align-items: center; gap: 12px; margin-bottom: 24px; font-size: 1.375rem; font-weight: 800; }
 h1, h2, h3 { margin: 0 0 8px; font-weight: 800; line-height: 1.3; }
 h1 { font-size: 1.75rem; }
 h2 { font-size: 1.125rem; }

@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
-import { invalid } from '../../refusal';
+import { invalid, Refusal } from '../../refusal';
 
 /** Argon2id is the library's default. These are OWASP's costs for it. */
 const COSTS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -9,7 +9,14 @@ const COSTS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 const NOBODYS_HASH = `$argon2id$v=19$m=${COSTS.memoryCost},t=${COSTS.timeCost},p=${COSTS.parallelism}$${'A'.repeat(22)}$${'A'.repeat(43)}`;
 
 // Hashing shares Node's four worker threads with compression, files and token checks, and must leave them some.
-const inTurn = pLimit(availableParallelism() > 2 ? 2 : 1);
+const queue = pLimit(availableParallelism() > 4 ? 2 : 1);
+/** Some tens of seconds of work: a caller further back would give up first. */
+const LONGEST_QUEUE = 1000;
+
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  if (queue.pendingCount >= LONGEST_QUEUE) throw new Refusal('unavailable', 'The server is busy. Try again shortly');
+  return queue(work);
+}
 
 let commonPasswords: Promise<Set<string>> | undefined;
 
