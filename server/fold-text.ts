@@ -20,7 +20,7 @@ export function foldText(text: string): string {
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
     .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/\p{Nd}+/gu, normaliseDigits);
+    .replace(/[^\P{Nd}0-9]/gu, normaliseDigits);
 }
 
 /** A place name or postcode without spaces and punctuation either: "1012 AB" is "1012ab". */

@@ -88,6 +88,7 @@ export const productFacts = z.object({
   origin: z.string().nullable(),
   storage: z.string().nullable(),
 });
+export type ProductFacts = z.output<typeof productFacts>;
 
 const productDetail = product.extend({
   ...productFacts.shape,

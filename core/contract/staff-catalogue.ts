@@ -83,10 +83,13 @@ export const staffCatalogueRoutes = {
     reply: listOf(staffProduct),
   },
   'POST /staff/stores/:id/products': {
-    summary: 'Create or update products by SKU, all or none',
+    summary: 'Create or update products by SKU, all or none. With `quiet` the reply lists none of them',
     access: 'staff',
     params: idParams,
-    body: z.object({ items: z.array(staffProductInput).min(1).max(PRODUCT_BATCH_MAX_ITEMS) }),
+    body: z.object({
+      items: z.array(staffProductInput).min(1).max(PRODUCT_BATCH_MAX_ITEMS),
+      quiet: z.boolean().optional(),
+    }),
     bodyLimit: 20 * MEGABYTE,
     reply: listOf(staffProduct),
   },

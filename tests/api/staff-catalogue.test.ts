@@ -39,6 +39,13 @@ describe('saving products', () => {
     expect((await ok(server.staff(`GET /staff/stores/${store.id}/products`))).items).toEqual([added, updated]);
   });
 
+  test('a quiet batch is saved without being sent back', async () => {
+    const { id, products: before } = await server.openStore();
+    const body = { items: [{ sku: 'SKU-0', stock: 3 }], quiet: true };
+    expect((await ok(server.staff(`POST /staff/stores/${id}/products`, { body }))).items).toEqual([]);
+    expect((await ok(server.call(`GET /products/${before[0].id}`))).stock).toBe(3);
+  });
+
   test('a product that is sent as it is stored is not written', async () => {
     const item = { sku: 'SKU-0', nutrition: { per: '100g', fat: 1.5 }, otherBarcodes: ['4006381333931'] };
     const store = await server.openStore([item]);

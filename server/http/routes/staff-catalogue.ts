@@ -14,9 +14,10 @@ export function staffCatalogueRoutes(on: On, { db, clock }: Context): void {
     presentStore(await changeStore(db, params.id, body), clock.now()),
   );
   on('GET /staff/stores/:id/products', ({ params, query }) => listStaffProducts(db, params.id, query));
-  on('POST /staff/stores/:id/products', async ({ params, body }) =>
-    wholeList(await saveProducts(db, params.id, body.items, ({ priceCents }) => [{ priceCents, at: clock.now() }])),
-  );
+  on('POST /staff/stores/:id/products', async ({ params, body }) => {
+    const saved = await saveProducts(db, params.id, body.items, ({ priceCents }) => [{ priceCents, at: clock.now() }]);
+    return wholeList(body.quiet ? [] : saved);
+  });
   on('POST /staff/pictures', async ({ body }) => {
     const picture = await resizePicture(Buffer.from(body.base64, 'base64'));
     await storePictures(db, [picture]);

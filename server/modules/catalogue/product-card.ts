@@ -1,4 +1,4 @@
-import type { Product } from '../../../core/contract/catalogue';
+import type { Product, ProductFacts } from '../../../core/contract/catalogue';
 import { formatCents } from '../../../core/rules/money';
 import { unitPriceCents } from '../../../core/rules/pack-size';
 import { products, stores } from '../../db/schema/catalogue';
@@ -26,17 +26,25 @@ export const cardColumns = {
 };
 export type CardRow = Pick<ProductRow, Exclude<keyof typeof cardColumns, 'storeName'>> & { storeName: string };
 
-function unitPriceOf({ priceCents, packPer: per, packMicros: micros }: CardRow): Product['unitPrice'] {
+function unitPriceOf({
+  priceCents,
+  packPer: per,
+  packMicros: micros,
+}: Omit<CardRow, 'storeName'>): Product['unitPrice'] {
   if (per === null || micros === null) return null;
   const cents = unitPriceCents(priceCents, { per, micros });
   return cents === null ? null : { amount: formatCents(cents), per };
 }
 
-export function presentProduct(row: CardRow): Product {
+export function presentCard(row: CardRow): Product {
+  return presentProduct(row, row.storeName);
+}
+
+export function presentProduct(row: Omit<CardRow, 'storeName'>, storeName: string): Product {
   return {
     id: row.id,
     storeId: row.storeId,
-    storeName: row.storeName,
+    storeName,
     categoryId: row.categoryId,
     name: row.name,
     brand: row.brand,
@@ -50,4 +58,9 @@ export function presentProduct(row: CardRow): Product {
     thumbnailUrl: row.imageUrls[0] ? thumbnailOf(row.imageUrls[0]) : null,
     active: row.active,
   };
+}
+
+export function factsOf(row: ProductRow): ProductFacts {
+  const { supplier, ingredients, allergens, mayContain, nutrition, origin, storage } = row;
+  return { supplier, ingredients, allergens, mayContain, nutrition, origin, storage };
 }

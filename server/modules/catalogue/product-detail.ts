@@ -8,7 +8,7 @@ import { perDatabase } from '../../db/prepared';
 import { priceChanges, products, stores } from '../../db/schema/catalogue';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
-import { presentProduct } from './product-card';
+import { factsOf, presentProduct } from './product-card';
 import { listSimilar } from './product-lists';
 import { sameKindQuery } from './search-terms';
 import { presentStore, remoteness, toStoreRecord } from './stores';
@@ -79,10 +79,9 @@ export async function readProductDetail(db: Db, id: string, now: Date): Promise<
     .map(({ priceCents, at }) => ({ costPrice: formatCents(priceCents), at: new Date(at).toISOString() }))
     .reverse();
   const canBeBought = product.active && product.stock > 0;
-  const { supplier, ingredients, allergens, mayContain, nutrition, origin, storage } = product;
   return {
-    ...presentProduct({ ...product, storeName: store.name }),
-    ...{ supplier, ingredients, allergens, mayContain, nutrition, origin, storage },
+    ...presentProduct(product, store.name),
+    ...factsOf(product),
     store: presentStore(toStoreRecord(store), now),
     priceSetAt: found(priceHistory.at(-1), 'price').at,
     priceHistory,

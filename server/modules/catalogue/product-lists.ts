@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Product } from '../../../core/contract/catalogue';
 import type { Page, PageQuery } from '../../../core/contract/common';
@@ -9,7 +9,7 @@ import { perDatabase, type Prepared } from '../../db/prepared';
 import { products, stores } from '../../db/schema/catalogue';
 import type { Db } from '../../db/types';
 import { found, Refusal } from '../../refusal';
-import { cardColumns, type CardRow, presentProduct } from './product-card';
+import { cardColumns, type CardRow, presentCard } from './product-card';
 import { findStore } from './stores';
 
 type CardQuery = Prepared<CardRow & { position: number }>;
@@ -17,7 +17,7 @@ type CardQuery = Prepared<CardRow & { position: number }>;
 const { placeholder } = sql;
 const SIMILAR_MAX = 6;
 
-function cardQuery(name: string, where: SQL | undefined, order: SQL[] = [sql`${products.position}`]): CardQuery {
+function cardQuery(name: string, where: SQL | undefined, order: SQL[] = [asc(products.position)]): CardQuery {
   return perDatabase((db) =>
     db
       .select({ ...cardColumns, position: products.position })
@@ -51,7 +51,7 @@ export async function listProducts(
   });
   if (rows.length === 0) found(await findStore(db, storeId), 'store');
   const { items, nextCursor } = toPage(rows, limit, ({ position }) => position);
-  return { items: items.map(presentProduct), nextCursor };
+  return { items: items.map(presentCard), nextCursor };
 }
 
 const byIds = cardQuery('products_by_ids', sql`${products.id} = any(${placeholder('ids')}::uuid[])`);
@@ -60,7 +60,7 @@ const byIds = cardQuery('products_by_ids', sql`${products.id} = any(${placeholde
 export async function readProducts(db: Db, ids: string[]): Promise<Product[]> {
   if (ids.length === 0) return [];
   const rows = await byIds(db).execute({ ids, limit: ids.length });
-  const byId = new Map(rows.map((row) => [row.id, presentProduct(row)]));
+  const byId = new Map(rows.map((row) => [row.id, presentCard(row)]));
   return [...new Set(ids)].flatMap((id) => byId.get(id) ?? []);
 }
 
@@ -81,18 +81,29 @@ export async function lookUpProducts(db: Db, code: string, storeId: string | und
   const rows = await byGtins(db).execute({ gtins: scanned.gtins, storeId: storeId ?? null, limit: PAGE_MAX_SIZE });
   const candidates = rows.filter(({ active }) => active === rows[0]?.active);
   const preferred = candidates.filter((row) => row.storeId === storeId);
-  return (preferred.length > 0 ? preferred : candidates).map(presentProduct);
+  return (preferred.length > 0 ? preferred : candidates).map(presentCard);
 }
 
-const inStockOnShelf = cardQuery('similar_products', and(inCategory, products.active, gt(products.stock, 0)), [
-  desc(sql`${products.searchTerms} @@ ${placeholder('sameKind')}::tsquery`),
-  sql`abs(${products.position} - ${placeholder('position')}), ${products.position}`,
-]);
+/** A few products in stock from one category, however large it is. */
+function fewOnShelf(where: SQL, order: SQL): SQL {
+  return sql`array(select ${products.id} from ${products}
+    where ${and(inCategory, products.active, gt(products.stock, 0), where)} order by ${order} limit ${sql.raw(`${SIMILAR_MAX}`)})`;
+}
+
+const isSameKind = sql`${products.searchTerms} @@ ${placeholder('sameKind')}::tsquery`;
+const shelfDistance = sql`abs(${products.position} - ${placeholder('position')})`;
+const alternatives = cardQuery(
+  'similar_products',
+  sql`${products.id} = any(${fewOnShelf(isSameKind, shelfDistance)}
+    || ${fewOnShelf(gt(products.position, placeholder('position')), asc(products.position))}
+    || ${fewOnShelf(lt(products.position, placeholder('position')), desc(products.position))})`,
+  [desc(isSameKind), shelfDistance, asc(products.position)],
+);
 
 /** Products in stock from the same category: those that match `sameKind` first, then the nearest on the shelf. */
 export async function listSimilar(
   db: Db,
   like: { categoryId: string; position: number; sameKind: string },
 ): Promise<Product[]> {
-  return (await inStockOnShelf(db).execute({ ...like, limit: SIMILAR_MAX })).map(presentProduct);
+  return (await alternatives(db).execute({ ...like, limit: SIMILAR_MAX })).map(presentCard);
 }

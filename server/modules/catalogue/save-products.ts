@@ -1,12 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { desc, eq } from 'drizzle-orm';
+import { v5 as nameBasedUuid } from 'uuid';
 import type { StaffProduct, StaffProductInput } from '../../../core/contract/staff-catalogue';
 import { readGtin } from '../../../core/rules/barcode';
 import { toCents } from '../../../core/rules/money';
 import { parsePackSize } from '../../../core/rules/pack-size';
 import { insertRows, upsertRows } from '../../db/bulk';
 import { priceChanges, products } from '../../db/schema/catalogue';
+import { analyseIfGrown } from '../../db/statistics';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
 import { ensureCategories } from './categories';
@@ -14,7 +15,7 @@ import { checkProducts } from './check-products';
 import { lockStore } from './save-store';
 import { searchEntryOf } from './search-terms';
 import { learnSpellings } from './spellings';
-import { lockBySku, presentStaffProduct, type StaffRow } from './staff-products';
+import { lockProducts, presentStaffProduct, type StaffRow } from './staff-products';
 
 /** A price and when it took effect. */
 export interface PriceChange {
@@ -22,17 +23,21 @@ export interface PriceChange {
   at: Date;
 }
 
-// prettier-ignore
-const BLANK_PRODUCT = {
-  category: 'Other', categoryId: '', name: '', brand: null, unit: '', description: '', imageUrls: [],
-  priceCents: 0, stock: 0, active: true, barcode: null, otherBarcodes: [], gtins: [], packPer: null, packMicros: null,
-  supplier: null, ingredients: null, allergens: null, mayContain: null, nutrition: null, origin: null, storage: null,
-  searchTerms: '', nameWordCount: 0,
-} satisfies Omit<StaffRow, 'id' | 'storeId' | 'sku' | 'position'>;
+function blankProduct(id: string, storeId: string, position: number): StaffRow {
+  // prettier-ignore
+  return {
+    id, storeId, position, sku: '', category: 'Other', categoryId: '', name: '', brand: null, unit: '', description: '',
+    priceCents: 0, stock: 0, active: true, barcode: null, otherBarcodes: [], gtins: [], packPer: null, packMicros: null,
+    supplier: null, ingredients: null, allergens: null, mayContain: null, nutrition: null, origin: null, storage: null,
+    imageUrls: [], searchTerms: '', nameWordCount: 0,
+  };
+}
 
 function withInput(row: StaffRow, { costPrice, ...fields }: StaffProductInput): StaffRow {
-  const merged = { ...row, ...fields };
-  return { ...merged, barcode: merged.barcode || null, priceCents: costPrice ? toCents(costPrice) : row.priceCents };
+  const merged = Object.assign({ ...row }, fields);
+  merged.barcode ||= null;
+  if (costPrice) merged.priceCents = toCents(costPrice);
+  return merged;
 }
 
 function gtinsOf({ barcode, otherBarcodes }: StaffRow): string[] {
@@ -63,42 +68,52 @@ async function lastPosition(tx: Db, storeId: string): Promise<number> {
   return last?.position ?? 0;
 }
 
-/**
- * Creates or updates products by SKU, all or none. A product that the batch leaves as it was is not written.
- * `historyOf` says what to record for a product whose price is new: usually that price, now.
- */
-export function saveProducts(
+/** Says what to record for a product whose price is new: usually that price, now. */
+type HistoryOf = (product: { sku: string; priceCents: number }) => PriceChange[];
+
+async function writeProducts(
+  tx: Db,
+  rows: StaffRow[],
+  before: Map<string, StaffRow>,
+  historyOf: HistoryOf,
+): Promise<void> {
+  const added = rows.filter(({ sku }) => !before.has(sku));
+  const updated = rows.filter(({ sku }) => before.has(sku));
+  const prices = rows
+    .filter((row) => row.priceCents !== before.get(row.sku)?.priceCents)
+    .flatMap((row) => historyOf(row).map((change) => ({ productId: row.id, ...change })));
+  if (added.length > 0) await tx.execute(insertRows(products, added));
+  if (updated.length > 0) await tx.execute(upsertRows(products, [products.id], updated));
+  if (prices.length > 0) await tx.execute(insertRows(priceChanges, prices));
+}
+
+/** Creates or updates products by SKU, all or none. A product that the batch leaves as it was is not written. */
+export async function saveProducts(
   db: Db,
   storeId: string,
   items: StaffProductInput[],
-  historyOf: (product: { sku: string; priceCents: number }) => PriceChange[],
+  historyOf: HistoryOf,
 ): Promise<StaffProduct[]> {
+  await analyseIfGrown(db, products.id);
+  // The id follows from the store and the SKU, so a batch is found by primary key however large the store is.
+  const sent = items.map((item) => ({ id: nameBasedUuid(item.sku, storeId), item }));
+  const ids = sent.map(({ id }) => id);
+
   return db.transaction(async (tx) => {
     const store = await lockStore(tx, storeId);
-    const skus = items.map(({ sku }) => sku);
-    const before = new Map((await lockBySku(tx, storeId, skus)).map((row) => [row.sku, row]));
+    const before = new Map((await lockProducts(tx, ids)).map((row) => [row.sku, row]));
     await checkProducts(tx, items, new Set(before.keys()));
 
     let position = await lastPosition(tx, storeId);
-    const blank = (sku: string): StaffRow => ({
-      ...BLANK_PRODUCT,
-      id: randomUUID(),
-      storeId,
-      sku,
-      position: ++position,
-    });
-    const rows = items.map((item) => withInput(before.get(item.sku) ?? blank(item.sku), item));
+    const rows = sent.map(({ id, item }) =>
+      withInput(before.get(item.sku) ?? blankProduct(id, storeId, ++position), item),
+    );
     const changed = rows.filter((row) => !isDeepStrictEqual(row, before.get(row.sku)));
-
     if (changed.length > 0) {
       const categoryNames = changed.map(({ category }) => category);
       const categoryIds = await ensureCategories(tx, storeId, categoryNames);
       const words = changed.flatMap((row) => derive(row, categoryIds));
-      const prices = changed
-        .filter((row) => row.priceCents !== before.get(row.sku)?.priceCents)
-        .flatMap((row) => historyOf(row).map((change) => ({ productId: row.id, ...change })));
-      await tx.execute(upsertRows(products, [products.id], changed));
-      await tx.execute(insertRows(priceChanges, prices));
+      await writeProducts(tx, changed, before, historyOf);
       await learnSpellings(tx, words);
     }
     return rows.map((row) => presentStaffProduct(row, store.name));

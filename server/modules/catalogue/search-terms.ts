@@ -12,6 +12,7 @@ const WORD = new RegExp(`[${UNSPACED}]+|${NUMBER}%?|${LETTER}+(?:'${LETTER}+)*`,
 /** A typed `_`, or a `%` that follows no number, is part of its word, so it finds only names that have it. */
 const TYPED_WORD = new RegExp(`[${UNSPACED}]+|${NUMBER}%?|(?:${LETTER}|[_%])+(?:'${LETTER}+)*`, 'gu');
 const HYPHENATED = new RegExp(`${LETTER}+(?:[-&]${LETTER}+)+`, 'gu');
+const MAY_HAVE_VARIANTS = new RegExp(`[-&'_%${UNSPACED}]|ال`, 'u');
 const ARABIC_ARTICLE = /^(?:[وب]?ال)(?=.{2})/;
 
 // What follows one of these describes the product without being it: "Tuna in olive oil", "Chocolate con leche".
@@ -44,6 +45,7 @@ function wordsOf(prepared: string, pattern: RegExp): string[] {
 
 /** Other ways to type what is there: "cocacola", "huile" for "l'huile", the last Chinese character alone. */
 function variantsOf(prepared: string): string[] {
+  if (!MAY_HAVE_VARIANTS.test(prepared)) return [];
   const joined = (prepared.match(HYPHENATED) ?? []).map((word) => clip(word.replace(/[-&]/g, '')));
   const parts = (prepared.match(WORD) ?? []).flatMap((word) => {
     if (STARTS_UNSPACED.test(word)) return [...word].slice(-1);

@@ -6,7 +6,7 @@ import { readCursor, toPage } from '../../db/paging';
 import { perDatabase } from '../../db/prepared';
 import { products, stores } from '../../db/schema/catalogue';
 import type { Db } from '../../db/types';
-import { cardColumns, presentProduct } from './product-card';
+import { cardColumns, presentCard } from './product-card';
 import { storeTerm, typedWordsOf } from './search-terms';
 import { findCorrections } from './spellings';
 
@@ -31,13 +31,15 @@ const rank = sql<number>`
   + case when ${products.stock} > 0 then 0 else 500 end
   + least(${products.nameWordCount}, 499)`;
 
+const bestFirst = sql`rank, octet_length(${products.name}), ${products.name} collate "C", ${products.id}`;
+
 const bestMatches = perDatabase((db) => {
-  // Only ids are sorted. The rest of a row is read for the page alone.
+  // Little is sorted: the rest of a row is read for the page alone.
   const best = db
     .select({ id: products.id, rank: rank.as('rank') })
     .from(products)
     .where(and(matches('anywhere'), products.active))
-    .orderBy(sql`rank`, products.id)
+    .orderBy(bestFirst)
     .limit(placeholder('limit'))
     .offset(placeholder('offset'))
     .as('best');
@@ -46,7 +48,7 @@ const bestMatches = perDatabase((db) => {
     .from(best)
     .innerJoin(products, eq(products.id, best.id))
     .innerJoin(stores, eq(stores.id, products.storeId))
-    .orderBy(sql`rank`, best.id)
+    .orderBy(bestFirst)
     .prepare('search_products');
 });
 
@@ -85,7 +87,7 @@ export async function searchProducts(
     const mayGoOn = offset + limit < SEARCH_MAX_RESULTS;
     const page = { offset, limit: mayGoOn ? limit + 1 : limit };
     const rows = await bestMatches(db).execute({ ...queriesFor(sought, storeId), ...page });
-    return toPage(rows.map(presentProduct), limit, () => [offset + limit, corrections !== undefined]);
+    return toPage(rows.map(presentCard), limit, () => [offset + limit, corrections !== undefined]);
   }
 
   const nothing = { items: [], nextCursor: null };

@@ -29,8 +29,19 @@ function isOneSlipFrom(word: string, typed: string, agree: (wordRest: string, ty
 export async function learnSpellings(tx: Db, words: string[]): Promise<void> {
   // Sorted, so that two imports that bring the same new words cannot deadlock.
   const kept = [...new Set(words)].filter((word) => WORTH_KEEPING.test(word)).sort();
-  const rows = kept.flatMap((word) => keysOf(word).map((key) => ({ key, word })));
-  if (rows.length > 0) await tx.execute(sql`${insertRows(spellings, rows)} on conflict do nothing`);
+  const firstKeys = sql.param(kept.map((word) => keysOf(word)[0]));
+  // Most words are known already, and one key is enough to tell.
+  const added = await tx
+    .insert(spellings)
+    .select(sql`select * from unnest(${firstKeys}::text[], ${sql.param(kept)}::text[])`)
+    .onConflictDoNothing()
+    .returning({ word: spellings.word });
+  const otherKeys = added.flatMap(({ word }) =>
+    keysOf(word)
+      .slice(1)
+      .map((key) => ({ key, word })),
+  );
+  if (otherKeys.length > 0) await tx.execute(insertRows(spellings, otherKeys));
 }
 
 const wordsUnderKeys = perDatabase((db) =>
