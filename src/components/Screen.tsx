@@ -51,7 +51,7 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
-      <View role={focused ? 'main' : undefined} style={[styles.fill, { paddingTop }]}>
+      <View role="main" style={[styles.fill, { paddingTop }]}>
         {focused && !online && <OfflineBanner />}
         <View style={[styles.fill, sides]}>
           <View style={[column, styles.header]}>
