@@ -35,7 +35,12 @@ export async function launchApp(location = '/') {
   closeApp();
   jest.resetModules();
   const app = (running.app = newRun());
-  globalThis.fetch = phoneFetch(app);
+  // Loaded first, since Expo's runtime puts its own fetch in place each time.
+  require('expo');
+  const globals = { ...(globalThis as any).nodeGlobals, fetch: phoneFetch(app) };
+  for (const [name, value] of Object.entries(globals)) {
+    Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
+  }
 
   require('react-native-gesture-handler/jestSetup');
   const library: typeof TestingLibrary = require('@testing-library/react-native/pure');

@@ -52,8 +52,12 @@ function secureStore() {
       return item?.value ?? null;
     },
     async setItemAsync(key: string, value: string, options?: { requireAuthentication?: boolean }) {
+      const prompts = options?.requireAuthentication && require('react-native').Platform.OS === 'android';
+      if (prompts && !promptBiometrics()) throw new Error('User canceled the operation');
       store().set(key, { value, guarded: Boolean(options?.requireAuthentication) });
     },
+    getItem: (key: string) => store().get(key)?.value ?? null,
+    setItem: (key: string, value: string) => void store().set(key, { value, guarded: false }),
     deleteItemAsync: async (key: string) => void store().delete(key),
   };
 }
@@ -151,7 +155,7 @@ export const STAND_INS: Record<string, () => unknown> = {
   'expo-crypto': () => ({
     randomUUID,
     getRandomBytes: (count: number) => new Uint8Array(randomBytes(count)),
-    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    CryptoDigestAlgorithm: { SHA1: 'SHA-1', SHA256: 'SHA-256' },
     digestStringAsync: async (algorithm: string, text: string) => createHash(algorithm).update(text).digest('hex'),
   }),
   'expo-file-system': fileSystem,
