@@ -7,8 +7,9 @@ import type { Db } from '../db/types';
 import { countUnpaidOrders, findOrder, toOrder } from '../modules/orders/read-orders';
 import { insertOrder } from '../modules/orders/write-orders';
 import { changeStock, readForSale } from '../modules/catalogue/stock';
+import { findStore } from '../modules/catalogue/stores';
 import type { KeyedRequest } from '../modules/request-keys/request-keys';
-import { Refusal } from '../refusal';
+import { found, Refusal } from '../refusal';
 import { payOnce } from './keyed-payment';
 import { planHandover, priceBasket } from './price-basket';
 import { billFor, startPayment } from './take-payment';
@@ -28,12 +29,13 @@ export async function placeOrder(
   basket: Received<'POST /orders', 'body'>,
 ): Promise<Order> {
   const { userId } = request;
+  const store = found(await findStore(ctx.db, basket.storeId), 'store');
   const intent = { kind: 'order', details: basket } as const;
   const { resultId, started } = await payOnce(ctx, request, intent, async (tx, id, shopper) => {
     if (shopper.deletionRequestedAt) throw new Refusal('deletion_requested', 'This account is about to be deleted');
     if (basket.payment.method !== 'wallet') await refuseAnotherUnpaidOrder(tx, userId);
-    const handover = await planHandover(tx, userId, basket);
-    const { store, address, delivery } = handover;
+    const handover = await planHandover(tx, userId, basket, store);
+    const { address, delivery } = handover;
 
     const products = await readForSale(
       tx,

@@ -18,8 +18,7 @@ interface Handover {
   delivery: Delivery | null;
 }
 
-export async function planHandover(db: Db, userId: string, basket: Basket): Promise<Handover> {
-  const store = found(await findStore(db, basket.storeId), 'store');
+export async function planHandover(db: Db, userId: string, basket: Basket, store: StoreRecord): Promise<Handover> {
   if (basket.mode === 'pickup') {
     if (!store.pickupEnabled) throw new Refusal('pickup_unavailable', 'This store does not offer pickup');
     return { store, address: null, delivery: null };
@@ -78,7 +77,8 @@ export function priceBasket(
 }
 
 export async function quoteBasket(ctx: Context, userId: string, basket: Basket): Promise<Quote> {
-  const handover = await planHandover(ctx.db, userId, basket);
+  const store = found(await findStore(ctx.db, basket.storeId), 'store');
+  const handover = await planHandover(ctx.db, userId, basket, store);
   const products = await readForSale(
     ctx.db,
     basket.storeId,

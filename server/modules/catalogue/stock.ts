@@ -1,5 +1,5 @@
-import { and, eq, sql } from 'drizzle-orm';
-import { products } from '../../db/schema/catalogue';
+import { sql } from 'drizzle-orm';
+import { statement } from '../../db/statement';
 import type { Db } from '../../db/types';
 import { thumbnailOf } from './picture-address';
 
@@ -13,6 +13,22 @@ export interface ProductForSale {
   thumbnailUrl: string | null;
 }
 
+type SaleRow = Omit<ProductForSale, 'thumbnailUrl'> & { imageUrl: string | null };
+type Wanted = { storeId: string; ids: string[] };
+
+const wantedIds = sql`${sql.placeholder('ids')}::uuid[]`;
+// "is true" keeps any plan from walking the whole store through its index.
+const forSale = sql`
+  select id, name, unit, price_cents::float8 as "priceCents", stock, active, image_urls[1] as "imageUrl"
+  from products where id = any(${wantedIds}) and (store_id = ${sql.placeholder('storeId')}) is true order by id`;
+const readProducts = statement<Wanted, SaleRow>('products_for_sale', forSale);
+const lockProducts = statement<Wanted, SaleRow>('lock_products_for_sale', sql`${forSale} for no key update`);
+const addToStock = statement<{ ids: string[]; deltas: number[] }>(
+  'change_stock',
+  sql`update products set stock = stock + (${sql.placeholder('deltas')}::int[])[array_position(${wantedIds}, id)]
+      where id = any(array(select id from products where id = any(${wantedIds}) order by id for no key update))`,
+);
+
 /** The store's products among `ids`. Everything that locks products does so in id order, so nothing deadlocks. */
 export async function readForSale(
   db: Db,
@@ -20,30 +36,13 @@ export async function readForSale(
   ids: string[],
   { lock }: { lock: boolean },
 ): Promise<ProductForSale[]> {
-  const { id, name, unit, priceCents, stock, active, imageUrls } = products;
-  const query = db
-    .select({ id, name, unit, priceCents, stock, active, imageUrls })
-    .from(products)
-    // Written so that no plan walks the whole store through its index.
-    .where(and(sql`${id} = any(${sql.param(ids)}::uuid[])`, sql`(${eq(products.storeId, storeId)}) is true`))
-    .orderBy(id);
-  const rows = await (
-    lock ? query.for('no key update').prepare('lock_products_for_sale') : query.prepare('products_for_sale')
-  ).execute();
-  return rows.map(({ imageUrls: [first], ...row }) => ({ ...row, thumbnailUrl: first ? thumbnailOf(first) : null }));
+  const rows = await (lock ? lockProducts : readProducts)(db, { storeId, ids });
+  return rows.map(({ imageUrl, ...row }) => ({ ...row, thumbnailUrl: imageUrl ? thumbnailOf(imageUrl) : null }));
 }
 
 /** Takes stock (a negative `delta`) or gives it back, in one statement that locks in id order. */
 export async function changeStock(tx: Db, changes: { productId: string; delta: number }[]): Promise<void> {
   const deltas = new Map<string, number>();
   for (const { productId, delta } of changes) deltas.set(productId, (deltas.get(productId) ?? 0) + delta);
-  const ids = sql`${sql.param([...deltas.keys()])}::uuid[]`;
-  const delta = sql`(${sql.param([...deltas.values()])}::int[])[array_position(${ids}, ${products.id})]`;
-  const locked = sql`select id from ${products} where id = any(${ids}) order by id for no key update`;
-  await tx
-    .update(products)
-    .set({ stock: sql`${products.stock} + ${delta}` })
-    .where(sql`${products.id} = any(array(${locked}))`)
-    .prepare('change_stock')
-    .execute();
+  await addToStock(tx, { ids: [...deltas.keys()], deltas: [...deltas.values()] });
 }
