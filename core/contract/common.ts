@@ -6,8 +6,11 @@ import { PAGE_MAX_SIZE, PAGE_SIZE } from '../rules/limits';
 export const id = z.uuid().toLowerCase();
 export const idParams = z.object({ id });
 export const language = z.enum(LANGUAGES);
-export const latitude = z.number().min(-90).max(90);
-export const longitude = z.number().min(-180).max(180);
+
+// To the centimetre: PostgreSQL's trigonometry fails on numbers that are almost zero.
+const rounded = (degrees: number): number => Math.round(degrees * 1e7) / 1e7;
+export const latitude = z.number().min(-90).max(90).overwrite(rounded);
+export const longitude = z.number().min(-180).max(180).overwrite(rounded);
 
 /** Money in a request. Prices are capped so that the largest basket stays an exact integer of cents. */
 export const price = z.string().regex(/^\d{1,5}(\.\d{1,2})?$/);

@@ -1,0 +1,102 @@
+import { ok } from '../support/shop';
+import { expect, expectAccessible, test } from './support';
+
+const visible = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+const openTab = (page, name) => page.getByRole('tab', { name }).click();
+const savedLines = async (shopper) =>
+  (await ok(shopper.call('GET /cart'))).items.map(({ product, qty }) => `${qty} ${product.name}`);
+
+async function addToCart(page, product) {
+  await page.goto(`/product/${product.id}`);
+  await page.getByRole('button', { name: /^Add to cart/ }).click();
+  await expect(page.getByTestId('toast')).toContainText(product.name);
+}
+
+function saveOnAnotherDevice(shopper, product, qty) {
+  const edits = [{ seq: 1, type: 'set', productId: product.id, qty, priceSnapshot: product.costPrice }];
+  return ok(shopper.call('POST /cart/edits', { body: { deviceId: crypto.randomUUID(), edits } }));
+}
+
+async function signInFromCart(page, shopper) {
+  await openTab(page, /^Cart/);
+  await visible(page, 'cart-checkout').click();
+  await visible(page, 'sign-in-first').click();
+  await page.getByRole('textbox', { name: /e-mail/i }).fill(shopper.email);
+  await page.getByRole('textbox', { name: /password/i }).fill(shopper.password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+}
+
+test('cart lines show a changed price and short stock, and can be changed and removed', async ({ page, shop }) => {
+  const store = await shop.openStore([{ name: 'Plums', costPrice: '5.00' }]);
+  await addToCart(page, store.products[0]);
+  await openTab(page, /^Cart/);
+  await visible(page, 'cart-line-qty').fill('4');
+  await expect(visible(page, 'cart-summary')).toContainText('€20.00');
+
+  await store.stock([{ sku: 'SKU-0', costPrice: '7.00', stock: 2 }]);
+  await page.reload();
+  await expect(visible(page, 'cart-line')).toContainText('Price changed from €5.00 to €7.00');
+  await expect(visible(page, 'cart-line')).toContainText('Available: 2');
+  await expect(visible(page, 'cart-summary')).toContainText('€14.00');
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Remove Plums' }).click();
+  await page.getByRole('button', { name: 'Go to Shop' }).click();
+  await expect(page).toHaveURL(/\/shop$/);
+});
+
+test('edits made offline survive a restart and reach the server once', async ({ page, shop, signIn }) => {
+  const { products } = await shop.openStore([{ name: 'Plums' }, { name: 'Pears' }]);
+  const shopper = await shop.signUp({ balance: '20.00' });
+  const order = await ok(shopper.order(products[0]));
+  await signIn(shopper);
+  for (const product of products) await addToCart(page, product);
+  await openTab(page, 'Orders');
+  await expect(page.getByText(order.number)).toBeVisible();
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('queries'))).toContain(order.id);
+  await expect.poll(() => savedLines(shopper)).toEqual(['1 Plums', '1 Pears']);
+
+  // A phone has the app itself on its disk, so only the API goes away.
+  await page.route('**/api/**', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await expect(page.getByText(order.number)).toBeVisible();
+  await openTab(page, /^Cart/);
+  await visible(page, 'cart-line-qty').first().fill('3');
+  await page.getByRole('button', { name: 'Remove Pears' }).click();
+  await page.reload();
+  await expect(visible(page, 'cart-line-qty')).toHaveValue('3');
+  await expect(visible(page, 'cart-checkout')).toBeDisabled();
+  await expect(page.getByText('Checkout needs a connection')).toBeVisible();
+
+  await page.unroute('**/api/**');
+  await expect.poll(() => savedLines(shopper)).toEqual(['3 Plums']);
+  await expect(visible(page, 'cart-checkout')).toBeEnabled();
+
+  await saveOnAnotherDevice(shopper, products[0], 5);
+  await page.reload();
+  await expect(visible(page, 'cart-line-qty')).toHaveValue('5');
+});
+
+test("a guest's cart joins the account's at sign-in", async ({ page, shop }) => {
+  const { products } = await shop.openStore([{ name: 'Plums' }, { name: 'Pears' }]);
+  const shopper = await shop.signUp();
+  await saveOnAnotherDevice(shopper, products[0], 2);
+  await addToCart(page, products[1]);
+  await signInFromCart(page, shopper);
+  await expect(page).toHaveURL(/\/checkout$/);
+  await expect.poll(() => savedLines(shopper)).toEqual(['2 Plums', '1 Pears']);
+});
+
+test("a guest's cart from another store replaces the account's only when they agree", async ({ page, shop }) => {
+  const saved = await shop.openStore([{ name: 'Plums' }], { name: 'Orchard Stall' });
+  const other = await shop.openStore([{ name: 'Leeks' }], { name: 'Field Stall' });
+  const shopper = await shop.signUp();
+  await saveOnAnotherDevice(shopper, saved.products[0], 2);
+  await addToCart(page, other.products[0]);
+  await signInFromCart(page, shopper);
+  await expect(page.getByText('saved cart from Orchard Stall')).toBeVisible();
+  expect(await savedLines(shopper)).toEqual(['2 Plums']);
+  await page.getByTestId('dialog-confirm').click();
+  await expect.poll(() => savedLines(shopper)).toEqual(['1 Leeks']);
+});
