@@ -6,6 +6,7 @@ import { AuthScreen } from '@/features/auth/AuthScreen';
 import { BiometricUnlock } from '@/features/auth/BiometricUnlock';
 import { leaveAuth } from '@/features/auth/leave-auth';
 import { SignInForm } from '@/features/auth/SignInForm';
+import { WelcomeHero } from '@/features/auth/WelcomeHero';
 import { WelcomeNotice } from '@/features/auth/WelcomeNotice';
 import { useSession } from '@/state/session';
 
@@ -17,8 +18,8 @@ export default function WelcomeScreen(): ReactElement {
   const leave = (): void => leaveAuth(rootStack);
   return (
     <AuthScreen
-      title={locked ? t('auth.welcome.titleAgain') : t('auth.welcome.title')}
-      lead={t('auth.welcome.lead')}
+      title={t('auth.welcome.title')}
+      hero={<WelcomeHero title={locked ? t('auth.welcome.titleAgain') : t('common.appName')} />}
       onBack={rootStack?.canGoBack() ? leave : null}
       testID="welcome-screen"
     >

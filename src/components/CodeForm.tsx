@@ -3,6 +3,7 @@ import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCodeEntry, type CodeEntryOptions } from '@/hooks/use-code-entry';
 import { sizes, spacing } from '@/theme';
+import { asClock } from '@/utils/as-clock';
 import { Button, type Action, type ButtonProps } from './Button';
 import { CodeInput } from './CodeInput';
 import { Notice } from './Notice';
@@ -17,10 +18,6 @@ interface CodeFormProps extends CodeEntryOptions {
   hint?: string;
   /** Gives the form its own heading, on a screen that is named after something else. */
   titled?: boolean;
-}
-
-function asClock(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
 /** Takes a mailed code, for sign-up, password reset, change of address and deletion alike. */

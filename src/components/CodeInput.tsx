@@ -73,7 +73,6 @@ export function CodeInput(props: CodeInputProps): ReactElement {
           autoCorrect={false}
           secureTextEntry={secret}
           caretHidden
-          selection={{ start: value.length, end: value.length }}
           style={styles.input}
           testID={testID}
         />

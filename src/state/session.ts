@@ -5,6 +5,7 @@ import { callPublic, callSignedIn } from '@/api/client';
 import { onConnectivityChange } from '@/api/connectivity';
 import { closeKeyring, openKeyring } from '@/api/tokens';
 import { tagCrashReports } from '@/platform/crash-reports';
+import { restartWhenStored } from '@/platform/other-windows';
 import { hasSecureStore } from '@/platform/secure-store';
 import { restoreCodeAttempts } from './code-attempts';
 import { eraseSecrets, wipeDevice } from './device-storage';
@@ -121,6 +122,11 @@ export async function endSession(reason: SignOutReason): Promise<void> {
   void sendOwedSignOut();
 }
 
+// A sign-out in another tab reaches this one through the server. A sign-in there must not be taken for this shopper's.
+restartWhenStored(
+  STORAGE_KEY,
+  (json) => json !== null && (JSON.parse(json) as StoredSession).profile?.id !== useSession.getState().profile?.id,
+);
 useSession.subscribe(({ profile }) => tagCrashReports(profile?.id));
 onConnectivityChange((online) => {
   if (online) void sendOwedSignOut();

@@ -8,6 +8,7 @@ import { NewPasswordField } from '@/components/NewPasswordField';
 import { SubmitButton } from '@/components/SubmitButton';
 import { Text } from '@/components/Text';
 import { useRuledForm } from '@/hooks/use-ruled-form';
+import { hasSecureStore } from '@/platform/secure-store';
 import { forgetDeviceProofs } from '@/state/device-proof';
 import { showToast } from '@/state/toast';
 
@@ -25,7 +26,7 @@ export function PasswordChangeForm(): ReactElement {
   });
   return (
     <>
-      <Text tone="muted">{t('account.password.lead')}</Text>
+      <Text tone="muted">{hasSecureStore ? t('account.password.leadOnPhone') : t('auth.reset.newLead')}</Text>
       <FormField
         form={form}
         name="currentPassword"

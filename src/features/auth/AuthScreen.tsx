@@ -9,6 +9,8 @@ import { spacing } from '@/theme';
 interface AuthScreenProps {
   title: string;
   lead?: string;
+  /** Takes the place of the mark, title and lead. */
+  hero?: ReactNode;
   /** Null hides the back button. */
   onBack?: (() => void) | null;
   testID: string;
@@ -18,7 +20,7 @@ interface AuthScreenProps {
 const COLUMN_WIDTH = 460;
 
 /** One column on the page: mark and name, title, lead, then the screen's own parts. */
-export function AuthScreen({ title, lead, onBack, testID, children }: AuthScreenProps): ReactElement {
+export function AuthScreen({ title, lead, hero, onBack, testID, children }: AuthScreenProps): ReactElement {
   return (
     <Screen
       header={onBack === null ? 'none' : 'bare'}
@@ -27,15 +29,19 @@ export function AuthScreen({ title, lead, onBack, testID, children }: AuthScreen
       contentStyle={[styles.column, onBack === null && styles.centred]}
       testID={testID}
     >
-      <View style={styles.brand}>
-        <BrandMark />
-      </View>
-      <View style={styles.words}>
-        <Text heading={1} variant="display">
-          {title}
-        </Text>
-        {lead ? <Text tone="muted">{lead}</Text> : null}
-      </View>
+      {hero ?? (
+        <>
+          <View style={styles.brand}>
+            <BrandMark />
+          </View>
+          <View style={styles.words}>
+            <Text heading={1} variant="display">
+              {title}
+            </Text>
+            {lead ? <Text tone="muted">{lead}</Text> : null}
+          </View>
+        </>
+      )}
       {children}
     </Screen>
   );
