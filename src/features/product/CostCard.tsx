@@ -13,8 +13,8 @@ export function CostCard({ price, detail }: { price: Money; detail: ProductDetai
   const format = useFormat();
 
   function provenance({ supplier, priceSetAt }: ProductDetail): string {
-    const date = format.date(priceSetAt);
-    return supplier ? t('product.cost.suppliedBy', { supplier, date }) : t('product.cost.setOn', { date });
+    const setOn = t('product.cost.setOn', { date: format.date(priceSetAt) });
+    return supplier ? `${t('product.cost.suppliedBy', { supplier })}\n${setOn}` : setOn;
   }
 
   return (
@@ -23,9 +23,9 @@ export function CostCard({ price, detail }: { price: Money; detail: ProductDetai
       <AmountRow label={t('product.cost.markup')} value={format.money(formatCents(0))} tone="good" />
       <Separator />
       <AmountRow label={t('product.cost.youPay')} value={format.money(price)} strong />
-      {/* The line keeps its room while the rest of the product loads. */}
+      {/* These lines keep their room while the rest of the product loads. */}
       <Text variant="caption" tone="muted">
-        {detail?.costPrice === price ? provenance(detail) : '\u00a0'}
+        {detail?.costPrice === price ? provenance(detail) : '\u00a0\n\u00a0'}
       </Text>
     </Card>
   );

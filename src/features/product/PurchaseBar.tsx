@@ -4,7 +4,7 @@ import { formatCents, lineTotalCents } from '@core/rules/money';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Stepper } from '@/components/Stepper';
@@ -14,6 +14,8 @@ import { useQtyInCart } from '@/state/cart';
 import { showToast } from '@/state/toast';
 import { spacing } from '@/theme';
 import { useChangeNotice } from './use-change-notice';
+
+const FULL_LABEL_FROM = 360;
 
 export function PurchaseBar({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +27,9 @@ export function PurchaseBar({ product }: { product: Product }): ReactElement {
   const stock = stockForSale(product);
   const room = stock - inCart;
   const qty = Math.max(1, Math.min(wanted, room));
+  const total = format.money(formatCents(lineTotalCents(product.costPrice, qty)));
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < FULL_LABEL_FROM;
 
   async function add(): Promise<void> {
     if (!(await addToCart(product, qty))) return;
@@ -56,7 +61,7 @@ export function PurchaseBar({ product }: { product: Product }): ReactElement {
           <Button
             // With all of the stock in the cart it looks spent, but a press still says why.
             variant={room < 1 ? 'quiet' : 'filled'}
-            label={t('product.addToCart', { total: format.money(formatCents(lineTotalCents(product.costPrice, qty))) })}
+            label={t(narrow ? 'product.addShort' : 'product.addToCart', { total })}
             onPress={() => void add()}
             style={styles.add}
             testID="product-add"

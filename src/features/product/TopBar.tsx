@@ -47,7 +47,7 @@ export function TopBar({ product, solid }: { product: Product; solid: boolean })
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, shadows }) => ({
   bar: {
     position: 'absolute',
     top: 0,
@@ -62,6 +62,6 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
-  solid: { backgroundColor: colors.page, pointerEvents: 'auto' },
+  solid: { backgroundColor: colors.page, boxShadow: shadows.soft, pointerEvents: 'auto' },
   name: { flex: 1 },
 }));

@@ -1,7 +1,7 @@
 import type { Product, ProductDetail } from '@core/contract/catalogue';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsRestoring, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { newestSighting } from '@/queries/product-cache';
 import { useProduct } from '@/queries/products';
 
@@ -15,7 +15,9 @@ export interface ShownProduct {
 
 export function useShownProduct(id: string): ShownProduct {
   const detail = useProduct(id, useIsFocused());
-  const [card] = useState(() => newestSighting(id));
+  // After a cold start, the saved lists take a moment to come off the disk.
+  const restoring = useIsRestoring();
+  const card = useMemo(() => (restoring ? undefined : newestSighting(id)), [id, restoring]);
   return card && (!detail.data || card.at > detail.dataUpdatedAt)
     ? { product: card.product, figuresAt: card.at, detail }
     : { product: detail.data, figuresAt: detail.dataUpdatedAt, detail };

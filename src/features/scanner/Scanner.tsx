@@ -1,13 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
 import { Notice } from '@/components/Notice';
-import { RowGroup } from '@/components/RowGroup';
-import { StoreOffer } from '@/components/StoreOffer';
-import { joinFacts } from '@/utils/join-facts';
+import { Screen } from '@/components/Screen';
 import { CameraPanel } from './CameraPanel';
+import { StoreChoices } from './StoreChoices';
 import { useCodeReader } from './use-code-reader';
 
 const CODE_MAX_LENGTH = 500;
@@ -17,16 +17,17 @@ export function Scanner(): ReactElement {
   const { read, busy, choices, problem } = useCodeReader();
   const [typed, setTyped] = useState('');
   const submit = (): void => read(typed, 'keyboard');
+  const scroller = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (!choices) return;
+    Keyboard.dismiss();
+    scroller.current?.scrollTo({ y: 0 });
+  }, [choices]);
 
   return (
-    <>
-      {choices && (
-        <RowGroup heading={t('shop.scanner.chooseStore')} testID="scanner-choices">
-          {choices.map((product) => (
-            <StoreOffer key={product.id} offer={product} detail={joinFacts(product.name, product.unit)} />
-          ))}
-        </RowGroup>
-      )}
+    <Screen title={t('shop.scanner.title')} scrollRef={scroller} testID="scanner-screen">
+      {choices && <StoreChoices products={choices} />}
       <CameraPanel onScan={(code) => read(code, 'camera')} />
       {problem?.source === 'camera' && <Notice tone="caution" message={problem.text} testID="scanner-problem" />}
       <Card>
@@ -53,6 +54,6 @@ export function Scanner(): ReactElement {
           testID="scanner-find"
         />
       </Card>
-    </>
+    </Screen>
   );
 }

@@ -37,15 +37,21 @@ export function StoreCard({ store, near }: { store: Store; near: Position | null
           <Icon name="storefront" size={28} tone="accent" />
         </View>
         <View style={styles.words}>
-          <Text variant="heading" numberOfLines={2}>
-            {store.name}
-          </Text>
+          <View style={styles.nameLine}>
+            <Text variant="heading" numberOfLines={2} style={styles.words}>
+              {store.name}
+            </Text>
+            {near && (
+              <Text variant="secondary" weight="heavy" tone="accent">
+                {format.distance(distanceMetres(store, near) / 1000)}
+              </Text>
+            )}
+          </View>
           <Text variant="secondary" tone="muted" numberOfLines={2}>
-            {joinFacts(near && format.distance(distanceMetres(store, near) / 1000), store.line1, store.city)}
+            {joinFacts(store.line1, store.city)}
           </Text>
           <StatusLine text={opening.text} tone={opening.open ? 'good' : 'caution'} />
         </View>
-        <Icon name="chevron-forward" size={18} tone="muted" />
       </View>
       <View style={styles.terms}>
         <Tag label={deliveryText()} />
@@ -58,7 +64,8 @@ export function StoreCard({ store, near }: { store: Store; near: Position | null
 const useStyles = makeStyles(({ colors }) => ({
   card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.md },
   top: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  sign: { padding: spacing.lg, borderRadius: radius.input, backgroundColor: colors.well },
+  sign: { padding: spacing.md + 2, borderRadius: radius.input, backgroundColor: colors.well },
   words: { flex: 1 },
+  nameLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   terms: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));
