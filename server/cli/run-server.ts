@@ -9,6 +9,9 @@ import { readSettings, type Settings } from '../settings';
 import type { ServeOptions } from './serve';
 import { safe } from './terminal';
 
+const STARTED_BY_NPM = /^"?(node scripts\/cli\.mjs|store-delivery)\b[^&]*$/;
+const parentAtStart = process.ppid;
+
 export async function runServer(mode: Mode, { web, inMemory }: ServeOptions): Promise<void> {
   const settings = readSettings(mode, process.env);
   if (!inMemory) settings.dataDir ??= DEFAULT_DATA_DIR;
@@ -20,13 +23,23 @@ export async function runServer(mode: Mode, { web, inMemory }: ServeOptions): Pr
   if (mode === 'demo') console.error('▸ Starting the demo');
   const { startServer } = await import('../start');
   const server = await startServer(settings, printMail);
-  // npm passes on a Ctrl-C that the terminal has sent already, so the listeners stay for the second one.
-  const stopRequested = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  const stopRequested = untilAskedToStop();
   if (mode === 'demo') await printWelcome(settings, server.port);
   await stopRequested;
   await server.stop();
   // An operator's card module may hold connections of its own.
   process.stdout.write('', () => process.exit());
+}
+
+function untilAskedToStop(): Promise<unknown> {
+  return new Promise((resolve) => {
+    // The listeners stay, so that a second Ctrl-C does not cut the drain short.
+    process.on('SIGTERM', resolve).on('SIGINT', resolve);
+    // npm and npx pass a signal only to the shell that they start us in, which dies and would leave us running.
+    if (STARTED_BY_NPM.test(process.env.npm_lifecycle_script ?? '')) {
+      setInterval(() => process.ppid !== parentAtStart && resolve(null), 100).unref();
+    }
+  });
 }
 
 function printMail({ to, subject, text }: Mail): void {
