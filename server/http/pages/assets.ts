@@ -10,7 +10,7 @@ export const MARK_URL = '/page-assets/images/mark.png';
 /** The app's typeface and mark, from our own origin. */
 export async function pageAssets(app: FastifyInstance): Promise<void> {
   const fontFolder = dirname(createRequire(import.meta.url).resolve('@fontsource-variable/nunito/index.css'));
-  const serving = { decorateReply: false, index: false, maxAge: '1d' };
+  const serving = { decorateReply: false, maxAge: '1d' };
   await app.register(staticFiles, { ...serving, prefix: '/page-assets/font/', root: fontFolder });
   await app.register(staticFiles, { ...serving, prefix: '/page-assets/images/', root: packagePath('assets/images') });
 }
