@@ -4,15 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CardForm } from '@/hooks/use-card-form';
 import { spacing } from '@/theme';
-import { brandOf, checkTypedExpiry, checkTypedNumber, digitsOf } from '@/utils/typed-card';
-import { formatCardNumber, formatExpiry } from '@/utils/typed-card';
+import {
+  brandOf,
+  checkTypedExpiry,
+  checkTypedNumber,
+  digitsOf,
+  formatCardNumber,
+  formatExpiry,
+} from '@/utils/typed-card';
 import { FormField } from './FormField';
 import { Text } from './Text';
 
 // Marked left-to-right and kept on one line, so that its groups stay in order inside any sentence.
 const DEMO_CARD = '\u20664242\u00a04242\u00a04242\u00a04242\u2069';
 
-export function CardFields({ form, demo }: { form: CardForm; demo: boolean }): ReactElement {
+interface CardFieldsProps {
+  form: CardForm;
+  demo: boolean;
+  autoFocus?: boolean;
+}
+
+export function CardFields({ form, demo, autoFocus }: CardFieldsProps): ReactElement {
   const { t } = useTranslation();
   const number = useWatch({ control: form.control, name: 'number' });
   const digits = { form, inputMode: 'numeric', leftToRight: true, autoCorrect: false } as const;
@@ -27,6 +39,7 @@ export function CardFields({ form, demo }: { form: CardForm; demo: boolean }): R
         format={formatCardNumber}
         check={checkTypedNumber}
         autoComplete="cc-number"
+        autoFocus={autoFocus}
         testID="card-number"
       />
       <View style={styles.pair}>

@@ -5,6 +5,7 @@ import type { PayerState } from '@/hooks/use-payer';
 import { useMoneyRequest } from '@/state/money-request';
 import { Button, type ButtonProps } from './Button';
 import { Notice } from './Notice';
+import { Shortfall } from './Shortfall';
 import { Text } from './Text';
 
 interface PayButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'onPress' | 'disabled' | 'testID'> {
@@ -27,6 +28,9 @@ export function PayButton({ payer, hint, offlineHint, disabled, ...button }: Pay
         <Text variant="secondary" tone="muted" align="center">
           {reason}
         </Text>
+      )}
+      {!payer.busy && !reason && payer.shortfall && (
+        <Shortfall amount={payer.shortfall} canTopUp={payer.methods.includes('card')} />
       )}
       <Button busy={payer.busy} disabled={disabled || !payer.ready} {...button} />
     </>

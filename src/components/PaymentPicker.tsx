@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasExpired, useCardText } from '@/hooks/use-card-text';
@@ -9,7 +8,6 @@ import { CardFields } from './CardFields';
 import { CardsSkeleton } from './CardsSkeleton';
 import { ChoiceRow } from './ChoiceRow';
 import { Loaded } from './Loaded';
-import { Notice } from './Notice';
 import { RowGroup } from './RowGroup';
 import { SwitchRow } from './SwitchRow';
 
@@ -17,18 +15,12 @@ export function PaymentPicker({ payer }: { payer: PayerState }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
   const cardText = useCardText();
-  const { methods, choice, shortfall } = payer;
-  const takesCards = methods.includes('card');
+  const { methods, choice } = payer;
   const option = (id: string, usable = true): { selected: boolean; disabled: boolean; onPress: () => void } => ({
     selected: choice === id,
     disabled: !usable || payer.busy,
     onPress: () => payer.choose(id),
   });
-  const topUp = {
-    label: t('wallet.topUp.action'),
-    onPress: () => router.push({ pathname: '/top-up', params: { amount: shortfall } }),
-    testID: 'payment-top-up',
-  };
 
   return (
     <Loaded query={payer.query} skeleton={<CardsSkeleton heights={[200]} />}>
@@ -54,7 +46,7 @@ export function PaymentPicker({ payer }: { payer: PayerState }): ReactElement {
                 {...option(card.id, !hasExpired(card))}
               />
             ))}
-            {takesCards && (
+            {methods.includes('card') && (
               <ChoiceRow
                 icon="add-circle-outline"
                 label={t('wallet.pay.newCard')}
@@ -72,17 +64,9 @@ export function PaymentPicker({ payer }: { payer: PayerState }): ReactElement {
               />
             )}
           </RowGroup>
-          {shortfall && (
-            <Notice
-              tone="caution"
-              message={t('wallet.pay.short', { amount: money(shortfall) })}
-              action={takesCards ? topUp : undefined}
-              testID="payment-short"
-            />
-          )}
           {choice === 'new' && (
             <Card heading={t('wallet.pay.newCard')}>
-              <CardFields form={payer.cardForm} demo={payer.demo} />
+              <CardFields form={payer.cardForm} demo={payer.demo} autoFocus={payer.hasChosen} />
               <SwitchRow
                 label={t('wallet.cards.save')}
                 value={payer.saveCard}

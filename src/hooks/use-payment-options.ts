@@ -16,6 +16,7 @@ export interface PaymentOptions {
   demo: boolean;
   /** "wallet", "qr", "new" for a new card, or a saved card's id. */
   choice: string;
+  hasChosen: boolean;
   choose: (choice: string) => void;
   /** What the wallet lacks, while it is the choice. */
   shortfall: Money | undefined;
@@ -49,7 +50,8 @@ export function usePaymentOptions(allowed: readonly Method[], total: Money | und
     cards,
     demo,
     choice,
+    hasChosen: choice === chosen,
     choose,
-    shortfall: choice === 'wallet' && lackingCents > 0 ? formatCents(lackingCents) : undefined,
+    shortfall: choice === 'wallet' && wallet.data && lackingCents > 0 ? formatCents(lackingCents) : undefined,
   };
 }

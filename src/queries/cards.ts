@@ -11,6 +11,7 @@ export function useCards(): UseQueryResult<SavedCard[]> {
   return useQuery({
     ...useShopperScope('cards'),
     queryFn: async () => (await callSignedIn('GET /cards')).items,
+    staleTime: 0,
     meta: READABLE_OFFLINE,
   });
 }

@@ -52,6 +52,10 @@ export function rememberOrder(order: Order): void {
   queryClient.setQueryData(queryKey, order);
 }
 
+export function rememberedOrder(id: string): Order | undefined {
+  return queryClient.getQueryData(shopperKey('orders', 'one', id));
+}
+
 /** Any change to an order may have moved money too, so the wallet is loaded with it. */
 export async function reloadOrdersAndWallet(): Promise<void> {
   await Promise.all([queryClient.invalidateQueries({ queryKey: shopperKey('orders') }), reloadWallet()]);

@@ -7,8 +7,13 @@ import { callSignedIn } from '@/api/client';
 import { isRefusal } from '@/api/errors';
 import { removeFromCart, useCart } from '@/state/cart';
 import { forgetRefusedProof } from '@/state/device-proof';
-import { type Purpose, resumeMoneyRequest, sendMoneyRequest } from '@/state/money-request';
-import type { Settled, Settlement } from '@/state/money-request';
+import {
+  type Purpose,
+  resumeMoneyRequest,
+  sendMoneyRequest,
+  type Settled,
+  type Settlement,
+} from '@/state/money-request';
 import { queryClient } from './client';
 import { reloadOrdersAndWallet, rememberOrder } from './orders';
 import { useShopperScope } from './shopper-scope';
@@ -43,9 +48,11 @@ export function placeOrder(body: RequestOf<'POST /orders'>['body']): Promise<Set
 }
 
 export function payOrderAgain(id: string, payment: Payment): Promise<Settled> {
-  return moveMoney({ kind: 'retry' }, (idempotencyKey) =>
-    callSignedIn('POST /orders/:id/pay', { params: { id }, body: { payment }, idempotencyKey }).then(settledBy),
-  );
+  return moveMoney({ kind: 'retry' }, async (idempotencyKey) => {
+    const order = await callSignedIn('POST /orders/:id/pay', { params: { id }, body: { payment }, idempotencyKey });
+    const declined = order.status === 'PaymentFailed' && order.paymentState === 'unpaid';
+    return { ...settledBy(order), ...(declined && { outcome: 'declined' }) };
+  });
 }
 
 export function topUp(amount: string, cardId: string): Promise<Settled> {

@@ -23,9 +23,7 @@ export function OrderDetail({ order }: { order: Order }): ReactElement {
   return (
     <>
       {paymentState === 'pending' && <Notice tone="caution" icon="time" message={t('wallet.pay.pending')} />}
-      {failed && current && paymentState === 'unpaid' && retryUntil && (
-        <RetryPayment order={order} until={retryUntil} />
-      )}
+      {failed && current && retryUntil && <RetryPayment order={order} until={retryUntil} />}
       {failed && !current && <Notice icon="lock-closed" message={t('errors.refusal.retry_closed')} />}
       <Card>
         <View>

@@ -8,9 +8,8 @@ import { PaymentPicker } from '@/components/PaymentPicker';
 import { useFormat } from '@/hooks/use-format';
 import { usePayer } from '@/hooks/use-payer';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
-import { fetchOrder } from '@/queries/orders';
+import { playHaptic } from '@/platform/haptics';
 import { payOrderAgain } from '@/queries/payments';
-import { showToast } from '@/state/toast';
 import { asClock } from '@/utils/as-clock';
 
 function TimeLeft({ until }: { until: string }): ReactElement {
@@ -28,21 +27,20 @@ function TimeLeft({ until }: { until: string }): ReactElement {
   );
 }
 
-export function RetryPayment({ order, until }: { order: Order; until: string }): ReactElement {
+export function RetryPayment({ order, until }: { order: Order; until: string }): ReactElement | null {
   const { t } = useTranslation();
   const { money } = useFormat();
   const payer = usePayer(['wallet', 'card', 'qr'], order.total);
 
   async function payAgain(payment: Payment): Promise<void> {
-    if (!payer.wentThrough(await payOrderAgain(order.id, payment))) return;
-    const { status, paymentState } = await fetchOrder(order.id);
-    if (paymentState === 'paid') showToast(t('wallet.pay.done'));
-    else if (status === 'PaymentFailed' && paymentState === 'unpaid') payer.fail(t('orders.retry.failed'));
+    if (payer.wentThrough(await payOrderAgain(order.id, payment))) playHaptic('good');
   }
 
+  const pending = order.paymentState === 'pending';
+  if (pending && !payer.busy) return null;
   return (
     <>
-      <TimeLeft until={until} />
+      {!pending && <TimeLeft until={until} />}
       <PaymentPicker payer={payer} />
       <PayButton
         payer={payer}

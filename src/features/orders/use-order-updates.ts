@@ -5,17 +5,26 @@ import { isOnline } from '@/api/connectivity';
 import { i18n } from '@/i18n';
 import { clearNotifications, onOrderNotificationTap, showOrderNotification } from '@/platform/notifications';
 import { createLocalPushChannel } from '@/platform/push-channel';
-import { fetchOrder, reloadOrdersAndWallet, useOrders } from '@/queries/orders';
+import { fetchOrder, reloadOrdersAndWallet, rememberedOrder, useOrders } from '@/queries/orders';
+import { useMoneyRequest } from '@/state/money-request';
 import { useProfile } from '@/state/session';
 import { showToast, type ToastTone } from '@/state/toast';
 import { openOrder } from '@/utils/open-order';
 
 const TONES: Partial<Record<OrderStatus, ToastTone>> = { Cancelled: 'info', PaymentFailed: 'danger' };
 
-async function announce({ id, orderId, status }: OrderEvent): Promise<void> {
-  // An order is Processing because the shopper has just placed it, or paid again.
-  if (status === 'Processing') return;
+/** What the shopper's own payment has just brought about is already on their screen. */
+function followsOwnPayment({ id, orderId, status }: OrderEvent): boolean {
+  if (status !== 'PaymentFailed') return status === 'Processing';
+  const seen = rememberedOrder(orderId)?.events.some((event) => event.id === id);
+  return seen || useMoneyRequest.getState().openKey !== null;
+}
+
+async function announce(event: OrderEvent): Promise<void> {
+  if (followsOwnPayment(event)) return;
+  const { id, orderId, status } = event;
   const { number, events } = await fetchOrder(orderId);
+  // Of several that came together, only the newest is news.
   if (events.at(-1)?.id !== id) return;
   const text = i18n.t('orders.update', { number, status: i18n.t(`orders.status.${status}`) });
   const shown = await showOrderNotification(orderId, i18n.t('orders.notifications.channel'), text);

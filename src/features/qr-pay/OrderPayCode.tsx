@@ -1,4 +1,4 @@
-import type { Funds } from '@core/contract/orders';
+import type { Funds, Order } from '@core/contract/orders';
 import { QR_LIFETIME_SECONDS } from '@core/rules/limits';
 import { awaitsQrPayment } from '@core/rules/order-status';
 import { router } from 'expo-router';
@@ -15,9 +15,15 @@ import { usePaymentProof } from '@/hooks/use-payment-proof';
 import { useOrder } from '@/queries/orders';
 import { makePayCode } from '@/queries/payments';
 import { Bill } from './Bill';
-import { Outcome } from './Outcome';
+import { Outcome, type OutcomeProps } from './Outcome';
 import { PayCode } from './PayCode';
 import { QrScreen } from './QrScreen';
+
+function outcomeOf({ paymentState, status }: Order): OutcomeProps['outcome'] {
+  if (paymentState === 'paid') return 'done';
+  if (paymentState === 'pending') return 'pending';
+  return status === 'PaymentFailed' ? 'failed' : 'nothingDue';
+}
 
 /** The shopper picks what pays and confirms it, then shows the code for staff to redeem. */
 export function OrderPayCode({ orderId }: { orderId: string }): ReactElement {
@@ -37,21 +43,23 @@ export function OrderPayCode({ orderId }: { orderId: string }): ReactElement {
     setCode({ text: (await makePayCode(orderId, funds, proof)).qr, expiresAtMs });
   }
 
-  function expire(): void {
+  function withdraw(reason: string): void {
     setCode(undefined);
-    payer.fail(t('wallet.qr.expired'));
+    payer.fail(reason);
+  }
+
+  // A declined card uses the code up. It shows as a change that leaves the order unpaid, with no new status.
+  const [before, setBefore] = useState(order);
+  if (order !== before) {
+    setBefore(order);
+    const sameStatus = order?.events.length === before?.events.length;
+    if (code && order && awaitsQrPayment(order) && sameStatus && order.updatedAt !== before?.updatedAt) {
+      withdraw(t('errors.refusal.card_declined'));
+    }
   }
 
   if (order && !awaitsQrPayment(order)) {
-    const outcomes = { paid: 'done', pending: 'pending' } as Partial<Record<string, 'done' | 'pending'>>;
-    return (
-      <Outcome
-        outcome={outcomes[order.paymentState] ?? 'nothingDue'}
-        amount={order.total}
-        storeName={order.store.name}
-        orderId={orderId}
-      />
-    );
+    return <Outcome outcome={outcomeOf(order)} amount={order.total} storeName={order.store.name} orderId={orderId} />;
   }
 
   const footer = code ? (
@@ -72,7 +80,7 @@ export function OrderPayCode({ orderId }: { orderId: string }): ReactElement {
         {({ store, total, number }) => (
           <>
             <Bill storeName={store.name} amount={total} orderNumber={number}>
-              {code && <PayCode {...code} onExpired={expire} />}
+              {code && <PayCode {...code} onExpired={() => withdraw(t('wallet.qr.expired'))} />}
             </Bill>
             {!code && <PaymentPicker payer={payer} />}
             <Button

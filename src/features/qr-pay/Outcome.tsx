@@ -9,8 +9,8 @@ import { joinFacts } from '@/utils/join-facts';
 import { landOnOrder } from '@/utils/open-order';
 import { QrScreen } from './QrScreen';
 
-interface OutcomeProps {
-  outcome: 'done' | 'pending' | 'nothingDue';
+export interface OutcomeProps {
+  outcome: 'done' | 'pending' | 'failed' | 'nothingDue';
   amount: Money;
   storeName: string;
   orderId: string | null;
@@ -24,6 +24,7 @@ export function Outcome({ outcome, amount, storeName, orderId }: OutcomeProps): 
     {
       done: { icon: 'checkmark-circle', title: t('wallet.pay.done'), message: joinFacts(money(amount), storeName) },
       pending: { icon: 'time-outline', title: t('orders.paymentState.pending'), message: t('wallet.pay.pending') },
+      failed: { icon: 'alert-circle-outline', title: t('orders.status.PaymentFailed') },
       nothingDue: {
         icon: 'receipt-outline',
         title: t('wallet.qr.nothingDue'),

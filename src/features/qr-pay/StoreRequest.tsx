@@ -1,6 +1,6 @@
 import type { Funds } from '@core/contract/orders';
 import { router } from 'expo-router';
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRefusal } from '@/api/errors';
 import { CardsSkeleton } from '@/components/CardsSkeleton';
@@ -14,7 +14,7 @@ import { usePayer } from '@/hooks/use-payer';
 import { usePaymentProof } from '@/hooks/use-payment-proof';
 import { payStoreRequest, usePaymentRequest } from '@/queries/payments';
 import { Bill } from './Bill';
-import { Outcome } from './Outcome';
+import { Outcome, type OutcomeProps } from './Outcome';
 import { QrScreen } from './QrScreen';
 
 /** Pays what a store's scanned code asks for. The amount and the store come from the server, never from the code. */
@@ -26,7 +26,7 @@ export function StoreRequest({ reference }: { reference: string }): ReactElement
   const request = query.data;
   const payer = usePayer(['wallet', 'card'], request?.amount);
   const { askProof, proofSheet } = usePaymentProof();
-  const [paid, setPaid] = useState<ComponentProps<typeof Outcome>>();
+  const [paid, setPaid] = useState<OutcomeProps>();
 
   async function pay(funds: Funds): Promise<void> {
     const proof = await askProof();

@@ -1,0 +1,114 @@
+import { TEST_CARDS } from '../../server/adapters/test-cards';
+import { askForPayment, redeem } from '../support/money';
+import { ok } from '../support/shop';
+import { expect, expectAccessible, test } from './support';
+import { expectAccessibleInLightAndDark } from './support/accounts';
+import { cancelOrder, onScreen, openCheckout, scanScreen, typeCard } from './support/paying';
+
+async function givePassword(page, password) {
+  await page.getByTestId('proof-password').fill(password);
+  await page.getByTestId('proof-submit').click();
+}
+
+test('cards are added, made the default and removed; top-ups are bounded, and can be pending', async ({
+  page,
+  shop,
+  signIn,
+}) => {
+  const see = (testId) => onScreen(page, testId);
+  const ann = await shop.signUp();
+  await ann.addCard(TEST_CARDS.declines.number);
+  await signIn(ann);
+  await page.goto('/wallet');
+  await see('wallet-add-card').click();
+  await typeCard(page, TEST_CARDS.paysLate.number);
+  await expectAccessible(page);
+  await see('new-card-submit').click();
+  await expect(see('wallet-card')).toHaveText([/0002.*Default/, /0259.*Expires 12\/98/]);
+
+  await see('wallet-top-up').click();
+  await see('top-up-amount').fill('1000.01');
+  await see('top-up-submit').click();
+  await expect(see('top-up-amount-error')).toContainText('from 1 to 1000');
+  await see('top-up-amount').fill('12,5');
+  await see('top-up-submit').click();
+  await expect(see('payment-failure')).toContainText('Your card was declined');
+  await see('payment-card').filter({ hasText: '0259' }).click();
+  await see('top-up-submit').click();
+  await expect(see('wallet-pending')).toContainText('€12.50');
+  await shop.advanceClock(10);
+  await expect(see('wallet-balance')).toHaveText('€12.50');
+  await expect(see('wallet-transaction')).toContainText('€12.50');
+
+  await see('card-make-default').click();
+  await expect(see('wallet-card')).toHaveText([/0259.*Default/, /0002/]);
+  await see('card-remove').last().click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(see('wallet-card')).toHaveText([/0259/]);
+
+  await page.clock.setFixedTime('2099-01-01T12:00Z');
+  await page.goto('/top-up');
+  await expect(see('payment-card')).toContainText('Expired');
+  await expect(see('payment-card')).toBeDisabled();
+  await expect(see('payment-new')).toBeChecked();
+});
+
+test('a QR order is paid by its pay-code, which scans in the dark theme, and is refunded', async ({
+  page,
+  shop,
+  signIn,
+}) => {
+  const see = (testId) => onScreen(page, testId);
+  const [{ products }, ann] = await Promise.all([shop.openStore(), shop.signUp({ balance: '20.00' })]);
+  await ann.addCard(TEST_CARDS.declines.number);
+  await signIn(ann);
+  await openCheckout(page, ann, products);
+  await see('payment-qr').click();
+  await see('checkout-place').click();
+  await expect(see('order-payment')).toContainText('Not paid');
+
+  await see('order-pay-by-qr').click();
+  await see('qr-show').click();
+  await givePassword(page, 'not my password');
+  await expect(see('payment-failure')).toContainText('Wrong password.');
+  await see('payment-card').filter({ hasText: '0002' }).click();
+  await see('qr-show').click();
+  await givePassword(page, ann.password);
+  await expect(see('pay-code')).toBeVisible();
+  await redeem(shop, await scanScreen(page));
+  await expect(see('payment-failure')).toContainText('Your card was declined');
+
+  await see('payment-wallet').click();
+  await see('qr-show').click();
+  await givePassword(page, ann.password);
+  await expect(see('qr-bill')).toContainText(/Expires in [45]:\d\d/);
+  await expectAccessibleInLightAndDark(page);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await ok(redeem(shop, await scanScreen(page)));
+  await expect(see('qr-outcome')).toContainText('Payment complete');
+  expect(await ann.balance()).toBe('16.00');
+
+  await page.getByRole('button', { name: 'View order' }).click();
+  await cancelOrder(page);
+  await expect(see('order-payment')).toContainText(/Wallet.*Refunded/);
+  expect(await ann.balance()).toBe('20.00');
+});
+
+test("a store's request is paid once, and a used or forged one says why not", async ({ page, shop, signIn }) => {
+  const see = (testId) => onScreen(page, testId);
+  const [store, ann] = await Promise.all([shop.openStore(), shop.signUp({ balance: '20.00' })]);
+  const { reference } = await askForPayment(shop, { storeId: store.id, amount: '6.50' });
+  await signIn(ann);
+  await page.goto(`/qr-pay?request=${reference}`);
+  await expect(see('qr-bill')).toContainText(/Corner Market.*€6\.50/);
+  await expectAccessible(page);
+  await see('qr-pay').click();
+  await givePassword(page, ann.password);
+  await expect(see('qr-outcome')).toContainText('Payment complete');
+
+  await page.reload();
+  await expect(see('qr-unusable')).toContainText('already been used');
+  await page.goto('/qr-pay?request=made-up-reference');
+  await expect(see('qr-unusable')).toContainText('not valid');
+  expect(await ann.balance()).toBe('13.50');
+});
