@@ -2,12 +2,17 @@ import type { Db } from './types';
 
 export type Prepared<Row> = (db: Db) => { execute(values: Record<string, unknown>): Promise<Row[]> };
 
-/** Builds a hot query once per database instead of once per request. */
+/** The pool or, for a transaction, its connection, which outlives it. */
+function driverOf(db: Db): object {
+  return (db._.session as unknown as { client: object }).client;
+}
+
+/** Builds a hot query once per database, or per pooled connection inside transactions, instead of once per request. */
 export function perDatabase<Statement extends object>(build: (db: Db) => Statement): (db: Db) => Statement {
-  const statements = new WeakMap<Db, Statement>();
+  const statements = new WeakMap<object, Statement>();
   return (db) => {
-    const statement = statements.get(db) ?? build(db);
-    statements.set(db, statement);
+    const statement = statements.get(driverOf(db)) ?? build(db);
+    statements.set(driverOf(db), statement);
     return statement;
   };
 }

@@ -1,4 +1,5 @@
-import { and, asc, eq, gt, isNotNull, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, asc, eq, gt, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { perDatabase } from '../../db/prepared';
 import { profiles } from '../../db/schema';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
@@ -21,9 +22,18 @@ function live(row: ProfileRow | undefined): Shopper {
   return row;
 }
 
+const lockProfile = perDatabase((db) =>
+  db
+    .select()
+    .from(profiles)
+    .where(eq(profiles.id, sql.placeholder('userId')))
+    .for('update')
+    .prepare('lock_profile'),
+);
+
 /** For jobs, which also finish the business of deleted shoppers. Undefined once the row has been purged. */
 export async function lockShopperEvenIfDeleted(tx: Db, userId: string): Promise<ProfileRow | undefined> {
-  const [row] = await tx.select().from(profiles).where(eq(profiles.id, userId)).for('update');
+  const [row] = await lockProfile(tx).execute({ userId });
   return row;
 }
 

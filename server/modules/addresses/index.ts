@@ -1,14 +1,15 @@
 // Changes run under the shopper's lock, which keeps exactly one address the default.
-import { and, asc, desc, eq, getTableColumns } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, type Placeholder, sql } from 'drizzle-orm';
 import type { Address, AddressInput } from '../../../core/contract/addresses';
 import { ADDRESSES_MAX } from '../../../core/rules/limits';
+import { perDatabase } from '../../db/prepared';
 import { addresses } from '../../db/schema';
 import type { Db } from '../../db/types';
 import { found, Refusal } from '../../refusal';
 
 const { createdAt, ...shown } = getTableColumns(addresses);
 
-function theirs(userId: string, id: string): ReturnType<typeof and> {
+function theirs(userId: string | Placeholder, id: string | Placeholder): ReturnType<typeof and> {
   return and(eq(addresses.userId, userId), eq(addresses.id, id));
 }
 
@@ -20,8 +21,16 @@ export function listAddresses(db: Db, userId: string): Promise<Address[]> {
     .orderBy(desc(addresses.isDefault), asc(createdAt));
 }
 
+const oneAddress = perDatabase((db) =>
+  db
+    .select(shown)
+    .from(addresses)
+    .where(theirs(sql.placeholder('userId'), sql.placeholder('id')))
+    .prepare('one_address'),
+);
+
 export async function findAddress(db: Db, userId: string, id: string): Promise<Address | undefined> {
-  const [address] = await db.select(shown).from(addresses).where(theirs(userId, id));
+  const [address] = await oneAddress(db).execute({ userId, id });
   return address;
 }
 
