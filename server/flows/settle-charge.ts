@@ -18,11 +18,11 @@ const LOOK_AGAIN_MS = 100;
 async function bookSuccess(tx: Db, charge: Charge, shopperIsGone: boolean, now: Date): Promise<void> {
   const { id, userId, amountCents } = charge;
   await releaseUnsavedCard(tx, charge.cardId, now);
-  if (charge.purpose === 'topup') {
+  if (!charge.orderId) {
     if (shopperIsGone) await owe(tx, 'refund', charge, amountCents, now);
-    else await appendEntry(tx, { id, userId, type: 'topup', amountCents, at: now });
+    else if (charge.purpose === 'topup') await appendEntry(tx, { id, userId, type: 'topup', amountCents, at: now });
+    return;
   }
-  if (!charge.orderId) return;
 
   const order = await findOrder(tx, charge.orderId);
   const paid = { paidWith: 'card', paymentRef: charge.reference } as const;

@@ -1,9 +1,12 @@
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { outcome } from '../support/accounts';
+import { listCharges } from '../../server/modules/charges/charges';
+import { accountSteps, outcome } from '../support/accounts';
 import {
+  askForPayment,
   brokenRules,
   byCard,
   cancel,
+  payRequest,
   QR,
   reload,
   retry,
@@ -11,6 +14,7 @@ import {
   stockOf,
   testCard,
   timelineOf,
+  topUp,
   WALLET,
 } from '../support/money';
 import { movementsOf, processorKnows } from '../support/processor-books';
@@ -113,6 +117,29 @@ describe('a charge whose outcome is unknown', () => {
     expect(await movementsOf(server, settled.paymentRef)).toEqual(['charge 400', 'refund 400']);
     expect(await stockOf(server, apples)).toBe(50);
   });
+});
+
+test('charges that stay unknown stop holding up a deletion, and are refunded when they land', async () => {
+  const { ann, apples } = await shopperAndApples(server);
+  const card = await testCard(ann, 'paysLate');
+  await ok(topUp(ann, card, '7.00'));
+  await ok(payRequest(ann, await askForPayment(server, { storeId: apples.storeId, amount: '3.00' }), byCard(card)));
+  const { deviceSecret } = await accountSteps(server).deviceSecret(ann, 'biometric');
+  const deleteAccount = () => ann.call('DELETE /account', { body: { deviceSecret } });
+  expect(outcome(await deleteAccount())).toBe('409 payment_in_flight');
+
+  const lookUp = vi.spyOn(server.ctx.cardProcessor, 'lookUp').mockRejectedValue(new Error('down'));
+  await server.advanceClock(16 * 60);
+  await ann.refresh();
+  await ok(deleteAccount());
+  await server.ctx.jobs.idle();
+  expect(await processorKnows(server, card)).toBe(true);
+
+  lookUp.mockRestore();
+  await server.advanceClock(60);
+  const charges = (await listCharges(server.db, ann.id)).map(({ reference }) => movementsOf(server, reference));
+  expect((await Promise.all(charges)).flat()).toEqual(['charge 300', 'refund 300', 'charge 700', 'refund 700']);
+  expect(await processorKnows(server, card)).toBe(false);
 });
 
 describe('a declined order', () => {

@@ -1,0 +1,138 @@
+// Judges raw rows by the rules as the documents state them. It shares no code with the server.
+
+const NEXT = {
+  Processing: ['Confirmed', 'Cancelled', 'PaymentFailed'],
+  Confirmed: ['OutForDelivery', 'ReadyForPickup'],
+  OutForDelivery: ['Completed', 'PaymentFailed'],
+  ReadyForPickup: ['Completed', 'PaymentFailed'],
+};
+
+const sum = (rows, amountOf = (row) => row.amount_cents) => rows.reduce((total, row) => total + amountOf(row), 0);
+
+function lookUpBy(rows, column) {
+  const groups = new Map();
+  for (const row of rows.toSorted((one, other) => one.position - other.position)) {
+    if (!groups.has(row[column])) groups.set(row[column], []);
+    groups.get(row[column]).push(row);
+  }
+  return (value) => groups.get(value) ?? [];
+}
+
+function* checkWallets(tables, world) {
+  const entriesOf = lookUpBy(tables.wallet_entries, 'user_id');
+  for (const { id, deleted_at } of tables.profiles) {
+    let balance = 0;
+    for (const entry of entriesOf(id)) {
+      balance += entry.amount_cents;
+      if (balance < 0 || balance !== entry.balance_cents)
+        yield `entry ${entry.id} is not the sum so far, or is negative`;
+    }
+    if (deleted_at && balance !== 0) yield `deleted shopper ${id} has a balance`;
+  }
+  const unclaimed = new Set(tables.wallet_entries.filter(({ type }) => type === 'topup'));
+  for (const [key, { userId, cents }] of world.creditedByKey) {
+    const entry = entriesOf(userId).find((each) => each.amount_cents === cents && unclaimed.has(each));
+    if (!unclaimed.delete(entry)) yield `acknowledged top-up ${key} is missing`;
+  }
+}
+
+function* checkStock(tables, world) {
+  const holding = tables.orders.filter((order) => order.current || order.status === 'Completed');
+  const heldOf = lookUpBy(
+    holding.flatMap((order) => order.lines),
+    'productId',
+  );
+  for (const { id, stock } of tables.products) {
+    if (stock < 0 || stock + sum(heldOf(id), (line) => line.qty) !== world.openingStock.get(id))
+      yield `stock of ${id} is not conserved`;
+  }
+}
+
+function isLegalPath(statuses, mode) {
+  if (statuses[0] !== 'Processing' || statuses.includes(mode === 'pickup' ? 'OutForDelivery' : 'ReadyForPickup'))
+    return false;
+  return statuses.slice(1).every((to, index) => {
+    const from = statuses[index];
+    return from === 'PaymentFailed' ? to === statuses[index - 1] : NEXT[from]?.includes(to);
+  });
+}
+
+function* checkOrders(tables, world) {
+  const eventsOf = lookUpBy(tables.order_events, 'order_id');
+  const entriesOf = lookUpBy(tables.wallet_entries, 'order_id');
+  const chargesOf = lookUpBy(
+    tables.charges.filter(({ state }) => state === 'succeeded'),
+    'order_id',
+  );
+  const debtsOf = lookUpBy(tables.debts, 'charge_id');
+  const deleted = new Set(tables.profiles.filter((profile) => profile.deleted_at).map(({ id }) => id));
+
+  for (const order of tables.orders) {
+    const { id, status, total_cents: total } = order;
+    const linesCents = sum(order.lines, (line) => Number(line.unitPrice.replace('.', '')) * line.qty);
+    // Every address is 2.345 km away, so the fee is 2.00 + 1.1725, rounded.
+    if (total !== linesCents + (order.mode === 'delivery' ? 317 : 0)) yield `order ${id} does not add up`;
+
+    const statuses = eventsOf(id).map((event) => event.status);
+    if (!isLegalPath(statuses, order.mode) || statuses.at(-1) !== status)
+      yield `order ${id} went ${statuses} and is ${status}`;
+    if (order.current && (status === 'PaymentFailed' || deleted.has(order.user_id))) yield `order ${id} is still open`;
+
+    const amounts = (rows) => rows.map((row) => Math.abs(row.amount_cents));
+    const entries = (type) => entriesOf(id).filter((entry) => entry.type === type);
+    const payments = [
+      ...amounts([...entries('payment'), ...chargesOf(id)]),
+      ...(order.paid_with === 'till' ? [total] : []),
+    ];
+    const refunds = amounts([...entries('refund'), ...chargesOf(id).flatMap((charge) => debtsOf(charge.id))]);
+    const isDead = !order.current && status !== 'Completed';
+    const mustBePaid = status === 'Completed' || order.payment_state !== 'unpaid';
+    if (String(payments) !== String(mustBePaid ? total : '')) yield `order ${id} of ${total} was paid [${payments}]`;
+    if (String(refunds) !== String(isDead ? payments : ''))
+      yield `order ${id} was paid [${payments}] and refunded [${refunds}]`;
+  }
+
+  const stored = new Set(tables.orders.map(({ id }) => id));
+  for (const [key, ids] of world.ordersByKey)
+    if (new Set(ids).size !== 1 || !stored.has(ids[0])) yield `key ${key} gave orders ${ids}`;
+  if (stored.size !== world.ordersByKey.size)
+    yield `${stored.size} orders are stored and ${world.ordersByKey.size} were acknowledged`;
+}
+
+function* checkProcessor(tables) {
+  const moved = tables.test_processor_movements.filter(({ status }) => status === 'succeeded');
+  const list = (rows, key) => String(rows.map((row) => `${row[key]} ${row.amount_cents}`).sort());
+  const [charged, refunded] = ['charge', 'refund'].map((kind) => moved.filter((movement) => movement.kind === kind));
+  const succeeded = tables.charges.filter(({ state }) => state === 'succeeded');
+  if (list(charged, 'key') !== list(succeeded, 'id')) yield "the processor's charges are not those in the books";
+  if (
+    list(refunded, 'key') !==
+    list(
+      tables.debts.filter((debt) => debt.paid_at),
+      'id',
+    )
+  )
+    yield "the processor's refunds are not those in the books";
+
+  const owed = tables.debts.filter((debt) => !debt.paid_at);
+  const triesOf = lookUpBy(tables.test_processor_movements, 'key');
+  for (const { id } of owed) if (triesOf(id)[0]?.behaviour !== 'refundNeverArrives') yield `debt ${id} was never paid`;
+  for (const { id, state } of tables.charges)
+    if (state !== 'succeeded' && state !== 'declined') yield `charge ${id} was never settled`;
+
+  const givenBack = new Set(tables.debts.map((debt) => debt.charge_id));
+  const sold =
+    sum(
+      tables.orders.filter((order) => order.payment_state === 'paid' && order.paid_with !== 'till'),
+      (order) => order.total_cents,
+    ) +
+    sum(succeeded.filter(({ id, purpose }) => purpose === 'store_request' && !givenBack.has(id))) -
+    sum(tables.wallet_entries.filter((entry) => entry.type === 'payment' && !entry.order_id));
+  const [taken, booked] = [sum(charged) - sum(refunded), sum(tables.wallet_entries) + sold + sum(owed)];
+  if (taken !== booked) yield `the processor holds ${taken} cents, and wallets, sales and debts come to ${booked}`;
+}
+
+/** Every broken rule, once all that was pending has had time to settle. */
+export function findViolations(tables, world) {
+  return [checkWallets, checkStock, checkOrders, checkProcessor].flatMap((check) => [...check(tables, world)]);
+}
