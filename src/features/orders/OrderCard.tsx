@@ -10,9 +10,9 @@ import { Picture } from '@/components/Picture';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/use-format';
+import { useMomentText } from '@/hooks/use-moment-text';
 import { makeStyles } from '@/hooks/use-theme';
 import { radius, spacing } from '@/theme';
-import { joinFacts } from '@/utils/join-facts';
 import { STATUS_LOOKS } from './status-looks';
 
 const PICTURES_SHOWN = 3;
@@ -20,18 +20,24 @@ const PICTURES_SHOWN = 3;
 export function OrderCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const momentText = useMomentText();
   const styles = useStyles();
   const count = order.lines.reduce((sum, line) => sum + line.qty, 0);
   return (
     <Card onPress={() => router.push(`/order/${order.id}`)} testID="order-card">
       <View>
-        <View style={styles.top}>
+        <View style={styles.spread}>
           <Text variant="heading">{t('orders.number', { number: order.number })}</Text>
           <Tag label={t(`orders.status.${order.status}`)} tone={STATUS_LOOKS[order.status].tone} />
         </View>
-        <Text variant="secondary" tone="muted">
-          {joinFacts(order.store.name, format.dateTime(order.createdAt))}
-        </Text>
+        <View style={styles.spread}>
+          <Text variant="secondary" tone="muted" style={styles.shrink}>
+            {order.store.name}
+          </Text>
+          <Text variant="secondary" tone="muted">
+            {momentText(order.createdAt)}
+          </Text>
+        </View>
       </View>
       <View style={styles.bottom}>
         <View style={styles.pictures}>
@@ -39,10 +45,14 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
             <Picture key={line.productId} uri={onServer(line.thumbnailUrl)} style={styles.picture} />
           ))}
         </View>
-        <Text variant="secondary" tone="muted" style={styles.count}>
-          {t('orders.items', { count })}
-        </Text>
-        <Text variant="heading">{format.money(order.total)}</Text>
+        <View style={styles.figures}>
+          <Text variant="heading" align="end">
+            {format.money(order.total)}
+          </Text>
+          <Text variant="secondary" tone="muted" align="end">
+            {t('orders.items', { count })}
+          </Text>
+        </View>
         <Icon name="chevron-forward" size={18} tone="muted" />
       </View>
     </Card>
@@ -50,7 +60,8 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  shrink: { flexShrink: 1 },
+  spread: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
   bottom: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   pictures: { flexDirection: 'row', paddingEnd: spacing.md },
   picture: {
@@ -62,5 +73,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.card,
     borderRadius: radius.pill,
   },
-  count: { flex: 1 },
+  figures: { flex: 1 },
 }));
