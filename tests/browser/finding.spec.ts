@@ -1,4 +1,4 @@
-import { kmFromStore, ok } from '../support/shop';
+import { ok } from '../support/shop';
 import { expect, expectAccessible, test } from './support';
 
 test('acceptance 3: location declined', async ({ page, context }) => {
@@ -87,7 +87,7 @@ test('addresses are placed, guarded, made the default and removed', async ({ pag
   await page.getByTestId('address-save').click();
   await expect(rows).toHaveText([/Home.*Default.*Damrak 1.*Approximate position/s]);
 
-  const { lat, lng } = kmFromStore(2);
+  const [lat, lng] = [52.388, 4.89];
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: lat, longitude: lng });
   await page.getByTestId('addresses-add').click();

@@ -146,7 +146,10 @@ test('a shared link opens cold for a guest, is accessible in light and dark, and
   await expect(page.getByTestId('viewer-picture')).toHaveCSS('transform', /^matrix\(2\.5,/);
   expect(scripts.join()).toContain('PictureViewer');
   await expectAccessible(page);
+  await page.getByRole('dialog').getByLabel('Picture 3 of 3').click();
   await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByLabel('Enlarge picture 3 of 3')).toBeInViewport({ ratio: 0.99 });
 
   await page.getByTestId('product-share').click();
   await expect(page.getByTestId('toast')).toContainText('Link copied');

@@ -38,6 +38,12 @@ export function Gallery({ product, width, style }: GalleryProps): ReactElement {
     pager.current?.scrollTo({ x: wanted * width, animated: !still && !viewer });
   }
 
+  function closeViewer(): void {
+    setViewer(undefined);
+    // A browser gives focus back to the picture that was tapped, and scrolls to it.
+    requestAnimationFrame(() => show(index));
+  }
+
   if (total === 0) {
     return (
       <View style={[styles.well, styles.standIn, style]} testID="product-no-picture">
@@ -89,7 +95,7 @@ export function Gallery({ product, width, style }: GalleryProps): ReactElement {
           pictures={pictures}
           index={index}
           onChoose={show}
-          onClose={() => setViewer(undefined)}
+          onClose={closeViewer}
         />
       )}
     </Directed>

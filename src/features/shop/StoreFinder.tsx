@@ -24,18 +24,18 @@ export function StoreFinder(): ReactElement {
   const place = useShopperPlace();
   const hasChosen = usePlace((state) => state.place !== null);
   const stores = useStores(place);
-  const [changing, setChanging] = useState(false);
-  const asking = changing || (!hasChosen && locator.status !== 'checking');
+  const [opened, setOpened] = useState<boolean>();
+  const asking = opened ?? (!hasChosen && locator.status !== 'checking');
 
   const header = (
     <View style={styles.header}>
-      {asking && <PlaceCard locator={locator} onChosen={() => setChanging(false)} />}
+      {asking && <PlaceCard locator={locator} onChosen={() => setOpened(undefined)} />}
       {place && (
         <View style={styles.place}>
           <Chip
             icon={place.name ? 'location' : 'navigate'}
             label={place.name ? t('shop.nearPlace', { place: place.name }) : t('shop.nearYou')}
-            onPress={() => setChanging(!changing)}
+            onPress={() => setOpened(!asking)}
             testID="shop-place"
           />
         </View>
