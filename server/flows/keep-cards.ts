@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { lockShopperEvenIfDeleted } from '../modules/accounts';
 import {
   type CardRow,
+  discardToken,
   insertCard,
   listSavedCards,
   markCardForgotten,
@@ -53,7 +54,7 @@ export async function addCard(
   try {
     return await asShopper(ctx, userId, (tx) => insertCard(tx, card, save, ctx.clock.now()));
   } catch (error) {
-    if (error instanceof Refusal) await inTime(processor.forget(tokenRef));
+    if (error instanceof Refusal) await discardToken(ctx.db, userId, tokenRef, ctx.clock.now());
     throw error;
   }
 }

@@ -137,6 +137,21 @@ describe('cards', () => {
     expect(outcome(await topUp(ann, card, '5'))).toBe('422 card_expired');
   });
 
+  test('a card past the limit is refused, and forgotten if the processor already has it', async () => {
+    const ann = await server.signUp();
+    for (let count = 0; count < 19; count += 1) await ann.addCard();
+    const { tokenise } = server.ctx.cardProcessor;
+    let token;
+    vi.spyOn(server.ctx.cardProcessor, 'tokenise').mockImplementationOnce(async (card) => {
+      await ann.addCard();
+      return (token = await tokenise(card));
+    });
+    expect(outcome(await enterCard(ann))).toBe('422 limit_reached');
+    await server.advanceClock(1);
+    expect(await processorKnows(server, token)).toBe(false);
+    expect(await savedCards(ann)).toHaveLength(20);
+  });
+
   test('five declines stop card payments for ten minutes', async () => {
     const ann = await server.signUp();
     const [bad, good] = [await testCard(ann, 'declines'), await ann.addCard()];

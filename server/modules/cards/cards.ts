@@ -64,6 +64,11 @@ export async function insertCard(tx: Db, card: NewCard, save: boolean, now: Date
   return toCard(row!);
 }
 
+/** For a card that was tokenised and then could not be kept: only its token is stored, until it has been forgotten. */
+export async function discardToken(db: Db, userId: string, tokenRef: string, now: Date): Promise<void> {
+  await db.insert(cards).values({ userId, tokenRef, state: 'removed', createdAt: now, dueAt: now });
+}
+
 export async function setDefaultCard(tx: Db, userId: string, id: string): Promise<void> {
   const saved = await tx
     .update(cards)
