@@ -41,7 +41,9 @@ test('sign-up offers biometrics, which then unlock, fall back to the password, a
   await app.type('welcome-password', PASSWORD);
   await app.tap('welcome-submit');
   await app.tap('tab-account');
-  expect((await app.see('account-biometrics')).props.value).toBe(false);
+  // Android's switch has its own name for the value.
+  const { value, on } = (await app.see('account-biometrics')).props;
+  expect(value ?? on).toBe(false);
 });
 
 test('the toggle needs the password and the prompt, and the profile records it', async () => {

@@ -9,6 +9,7 @@ test('five 401s share one refresh, a lost refresh signs nobody out, and 30 idle 
   const shopper = await shop.signUp();
   await signIn(shopper);
   const app = await launch('/theme');
+  await app.see('theme-screen');
   await readProfile();
 
   await shop.advanceClock(11 * 60);

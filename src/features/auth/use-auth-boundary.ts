@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 import { useSession } from '@/state/session';
 import { leaveAuth } from './leave-auth';
@@ -19,8 +19,9 @@ export function useWelcomeWhenSignedOut(): void {
     () =>
       useSession.subscribe((session, before) => {
         if (before.status !== 'signedIn' || session.status !== 'guest') return;
-        const routes = [{ name: '(auth)', state: { routes: [{ name: 'welcome' }] } }];
-        rootStack.dispatch({ type: 'RESET', payload: { routes } });
+        const stack = rootStack.getState();
+        if (stack && stack.index > 0) rootStack.dispatch({ type: 'POP_TO_TOP', target: stack.key });
+        router.replace('/welcome');
       }),
     [rootStack],
   );
