@@ -21,9 +21,16 @@ export function insertRows<Table extends PgTable>(table: Table, rows: Table['$in
     select * from json_to_recordset(${JSON.stringify(rows)}::text::json) as given(${sql.raw(shape.join())})`;
 }
 
-/** As `insertRows`, but a row whose `key` is taken replaces the one that is there. */
-export function upsertRows<Table extends PgTable>(table: Table, key: PgColumn[], rows: Table['$inferInsert'][]): SQL {
-  const others = writableColumns(table).filter((column) => !key.includes(column));
+/**
+ * As `insertRows`, but a row whose `key` is taken replaces the one that is there. Name any other unique columns as
+ * `kept`: setting one, even to the value it has, would wait for every transaction that refers to the row.
+ */
+export function upsertRows<Table extends PgTable>(
+  table: Table,
+  { key, kept = [] }: { key: PgColumn[]; kept?: PgColumn[] },
+  rows: Table['$inferInsert'][],
+): SQL {
+  const others = writableColumns(table).filter((column) => ![...key, ...kept].includes(column));
   const changes = others.map(nameOf).map((name) => `${name} = excluded.${name}`);
   return sql`${insertRows(table, rows)}
     on conflict (${sql.raw(key.map(nameOf).join())}) do update set ${sql.raw(changes.join())}`;

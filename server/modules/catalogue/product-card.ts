@@ -1,13 +1,13 @@
 import type { Product, ProductFacts } from '../../../core/contract/catalogue';
 import { formatCents } from '../../../core/rules/money';
 import { unitPriceCents } from '../../../core/rules/pack-size';
+import { packed } from '../../db/packed';
 import { products, stores } from '../../db/schema/catalogue';
 import { thumbnailOf } from './picture-address';
 
 export type ProductRow = typeof products.$inferSelect;
 
-/** What a list needs of each product. Select it from `products` joined to `stores`. */
-export const cardColumns = {
+const cardColumns = {
   id: products.id,
   storeId: products.storeId,
   storeName: stores.name,
@@ -24,6 +24,9 @@ export const cardColumns = {
   imageUrls: products.imageUrls,
   active: products.active,
 };
+
+/** What a list needs of each product. Select it from `products` joined to `stores`. */
+export const card = packed(cardColumns);
 export type CardRow = Pick<ProductRow, Exclude<keyof typeof cardColumns, 'storeName'>> & { storeName: string };
 
 function unitPriceOf({
@@ -36,7 +39,7 @@ function unitPriceOf({
   return cents === null ? null : { amount: formatCents(cents), per };
 }
 
-export function presentCard(row: CardRow): Product {
+export function presentCard({ card: row }: { card: CardRow }): Product {
   return presentProduct(row, row.storeName);
 }
 

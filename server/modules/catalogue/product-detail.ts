@@ -4,6 +4,7 @@ import type { ProductDetail } from '../../../core/contract/catalogue';
 import { distanceMetres, type Position } from '../../../core/rules/distance';
 import { formatCents } from '../../../core/rules/money';
 import { DAY_MS } from '../../../core/rules/wall-clock';
+import { packed } from '../../db/packed';
 import { perDatabase } from '../../db/prepared';
 import { priceChanges, products, stores } from '../../db/schema/catalogue';
 import type { Db } from '../../db/types';
@@ -51,7 +52,12 @@ function nearestOffers(db: Db): SQL<Offer[]> {
 
 const productPage = perDatabase((db) =>
   db
-    .select({ product: getTableColumns(products), store: stores, prices: recentPrices(db), offers: nearestOffers(db) })
+    .select({
+      product: packed(getTableColumns(products)),
+      store: packed(getTableColumns(stores)),
+      prices: recentPrices(db),
+      offers: nearestOffers(db),
+    })
     .from(products)
     .innerJoin(stores, eq(stores.id, products.storeId))
     .where(eq(products.id, sql.placeholder('id')))

@@ -9,10 +9,10 @@ import { perDatabase, type Prepared } from '../../db/prepared';
 import { products, stores } from '../../db/schema/catalogue';
 import type { Db } from '../../db/types';
 import { found, Refusal } from '../../refusal';
-import { cardColumns, type CardRow, presentCard } from './product-card';
+import { card, type CardRow, presentCard } from './product-card';
 import { findStore } from './stores';
 
-type CardQuery = Prepared<CardRow & { position: number }>;
+type CardQuery = Prepared<{ card: CardRow; position: number }>;
 
 const { placeholder } = sql;
 const SIMILAR_MAX = 6;
@@ -20,7 +20,7 @@ const SIMILAR_MAX = 6;
 function cardQuery(name: string, where: SQL | undefined, order: SQL[] = [asc(products.position)]): CardQuery {
   return perDatabase((db) =>
     db
-      .select({ ...cardColumns, position: products.position })
+      .select({ card, position: products.position })
       .from(products)
       .innerJoin(stores, eq(stores.id, products.storeId))
       .where(where)
@@ -60,7 +60,7 @@ const byIds = cardQuery('products_by_ids', sql`${products.id} = any(${placeholde
 export async function readProducts(db: Db, ids: string[]): Promise<Product[]> {
   if (ids.length === 0) return [];
   const rows = await byIds(db).execute({ ids, limit: ids.length });
-  const byId = new Map(rows.map((row) => [row.id, presentCard(row)]));
+  const byId = new Map(rows.map((row) => [row.card.id, presentCard(row)]));
   return [...new Set(ids)].flatMap((id) => byId.get(id) ?? []);
 }
 
@@ -79,9 +79,9 @@ export async function lookUpProducts(db: Db, code: string, storeId: string | und
   if (scanned.kind !== 'barcode') throw new Refusal('code_unknown', 'This is neither a barcode nor a product link');
 
   const rows = await byGtins(db).execute({ gtins: scanned.gtins, storeId: storeId ?? null, limit: PAGE_MAX_SIZE });
-  const candidates = rows.filter(({ active }) => active === rows[0]?.active);
+  const candidates = rows.map(presentCard).filter(({ active }) => active === rows[0]?.card.active);
   const preferred = candidates.filter((row) => row.storeId === storeId);
-  return (preferred.length > 0 ? preferred : candidates).map(presentCard);
+  return preferred.length > 0 ? preferred : candidates;
 }
 
 /** A few products in stock from one category, however large it is. */

@@ -83,7 +83,8 @@ async function writeProducts(
     .filter((row) => row.priceCents !== before.get(row.sku)?.priceCents)
     .flatMap((row) => historyOf(row).map((change) => ({ productId: row.id, ...change })));
   if (added.length > 0) await tx.execute(insertRows(products, added));
-  if (updated.length > 0) await tx.execute(upsertRows(products, [products.id], updated));
+  if (updated.length > 0)
+    await tx.execute(upsertRows(products, { key: [products.id], kept: [products.storeId, products.sku] }, updated));
   if (prices.length > 0) await tx.execute(insertRows(priceChanges, prices));
 }
 

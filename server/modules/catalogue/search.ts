@@ -6,7 +6,7 @@ import { readCursor, toPage } from '../../db/paging';
 import { perDatabase } from '../../db/prepared';
 import { products, stores } from '../../db/schema/catalogue';
 import type { Db } from '../../db/types';
-import { cardColumns, presentCard } from './product-card';
+import { card, presentCard } from './product-card';
 import { storeTerm, typedWordsOf } from './search-terms';
 import { findCorrections } from './spellings';
 
@@ -44,7 +44,7 @@ const bestMatches = perDatabase((db) => {
     .offset(placeholder('offset'))
     .as('best');
   return db
-    .select(cardColumns)
+    .select({ card })
     .from(best)
     .innerJoin(products, eq(products.id, best.id))
     .innerJoin(stores, eq(stores.id, products.storeId))

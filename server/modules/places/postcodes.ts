@@ -11,7 +11,7 @@ export async function savePostcodes(db: Db, items: Required<Place>[]): Promise<n
   const distinct = new Map(rows.map((row) => [[row.key, row.country, row.name].join('\n'), row]));
   // In one order, so that two imports of the same file cannot deadlock.
   const ordered = [...distinct].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, row]) => row);
-  await db.execute(upsertRows(postcodes, [postcodes.key, postcodes.country, postcodes.name], ordered));
+  await db.execute(upsertRows(postcodes, { key: [postcodes.key, postcodes.country, postcodes.name] }, ordered));
   return ordered.length;
 }
 
