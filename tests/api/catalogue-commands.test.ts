@@ -1,8 +1,7 @@
 import { dirname } from 'node:path';
-import { Command } from 'commander';
 import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
-import { registerCommands } from '../../server/cli/commands';
+import { runCommand } from '../support/command';
 import { useScratchFiles } from '../support/scratch';
 import { TEST_DEPLOYMENT, useServer } from '../support/server';
 import { ok } from '../support/shop';
@@ -11,17 +10,7 @@ const server = useServer();
 const write = useScratchFiles();
 vi.stubEnv('STAFF_KEY', TEST_DEPLOYMENT.staffKey);
 
-/** Runs a command against the server. Gives what it printed, and the message that it failed with. */
-async function run(...args) {
-  const log = vi.spyOn(console, 'log').mockImplementation(() => {});
-  const program = new Command().exitOverride();
-  registerCommands(program);
-  let error;
-  await program.parseAsync([...args, '--url', server.url], { from: 'user' }).catch(({ message }) => (error = message));
-  const text = log.mock.calls.join('\n');
-  log.mockRestore();
-  return { error, text, ...(args.includes('--json') && text && { json: JSON.parse(text) }) };
-}
+const run = (...args) => runCommand(...args, '--url', server.url);
 
 async function newStore() {
   const { id } = await server.openStore([{ sku: 'OLD', name: 'Apples', costPrice: '4.00' }]);

@@ -104,7 +104,7 @@ describe('bad rows', () => {
     expect(read(content, { map })).rejects.toThrow(message),
   );
 
-  it('stops at too many lines', () => expect(read('a\n'.repeat(MAX_LINES + 1))).rejects.toThrow('1,000,000 lines'));
+  it('stops at too many lines', () => expect(read('a\n'.repeat(MAX_LINES + 1))).rejects.toThrow('600,000 lines'));
 });
 
 describe('columns', () => {

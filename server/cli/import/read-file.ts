@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { getBOMEncoding, normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { OperatorError } from '../../operator-error';
 
-export const MAX_LINES = 1_000_000;
+export const MAX_LINES = 600_000;
 const MAX_TEXT_MEGABYTES = 200;
 
 export interface FileText {

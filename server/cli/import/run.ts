@@ -26,7 +26,7 @@ export async function runImport(file: string, options: ImportOptions): Promise<v
   const written = !dryRun && !stopped;
   if (written) {
     await sendInBatches(inputsOf(plan), BATCHES, (items) =>
-      client.call('POST /staff/stores/:id/products', { params, body: { items } }),
+      client.call('POST /staff/stores/:id/products', { params, body: { items, quiet: true } }),
     );
   }
 

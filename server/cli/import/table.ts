@@ -23,7 +23,7 @@ export interface RowProblem {
   cause: string;
 }
 
-/** What a cell's reader returns in place of a value. It is not thrown, since a file may hold a million of them. */
+/** What a cell's reader returns in place of a value. It is not thrown, since a file may hold very many. */
 export class Unreadable {
   constructor(readonly cause: string) {}
 }
