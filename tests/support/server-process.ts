@@ -1,21 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { resolve } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
+import { freePort } from '../../scripts/lib/free-port.cjs';
 
 export const STAFF_KEY = 'test-staff-key-0123456789abcdefghij';
 export const SECRET = 'test-secret-0123456789abcdefghijklm';
 
 type Env = Record<string, string | undefined>;
-
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /** Starts a program with only these settings, and collects what it prints. */
 export function launch(command: string, args: string[], env: Env = {}, cwd?: string) {
