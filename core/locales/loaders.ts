@@ -5,4 +5,5 @@ type LocaleLoader = () => Promise<{ default: object }>;
 /** English ships with the app as the fallback. Every other language loads when it is chosen. */
 export const LOCALE_LOADERS: Partial<Record<Language, LocaleLoader>> = {
   de: () => import('./de'),
+  pl: () => import('./pl'),
 };
