@@ -7,11 +7,11 @@ import { useResetToken } from '@/features/auth/use-reset-token';
 
 export default function ResetPasswordScreen(): ReactElement {
   const { t } = useTranslation();
-  const { resetToken, verify } = useResetToken();
-  if (!resetToken) return <CodeScreen purpose="reset" verify={verify} />;
+  const { reset, verify } = useResetToken();
+  if (!reset) return <CodeScreen purpose="reset" verify={verify} />;
   return (
     <AuthScreen title={t('auth.reset.newTitle')} lead={t('auth.reset.newLead')} testID="reset-screen">
-      <ResetPasswordForm resetToken={resetToken} />
+      <ResetPasswordForm {...reset} />
     </AuthScreen>
   );
 }

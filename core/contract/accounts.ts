@@ -8,6 +8,7 @@ const token = z.string().min(1).max(500);
 const email = field(readEmail);
 const password = field(readPassword);
 const newPassword = field(readNewPassword);
+const signUpDetails = z.object({ name: field(readName), password: newPassword, language });
 
 export const profile = z.object({
   id: replyId,
@@ -49,8 +50,14 @@ export const accountRoutes = {
   'POST /auth/signup': {
     summary: 'Start a sign-up and mail its code',
     access: 'public',
-    body: z.object({ name: field(readName), email, password: newPassword, language }),
+    body: signUpDetails.extend({ email }),
     ...MAILS_A_CODE,
+  },
+  'PATCH /auth/signup': {
+    summary: 'Correct the details of a sign-up that waits for its code. Mails nothing',
+    access: 'public',
+    body: signUpDetails.extend({ attemptId: id }),
+    refusals: ['code_expired'],
   },
   'POST /auth/verify': {
     summary: 'Finish a sign-up with its code',

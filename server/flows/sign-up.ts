@@ -3,7 +3,7 @@ import type { Attempt } from '../../core/contract/accounts';
 import type { Context } from '../context';
 import { createShopper } from '../modules/accounts';
 import { hashNewPassword } from '../modules/accounts/passwords';
-import { codeExpired } from '../modules/codes';
+import { amendSignUpAttempt, codeExpired } from '../modules/codes';
 import { redeemCode, sendCode } from './one-time-codes';
 import { type NewSignIn, signInAs } from './sign-in';
 
@@ -14,6 +14,13 @@ export async function startSignUp(
   ip: string,
 ): Promise<Attempt> {
   return sendCode(ctx, { purpose: 'signUp', ...details, passwordHash: await hashNewPassword(password) }, ip);
+}
+
+export async function correctSignUp(
+  ctx: Context,
+  { attemptId, password, ...details }: Received<'PATCH /auth/signup', 'body'>,
+): Promise<void> {
+  await amendSignUpAttempt(ctx.db, attemptId, { ...details, passwordHash: await hashNewPassword(password) });
 }
 
 export function finishSignUp(

@@ -73,6 +73,7 @@ export function CodeInput(props: CodeInputProps): ReactElement {
           autoCorrect={false}
           secureTextEntry={secret}
           caretHidden
+          allowFontScaling={false}
           style={styles.input}
           testID={testID}
         />
@@ -96,6 +97,14 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   current: { borderColor: colors.accentFill, boxShadow: `0 0 0 1.5px ${colors.accentFill}` },
   disabled: { borderStyle: 'dashed', backgroundColor: 'transparent' },
-  // iOS gives no touches, and so no Paste menu, to a view that is fully clear.
-  input: { ...StyleSheet.absoluteFill, width: '100%', opacity: 0.02, color: 'transparent', fontSize: 16 },
+  input: {
+    ...StyleSheet.absoluteFill,
+    width: '100%',
+    // iOS gives no touches, and so no Paste menu, to a view that is fully clear.
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 16,
+    // Squeezes the unseen digits together, so that a tap on any box leaves the caret after the last.
+    letterSpacing: -8,
+  },
 }));

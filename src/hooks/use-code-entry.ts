@@ -1,4 +1,5 @@
 import { readCode } from '@core/rules/fields';
+import { CODE_LIFETIME_SECONDS, CODE_RESEND_SECONDS } from '@core/rules/limits';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callPublic } from '@/api/client';
@@ -79,8 +80,11 @@ export function useCodeEntry({ purpose, attempt, verify }: CodeEntryOptions): Co
 
   function showRefusedResend(failure: unknown): void {
     if (isRefusal(failure, 'resend_too_soon')) {
-      amendCodeAttempt(purpose, { resendAt: Date.now() + (failure.details.retryInSeconds ?? 0) * 1000 });
-    } else if (isRefusal(failure, 'code_expired', 'not_found')) {
+      // A code has just gone out, most likely by a resend whose reply was lost, so the boxes open for it.
+      const resendInSeconds = failure.details.retryInSeconds ?? 0;
+      const expiresInSeconds = CODE_LIFETIME_SECONDS - CODE_RESEND_SECONDS + resendInSeconds;
+      codeWasMailed(purpose, { attemptId, resendInSeconds, expiresInSeconds }, attempt);
+    } else if (isRefusal(failure, 'code_expired')) {
       forgetCodeAttempt(purpose);
       showToast(t('auth.code.startAgain'), 'caution');
     } else setError(errorText(failure));

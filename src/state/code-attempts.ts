@@ -53,12 +53,19 @@ export function codeWasMailed(purpose: CodePurpose, reply: Attempt, to: Pick<Cod
   useCodeAttempts.setState({ [purpose]: attempt });
 }
 
-/** Asks for a code. Within the minute's wait, carries on with the one that this device already asked for. */
-export async function askForCode(purpose: CodePurpose, email: string, request: () => Promise<Attempt>): Promise<void> {
+/** Asks for a code. Within the minute's wait, carries on with the attempt that this device has, after `onReuse`. */
+export async function askForCode(
+  purpose: CodePurpose,
+  email: string,
+  request: () => Promise<Attempt>,
+  onReuse?: (attemptId: string) => Promise<unknown>,
+): Promise<void> {
   try {
     codeWasMailed(purpose, await request(), { email });
   } catch (error) {
-    if (!isRefusal(error, 'resend_too_soon') || useCodeAttempts.getState()[purpose]?.email !== email) throw error;
+    const earlier = useCodeAttempts.getState()[purpose];
+    if (!isRefusal(error, 'resend_too_soon') || earlier?.email !== email) throw error;
+    await onReuse?.(earlier.attemptId);
   }
 }
 

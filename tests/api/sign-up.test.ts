@@ -86,6 +86,22 @@ describe('sign-up', () => {
     expect(await server.lastCode(registered.email)).toBeUndefined();
   });
 
+  test('a waiting sign-up can be corrected, with no new mail and no new tries, and no other attempt can', async () => {
+    const correct = ({ attemptId }, password = 'figs and dates 77') =>
+      server.call('PATCH /auth/signup', { body: { attemptId, name: 'Anna', password, language: 'de' } });
+    const attempt = await pendingSignUp();
+    await verify(attempt, otherThan(attempt.code));
+    expect((await correct(attempt, 'Password1')).body.error.fields).toEqual({ password: 'password_common' });
+    expect(outcome(await correct(attempt))).toBe('204');
+    expect(await server.mailTo(attempt.email)).toHaveLength(1);
+    expect((await verify(attempt, otherThan(attempt.code))).body.error.triesLeft).toBe(3);
+    expect((await ok(verify(attempt, attempt.code))).profile).toMatchObject({ name: 'Anna', language: 'de' });
+
+    const reset = await ok(post('/auth/reset', { email: attempt.email }));
+    for (const other of [attempt, reset]) expect(outcome(await correct(other, PASSWORD))).toBe('410 code_expired');
+    expect(outcome(await logIn(attempt.email, 'figs and dates 77'))).toBe('200');
+  });
+
   test('an address is one account however it is spaced or capitalised', async () => {
     const { attemptId } = await ok(askToSignUp(' Ann@X.test '));
     const { profile } = await ok(verify({ attemptId }, await server.lastCode('ann@x.test')));

@@ -5,7 +5,7 @@ import { launch, storedOnDevice, timesSent } from './support/accounts';
 const refreshToken = () => device.secureStore.get('refresh-token')?.value;
 const readProfile = () => require('@/api/client').callSignedIn('GET /profile');
 
-test('five 401s share one refresh, a lost refresh signs nobody out, and 30 idle days do', async () => {
+test('five 401s share one refresh, a refresh lost twice signs nobody out, and 30 idle days do', async () => {
   const shopper = await shop.signUp();
   await signIn(shopper);
   const app = await launch('/theme');
@@ -25,7 +25,7 @@ test('five 401s share one refresh, a lost refresh signs nobody out, and 30 idle 
     if (String(url).endsWith('/auth/refresh')) throw new TypeError('Network request failed');
     return reply;
   };
-  await expect(readProfile()).rejects.toThrow('unreachable');
+  for (let lost = 0; lost < 2; lost++) await expect(readProfile()).rejects.toThrow('unreachable');
   globalThis.fetch = phoneFetch;
   expect((await readProfile()).id).toBe(shopper.id);
 

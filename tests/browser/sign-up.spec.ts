@@ -16,6 +16,11 @@ function watchVerifications(page) {
   return codes;
 }
 
+/** The server carries out the next such request, and the page never hears of it. */
+function loseNextReply(page, path) {
+  return page.route(`**/api${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+}
+
 test('acceptance 1: sign up', async ({ page, context, shop }) => {
   const email = newEmail();
   await page.goto('/');
@@ -68,6 +73,8 @@ test('acceptance 2: wrong codes', async ({ page, shop }) => {
   await input.fill(wrong.slice(0, 5));
   await page.getByTestId('code-submit').click();
   await expect(page.getByTestId('code-input-error')).toHaveText('Enter all 6 digits.');
+  await input.click({ position: { x: 20, y: 20 } });
+  await expect(input).toHaveJSProperty('selectionStart', 5);
   for (const left of ['4 tries', '3 tries', '2 tries', '1 try']) {
     await input.fill(wrong);
     await expect(page.getByTestId('code-input-error')).toHaveText(`Wrong code. ${left} left.`);
@@ -122,7 +129,38 @@ test('Verify keeps the form, survives a restart and a lost connection, and sends
   await expect(page.getByTestId('shop-screen')).toBeVisible();
 });
 
-test('a guest who resets their password on the way to Checkout returns there with the cart', async ({ page, shop }) => {
+test('a sign-up is corrected within the minute, and outlives a lost reply to Resend and to the code', async ({
+  page,
+  shop,
+}) => {
+  await page.clock.install();
+  const email = await reachVerify(page);
+  await page.getByTestId('header-back').filter({ visible: true }).click();
+  await page.getByTestId('sign-up-name').fill('Anna Bakker');
+  await page.getByTestId('sign-up-password').fill('figs and dates 77');
+  await page.getByTestId('sign-up-submit').click();
+  await expect(page.getByTestId('code-countdown')).toBeVisible();
+
+  await shop.advanceClock(600);
+  await page.clock.fastForward(600_000);
+  await loseNextReply(page, '/auth/resend');
+  await page.getByTestId('code-resend').click();
+  await expect(page.getByTestId('code-input-error')).toBeVisible();
+  await page.getByTestId('code-resend').click();
+  await expect(page.getByTestId('code-input')).toBeEditable();
+
+  await loseNextReply(page, '/auth/verify');
+  await page.getByTestId('code-input').fill(await shop.lastCode(email));
+  await expect(page.getByTestId('code-input-error')).toContainText('Check your connection');
+  await page.getByTestId('code-submit').click();
+  await expect(page.getByText('Welcome, Anna Bakker.')).toBeVisible();
+  await ok(shop.call('POST /auth/login', { body: { email, password: 'figs and dates 77' } }));
+});
+
+test('a guest who already has an account resets its password, and returns to Checkout with the cart', async ({
+  page,
+  shop,
+}) => {
   const { email } = await shop.signUp();
   const { products } = await shop.openStore();
   await page.goto(`/product/${products[0].id}`);
@@ -131,6 +169,12 @@ test('a guest who resets their password on the way to Checkout returns there wit
   await page.getByTestId('cart-checkout').click();
   await page.getByTestId('sign-in-first').click();
 
+  await shop.advanceClock(60);
+  await page.getByTestId('welcome-sign-up').click();
+  await fillSignUp(page, email);
+  await page.getByTestId('sign-up-submit').click();
+  await page.getByTestId('verify-sign-in').click();
+  await expect(page.getByTestId('welcome-email')).toHaveValue(email);
   await submitSignIn(page, { email, password: 'not the password' });
   await expect(page.getByTestId('welcome-submit-failure')).toContainText('Wrong e-mail address or password.');
   await page.getByTestId('welcome-forgot').click();
@@ -139,6 +183,9 @@ test('a guest who resets their password on the way to Checkout returns there wit
   await expect(page.getByTestId('code-input')).toBeVisible();
   await page.getByTestId('code-input').fill(await shop.lastCode(email));
   await page.getByTestId('reset-password').fill('figs and dates 77');
+  await loseNextReply(page, '/auth/reset/complete');
+  await page.getByTestId('reset-submit').click();
+  await expect(page.getByTestId('reset-submit-failure')).toBeVisible();
   await page.getByTestId('reset-submit').click();
 
   await expect(page).toHaveURL(/\/checkout$/);

@@ -3,7 +3,7 @@ import { completeReset } from '../../flows/change-password';
 import { resendCode, sendCode } from '../../flows/one-time-codes';
 import { tradeCodeForPass } from '../../flows/passes';
 import { logIn } from '../../flows/sign-in';
-import { finishSignUp, startSignUp } from '../../flows/sign-up';
+import { correctSignUp, finishSignUp, startSignUp } from '../../flows/sign-up';
 import { endSignIn, readRefreshToken, refreshSignIn } from '../../modules/sign-ins';
 import { checkAccessToken } from '../../modules/sign-ins/access-tokens';
 import { bearerToken } from '../access';
@@ -13,6 +13,7 @@ import { clearRefreshCookie, handOver, refreshCookie } from '../refresh-cookie';
 
 export function authRoutes(on: On, ctx: Context): void {
   on('POST /auth/signup', ({ body, request }) => startSignUp(ctx, body, ipOf(request)));
+  on('PATCH /auth/signup', ({ body }) => correctSignUp(ctx, body));
   on('POST /auth/verify', async (call) => handOver(ctx, call, await finishSignUp(ctx, call.body, ipOf(call.request))));
   on('POST /auth/resend', ({ body, request }) => resendCode(ctx, body.attemptId, ipOf(request)));
   on('POST /auth/login', async (call) => handOver(ctx, call, await logIn(ctx, call.body, ipOf(call.request))));

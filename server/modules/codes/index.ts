@@ -50,6 +50,17 @@ export async function saveAttempt(
   return attempt!;
 }
 
+/** Leaves the code, its tries and its time as they are. */
+export async function amendSignUpAttempt(
+  db: Db,
+  id: string,
+  details: Pick<CodeAttempt, 'name' | 'language' | 'passwordHash'>,
+): Promise<void> {
+  const isSignUp = and(eq(attempts.id, id), eq(attempts.purpose, 'signUp'));
+  const [amended] = await db.update(attempts).set(details).where(isSignUp).returning({ id: attempts.id });
+  if (!amended) throw codeExpired();
+}
+
 export async function readAttempt(db: Db, id: string): Promise<CodeAttempt> {
   const [attempt] = await db.select().from(attempts).where(eq(attempts.id, id));
   if (!attempt) throw codeExpired();

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { goBack } from '@/components/BackButton';
@@ -16,10 +16,12 @@ interface CodeScreenProps {
   purpose: keyof typeof FORMS;
   verify: CodeEntryOptions['verify'];
   hint?: string;
+  /** Follows the hint. */
+  children?: ReactNode;
 }
 
 /** The code step of signing up or resetting a password. Without a code to wait for, it returns to the form. */
-export function CodeScreen({ purpose, verify, hint }: CodeScreenProps): ReactElement {
+export function CodeScreen({ purpose, verify, hint, children }: CodeScreenProps): ReactElement {
   const { t } = useTranslation();
   const attempt = useCodeAttempts((attempts) => attempts[purpose]);
   const signedIn = useSession((session) => session.status === 'signedIn');
@@ -40,6 +42,7 @@ export function CodeScreen({ purpose, verify, hint }: CodeScreenProps): ReactEle
           />
         )}
       </View>
+      {children}
     </AuthScreen>
   );
 }

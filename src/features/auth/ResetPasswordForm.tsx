@@ -9,8 +9,10 @@ import { SubmitButton } from '@/components/SubmitButton';
 import { useRuledForm } from '@/hooks/use-ruled-form';
 import { beginSession } from '@/state/session';
 import { showToast } from '@/state/toast';
+import { orSignInIfDone } from './lost-reply';
+import type { VerifiedReset } from './use-reset-token';
 
-export function ResetPasswordForm({ resetToken }: { resetToken: string }): ReactElement {
+export function ResetPasswordForm({ email, resetToken }: VerifiedReset): ReactElement {
   const { t } = useTranslation();
 
   function startAgainIfExpired(error: unknown): void {
@@ -22,10 +24,12 @@ export function ResetPasswordForm({ resetToken }: { resetToken: string }): React
   const form = useRuledForm({
     rules: { password: readNewPassword },
     onSubmit: ({ password }) =>
-      beginSession(() => callPublic('POST /auth/reset/complete', { body: { resetToken, password } })).then(
-        () => showToast(t('auth.reset.done')),
-        startAgainIfExpired,
-      ),
+      beginSession(() =>
+        orSignInIfDone(callPublic('POST /auth/reset/complete', { body: { resetToken, password } }), {
+          email,
+          password,
+        }),
+      ).then(() => showToast(t('auth.reset.done')), startAgainIfExpired),
   });
   return (
     <>

@@ -1,6 +1,6 @@
 import { readEmail, readPassword } from '@core/rules/fields';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { callPublic } from '@/api/client';
@@ -22,6 +22,12 @@ export function SignInForm(): ReactElement {
     initial: { email: lockedEmail },
     onSubmit: (body) => beginSession(() => callPublic('POST /auth/login', { body })),
   });
+
+  const { setValue } = form;
+  const typedEmail = useTypedEmail((typed) => typed.email);
+  useEffect(() => {
+    if (typedEmail) setValue('email', typedEmail);
+  }, [typedEmail, setValue]);
 
   function openForgotPassword(): void {
     useTypedEmail.setState({ email: form.getValues('email') });

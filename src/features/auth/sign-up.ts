@@ -1,38 +1,39 @@
 import { router } from 'expo-router';
 import { callPublic } from '@/api/client';
-import { isRefusal } from '@/api/errors';
 import { i18n } from '@/i18n';
 import { canUseBiometrics } from '@/platform/biometrics';
-import { codeWasMailed, useCodeAttempts } from '@/state/code-attempts';
+import { amendCodeAttempt, askForCode, useCodeAttempts } from '@/state/code-attempts';
 import { enableBiometrics } from '@/state/device-proof';
 import { confirm } from '@/state/dialog';
 import { usePreferences } from '@/state/preferences';
 import { beginSession } from '@/state/session';
 import { showToast } from '@/state/toast';
-
-interface SignUpDetails {
-  name: string;
-  email: string;
-  password: string;
-}
+import { type Credentials, orSignInIfDone } from './lost-reply';
+import { useTypedEmail } from './typed-email';
 
 /** What the waiting code was asked for with. In memory only, since it holds the password. */
-let sent: SignUpDetails | undefined;
+let sent: Credentials | undefined;
 
 export function forgetSignUpDetails(): void {
   sent = undefined;
 }
 
-export async function startSignUp(details: SignUpDetails): Promise<void> {
-  const { language } = usePreferences.getState();
-  try {
-    codeWasMailed('signUp', await callPublic('POST /auth/signup', { body: { ...details, language } }), details);
-    sent = details;
-  } catch (error) {
-    // The code that was just mailed still serves, unless it would make an account with other details.
-    const unchanged = useCodeAttempts.getState().signUp && JSON.stringify(sent) === JSON.stringify(details);
-    if (!unchanged || !isRefusal(error, 'resend_too_soon')) throw error;
-  }
+export async function startSignUp({ name, email, password }: Credentials & { name: string }): Promise<void> {
+  const details = { name, password, language: usePreferences.getState().language };
+  await askForCode(
+    'signUp',
+    email,
+    () => callPublic('POST /auth/signup', { body: { ...details, email } }),
+    (attemptId) => callPublic('PATCH /auth/signup', { body: { ...details, attemptId } }),
+  );
+  amendCodeAttempt('signUp', { name });
+  sent = { email, password };
+}
+
+/** For a shopper whose mail says that they already have an account. */
+export function signInInstead(): void {
+  useTypedEmail.setState({ email: useCodeAttempts.getState().signUp?.email ?? '' });
+  router.dismissTo('/welcome');
 }
 
 async function offerBiometrics(password: string | undefined): Promise<void> {
@@ -51,7 +52,9 @@ async function offerBiometrics(password: string | undefined): Promise<void> {
 
 export async function finishSignUp(proof: { attemptId: string; code: string }): Promise<void> {
   const password = sent?.password;
-  const { name } = await beginSession(() => callPublic('POST /auth/verify', { body: proof }), { isNewAccount: true });
+  const { name } = await beginSession(() => orSignInIfDone(callPublic('POST /auth/verify', { body: proof }), sent), {
+    isNewAccount: true,
+  });
   showToast(i18n.t('auth.signUp.done', { name }));
   void offerBiometrics(password);
 }

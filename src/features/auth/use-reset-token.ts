@@ -1,16 +1,22 @@
 import { useEffect, useState } from 'react';
 import { callPublic } from '@/api/client';
 import type { CodeEntryOptions } from '@/hooks/use-code-entry';
-import { forgetCodeAttempt } from '@/state/code-attempts';
+import { forgetCodeAttempt, useCodeAttempts } from '@/state/code-attempts';
+
+export interface VerifiedReset {
+  email: string;
+  resetToken: string;
+}
 
 /** Trades the mailed code for the token that sets a new password. The token stays in memory. */
-export function useResetToken(): { resetToken: string | undefined; verify: CodeEntryOptions['verify'] } {
-  const [resetToken, setResetToken] = useState<string>();
+export function useResetToken(): { reset: VerifiedReset | undefined; verify: CodeEntryOptions['verify'] } {
+  const email = useCodeAttempts((attempts) => attempts.reset?.email ?? '');
+  const [reset, setReset] = useState<VerifiedReset>();
   useEffect(() => {
-    if (resetToken) forgetCodeAttempt('reset');
-  }, [resetToken]);
+    if (reset) forgetCodeAttempt('reset');
+  }, [reset]);
   return {
-    resetToken,
-    verify: async (body) => setResetToken((await callPublic('POST /auth/reset/verify', { body })).resetToken),
+    reset,
+    verify: async (body) => setReset({ email, ...(await callPublic('POST /auth/reset/verify', { body })) }),
   };
 }
