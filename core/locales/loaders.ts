@@ -7,4 +7,6 @@ export const LOCALE_LOADERS: Partial<Record<Language, LocaleLoader>> = {
   de: () => import('./de'),
   nl: () => import('./nl'),
   pl: () => import('./pl'),
+  ar: () => import('./ar'),
+  hi: () => import('./hi'),
 };
