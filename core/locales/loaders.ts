@@ -7,6 +7,9 @@ export const LOCALE_LOADERS: Partial<Record<Language, LocaleLoader>> = {
   de: () => import('./de'),
   nl: () => import('./nl'),
   pl: () => import('./pl'),
+  tr: () => import('./tr'),
+  uk: () => import('./uk'),
   ar: () => import('./ar'),
   hi: () => import('./hi'),
+  zh: () => import('./zh'),
 };
