@@ -12,6 +12,7 @@ import {
   formatCardNumber,
   formatExpiry,
 } from '@/utils/typed-card';
+import { FieldPair } from './FieldPair';
 import { FormField } from './FormField';
 import { Text } from './Text';
 
@@ -42,7 +43,7 @@ export function CardFields({ form, demo, autoFocus }: CardFieldsProps): ReactEle
         autoFocus={autoFocus}
         testID="card-number"
       />
-      <View style={styles.pair}>
+      <FieldPair>
         <FormField
           {...digits}
           name="expiry"
@@ -52,7 +53,6 @@ export function CardFields({ form, demo, autoFocus }: CardFieldsProps): ReactEle
           format={formatExpiry}
           check={checkTypedExpiry}
           autoComplete="cc-exp"
-          style={styles.half}
           testID="card-expiry"
         />
         <FormField
@@ -63,10 +63,9 @@ export function CardFields({ form, demo, autoFocus }: CardFieldsProps): ReactEle
           // Return only closes the keyboard: paying takes a tap on the button that names the amount.
           onSubmitEditing={undefined}
           autoComplete="cc-csc"
-          style={styles.half}
           testID="card-cvc"
         />
-      </View>
+      </FieldPair>
       <Text variant="secondary" tone="muted">
         {demo ? t('wallet.cards.demo', { number: DEMO_CARD }) : t('wallet.cards.privacy')}
       </Text>
@@ -74,8 +73,4 @@ export function CardFields({ form, demo, autoFocus }: CardFieldsProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({
-  fields: { gap: spacing.md },
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-});
+const styles = StyleSheet.create({ fields: { gap: spacing.md } });

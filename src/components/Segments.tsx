@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from '@/hooks/use-large-text';
 import { makeStyles } from '@/hooks/use-theme';
 import { radius, spacing } from '@/theme';
 import { Icon, type IconName } from './Icon';
@@ -22,8 +23,9 @@ export function Segments<Value extends string>({
   testID,
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
+  const stacked = useLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, !stacked && styles.inRow]}>
       {options.map((option) => {
         const selected = option.value === value;
         const tone = selected ? 'onAccent' : 'text';
@@ -34,7 +36,7 @@ export function Segments<Value extends string>({
             aria-checked={selected}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, selected && styles.selected]}
+            style={[styles.segment, !stacked && styles.share, selected && styles.selected]}
             testID={testID && `${testID}-${option.value}`}
           >
             {option.icon && <Icon name={option.icon} size={18} tone={tone} />}
@@ -49,19 +51,21 @@ export function Segments<Value extends string>({
 }
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
+  inRow: { flexDirection: 'row' },
+  // A long label takes room from a short one.
+  share: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
   track: {
-    flexDirection: 'row',
     padding: spacing.xs,
     borderRadius: radius.card + spacing.xs,
     backgroundColor: colors.card,
     boxShadow: shadows.soft,
   },
   segment: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.card,
   },

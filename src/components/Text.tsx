@@ -16,6 +16,8 @@ export interface TextProps extends NativeTextProps {
 
 // Arabic and Devanagari letters reach further above and below the line than Latin ones.
 const TALL_SCRIPT_LEADING = 1.1;
+// Big headings grow less than body text, as the systems' own do, so that a long word still fits a line.
+const LARGEST_SIZE = 40;
 
 export function Text({
   variant = 'body',
@@ -36,7 +38,7 @@ export function Text({
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(2, LARGEST_SIZE / fontSize)}
       style={[
         font,
         {

@@ -1,10 +1,11 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useSystemIsDark } from '@/platform/system-scheme';
 import { usePreferences } from '@/state/preferences';
 import { themes, type Scheme, type Theme } from '@/theme';
 
 export function useTheme(): Theme {
   const choice = usePreferences((preferences) => preferences.theme);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useSystemIsDark() ? 'dark' : 'light';
   return themes[choice === 'system' ? system : choice];
 }
 

@@ -4,9 +4,9 @@ import { ADDRESS_TEXT_MAX_LENGTH } from '@core/rules/limits';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { goBack } from '@/components/BackButton';
 import { Button } from '@/components/Button';
+import { FieldPair } from '@/components/FieldPair';
 import { FormField } from '@/components/FormField';
 import { Notice } from '@/components/Notice';
 import { RowGroup } from '@/components/RowGroup';
@@ -16,7 +16,6 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRuledForm } from '@/hooks/use-ruled-form';
 import { saveAddress } from '@/queries/addresses';
 import { showToast } from '@/state/toast';
-import { spacing } from '@/theme';
 import { PositionCard } from './PositionCard';
 import { RemoveAddress } from './RemoveAddress';
 import { useAddressPosition } from './use-address-position';
@@ -80,7 +79,7 @@ export function AddressForm({ address, isFirst }: AddressFormProps): ReactElemen
         autoCapitalize="words"
         testID="address-line1"
       />
-      <View style={styles.pair}>
+      <FieldPair ratio={1.5}>
         <FormField
           form={form}
           name="postcode"
@@ -89,7 +88,6 @@ export function AddressForm({ address, isFirst }: AddressFormProps): ReactElemen
           autoComplete="postal-code"
           autoCapitalize="characters"
           autoCorrect={false}
-          style={styles.postcode}
           testID="address-postcode"
         />
         <FormField
@@ -99,10 +97,9 @@ export function AddressForm({ address, isFirst }: AddressFormProps): ReactElemen
           label={t('addresses.form.city')}
           textContentType="addressCity"
           autoCapitalize="words"
-          style={styles.city}
           testID="address-city"
         />
-      </View>
+      </FieldPair>
       <FormField
         form={form}
         name="label"
@@ -125,9 +122,3 @@ export function AddressForm({ address, isFirst }: AddressFormProps): ReactElemen
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: spacing.md },
-  postcode: { flex: 2 },
-  city: { flex: 3 },
-});

@@ -29,7 +29,7 @@ export function Timeline({ order }: { order: Order }): ReactElement {
   const currentIndex = order.events.length - 1;
   return (
     <View role="list" aria-label={t('orders.timeline')} testID="order-timeline">
-      {stepsOf(order).map(({ status, at }, index) => {
+      {stepsOf(order).map(({ status, at }, index, steps) => {
         const { icon, tone } = STATUS_LOOKS[status];
         const name = t(`orders.status.${status}`);
         const current = index === currentIndex;
@@ -40,24 +40,32 @@ export function Timeline({ order }: { order: Order }): ReactElement {
             accessible
             role="listitem"
             aria-label={`${name}, ${at ? momentText(at) : t('orders.stepToCome')}`}
+            style={styles.step}
             testID={at ? `order-step-${status}` : undefined}
           >
-            {index > 0 && <View style={[styles.line, at !== undefined && styles.reached]} />}
-            <View style={styles.step}>
+            <View style={styles.rail}>
+              <View style={[styles.line, at !== undefined && styles.reached, index === 0 && styles.unseen]} />
               <View style={[styles.ring, current && (failed ? styles.failedRing : styles.currentRing)]}>
                 <View style={[styles.node, at !== undefined && (failed ? styles.failed : styles.reached)]}>
                   <Icon name={icon} size={16} tone={at ? 'onAccent' : 'muted'} />
                 </View>
               </View>
-              <Text weight={current ? 'heavy' : 'regular'} tone={at ? 'text' : 'muted'} style={styles.name}>
-                {name}
-              </Text>
-              {at && (
-                <Text variant="secondary" tone="muted" align="end" style={styles.time}>
-                  {momentText(at)}
-                </Text>
-              )}
+              <View
+                style={[
+                  styles.line,
+                  index < currentIndex && styles.reached,
+                  index === steps.length - 1 && styles.unseen,
+                ]}
+              />
             </View>
+            <Text weight={current ? 'heavy' : 'regular'} tone={at ? 'text' : 'muted'} style={styles.name}>
+              {name}
+            </Text>
+            {at && (
+              <Text variant="secondary" tone="muted" align="end" style={styles.time}>
+                {momentText(at)}
+              </Text>
+            )}
           </View>
         );
       })}
@@ -86,7 +94,9 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.well,
   },
-  line: { width: 2, height: spacing.md, marginStart: RING / 2 - 1, borderRadius: 1, backgroundColor: colors.separator },
+  rail: { alignSelf: 'stretch', alignItems: 'center' },
+  unseen: { opacity: 0 },
+  line: { flexGrow: 1, width: 2, minHeight: spacing.md / 2, backgroundColor: colors.separator },
   reached: { backgroundColor: colors.accentFill },
   failed: { backgroundColor: colors.danger },
   name: { flex: 1 },

@@ -12,6 +12,7 @@ import { StatusLine } from '@/components/StatusLine';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/use-format';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useOpening } from '@/hooks/use-opening';
 import { makeStyles } from '@/hooks/use-theme';
 import { radius, spacing } from '@/theme';
@@ -22,6 +23,7 @@ export function StoreCard({ store, near }: { store: Store; near: Position | null
   const styles = useStyles();
   const format = useFormat();
   const opening = useOpening(store);
+  const largeText = useLargeText();
 
   function deliveryText(): string {
     if (!near) return t('shop.store.deliveryFrom', { fee: format.money(store.baseFee) });
@@ -33,9 +35,11 @@ export function StoreCard({ store, near }: { store: Store; near: Position | null
   return (
     <Card onPress={() => router.push(`/store/${store.id}`)} style={styles.card} testID="store-card">
       <View style={styles.top}>
-        <View style={styles.sign}>
-          <Icon name="storefront" size={28} tone="accent" />
-        </View>
+        {!largeText && (
+          <View style={styles.sign}>
+            <Icon name="storefront" size={28} tone="accent" />
+          </View>
+        )}
         <View style={styles.words}>
           <View style={styles.nameLine}>
             <Text variant="heading" numberOfLines={2} style={styles.words}>
