@@ -1,4 +1,5 @@
 import { normaliseDigits } from '@core/rules/digits';
+import { STOCK_MAX } from '@core/rules/limits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions, View } from 'react-native';
@@ -19,7 +20,8 @@ interface StepperProps {
   testID?: string;
 }
 
-const MAX_DIGITS = 4;
+const MAX_DIGITS = String(STOCK_MAX).length;
+const DIGIT_WIDTH = 11;
 
 export function Stepper({
   label,
@@ -37,6 +39,9 @@ export function Stepper({
   const { fontScale } = useWindowDimensions();
   // Holds a number that is not allowed yet, such as the empty box before the first digit.
   const [unfinished, setUnfinished] = useState<string>();
+
+  const shown = unfinished ?? String(value);
+  const width = Math.max(sizes.touch, shown.length * DIGIT_WIDTH * Math.min(fontScale, 2));
 
   const choose = (wanted: number): void => {
     setUnfinished(undefined);
@@ -69,10 +74,10 @@ export function Stepper({
         maxLength={MAX_DIGITS}
         maxFontSizeMultiplier={2}
         readOnly={disabled}
-        value={unfinished ?? String(value)}
+        value={shown}
         onChangeText={type}
         onBlur={() => (unfinished ? choose(Number(unfinished)) : setUnfinished(undefined))}
-        style={[styles.number, font, { width: sizes.touch * Math.max(1, Math.min(fontScale, 1.5)) }]}
+        style={[styles.number, font, { width }]}
         testID={testID}
       />
       <IconButton

@@ -43,7 +43,8 @@ export function useProduct(id: string, watched: boolean): UseQueryResult<Product
     },
     enabled: watched,
     staleTime: 0,
-    refetchInterval: WATCH_EVERY_MS,
+    // With nothing loaded, each new try would swap the explanation on screen for a skeleton.
+    refetchInterval: ({ state }) => (state.data ? WATCH_EVERY_MS : false),
     meta: READABLE_OFFLINE,
   });
 }

@@ -69,6 +69,7 @@ export function Gallery({ product, width, style }: GalleryProps): ReactElement {
         onScroll={({ nativeEvent }) =>
           setIndex(Math.max(0, Math.min(total - 1, Math.round(nativeEvent.contentOffset.x / width))))
         }
+        onContentSizeChange={() => pager.current?.scrollTo({ x: index * width, animated: false })}
         contentContainerStyle={styles.pages}
         testID="product-pictures"
       >

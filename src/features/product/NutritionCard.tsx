@@ -18,7 +18,7 @@ export function NutritionCard({ nutrition }: { nutrition: Nutrition }): ReactEle
     const amount = nutrition[nutrient];
     if (amount === undefined) return t('product.facts.notProvided');
     return t(nutrient === 'energyKcal' ? 'product.nutrition.kcal' : 'product.nutrition.grams', {
-      amount: format.number(amount),
+      amount: format.number(amount, 3),
     });
   }
 

@@ -46,23 +46,21 @@ export function ProductLayout({ product, offer, facts, onRefresh }: ProductLayou
         onScroll={({ nativeEvent }) => setScrolledPast(nativeEvent.contentOffset.y > solidFrom)}
         testID="product-scroll"
       >
-        {twoColumns ? (
-          <View style={styles.columns}>
-            <View style={styles.column}>
-              <Gallery product={product} width={columnWidth} style={[styles.framed, { height: pictureHeight }]} />
-              {facts}
-            </View>
-            <View style={styles.column}>{offer}</View>
+        {/* One tree for both layouts, so that turning the phone keeps the picture and its open viewer. */}
+        <View style={twoColumns && styles.columns}>
+          <View style={twoColumns && styles.column}>
+            <Gallery
+              product={product}
+              width={twoColumns ? columnWidth : width}
+              style={[twoColumns && styles.framed, { height: pictureHeight }]}
+            />
+            {twoColumns && facts}
           </View>
-        ) : (
-          <>
-            <Gallery product={product} width={width} style={{ height: pictureHeight }} />
-            <View style={styles.stack}>
-              {offer}
-              {facts}
-            </View>
-          </>
-        )}
+          <View style={twoColumns ? styles.column : styles.stack}>
+            {offer}
+            {!twoColumns && facts}
+          </View>
+        </View>
       </ScrollView>
     </>
   );

@@ -12,10 +12,12 @@ import { useAddToCart } from '@/hooks/use-add-to-cart';
 import { useFormat } from '@/hooks/use-format';
 import { useQtyInCart } from '@/state/cart';
 import { showToast } from '@/state/toast';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 import { useChangeNotice } from './use-change-notice';
 
-const FULL_LABEL_FROM = 360;
+/** The stepper, with the gaps and padding beside the button's words. */
+const TAKEN_WIDTH = 3 * sizes.touch + 2 * spacing.lg + spacing.sm + 2 * spacing.md;
+const LETTER_WIDTH = 8.2;
 
 export function PurchaseBar({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +31,9 @@ export function PurchaseBar({ product }: { product: Product }): ReactElement {
   const qty = Math.max(1, Math.min(wanted, room));
   const total = format.money(formatCents(lineTotalCents(product.costPrice, qty)));
   const { width, fontScale } = useWindowDimensions();
-  const narrow = width / fontScale < FULL_LABEL_FROM;
+  const wordings = [t('product.addToCart', { total }), t('product.addShort', { total })];
+  // Where no wording fits beside the stepper, a cart stands for the words.
+  const wording = wordings.find(({ length }) => length * LETTER_WIDTH * fontScale <= width - TAKEN_WIDTH);
 
   async function add(): Promise<void> {
     if (!(await addToCart(product, qty))) return;
@@ -61,7 +65,9 @@ export function PurchaseBar({ product }: { product: Product }): ReactElement {
           <Button
             // With all of the stock in the cart it looks spent, but a press still says why.
             variant={room < 1 ? 'quiet' : 'filled'}
-            label={t(narrow ? 'product.addShort' : 'product.addToCart', { total })}
+            icon={wording ? undefined : 'cart'}
+            label={wording ?? total}
+            aria-label={wording ?? wordings[0]}
             onPress={() => void add()}
             style={styles.add}
             testID="product-add"
@@ -74,5 +80,5 @@ export function PurchaseBar({ product }: { product: Product }): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  add: { flexGrow: 1, flexBasis: 140, paddingHorizontal: spacing.md },
+  add: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
 });
