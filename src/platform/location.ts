@@ -1,30 +1,38 @@
 import type { Position } from '@core/rules/distance';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 export type LocationProblem = 'declined' | 'unavailable';
 
 const PATIENCE_MS = 8000;
 
-export async function readLocationPermission(): Promise<'granted' | 'declined' | 'unasked'> {
+/** "Lapsed" is Android after "Only this time" or a first refusal: not allowed now, but the system will ask again. */
+export async function readLocationPermission(): Promise<'granted' | 'declined' | 'lapsed' | 'unasked'> {
   const permission = await Location.getForegroundPermissionsAsync().catch(() => null);
   if (permission?.granted) return 'granted';
-  return permission?.status === Location.PermissionStatus.DENIED ? 'declined' : 'unasked';
+  if (permission?.status !== Location.PermissionStatus.DENIED) return 'unasked';
+  return Platform.OS === 'android' && permission.canAskAgain ? 'lapsed' : 'declined';
 }
 
-/** Has the system ask, if it must. A position that is slow to come counts as unavailable. */
-export async function locateDevice(): Promise<Position | LocationProblem> {
+/** A position that is slow to come counts as unavailable. */
+async function readPosition(mayShowUserSettingsDialog: boolean): Promise<Position | 'unavailable'> {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  try {
-    const { status } = await Location.requestForegroundPermissionsAsync();
-    if (status !== Location.PermissionStatus.GRANTED) return 'declined';
-    const fix = await Promise.race([
-      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
-      new Promise<null>((resolve) => (timer = setTimeout(resolve, PATIENCE_MS, null))),
-    ]);
-    return fix ? { lat: fix.coords.latitude, lng: fix.coords.longitude } : 'unavailable';
-  } catch {
-    return 'unavailable';
-  } finally {
-    clearTimeout(timer);
-  }
+  const fix = await Promise.race([
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog }),
+    new Promise<null>((resolve) => (timer = setTimeout(resolve, PATIENCE_MS, null))),
+  ]).catch(() => null);
+  clearTimeout(timer);
+  return fix ? { lat: fix.coords.latitude, lng: fix.coords.longitude } : 'unavailable';
+}
+
+/** Has the system ask, if it must. */
+export async function locateDevice(): Promise<Position | LocationProblem> {
+  const permission = await Location.requestForegroundPermissionsAsync().catch(() => null);
+  if (!permission) return 'unavailable';
+  return permission.status === Location.PermissionStatus.GRANTED ? readPosition(true) : 'declined';
+}
+
+/** Opens no system dialog. On Android each one pauses the app, so asking on every return to it would never end. */
+export function locateDeviceQuietly(): Promise<Position | LocationProblem> {
+  return readPosition(false);
 }

@@ -46,6 +46,27 @@ test('with location declined and no map key, a city is searched for and remember
   expect(device.permissions.location.timesAsked).toBe(1);
 });
 
+test.each(['off', 'silent'] as const)('with positioning %s, the search is offered unasked', async (positioning) => {
+  device.permissions.location.status = 'granted';
+  device.positioning = positioning;
+  const { screen, user } = await launchApp('/shop');
+  await screen.findByText(/couldn't find your location/);
+  expect(screen.getByTestId('place-search')).toBeOnTheScreen();
+  expect(device.permissions.location.timesAsked).toBe(0);
+
+  device.positioning = 'works';
+  await user.press(screen.getByTestId('shop-use-location'));
+  await screen.findByText(/Near you/);
+});
+
+test('after "Only this time" has run out, Android asks again instead of sending the shopper to Settings', async () => {
+  const isAndroid = require('react-native').Platform.OS === 'android';
+  Object.assign(device.permissions.location, { status: 'denied', asksAgain: isAndroid });
+  const { screen } = await launchApp('/shop');
+  await screen.findByTestId('shop-place-card');
+  expect(screen.getByText(isAndroid ? 'Use my location' : 'Open Settings')).toBeOnTheScreen();
+});
+
 test('an address takes its position from a pin on the map', async () => {
   setMapKey(true);
   const shopper = await shop.signUp();

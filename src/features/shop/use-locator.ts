@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { locateDevice, readLocationPermission, type LocationProblem } from '@/platform/location';
+import { locateDevice, locateDeviceQuietly, readLocationPermission, type LocationProblem } from '@/platform/location';
 import { setPlace, usePlace } from '@/state/place';
 
 export type LocatorStatus = 'checking' | 'ready' | 'locating' | LocationProblem;
@@ -15,10 +15,10 @@ function hasNamedPlace(): boolean {
   return Boolean(usePlace.getState().place?.name);
 }
 
-async function moveToDevice(report: (status: LocatorStatus) => void): Promise<boolean> {
+async function moveToDevice(locate: typeof locateDevice, report: (status: LocatorStatus) => void): Promise<boolean> {
   const before = usePlace.getState().place?.name;
   report('locating');
-  const found = await locateDevice();
+  const found = await locate();
   if (typeof found === 'string') {
     report(found);
     return false;
@@ -34,8 +34,8 @@ async function moveToDevice(report: (status: LocatorStatus) => void): Promise<bo
 async function followPermission(report: (status: LocatorStatus) => void): Promise<void> {
   const permission = await readLocationPermission();
   if (!usePlace.persist.hasHydrated()) await usePlace.persist.rehydrate();
-  if (permission === 'granted' && !hasNamedPlace()) return void moveToDevice(report);
-  if (permission === 'declined' && !hasNamedPlace()) setPlace(null);
+  if (permission === 'granted' && !hasNamedPlace()) return void moveToDevice(locateDeviceQuietly, report);
+  if ((permission === 'declined' || permission === 'lapsed') && !hasNamedPlace()) setPlace(null);
   report(permission === 'declined' ? 'declined' : 'ready');
 }
 
@@ -51,5 +51,5 @@ export function useLocator(): Locator {
     return () => subscription.remove();
   }, []);
 
-  return { status, locate: () => moveToDevice(setStatus) };
+  return { status, locate: () => moveToDevice(locateDevice, setStatus) };
 }

@@ -5,6 +5,8 @@ interface Permission {
   /** What the shopper answers when the system asks. */
   answer: 'granted' | 'denied';
   timesAsked: number;
+  /** Android asks again after one refusal, or when "Only this time" has run out. */
+  asksAgain?: boolean;
 }
 
 const unasked = (): Permission => ({ status: 'undetermined', answer: 'granted', timesAsked: 0 });
@@ -13,6 +15,7 @@ const newPhone = () => ({
   locale: 'en-GB',
   online: true,
   position: { latitude: 51.34, longitude: 12.37 },
+  positioning: 'works' as 'works' | 'off' | 'silent',
   permissions: { location: unasked(), camera: unasked(), notifications: unasked() },
   biometrics: { enrolled: true, succeeds: true, prompts: 0 },
   storage: new Map<string, string>(),

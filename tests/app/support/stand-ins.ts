@@ -9,13 +9,13 @@ function subscription<Listener>(listeners: Set<Listener>, listener: Listener) {
 
 function permission(name: PermissionName) {
   const get = async () => {
-    const { status } = device.permissions[name];
-    return { status, granted: status === 'granted', canAskAgain: status !== 'denied', expires: 'never' };
+    const { status, asksAgain = status !== 'denied' } = device.permissions[name];
+    return { status, granted: status === 'granted', canAskAgain: asksAgain, expires: 'never' };
   };
   const request = () => {
     const state = device.permissions[name];
     state.timesAsked++;
-    if (state.status === 'undetermined') state.status = state.answer;
+    if (state.status === 'undetermined' || state.asksAgain) state.status = state.answer;
     return get();
   };
   return { get, request };
@@ -82,6 +82,8 @@ function location() {
   const { get, request } = permission('location');
   const position = async () => {
     if (!(await get()).granted) throw new Error('Not authorized to use location services');
+    if (device.positioning === 'off') throw new Error('Current location is unavailable');
+    if (device.positioning === 'silent') return new Promise(() => {});
     return { coords: { ...device.position, accuracy: 20 }, timestamp: Date.now() };
   };
   return {
