@@ -50,7 +50,8 @@ export async function launchApp(location = '/') {
   const { store } = require('expo-router/build/global-state/router-store');
   const { act, configure, fireEvent, waitFor, within } = library;
 
-  configure({ asyncUtilTimeout: 20_000 });
+  // With a cold cache, opening a screen waits for Babel to compile its libraries.
+  configure({ asyncUtilTimeout: 90_000 });
   const screen = library.render(
     require('react').createElement(ExpoRoot, { context: getMockContext('./app'), location }),
   );
