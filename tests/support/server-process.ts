@@ -21,6 +21,7 @@ export function launch(command: string, args: string[], env: Env = {}, cwd?: str
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
   const exit = once(child, 'close').then(([code]) => ({ code: code as number | null, output }));
   return {
+    pid: child.pid!,
     exit,
     output: () => output,
     stop(signal: NodeJS.Signals = 'SIGTERM') {
