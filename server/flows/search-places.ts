@@ -10,6 +10,7 @@ import { findPostcodes } from '../modules/places/postcodes';
 type Match = Place & { key: string };
 
 const PLACES_MAX = 10;
+const DISTRICT_MIN_LENGTH = 3;
 const SAME_PLACE_METRES = 30_000;
 
 function isSamePlace(a: Match, b: Match): boolean {
@@ -33,7 +34,10 @@ async function matchPostcodes(db: Db, folded: string): Promise<Match[]> {
   const imported = await findPostcodes(db, key, districts, PLACES_MAX);
   const ofStores = await findStorePostcodes(db, key, districts, PLACES_MAX);
   const onlyOfStores = ofStores.filter((match) => !imported.some((other) => isSamePlace(match, other)));
-  return wholeMatchesFirst([...imported, ...onlyOfStores], key);
+  if (imported.length + ofStores.length > 0) return wholeMatchesFirst([...imported, ...onlyOfStores], key);
+  // With no postcode file, a shopper's own postcode still finds a store's in the same district.
+  const district = districts[1] ?? '';
+  return district.length >= DISTRICT_MIN_LENGTH ? findStorePostcodes(db, district, [], PLACES_MAX) : [];
 }
 
 /** Cities with a store come before others that match as well, at GeoNames' centre where it knows them. */
