@@ -5,6 +5,7 @@ type LocaleLoader = () => Promise<{ default: object }>;
 /** English ships with the app as the fallback. Every other language loads when it is chosen. */
 export const LOCALE_LOADERS: Partial<Record<Language, LocaleLoader>> = {
   es: () => import('./es'),
+  fr: () => import('./fr'),
   de: () => import('./de'),
   nl: () => import('./nl'),
   pl: () => import('./pl'),
