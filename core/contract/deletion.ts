@@ -8,7 +8,7 @@ const deletionPreview = z.object({
   activeOrders: z.array(z.object({ id: replyId, number: z.string(), status: z.enum(ORDER_STATUSES) })),
   paymentInFlight: z.boolean(),
   erased: z.object({ addresses: z.number(), cards: z.number(), tickets: z.number(), cartLines: z.number() }),
-  kept: z.object({ orders: z.number(), walletEntries: z.number(), years: z.number() }),
+  kept: z.object({ orders: z.number(), walletEntries: z.number(), cardCharges: z.number(), years: z.number() }),
   balance: money,
   /** The cards that the balance goes back to. */
   payouts: z.array(z.object({ brand: z.string(), last4: z.string(), amount: money })),

@@ -1,6 +1,6 @@
 import type { DeletionPreview } from '../../core/contract/deletion';
 import { order as orderReply } from '../../core/contract/orders';
-import { formatCents } from '../../core/rules/money';
+import { formatCents, type Money } from '../../core/rules/money';
 import { secondsAfter } from '../adapters/clock';
 import type { Context } from '../context';
 import type { Db } from '../db/types';
@@ -27,6 +27,7 @@ export interface MoneyFacts extends Pick<DeletionPreview, 'activeOrders' | 'paym
   cards: number;
   orders: number;
   walletEntries: number;
+  cardCharges: number;
 }
 
 /** Newest top-up first, and never more than it paid. Only top-ups bring money in, so they always cover the balance. */
@@ -64,25 +65,26 @@ export async function moneyFacts(db: Db, userId: string, now: Date): Promise<Mon
     cards: cards.filter((card) => card.state === 'saved').length,
     orders: await countOrders(db, userId),
     walletEntries: entries,
+    cardCharges: (await listCharges(db, userId)).length,
     balance: formatCents(balanceCents),
     payouts: [...centsByCard].map(([cardId, cents]) => describePayout(cards, cardId, cents)),
   };
 }
 
 /** Deletion's share of the money. The caller holds the shopper's lock, and has seen that nothing blocks. */
-export async function closeMoney(tx: Db, ctx: Context, userId: string): Promise<(Payout & { reference: string })[]> {
+export async function closeMoney(
+  tx: Db,
+  ctx: Context,
+  userId: string,
+): Promise<{ reference: string; amount: Money }[]> {
   const now = ctx.clock.now();
   const failed = (await listCurrentOrders(tx, userId)).filter((order) => order.status === 'PaymentFailed');
   await closeFailedOrders(tx, failed, now);
 
   const { balanceCents } = await readWallet(tx, userId);
-  const cards = await listEveryCard(tx, userId);
   const payouts = [];
   for (const { topUp, cents } of await planPayouts(tx, userId, balanceCents)) {
-    payouts.push({
-      ...describePayout(cards, topUp.cardId, cents),
-      reference: await owe(tx, 'payout', topUp, cents, now),
-    });
+    payouts.push({ reference: await owe(tx, 'payout', topUp, cents, now), amount: formatCents(cents) });
   }
   if (balanceCents > 0) await appendEntry(tx, { userId, type: 'payout', amountCents: -balanceCents, at: now });
 

@@ -33,14 +33,14 @@ const JOBS_AFTER_DELETION = ['pay-debts', 'forget-cards', sendMail.name];
 
 export async function previewDeletion(ctx: Context, { id, deletionRequestedAt }: Shopper): Promise<DeletionPreview> {
   const { db } = ctx;
-  const { cards, orders, walletEntries, ...money } = await moneyFacts(db, id, ctx.clock.now());
+  const { cards, orders, walletEntries, cardCharges, ...money } = await moneyFacts(db, id, ctx.clock.now());
   const erased = {
     addresses: (await listAddresses(db, id)).length,
     cards,
     tickets: await countTickets(db, id),
     cartLines: (await readCart(db, id)).length,
   };
-  const kept = { orders, walletEntries, years: ctx.deployment.retentionYears };
+  const kept = { orders, walletEntries, cardCharges, years: ctx.deployment.retentionYears };
   return { ...money, erased, kept, requestedAt: deletionRequestedAt?.toISOString() ?? null };
 }
 
@@ -61,12 +61,7 @@ async function erase(tx: Db, ctx: Context, { id, email, language }: Shopper): Pr
   await eraseMailTo(tx, ctx, email);
   await eraseLimits(tx, ctx, [id, email]);
   await anonymiseShopper(tx, id, ctx.clock.now());
-  await queueMail(tx, ctx, {
-    kind: 'deleted',
-    to: email,
-    language,
-    payouts: payouts.map(({ reference, amount }) => ({ reference, amount })),
-  });
+  await queueMail(tx, ctx, { kind: 'deleted', to: email, language, payouts });
 }
 
 async function eraseOrRefuse(tx: Db, ctx: Context, shopper: Shopper): Promise<void> {
@@ -115,6 +110,15 @@ export async function deleteFromPage(ctx: Context, pass: string, mayWait: boolea
   });
   startFollowUp(ctx);
   return outcome;
+}
+
+/** Ends the visit's pass, and withdraws an earlier request to be deleted later. */
+export function keepFromPage(ctx: Context, pass: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    const { id } = await lockPassHolder(tx, ctx, 'deletionPage', pass);
+    await updateShopper(tx, id, { deletionRequestedAt: null });
+    await voidCodes(tx, id);
+  });
 }
 
 /** One shopper's trouble must not hold up the rest. */

@@ -7,6 +7,8 @@ import type { Context } from '../context';
 import type { SignIn } from '../modules/sign-ins/access-tokens';
 import { requireShopper, requireStaff, requireThisComputer } from './access';
 
+const POSITION_OR_SEARCH = /[?&](lat|q)=/;
+
 export type Call<R extends Route> = {
   params: Received<R, 'params'>;
   query: Received<R, 'query'>;
@@ -53,7 +55,9 @@ export function createRouteBinder(app: FastifyInstance, ctx: Context): On {
       bodyLimit: spec.bodyLimit,
       // Before the body is read, so that a stranger cannot make us parse a large one.
       async preParsing(request, reply) {
-        if (spec.access !== 'public' || method !== 'GET') reply.header('cache-control', 'no-store');
+        // A device's cache would keep the URL, and outlast a sign-out or a deletion.
+        const isPersonal = spec.access !== 'public' || method !== 'GET' || POSITION_OR_SEARCH.test(request.url);
+        if (isPersonal) reply.header('cache-control', 'no-store');
         if (spec.access === 'shopper') signIns.set(request, await requireShopper(ctx, request));
         if (spec.access === 'staff') requireStaff(ctx, request);
         if (spec.access === 'demo') requireThisComputer(request);

@@ -8,7 +8,11 @@ import { shopperKey, useShopperScope } from './shopper-scope';
 
 const RECHECK_EVERY_MS = 3000;
 
-/** Read afresh whenever its screen comes into view, and again and again while a payment blocks deletion. */
+export function isBlocked({ activeOrders, paymentInFlight }: DeletionPreview): boolean {
+  return activeOrders.length > 0 || paymentInFlight;
+}
+
+/** Read afresh whenever its screen comes into view, and again and again while something blocks deletion. */
 export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
   const { queryKey, enabled } = useShopperScope('deletion');
   const focused = useIsFocused();
@@ -17,7 +21,7 @@ export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
     enabled: enabled && focused,
     queryFn: () => callSignedIn('GET /account/deletion'),
     staleTime: 0,
-    refetchInterval: ({ state }) => (state.data?.paymentInFlight ? RECHECK_EVERY_MS : false),
+    refetchInterval: ({ state }) => (state.data && isBlocked(state.data) ? RECHECK_EVERY_MS : false),
   });
 }
 
@@ -29,7 +33,7 @@ export function useWithdrawDeletion(): UseMutationResult<void, Error, void> {
   return useMutation({
     async mutationFn() {
       await callSignedIn('DELETE /account/deletion');
-      await Promise.all([refreshProfile(), refreshDeletionPreview()]);
+      await refreshProfile();
     },
   });
 }

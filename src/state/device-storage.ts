@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { eraseExport } from '@/platform/export-file';
+import { erasePictures } from '@/platform/picture-cache';
 import { eraseSecret } from '@/platform/secure-store';
 
 /** Language and theme belong to the device. The flag is how a sign-out made offline is remembered. */
@@ -25,5 +26,6 @@ export async function wipeDevice(): Promise<void> {
     AsyncStorage.multiRemove(keys.filter((key) => !KEPT_KEYS.includes(key))),
     eraseSecrets(),
     eraseExport(),
+    erasePictures(),
   ]);
 }

@@ -30,10 +30,19 @@ interface Session extends StoredSession {
   status: 'restoring' | 'guest' | 'locked' | 'signedIn';
   /** Why the last sign-in ended, until Welcome is left. */
   endedBy: SignOutReason | null;
+  /** A deletion is on its way. The order stream may hear of it first, or the app be killed before the reply. */
+  isDeleting: boolean;
 }
 
 const STORAGE_KEY = 'session';
-const NOBODY = { profile: null, biometricSecretId: null, needsPassword: false, mayBeDeleted: false, endedBy: null };
+const NOBODY = {
+  profile: null,
+  biometricSecretId: null,
+  needsPassword: false,
+  mayBeDeleted: false,
+  endedBy: null,
+  isDeleting: false,
+};
 
 export const useSession = create<Session>(() => ({ status: 'restoring', ...NOBODY }));
 
@@ -42,15 +51,20 @@ export function useProfile(): Profile | null {
   return useSession((session) => (session.status === 'signedIn' ? session.profile : null));
 }
 
+function awaitsDeletion({ isDeleting, mayBeDeleted }: Session): boolean {
+  return isDeleting || mayBeDeleted;
+}
+
 export async function amendSession(changes: Partial<Session>): Promise<void> {
   useSession.setState(changes);
-  const { profile, biometricSecretId, needsPassword, mayBeDeleted } = useSession.getState();
-  const stored: StoredSession = { profile, biometricSecretId, needsPassword, mayBeDeleted };
+  const session = useSession.getState();
+  const { profile, biometricSecretId, needsPassword } = session;
+  const stored: StoredSession = { profile, biometricSecretId, needsPassword, mayBeDeleted: awaitsDeletion(session) };
   if (profile) await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ version: 1, ...stored }));
 }
 
 function onRefused(): void {
-  void endSession(useSession.getState().mayBeDeleted ? 'deleted' : 'refused');
+  void endSession(awaitsDeletion(useSession.getState()) ? 'deleted' : 'refused');
 }
 
 /** Reads only the device, so that a start without a network is still signed in. */

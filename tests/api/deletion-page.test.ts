@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { isDeleteWord } from '../../core/rules/delete-word';
 import { accountSteps, otherThan, outcome, pageVisitor } from '../support/accounts';
 import { dumpDatabase } from '../support/dump';
 import { useServer } from '../support/server';
@@ -24,6 +25,14 @@ test('the language comes from ?lang, then from the browser', async () => {
   expect(await htmlTag('?lang=ar', 'de')).toBe('lang="ar" dir="rtl"');
   expect(await htmlTag('?lang=%22%3E', 'sv, fr;q=0.5, de-AT;q=0.8')).toBe('lang="de" dir="ltr"');
   expect(await htmlTag('', 'sv')).toBe('lang="en" dir="ltr"');
+});
+
+test('the word is taken in any case, translated or not', () => {
+  const typedFor = { SİL: ['sil', 'SIL', 'sıl', 'Delete'], LÖSCHEN: [' löschen '], حذف: ['\u200fحَذف'] };
+  for (const [word, texts] of Object.entries(typedFor)) {
+    expect(texts.filter((typed) => !isDeleteWord(typed, word))).toEqual([]);
+    expect(['', 'DELET', word.slice(1)].filter((typed) => isDeleteWord(typed, word))).toEqual([]);
+  }
 });
 
 test('an unknown address sees the same pages as a registered one', async () => {
@@ -86,6 +95,19 @@ test('with an active order it bars new ones, and deletes by itself once that ord
   await server.advanceClock(15);
   expect((await profile(shopper)).status).toBe(401);
   expect((await server.mailTo(shopper.email))[0].text).toContain('€16.00 from your wallet');
+});
+
+test('"Keep my account" on a later visit withdraws the request, and ends that visit', async () => {
+  const [{ shopper }, visitor] = [await shopperWithOrder(), pageVisitor(server)];
+  await visitor.reachSummary(shopper);
+  await visitor.submit({ intent: 'deleteLater', word: 'DELETE' });
+  await server.advanceClock(60);
+  expect((await visitor.reachSummary(shopper)).text).toContain('Your account will be deleted');
+  expect((await visitor.submit({ intent: 'keep' })).status).toBe(200);
+  expect(await ok(shopper.call('GET /account/export'))).toMatchObject({
+    profile: { deletionRequestedAt: null },
+    confirmedCodes: [],
+  });
 });
 
 test('a request to be deleted later can be withdrawn in the app', async () => {

@@ -118,7 +118,7 @@ describe('money after deletion', () => {
       balance: '11.00',
       payouts: [{ amount: '5.00' }, { last4: '4242', amount: '6.00' }],
       erased: { addresses: 1, cards: 1, tickets: 0, cartLines: 0 },
-      kept: { orders: 1, walletEntries: 3, years: 10 },
+      kept: { orders: 1, walletEntries: 3, cardCharges: 2, years: 10 },
     });
     await ok(deleteAccount(shopper));
     expect(await payoutsTo(shopper)).toMatchObject([{ paidCents: 500 }, { paidCents: 600 }]);

@@ -132,6 +132,12 @@ test('secrets are never stored in clear', () => {
   for (const secret of secrets) expect(tablesHolding(before, secret), secret).toEqual([]);
 });
 
+test("a device's cache is told not to keep a position or a search", async () => {
+  for (const url of ['/api/stores?lat=52.4&lng=4.9', '/api/geo/search?q=1012']) {
+    expect((await server.app.inject(url)).headers['cache-control']).toBe('no-store');
+  }
+});
+
 test('after deletion no table and no log holds a marker', () => {
   const everything = { ...after, logs: server.logLines };
   expect(server.logLines.length).toBeGreaterThan(20);

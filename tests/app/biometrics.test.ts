@@ -82,11 +82,13 @@ test('the data is shared and the account deleted by biometrics, and the phone ke
   await app.waitFor(() => expect(device.biometrics.prompts).toBe(1));
   await ok(shopper.call('GET /profile'));
 
+  const clearPictures = jest.spyOn(require('expo-image').Image, 'clearDiskCache');
   device.biometrics.succeeds = true;
   await app.tap('deletion-submit');
   expect(await app.see('welcome-notice')).toHaveTextContent(/Your account has been deleted/);
   expect((await shopper.call('GET /profile')).status).toBe(401);
   await app.waitFor(() => expect(device.secureStore.size + device.files.size).toBe(0));
+  expect(clearPictures).toHaveBeenCalled();
   expect(storedOnDevice()).not.toMatch(new RegExp(`${shopper.id}|${shopper.email}`));
 });
 

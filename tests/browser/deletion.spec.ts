@@ -26,8 +26,10 @@ test('acceptance 12: delete account', async ({ page, context, shop, signIn }) =>
   await expectAccessibleInLightAndDark(page);
   await page.getByTestId('deletion-order').click();
   await expect(page).toHaveURL(`/order/${order.id}`);
-  await ok(shopper.call(`POST /orders/${order.id}/cancel`));
+  const stillBlocked = page.waitForResponse('**/api/account/deletion');
   await page.getByRole('button', { name: 'Back' }).click();
+  await stillBlocked;
+  await ok(shopper.call(`POST /orders/${order.id}/cancel`));
 
   await expect(page.getByTestId('deletion-submit')).toBeDisabled();
   await expect(page.getByTestId('deletion-erased')).toContainText('1 address · 1 card');
@@ -73,6 +75,20 @@ test('a deletion whose reply is lost still ends on Welcome, even after a restart
   await page.unroute('**/api/**');
   await expect(page.getByTestId('welcome-notice')).toContainText('Your account has been deleted.');
   expect(await storedInPage(page)).not.toContain(shopper.email);
+});
+
+test('a deletion is confirmed on Welcome when the order stream hears of it before any reply', async ({
+  page,
+  shop,
+  signIn,
+}) => {
+  const shopper = await shop.signUp();
+  await signIn(shopper);
+  await page.goto('/account-deletion');
+  const code = await askForCode(page, shop, shopper);
+  await page.route('**/api/account', (route) => route.fetch());
+  await page.getByTestId('code-input').fill(code);
+  await expect(page.getByTestId('welcome-notice')).toContainText('Your account has been deleted.');
 });
 
 test('a request made on the web page shows in Account, and can be withdrawn', async ({ page, shop, signIn }) => {

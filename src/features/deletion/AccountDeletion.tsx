@@ -13,7 +13,7 @@ import { SkeletonGroup } from '@/components/SkeletonGroup';
 import { Text } from '@/components/Text';
 import { useLanguage } from '@/hooks/use-language';
 import { useServerConfig } from '@/queries/config';
-import { useDeletionPreview } from '@/queries/deletion';
+import { isBlocked, useDeletionPreview } from '@/queries/deletion';
 import { useCodeAttempts } from '@/state/code-attempts';
 import { useSession } from '@/state/session';
 import { spacing } from '@/theme';
@@ -45,7 +45,7 @@ function DeletionSteps({ preview }: { preview: DeletionPreview }): ReactElement 
   const { t } = useTranslation();
   const attempt = useCodeAttempts((attempts) => attempts.deletion);
   const [codeSent, setCodeSent] = useState(false);
-  const blocked = preview.activeOrders.length > 0 || preview.paymentInFlight;
+  const blocked = isBlocked(preview);
 
   if (codeSent && attempt && !blocked) {
     return (
@@ -67,7 +67,7 @@ function DeletionSteps({ preview }: { preview: DeletionPreview }): ReactElement 
     <>
       <PendingDeletion />
       <DeletionBlockers preview={preview} />
-      <Text tone="muted">{t('deletion.lead')}</Text>
+      {!blocked && <Text tone="muted">{t('deletion.lead')}</Text>}
       <DeletionFacts preview={preview} />
       <DownloadButton />
       {!blocked && <ConfirmDeletion onCodeSent={() => setCodeSent(true)} />}

@@ -24,7 +24,7 @@ export function DeletionFacts({
   const keptCounts = KEPT.filter((kind) => kept[kind] > 0).map((kind) =>
     t(`deletion.kept.${kind}`, { count: kept[kind] }),
   );
-  const keepsRecords = keptCounts.length > 0;
+  const keepsRecords = keptCounts.length > 0 || kept.cardCharges > 0;
   const hasBalance = toCents(balance) > 0;
   const owedCents = payouts.reduce((left, { amount }) => left - toCents(amount), toCents(balance));
   const payoutLines = [

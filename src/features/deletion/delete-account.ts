@@ -8,15 +8,15 @@ import { forgetRefusedProof, proveByBiometrics } from '@/state/device-proof';
 import { amendSession, endSession, useSession } from '@/state/session';
 
 export async function deleteAccount(proof: RequestOf<'DELETE /account'>['body']): Promise<void> {
+  await amendSession({ isDeleting: true });
   try {
     await callSignedIn('DELETE /account', { body: proof });
   } catch (error) {
+    // Unanswered, it may have gone through. The server's next answer tells, now or once it can be reached.
+    const mayBeDeleted = error instanceof Unanswered && useSession.getState().isDeleting;
+    await amendSession({ isDeleting: false, ...(mayBeDeleted && { mayBeDeleted }) });
+    if (mayBeDeleted) await refreshProfile();
     if (isRefusal(error, 'active_orders', 'payment_in_flight')) await refreshDeletionPreview();
-    if (error instanceof Unanswered) {
-      // It may have gone through. The server's next answer tells, now or once it can be reached.
-      await amendSession({ mayBeDeleted: true });
-      await refreshProfile();
-    }
     throw error;
   }
   await endSession('deleted');

@@ -1,7 +1,7 @@
 import { isDeleteWord } from '../../../../core/rules/delete-word';
 import { type FieldRule, readCode, readEmail } from '../../../../core/rules/fields';
 import type { Context } from '../../../context';
-import { deleteFromPage } from '../../../flows/delete-account';
+import { deleteFromPage, keepFromPage } from '../../../flows/delete-account';
 import { resendCode, sendCode } from '../../../flows/one-time-codes';
 import { tradeCodeForPass } from '../../../flows/passes';
 import { invalid, Refusal } from '../../../refusal';
@@ -43,6 +43,10 @@ export async function follow(
         await tradeCodeForPass(ctx, { purpose, attemptId: key, code: read(form, 'code', readCode), ip }),
       ];
     }
+  }
+  if (step === 'summary' && intent === 'keep') {
+    await keepFromPage(ctx, key);
+    return ['email'];
   }
   if (step === 'summary' && (intent === 'deleteNow' || intent === 'deleteLater')) {
     if (!isDeleteWord(form.word ?? '', t('pages:deletion.word'))) throw invalid({ word: 'invalid' });

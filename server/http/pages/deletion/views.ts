@@ -86,7 +86,7 @@ export function codeStep(view: View, wasResent: boolean): Html {
 export function summaryStep(
   view: View,
   email: string,
-  { activeOrders, erased, kept, balance, payouts }: DeletionPreview,
+  { activeOrders, erased, kept, balance, payouts, requestedAt }: DeletionPreview,
 ): Html {
   const { say, money } = view;
   const counts = (group: Record<string, number>): [string, number][] =>
@@ -99,7 +99,7 @@ export function summaryStep(
     html`autocomplete="off" autocapitalize="characters"`,
   );
   const intent = activeOrders.length > 0 ? 'deleteLater' : 'deleteNow';
-  return html`${notice(view)}
+  return html`${notice(view)} ${requestedAt && html`<p class="notice" role="status">${say('scheduledTitle')}</p>`}
     <p>${say('summaryLead', { email })}</p>
     ${
       activeOrders.length > 0 &&
@@ -115,7 +115,7 @@ export function summaryStep(
       ${fact(view, 'kept', counts({ orders: kept.orders, walletEntries: kept.walletEntries }))}
       ${fact(view, 'wallet', [[say('balance'), money(balance)], ...toCards])}
     </div>
-    ${form(view, intent, say(intent), 'danger', word)} ${form(view, 'restart', say('keep'), 'quiet')}`;
+    ${form(view, intent, say(intent), 'danger', word)} ${form(view, 'keep', say('keep'), 'quiet')}`;
 }
 
 export function doneStep(view: View, outcome: 'deleted' | 'scheduled'): Html {
