@@ -77,7 +77,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.pill,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   small: { minHeight: sizes.touch },
   medium: { minHeight: sizes.control },
   large: { minHeight: 52 },

@@ -99,6 +99,13 @@ test("a store's scanned request is confirmed by biometrics, and a pay-code by th
   await app.type('pin-new', '481516');
   await app.tap('qr-another');
   await app.tap('qr-show');
+  await app.type('pin-input', '000000');
+  expect(await app.see('pin-input-error')).toHaveTextContent('Wrong PIN. 4 tries left.');
+  await app.tap('pin-forgot');
+  await app.see('proof-password');
+  await app.tap('sheet-close');
+  expect(app.screen.queryByTestId('pay-code')).toBeNull();
+  await app.tap('qr-show');
   await app.type('pin-input', '481516');
   const { value } = (await app.see('pay-code')).findByProps({ size: 200 }).props;
   await ok(shop.staff('POST /staff/pay-codes/redeem', { body: { code: value } }));
