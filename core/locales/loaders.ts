@@ -7,6 +7,7 @@ export const LOCALE_LOADERS: Partial<Record<Language, LocaleLoader>> = {
   es: () => import('./es'),
   fr: () => import('./fr'),
   de: () => import('./de'),
+  it: () => import('./it'),
   nl: () => import('./nl'),
   pl: () => import('./pl'),
   tr: () => import('./tr'),
