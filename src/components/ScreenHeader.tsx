@@ -23,7 +23,7 @@ export function ScreenHeader({
   if (header === 'none') return null;
   const isRoot = header === 'root';
   return (
-    <View style={[styles.header, header === 'floating' && styles.floating]}>
+    <View style={[styles.header, isRoot && styles.root, header === 'floating' && styles.floating]}>
       {!isRoot && <BackButton onPress={onBack} />}
       {(isRoot || header === 'titled') && (
         <View style={styles.words}>
@@ -52,6 +52,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
+  // Keeps the title at one height on every tab, with or without a subtitle.
+  root: { minHeight: 0, paddingVertical: spacing.md },
   floating: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'box-none' },
   words: { flex: 1 },
 });

@@ -7,10 +7,17 @@ import { Text } from './Text';
 /** The small capitals over a card's content. */
 export function SectionHeading({ title }: { title: string }): ReactElement {
   const language = useLanguage();
-  // Spacing would break the joins of Arabic and Devanagari letters.
-  const spaced = !useHasSystemFont();
+  // Scripts without capitals need a larger size instead, and spacing would break the joins of their letters.
+  const capitals = !useHasSystemFont();
   return (
-    <Text heading={2} variant="caption" weight="heavy" tone="muted" aria-label={title} style={spaced && styles.spaced}>
+    <Text
+      heading={2}
+      variant={capitals ? 'caption' : 'secondary'}
+      weight="heavy"
+      tone="muted"
+      aria-label={title}
+      style={capitals && styles.spaced}
+    >
       {title.toLocaleUpperCase(language)}
     </Text>
   );

@@ -26,6 +26,10 @@ export interface Format {
 const INTL_LOCALES: Partial<Record<Language, string>> = { en: 'en-GB', ar: 'ar-u-nu-latn' };
 const DAYJS_LOCALES: Partial<Record<Language, string>> = { en: 'en-gb', zh: 'zh-cn' };
 
+// Dayjs would put an English AM or PM before a Hindi time.
+const HINDI_CLOCK = { time: 'HH:mm', dateTime: 'll, HH:mm' };
+const USUAL_CLOCK = { time: 'LT', dateTime: 'lll' };
+
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
 /** Building a formatter costs far more than using one, and a grid shows dozens of prices. */
@@ -43,6 +47,7 @@ export function createFormat(
 ): Format {
   const locale = INTL_LOCALES[language] ?? language;
   const local = (moment: Moment): dayjs.Dayjs => dayjs(moment).locale(DAYJS_LOCALES[language] ?? language);
+  const clock = language === 'hi' ? HINDI_CLOCK : USUAL_CLOCK;
   const number = (value: number, maximumFractionDigits = 2): string =>
     formatNumber(locale, value, { maximumFractionDigits });
   // Until the server has named its currency, an amount shows no sign rather than a guessed one.
@@ -55,8 +60,8 @@ export function createFormat(
     distance: (km) => withKilometres(number(km, km < 100 ? 1 : 0)),
     date: (moment) => local(moment).format('ll'),
     dayMonth: (moment) => local(moment).toDate().toLocaleDateString(locale, { day: 'numeric', month: 'short' }),
-    time: (moment) => local(moment).format('LT'),
-    dateTime: (moment) => local(moment).format('lll'),
+    time: (moment) => local(moment).format(clock.time),
+    dateTime: (moment) => local(moment).format(clock.dateTime),
     // A phone's clock may trail the server's, and nothing is "in a few seconds" old.
     age: (moment) => local(Math.min(dayjs(moment).valueOf(), Date.now())).fromNow(),
   };

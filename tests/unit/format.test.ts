@@ -22,6 +22,12 @@ test('English dates are British', () => {
   expect(formatFor('en').dateTime(evening)).toBe('14 Mar 2027 21:05');
 });
 
+test.each(LANGUAGES)('a time in %s has no English AM or PM', async (language) => {
+  await DATE_LOCALE_LOADERS[language]?.();
+  const { time, dateTime } = formatFor(language);
+  expect(`${time(evening)} ${dateTime(evening)}`).not.toMatch(/[AP]M/);
+});
+
 test('a moment just ahead of the device clock is not in the future', () => {
   expect(formatFor('en').age(Date.now() + 120_000)).toBe('a few seconds ago');
 });
