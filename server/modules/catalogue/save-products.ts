@@ -95,7 +95,7 @@ export async function saveProducts(
   items: StaffProductInput[],
   historyOf: HistoryOf,
 ): Promise<StaffProduct[]> {
-  await analyseIfGrown(db, products.id);
+  await analyseIfGrown(db, products.id, products.storeId, products.categoryId, products.position, products.active);
   // The id follows from the store and the SKU, so a batch is found by primary key however large the store is.
   const sent = items.map((item) => ({ id: nameBasedUuid(item.sku, storeId), item }));
   const ids = sent.map(({ id }) => id);
