@@ -8,6 +8,7 @@ export const LOCALE_LOADERS: Partial<Record<Language, LocaleLoader>> = {
   fr: () => import('./fr'),
   de: () => import('./de'),
   it: () => import('./it'),
+  pt: () => import('./pt'),
   nl: () => import('./nl'),
   pl: () => import('./pl'),
   tr: () => import('./tr'),
