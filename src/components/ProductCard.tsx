@@ -12,6 +12,7 @@ import { usePackText } from '@/hooks/use-pack-text';
 import { makeStyles } from '@/hooks/use-theme';
 import { useQtyInCart } from '@/state/cart';
 import { radius, sizes, spacing } from '@/theme';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Picture } from './Picture';
 import { Tag } from './Tag';
@@ -54,7 +55,14 @@ export function ProductCard({ product, namesStore }: { product: Product; namesSt
           <Picture uri={onServer(product.thumbnailUrl)} style={[styles.picture, !forSale && styles.faded]} />
           <View style={styles.tags}>
             <Tag label={availability.text} tone={availability.tagTone} />
-            {inCart > 0 && <Tag label={t('product.inCart', { count: inCart })} style={styles.inCart} />}
+            {inCart > 0 && (
+              <View role="img" aria-label={t('product.inCart', { count: inCart })} style={styles.inCart}>
+                <Icon name="cart" size={16} tone="accent" />
+                <Text variant="caption" weight="heavy">
+                  {format.number(inCart)}
+                </Text>
+              </View>
+            )}
           </View>
         </View>
       </Touchable>
@@ -80,7 +88,16 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
   picture: { flex: 1, paddingTop: spacing.xxl, paddingBottom: spacing.md, paddingHorizontal: spacing.md },
   faded: { opacity: 0.45 },
   tags: { position: 'absolute', inset: spacing.sm + 2, justifyContent: 'space-between' },
-  inCart: { backgroundColor: colors.card },
+  inCart: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.xs,
+    paddingVertical: 3,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.tag,
+    backgroundColor: colors.card,
+  },
   words: { flexGrow: 1, gap: 2, padding: spacing.md, paddingBottom: spacing.sm },
   pack: { marginTop: 'auto' },
   priceLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },

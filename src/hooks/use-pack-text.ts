@@ -2,6 +2,7 @@ import type { Product } from '@core/contract/catalogue';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '@/utils/join-facts';
 import { useFormat } from './use-format';
+import { useDirection } from './use-language';
 
 type Pack = Pick<Product, 'unit' | 'unitPrice'>;
 
@@ -10,5 +11,7 @@ export function usePackText({ unit, unitPrice: price }: Pack): { unitPrice: stri
   const { t } = useTranslation();
   const format = useFormat();
   const unitPrice = price ? t(`product.unitPrice.${price.per}`, { price: format.money(price.amount) }) : '';
-  return { unitPrice, line: joinFacts(unit, unitPrice) };
+  // Set apart, a Latin "400 g" neither turns an Arabic line round nor becomes "g 400".
+  const pack = useDirection() === 'rtl' && unit ? `\u200f\u2068${unit}\u2069` : unit;
+  return { unitPrice, line: joinFacts(pack, unitPrice) };
 }

@@ -2,6 +2,7 @@ import type { Product, ProductDetail } from '@core/contract/catalogue';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { callPublic } from '@/api/client';
+import { nearestCopiesFirst } from '@/utils/nearest-copies-first';
 import { queryClient } from './client';
 import { allItems, BY_CURSOR } from './paging';
 import { PRODUCT_LISTS, updateCards } from './product-cache';
@@ -21,12 +22,17 @@ export function useStoreProducts(id: string, categoryId: string | undefined): Us
 }
 
 /** Each text has its own cache entry, so a slow reply to an old one cannot replace a newer one. */
-export function useProductSearch(q: string, storeId: string | undefined): UseInfiniteQueryResult<Product[]> {
+export function useProductSearch(
+  q: string,
+  storeId: string | undefined,
+  nearestStoreIds: string[],
+): UseInfiniteQueryResult<Product[]> {
   return useInfiniteQuery({
     ...BY_CURSOR,
     queryKey: [...PRODUCT_LISTS, 'search', q, storeId ?? null],
     queryFn: ({ pageParam: cursor }) => callPublic('GET /products', { query: { q, storeId, cursor } }),
-    select: allItems,
+    // Page by page, so that cards on screen stay put when more arrive.
+    select: ({ pages }) => pages.flatMap(({ items }) => nearestCopiesFirst(items, nearestStoreIds)),
     placeholderData: keepPreviousData,
     meta: READABLE_OFFLINE,
   });

@@ -48,7 +48,12 @@ export function ProductSearch(): ReactElement {
         ))}
       </ChipRow>
       {text.length >= SEARCH_MIN_LENGTH ? (
-        <SearchResults text={text} storeId={storeId} onSearchEverywhere={() => setStoreId(undefined)} />
+        <SearchResults
+          text={text}
+          storeId={storeId}
+          nearestStoreIds={stores.map(({ id }) => id)}
+          onSearchEverywhere={() => setStoreId(undefined)}
+        />
       ) : (
         <ScrollView tabIndex={0} contentContainerStyle={styles.start}>
           <EmptyState

@@ -8,12 +8,18 @@ import { useProductSearch } from '@/queries/products';
 interface SearchResultsProps {
   text: string;
   storeId: string | undefined;
+  nearestStoreIds: string[];
   onSearchEverywhere: () => void;
 }
 
-export function SearchResults({ text, storeId, onSearchEverywhere }: SearchResultsProps): ReactElement {
+export function SearchResults({
+  text,
+  storeId,
+  nearestStoreIds,
+  onSearchEverywhere,
+}: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
-  const results = useProductSearch(text, storeId);
+  const results = useProductSearch(text, storeId, nearestStoreIds);
   useAnnouncement(results.data?.length === 0 ? t('shop.search.none.title') : undefined);
 
   return (
