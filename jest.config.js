@@ -2,8 +2,12 @@
 function project(platform) {
   const preset = { ...require(`jest-expo/${platform}/jest-preset`) };
   delete preset.watchPlugins;
+  const SOURCES = '\\.[jt]sx?$';
+  const [babel, options] = preset.transform[SOURCES];
   return {
     ...preset,
+    // Metro handles the import() that loads a language. Jest does not.
+    transform: { ...preset.transform, [SOURCES]: [babel, { ...options, plugins: ['dynamic-import-node'] }] },
     roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/core', '<rootDir>/tests/app'],
     testMatch: ['<rootDir>/tests/app/**/*.test.ts?(x)'],
     testEnvironment: '<rootDir>/tests/app/support/environment.js',

@@ -1,4 +1,4 @@
-import { launchApp } from './support';
+import { device, launchApp } from './support';
 
 test('an unknown link offers a way back, on every launch', async () => {
   for (let launches = 0; launches < 2; launches++) {
@@ -6,4 +6,17 @@ test('an unknown link offers a way back, on every launch', async () => {
     expect((await screen.findAllByRole('button'))[0]).toBeOnTheScreen();
     expect(pathname()).toBe('/no/such/screen');
   }
+});
+
+test('Polish counts take their own forms on an engine without plural rules', async () => {
+  device.locale = 'pl-PL';
+  const { screen } = await launchApp('/shop');
+  await screen.findByTestId('shop-screen');
+  const { i18n } = require('@/i18n');
+  expect([1, 2, 5, 22].map((count) => i18n.t('common.tabs.cartWithItems', { count }))).toEqual([
+    'Koszyk, 1 produkt',
+    'Koszyk, 2 produkty',
+    'Koszyk, 5 produktów',
+    'Koszyk, 22 produkty',
+  ]);
 });
