@@ -3,12 +3,7 @@ import { askForPayment, redeem } from '../support/money';
 import { ok } from '../support/shop';
 import { expect, expectAccessible, test } from './support';
 import { expectAccessibleInLightAndDark } from './support/accounts';
-import { cancelOrder, onScreen, openCheckout, scanScreen, typeCard } from './support/paying';
-
-async function givePassword(page, password) {
-  await page.getByTestId('proof-password').fill(password);
-  await page.getByTestId('proof-submit').click();
-}
+import { cancelOrder, givePassword, onScreen, openCheckout, scanScreen, typeCard } from './support/paying';
 
 test('cards are added, made the default and removed; top-ups are bounded, and can be pending', async ({
   page,

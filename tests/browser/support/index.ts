@@ -52,14 +52,19 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
     }),
 });
 
-/** Fails on any breach of WCAG 2.2 AA that axe can find on the screen as it stands. */
-export async function expectAccessible(page: Page) {
+/** Each breach of WCAG 2.2 AA that axe can find on the screen as it stands. */
+export async function accessibilityFaults(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, so axe need not open a second page to join their results.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
-  expect(
-    violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 200)}`),
-    ),
-  ).toEqual([]);
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 200)}`),
+  );
+}
+
+export async function expectAccessible(page: Page) {
+  expect(await accessibilityFaults(page)).toEqual([]);
 }

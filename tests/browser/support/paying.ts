@@ -34,3 +34,8 @@ export async function scanScreen(page: Page) {
   const [code] = await readBarcodes(await page.screenshot(), { formats: ['QRCode'], tryInvert: false });
   return code?.text;
 }
+
+export async function givePassword(page, password) {
+  await page.getByTestId('proof-password').fill(password);
+  await page.getByTestId('proof-submit').click();
+}

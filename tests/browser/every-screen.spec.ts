@@ -1,0 +1,117 @@
+// SCREENSHOTS=folder also saves a picture of each view. LANGUAGES=hi,zh and VIEWS=phone,narrow choose others.
+import { readdirSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import words from '../../core/locales/en';
+import { accessibilityFaults, expect, test } from './support';
+import { findLayoutFaults } from './support/layout-faults';
+import { accountStops, DEMO_HOME, guestStops, regularShopper, shoppingStops, type Stop } from './support/tour';
+import { NO_INSETS, reportFontScale, viewer, type View } from './support/views';
+
+const { SCREENSHOTS, LANGUAGES = 'en,de,ar', VIEWS } = process.env;
+/** These redirect in a browser. The phone tests open them. */
+const PHONE_ONLY = ['pin', 'biometric-unlock'];
+const RAW_KEY = new RegExp(`(?<![\\w@.])(${Object.keys(words).join('|')})\\.[a-z]\\w+|{{\\w+`, 'g');
+
+const narrow = { width: 320, height: 640 };
+const tablet = { width: 1024, height: 768 };
+const phone = { width: 390, height: 844 };
+const ALL_VIEWS: Record<string, View> = {
+  narrow,
+  tablet,
+  phone,
+  'narrow-dark': { ...narrow, scheme: 'dark' },
+  'tablet-dark': { ...tablet, scheme: 'dark' },
+  'phone-dark': { ...phone, scheme: 'dark' },
+  notch: { ...phone, insets: { ...NO_INSETS, top: 59, bottom: 34 } },
+  'notch-sideways': { width: 740, height: 360, insets: { top: 0, right: 59, bottom: 21, left: 59 } },
+  keyboard: { width: 360, height: 340 },
+  'large-text': { ...phone, fontScale: 2 },
+};
+/** Axe takes most of the time, and reads the same page in the other views. */
+const WITH_AXE = ['tablet', 'narrow', 'narrow-dark', 'tablet-dark'];
+const IN_ENGLISH = [...WITH_AXE, 'notch', 'notch-sideways', 'keyboard', 'large-text'];
+
+async function inspect(page: Page, view: View, withAxe: boolean) {
+  const text = await page.locator('#root').evaluate((root: HTMLElement) => {
+    const labels = [...root.querySelectorAll('[aria-label]')].map((element) => element.ariaLabel);
+    return [document.title, root.innerText, ...labels].join('\n');
+  });
+  return [
+    ...(text.match(RAW_KEY) ?? []).map((key) => `raw key: ${key}`),
+    ...(await page.evaluate(findLayoutFaults, { insets: view.insets ?? NO_INSETS, wholeWords: !view.fontScale })),
+    ...(withAxe ? await accessibilityFaults(page) : []),
+  ];
+}
+
+test.use({ contextOptions: { reducedMotion: 'reduce' }, geolocation: DEMO_HOME });
+
+for (const language of LANGUAGES.split(',')) {
+  test(`every screen fits, reads and is accessible in ${language}`, async ({ page, context, shop, signIn }) => {
+    test.setTimeout(600_000);
+    const scene = await regularShopper(shop, language);
+    const { settle, show } = await viewer(page);
+    const views = VIEWS?.split(',') ?? (language === 'en' ? IN_ENGLISH : ['tablet', 'narrow']);
+    if (views.includes('large-text')) await reportFontScale(page);
+    const visited = new Set(['index', ...PHONE_ONLY]);
+    const faults: string[] = [];
+
+    async function visit({ name, route, path, act }: Stop) {
+      if (path) await page.goto(path);
+      await act?.(page);
+      await page.getByRole('main').first().waitFor();
+      await settle();
+      if (route !== '+not-found') await expect(page).toHaveURL(new RegExp(`/${route.replace('[id]', '.+')}(\\?|$)`));
+      await expect(page.locator('html')).toHaveAttribute('lang', new RegExp(`^${language}`));
+      for (const viewName of views) {
+        const view = ALL_VIEWS[viewName];
+        await show(view);
+        if (SCREENSHOTS) await page.screenshot({ path: `${SCREENSHOTS}/${language}/${viewName}/${name}.png` });
+        const found = await inspect(page, view, WITH_AXE.includes(viewName));
+        faults.push(...found.map((fault) => `${name}, ${viewName}: ${fault}`));
+      }
+      visited.add(route);
+    }
+
+    await page.goto('/api/health');
+    const preferences = JSON.stringify({ version: 1, state: { language } });
+    await page.evaluate((value) => localStorage.setItem('preferences', value), preferences);
+    for (const stop of guestStops(shop, scene.shopper.email, language)) await visit(stop);
+    await context.grantPermissions(['geolocation']);
+    await signIn(scene.shopper);
+    for (const stop of [...shoppingStops(scene), ...accountStops(scene)]) await visit(stop);
+
+    const routes = readdirSync('app', { recursive: true, encoding: 'utf8' })
+      .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+      .map((file) => file.replaceAll('\\', '/').replace(/\(.+?\)\/|\.tsx$/g, ''));
+    expect(faults).toEqual([]);
+    expect([...visited].sort()).toEqual(routes.sort());
+  });
+}
+
+test('a dark launch is dark before the app has loaded', async ({ page }) => {
+  await page.route('**/_expo/**', (route) => route.abort());
+  const background = async () => {
+    await page.goto('/');
+    return page.evaluate(() => getComputedStyle(document.documentElement).backgroundColor);
+  };
+  expect(await background()).toBe('rgb(246, 208, 159)');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  expect(await background()).toBe('rgb(31, 21, 18)');
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.evaluate(() => localStorage.setItem('preferences', '{"version":1,"state":{"theme":"dark"}}'));
+  expect(await background()).toBe('rgb(31, 21, 18)');
+});
+
+test('the layout check notices cropped, broken and covered words', async ({ page }) => {
+  await page.setContent(`<div id="root">
+    <p>Under the notch</p>
+    <div style="overflow: hidden; width: 40px; margin-top: 99px"><p style="width: 200px">Cut off</p></div>
+    <p style="width: 40px; overflow-wrap: break-word">Bestellungen</p>
+    <p>Fine</p>
+  </div>`);
+  expect(await page.evaluate(findLayoutFaults, { insets: ALL_VIEWS.notch.insets!, wholeWords: true })).toEqual([
+    'outside the safe area (overflowY): Under the notch',
+    'cropped (overflowX): Cut off',
+    'broken over two lines: Bestellungen',
+  ]);
+});
