@@ -1,6 +1,6 @@
 import type { DeletionPreview } from '../../core/contract/deletion';
 import { order as orderReply } from '../../core/contract/orders';
-import { formatCents, type Money } from '../../core/rules/money';
+import { formatCents } from '../../core/rules/money';
 import { secondsAfter } from '../adapters/clock';
 import type { Context } from '../context';
 import type { Db } from '../db/types';
@@ -71,20 +71,15 @@ export async function moneyFacts(db: Db, userId: string, now: Date): Promise<Mon
   };
 }
 
-/** Deletion's share of the money. The caller holds the shopper's lock, and has seen that nothing blocks. */
-export async function closeMoney(
-  tx: Db,
-  ctx: Context,
-  userId: string,
-): Promise<{ reference: string; amount: Money }[]> {
+/** Deletion's share of the money. Gives all that is now owed. The caller holds the shopper's lock, and has seen that nothing blocks. */
+export async function closeMoney(tx: Db, ctx: Context, userId: string): Promise<ReturnType<typeof describeDebt>[]> {
   const now = ctx.clock.now();
   const failed = (await listCurrentOrders(tx, userId)).filter((order) => order.status === 'PaymentFailed');
   await closeFailedOrders(tx, failed, now);
 
   const { balanceCents } = await readWallet(tx, userId);
-  const payouts = [];
   for (const { topUp, cents } of await planPayouts(tx, userId, balanceCents)) {
-    payouts.push({ reference: await owe(tx, 'payout', topUp, cents, now), amount: formatCents(cents) });
+    await owe(tx, 'payout', topUp, cents, now);
   }
   if (balanceCents > 0) await appendEntry(tx, { userId, type: 'payout', amountCents: -balanceCents, at: now });
 
@@ -92,7 +87,7 @@ export async function closeMoney(
   await anonymiseOrders(tx, userId);
   await eraseCodes(tx, userId);
   await eraseRequestKeys(tx, userId);
-  return payouts;
+  return (await listDebts(tx, userId)).filter((debt) => !debt.paidAt).map(describeDebt);
 }
 
 export async function exportMoney(db: Db, userId: string): Promise<Record<string, unknown>> {

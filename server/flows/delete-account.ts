@@ -52,7 +52,7 @@ async function obstacleTo(tx: Db, ctx: Context, userId: string): Promise<Refusal
 
 /** Under the shopper's lock. What must happen outside the database is left as rows for jobs, so a crash loses none of it. */
 async function erase(tx: Db, ctx: Context, { id, email, language }: Shopper): Promise<void> {
-  const payouts = await closeMoney(tx, ctx, id);
+  const owed = await closeMoney(tx, ctx, id);
   await endAllSignIns(tx, id);
   await eraseAddresses(tx, id);
   await eraseCart(tx, id);
@@ -61,7 +61,7 @@ async function erase(tx: Db, ctx: Context, { id, email, language }: Shopper): Pr
   await eraseMailTo(tx, ctx, email);
   await eraseLimits(tx, ctx, [id, email]);
   await anonymiseShopper(tx, id, ctx.clock.now());
-  await queueMail(tx, ctx, { kind: 'deleted', to: email, language, payouts });
+  await queueMail(tx, ctx, { kind: 'deleted', to: email, language, owed });
 }
 
 async function eraseOrRefuse(tx: Db, ctx: Context, shopper: Shopper): Promise<void> {

@@ -103,7 +103,7 @@ test('"Keep my account" on a later visit withdraws the request, and ends that vi
   await visitor.submit({ intent: 'deleteLater', word: 'DELETE' });
   await server.advanceClock(60);
   expect((await visitor.reachSummary(shopper)).text).toContain('Your account will be deleted');
-  expect((await visitor.submit({ intent: 'keep' })).status).toBe(200);
+  expect((await visitor.submit({ intent: 'keep' })).text).toContain('will not be deleted');
   expect(await ok(shopper.call('GET /account/export'))).toMatchObject({
     profile: { deletionRequestedAt: null },
     confirmedCodes: [],

@@ -134,6 +134,7 @@ describe('money after deletion', () => {
     await ok(deleteAccount(shopper));
     expect(await processorKnows(card)).toBe(true);
     expect(await stillOwed()).toMatchObject([{ kind: 'refund', amount: '4.00' }]);
+    expect(await payoutsTo(shopper)).toMatchObject([{ reference: (await stillOwed())[0].reference }]);
 
     await server.advanceClock(3600);
     expect(await stillOwed()).toEqual([]);

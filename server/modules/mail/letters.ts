@@ -24,23 +24,23 @@ export interface Letter {
   /** Only from an account, to its own address: a stranger must not get words of their choice into someone's inbox. */
   name?: string;
   code?: string;
-  payouts?: { reference: string; amount: Money }[];
+  owed?: { kind: 'payout' | 'refund'; reference: string; amount: Money }[];
 }
 
 function paragraph(text: string): Html {
   return html`<p style="margin:0 0 16px">${text}</p>`;
 }
 
-export function writeMail(deployment: Deployment, { kind, to, language, name, code, payouts = [] }: Letter): Mail {
+export function writeMail(deployment: Deployment, { kind, to, language, name, code, owed = [] }: Letter): Mail {
   const t = translator(deployment, language);
   const subject = t(`mail:${kind}.subject`);
   const opening = [name ? t('mail:greetingByName', { name }) : t('mail:greeting'), t(`mail:${kind}.lead`)];
   const closing = [
     ...(code ? [t('mail:codeRules', { minutes: CODE_LIFETIME_SECONDS / 60 })] : []),
-    ...payouts.map(({ reference, amount }) =>
-      t('mail:payout', { reference, amount: formatMoney(deployment, language, amount) }),
+    ...owed.map(({ kind: debt, reference, amount }) =>
+      t(`mail:${debt}`, { reference, amount: formatMoney(deployment, language, amount) }),
     ),
-    ...(payouts.length > 0 ? [t('mail:payoutHelp')] : []),
+    ...(owed.length > 0 ? [t('mail:payoutHelp')] : []),
     t(`mail:${kind}.note`),
   ];
   const footer = t('mail:footer');

@@ -1,5 +1,5 @@
 import type { DeletionPreview } from '@core/contract/deletion';
-import { formatCents, toCents } from '@core/rules/money';
+import { toCents } from '@core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
@@ -26,13 +26,9 @@ export function DeletionFacts({
   );
   const keepsRecords = keptCounts.length > 0 || kept.cardCharges > 0;
   const hasBalance = toCents(balance) > 0;
-  const owedCents = payouts.reduce((left, { amount }) => left - toCents(amount), toCents(balance));
-  const payoutLines = [
-    ...payouts.map(({ amount, ...card }) =>
-      t('deletion.balance.toCard', { amount: format.money(amount), card: t('wallet.cards.name', card) }),
-    ),
-    owedCents > 0 && t('deletion.balance.owed', { amount: format.money(formatCents(owedCents)) }),
-  ];
+  const payoutLines = payouts.map(({ amount, ...card }) =>
+    t('deletion.balance.toCard', { amount: format.money(amount), card: t('wallet.cards.name', card) }),
+  );
   return (
     <Card>
       <Fact

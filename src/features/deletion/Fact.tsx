@@ -9,7 +9,7 @@ interface FactProps {
   tone: Tone;
   title: string;
   /** Empty lines are left out. */
-  lines: (string | false)[];
+  lines: string[];
   testID: string;
 }
 

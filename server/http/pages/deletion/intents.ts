@@ -46,13 +46,13 @@ export async function follow(
   }
   if (step === 'summary' && intent === 'keep') {
     await keepFromPage(ctx, key);
-    return ['email'];
+    return ['withdrawn'];
   }
   if (step === 'summary' && (intent === 'deleteNow' || intent === 'deleteLater')) {
     if (!isDeleteWord(form.word ?? '', t('pages:deletion.word'))) throw invalid({ word: 'invalid' });
     return [await deleteFromPage(ctx, key, intent === 'deleteLater')];
   }
   // A second press of the last button must not say that nothing has changed.
-  if (step === 'deleted' || step === 'scheduled') return [step];
+  if (step === 'deleted' || step === 'scheduled' || (step === 'withdrawn' && intent === 'keep')) return [step];
   throw staleForm();
 }

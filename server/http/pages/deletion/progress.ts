@@ -12,7 +12,7 @@ const FINISHED_SECONDS = 60;
 const progress = z.union([
   z.tuple([z.enum(['code', 'resent']), z.uuid()]),
   z.tuple([z.literal('summary'), z.string()]),
-  z.tuple([z.enum(['email', 'deleted', 'scheduled'])]),
+  z.tuple([z.enum(['email', 'deleted', 'scheduled', 'withdrawn'])]),
 ]);
 /** The step, and the attempt or pass that it needs. */
 export type Progress = z.output<typeof progress>;

@@ -118,7 +118,7 @@ export function summaryStep(
     ${form(view, intent, say(intent), 'danger', word)} ${form(view, 'keep', say('keep'), 'quiet')}`;
 }
 
-export function doneStep(view: View, outcome: 'deleted' | 'scheduled'): Html {
+export function doneStep(view: View, outcome: 'deleted' | 'scheduled' | 'withdrawn'): Html {
   return html`<p class="card">${view.say(outcome)}</p>
     ${form(view, 'restart', view.say('back'), 'quiet')}`;
 }
