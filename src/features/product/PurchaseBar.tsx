@@ -18,6 +18,12 @@ import { useChangeNotice } from './use-change-notice';
 /** The stepper, with the gaps and padding beside the button's words. */
 const TAKEN_WIDTH = 3 * sizes.touch + 2 * spacing.lg + spacing.sm + 2 * spacing.md;
 const LETTER_WIDTH = 8.2;
+const CHINESE = /[\u4e00-\u9fff]/g;
+
+/** An estimate, so that the first frame is already right. A Chinese character is two letters wide. */
+function widthOf(words: string): number {
+  return (words.length + (words.match(CHINESE)?.length ?? 0)) * LETTER_WIDTH;
+}
 
 export function PurchaseBar({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +39,7 @@ export function PurchaseBar({ product }: { product: Product }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const wordings = [t('product.addToCart', { total }), t('product.addShort', { total })];
   // Where no wording fits beside the stepper, a cart stands for the words.
-  const wording = wordings.find(({ length }) => length * LETTER_WIDTH * fontScale <= width - TAKEN_WIDTH);
+  const wording = wordings.find((words) => widthOf(words) * fontScale <= width - TAKEN_WIDTH);
 
   async function add(): Promise<void> {
     if (!(await addToCart(product, qty))) return;
