@@ -2,7 +2,7 @@
 import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import words from '../../core/locales/en';
-import { accessibilityFaults, expect, test } from './support';
+import { accessibilityFaults, expect, test as base } from './support';
 import { findLayoutFaults } from './support/layout-faults';
 import { accountStops, DEMO_HOME, guestStops, regularShopper, shoppingStops, type Stop } from './support/tour';
 import { NO_INSETS, reportFontScale, viewer, type View } from './support/views';
@@ -27,9 +27,10 @@ const ALL_VIEWS: Record<string, View> = {
   keyboard: { width: 360, height: 340 },
   'large-text': { ...phone, fontScale: 2 },
 };
-/** Axe takes most of the time, and reads the same page in the other views. */
-const WITH_AXE = ['tablet', 'narrow', 'narrow-dark', 'tablet-dark'];
-const IN_ENGLISH = [...WITH_AXE, 'notch', 'notch-sideways', 'keyboard', 'large-text'];
+const WIDTHS = ['tablet', 'narrow'];
+const IN_ENGLISH = [...WIDTHS, 'narrow-dark', 'tablet-dark', 'notch', 'notch-sideways', 'keyboard', 'large-text'];
+/** Axe is slow, so it reads each look at one width, and the looks take turns. */
+const WITH_AXE = ['en narrow', 'en tablet-dark', 'de tablet', 'ar narrow'];
 
 async function inspect(page: Page, view: View, withAxe: boolean) {
   const text = await page.locator('#root').evaluate((root: HTMLElement) => {
@@ -43,6 +44,10 @@ async function inspect(page: Page, view: View, withAxe: boolean) {
   ];
 }
 
+// A worker fixture of its own gives this file fresh workers, and so a demo without other tests' stores.
+const test = base.extend<object, { untouchedDemo: void }>({
+  untouchedDemo: [({}, use) => use(), { scope: 'worker', auto: true }],
+});
 test.use({ contextOptions: { reducedMotion: 'reduce' }, geolocation: DEMO_HOME });
 
 for (const language of LANGUAGES.split(',')) {
@@ -50,7 +55,7 @@ for (const language of LANGUAGES.split(',')) {
     test.setTimeout(600_000);
     const scene = await regularShopper(shop, language);
     const { settle, show } = await viewer(page);
-    const views = VIEWS?.split(',') ?? (language === 'en' ? IN_ENGLISH : ['tablet', 'narrow']);
+    const views = VIEWS?.split(',') ?? (language === 'en' ? IN_ENGLISH : WIDTHS);
     if (views.includes('large-text')) await reportFontScale(page);
     const visited = new Set(['index', ...PHONE_ONLY]);
     const faults: string[] = [];
@@ -66,7 +71,7 @@ for (const language of LANGUAGES.split(',')) {
         const view = ALL_VIEWS[viewName];
         await show(view);
         if (SCREENSHOTS) await page.screenshot({ path: `${SCREENSHOTS}/${language}/${viewName}/${name}.png` });
-        const found = await inspect(page, view, WITH_AXE.includes(viewName));
+        const found = await inspect(page, view, WITH_AXE.includes(`${language} ${viewName}`));
         faults.push(...found.map((fault) => `${name}, ${viewName}: ${fault}`));
       }
       visited.add(route);

@@ -58,7 +58,10 @@ export async function viewer(page: Page) {
   }
 
   async function show({ width, height, scheme = 'light', insets = NO_INSETS, fontScale = 1 }: View) {
-    await page.evaluate((scale) => Object.assign(window, { fontScale: scale }), fontScale);
+    await page.evaluate((scale) => {
+      Object.assign(window, { fontScale: scale });
+      visualViewport!.dispatchEvent(new Event('resize'));
+    }, fontScale);
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme: scheme });
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
