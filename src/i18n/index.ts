@@ -1,5 +1,5 @@
 import '@/platform/plural-rules';
-import english from '@core/locales/en';
+import english from '@core/locales/en/app.json';
 import { LOCALE_LOADERS } from '@core/locales/loaders';
 import type { Language } from '@core/rules/languages';
 import { createInstance } from 'i18next';

@@ -1,7 +1,7 @@
 // SCREENSHOTS=folder also saves a picture of each view. LANGUAGES=hi,zh and VIEWS=phone,narrow choose others.
 import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import words from '../../core/locales/en';
+import words from '../../core/locales/en/app.json';
 import { accessibilityFaults, expect, test as base } from './support';
 import { findLayoutFaults } from './support/layout-faults';
 import { accountStops, DEMO_HOME, guestStops, regularShopper, shoppingStops, type Stop } from './support/tour';
