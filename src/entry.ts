@@ -1,2 +1,3 @@
 import './platform/opening-link';
 import 'expo-router/entry';
+import './first-screens';

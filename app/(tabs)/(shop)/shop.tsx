@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/Screen';
 import { StoreFinder } from '@/features/shop/StoreFinder';
+import { useHasBeenShown } from '@/hooks/use-has-been-shown';
 
 export default function ShopScreen(): ReactElement {
   const { t } = useTranslation();
+  const shown = useHasBeenShown();
   return (
     <Screen
       header="root"
@@ -14,7 +16,7 @@ export default function ShopScreen(): ReactElement {
       wide
       testID="shop-screen"
     >
-      <StoreFinder />
+      {shown && <StoreFinder />}
     </Screen>
   );
 }
