@@ -34,7 +34,8 @@ const inStore = eq(products.storeId, placeholder('storeId'));
 const inCategory = eq(products.categoryId, placeholder('categoryId'));
 const onSaleAfter = and(products.active, gt(products.position, placeholder('after')));
 const storePage = cardQuery('store_products', and(inStore, onSaleAfter));
-const categoryPage = cardQuery('category_products', and(inStore, inCategory, onSaleAfter));
+// "is true" keeps the planner off the store's index, where it would walk every other category's products.
+const categoryPage = cardQuery('category_products', and(sql`(${inStore}) is true`, inCategory, onSaleAfter));
 const positionCursor = z.int32();
 
 export async function listProducts(
