@@ -1,6 +1,6 @@
 import { readCode } from '@core/rules/fields';
 import { CODE_LIFETIME_SECONDS, CODE_RESEND_SECONDS } from '@core/rules/limits';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callPublic } from '@/api/client';
 import { isRefusal, Unanswered } from '@/api/errors';
@@ -39,6 +39,10 @@ export function useCodeEntry({ purpose, attempt, verify }: CodeEntryOptions): Co
   const secondsToResend = useSecondsUntil(attempt.resendAt);
   const ranOut = useSecondsUntil(attempt.expiresAt) === 0;
   const { attemptId } = attempt;
+
+  useEffect(() => {
+    if (ranOut) playHaptic('caution');
+  }, [ranOut]);
 
   function run(activity: CodeEntry['busy'], work: () => Promise<unknown>, onFailure: (failure: unknown) => void): void {
     if (running.current) return;
