@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { readMapping } from '../../server/cli/import/map-columns';
@@ -10,7 +11,7 @@ import { useScratchFiles } from '../support/scratch';
 const write = useScratchFiles();
 
 async function readFile(file, { map = [], ...options } = {}) {
-  const list = await readPriceList(file, { encoding: 'utf-8', mapping: readMapping(map), ...options });
+  const list = await readPriceList(file, { encoding: 'utf-8', currency: 'EUR', mapping: readMapping(map), ...options });
   const products = [...list.products.values()].map(({ sku, barcodes, values }) => ({ sku, barcodes, ...values }));
   return { products, refused: list.refused.map(describeProblem), warnings: list.warnings.map(describeProblem) };
 }
@@ -45,6 +46,22 @@ describe('a list as people save it', () => {
     const bytes = Buffer.from(CLEAN, 'latin1');
     await expect(read(bytes)).rejects.toThrow(/Row 2, column "name": the bytes are not UTF-8.*--encoding/);
     expect((await read(bytes, { encoding: 'windows-1252' })).products).toEqual(products);
+  });
+
+  it('names the cause for UTF-16 without a byte-order mark, and for a renamed workbook', async () => {
+    const bytes = Buffer.from(CLEAN, 'utf16le');
+    await expect(read(bytes)).rejects.toThrow(/not UTF-8 text.*--encoding utf-16le/);
+    expect((await read(bytes, { encoding: 'utf-16le' })).products).toEqual(products);
+    await expect(read(readFileSync('tests/fixtures/price-list.xlsx'))).rejects.toThrow(/ends in \.xlsx/);
+  });
+
+  it.each([
+    ['Cost (USD)', '1.00', 'EUR', ['USD']],
+    ['Cost', '£1.00', 'EUR', ['£']],
+    ['Cost', '$1.00', 'CAD', []],
+  ])('warns once when "%s" of %s is not in %s', async (heading, price, currency, marks) => {
+    const { warnings } = await read(`sku,name,${heading}\nA,Rye,${price}\nB,Oats,${price}`, { currency });
+    expect(warnings).toEqual(marks.map((mark) => expect.stringContaining(`marked ${mark} are taken as ${currency}`)));
   });
 
   it('either loads a damaged file or says why not', async () => {

@@ -4,6 +4,8 @@ import { OperatorError } from '../../operator-error';
 
 export const MAX_LINES = 600_000;
 const MAX_TEXT_MEGABYTES = 200;
+/** Further down, a NUL is only an old system's padding. */
+const OPENING_WITHOUT_NUL = 64;
 
 export interface FileText {
   text: string;
@@ -30,14 +32,20 @@ export async function readText(file: string, encoding: string): Promise<FileText
   const decode = (fatal: boolean): string =>
     new TextDecoder(getBOMEncoding(bytes) ?? label, { fatal }).decode(bytes).replace(/\r\n?/g, '\n');
 
-  let text: string;
+  let read: FileText;
   try {
-    text = decode(true);
+    read = { text: decode(true), misencoded: false };
   } catch {
-    return { text: decode(false), misencoded: true };
+    read = { text: decode(false), misencoded: true };
   }
-  refuseManyLines(countLines(text));
-  return { text, misencoded: false };
+  if (read.text.slice(0, OPENING_WITHOUT_NUL).includes('\0')) {
+    throw new OperatorError(
+      `${file} is not ${encoding.toUpperCase()} text: it holds NUL bytes. For UTF-16, add --encoding utf-16le or utf-16be. ` +
+        'A workbook needs a name that ends in .xlsx, and an archive must be unpacked.',
+    );
+  }
+  refuseManyLines(countLines(read.text));
+  return read;
 }
 
 export function misencodingCause(encoding: string): string {

@@ -2,6 +2,7 @@ import { unifyCategories } from './categories';
 import { type Field, FIELDS } from './headings';
 import { mapColumns } from './map-columns';
 import { type Merged, mergeRepeats } from './merge-repeats';
+import { warnOfOtherCurrencies } from './other-currencies';
 import { readRows, type RowOptions } from './read-rows';
 import { readTable, type TableOptions } from './read-table';
 import { flattenShopExport } from './shop-exports';
@@ -15,7 +16,10 @@ export interface PriceList extends Merged {
 }
 
 /** Everything that can be known from the file alone. */
-export async function readPriceList(file: string, options: TableOptions & RowOptions): Promise<PriceList> {
+export async function readPriceList(
+  file: string,
+  options: TableOptions & RowOptions & { currency: string },
+): Promise<PriceList> {
   const raw = await readTable(file, options);
   const { table, columns } = await flattenShopExport({
     table: raw,
@@ -30,5 +34,11 @@ export async function readPriceList(file: string, options: TableOptions & RowOpt
   const { entries, refused, warnings } = readRows(table, columns, options);
   unifyCategories(entries.map(({ values }) => values));
   const merged = mergeRepeats(entries, names.costPrice ?? null);
-  return { ...merged, refused: refused.concat(merged.refused), warnings, headings, columns: names };
+  return {
+    ...merged,
+    refused: refused.concat(merged.refused),
+    warnings: warnOfOtherCurrencies(table, columns.costPrice ?? [], options.currency).concat(warnings),
+    headings,
+    columns: names,
+  };
 }

@@ -17,7 +17,8 @@ export async function runImport(file: string, options: ImportOptions): Promise<v
   await requireStore(client, options.store);
   const params = { id: options.store };
 
-  const list = await readPriceList(file, { ...options, mapping });
+  const { currency } = await client.call('GET /config');
+  const list = await readPriceList(file, { ...options, mapping, currency });
   const plan = await planImport(list, storedProducts(client, options.store));
 
   const dryRun = options.dryRun === true;
