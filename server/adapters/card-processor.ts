@@ -30,8 +30,6 @@ export function inTime<Answer>(call: Promise<Answer>): Promise<Answer> {
   return new Promise((resolve, reject) => {
     const giveUp = (): void => reject(new Error('The card processor did not answer in time'));
     const timer = setTimeout(giveUp, PROCESSOR_TIMEOUT_SECONDS * 1000);
-    Promise.resolve(call)
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
+    call.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

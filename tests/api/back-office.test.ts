@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, test, vi } from 'vitest';
 import { checkCardProcessor } from '../../server/adapters/check-card-processor';
+import { loadCardProcessor } from '../../server/adapters/load-card-processor';
 import { createTestCardProcessor } from '../../server/adapters/test-card-processor';
 import { TEST_CARDS } from '../../server/adapters/test-cards';
 import { runCommand } from '../support/command';
@@ -90,6 +91,17 @@ describe('the conformance suite', () => {
     const { text, exitCode } = await runCommand('check-processor', module);
     expect(text).toMatch(/FAILED +A token.*gave no tokenRef.*ok +A key that was never charged/s);
     expect(exitCode).toBe(1);
+  });
+
+  test('an answer that is not in the interface is an error, so that the charge stays unknown', async () => {
+    const module = write(
+      "const odd = () => ({ status: 'pending' });\nexport default { tokenise: odd, charge: odd, lookUp: odd, refund: odd, forget: odd };",
+      'odd-processor.mjs',
+    );
+    const processor = await loadCardProcessor(module);
+    for (const method of ['tokenise', 'charge', 'lookUp']) {
+      await expect(processor[method]({})).rejects.toThrow(`${method} does not fit CardProcessor`);
+    }
   });
 });
 
