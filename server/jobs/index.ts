@@ -1,5 +1,6 @@
 import type { Job } from '../context';
 import { finishRequestedDeletions, purgeAfterRetention } from '../flows/delete-account';
+import { dropUnusedPictures } from '../flows/drop-pictures';
 import { purgeExpired } from '../flows/purge-expired';
 import { sendMail } from '../modules/mail';
 import { moneyJobs } from './money';
@@ -10,5 +11,6 @@ export const jobs: readonly Job[] = [
   purgeExpired,
   finishRequestedDeletions,
   purgeAfterRetention,
+  dropUnusedPictures,
   sendMail,
 ];

@@ -21,6 +21,7 @@ test('the demo has each store once, with pictures, price history and other store
   expect(page.priceHistory.length).toBeGreaterThan(1);
   expect(page.otherStores.length).toBeGreaterThan(0);
   expect((await server.app.inject(page.thumbnailUrl)).statusCode).toBe(200);
+  expect((await get('/geo/search?q=1012+ab')).items).toMatchObject([{ name: 'Amsterdam', postcode: '1012' }]);
 });
 
 test('the demo shopper can sign in, and has an address nearby, a card and one top-up', async () => {

@@ -117,6 +117,21 @@ describe('pictures', () => {
     expect(await sizeAt(thumbnailUrl)).toEqual([90, 60, undefined]);
   });
 
+  test('a picture is removed after a day, unless a product has it or an order shows it', async () => {
+    const urls = [];
+    for (const width of [11, 12, 13, 14]) urls.push((await ok(upload(await plain(width, 9).png().toBuffer()))).url);
+    const [ordered, replaced, current] = urls;
+    const store = await server.openStore([{ imageUrls: [ordered, replaced] }]);
+    await ok((await server.signUp()).order(store.products[0], { payment: { method: 'qr' } }));
+    await store.stock([{ sku: 'SKU-0', imageUrls: [current] }]);
+    const statuses = () => Promise.all(urls.map(async (url) => (await server.app.inject(url)).statusCode));
+
+    await server.advanceClock(86_000);
+    expect(await statuses()).toEqual([200, 200, 200, 200]);
+    await server.advanceClock(400);
+    expect(await statuses()).toEqual([200, 404, 200, 404]);
+  });
+
   test('text, a drawing, half a file and too many pixels are refused', async () => {
     const whole = await plain(600, 600).jpeg().toBuffer();
     const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');

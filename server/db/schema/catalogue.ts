@@ -128,7 +128,13 @@ export const spellings = pgTable('spellings', { key: keyText().notNull(), word: 
 ]);
 
 /** Named by their content. `small` is null when the picture is small already. */
-export const pictures = pgTable('pictures', { hash: keyText().primaryKey(), large: bytes().notNull(), small: bytes() });
+export const pictures = pgTable('pictures', {
+  hash: keyText().primaryKey(),
+  large: bytes().notNull(),
+  small: bytes(),
+  /** From then on it is removed when no product has it. Null keeps it for good. */
+  keptUntil: moment(),
+});
 
 export const postcodes = pgTable(
   'postcodes',

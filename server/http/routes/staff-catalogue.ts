@@ -1,3 +1,4 @@
+import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
 import { wholeList } from '../../db/paging';
 import { thumbnailOf } from '../../modules/catalogue/picture-address';
@@ -7,6 +8,9 @@ import { changeStore, createStore } from '../../modules/catalogue/save-store';
 import { listStaffProducts } from '../../modules/catalogue/staff-products';
 import { presentStore } from '../../modules/catalogue/stores';
 import type { On } from '../bind-route';
+
+/** The time that staff have to give an upload to a product. */
+const UPLOAD_KEPT_SECONDS = 86_400;
 
 export function staffCatalogueRoutes(on: On, { db, clock }: Context): void {
   on('POST /staff/stores', async ({ body }) => presentStore(await createStore(db, body), clock.now()));
@@ -20,7 +24,7 @@ export function staffCatalogueRoutes(on: On, { db, clock }: Context): void {
   });
   on('POST /staff/pictures', async ({ body }) => {
     const picture = await resizePicture(Buffer.from(body.base64, 'base64'));
-    await storePictures(db, [picture]);
+    await storePictures(db, [picture], secondsAfter(clock.now(), UPLOAD_KEPT_SECONDS));
     const url = addressOf(picture);
     return { url, thumbnailUrl: thumbnailOf(url) };
   });

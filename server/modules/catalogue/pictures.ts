@@ -5,7 +5,7 @@ import type { Db } from '../../db/types';
 import { invalid, Refusal } from '../../refusal';
 import { pictureAddress, type PictureRef } from './picture-address';
 
-export type Picture = Omit<typeof pictures.$inferSelect, 'hash'>;
+export type Picture = Pick<typeof pictures.$inferSelect, 'large' | 'small'>;
 
 const LARGE_PIXELS = 1600;
 const SMALL_PIXELS = 512;
@@ -54,9 +54,9 @@ export function addressOf(picture: Picture): string {
   return pictureAddress({ hash: hashOf(picture), small: false });
 }
 
-export async function storePictures(db: Db, resized: Picture[]): Promise<void> {
-  const rows = resized.map((picture) => ({ hash: hashOf(picture), ...picture }));
-  await db.insert(pictures).values(rows).onConflictDoNothing();
+export async function storePictures(db: Db, resized: Picture[], keptUntil: Date | null): Promise<void> {
+  const rows = resized.map((picture) => ({ hash: hashOf(picture), ...picture, keptUntil }));
+  await db.insert(pictures).values(rows).onConflictDoUpdate({ target: pictures.hash, set: { keptUntil } });
 }
 
 export async function readPicture(db: Db, { hash, small }: PictureRef): Promise<Uint8Array | undefined> {
@@ -65,8 +65,13 @@ export async function readPicture(db: Db, { hash, small }: PictureRef): Promise<
   return row?.content;
 }
 
-export async function storedHashes(db: Db, hashes: string[]): Promise<Set<string>> {
+/** Those that are stored. They cannot be removed until the transaction ends. */
+export async function storedHashes(tx: Db, hashes: string[]): Promise<Set<string>> {
   if (hashes.length === 0) return new Set();
-  const rows = await db.select({ hash: pictures.hash }).from(pictures).where(inArray(pictures.hash, hashes));
+  const rows = await tx
+    .select({ hash: pictures.hash })
+    .from(pictures)
+    .where(inArray(pictures.hash, hashes))
+    .for('key share');
   return new Set(rows.map(({ hash }) => hash));
 }
