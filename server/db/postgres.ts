@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -30,15 +31,31 @@ export async function openPostgres(url: string, mode: OpenMode): Promise<Databas
   };
 }
 
-async function migrateUnderLock(connection: pg.ClientConfig, mode: OpenMode): Promise<void> {
+async function connect(connection: pg.ClientConfig): Promise<pg.Client> {
   const client = new pg.Client(connection);
-  await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(`Cannot connect to the database at DATABASE_URL: ${error.message || error.code}`);
+  await client.connect();
+  return client;
+}
+
+async function migrateUnderLock(connection: pg.ClientConfig, mode: OpenMode): Promise<void> {
+  const client = await connect(connection).catch((error: NodeJS.ErrnoException) => {
+    const advice = error.code === 'ERR_INVALID_URL' ? '. Percent-encode the password.' : '';
+    throw new OperatorError(`Cannot connect to the database at DATABASE_URL: ${error.message || error.code}${advice}`);
   });
   try {
+    const { server_encoding: encoding } = (await client.query('show server_encoding')).rows[0];
+    // SQL_ASCII keeps whatever bytes it is given.
+    if (!['UTF8', 'SQL_ASCII'].includes(encoding)) {
+      throw new OperatorError(`The database at DATABASE_URL stores ${encoding}. Make one with ENCODING 'UTF8'.`);
+    }
     await client.query(`select pg_advisory_lock(hashtext('store-delivery migrations'))`);
     const db = drizzle({ client, casing: 'snake_case' });
     await migrateDatabase(db, mode, (config) => migrate(db, config));
+  } catch (error) {
+    if (!(error instanceof DrizzleQueryError)) throw error;
+    throw new OperatorError(
+      `Cannot set up the database at DATABASE_URL: ${error.cause?.message}. The role must own it, and nothing else may use it.`,
+    );
   } finally {
     await client.end();
   }

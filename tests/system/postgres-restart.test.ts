@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { startCluster } from '../../scripts/lib/cluster.mjs';
 import { findPostgres } from '../../scripts/lib/programs.cjs';
 import { openDatabase } from '../../server/db/open';
-import { hasPostgres } from '../support/postgres';
+import { hasPostgres, runSql } from '../support/postgres';
 import { ok } from '../support/shop';
 import { followOrder, newDatabase, serverForTest } from './support';
 
@@ -30,6 +30,16 @@ test.skipIf(!findPostgres())('the server rides out a PostgreSQL restart, and its
   await expect.poll(() => stream.statuses.at(-1)).toBe('ReadyForPickup');
   await ok(shopper.order(product));
   expect(await shopper.balance()).toBe('12.00');
+});
+
+test.skipIf(!hasPostgres)('a database that cannot be used is refused with the cause', async () => {
+  const open = (url) => openDatabase({ url, mode: 'production' });
+  const { DATABASE_URL } = await newDatabase('PostgreSQL');
+  await runSql(DATABASE_URL, 'create table orders ()');
+  await expect(open(DATABASE_URL)).rejects.toThrow(/^Cannot set up.*"orders" already exists/);
+  await runSql(DATABASE_URL, `update pg_database set encoding = 8 where datname = current_database()`);
+  await expect(open(DATABASE_URL)).rejects.toThrow('stores LATIN1');
+  await expect(open('postgres://shop:a#b/c@127.0.0.1/shop')).rejects.toThrow('Percent-encode');
 });
 
 test.skipIf(!hasPostgres)('connections that die under a transaction all return to the pool', async () => {
