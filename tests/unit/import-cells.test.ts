@@ -90,10 +90,16 @@ it('takes only whole stock figures', () => {
 });
 
 describe('barcodes', () => {
-  it.each(["'050000463916'", '="050000463916"', '50000463916', 50000463916, '50000463916.0', '5.0000463916E+10'])(
-    'restores %j',
-    (cell) => expect(readBarcodes(cell)).toEqual({ valid: ['050000463916'], others: [] }),
-  );
+  it.each([
+    "'050000463916'",
+    '="050000463916"',
+    '50000463916',
+    50000463916,
+    '50000463916.0',
+    '5.0000463916E+10',
+    '50,000,463,916.00',
+    '50.000.463.916',
+  ])('restores %j', (cell) => expect(readBarcodes(cell)).toEqual({ valid: ['050000463916'], others: [] }));
 
   it('refuses one whose digits are lost', () => {
     expect(readBarcodes('7,6223E+12')).toMatchObject(refusal('lost its digits'));

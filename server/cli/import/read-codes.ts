@@ -5,7 +5,10 @@ import { type Cell, quote, textOf, Unreadable } from './table';
 
 const EXPONENT = /^(\d)(?:[.,](\d+))?e\+(\d+)$/i;
 
-export interface Barcodes {
+/** A barcode in a column that is formatted as amounts. */
+const GROUPED_IN_THOUSANDS = /^\d{1,3}(?:[.,'’]\d{3}){2,4}$/;
+
+interface Barcodes {
   valid: string[];
   /** A store's own codes, and those with a wrong check digit. */
   others: string[];
@@ -40,7 +43,8 @@ export function readBarcodes(cell: Cell, padsShortCodes = true): Barcodes | Unre
   if (text instanceof Unreadable) return text;
   const barcodes: Barcodes = { valid: [], others: [] };
   for (const part of text.replace(/[.,]0{1,2}$/, '').split(/[,;|](?=\s*\d{7})/)) {
-    const digits = withLeadingZeros(normaliseDigits(part).replaceAll('-', ''), padsShortCodes);
+    const typed = normaliseDigits(part);
+    const digits = withLeadingZeros(typed.replace(GROUPED_IN_THOUSANDS.test(typed) ? /\D/g : /-/g, ''), padsShortCodes);
     if (/^0*$/.test(digits)) continue;
     if ('gtins' in readGtin(digits)) barcodes.valid.push(digits);
     else barcodes.others.push(part.trim());

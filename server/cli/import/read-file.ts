@@ -5,7 +5,7 @@ import { OperatorError } from '../../operator-error';
 export const MAX_LINES = 600_000;
 const MAX_TEXT_MEGABYTES = 200;
 /** Further down, a NUL is only an old system's padding. */
-const OPENING_WITHOUT_NUL = 64;
+const NUL_IN_FIRST_LINE = /^\n*[^\n\0]*\0/;
 
 export interface FileText {
   text: string;
@@ -38,7 +38,7 @@ export async function readText(file: string, encoding: string): Promise<FileText
   } catch {
     read = { text: decode(false), misencoded: true };
   }
-  if (read.text.slice(0, OPENING_WITHOUT_NUL).includes('\0')) {
+  if (NUL_IN_FIRST_LINE.test(read.text)) {
     throw new OperatorError(
       `${file} is not ${encoding.toUpperCase()} text: it holds NUL bytes. For UTF-16, add --encoding utf-16le or utf-16be. ` +
         'A workbook needs a name that ends in .xlsx, and an archive must be unpacked.',
