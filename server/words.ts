@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { createInstance, type ResourceLanguage } from 'i18next';
 import type { Language } from '../core/rules/languages';
 import type { Deployment } from './context';
@@ -12,10 +12,8 @@ export type Values = Record<string, string | number | undefined>;
 export type Translate = (key: string, values?: Values) => string;
 
 function readWords(language: Language): ResourceLanguage {
-  const files = NAMESPACES.map((name) => [name, packagePath('core/locales', language, `${name}.json`)] as const);
-  return Object.fromEntries(
-    files.filter(([, file]) => existsSync(file)).map(([name, file]) => [name, JSON.parse(readFileSync(file, 'utf8'))]),
-  );
+  const read = (name: string): string => readFileSync(packagePath('core/locales', language, `${name}.json`), 'utf8');
+  return Object.fromEntries(NAMESPACES.map((name) => [name, JSON.parse(read(name))]));
 }
 
 const english = readWords('en');

@@ -2,14 +2,12 @@ import { z } from 'zod';
 import { ALLERGENS } from '../rules/allergens';
 import { lineOfText } from '../rules/fields';
 import { CART_MAX_LINES, SEARCH_MAX_LENGTH, SEARCH_MIN_LENGTH } from '../rules/limits';
+import { WEEKDAYS } from '../rules/opening-hours';
 import { field, id, idParams, instant, latitude, listOf, longitude, money, pageQuery, replyId } from './common';
 import type { RouteTable } from './route';
 
 const clockTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
-export const openHours = z.partialRecord(
-  z.enum(['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun']),
-  z.array(z.tuple([clockTime, clockTime])).max(6),
-);
+export const openHours = z.partialRecord(z.enum(WEEKDAYS), z.array(z.tuple([clockTime, clockTime])).max(6));
 
 export const store = z.object({
   id: replyId,

@@ -12,7 +12,7 @@ const rounded = (degrees: number): number => Math.round(degrees * 1e7) / 1e7;
 export const latitude = z.number().min(-90).max(90).overwrite(rounded);
 export const longitude = z.number().min(-180).max(180).overwrite(rounded);
 
-/** Money in a request. Prices are capped so that the largest basket stays an exact integer of cents. */
+/** Money in a request. Both are capped, so that every order is an exact integer of cents. */
 export const price = z.string().regex(/^\d{1,5}(\.\d{1,2})?$/);
 export const amount = z.string().regex(/^\d{1,13}(\.\d{1,2})?$/);
 

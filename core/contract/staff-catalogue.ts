@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { lineOfText, paragraphs } from '../rules/fields';
-import { PRODUCT_BATCH_MAX_ITEMS, STOCK_MAX } from '../rules/limits';
+import { PRODUCT_BATCH_MAX_ITEMS, PRODUCT_MAX_BARCODES, PRODUCT_MAX_PICTURES, STOCK_MAX } from '../rules/limits';
 import { allergens, nutrition, openHours, product, productFacts, store } from './catalogue';
 import { field, idParams, latitude, listOf, longitude, pageQuery, price } from './common';
 import type { RouteTable } from './route';
@@ -40,7 +40,7 @@ export const staffProductInput = z
     active: z.boolean(),
     barcode: z.string().max(50).nullable(),
     /** Further barcodes that find the same product. */
-    otherBarcodes: z.array(z.string().max(50)).max(500),
+    otherBarcodes: z.array(z.string().max(50)).max(PRODUCT_MAX_BARCODES),
     brand: shortText.nullable(),
     supplier: shortText.nullable(),
     description: z.string().trim().max(5000),
@@ -50,7 +50,7 @@ export const staffProductInput = z
     nutrition: nutrition.nullable(),
     origin: shortText.nullable(),
     storage: longText.nullable(),
-    imageUrls: z.array(z.string().max(500)).max(10),
+    imageUrls: z.array(z.string().max(500)).max(PRODUCT_MAX_PICTURES),
   })
   .partial()
   .extend({ sku: field(lineOfText(100)) });

@@ -23,6 +23,9 @@ export const CART_MAX_EDITS = 500;
 export const STOCK_MAX = 10_000_000;
 export const LOW_STOCK = 5;
 export const PRODUCT_BATCH_MAX_ITEMS = 1000;
+export const PRODUCT_MAX_BARCODES = 500;
+export const PRODUCT_MAX_PICTURES = 10;
+export const PICTURE_MAX_MEGABYTES = 20;
 
 export const TOP_UP_MIN_CENTS = 100;
 export const TOP_UP_MAX_CENTS = 100_000;

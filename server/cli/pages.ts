@@ -11,3 +11,9 @@ export async function* everyItem<Item>(
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
 }
+
+export async function allItems<Item>(fetchPage: (cursor: string | undefined) => Promise<Page<Item>>): Promise<Item[]> {
+  const items: Item[] = [];
+  for await (const item of everyItem(fetchPage)) items.push(item);
+  return items;
+}

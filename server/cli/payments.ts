@@ -4,7 +4,7 @@ import { PAGE_MAX_SIZE } from '../../core/rules/limits';
 import { OperatorError } from '../operator-error';
 import { fee, storeId } from './option-values';
 import { describeOrders, lookUpOrder, ORDER_ARGUMENT } from './orders';
-import { everyItem } from './pages';
+import { allItems } from './pages';
 import { createStaffClient, print, type StaffClient, staffCommand, type StaffOptions } from './staff-client';
 import { table } from './terminal';
 
@@ -77,11 +77,8 @@ async function payAtTill(numberOrId: string, options: StaffOptions): Promise<voi
 
 async function listOwed(options: StaffOptions): Promise<void> {
   const client = createStaffClient(options);
-  const owed = [];
-  for await (const debt of everyItem((cursor) =>
+  const owed = await allItems((cursor) =>
     client.call('GET /staff/payouts', { query: { cursor, limit: PAGE_MAX_SIZE } }),
-  )) {
-    owed.push(debt);
-  }
+  );
   print(options, owed, table(owed, 'Nothing is owed.'));
 }

@@ -12,7 +12,7 @@ export function registerServe(program: Command): void {
   program
     .command('demo')
     .description('run a demo shop, with test cards and an inbox of its own')
-    .option('--in-memory', 'keep nothing, unless DATABASE_URL or DATA_DIR is set')
+    .option('--in-memory', 'keep the data in memory, unless DATABASE_URL or DATA_DIR is set')
     .option('--no-web', 'leave out the web app')
     .action(run('demo'));
   program

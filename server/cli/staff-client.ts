@@ -24,22 +24,18 @@ export interface StaffClient {
 interface ErrorBody {
   code: RefusalCode;
   message: string;
-  [detail: string]: unknown;
 }
 
 export class StaffRefusal extends OperatorError {
   readonly code: RefusalCode;
-  readonly details: Record<string, unknown>;
 
-  constructor({ code, message, ...details }: ErrorBody) {
-    const fields = details.fields ? ` ${JSON.stringify(details.fields)}` : '';
+  constructor({ code, message }: ErrorBody) {
     super(
       code === 'bad_staff_key'
         ? 'The server refused the staff key. Set STAFF_KEY to the key that the server was started with.'
-        : `The server refused (${code}): ${message}${fields}`,
+        : `The server refused (${code}): ${message}`,
     );
     this.code = code;
-    this.details = details;
   }
 }
 

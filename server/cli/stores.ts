@@ -5,7 +5,7 @@ import { PAGE_MAX_SIZE } from '../../core/rules/limits';
 import type { OpenHours } from '../../core/rules/opening-hours';
 import { OperatorError } from '../operator-error';
 import { decimal, fee, HOURS_EXAMPLE, storeId, timeZone, weeklyHours } from './option-values';
-import { everyItem } from './pages';
+import { allItems } from './pages';
 import { createStaffClient, print, staffCommand, type StaffOptions } from './staff-client';
 import { table } from './terminal';
 
@@ -63,12 +63,7 @@ async function editStore(id: string, options: StoreOptions): Promise<void> {
 
 async function listStores(options: StaffOptions): Promise<void> {
   const client = createStaffClient(options);
-  const stores: Store[] = [];
-  for await (const store of everyItem((cursor) =>
-    client.call('GET /stores', { query: { cursor, limit: PAGE_MAX_SIZE } }),
-  )) {
-    stores.push(store);
-  }
+  const stores = await allItems((cursor) => client.call('GET /stores', { query: { cursor, limit: PAGE_MAX_SIZE } }));
   print(options, stores, describeStores(stores));
 }
 

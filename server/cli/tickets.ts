@@ -1,7 +1,7 @@
 import { type Command, Option } from 'commander';
 import type { SupportTicket } from '../../core/contract/support';
 import { PAGE_MAX_SIZE } from '../../core/rules/limits';
-import { everyItem } from './pages';
+import { allItems } from './pages';
 import { createStaffClient, print, staffCommand, type StaffOptions } from './staff-client';
 
 type ListOptions = StaffOptions & { status: SupportTicket['status'] | 'all' };
@@ -27,11 +27,7 @@ export function registerTickets(program: Command): void {
     .action(async (options: ListOptions) => {
       const client = createStaffClient(options);
       const filter = { status: options.status === 'all' ? undefined : options.status, limit: PAGE_MAX_SIZE };
-      const items: SupportTicket[] = [];
-      for await (const ticket of everyItem((cursor) =>
-        client.call('GET /staff/tickets', { query: { ...filter, cursor } }),
-      ))
-        items.push(ticket);
+      const items = await allItems((cursor) => client.call('GET /staff/tickets', { query: { ...filter, cursor } }));
       print(options, items, items.map(describe).join('\n\n') || 'No tickets.');
     });
 

@@ -1,7 +1,7 @@
 import type { Context } from '../context';
 import { readShopper } from '../modules/accounts';
 import { listAddresses } from '../modules/addresses';
-import { listCartDevices } from '../modules/cart/devices';
+import { listCartDevices } from '../modules/cart';
 import { listAttempts } from '../modules/codes';
 import { listPasses } from '../modules/codes/passes';
 import { listSignIns } from '../modules/sign-ins';

@@ -1,3 +1,4 @@
+import { PRODUCT_MAX_BARCODES } from '../../../core/rules/limits';
 import { shortestForm } from './read-codes';
 import type { Entry } from './read-rows';
 import { quote, type RowProblem } from './table';
@@ -8,8 +9,6 @@ export interface Merged {
   /** Rows that only repeated an earlier one. */
   repeats: number;
 }
-
-const MAX_BARCODES = 500;
 
 /** Rows that share a SKU and a price are one product, with all their barcodes. Otherwise the first row's values win. */
 export function mergeRepeats(entries: Entry[], priceColumn: string | null): Merged {
@@ -44,9 +43,9 @@ export function mergeRepeats(entries: Entry[], priceColumn: string | null): Merg
   for (const product of products.values()) {
     if (product.barcodes.length < 2) continue;
     product.barcodes = distinctBarcodes(product.barcodes);
-    if (product.barcodes.length <= MAX_BARCODES) continue;
+    if (product.barcodes.length <= PRODUCT_MAX_BARCODES) continue;
     products.delete(product.sku);
-    const cause = `SKU ${quote(product.sku)} has more than ${MAX_BARCODES} barcodes.`;
+    const cause = `SKU ${quote(product.sku)} has more than ${PRODUCT_MAX_BARCODES} barcodes.`;
     merged.refused.push({ row: product.row, column: null, cause });
   }
   return merged;

@@ -1,5 +1,6 @@
 import { readdir, stat } from 'node:fs/promises';
 import { join, parse } from 'node:path';
+import { PICTURE_MAX_MEGABYTES, PRODUCT_MAX_PICTURES } from '../../../core/rules/limits';
 import { OperatorError } from '../../operator-error';
 import type { PictureOptions } from '../pictures';
 import { createStaffClient, print, type StaffClient, StaffRefusal } from '../staff-client';
@@ -8,8 +9,6 @@ import { shortestForm } from './read-codes';
 import { readBytes } from './read-file';
 
 const PICTURE_FILE = /^[^.].*\.(jpe?g|png|webp|avif|gif|tiff?)$/i;
-const MAX_PICTURE_MEGABYTES = 20;
-const MAX_PICTURES = 10;
 
 interface Gallery {
   sku: string;
@@ -23,8 +22,8 @@ export async function uploadPictures(paths: string[], options: PictureOptions): 
   if (files.length === 0) throw new OperatorError('No JPEG, PNG, WebP, AVIF, GIF or TIFF files are there.');
 
   const { galleries, unmatched } = await matchToProducts(files, client, options);
-  const crowded = galleries.find((gallery) => gallery.files.length > MAX_PICTURES);
-  if (crowded) throw new OperatorError(`${crowded.sku} would have more than ${MAX_PICTURES} pictures.`);
+  const crowded = galleries.find((gallery) => gallery.files.length > PRODUCT_MAX_PICTURES);
+  if (crowded) throw new OperatorError(`${crowded.sku} would have more than ${PRODUCT_MAX_PICTURES} pictures.`);
 
   const products: { sku: string; imageUrls: string[] }[] = [];
   await sendInBatches(galleries, { size: 1 }, async ([gallery]) => {
@@ -74,7 +73,7 @@ async function matchToProducts(
 }
 
 async function upload(file: string, client: StaffClient): Promise<string> {
-  const base64 = (await readBytes(file, MAX_PICTURE_MEGABYTES)).toString('base64');
+  const base64 = (await readBytes(file, PICTURE_MAX_MEGABYTES)).toString('base64');
   const { url } = await client.call('POST /staff/pictures', { body: { base64 } }).catch((error: unknown) => {
     throw error instanceof StaffRefusal ? new OperatorError(`${file}: ${error.message}`) : error;
   });

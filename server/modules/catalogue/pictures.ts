@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { eq, inArray, sql } from 'drizzle-orm';
+import { PICTURE_MAX_MEGABYTES } from '../../../core/rules/limits';
 import { pictures } from '../../db/schema/catalogue';
 import type { Db } from '../../db/types';
 import { invalid, Refusal } from '../../refusal';
@@ -10,7 +11,6 @@ export type Picture = Pick<typeof pictures.$inferSelect, 'large' | 'small'>;
 const LARGE_PIXELS = 1600;
 const SMALL_PIXELS = 512;
 const UPLOAD_MAX_MEGAPIXELS = 50;
-const UPLOAD_MAX_MEGABYTES = 20;
 const UPLOAD_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif'];
 
 function refuseAsUnreadable(): never {
@@ -20,8 +20,8 @@ function refuseAsUnreadable(): never {
 /** Turns an upload upright and shrinks it. Metadata, such as where a photograph was taken, is left behind. */
 export async function resizePicture(upload: Buffer): Promise<Picture> {
   if (upload.length === 0) refuseAsUnreadable();
-  if (upload.length > UPLOAD_MAX_MEGABYTES * 1024 * 1024) {
-    throw new Refusal('too_large', `A picture may take ${UPLOAD_MAX_MEGABYTES} MB at most`);
+  if (upload.length > PICTURE_MAX_MEGABYTES * 1024 * 1024) {
+    throw new Refusal('too_large', `A picture may take ${PICTURE_MAX_MEGABYTES} MB at most`);
   }
   // Loaded on first use: most servers never resize a picture.
   const { default: sharp } = await import('sharp');

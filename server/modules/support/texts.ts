@@ -1,20 +1,14 @@
-import { createHash } from 'node:crypto';
+import { NIL, v5 as nameBasedUuid } from 'uuid';
 import type { Reply } from '../../../core/contract';
 import type { FaqItem } from '../../../core/contract/support';
 import type { Language } from '../../../core/rules/languages';
 import type { Deployment } from '../../context';
 import { entriesOf, translator } from '../../words';
 
-/** A version 8 UUID that is the same on every server. */
-function idFromName(name: string): string {
-  const hex = createHash('sha256').update(name).digest('hex');
-  return hex.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
-}
-
 export function faqIn(deployment: Deployment, language: Language): FaqItem[] {
   const t = translator(deployment, language);
   return entriesOf('faq', 'items').map((name) => ({
-    id: idFromName(`${language} ${name}`),
+    id: nameBasedUuid(`${language} ${name}`, NIL),
     language,
     question: t(`faq:items.${name}.question`),
     answer: t(`faq:items.${name}.answer`),
