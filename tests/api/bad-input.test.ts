@@ -150,7 +150,7 @@ test.each(routes)('%s never fails on odd input, and writes nothing when it refus
     } else successes += 1;
     before = after;
   });
-  await fc.assert(property, { seed: 20270106, numRuns: RUNS, endOnFailure: true });
+  await fc.assert(property, { seed: routes.indexOf(route), numRuns: RUNS, endOnFailure: true });
   if (MUST_SUCCEED.includes(route)) expect(successes).toBeGreaterThan(0);
   // These can end or use up what the later routes need.
   if (successes > 0 && /^DELETE|logout|password|cancel|status|^PATCH .staff|pay$|products$/.test(route))
