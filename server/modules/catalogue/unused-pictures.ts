@@ -2,12 +2,11 @@ import { and, lte, type SQL, sql } from 'drizzle-orm';
 import { pictures } from '../../db/schema/catalogue';
 import type { Db } from '../../db/types';
 
-function isUnused(now: Date): SQL | undefined {
-  return and(
-    lte(pictures.keptUntil, now),
-    sql`not exists (select from products, unnest(image_urls) address
-      where substring(address from '^/pictures/([0-9a-f]+)') = ${pictures.hash})`,
-  );
+/** Written as a difference of sets, so that every plan reads the products once. */
+function isUnused(now: Date): SQL {
+  return sql`${pictures.hash} = any(array(
+    select hash from ${pictures} where ${lte(pictures.keptUntil, now)}
+    except select substr(address, length('/pictures/') + 1, 32) from products, unnest(image_urls) address))`;
 }
 
 function isAmong(hashes: string[]): SQL {
@@ -16,6 +15,7 @@ function isAmong(hashes: string[]): SQL {
 
 /** Passes over a picture that is being given to a product just now. */
 export async function lockUnusedPictures(tx: Db, now: Date): Promise<string[]> {
+  if ((await tx.$count(pictures, lte(pictures.keptUntil, now))) === 0) return [];
   const rows = await tx
     .select({ hash: pictures.hash })
     .from(pictures)
