@@ -8,6 +8,8 @@ const token = z.string().min(1).max(500);
 const email = field(readEmail);
 const password = field(readPassword);
 const newPassword = field(readNewPassword);
+/** Repeated after a lost reply, it gives the attempt whose code is already in the inbox. */
+export const requestKey = id.optional();
 const signUpDetails = z.object({ name: field(readName), password: newPassword, language });
 
 export const profile = z.object({
@@ -31,7 +33,7 @@ const tokens = z.object({ accessToken: z.string(), refreshToken: z.string().opti
 export type Tokens = z.output<typeof tokens>;
 const signedIn = tokens.extend({ profile });
 export type SignedIn = z.output<typeof signedIn>;
-const refreshTokenBody = z.object({ refreshToken: token.optional() }).nullish();
+const refreshTokenBody = z.object({ refreshToken: token.optional() });
 
 export const codeProof = z.object({ attemptId: id, code: field(readCode) });
 export const deviceSecretProof = z.object({ deviceSecret: token });
@@ -50,7 +52,7 @@ export const accountRoutes = {
   'POST /auth/signup': {
     summary: 'Start a sign-up and mail its code',
     access: 'public',
-    body: signUpDetails.extend({ email }),
+    body: signUpDetails.extend({ email, requestKey }),
     ...MAILS_A_CODE,
   },
   'PATCH /auth/signup': {
@@ -81,21 +83,21 @@ export const accountRoutes = {
     refusals: ['bad_credentials', 'too_many_requests'],
   },
   'POST /auth/refresh': {
-    summary: 'Trade a refresh token for new tokens',
+    summary: 'Trade a refresh token for new tokens. Given `userId`, a refusal says whether that account is `deleted`',
     access: 'public',
-    body: refreshTokenBody,
+    body: refreshTokenBody.extend({ userId: id.optional() }).nullish(),
     reply: tokens,
     refusals: ['not_signed_in'],
   },
   'POST /auth/logout': {
     summary: 'End the sign-in named by the refresh token, the cookie or the access token',
     access: 'public',
-    body: refreshTokenBody,
+    body: refreshTokenBody.nullish(),
   },
   'POST /auth/reset': {
     summary: 'Start a password reset and mail its code',
     access: 'public',
-    body: z.object({ email, language: language.default('en') }),
+    body: z.object({ email, language: language.default('en'), requestKey }),
     ...MAILS_A_CODE,
   },
   'POST /auth/reset/verify': {
@@ -122,7 +124,7 @@ export const accountRoutes = {
   'POST /account/email': {
     summary: 'Start a change of e-mail address and mail a code to the new one',
     access: 'shopper',
-    body: z.object({ email, password }),
+    body: z.object({ email, password, requestKey }),
     ...MAILS_A_CODE,
     refusals: ['password_wrong', ...MAILS_A_CODE.refusals],
   },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ORDER_STATUSES } from '../rules/order-status';
-import { CODE_REFUSALS, codeProof, deviceSecretProof, MAILS_A_CODE } from './accounts';
+import { CODE_REFUSALS, codeProof, deviceSecretProof, MAILS_A_CODE, requestKey } from './accounts';
 import { instant, listOf, money, pageQuery, replyId } from './common';
 import type { RouteTable } from './route';
 
@@ -23,7 +23,12 @@ export const deletionRoutes = {
     access: 'shopper',
     reply: deletionPreview,
   },
-  'POST /account/deletion/code': { summary: 'Mail a code that confirms deletion', access: 'shopper', ...MAILS_A_CODE },
+  'POST /account/deletion/code': {
+    summary: 'Mail a code that confirms deletion',
+    access: 'shopper',
+    body: z.object({ requestKey }).nullish(),
+    ...MAILS_A_CODE,
+  },
   'DELETE /account/deletion': { summary: 'Withdraw a request to be deleted later', access: 'shopper' },
   'DELETE /account': {
     summary: 'Delete the account, with a code or the secret that biometrics unlock',

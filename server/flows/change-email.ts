@@ -12,14 +12,14 @@ import { type Caller, withPassword } from './proofs';
 export async function startEmailChange(
   ctx: Context,
   caller: Caller,
-  { email, password }: Received<'POST /account/email', 'body'>,
+  { email, password, requestKey }: Received<'POST /account/email', 'body'>,
 ): Promise<Attempt> {
   const attempt = await withPassword(ctx, caller, password, (tx, shopper) => {
     if (email === shopper.email) throw invalid({ email: 'invalid' }, 'This is already the address of the account');
     return issueCode(
       tx,
       ctx,
-      { purpose: 'emailChange', email, userId: shopper.id, language: shopper.language },
+      { purpose: 'emailChange', email, userId: shopper.id, language: shopper.language, requestKey },
       caller.ip,
     );
   });

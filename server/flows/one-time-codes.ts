@@ -11,10 +11,13 @@ import {
   type Shopper,
 } from '../modules/accounts';
 import {
+  amendSignUpAttempt,
   type AttemptDraft,
+  attemptIdFor,
   type CodeAttempt,
   codeExpired,
   drawCode,
+  findOpenAttempt,
   judgeCode,
   lockAttempt,
   type Purpose,
@@ -37,6 +40,8 @@ export interface CodeEntry {
   /** The signed-in caller, for the purposes that have one. */
   userId?: string;
 }
+
+type CodeRequest = AttemptDraft & { requestKey?: string };
 
 function requesterOf({ purpose, userId }: AttemptDraft): string | undefined {
   return (SIGNED_IN_PURPOSES.includes(purpose) && userId) || undefined;
@@ -74,22 +79,45 @@ function letterFor({ purpose, email: to, language }: AttemptDraft, holder: Shopp
   return { kind: purpose === 'reset' ? 'reset' : 'deletion', to, language: holder.language, name: holder.name, code };
 }
 
+function waitsAfter(secondsGone: number, attemptId: string): Attempt {
+  const resendInSeconds = Math.max(0, CODE_RESEND_SECONDS - secondsGone);
+  return { attemptId, resendInSeconds, expiresInSeconds: CODE_LIFETIME_SECONDS - secondsGone };
+}
+
+/** Answers a repeated request with the code that it already mailed, while that one is good. */
+async function repeatReply(tx: Db, ctx: Context, id: string, draft: AttemptDraft): Promise<Attempt | undefined> {
+  const now = ctx.clock.now();
+  const earlier = await findOpenAttempt(tx, id, now);
+  if (!earlier) return undefined;
+  const { purpose, language, name = null, passwordHash = null } = draft;
+  if (purpose === 'signUp') await amendSignUpAttempt(tx, id, { name, language, passwordHash });
+  return waitsAfter(CODE_LIFETIME_SECONDS - Math.floor((earlier.expiresAt.getTime() - now.getTime()) / 1000), id);
+}
+
 /** Mails a code within the caller's transaction. Wake `sendMail` after the commit. */
-export async function issueCode(tx: Db, ctx: Context, draft: AttemptDraft, ip: string): Promise<Attempt> {
+export async function issueCode(
+  tx: Db,
+  ctx: Context,
+  { requestKey, ...draft }: CodeRequest,
+  ip: string,
+): Promise<Attempt> {
   const requester = requesterOf(draft);
   if (requester) await lockShopper(tx, requester);
   const holder = await (requester ? findShopperByEmail : lockShopperByEmail)(tx, draft.email);
   if (draft.id) await lockAttempt(tx, draft.id);
+  const id = requestKey ? attemptIdFor(ctx, draft, requestKey, requester) : draft.id;
+  const repeated = requestKey && id && (await repeatReply(tx, ctx, id, draft));
+  if (repeated) return repeated;
   await spendLimits(tx, ctx, [cooldown(draft), ...dailyCaps('codes', draft, ip)]);
 
   const letter = letterFor(draft, holder);
   const userId = requester ?? (letter.code && holder?.id) ?? null;
-  const attempt = await saveAttempt(tx, ctx, { ...draft, userId }, letter.code ?? null);
+  const attempt = await saveAttempt(tx, ctx, { ...draft, id, userId }, letter.code ?? null);
   await queueMail(tx, ctx, letter, attempt);
-  return { attemptId: attempt.id, resendInSeconds: CODE_RESEND_SECONDS, expiresInSeconds: CODE_LIFETIME_SECONDS };
+  return waitsAfter(0, attempt.id);
 }
 
-export async function sendCode(ctx: Context, draft: AttemptDraft, ip: string): Promise<Attempt> {
+export async function sendCode(ctx: Context, draft: CodeRequest, ip: string): Promise<Attempt> {
   const attempt = await ctx.db.transaction((tx) => issueCode(tx, ctx, draft, ip));
   ctx.jobs.wake(sendMail.name);
   return attempt;

@@ -2,10 +2,10 @@ import type { Received } from '../../core/contract';
 import type { Profile } from '../../core/contract/accounts';
 import type { Context } from '../context';
 import type { Db } from '../db/types';
-import { findShopperByEmail, lockShopperByEmail, type Shopper } from '../modules/accounts';
+import { findShopperByEmail, isDeleted, lockShopperByEmail, type Shopper } from '../modules/accounts';
 import { passwordMatches } from '../modules/accounts/passwords';
 import { checkLimits, countUse, isUsedUp, type Limit, resetLimit } from '../modules/limits';
-import { startSignIn, type TokenPair } from '../modules/sign-ins';
+import { readRefreshToken, refreshSignIn, startSignIn, type TokenPair } from '../modules/sign-ins';
 import { Refusal } from '../refusal';
 import { profileOf } from './profile';
 
@@ -27,6 +27,16 @@ function wrongPasswords(subject: string, scope: string, max: number): Limit {
 
 export async function signInAs(tx: Db, ctx: Context, shopper: Shopper): Promise<NewSignIn> {
   return { ...(await startSignIn(tx, ctx, shopper.id)), profile: await profileOf(tx, shopper) };
+}
+
+/** Deletion leaves no trace of its sign-ins, so a device names its account to learn that this is why it is refused. */
+export async function staySignedIn(ctx: Context, refreshToken: string, userId?: string): Promise<TokenPair> {
+  try {
+    return await refreshSignIn(ctx, refreshToken);
+  } catch (error) {
+    const deleted = userId && readRefreshToken(ctx, refreshToken) && (await isDeleted(ctx.db, userId));
+    throw deleted ? new Refusal('not_signed_in', 'This account has been deleted', { deleted }) : error;
+  }
 }
 
 export function forgiveWrongPasswords(tx: Db, ctx: Context, email: string, ip: string): Promise<void> {

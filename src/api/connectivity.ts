@@ -6,7 +6,7 @@ const PROBE_EVERY_MS = 2000;
 const PROBE_TIMEOUT_MS = 4000;
 
 /** Online means that our server answers. The device's own signal cannot see a dead server, so it is only a hint. */
-const useConnectivity = create(() => ({ online: true }));
+const useConnectivity = create(() => ({ online: true, cutOff: false }));
 let nextProbe: ReturnType<typeof setTimeout> | undefined;
 
 async function probe(): Promise<void> {
@@ -20,7 +20,7 @@ async function probe(): Promise<void> {
 export function reportReachable(online: boolean): void {
   clearTimeout(nextProbe);
   if (!online) nextProbe = setTimeout(() => void probe(), PROBE_EVERY_MS);
-  if (online !== isOnline()) useConnectivity.setState({ online });
+  useConnectivity.setState((before) => ({ online, cutOff: !online && !before.online }));
 }
 
 export function isOnline(): boolean {
@@ -31,15 +31,28 @@ export function useOnline(): boolean {
   return useConnectivity((state) => state.online);
 }
 
+/** One lost request proves little on a poor connection. This takes two in a row, or the device's word. */
+export function isCutOff(): boolean {
+  return useConnectivity.getState().cutOff;
+}
+
+export function useCutOff(): boolean {
+  return useConnectivity((state) => state.cutOff);
+}
+
 export function onConnectivityChange(listener: (online: boolean) => void): () => void {
-  return useConnectivity.subscribe(({ online }) => listener(online));
+  return useConnectivity.subscribe(({ online }, before) => {
+    if (online !== before.online) listener(online);
+  });
 }
 
 /** Follows the device's network until the returned function is called. */
 export function watchNetwork(): () => void {
   const subscription = addNetworkStateListener(({ isConnected }) => {
-    if (isConnected === false) reportReachable(false);
-    else if (!isOnline()) void probe();
+    if (isConnected === false) {
+      reportReachable(false);
+      useConnectivity.setState({ cutOff: true });
+    } else if (!isOnline()) void probe();
   });
   return () => {
     subscription.remove();

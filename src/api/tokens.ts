@@ -10,7 +10,8 @@ const REFRESH_EARLY_MS = 30_000;
 interface Keyring {
   access?: { token: string; refreshAt: number };
   refreshing?: Promise<string>;
-  onRefused: () => void;
+  userId: string | undefined;
+  onRefused: (refusal: Refused) => void;
 }
 
 let keyring: Keyring | null = null;
@@ -31,15 +32,22 @@ async function keep(owner: Keyring, { accessToken, refreshToken }: Tokens): Prom
 async function refresh(owner: Keyring): Promise<string> {
   try {
     const refreshToken = (await readSecret('refresh-token')) ?? undefined;
-    return await keep(owner, (await send('POST /auth/refresh', { body: { refreshToken } })) as Tokens);
+    return await keep(
+      owner,
+      (await send('POST /auth/refresh', { body: { refreshToken, userId: owner.userId } })) as Tokens,
+    );
   } finally {
     owner.refreshing = undefined;
   }
 }
 
 /** Starts using new tokens or, without any, the stored sign-in. `onRefused` runs if the server ends that sign-in. */
-export async function openKeyring(onRefused: () => void, tokens?: Tokens): Promise<void> {
-  keyring = { onRefused };
+export async function openKeyring(
+  userId: string | undefined,
+  onRefused: Keyring['onRefused'],
+  tokens?: Tokens,
+): Promise<void> {
+  keyring = { userId, onRefused };
   if (tokens) await keep(keyring, tokens);
 }
 
@@ -65,7 +73,7 @@ export async function withAccessToken<Result>(request: (accessToken: string) => 
       return request(await freshToken(owner, token));
     });
   } catch (error) {
-    if (isRefusal(error, 'not_signed_in') && owner === keyring) owner.onRefused();
+    if (isRefusal(error, 'not_signed_in') && owner === keyring) owner.onRefused(error);
     throw error;
   }
 }

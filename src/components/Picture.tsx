@@ -1,6 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { isOnline, onConnectivityChange } from '@/api/connectivity';
 import { makeStyles } from '@/hooks/use-theme';
 import { Icon, type IconName } from './Icon';
 
@@ -17,6 +18,26 @@ interface PictureProps extends Pick<ImageProps, 'contentFit' | 'priority'> {
   testID?: string;
 }
 
+const RETRY_MS = [2000, 6000, 20_000];
+
+/** The addresses that failed to load. They are forgotten after a while, a few times, and at each reconnection. */
+function useFailures(): [failed: string[], report: (address: string) => void] {
+  const [history, setHistory] = useState<string[]>([]);
+  const [forgotten, setForgotten] = useState(0);
+  useEffect(() => {
+    if (history.length === forgotten) return;
+    const forget = (): void => setForgotten(history.length);
+    const wait = RETRY_MS[history.filter((address) => address === history.at(-1)).length - 1];
+    const timer = wait && isOnline() ? setTimeout(forget, wait) : undefined;
+    const stopWatching = onConnectivityChange((online) => online && forget());
+    return () => {
+      clearTimeout(timer);
+      stopWatching();
+    };
+  }, [history, forgotten]);
+  return [history.slice(forgotten), (address) => setHistory([...history, address])];
+}
+
 export function Picture({
   uri,
   preview,
@@ -27,7 +48,7 @@ export function Picture({
   ...image
 }: PictureProps): ReactElement {
   const styles = useStyles();
-  const [failed, setFailed] = useState<string[]>([]);
+  const [failed, reportFailure] = useFailures();
   const shown = [uri, preview].find((address) => address && !failed.includes(address));
   return (
     <View style={[styles.frame, style]} testID={testID}>
@@ -41,7 +62,7 @@ export function Picture({
           accessibilityLabel={label}
           contentFit="contain"
           cachePolicy="memory-disk"
-          onError={() => setFailed([...failed, shown])}
+          onError={() => reportFailure(shown)}
           style={styles.image}
           {...image}
         />

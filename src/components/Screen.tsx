@@ -3,7 +3,7 @@ import { useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useOnline } from '@/api/connectivity';
+import { useCutOff } from '@/api/connectivity';
 import { useScreenInsets } from '@/hooks/use-screen-insets';
 import { makeStyles } from '@/hooks/use-theme';
 import { applyShellTitle } from '@/platform/shell';
@@ -41,7 +41,7 @@ export function Screen({
   const styles = useStyles();
   const { paddingTop, paddingBottom, ...sides } = useScreenInsets();
   const focused = useIsFocused();
-  const online = useOnline();
+  const cutOff = useCutOff();
   const column = [styles.column, wide && styles.wide];
 
   const pageTitle = t('common.pageTitle', { title: header.title });
@@ -52,7 +52,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
       <View role="main" style={[styles.fill, { paddingTop }]}>
-        {focused && !online && <OfflineBanner />}
+        {focused && cutOff && <OfflineBanner />}
         <View style={[styles.fill, sides]}>
           <View style={[column, styles.header]}>
             <ScreenHeader {...header} />

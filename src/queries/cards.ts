@@ -2,15 +2,20 @@ import type { RequestOf } from '@core/contract';
 import type { SavedCard } from '@core/contract/payments';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callSignedIn } from '@/api/client';
+import { ignoreMissing, sendOnce } from '@/api/send-once';
 import { queryClient } from './client';
 import { READABLE_OFFLINE } from './saved-cache';
 import { shopperKey, useShopperScope } from './shopper-scope';
+
+async function fetchCards(): Promise<SavedCard[]> {
+  return (await callSignedIn('GET /cards')).items;
+}
 
 /** The default comes first. */
 export function useCards(): UseQueryResult<SavedCard[]> {
   return useQuery({
     ...useShopperScope('cards'),
-    queryFn: async () => (await callSignedIn('GET /cards')).items,
+    queryFn: fetchCards,
     staleTime: 0,
     meta: READABLE_OFFLINE,
   });
@@ -22,8 +27,12 @@ function reloadCards(): Promise<void> {
 
 /** The number and code go straight to the server, and never into a cache or a store. */
 export async function tokeniseCard(body: RequestOf<'POST /cards'>['body']): Promise<SavedCard> {
-  const card = await callSignedIn('POST /cards', { body });
-  if (body.save) await reloadCards();
+  const send = (): Promise<SavedCard> => callSignedIn('POST /cards', { body });
+  if (!body.save) return send();
+  const isIt = ({ last4, expMonth, expYear }: SavedCard): boolean =>
+    body.number.endsWith(last4) && body.expMonth === expMonth && body.expYear === expYear;
+  const card = await sendOnce('card', send, async () => (await fetchCards()).find(isIt));
+  await reloadCards();
   return card;
 }
 
@@ -33,6 +42,6 @@ export async function makeCardDefault(id: string): Promise<void> {
 }
 
 export async function removeCard(id: string): Promise<void> {
-  await callSignedIn('DELETE /cards/:id', { params: { id } });
+  await callSignedIn('DELETE /cards/:id', { params: { id } }).catch(ignoreMissing);
   await reloadCards();
 }

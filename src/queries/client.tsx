@@ -2,7 +2,7 @@ import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
-import { isOnline, onConnectivityChange, watchNetwork } from '@/api/connectivity';
+import { isCutOff, onConnectivityChange, watchNetwork } from '@/api/connectivity';
 import { Unanswered } from '@/api/errors';
 import { onWipe } from '@/state/device-storage';
 import { CACHE_LIFETIME_MS, savedCache } from './saved-cache';
@@ -15,7 +15,7 @@ export const queryClient = new QueryClient({
       refetchOnReconnect: true,
       staleTime: 15_000,
       gcTime: CACHE_LIFETIME_MS,
-      retry: (failures, error) => failures < 1 && error instanceof Unanswered && isOnline(),
+      retry: (failures, error) => failures < 1 && error instanceof Unanswered && !isCutOff(),
     },
     // A finished mutation would otherwise hold its password or card number in memory.
     mutations: { networkMode: 'always', gcTime: 0 },

@@ -2,6 +2,7 @@ import type { Basket, Order, Quote } from '@core/contract/orders';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { callSignedIn } from '@/api/client';
+import { sendOnce } from '@/api/send-once';
 import { queryClient } from './client';
 import { allItems, BY_CURSOR } from './paging';
 import { READABLE_OFFLINE } from './saved-cache';
@@ -63,8 +64,12 @@ export async function reloadOrdersAndWallet(): Promise<void> {
 
 /** Reloads after a refusal too, since that means the order has moved on. */
 export async function cancelOrder(id: string): Promise<void> {
+  const findCancelled = (): Promise<Order | undefined> =>
+    fetchOrder(id).then((order) => (order.status === 'Cancelled' ? order : undefined));
   try {
-    rememberOrder(await callSignedIn('POST /orders/:id/cancel', { params: { id } }));
+    rememberOrder(
+      await sendOnce(`cancel ${id}`, () => callSignedIn('POST /orders/:id/cancel', { params: { id } }), findCancelled),
+    );
   } finally {
     void reloadOrdersAndWallet();
   }

@@ -2,6 +2,8 @@ import type { Profile } from '@core/contract/accounts';
 import type { RequestOf } from '@core/contract';
 import { useQuery } from '@tanstack/react-query';
 import { callSignedIn } from '@/api/client';
+import { isRefusal } from '@/api/errors';
+import { sendOnce } from '@/api/send-once';
 import { usePreferences } from '@/state/preferences';
 import { amendSession, useSession } from '@/state/session';
 import { queryClient } from './client';
@@ -48,6 +50,25 @@ export async function changeProfile(body: ProfileChanges): Promise<void> {
   await rememberChange(await callSignedIn('PATCH /profile', { body }), body);
 }
 
-export async function confirmNewEmail(body: { attemptId: string; code: string }): Promise<void> {
-  await rememberChange(await callSignedIn('POST /account/email/verify', { body }));
+export async function confirmNewEmail(body: { attemptId: string; code: string }, email?: string): Promise<void> {
+  const findChanged = (): Promise<Profile | undefined> =>
+    callSignedIn('GET /profile').then((profile) => (profile.email === email ? profile : undefined));
+  await rememberChange(
+    await sendOnce('email', () => callSignedIn('POST /account/email/verify', { body }), findChanged),
+  );
+}
+
+export async function changePassword({
+  currentPassword,
+  password,
+}: RequestOf<'POST /account/password'>['body']): Promise<void> {
+  const changeFrom = (old: string): Promise<boolean> =>
+    callSignedIn('POST /account/password', { body: { currentPassword: old, password } }).then(() => true);
+  // Only the new password can show that it is already in place.
+  const findChanged = (): Promise<boolean | undefined> =>
+    changeFrom(password).catch((error: unknown) => {
+      if (!isRefusal(error, 'password_wrong')) throw error;
+      return undefined;
+    });
+  await sendOnce('password', () => changeFrom(currentPassword), findChanged);
 }

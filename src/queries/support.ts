@@ -2,6 +2,7 @@ import type { Reply, RequestOf } from '@core/contract';
 import type { FaqItem, SupportTicket } from '@core/contract/support';
 import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callPublic, callSignedIn } from '@/api/client';
+import { sendOnce } from '@/api/send-once';
 import { useLanguage } from '@/hooks/use-language';
 import { queryClient } from './client';
 import { allItems, BY_CURSOR } from './paging';
@@ -39,6 +40,12 @@ export function useTickets(): UseInfiniteQueryResult<SupportTicket[]> {
 }
 
 export async function sendTicket(body: RequestOf<'POST /support/tickets'>['body']): Promise<void> {
-  await callSignedIn('POST /support/tickets', { body });
+  const isIt = ({ subject, message, orderId, status }: SupportTicket): boolean =>
+    status === 'open' && subject === body.subject && message === body.message && orderId === (body.orderId ?? null);
+  await sendOnce(
+    'ticket',
+    () => callSignedIn('POST /support/tickets', { body }),
+    async () => (await callSignedIn('GET /support/tickets')).items.find(isIt),
+  );
   void queryClient.invalidateQueries({ queryKey: shopperKey('tickets') });
 }

@@ -1,5 +1,6 @@
 import type { Attempt } from '@core/contract/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { isRefusal } from '@/api/errors';
@@ -53,15 +54,20 @@ export function codeWasMailed(purpose: CodePurpose, reply: Attempt, to: Pick<Cod
   useCodeAttempts.setState({ [purpose]: attempt });
 }
 
+/** Kept until a code is known to be mailed, so that asking again after a lost reply mails no second one. */
+let requestKey: string | undefined;
+
 /** Asks for a code. Within the minute's wait, carries on with the attempt that this device has, after `onReuse`. */
 export async function askForCode(
   purpose: CodePurpose,
   email: string,
-  request: () => Promise<Attempt>,
+  request: (requestKey: string) => Promise<Attempt>,
   onReuse?: (attemptId: string) => Promise<unknown>,
 ): Promise<void> {
   try {
-    codeWasMailed(purpose, await request(), { email });
+    requestKey ??= randomUUID();
+    codeWasMailed(purpose, await request(requestKey), { email });
+    requestKey = undefined;
   } catch (error) {
     const earlier = useCodeAttempts.getState()[purpose];
     if (!isRefusal(error, 'resend_too_soon') || earlier?.email !== email) throw error;

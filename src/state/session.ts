@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { callPublic, callSignedIn } from '@/api/client';
 import { onConnectivityChange } from '@/api/connectivity';
+import type { Refused } from '@/api/errors';
 import { closeKeyring, openKeyring } from '@/api/tokens';
 import { tagCrashReports } from '@/platform/crash-reports';
 import { restartWhenStored } from '@/platform/other-windows';
@@ -63,8 +64,8 @@ export async function amendSession(changes: Partial<Session>): Promise<void> {
   if (profile) await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ version: 1, ...stored }));
 }
 
-function onRefused(): void {
-  void endSession(awaitsDeletion(useSession.getState()) ? 'deleted' : 'refused');
+function onRefused({ details }: Refused): void {
+  void endSession(details.deleted || awaitsDeletion(useSession.getState()) ? 'deleted' : 'refused');
 }
 
 /** Reads only the device, so that a start without a network is still signed in. */
@@ -84,7 +85,7 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function unlockSession(): Promise<void> {
-  await openKeyring(onRefused);
+  await openKeyring(useSession.getState().profile?.id, onRefused);
   useSession.setState({ status: 'signedIn' });
 }
 
@@ -92,7 +93,7 @@ export async function unlockSession(): Promise<void> {
 async function reopenLockedSession({ profile, refreshToken }: SignedIn): Promise<boolean> {
   const locked = useSession.getState();
   if (locked.profile?.id !== profile.id || !locked.biometricSecretId) return false;
-  await openKeyring(closeKeyring);
+  await openKeyring(profile.id, closeKeyring);
   try {
     await callSignedIn('GET /profile');
     await callPublic('POST /auth/logout', { body: { refreshToken } });
@@ -115,7 +116,7 @@ export async function beginSession(request: () => Promise<SignedIn>, { isNewAcco
   if (previous) await oweSignOut();
   await (previous && previous.id !== profile.id ? wipeDevice() : eraseSecrets());
   await dropOwedCookieSignOut();
-  await openKeyring(onRefused, tokens);
+  await openKeyring(profile.id, onRefused, tokens);
   // A new account takes on this device's choices. An old one brings its own.
   usePreferences.setState({
     hasSeenWelcome: true,

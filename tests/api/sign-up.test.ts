@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { codeAttempts, profiles } from '../../server/db/schema';
 import { accountSteps, otherThan, outcome } from '../support/accounts';
@@ -40,6 +41,21 @@ describe('sign-up', () => {
       expiresInSeconds: 600,
     });
     expect(outcome(await verify(attempt, await server.lastCode(attempt.email)))).toBe('200');
+  });
+
+  test('a request repeated with its key keeps the mailed code, and the key opens no other attempt', async () => {
+    const first = { name: 'Ann', email: newEmail(), password: PASSWORD, language: 'en', requestKey: randomUUID() };
+    const ask = (changes) => server.call('POST /auth/signup', { body: { ...first, ...changes } });
+    const attempt = await ok(ask({}));
+    await server.advanceClock(20);
+    const repeated = await ok(ask({ name: 'Anna' }));
+    expect(repeated.attemptId).toBe(attempt.attemptId);
+    expect(repeated.resendInSeconds).toBeLessThanOrEqual(40);
+    expect(outcome(await ask({ requestKey: randomUUID() }))).toBe('429 resend_too_soon');
+    expect((await ok(ask({ email: newEmail() }))).attemptId).not.toBe(attempt.attemptId);
+
+    expect(await server.mailTo(first.email)).toHaveLength(1);
+    expect((await ok(verify(attempt, await server.lastCode(first.email)))).profile.name).toBe('Anna');
   });
 
   test('a code expires after ten minutes, and its attempt is purged a day later', async () => {

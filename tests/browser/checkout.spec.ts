@@ -117,7 +117,7 @@ test('a new card is checked as typed; declined, it is retried with another and n
   await typeCard(page, TEST_CARDS.declines.number);
   await see('checkout-place').click();
 
-  await expect(see('order-time-left')).toContainText(/Time left to pay: 1[45]:\d\d/);
+  await expect(see('order-time-left')).toContainText(/Your card was declined.*Time left to pay: 1[45]:\d\d/);
   await typeCard(page, TEST_CARDS.declines.number);
   await see('order-pay-again').click();
   await expect(see('payment-failure')).toContainText('Your card was declined');

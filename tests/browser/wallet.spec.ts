@@ -57,6 +57,7 @@ test('a QR order is paid by its pay-code, which scans in the dark theme, and is 
   const [{ products }, ann] = await Promise.all([shop.openStore(), shop.signUp({ balance: '20.00' })]);
   await ann.addCard(TEST_CARDS.declines.number);
   await signIn(ann);
+  await page.clock.install();
   await openCheckout(page, ann, products);
   await see('payment-qr').click();
   await see('checkout-place').click();
@@ -73,6 +74,16 @@ test('a QR order is paid by its pay-code, which scans in the dark theme, and is 
   await redeem(shop, await scanScreen(page));
   await expect(see('payment-failure')).toContainText('Your card was declined');
 
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.getByRole('button', { name: "Scan the store's code" }).scrollIntoViewIfNeeded();
+  await see('qr-show').click();
+  await givePassword(page, ann.password);
+  await expect(see('pay-code').locator('svg')).toBeInViewport({ ratio: 1 });
+  await page.clock.fastForward('05:01');
+  await expect(see('payment-failure')).toContainText('Your pay-code has expired');
+  await expect(see('pay-code')).toHaveCount(0);
+
+  await page.setViewportSize({ width: 390, height: 844 });
   await see('payment-wallet').click();
   await see('qr-show').click();
   await givePassword(page, ann.password);

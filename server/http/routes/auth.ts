@@ -2,9 +2,9 @@ import type { Context } from '../../context';
 import { completeReset } from '../../flows/change-password';
 import { resendCode, sendCode } from '../../flows/one-time-codes';
 import { tradeCodeForPass } from '../../flows/passes';
-import { logIn } from '../../flows/sign-in';
+import { logIn, staySignedIn } from '../../flows/sign-in';
 import { correctSignUp, finishSignUp, startSignUp } from '../../flows/sign-up';
-import { endSignIn, readRefreshToken, refreshSignIn } from '../../modules/sign-ins';
+import { endSignIn, readRefreshToken } from '../../modules/sign-ins';
 import { checkAccessToken } from '../../modules/sign-ins/access-tokens';
 import { bearerToken } from '../access';
 import type { On } from '../bind-route';
@@ -20,7 +20,7 @@ export function authRoutes(on: On, ctx: Context): void {
 
   on('POST /auth/refresh', async (call) => {
     const inBody = call.body?.refreshToken;
-    const tokens = await refreshSignIn(ctx, inBody ?? refreshCookie(call.request) ?? '');
+    const tokens = await staySignedIn(ctx, inBody ?? refreshCookie(call.request) ?? '', call.body?.userId);
     return handOver(ctx, call, tokens, inBody === undefined);
   });
 

@@ -11,9 +11,9 @@ export function deletionRoutes(on: On, ctx: Context): void {
   on('GET /account/deletion', async ({ userId }) => previewDeletion(ctx, await readShopper(ctx.db, userId)));
   on('GET /account/export', ({ userId }) => exportAccount(ctx, userId));
 
-  on('POST /account/deletion/code', async ({ userId, request }) => {
+  on('POST /account/deletion/code', async ({ userId, body, request }) => {
     const { email, language } = await readShopper(ctx.db, userId);
-    return sendCode(ctx, { purpose: 'deletion', email, language, userId }, ipOf(request));
+    return sendCode(ctx, { purpose: 'deletion', email, language, userId, ...body }, ipOf(request));
   });
 
   on('DELETE /account/deletion', async ({ userId }) => {

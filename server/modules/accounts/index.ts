@@ -52,6 +52,11 @@ export async function readShopper(db: Db, userId: string): Promise<Shopper> {
   return live(row);
 }
 
+export async function isDeleted(db: Db, userId: string): Promise<boolean> {
+  const [row] = await db.select().from(profiles).where(eq(profiles.id, userId));
+  return row !== undefined && !isLive(row);
+}
+
 export async function findShopperByEmail(db: Db, email: string): Promise<Shopper | undefined> {
   const [row] = await db.select().from(profiles).where(eq(profiles.email, email));
   return isLive(row) ? row : undefined;

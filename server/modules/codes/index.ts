@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { and, eq, inArray, lte, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, lte, or } from 'drizzle-orm';
+import { v5 as uuidFrom } from 'uuid';
 import { CODE_LENGTH, CODE_LIFETIME_SECONDS, CODE_TRIES } from '../../../core/rules/limits';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
@@ -25,6 +26,16 @@ function codeLocked(): Refusal {
 
 export function drawCode(): string {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+}
+
+/** The same request always names the same attempt, and no key can name another's. */
+export function attemptIdFor(
+  ctx: Context,
+  { purpose, email }: AttemptDraft,
+  requestKey: string,
+  requester = '',
+): string {
+  return uuidFrom(keyedHash(ctx, 'attempt-id', purpose, email, requester, requestKey), uuidFrom.URL);
 }
 
 /** Starts an attempt, or gives one that has an id a fresh start. With a null code, every try will be wrong. */
@@ -70,6 +81,15 @@ export async function readAttempt(db: Db, id: string): Promise<CodeAttempt> {
 export async function lockAttempt(tx: Db, id: string): Promise<CodeAttempt> {
   const [attempt] = await tx.select().from(attempts).where(eq(attempts.id, id)).for('update');
   if (!attempt) throw codeExpired();
+  return attempt;
+}
+
+export async function findOpenAttempt(db: Db, id: string, now: Date): Promise<CodeAttempt | undefined> {
+  const isOpen = and(lt(attempts.wrongTries, CODE_TRIES), gt(attempts.expiresAt, now));
+  const [attempt] = await db
+    .select()
+    .from(attempts)
+    .where(and(eq(attempts.id, id), isOpen));
   return attempt;
 }
 

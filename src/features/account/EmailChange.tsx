@@ -23,13 +23,15 @@ export function EmailChange(): ReactElement {
     rules: { email: readEmail, password: readPassword },
     initial: { email: attempt?.email },
     async onSubmit(body) {
-      await askForCode('email', body.email, () => callSignedIn('POST /account/email', { body }));
+      await askForCode('email', body.email, (requestKey) =>
+        callSignedIn('POST /account/email', { body: { ...body, requestKey } }),
+      );
       setEditing(false);
     },
   });
 
   async function verify(proof: { attemptId: string; code: string }): Promise<void> {
-    await confirmNewEmail(proof);
+    await confirmNewEmail(proof, attempt?.email);
     showToast(t('account.email.done'));
     goBack('/account');
     forgetCodeAttempt('email');

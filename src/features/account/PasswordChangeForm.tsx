@@ -1,7 +1,6 @@
 import { readNewPassword, readPassword } from '@core/rules/fields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { callSignedIn } from '@/api/client';
 import { goBack } from '@/components/BackButton';
 import { FormField } from '@/components/FormField';
 import { NewPasswordField } from '@/components/NewPasswordField';
@@ -9,6 +8,7 @@ import { SubmitButton } from '@/components/SubmitButton';
 import { Text } from '@/components/Text';
 import { useRuledForm } from '@/hooks/use-ruled-form';
 import { hasSecureStore } from '@/platform/secure-store';
+import { changePassword } from '@/queries/profile';
 import { forgetDeviceProofs } from '@/state/device-proof';
 import { showToast } from '@/state/toast';
 
@@ -18,7 +18,7 @@ export function PasswordChangeForm(): ReactElement {
     rules: { currentPassword: readPassword, password: readNewPassword },
     passwordField: 'currentPassword',
     async onSubmit(body) {
-      await callSignedIn('POST /account/password', { body });
+      await changePassword(body);
       await forgetDeviceProofs();
       showToast(t('auth.reset.done'));
       goBack('/account');

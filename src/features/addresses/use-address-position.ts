@@ -6,7 +6,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounced } from '@/hooks/use-debounced';
 import { findPlaces, usePlaces } from '@/queries/places';
-import { joinFacts } from '@/utils/join-facts';
 import { placeName } from '@/utils/place-name';
 import { suggestPlace } from './suggest-place';
 
@@ -39,7 +38,7 @@ export function useAddressPosition(typed: Pick<Address, 'postcode' | 'city'>, sa
     lat: place.lat,
     lng: place.lng,
     approximate: true,
-    source: t('addresses.position.centreOf', { place: joinFacts(placeName(place), place.country) }),
+    source: t('addresses.position.centreOf', { place: `${placeName(place)} (${place.country})` }),
   });
   const suggest = (postcodes: Place[], cities: Place[], code: string): AddressPosition | null => {
     const place = suggestPlace(postcodes, cities, code);

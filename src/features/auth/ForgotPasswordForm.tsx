@@ -19,7 +19,9 @@ export function ForgotPasswordForm(): ReactElement {
     rules: { email: readEmail },
     initial: { email: typedEmail || earlierEmail },
     async onSubmit({ email }) {
-      await askForCode('reset', email, () => callPublic('POST /auth/reset', { body: { email, language } }));
+      await askForCode('reset', email, (requestKey) =>
+        callPublic('POST /auth/reset', { body: { email, language, requestKey } }),
+      );
       router.push('/reset-password');
     },
   });

@@ -23,7 +23,7 @@ export async function startSignUp({ name, email, password }: Credentials & { nam
   await askForCode(
     'signUp',
     email,
-    () => callPublic('POST /auth/signup', { body: { ...details, email } }),
+    (requestKey) => callPublic('POST /auth/signup', { body: { ...details, email, requestKey } }),
     (attemptId) => callPublic('PATCH /auth/signup', { body: { ...details, attemptId } }),
   );
   amendCodeAttempt('signUp', { name });

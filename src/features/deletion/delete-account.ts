@@ -38,5 +38,7 @@ export async function deleteByBiometrics(): Promise<'deleted' | 'cancelled' | 'n
 
 export function askForDeletionCode(): Promise<void> {
   const email = useSession.getState().profile?.email ?? '';
-  return askForCode('deletion', email, () => callSignedIn('POST /account/deletion/code'));
+  return askForCode('deletion', email, (requestKey) =>
+    callSignedIn('POST /account/deletion/code', { body: { requestKey } }),
+  );
 }

@@ -12,7 +12,7 @@ import { playHaptic } from '@/platform/haptics';
 import { payOrderAgain } from '@/queries/payments';
 import { asClock } from '@/utils/as-clock';
 
-function TimeLeft({ until }: { until: string }): ReactElement {
+function TimeLeft({ until, declined }: { until: string; declined: boolean }): ReactElement {
   const { t } = useTranslation();
   // The device's clock may be wrong. It only draws this figure: the server decides when time is up.
   const seconds = Math.min(useSecondsUntil(Date.parse(until)), PAYMENT_RETRY_MINUTES * 60);
@@ -20,7 +20,7 @@ function TimeLeft({ until }: { until: string }): ReactElement {
     <Notice
       tone="danger"
       announced={false}
-      title={t('orders.status.PaymentFailed')}
+      title={t(declined ? 'errors.refusal.card_declined' : 'orders.status.PaymentFailed')}
       message={t('orders.retry.message', { time: asClock(seconds) })}
       testID="order-time-left"
     />
@@ -40,7 +40,7 @@ export function RetryPayment({ order, until }: { order: Order; until: string }):
   if (pending && !payer.busy) return null;
   return (
     <>
-      {!pending && <TimeLeft until={until} />}
+      {!pending && <TimeLeft until={until} declined={order.paymentMethod === 'card' && !payer.failure} />}
       <PaymentPicker payer={payer} />
       <PayButton
         payer={payer}

@@ -35,7 +35,7 @@ function DeliveryRow({ store, open }: { store: Store; open: boolean }): ReactEle
     return <Row {...row} label={label} detail={t(outside)} />;
   }
   const time = t(open ? 'product.getting.minutes' : 'product.getting.minutesAfterOpening', {
-    minutes: delivery.minutes,
+    count: delivery.minutes,
   });
   return (
     <Row

@@ -75,7 +75,8 @@ export function OrderPayCode({ orderId }: { orderId: string }): ReactElement {
   );
 
   return (
-    <QrScreen footer={order && footer}>
+    // A new code starts at the top, however far the ways to pay were scrolled.
+    <QrScreen key={code?.text} footer={order && footer}>
       <Loaded query={query} skeleton={<CardsSkeleton heights={[124, 200]} />}>
         {({ store, total, number }) => (
           <>

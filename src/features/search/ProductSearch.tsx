@@ -19,7 +19,7 @@ export function ProductSearch(): ReactElement {
   const [typed, setTyped] = useState('');
   const [storeId, setStoreId] = useState<string>();
   const text = useDebounced(typed.trim());
-  const stores = useStores(useShopperPlace()).data ?? [];
+  const { data: stores = [], hasNextPage, fetchNextPage } = useStores(useShopperPlace());
 
   return (
     <>
@@ -46,6 +46,13 @@ export function ProductSearch(): ReactElement {
         {stores.map(({ id, name }) => (
           <Chip key={id} label={name} selected={id === storeId} onPress={() => setStoreId(id)} />
         ))}
+        {hasNextPage && (
+          <Chip
+            icon="add"
+            label={t('shop.search.moreStores')}
+            onPress={() => void fetchNextPage({ cancelRefetch: false })}
+          />
+        )}
       </ChipRow>
       {text.length >= SEARCH_MIN_LENGTH ? (
         <SearchResults
