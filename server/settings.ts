@@ -45,6 +45,7 @@ const SCHEMAS = {
     SMTP_URL: rules.smtpUrl.optional(),
     PUBLIC_URL: rules.origin(/^https?$/, 'http://192.168.1.20:8080').optional(),
     OPERATOR_NAME: z.string().default('Store Delivery demo'),
+    OPERATOR_CONTACT: z.string().default('help@example.test'),
     IP_RATE_LIMIT: z.union([z.literal('off'), rules.rateLimit], 'must be "off" or requests a minute').default(3_000),
   }),
   production: shared

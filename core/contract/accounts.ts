@@ -8,7 +8,7 @@ const token = z.string().min(1).max(500);
 const email = field(readEmail);
 const password = field(readPassword);
 const newPassword = field(readNewPassword);
-/** Repeated after a lost reply, it gives the attempt whose code is already in the inbox. */
+/** Random. Repeated after a lost reply, it gets that reply again. */
 export const requestKey = id.optional();
 const signUpDetails = z.object({ name: field(readName), password: newPassword, language });
 
@@ -103,7 +103,7 @@ export const accountRoutes = {
   'POST /auth/reset/verify': {
     summary: 'Trade the code for a token that sets one new password',
     access: 'public',
-    body: codeProof,
+    body: codeProof.extend({ requestKey }),
     reply: z.object({ resetToken: z.string() }),
     refusals: CODE_REFUSALS,
   },

@@ -14,12 +14,16 @@ describe('password reset', () => {
   test('sets one new password, ends every sign-in and revokes device secrets', async () => {
     const shopper = await server.signUp();
     await deviceSecret(shopper, 'biometric');
-    const { resetToken } = await ok(post('/auth/reset/verify', await askToReset(shopper.email)));
+    const proof = { ...(await askToReset(shopper.email)), requestKey: crypto.randomUUID() };
+    const { resetToken } = await ok(post('/auth/reset/verify', proof));
+    expect(await ok(post('/auth/reset/verify', proof))).toEqual({ resetToken });
+    expect(outcome(await post('/auth/reset/verify', { ...proof, requestKey: undefined }))).toBe('410 code_expired');
     const complete = (password) => post('/auth/reset/complete', { resetToken, password });
 
     expect((await complete('password')).body.error.fields).toEqual({ password: 'password_common' });
     expect(await hasBiometrics(await ok(complete(NEW_PASSWORD)))).toBe(false);
     expect(outcome(await complete('yet another phrase'))).toBe('410 code_expired');
+    expect(outcome(await post('/auth/reset/verify', proof))).toBe('410 code_expired');
     expect([(await profile(shopper)).status, (await refresh(shopper)).status]).toEqual([401, 401]);
     expect([(await logIn(shopper.email)).status, (await logIn(shopper.email, NEW_PASSWORD)).status]).toEqual([
       401, 200,

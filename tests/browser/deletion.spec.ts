@@ -84,8 +84,10 @@ test('a deletion is confirmed on Welcome when the order stream hears of it befor
 }) => {
   const shopper = await shop.signUp();
   await signIn(shopper);
+  await page.setViewportSize({ width: 320, height: 480 });
   await page.goto('/account-deletion');
   const code = await askForCode(page, shop, shopper);
+  await expect(page.getByText('This is the last step.')).toBeInViewport({ ratio: 1 });
   await page.route('**/api/account', (route) => route.fetch());
   await page.getByTestId('code-input').fill(code);
   await expect(page.getByTestId('welcome-notice')).toContainText('Your account has been deleted.');

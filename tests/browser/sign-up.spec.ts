@@ -181,7 +181,10 @@ test('a guest who already has an account resets its password, and returns to Che
   await expect(page.getByTestId('forgot-email')).toHaveValue(email);
   await page.getByTestId('forgot-submit').click();
   await expect(page.getByTestId('code-input')).toBeVisible();
+  await loseNextReply(page, '/auth/reset/verify');
   await page.getByTestId('code-input').fill(await shop.lastCode(email));
+  await expect(page.getByTestId('code-input-error')).toContainText('Check your connection');
+  await page.getByTestId('code-submit').click();
   await page.getByTestId('reset-password').fill('figs and dates 77');
   await loseNextReply(page, '/auth/reset/complete');
   await page.getByTestId('reset-submit').click();

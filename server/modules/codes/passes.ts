@@ -3,16 +3,14 @@ import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
 import { codePasses } from '../../db/schema';
 import type { Db } from '../../db/types';
-import { keyedHash, randomToken } from '../../secrets';
+import { keyedHash } from '../../secrets';
 import { codeExpired, type Purpose } from '.';
 
 const LIFETIME_SECONDS = 900;
 
-export async function issuePass(tx: Db, ctx: Context, purpose: Purpose, userId: string): Promise<string> {
-  const token = randomToken();
+export async function issuePass(tx: Db, ctx: Context, purpose: Purpose, userId: string, token: string): Promise<void> {
   const expiresAt = secondsAfter(ctx.clock.now(), LIFETIME_SECONDS);
   await tx.insert(codePasses).values({ tokenHash: keyedHash(ctx, 'pass', token), purpose, userId, expiresAt });
-  return token;
 }
 
 /** The user id that a pass acts on. `voidCodes` ends the pass. */

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { SignInFirst } from '@/components/SignInFirst';
 
@@ -10,6 +11,7 @@ export function ShopperScreen({
 }: {
   title: string;
   testID: string;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { callPublic } from '@/api/client';
 import type { CodeEntryOptions } from '@/hooks/use-code-entry';
@@ -12,11 +13,13 @@ export interface VerifiedReset {
 export function useResetToken(): { reset: VerifiedReset | undefined; verify: CodeEntryOptions['verify'] } {
   const email = useCodeAttempts((attempts) => attempts.reset?.email ?? '');
   const [reset, setReset] = useState<VerifiedReset>();
+  const [requestKey] = useState(() => randomUUID());
   useEffect(() => {
     if (reset) forgetCodeAttempt('reset');
   }, [reset]);
   return {
     reset,
-    verify: async (body) => setReset({ email, ...(await callPublic('POST /auth/reset/verify', { body })) }),
+    verify: async (proof) =>
+      setReset({ email, ...(await callPublic('POST /auth/reset/verify', { body: { ...proof, requestKey } })) }),
   };
 }

@@ -41,11 +41,21 @@ function RequestPageLink(): ReactElement | null {
   );
 }
 
-function DeletionSteps({ preview }: { preview: DeletionPreview }): ReactElement {
+interface AccountDeletionProps {
+  /** The last step opens with a warning, which must not be left scrolled out of sight. */
+  onLastStep: () => void;
+}
+
+function DeletionSteps({ preview, onLastStep }: AccountDeletionProps & { preview: DeletionPreview }): ReactElement {
   const { t } = useTranslation();
   const attempt = useCodeAttempts((attempts) => attempts.deletion);
   const [codeSent, setCodeSent] = useState(false);
   const blocked = isBlocked(preview);
+
+  function showLastStep(): void {
+    setCodeSent(true);
+    onLastStep();
+  }
 
   if (codeSent && attempt && !blocked) {
     return (
@@ -70,13 +80,13 @@ function DeletionSteps({ preview }: { preview: DeletionPreview }): ReactElement 
       {!blocked && <Text tone="muted">{t('deletion.lead')}</Text>}
       <DeletionFacts preview={preview} />
       <DownloadButton />
-      {!blocked && <ConfirmDeletion onCodeSent={() => setCodeSent(true)} />}
+      {!blocked && <ConfirmDeletion onCodeSent={showLastStep} />}
       <RequestPageLink />
     </>
   );
 }
 
-export function AccountDeletion(): ReactElement {
+export function AccountDeletion({ onLastStep }: AccountDeletionProps): ReactElement {
   const { t } = useTranslation();
   const preview = useDeletionPreview();
   const mayBeDeleted = useSession((session) => session.mayBeDeleted);
@@ -91,7 +101,7 @@ export function AccountDeletion(): ReactElement {
     <>
       {mayBeDeleted && <Notice tone="caution" message={t('deletion.unanswered')} testID="deletion-unanswered" />}
       <Loaded query={preview} skeleton={skeleton}>
-        {(data) => <DeletionSteps preview={data} />}
+        {(data) => <DeletionSteps preview={data} onLastStep={onLastStep} />}
       </Loaded>
     </>
   );

@@ -1,12 +1,12 @@
 import type { FaqItem } from '@core/contract/support';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CardsSkeleton } from '@/components/CardsSkeleton';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { RowGroup } from '@/components/RowGroup';
 import { SearchField } from '@/components/SearchField';
 import { useFaq } from '@/queries/support';
-import { CardsSkeleton } from './CardsSkeleton';
 import { searchFaq } from './faq-search';
 import { Question } from './Question';
 
@@ -30,7 +30,7 @@ export function Faq(): ReactElement {
   return (
     <>
       <SearchField label={t('support.search')} value={query} onChangeText={setQuery} testID="faq-search" />
-      <Loaded query={faq} skeleton={<CardsSkeleton />}>
+      <Loaded query={faq} skeleton={<CardsSkeleton heights={[360]} />}>
         {(items) => <Questions items={searchFaq(items, query)} />}
       </Loaded>
     </>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
+import { CardsSkeleton } from '@/components/CardsSkeleton';
 import { Loaded } from '@/components/Loaded';
 import { Text } from '@/components/Text';
 import { usePrivacyPolicy } from '@/queries/support';
-import { CardsSkeleton } from './CardsSkeleton';
 
 function Section({ heading, text }: { heading: string; text: string }): ReactElement {
   return (
@@ -22,7 +22,7 @@ function Section({ heading, text }: { heading: string; text: string }): ReactEle
 
 export function PrivacyPolicy(): ReactElement {
   return (
-    <Loaded query={usePrivacyPolicy()} skeleton={<CardsSkeleton />}>
+    <Loaded query={usePrivacyPolicy()} skeleton={<CardsSkeleton heights={[160, 120, 140]} />}>
       {({ sections }) => sections.map((section) => <Section key={section.heading} {...section} />)}
     </Loaded>
   );

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { CardsSkeleton } from '@/components/CardsSkeleton';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { useTickets } from '@/queries/support';
-import { CardsSkeleton } from './CardsSkeleton';
 import { TicketCard } from './TicketCard';
 
 export function Tickets(): ReactElement {
@@ -15,7 +15,7 @@ export function Tickets(): ReactElement {
   );
   return (
     <>
-      <Loaded query={tickets} skeleton={<CardsSkeleton />}>
+      <Loaded query={tickets} skeleton={<CardsSkeleton heights={[140, 140]} />}>
         {(items) => (items.length === 0 ? none : items.map((ticket) => <TicketCard key={ticket.id} ticket={ticket} />))}
       </Loaded>
       {tickets.hasNextPage && (
