@@ -90,7 +90,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     },
     web: { output: 'single', favicon: './assets/images/favicon.png' },
     plugins: [
-      ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+      ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
         {

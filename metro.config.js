@@ -1,8 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-// The web build ships the scanner's decoder as a file of its own, so that it never comes from a CDN.
-config.resolver.assetExts.push('wasm');
+// The web build ships its fonts and the scanner's decoder, so that they never come from a CDN.
+config.resolver.assetExts.push('wasm', 'woff2');
 // EXPO_PUBLIC_ settings are written into the cached code, so a build would otherwise keep the last one's server address.
 const publicSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 config.cacheVersion += publicSettings.sort().join();

@@ -1,29 +1,39 @@
 import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { Appearance } from '@/components/Appearance';
 import { AppFrame } from '@/components/AppFrame';
 import { CrashScreen } from '@/components/CrashScreen';
 import { ScreenStack } from '@/components/ScreenStack';
 import { FeaturesRoot } from '@/features-root';
-import { useStartUp } from '@/hooks/use-start-up';
+import { FormatProvider } from '@/hooks/use-format';
 import { reportCrash, startCrashReports } from '@/platform/crash-reports';
 import { QueryProvider } from '@/queries/client';
+import { useHasStarted } from '@/start-up';
 
 startCrashReports();
 void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement | null {
-  if (!useStartUp()) return null;
+  if (!useHasStarted()) return null;
   return (
-    <AppFrame>
-      <QueryProvider>
-        <FeaturesRoot />
-        <ScreenStack />
-      </QueryProvider>
-    </AppFrame>
+    <Appearance>
+      <AppFrame>
+        <QueryProvider>
+          <FormatProvider>
+            <FeaturesRoot />
+            <ScreenStack />
+          </FormatProvider>
+        </QueryProvider>
+      </AppFrame>
+    </Appearance>
   );
 }
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => reportCrash(error), [error]);
-  return <CrashScreen onRetry={retry} />;
+  return (
+    <Appearance>
+      <CrashScreen onRetry={retry} />
+    </Appearance>
+  );
 }

@@ -1,3 +1,5 @@
+/// <reference types="expo/types/metro-require" />
+
 // Metro turns these files into references that Image and expo-font accept.
 declare module '*.png' {
   const asset: number;
@@ -7,4 +9,9 @@ declare module '*.png' {
 declare module '*.ttf' {
   const asset: number;
   export default asset;
+}
+
+declare module '*.woff2' {
+  const address: string;
+  export default address;
 }

@@ -1,3 +1,3 @@
-import './platform/opening-link';
-import 'expo-router/entry';
-import './first-screens';
+// Before the router, so that storage is read and requests are under way while it loads.
+import './start-up';
+import './router-root';

@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { makeStyles } from '@/hooks/use-theme';
 import { ErrorState } from './ErrorState';
 
-/** Needs no provider and no navigator, since either may be what failed. */
+/** Needs no server data and no navigator, since either may be what failed. */
 export function CrashScreen({ onRetry }: { onRetry: () => unknown }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -1,11 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { useDirection } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
+import { useHasIconFont } from '@/platform/fonts';
 import type { Tone } from '@/theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
@@ -16,13 +17,19 @@ interface IconProps {
 
 const POINTS_ALONG_THE_TEXT = /back|forward|^log-|^send/;
 
-/** Decoration: the control around it carries the label. */
+/** Decoration: the control around it carries the label. One text node, where the library's component mounts four. */
 export function Icon({ name, size = 22, tone = 'text', color }: IconProps): ReactElement {
   const { colors } = useTheme();
   const mirrored = useDirection() === 'rtl' && POINTS_ALONG_THE_TEXT.test(name);
+  const box = { width: size, height: size, fontSize: size, lineHeight: size, color: color ?? colors[tone] };
   return (
-    <View aria-hidden style={[{ width: size, height: size }, mirrored && { transform: [{ scaleX: -1 }] }]}>
-      <Ionicons name={name} size={size} color={color ?? colors[tone]} style={{ lineHeight: size }} />
-    </View>
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, box, mirrored && styles.mirrored]}>
+      {useHasIconFont() && String.fromCodePoint(glyphs[name])}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: 'ionicons', userSelect: 'none' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useTheme } from '@/hooks/use-theme';
 import { sizes, spacing } from '@/theme';
@@ -16,6 +16,8 @@ interface PagedGridProps<Item> {
   /** How many columns fit a width, which is counted in ordinary text sizes. */
   columnsFor: (width: number) => number;
   renderItem: (item: Item) => ReactNode;
+  /** About how tall a row is, so that the first frame draws one screenful and no more. */
+  rowHeight: number;
   /** The shape of one item while the first page loads. */
   skeleton: ReactNode;
   empty: ReactNode;
@@ -24,6 +26,7 @@ interface PagedGridProps<Item> {
 }
 
 const SKELETON_ROWS = 3;
+const SCREENS_MOUNTED = 5;
 
 function inRows<Item>(items: Item[], columns: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
@@ -33,12 +36,14 @@ function inRows<Item>(items: Item[], columns: number): Item[][] {
 
 /** A list that loads as it scrolls and mounts only what is near the screen. Whole rows are its items, so it mirrors. */
 export function PagedGrid<Item>(props: PagedGridProps<Item>): ReactElement {
-  const { query, columnsFor, renderItem, skeleton, empty, header, testID } = props;
+  const { query, columnsFor, renderItem, rowHeight, skeleton, empty, header, testID } = props;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const errorText = useErrorText();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const columns = Math.max(1, columnsFor(Math.min(width, sizes.wide) / Math.max(1, fontScale)));
+  const screenful = Math.ceil(height / rowHeight);
   const loadMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
 
   const row = (cell: (column: number) => ReactNode, key?: number): ReactElement => (
@@ -66,7 +71,7 @@ export function PagedGrid<Item>(props: PagedGridProps<Item>): ReactElement {
   );
 
   return (
-    <FlashList
+    <FlatList
       data={inRows(query.data ?? [], columns)}
       renderItem={({ item: items }) => row((column) => items[column] && renderItem(items[column]))}
       ListHeaderComponent={header}
@@ -76,9 +81,12 @@ export function PagedGrid<Item>(props: PagedGridProps<Item>): ReactElement {
         </Loaded>
       }
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
-      onEndReached={() => query.hasNextPage && !query.isFetchNextPageError && loadMore()}
+      // A browser gives a screen beneath the open one no height, so its end always seems near.
+      onEndReached={() => navigation.isFocused() && query.hasNextPage && !query.isFetchNextPageError && loadMore()}
       onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={screenful}
+      maxToRenderPerBatch={screenful}
+      windowSize={SCREENS_MOUNTED}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       keyboardShouldPersistTaps="handled"
       testID={testID}

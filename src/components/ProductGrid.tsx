@@ -26,6 +26,7 @@ export function ProductGrid({ namesStores, ...grid }: ProductGridProps): ReactEl
     <PagedGrid
       columnsFor={columnsFor}
       renderItem={(product) => <ProductCard product={product} namesStore={namesStores} />}
+      rowHeight={290}
       skeleton={
         <Card>
           <Skeleton height={136} corner="input" />

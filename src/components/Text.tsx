@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { useFont, useHasSystemFont } from '@/hooks/use-font';
 import { useDirection } from '@/hooks/use-language';
-import { useTheme } from '@/hooks/use-theme';
-import { typeScale, type Tone, type Weight } from '@/theme';
+import { makeStyles } from '@/hooks/use-theme';
+import { TEXT_TONES, typeScale, type Tone, type Weight } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -28,10 +34,10 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
-  const { fontSize, lineHeight, weight: usualWeight } = typeScale[variant];
+  const tones = useTones();
+  const { fontSize, weight: usualWeight } = typeScale[variant];
   const font = useFont(weight ?? usualWeight);
-  const leading = useHasSystemFont() ? TALL_SCRIPT_LEADING : 1;
+  const sizes = useHasSystemFont() ? tallSizes : usualSizes;
   // Phones swap left and right in a mirrored layout by themselves; browsers do not.
   const swap = useDirection() === 'rtl' && Platform.OS === 'web';
   const side = (align === 'start') === swap ? 'right' : 'left';
@@ -39,17 +45,28 @@ export function Text({
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       maxFontSizeMultiplier={Math.min(2, LARGEST_SIZE / fontSize)}
-      style={[
-        font,
-        {
-          fontSize,
-          lineHeight: Math.round(lineHeight * leading),
-          color: colors[tone],
-          textAlign: align === 'center' ? 'center' : side,
-        },
-        style,
-      ]}
+      style={[font, sizes[variant], tones[tone], alignments[align === 'center' ? 'center' : side], style]}
       {...rest}
     />
   );
 }
+
+function sizesWith(leading: number): Record<string, TextStyle> {
+  const sizes = Object.entries(typeScale).map(([variant, { fontSize, lineHeight }]) => [
+    variant,
+    { fontSize, lineHeight: Math.round(lineHeight * leading) },
+  ]);
+  return StyleSheet.create(Object.fromEntries(sizes));
+}
+
+// Sheets are compiled once. A style built while rendering is worked out again for every text on screen.
+const usualSizes = sizesWith(1);
+const tallSizes = sizesWith(TALL_SCRIPT_LEADING);
+const alignments = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useTones = makeStyles(({ colors }) =>
+  Object.fromEntries([...TEXT_TONES, 'onAccent' as const].map((tone) => [tone, { color: colors[tone] }])),
+);

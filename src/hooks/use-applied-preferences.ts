@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { useOnline } from '@/api/connectivity';
 import { i18n, showLanguage } from '@/i18n';
 import { applyShellLanguage, applyShellTheme } from '@/platform/shell';
 import { usePreferences } from '@/state/preferences';
 import { showToast } from '@/state/toast';
 import { useDirection, useLanguage } from './use-language';
 import { useTheme } from './use-theme';
+
+const RETRY_EVERY_MS = 3000;
 
 /** Carries the chosen language and theme to i18next and to the system around the app. */
 export function useAppliedPreferences(): void {
@@ -14,12 +15,15 @@ export function useAppliedPreferences(): void {
   const language = useLanguage();
   const direction = useDirection();
   const theme = useTheme();
-  const online = useOnline();
 
-  // The web build fetches a language, so it tries again when the connection changes.
+  // The web build fetches a language, which can fail.
   useEffect(() => {
-    showLanguage(chosenLanguage).catch(() => showToast(i18n.t('common.languageFailed'), 'caution'));
-  }, [chosenLanguage, online]);
+    const show = (): Promise<void> => showLanguage(chosenLanguage);
+    show().catch(() => showToast(i18n.t('common.languageFailed'), 'caution'));
+    if (chosenLanguage === language) return;
+    const timer = setInterval(() => show().catch(() => {}), RETRY_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [chosenLanguage, language]);
 
   useEffect(() => applyShellLanguage(language, direction), [language, direction]);
   useEffect(() => applyShellTheme(theme, followsSystem), [theme, followsSystem]);

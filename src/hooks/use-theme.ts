@@ -1,12 +1,11 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSystemIsDark } from '@/platform/system-scheme';
-import { usePreferences } from '@/state/preferences';
 import { themes, type Scheme, type Theme } from '@/theme';
 
+export const ThemeContext = createContext(themes.light);
+
 export function useTheme(): Theme {
-  const choice = usePreferences((preferences) => preferences.theme);
-  const system = useSystemIsDark() ? 'dark' : 'light';
-  return themes[choice === 'system' ? system : choice];
+  return useContext(ThemeContext);
 }
 
 /** Turns a themed style sheet into a hook. Each theme's sheet is built once, when first used. */

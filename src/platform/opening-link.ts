@@ -1,2 +1,2 @@
-// A phone's links pass through app/+native-intent.ts.
-export {};
+// A phone's links arrive later, through app/+native-intent.ts.
+export const openingPath: string | undefined = undefined;

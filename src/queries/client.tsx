@@ -1,5 +1,5 @@
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { focusManager, onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { isCutOff, onConnectivityChange, watchNetwork } from '@/api/connectivity';
@@ -29,12 +29,16 @@ focusManager.setEventListener((setFocused) => {
   return () => subscription.remove();
 });
 
-/** Mount it after the session is restored. */
+export function restoreSavedCache(): Promise<void> {
+  return persistQueryClientRestore({ queryClient, ...savedCache });
+}
+
+/** Call it after the session is restored: saving drops whatever is not the current shopper's. */
+export function saveCacheFromNowOn(): void {
+  persistQueryClientSubscribe({ queryClient, ...savedCache });
+}
+
 export function QueryProvider({ children }: { children: ReactNode }): ReactElement {
   useEffect(watchNetwork, []);
-  return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={savedCache}>
-      {children}
-    </PersistQueryClientProvider>
-  );
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

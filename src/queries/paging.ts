@@ -1,4 +1,7 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import type { Page } from '@core/contract/common';
+import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query';
+
+export type PagedQuery<Item> = UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, string | undefined>;
 
 /** Spread into `useInfiniteQuery` for any of the server's lists. */
 export const BY_CURSOR = {

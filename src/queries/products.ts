@@ -1,24 +1,28 @@
 import type { Product, ProductDetail } from '@core/contract/catalogue';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import { callPublic } from '@/api/client';
 import { nearestCopiesFirst } from '@/utils/nearest-copies-first';
 import { queryClient } from './client';
-import { allItems, BY_CURSOR } from './paging';
+import { allItems, BY_CURSOR, type PagedQuery } from './paging';
 import { PRODUCT_LISTS, updateCards } from './product-cache';
 import { READABLE_OFFLINE } from './saved-cache';
 
 const WATCH_EVERY_MS = 10_000;
 
-export function useStoreProducts(id: string, categoryId: string | undefined): UseInfiniteQueryResult<Product[]> {
-  return useInfiniteQuery({
+export function storeProductsQuery(id: string, categoryId: string | undefined): PagedQuery<Product> {
+  return {
     ...BY_CURSOR,
     queryKey: [...PRODUCT_LISTS, 'store', id, categoryId ?? null],
     queryFn: ({ pageParam: cursor }) =>
       callPublic('GET /stores/:id/products', { params: { id }, query: { categoryId, cursor } }),
     select: allItems,
     meta: READABLE_OFFLINE,
-  });
+  };
+}
+
+export function useStoreProducts(id: string, categoryId: string | undefined): UseInfiniteQueryResult<Product[]> {
+  return useInfiniteQuery(storeProductsQuery(id, categoryId));
 }
 
 /** Each text has its own cache entry, so a slow reply to an old one cannot replace a newer one. */
@@ -38,20 +42,26 @@ export function useProductSearch(
   });
 }
 
-/** While `watched`, the product is loaded again every few seconds, and at once each time the watch resumes. */
-export function useProduct(id: string, watched: boolean): UseQueryResult<ProductDetail> {
-  return useQuery({
+export function productQuery(id: string): UseQueryOptions<ProductDetail> {
+  return {
     queryKey: ['products', 'one', id],
     queryFn: async () => {
       const product = await callPublic('GET /products/:id', { params: { id } });
       updateCards(product);
       return product;
     },
+    meta: READABLE_OFFLINE,
+  };
+}
+
+/** While `watched`, the product is loaded again every few seconds, and at once each time the watch resumes. */
+export function useProduct(id: string, watched: boolean): UseQueryResult<ProductDetail> {
+  return useQuery({
+    ...productQuery(id),
     enabled: watched,
     staleTime: 0,
     // With nothing loaded, each new try would swap the explanation on screen for a skeleton.
     refetchInterval: ({ state }) => (state.data ? WATCH_EVERY_MS : false),
-    meta: READABLE_OFFLINE,
   });
 }
 

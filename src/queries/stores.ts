@@ -2,7 +2,7 @@ import type { Category, Store } from '@core/contract/catalogue';
 import type { Page } from '@core/contract/common';
 import { distanceMetres, type Position } from '@core/rules/distance';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult, UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import { callPublic } from '@/api/client';
 import { queryClient } from './client';
 import { allItems, BY_CURSOR } from './paging';
@@ -42,21 +42,31 @@ export function useStores(near: Position | null): UseInfiniteQueryResult<Store[]
   });
 }
 
+export function storeQuery(id: string): UseQueryOptions<Store> {
+  return {
+    queryKey: ['stores', 'one', id],
+    queryFn: () => callPublic('GET /stores/:id', { params: { id } }),
+    meta: READABLE_OFFLINE,
+  };
+}
+
 export function useStore(id: string | null | undefined): UseQueryResult<Store> {
   return useQuery({
-    queryKey: ['stores', 'one', id],
-    queryFn: () => callPublic('GET /stores/:id', { params: { id: id ?? '' } }),
+    ...storeQuery(id ?? ''),
     enabled: Boolean(id),
     initialData: () => storesSeenLast()?.find((store) => store.id === id),
     initialDataUpdatedAt: 1,
-    meta: READABLE_OFFLINE,
   });
 }
 
-export function useCategories(id: string): UseQueryResult<Category[]> {
-  return useQuery({
+export function categoriesQuery(id: string): UseQueryOptions<Category[]> {
+  return {
     queryKey: ['stores', 'categories', id],
     queryFn: async () => (await callPublic('GET /stores/:id/categories', { params: { id } })).items,
     meta: READABLE_OFFLINE,
-  });
+  };
+}
+
+export function useCategories(id: string): UseQueryResult<Category[]> {
+  return useQuery(categoriesQuery(id));
 }

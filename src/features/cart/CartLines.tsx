@@ -1,10 +1,9 @@
 import type { CartItem } from '@core/contract/cart';
 import { formatCents } from '@core/rules/money';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { AmountRow } from '@/components/AmountRow';
 import { Card } from '@/components/Card';
 import { PullToRefresh } from '@/components/PullToRefresh';
@@ -21,10 +20,12 @@ export function CartLines({ items, first }: { items: CartItem[]; first: CartItem
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={(item) => item.productId}
       renderItem={({ item }) => <CartLine item={item} />}
+      initialNumToRender={6}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={syncCart} />}
       contentContainerStyle={styles.list}

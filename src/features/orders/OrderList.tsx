@@ -34,6 +34,7 @@ export function OrderList(): ReactElement {
         query={lists[segment]}
         columnsFor={() => 1}
         renderItem={(order) => <OrderCard order={order} />}
+        rowHeight={140}
         skeleton={<Skeleton height={132} corner="card" />}
         empty={
           <EmptyState

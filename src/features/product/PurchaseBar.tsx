@@ -8,8 +8,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Stepper } from '@/components/Stepper';
-import { useAddToCart } from '@/hooks/use-add-to-cart';
 import { useFormat } from '@/hooks/use-format';
+import { addToCart } from '@/state/add-to-cart';
 import { useQtyInCart } from '@/state/cart';
 import { showToast } from '@/state/toast';
 import { sizes, spacing } from '@/theme';
@@ -28,7 +28,6 @@ function widthOf(words: string): number {
 export function PurchaseBar({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const addToCart = useAddToCart();
   const inCart = useQtyInCart(product.id);
   const [wanted, setWanted] = useState(1);
   const change = useChangeNotice(product, inCart + wanted);

@@ -1,5 +1,5 @@
 import type { Product, ProductDetail } from '@core/contract/catalogue';
-import { useIsRestoring, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { newestSighting } from '@/queries/product-cache';
@@ -15,9 +15,7 @@ export interface ShownProduct {
 
 export function useShownProduct(id: string): ShownProduct {
   const detail = useProduct(id, useIsFocused());
-  // After a cold start, the saved lists take a moment to come off the disk.
-  const restoring = useIsRestoring();
-  const card = useMemo(() => (restoring ? undefined : newestSighting(id)), [id, restoring]);
+  const card = useMemo(() => newestSighting(id), [id]);
   return card && (!detail.data || card.at > detail.dataUpdatedAt)
     ? { product: card.product, figuresAt: card.at, detail }
     : { product: detail.data, figuresAt: detail.dataUpdatedAt, detail };

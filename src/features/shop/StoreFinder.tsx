@@ -50,6 +50,7 @@ export function StoreFinder(): ReactElement {
       columnsFor={(width) => Math.floor(width / CARD_WIDTH)}
       header={header}
       renderItem={(store) => <StoreCard store={store} near={place} />}
+      rowHeight={170}
       skeleton={
         <Card>
           <Skeleton width="60%" height={24} />

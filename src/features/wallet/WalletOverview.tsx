@@ -49,6 +49,7 @@ export function WalletOverview(): ReactElement {
           header={header}
           columnsFor={() => 1}
           renderItem={(entry) => <Transaction entry={entry} />}
+          rowHeight={78}
           skeleton={<Skeleton height={66} corner="card" />}
           empty={
             <Text tone="muted" style={styles.empty}>

@@ -1,2 +1,2 @@
 // A phone has every screen in its one bundle.
-export {};
+import 'expo-router/entry';

@@ -1,0 +1,55 @@
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
+import { callPublic } from '@/api/client';
+import { CardsSkeleton } from './CardsSkeleton';
+import { ErrorState } from './ErrorState';
+import { Screen } from './Screen';
+
+export interface ScreenModule {
+  default: ComponentType;
+}
+
+const RETRY_EVERY_MS = 3000;
+
+/** A screen whose script is fetched when needed. React's own `lazy` never tries again after a dropped request. */
+export function onDemand(load: () => Promise<ScreenModule>): ScreenModule & { fetch: () => Promise<void> } {
+  const useScript = create<{ Loaded?: ComponentType; failed?: boolean }>(() => ({}));
+  const fetch = (): Promise<void> =>
+    load().then(
+      ({ default: Loaded }) => useScript.setState({ Loaded }),
+      () => useScript.setState({ failed: true }),
+    );
+
+  function OnDemand(): ReactElement {
+    const { Loaded, failed } = useScript();
+    return Loaded ? <Loaded /> : <Waiting fetch={fetch} failed={failed} />;
+  }
+  return { default: OnDemand, fetch };
+}
+
+/** After an upgrade of the server, the scripts that this page asks for no longer exist. */
+function reloadIfServerAnswers(): void {
+  callPublic('GET /config').then(
+    () => location.reload(),
+    () => {},
+  );
+}
+
+function Waiting({ fetch, failed }: { fetch: () => Promise<void>; failed?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  useEffect(() => {
+    void fetch();
+    const timer = setInterval(() => void fetch(), RETRY_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [fetch]);
+  return (
+    <Screen header="bare" title={t('common.loading')} testID="screen-on-its-way">
+      {failed ? (
+        <ErrorState message={t('errors.unreachable')} onRetry={reloadIfServerAnswers} />
+      ) : (
+        <CardsSkeleton heights={[132, 132]} />
+      )}
+    </Screen>
+  );
+}

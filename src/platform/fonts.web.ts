@@ -1,0 +1,39 @@
+import icons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
+import cyrillic from '@fontsource-variable/nunito/files/nunito-cyrillic-wght-normal.woff2';
+import latinExtended from '@fontsource-variable/nunito/files/nunito-latin-ext-wght-normal.woff2';
+import latin from '@fontsource-variable/nunito/files/nunito-latin-wght-normal.woff2';
+import ranges from '@fontsource-variable/nunito/unicode.json';
+import { create } from 'zustand';
+
+const WEIGHTS = { 'Nunito-Regular': '400', 'Nunito-Bold': '700', 'Nunito-ExtraBold': '800' };
+const ALPHABETS = [
+  [cyrillic, ranges.cyrillic],
+  [latinExtended, ranges['latin-ext']],
+  [latin, ranges.latin],
+] as const;
+const RETRY_AFTER_MS = 3000;
+
+/** Until it is true, a browser would draw each icon as an empty box. */
+export const useHasIconFont = create(() => false);
+
+function loadIcons(): void {
+  new FontFace('ionicons', `url("${icons}")`).load().then(
+    (font) => {
+      document.fonts.add(font);
+      useHasIconFont.setState(true);
+    },
+    () => setTimeout(loadIcons, RETRY_AFTER_MS),
+  );
+}
+
+/** A browser fetches only the alphabets on screen, each one file for all weights, and swaps them in as they arrive. */
+export async function loadFonts(): Promise<void> {
+  for (const [family, weight] of Object.entries(WEIGHTS)) {
+    for (const [file, unicodeRange] of ALPHABETS) {
+      document.fonts.add(new FontFace(family, `url("${file}")`, { weight, unicodeRange, display: 'swap' }));
+    }
+  }
+  // Fetched now, the usual alphabet is there for the first layout.
+  for (const family of Object.keys(WEIGHTS)) document.fonts.load(`1em ${family}`).catch(() => {});
+  loadIcons();
+}
