@@ -30,6 +30,32 @@
       #root {
         display: flex;
       }
+      /* Shown until the app has drawn something, and late enough that a quick load never shows it. */
+      #root:empty::before {
+        content: '';
+        width: 36px;
+        height: 36px;
+        margin: auto;
+        border: 4px solid #946a3e;
+        border-top-color: transparent;
+        border-radius: 50%;
+        opacity: 0;
+        animation:
+          appear 0s 1s forwards,
+          spin 1s 1s linear infinite;
+      }
+      @keyframes appear {
+        to {
+          opacity: 1;
+        }
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        @keyframes spin {
+          to {
+            rotate: 1turn;
+          }
+        }
+      }
     </style>
     <script src="/first-paint.js"></script>
   </head>

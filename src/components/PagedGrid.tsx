@@ -1,9 +1,9 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useNavigation } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useErrorText } from '@/hooks/use-error-text';
+import { useNextPage } from '@/hooks/use-next-page';
 import { useTheme } from '@/hooks/use-theme';
 import { sizes, spacing } from '@/theme';
 import { Loaded } from './Loaded';
@@ -38,13 +38,12 @@ function inRows<Item>(items: Item[], columns: number): Item[][] {
 export function PagedGrid<Item>(props: PagedGridProps<Item>): ReactElement {
   const { query, columnsFor, renderItem, rowHeight, skeleton, empty, header, testID } = props;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const errorText = useErrorText();
   const { colors } = useTheme();
   const { width, height, fontScale } = useWindowDimensions();
   const columns = Math.max(1, columnsFor(Math.min(width, sizes.wide) / Math.max(1, fontScale)));
   const screenful = Math.ceil(height / rowHeight);
-  const loadMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
+  const { loadMore, onEndReached } = useNextPage(query);
 
   const row = (cell: (column: number) => ReactNode, key?: number): ReactElement => (
     <View key={key} style={styles.row}>
@@ -81,8 +80,7 @@ export function PagedGrid<Item>(props: PagedGridProps<Item>): ReactElement {
         </Loaded>
       }
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
-      // A browser gives a screen beneath the open one no height, so its end always seems near.
-      onEndReached={() => navigation.isFocused() && query.hasNextPage && !query.isFetchNextPageError && loadMore()}
+      onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
       initialNumToRender={screenful}
       maxToRenderPerBatch={screenful}

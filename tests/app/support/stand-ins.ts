@@ -175,12 +175,5 @@ export const STAND_INS: Record<string, () => unknown> = {
     openURL: async (url: string) => void device.openedLinks.push(url),
     openSettings: async () => void device.openedLinks.push('settings'),
   }),
-  // With no layout pass, a list would think it had no room and draw nothing.
-  '@shopify/flash-list/dist/recyclerview/utils/measureLayout': () => ({
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2400 }),
-    measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
-    measureItemLayout: () => ({ x: 0, y: 0, width: 180, height: 100 }),
-  }),
   'react-native-worklets': () => require('react-native-worklets/lib/module/mock'),
 };
