@@ -5,6 +5,7 @@ import { instant, listOf, money, pageQuery, replyId } from './common';
 import type { RouteTable } from './route';
 
 const deletionPreview = z.object({
+  /** The newest page of them. */
   activeOrders: z.array(z.object({ id: replyId, number: z.string(), status: z.enum(ORDER_STATUSES) })),
   paymentInFlight: z.boolean(),
   erased: z.object({ addresses: z.number(), cards: z.number(), tickets: z.number(), cartLines: z.number() }),

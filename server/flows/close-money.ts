@@ -7,6 +7,7 @@ import type { Db } from '../db/types';
 import { type CardRow, eraseCards, listEveryCard, purgeCards } from '../modules/cards/cards';
 import {
   type Charge,
+  countCharges,
   IN_FLIGHT_SECONDS,
   listCharges,
   listTopUps,
@@ -14,7 +15,13 @@ import {
   purgeCharges,
 } from '../modules/charges/charges';
 import { cardsOwedMoney, describeDebt, listDebts, owe, purgeDebts } from '../modules/charges/debts';
-import { countOrders, listCurrentOrders, listEveryOrder, toOrder } from '../modules/orders/read-orders';
+import {
+  countOrders,
+  listActiveOrders,
+  listEveryOrder,
+  listFailedOrders,
+  toOrder,
+} from '../modules/orders/read-orders';
 import { anonymiseOrders, purgeOrders } from '../modules/orders/write-orders';
 import { eraseCodes, listCodes } from '../modules/qr/qr-codes';
 import { eraseRequestKeys, listRequestKeys } from '../modules/request-keys/request-keys';
@@ -34,8 +41,7 @@ export interface MoneyFacts extends Pick<DeletionPreview, 'activeOrders' | 'paym
 async function planPayouts(db: Db, userId: string, balanceCents: number): Promise<{ topUp: Charge; cents: number }[]> {
   const plan = [];
   let leftCents = balanceCents;
-  for (const topUp of await listTopUps(db, userId)) {
-    if (leftCents === 0) break;
+  for (const topUp of await listTopUps(db, userId, balanceCents)) {
     const cents = Math.min(leftCents, topUp.amountCents);
     plan.push({ topUp, cents });
     leftCents -= cents;
@@ -58,14 +64,12 @@ export async function moneyFacts(db: Db, userId: string, now: Date): Promise<Mon
   }
   const inFlightSince = secondsAfter(now, -IN_FLIGHT_SECONDS);
   return {
-    activeOrders: (await listCurrentOrders(db, userId))
-      .filter((order) => order.status !== 'PaymentFailed')
-      .map(({ id, number, status }) => ({ id, number: String(number), status })),
+    activeOrders: (await listActiveOrders(db, userId)).map((order) => ({ ...order, number: String(order.number) })),
     paymentInFlight: (await listUnsettledCharges(db, userId)).some((charge) => charge.createdAt > inFlightSince),
     cards: cards.filter((card) => card.state === 'saved').length,
     orders: await countOrders(db, userId),
     walletEntries: entries,
-    cardCharges: (await listCharges(db, userId)).length,
+    cardCharges: await countCharges(db, userId),
     balance: formatCents(balanceCents),
     payouts: [...centsByCard].map(([cardId, cents]) => describePayout(cards, cardId, cents)),
   };
@@ -74,8 +78,7 @@ export async function moneyFacts(db: Db, userId: string, now: Date): Promise<Mon
 /** Deletion's share of the money. Gives all that is now owed. The caller holds the shopper's lock, and has seen that nothing blocks. */
 export async function closeMoney(tx: Db, ctx: Context, userId: string): Promise<ReturnType<typeof describeDebt>[]> {
   const now = ctx.clock.now();
-  const failed = (await listCurrentOrders(tx, userId)).filter((order) => order.status === 'PaymentFailed');
-  await closeFailedOrders(tx, failed, now);
+  await closeFailedOrders(tx, await listFailedOrders(tx, userId), now);
 
   const { balanceCents } = await readWallet(tx, userId);
   for (const { topUp, cents } of await planPayouts(tx, userId, balanceCents)) {

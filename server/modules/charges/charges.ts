@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, inArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, type SQL, sql } from 'drizzle-orm';
 import type { ChargeOutcome } from '../../adapters/card-processor';
 import { secondsAfter } from '../../adapters/clock';
 import { claimDue } from '../../db/due';
@@ -85,8 +85,20 @@ export function listUnsettledCharges(db: Db, userId: string): Promise<Charge[]> 
   return newestFirst(db, eq(charges.userId, userId), isUnsettled);
 }
 
-export function listTopUps(db: Db, userId: string): Promise<Charge[]> {
-  return newestFirst(db, eq(charges.userId, userId), eq(charges.state, 'succeeded'), eq(charges.purpose, 'topup'));
+/** Newest first, and only as many as it takes to cover `cents`. */
+export function listTopUps(db: Db, userId: string, cents: number): Promise<Charge[]> {
+  const { id, amountCents, position } = charges;
+  const newerCents = sql`sum(${amountCents}) over (order by ${position} desc) - ${amountCents}`.as('newer_cents');
+  const topUps = db
+    .select({ id, newerCents })
+    .from(charges)
+    .where(and(eq(charges.userId, userId), eq(charges.state, 'succeeded'), eq(charges.purpose, 'topup')))
+    .as('top_ups');
+  return newestFirst(db, inArray(id, db.select({ id: topUps.id }).from(topUps).where(lt(topUps.newerCents, cents))));
+}
+
+export function countCharges(db: Db, userId: string): Promise<number> {
+  return db.$count(charges, eq(charges.userId, userId));
 }
 
 export function listCharges(db: Db, userId: string): Promise<Charge[]> {

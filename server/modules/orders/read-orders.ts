@@ -1,7 +1,8 @@
-import { and, count, desc, eq, getTableColumns, lt, lte, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Page, PageQuery } from '../../../core/contract/common';
 import type { Order, OrderEvent } from '../../../core/contract/orders';
+import { PAGE_MAX_SIZE } from '../../../core/rules/limits';
 import { formatCents } from '../../../core/rules/money';
 import { readCursor, toPage } from '../../db/paging';
 import { orders } from '../../db/schema';
@@ -31,11 +32,11 @@ const withEvents = {
 
 export function toOrder(order: StoredOrder): Order {
   return {
-    ...order,
-    number: String(order.number),
     subtotal: formatCents(order.subtotalCents),
     deliveryFee: formatCents(order.deliveryFeeCents),
     total: formatCents(order.totalCents),
+    ...order,
+    number: String(order.number),
     retryUntil: order.retryUntil?.toISOString() ?? null,
     estimatedAt: order.estimatedAt.toISOString(),
     createdAt: order.createdAt.toISOString(),
@@ -68,28 +69,34 @@ export async function listOrders(db: Db, filter: OrderFilter & { number?: number
   return { items: items.map(toOrder), nextCursor };
 }
 
-export function listCurrentOrders(db: Db, userId: string): Promise<StoredOrder[]> {
-  return newestFirst(db, and(eq(orders.userId, userId), eq(orders.current, true)));
+function currentOrdersOf(userId: string, condition: SQL): SQL | undefined {
+  return and(eq(orders.userId, userId), eq(orders.current, true), condition);
+}
+
+/** The newest page of the orders that are under way. */
+export function listActiveOrders(db: Db, userId: string): Promise<Pick<OrderRow, 'id' | 'number' | 'status'>[]> {
+  return db
+    .select({ id: orders.id, number: orders.number, status: orders.status })
+    .from(orders)
+    .where(currentOrdersOf(userId, ne(orders.status, 'PaymentFailed')))
+    .orderBy(desc(orders.number))
+    .limit(PAGE_MAX_SIZE);
+}
+
+export function listFailedOrders(db: Db, userId: string): Promise<StoredOrder[]> {
+  return newestFirst(db, currentOrdersOf(userId, eq(orders.status, 'PaymentFailed')));
 }
 
 export function listEveryOrder(db: Db, userId: string): Promise<StoredOrder[]> {
   return newestFirst(db, eq(orders.userId, userId));
 }
 
-async function countWhere(db: Db, ...conditions: (SQL | undefined)[]): Promise<number> {
-  const [row] = await db
-    .select({ orders: count() })
-    .from(orders)
-    .where(and(...conditions));
-  return row?.orders ?? 0;
-}
-
 export function countOrders(db: Db, userId: string): Promise<number> {
-  return countWhere(db, eq(orders.userId, userId));
+  return db.$count(orders, eq(orders.userId, userId));
 }
 
 export function countUnpaidOrders(db: Db, userId: string): Promise<number> {
-  return countWhere(db, eq(orders.userId, userId), eq(orders.current, true), eq(orders.paymentState, 'unpaid'));
+  return db.$count(orders, currentOrdersOf(userId, eq(orders.paymentState, 'unpaid')));
 }
 
 /** Failed orders whose time is up. One with a charge still out waits until `retryUntil` is before `patienceEnded`. */
