@@ -12,13 +12,16 @@ import { createOrderStreams } from '../order-streams';
 function beginStream(reply: FastifyReply): ServerResponse {
   // Past Fastify's hooks, so nothing compresses it. The last two headers ask the same of a proxy.
   reply.hijack();
-  return reply.raw.writeHead(200, {
+  reply.raw.writeHead(200, {
     ...(reply.getHeaders() as OutgoingHttpHeaders),
     'content-type': 'text/event-stream; charset=utf-8',
     connection: 'close',
     'cache-control': 'no-store, no-transform',
     'x-accel-buffering': 'no',
   });
+  // Sent on their own, the headers are kept as one string and not as the hundreds of pieces that made it.
+  reply.raw.flushHeaders();
+  return reply.raw;
 }
 
 export async function orderEventRoutes(on: On, ctx: Context, app: FastifyInstance): Promise<void> {
