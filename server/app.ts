@@ -1,6 +1,5 @@
 import cookie from '@fastify/cookie';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context, Edges } from './context';
 import { createRouteBinder } from './http/bind-route';
 import { registerCaching } from './http/caching';
@@ -8,6 +7,7 @@ import { answerError } from './http/errors';
 import { answerOutageOrError, healthRoutes } from './http/health';
 import { registerOpenapi } from './http/openapi';
 import { registerRoutes } from './http/routes';
+import { useContractSchemas } from './http/schemas';
 import { type HttpSettings, registerSecurity, serverOptions } from './http/security';
 import { refuseUnstorableInput } from './http/storable-input';
 import { registerWebApp } from './http/web-app';
@@ -19,8 +19,7 @@ export async function buildApp(edges: Edges, settings: HttpSettings): Promise<{ 
   const app = Fastify({ ...serverOptions(settings), frameworkErrors: answerError });
   const ctx: Context = { ...edges, db: edges.database.db, log: app.log, jobs: createJobRunner(jobs, () => ctx) };
 
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  useContractSchemas(app);
   app.setErrorHandler(answerOutageOrError);
   app.addHook('preValidation', refuseUnstorableInput);
   app.addHook('onClose', () => ctx.jobs.stop());

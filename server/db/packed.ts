@@ -9,8 +9,10 @@ export function packed<Columns extends Record<string, PgColumn>>(
   columns: Columns,
 ): SQL<InferColumnsDataTypes<Columns>> {
   const names = Object.keys(columns);
+  // An object that is given many fields one by one becomes a hash table, which is slow to read and to copy.
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
   return sql`json_build_array(${sql.join(Object.values(columns), sql`, `)})`.mapWith((values: unknown[]) => {
-    const row: Record<string, unknown> = {};
+    const row = { ...blank };
     names.forEach((name, index) => (row[name] = values[index]));
     return row as InferColumnsDataTypes<Columns>;
   });

@@ -1,6 +1,12 @@
+import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from './types';
 
 export type Prepared<Row> = (db: Db) => { execute(values: Record<string, unknown>): Promise<Row[]> };
+
+/** A placeholder for each of these columns, under its own name. Values reach the driver as they are. */
+export function placeholders<Name extends string>(...names: Name[]): Record<Name, SQL> {
+  return Object.fromEntries(names.map((name) => [name, sql`${sql.placeholder(name)}`])) as Record<Name, SQL>;
+}
 
 /** The pool or, for a transaction, its connection, which outlives it. */
 function driverOf(db: Db): object {

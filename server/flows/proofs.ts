@@ -5,8 +5,7 @@ import type { Db } from '../db/types';
 import { readShopper, type Shopper } from '../modules/accounts';
 import { passwordMatches } from '../modules/accounts/passwords';
 import { checkLimits, countUse } from '../modules/limits';
-import { isSignInLive } from '../modules/sign-ins';
-import type { SignIn } from '../modules/sign-ins/access-tokens';
+import { findSignIn, type SignIn } from '../modules/sign-ins/access-tokens';
 import { requireDeviceSecret } from '../modules/sign-ins/device-secrets';
 import { Refusal } from '../refusal';
 import { asShopper } from './profile';
@@ -43,7 +42,7 @@ export async function withPassword<Result>(
 ): Promise<Result> {
   const checked = await requirePassword(ctx, caller, password);
   return asShopper(ctx, caller.userId, async (tx, shopper) => {
-    if (!(await isSignInLive(tx, caller.signInId))) throw new Refusal('not_signed_in', 'This sign-in has ended');
+    if (!(await findSignIn(tx, caller.signInId))) throw new Refusal('not_signed_in', 'This sign-in has ended');
     if (shopper.passwordHash !== checked.passwordHash) throw passwordWrong();
     return work(tx, shopper);
   });

@@ -64,9 +64,10 @@ export function createRouteBinder(app: FastifyInstance, ctx: Context): On {
       },
       async handler(request, reply) {
         const { params, query, body, headers } = request;
-        const call = { params, query, body, request, reply, idempotencyKey: headers['idempotency-key'] };
+        const idempotencyKey = headers['idempotency-key'];
+        const call = { params, query, body, request, reply, idempotencyKey, ...signIns.get(request) };
         reply.code(successStatus(spec));
-        return handler({ ...call, ...signIns.get(request) } as unknown as Call<typeof route>);
+        return handler(call as unknown as Call<typeof route>);
       },
     });
   };

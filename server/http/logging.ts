@@ -31,8 +31,15 @@ class RequestLog extends LogController {
   override incomingRequest(): void {}
 
   override requestCompleted(error: Error | null | undefined, request: FastifyRequest, reply: FastifyReply): void {
-    const line = { ...describeRequest(request), status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
-    request.log.info({ ...line, err: error ?? undefined }, 'request');
+    const { method, route } = describeRequest(request);
+    const line = {
+      method,
+      route,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+      err: error ?? undefined,
+    };
+    request.log.info(line, 'request');
   }
 }
 

@@ -1,7 +1,8 @@
 import type { ServerResponse } from 'node:http';
 import type { Context } from '../context';
 import { EVENTS_PER_READ, ORDER_NEWS, readEventsAfter, readNews } from '../modules/orders/order-news';
-import { isSignInLive, SIGN_INS_ENDED } from '../modules/sign-ins';
+import { SIGN_INS_ENDED } from '../modules/sign-ins';
+import { findSignIn } from '../modules/sign-ins/access-tokens';
 import { Refusal } from '../refusal';
 
 export interface Watch {
@@ -72,7 +73,7 @@ export async function createOrderStreams(ctx: Context): Promise<OrderStreams> {
   }
 
   async function closeIfSignedOut(stream: Stream): Promise<void> {
-    if (!(await isSignInLive(ctx.db, stream.signInId))) close(stream);
+    if (!(await findSignIn(ctx.db, stream.signInId))) close(stream);
   }
 
   function onNews(payload: string): void {
@@ -114,7 +115,7 @@ export async function createOrderStreams(ctx: Context): Promise<OrderStreams> {
           retryInSeconds: 30,
         });
       }
-      const stream: Stream = { ...watch, response: begin(), reading: Promise.resolve() };
+      const stream: Stream = { response: begin(), reading: Promise.resolve(), ...watch };
       if (stream.response.destroyed) return;
       byShopper.set(watch.userId, streams.add(stream));
       stream.response.once('close', () => close(stream));

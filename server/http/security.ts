@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
+import helmet from 'helmet';
 import type { Edges } from '../context';
 import { Refusal } from '../refusal';
 import { loggingOptions } from './logging';
@@ -42,11 +42,7 @@ export async function registerSecurity(
   settings: HttpSettings,
 ): Promise<void> {
   const isDemo = demo !== undefined;
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.raw.setHeader('x-request-id', request.id);
-    done();
-  });
-  await app.register(helmet, {
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -67,6 +63,10 @@ export async function registerSecurity(
     referrerPolicy: { policy: 'same-origin' },
     strictTransportSecurity: !isDemo && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.raw.setHeader('x-request-id', request.id);
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   await app.register(cors, {
     origin: isDemo ? [deployment.publicUrl, LOCAL_ORIGIN] : [deployment.publicUrl],

@@ -1,5 +1,5 @@
 import { and, asc, eq, gt, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
-import { perDatabase } from '../../db/prepared';
+import { perDatabase, placeholders, type Prepared } from '../../db/prepared';
 import { profiles } from '../../db/schema';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
@@ -22,18 +22,32 @@ function live(row: ProfileRow | undefined): Shopper {
   return row;
 }
 
-const lockProfile = perDatabase((db) =>
+function profileBy(key: 'id' | 'email', { lock }: { lock: boolean }): Prepared<ProfileRow> {
+  return perDatabase((db) => {
+    const query = db
+      .select()
+      .from(profiles)
+      .where(eq(profiles[key], sql.placeholder(key)));
+    return lock ? query.for('update').prepare(`lock_profile_by_${key}`) : query.prepare(`profile_by_${key}`);
+  });
+}
+
+const readById = profileBy('id', { lock: false });
+const lockById = profileBy('id', { lock: true });
+const readByEmail = profileBy('email', { lock: false });
+const lockByEmail = profileBy('email', { lock: true });
+const insertProfile = perDatabase((db) =>
   db
-    .select()
-    .from(profiles)
-    .where(eq(profiles.id, sql.placeholder('userId')))
-    .for('update')
-    .prepare('lock_profile'),
+    .insert(profiles)
+    .values(placeholders('email', 'name', 'passwordHash', 'language', 'createdAt'))
+    .onConflictDoNothing()
+    .returning()
+    .prepare('insert_profile'),
 );
 
 /** For jobs, which also finish the business of deleted shoppers. Undefined once the row has been purged. */
 export async function lockShopperEvenIfDeleted(tx: Db, userId: string): Promise<ProfileRow | undefined> {
-  const [row] = await lockProfile(tx).execute({ userId });
+  const [row] = await lockById(tx).execute({ id: userId });
   return row;
 }
 
@@ -43,12 +57,12 @@ export async function lockShopper(tx: Db, userId: string): Promise<Shopper> {
 }
 
 export async function lockShopperByEmail(tx: Db, email: string): Promise<Shopper | undefined> {
-  const [row] = await tx.select().from(profiles).where(eq(profiles.email, email)).for('update');
+  const [row] = await lockByEmail(tx).execute({ email });
   return isLive(row) ? row : undefined;
 }
 
 export async function readShopper(db: Db, userId: string): Promise<Shopper> {
-  const [row] = await db.select().from(profiles).where(eq(profiles.id, userId));
+  const [row] = await readById(db).execute({ id: userId });
   return live(row);
 }
 
@@ -58,13 +72,13 @@ export async function isDeleted(db: Db, userId: string): Promise<boolean> {
 }
 
 export async function findShopperByEmail(db: Db, email: string): Promise<Shopper | undefined> {
-  const [row] = await db.select().from(profiles).where(eq(profiles.email, email));
+  const [row] = await readByEmail(db).execute({ email });
   return isLive(row) ? row : undefined;
 }
 
 /** Undefined when the address is taken. */
 export async function createShopper(db: Db, shopper: NewShopper): Promise<Shopper | undefined> {
-  const [row] = await db.insert(profiles).values(shopper).onConflictDoNothing().returning();
+  const [row] = await insertProfile(db).execute(shopper);
   return isLive(row) ? row : undefined;
 }
 

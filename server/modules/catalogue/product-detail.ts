@@ -12,7 +12,7 @@ import { found } from '../../refusal';
 import { factsOf, presentProduct } from './product-card';
 import { listSimilar } from './product-lists';
 import { sameKindQuery } from './search-terms';
-import { presentStore, remoteness, toStoreRecord } from './stores';
+import { packedStore, presentStore, remoteness, toStoreRecord } from './stores';
 
 type Offer = Position & { productId: string; storeId: string; storeName: string; priceCents: number; stock: number };
 
@@ -54,7 +54,7 @@ const productPage = perDatabase((db) =>
   db
     .select({
       product: packed(getTableColumns(products)),
-      store: packed(getTableColumns(stores)),
+      store: packedStore,
       prices: recentPrices(db),
       offers: nearestOffers(db),
     })
@@ -67,9 +67,9 @@ const productPage = perDatabase((db) =>
 function presentOffers(offers: Offer[], from: Position): ProductDetail['otherStores'] {
   return offers
     .map((offer) => ({
-      ...offer,
       costPrice: formatCents(offer.priceCents),
       distanceKm: distanceMetres(from, offer) / 1000,
+      ...offer,
     }))
     .filter(({ distanceKm }) => distanceKm <= NEARBY_METRES / 1000)
     .sort((a, b) => Number(b.stock > 0) - Number(a.stock > 0))
@@ -86,12 +86,12 @@ export async function readProductDetail(db: Db, id: string, now: Date): Promise<
     .reverse();
   const canBeBought = product.active && product.stock > 0;
   return {
-    ...presentProduct(product, store.name),
-    ...factsOf(product),
     store: presentStore(toStoreRecord(store), now),
     priceSetAt: found(priceHistory.at(-1), 'price').at,
     priceHistory,
     otherStores: presentOffers(offers, store),
     similar: canBeBought ? [] : await listSimilar(db, { ...product, sameKind: sameKindQuery(product.name) }),
+    ...presentProduct(product, store.name),
+    ...factsOf(product),
   };
 }

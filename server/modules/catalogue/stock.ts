@@ -37,7 +37,7 @@ export async function readForSale(
   { lock }: { lock: boolean },
 ): Promise<ProductForSale[]> {
   const rows = await (lock ? lockProducts : readProducts)(db, { storeId, ids });
-  return rows.map(({ imageUrl, ...row }) => ({ ...row, thumbnailUrl: imageUrl ? thumbnailOf(imageUrl) : null }));
+  return rows.map((row) => ({ thumbnailUrl: row.imageUrl ? thumbnailOf(row.imageUrl) : null, ...row }));
 }
 
 /** Takes stock (a negative `delta`) or gives it back, in one statement that locks in id order. */

@@ -1,4 +1,4 @@
-import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Store } from '../../../core/contract/catalogue';
 import type { Page, PageQuery } from '../../../core/contract/common';
@@ -6,6 +6,7 @@ import type { DeliveryTerms } from '../../../core/rules/delivery';
 import { distanceMetres, type Position } from '../../../core/rules/distance';
 import { formatCents } from '../../../core/rules/money';
 import { openingAt } from '../../../core/rules/opening-hours';
+import { packed } from '../../db/packed';
 import { readCursor, toPage } from '../../db/paging';
 import { perDatabase, type Prepared } from '../../db/prepared';
 import { stores } from '../../db/schema/catalogue';
@@ -17,24 +18,26 @@ export type StoreRecord = StoreRow & DeliveryTerms;
 
 const { placeholder } = sql;
 
+export const packedStore = packed(getTableColumns(stores));
+
 export function toStoreRecord(row: StoreRow): StoreRecord {
-  return { ...row, baseFee: formatCents(row.baseFeeCents), perKmFee: formatCents(row.perKmFeeCents) };
+  return { baseFee: formatCents(row.baseFeeCents), perKmFee: formatCents(row.perKmFeeCents), ...row };
 }
 
 export function presentStore(store: StoreRecord, now: Date, from?: Position): Store {
   const { openNow, closesAt, opensAt } = openingAt(store.openHours, store.timeZone, now);
   return {
-    ...store,
     openNow,
     closesAt: closesAt?.toISOString() ?? null,
     opensAt: opensAt?.toISOString() ?? null,
     distanceKm: from ? distanceMetres(from, store) / 1000 : null,
+    ...store,
   };
 }
 
 const storeById = perDatabase((db) =>
   db
-    .select()
+    .select({ store: packedStore })
     .from(stores)
     .where(eq(stores.id, placeholder('id')))
     .prepare('store_by_id'),
@@ -42,7 +45,7 @@ const storeById = perDatabase((db) =>
 
 export async function findStore(db: Db, id: string): Promise<StoreRecord | undefined> {
   const [row] = await storeById(db).execute({ id });
-  return row && toStoreRecord(row);
+  return row && toStoreRecord(row.store);
 }
 
 /** Grows with the distance between two positions. It only sorts; distances that people see come from `core`. */
@@ -79,7 +82,7 @@ function positionIn({ lat, lng }: Partial<Position>): Position | undefined {
 export async function listStores(db: Db, query: PageQuery & Partial<Position>, now: Date): Promise<Page<Store>> {
   const from = positionIn(query);
   const offset = readCursor(query.cursor, offsetCursor) ?? 0;
-  const rows = await (from ? storesByDistance : storesByName)(db).execute({ ...from, offset, limit: query.limit + 1 });
+  const rows = await (from ? storesByDistance : storesByName)(db).execute({ offset, limit: query.limit + 1, ...from });
   const { items, nextCursor } = toPage(rows, query.limit, () => offset + query.limit);
   return { items: items.map((row) => presentStore(toStoreRecord(row), now, from)), nextCursor };
 }

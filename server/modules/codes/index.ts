@@ -1,9 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { and, eq, gt, inArray, lt, lte, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, lte, or, sql } from 'drizzle-orm';
 import { v5 as uuidFrom } from 'uuid';
 import { CODE_LENGTH, CODE_LIFETIME_SECONDS, CODE_TRIES } from '../../../core/rules/limits';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
+import { perDatabase, placeholders } from '../../db/prepared';
 import { codeAttempts as attempts, codePasses } from '../../db/schema';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
@@ -15,6 +16,22 @@ export type AttemptDraft = Omit<typeof attempts.$inferInsert, 'codeHash' | 'wron
 
 /** How long after its code expired an attempt can still ask for a new one. */
 const ABANDONED_AFTER_SECONDS = 86_400;
+
+const hasId = eq(attempts.id, sql.placeholder('id'));
+const readById = perDatabase((db) => db.select().from(attempts).where(hasId).prepare('attempt_by_id'));
+const lockById = perDatabase((db) => db.select().from(attempts).where(hasId).for('update').prepare('lock_attempt'));
+const deleteById = perDatabase((db) => db.delete(attempts).where(hasId).prepare('delete_attempt'));
+const upsert = perDatabase((db) => {
+  const whose = placeholders('id', 'purpose', 'email', 'language', 'userId', 'name', 'passwordHash');
+  const code = { ...placeholders('codeHash', 'expiresAt'), wrongTries: 0 };
+  const row = { ...whose, ...code };
+  return db
+    .insert(attempts)
+    .values(row)
+    .onConflictDoUpdate({ target: attempts.id, set: row })
+    .returning()
+    .prepare('save_attempt');
+});
 
 export function codeExpired(): Refusal {
   return new Refusal('code_expired', 'The code has expired or has been used');
@@ -46,18 +63,15 @@ export async function saveAttempt(
   code: string | null,
 ): Promise<CodeAttempt> {
   const id = draft.id ?? randomUUID();
-  const row = {
+  const [attempt] = await upsert(tx).execute({
+    userId: null,
+    name: null,
+    passwordHash: null,
     ...draft,
     id,
     codeHash: code && keyedHash(ctx, 'code', id, code),
-    wrongTries: 0,
     expiresAt: secondsAfter(ctx.clock.now(), CODE_LIFETIME_SECONDS),
-  };
-  const [attempt] = await tx
-    .insert(attempts)
-    .values(row)
-    .onConflictDoUpdate({ target: attempts.id, set: row })
-    .returning();
+  });
   return attempt!;
 }
 
@@ -73,13 +87,13 @@ export async function amendSignUpAttempt(
 }
 
 export async function readAttempt(db: Db, id: string): Promise<CodeAttempt> {
-  const [attempt] = await db.select().from(attempts).where(eq(attempts.id, id));
+  const [attempt] = await readById(db).execute({ id });
   if (!attempt) throw codeExpired();
   return attempt;
 }
 
 export async function lockAttempt(tx: Db, id: string): Promise<CodeAttempt> {
-  const [attempt] = await tx.select().from(attempts).where(eq(attempts.id, id)).for('update');
+  const [attempt] = await lockById(tx).execute({ id });
   if (!attempt) throw codeExpired();
   return attempt;
 }
@@ -101,7 +115,7 @@ export function requireOpen(attempt: CodeAttempt, now: Date): void {
 /** Uses up a right code. For a wrong one the refusal is returned, since throwing it would undo the count. */
 export async function judgeCode(tx: Db, ctx: Context, attempt: CodeAttempt, code: string): Promise<Refusal | null> {
   if (isSameHash(keyedHash(ctx, 'code', attempt.id, code), attempt.codeHash ?? '')) {
-    await tx.delete(attempts).where(eq(attempts.id, attempt.id));
+    await deleteById(tx).execute({ id: attempt.id });
     return null;
   }
   const wrongTries = attempt.wrongTries + 1;

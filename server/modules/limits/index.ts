@@ -1,8 +1,9 @@
 // Counters in the database, so that a limit survives a restart and holds across servers.
-import { and, eq, gt, inArray, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, inArray, lte, not, sql } from 'drizzle-orm';
 import type { RefusalCode } from '../../../core/contract/refusals';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
+import { perDatabase, placeholders } from '../../db/prepared';
 import { limitCounters as counters } from '../../db/schema';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
@@ -25,10 +26,50 @@ function keyOf(ctx: Context, { subject, name }: Limit): Key {
   return { subjectHash: keyedHash(ctx, 'limit', subject), nameHash: keyedHash(ctx, 'limit', subject, name) };
 }
 
-function anyOf(ctx: Context, limits: Limit[]): SQL | undefined {
+/** The keys of several limits, as the statements below take them. */
+function keysOf(ctx: Context, limits: Limit[]): { subjectHashes: string[]; nameHashes: string[] } {
   const keys = limits.map((limit) => keyOf(ctx, limit));
-  return or(...keys.map((key) => and(eq(counters.subjectHash, key.subjectHash), eq(counters.nameHash, key.nameHash))));
+  return { subjectHashes: keys.map((key) => key.subjectHash), nameHashes: keys.map((key) => key.nameHash) };
 }
+
+const given = placeholders('subjectHashes', 'nameHashes', 'ends', 'now');
+// A name's hash covers its subject too, so no other pair can match.
+const isGiven = sql`${counters.subjectHash} = any(${given.subjectHashes}) and ${counters.nameHash} = any(${given.nameHashes})`;
+const hasEnded = lte(counters.endsAt, given.now);
+
+const readOpen = perDatabase((db) =>
+  db
+    .select()
+    .from(counters)
+    .where(and(isGiven, not(hasEnded)))
+    .prepare('open_limit_counters'),
+);
+const countOne = perDatabase((db) =>
+  db
+    .insert(counters)
+    .select(
+      sql`select subject, name, 1, ends_at
+          from unnest(${given.subjectHashes}::text[], ${given.nameHashes}::text[], ${given.ends}::timestamptz[])
+            as used (subject, name, ends_at)`,
+    )
+    .onConflictDoUpdate({
+      target: [counters.subjectHash, counters.nameHash],
+      set: {
+        count: sql`case when ${hasEnded} then 1 else ${counters.count} + 1 end`,
+        endsAt: sql`case when ${hasEnded} then excluded.ends_at else ${counters.endsAt} end`,
+      },
+    })
+    .returning()
+    .prepare('count_limit_use'),
+);
+const uncountOne = perDatabase((db) =>
+  db
+    .update(counters)
+    .set({ count: sql`${counters.count} - 1` })
+    .where(isGiven)
+    .prepare('give_back_limit_use'),
+);
+const forget = perDatabase((db) => db.delete(counters).where(isGiven).prepare('reset_limit'));
 
 function refuseBeyond(ctx: Context, limits: Limit[], rows: Counter[], usesToCome: number): void {
   for (const limit of limits) {
@@ -41,10 +82,7 @@ function refuseBeyond(ctx: Context, limits: Limit[], rows: Counter[], usesToCome
 }
 
 function openCounters(db: Db, ctx: Context, limits: Limit[]): Promise<Counter[]> {
-  return db
-    .select()
-    .from(counters)
-    .where(and(anyOf(ctx, limits), gt(counters.endsAt, ctx.clock.now())));
+  return readOpen(db).execute({ now: ctx.clock.now(), ...keysOf(ctx, limits) });
 }
 
 /** Refuses if a limit is used up. Counts nothing. */
@@ -60,18 +98,8 @@ export async function isUsedUp(db: Db, ctx: Context, limit: Limit): Promise<bool
 /** Counts one use. Never refuses. */
 export async function countUse(db: Db, ctx: Context, limits: Limit[]): Promise<Counter[]> {
   const now = ctx.clock.now();
-  const ended = lte(counters.endsAt, now);
-  return db
-    .insert(counters)
-    .values(limits.map((limit) => ({ ...keyOf(ctx, limit), count: 1, endsAt: secondsAfter(now, limit.windowSeconds) })))
-    .onConflictDoUpdate({
-      target: [counters.subjectHash, counters.nameHash],
-      set: {
-        count: sql`case when ${ended} then 1 else ${counters.count} + 1 end`,
-        endsAt: sql`case when ${ended} then excluded.ends_at else ${counters.endsAt} end`,
-      },
-    })
-    .returning();
+  const ends = limits.map((limit) => secondsAfter(now, limit.windowSeconds));
+  return countOne(db).execute({ now, ends, ...keysOf(ctx, limits) });
 }
 
 /** Counts one use or refuses, atomically. Call it in a transaction, so that a refused use is not counted. */
@@ -80,14 +108,11 @@ export async function spendLimits(tx: Db, ctx: Context, limits: Limit[]): Promis
 }
 
 export async function giveBackUse(tx: Db, ctx: Context, limits: Limit[]): Promise<void> {
-  await tx
-    .update(counters)
-    .set({ count: sql`${counters.count} - 1` })
-    .where(anyOf(ctx, limits));
+  await uncountOne(tx).execute(keysOf(ctx, limits));
 }
 
 export async function resetLimit(db: Db, ctx: Context, limit: Limit): Promise<void> {
-  await db.delete(counters).where(anyOf(ctx, [limit]));
+  await forget(db).execute(keysOf(ctx, [limit]));
 }
 
 export async function eraseLimits(tx: Db, ctx: Context, subjects: string[]): Promise<void> {

@@ -1,9 +1,10 @@
 // The outbox. A letter is saved with the change that caused it, and sent after that commit, until a mail server takes it.
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { CompactEncrypt, compactDecrypt } from 'jose';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context, Job } from '../../context';
 import { claimDue } from '../../db/due';
+import { perDatabase, placeholders } from '../../db/prepared';
 import { mailOutbox } from '../../db/schema';
 import type { Db } from '../../db/types';
 import { keyedHash } from '../../secrets';
@@ -13,6 +14,18 @@ const NOTICE_LIFETIME_SECONDS = 7 * 86_400;
 
 /** A letter with no `kind` is saved and never sent, so that a request for an unknown address does the same work. */
 export type OutboxLetter = Letter | (Omit<Letter, 'kind'> & { kind: null });
+
+const insertLetter = perDatabase((db) => {
+  const letter = placeholders('recipientHash', 'sealedLetter', 'attemptId', 'expiresAt', 'dueAt');
+  const replaced = db.$with('replaced').as(db.delete(mailOutbox).where(eq(mailOutbox.attemptId, letter.attemptId)));
+  return db.with(replaced).insert(mailOutbox).values(letter).prepare('queue_mail');
+});
+const deleteLetter = perDatabase((db) =>
+  db
+    .delete(mailOutbox)
+    .where(eq(mailOutbox.id, sql.placeholder('id')))
+    .prepare('delete_mail'),
+);
 
 function sealingKey(ctx: Context): Uint8Array {
   return Buffer.from(keyedHash(ctx, 'outbox-key'), 'base64url');
@@ -37,11 +50,10 @@ export async function queueMail(
   attempt?: { id: string; expiresAt: Date },
 ): Promise<void> {
   const now = ctx.clock.now();
-  if (attempt) await tx.delete(mailOutbox).where(eq(mailOutbox.attemptId, attempt.id));
-  await tx.insert(mailOutbox).values({
+  await insertLetter(tx).execute({
     recipientHash: keyedHash(ctx, 'recipient', letter.to),
     sealedLetter: await seal(ctx, letter),
-    attemptId: attempt?.id,
+    attemptId: attempt?.id ?? null,
     expiresAt: attempt?.expiresAt ?? secondsAfter(now, NOTICE_LIFETIME_SECONDS),
     dueAt: now,
   });
@@ -55,7 +67,7 @@ async function deliver(ctx: Context, row: typeof mailOutbox.$inferSelect): Promi
   try {
     const letter = row.expiresAt > ctx.clock.now() ? await unseal(ctx, row.sealedLetter) : null;
     if (letter?.kind) await ctx.mailer.send(writeMail(ctx.deployment, letter));
-    await ctx.db.delete(mailOutbox).where(eq(mailOutbox.id, row.id));
+    await deleteLetter(ctx.db).execute({ id: row.id });
   } catch (error) {
     // Not the message: a mail server's answer can quote the address.
     const { code, responseCode } = error as { code?: string; responseCode?: number };

@@ -45,7 +45,7 @@ export async function insertOrder(tx: Db, order: NewOrder): Promise<StoredOrder>
   const news = describeNews({ userId: order.userId, orderId: order.id, kind: 'status' });
   const [placed] = await insertWithEvent(tx, { order: JSON.stringify(order), eventId: event.id, news });
   const fresh = { current: true, retryUntil: null, statusBeforeFailure: null, updatedAt: order.createdAt };
-  return { ...order, ...fresh, number: placed!.number, status: event.status, events: [event] };
+  return { number: placed!.number, status: event.status, events: [event], ...fresh, ...order };
 }
 
 /** Changes an order, records each of `steps` as an event, and wakes its streams. The caller holds the shopper's lock. */

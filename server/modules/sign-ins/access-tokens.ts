@@ -1,10 +1,12 @@
 import { createHmac, webcrypto } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { errors, type JWTPayload, jwtVerify, SignJWT } from 'jose';
+import { Lru } from 'toad-cache';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
 import { perDatabase } from '../../db/prepared';
 import { signIns } from '../../db/schema';
+import type { Db } from '../../db/types';
 
 export interface SignIn {
   userId: string;
@@ -46,15 +48,31 @@ const liveSignIn = perDatabase((db) =>
     .prepare('live_sign_in'),
 );
 
-/** The sign-in behind a token, or null if the token is forged or expired or the sign-in has ended. */
-export async function checkAccessToken(ctx: Context, token: string): Promise<SignIn | null> {
+/** Null once it has ended. */
+export async function findSignIn(db: Db, id: string): Promise<SignIn | null> {
+  const [signIn] = await liveSignIn(db).execute({ id });
+  return signIn ?? null;
+}
+
+/** A token comes with every request for ten minutes, and its signature needs checking only once. */
+const genuineTokens = new Lru<{ secret: string; claims: JWTPayload }>(10_000);
+
+async function readClaims({ clock, deployment: { secret } }: Context, token: string): Promise<JWTPayload | null> {
+  const now = clock.now();
+  const known = genuineTokens.get(token);
+  if (known?.secret === secret && now.getTime() < known.claims.exp! * 1000) return known.claims;
   try {
-    const key = await signingKey(ctx.deployment.secret);
-    const { payload } = await jwtVerify(token, key, { algorithms: ['HS256'], currentDate: ctx.clock.now() });
-    const [signIn] = await liveSignIn(ctx.db).execute({ id: payload.sid });
-    return signIn ?? null;
+    const { payload } = await jwtVerify(token, await signingKey(secret), { algorithms: ['HS256'], currentDate: now });
+    genuineTokens.set(token, { secret, claims: payload });
+    return payload;
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;
     throw error;
   }
+}
+
+/** The sign-in behind a token, or null if the token is forged or expired or the sign-in has ended. */
+export async function checkAccessToken(ctx: Context, token: string): Promise<SignIn | null> {
+  const claims = await readClaims(ctx, token);
+  return claims && findSignIn(ctx.db, claims.sid as string);
 }

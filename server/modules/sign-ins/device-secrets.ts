@@ -1,6 +1,7 @@
 // A device keeps its secret behind biometrics or a PIN. It counts only with its own sign-in, and ends with it.
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { perDatabase } from '../../db/prepared';
 import { deviceSecrets } from '../../db/schema';
 import type { Db } from '../../db/types';
 import { found, Refusal } from '../../refusal';
@@ -42,9 +43,16 @@ export async function requireDeviceSecret(
   if (!row || !kinds.includes(row.kind)) throw new Refusal('proof_refused', 'The device secret is not valid for this');
 }
 
+const secretsOfShopper = perDatabase((db) =>
+  db
+    .select({ kind: deviceSecrets.kind, createdAt: deviceSecrets.createdAt })
+    .from(deviceSecrets)
+    .where(eq(deviceSecrets.userId, sql.placeholder('userId')))
+    .prepare('device_secrets_of_shopper'),
+);
+
 export function listDeviceSecrets(db: Db, userId: string): Promise<Pick<Row, 'kind' | 'createdAt'>[]> {
-  const { kind, createdAt } = deviceSecrets;
-  return db.select({ kind, createdAt }).from(deviceSecrets).where(eq(deviceSecrets.userId, userId));
+  return secretsOfShopper(db).execute({ userId });
 }
 
 export async function revokeDeviceSecret(db: Db, userId: string, id: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { and, eq, gt, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
+import { perDatabase, placeholders } from '../../db/prepared';
 import { signIns } from '../../db/schema';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
@@ -34,9 +35,17 @@ async function tokensFor(ctx: Context, { id, userId, rotations }: SignInRow): Pr
   return { accessToken, refreshToken: refreshTokenFor(ctx, id, rotations) };
 }
 
+const insertSignIn = perDatabase((db) =>
+  db
+    .insert(signIns)
+    .values(placeholders('userId', 'createdAt', 'lastUsedAt'))
+    .returning()
+    .prepare('insert_sign_in'),
+);
+
 export async function startSignIn(tx: Db, ctx: Context, userId: string): Promise<TokenPair> {
   const now = ctx.clock.now();
-  const [row] = await tx.insert(signIns).values({ userId, createdAt: now, lastUsedAt: now }).returning();
+  const [row] = await insertSignIn(tx).execute({ userId, createdAt: now, lastUsedAt: now });
   return tokensFor(ctx, row!);
 }
 
@@ -77,10 +86,6 @@ export function endAllSignIns(tx: Db, userId: string): Promise<void> {
 
 export function endOtherSignIns(tx: Db, { userId, signInId }: SignIn): Promise<void> {
   return endWhere(tx, and(eq(signIns.userId, userId), ne(signIns.id, signInId)));
-}
-
-export async function isSignInLive(db: Db, signInId: string): Promise<boolean> {
-  return (await db.$count(signIns, eq(signIns.id, signInId))) > 0;
 }
 
 export function listSignIns(db: Db, userId: string): Promise<Pick<SignInRow, 'createdAt' | 'lastUsedAt'>[]> {
