@@ -46,8 +46,7 @@ async function chooseEdges(
   const { smtpUrl: url, mailFrom: from } = settings;
   const smtp = url ? (await import('./adapters/smtp-mailer')).createSmtpMailer({ url, from }) : undefined;
   if (settings.mode === 'production') {
-    if (!smtp) throw new OperatorError('SMTP_URL is not set.');
-    return { database, deployment: settings, clock: systemClock, mailer: smtp, cardProcessor };
+    return { database, deployment: settings, clock: systemClock, mailer: smtp!, cardProcessor };
   }
   const announcer: Mailer = {
     async send(mail) {

@@ -21,4 +21,4 @@ export interface RouteSpec {
 }
 
 /** Routes by "METHOD /path", below the base /api. */
-export type RouteTable = Record<`${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`, RouteSpec>;
+export type RouteTable = Record<`${'GET' | 'POST' | 'PATCH' | 'DELETE'} /${string}`, RouteSpec>;

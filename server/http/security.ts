@@ -71,7 +71,7 @@ export async function registerSecurity(
   await app.register(cors, {
     origin: isDemo ? [deployment.publicUrl, LOCAL_ORIGIN] : [deployment.publicUrl],
     credentials: true,
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    methods: ['GET', 'POST', 'PATCH', 'DELETE'],
     maxAge: 7200,
   });
   if (settings.ipRateLimit !== 'off') await limitRate(app, settings.ipRateLimit);

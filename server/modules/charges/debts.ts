@@ -13,13 +13,11 @@ export type Debt = typeof debts.$inferSelect;
 
 const isOwed = isNotNull(debts.dueAt);
 
-/** Books money to go back to the card behind a charge, and gives the reference. */
-export async function owe(tx: Db, kind: Debt['kind'], charge: Charge, amountCents: number, now: Date): Promise<string> {
-  const [debt] = await tx
+/** Books money to go back to the card behind a charge. */
+export async function owe(tx: Db, kind: Debt['kind'], charge: Charge, amountCents: number, now: Date): Promise<void> {
+  await tx
     .insert(debts)
-    .values({ kind, userId: charge.userId, chargeId: charge.id, amountCents, createdAt: now, dueAt: now })
-    .returning({ id: debts.id });
-  return debt!.id;
+    .values({ kind, userId: charge.userId, chargeId: charge.id, amountCents, createdAt: now, dueAt: now });
 }
 
 export function claimDebts(db: Db, now: Date): Promise<Debt[]> {
