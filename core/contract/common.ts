@@ -5,6 +5,8 @@ import { PAGE_MAX_SIZE, PAGE_SIZE } from '../rules/limits';
 
 export const id = z.uuid().toLowerCase();
 export const idParams = z.object({ id });
+/** An idempotency key. It also stands in an address, where the router takes 100 characters. */
+export const keyOfRequest = z.string().min(1).max(100);
 export const language = z.enum(LANGUAGES);
 
 // To the centimetre: PostgreSQL's trigonometry fails on numbers that are almost zero.

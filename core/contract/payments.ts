@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { readCardNumber, readCvc } from '../rules/card';
 import { readTopUpAmount } from '../rules/fields';
 import { paymentProof } from './accounts';
-import { field, id, idParams, instant, listOf, money, pageQuery, price, replyId } from './common';
+import { field, id, idParams, keyOfRequest, instant, listOf, money, pageQuery, price, replyId } from './common';
 import { funds, FUNDS_REFUSALS, order } from './orders';
 import type { RouteTable } from './route';
 
@@ -113,7 +113,7 @@ export const paymentRoutes = {
   'POST /request-keys/:key/settle': {
     summary: 'Learn what became of a keyed request whose reply was lost. If it has not arrived, its key is withdrawn',
     access: 'shopper',
-    params: z.object({ key: z.string().min(1).max(100) }),
+    params: z.object({ key: keyOfRequest }),
     reply: z.object({ outcome: z.enum(['not_received', 'done', 'pending', 'declined']), orderId: replyId.nullable() }),
   },
   'POST /staff/payment-requests': {

@@ -1,6 +1,7 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { type Contract, contract, type Received, type Reply, type Route } from '../../core/contract';
+import { keyOfRequest } from '../../core/contract/common';
 import { REFUSAL_STATUS } from '../../core/contract/refusals';
 import type { RouteSpec } from '../../core/contract/route';
 import type { Context } from '../context';
@@ -21,7 +22,11 @@ export type Call<R extends Route> = {
 /** Gives a route of the contract its handler. Access, validation and the reply's shape come from the contract. */
 export type On = <R extends Route>(route: R, handler: (call: Call<R>) => Reply<R> | Promise<Reply<R>>) => void;
 
-const keyedHeaders = z.looseObject({ 'idempotency-key': z.string().min(1).max(200) });
+const keyedHeaders = z.looseObject({ 'idempotency-key': keyOfRequest });
+
+function hasNoBody({ headers }: FastifyRequest): boolean {
+  return !headers['transfer-encoding'] && (headers['content-length'] ?? '0') === '0';
+}
 
 function successStatus(spec: RouteSpec): number {
   return spec.status ?? (spec.reply ? 200 : 204);
@@ -55,6 +60,8 @@ export function createRouteBinder(app: FastifyInstance, ctx: Context): On {
       bodyLimit: spec.bodyLimit,
       // Before the body is read, so that a stranger cannot make us parse a large one.
       async preParsing(request, reply) {
+        // Many clients call every request JSON, and Fastify refuses JSON that is empty.
+        if (hasNoBody(request)) delete request.headers['content-type'];
         // A device's cache would keep the URL, and outlast a sign-out or a deletion.
         const isPersonal = spec.access !== 'public' || method !== 'GET' || POSITION_OR_SEARCH.test(request.url);
         if (isPersonal) reply.header('cache-control', 'no-store');
