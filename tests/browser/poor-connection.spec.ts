@@ -2,7 +2,7 @@ import { ok } from '../support/shop';
 import { expect, test } from './support';
 import { cancelOrder, onScreen } from './support/paying';
 
-test('lists load page after page, and a dropped read, picture or reply to Cancel heals itself', async ({
+test('lists load page after page, and a dropped page, read, picture or reply to Cancel heals itself', async ({
   page,
   shop,
   signIn,
@@ -15,6 +15,7 @@ test('lists load page after page, and a dropped read, picture or reply to Cancel
     url.searchParams.set('limit', '2');
     return route.continue({ url: url.href });
   });
+  await page.route(/\/api\/wallet\?.*cursor/, (route) => route.abort(), { times: 2 });
   await page.goto('/wallet');
   await expect(page.getByTestId('wallet-transaction')).toHaveCount(4);
   await page.getByTestId('tab-orders').click();
