@@ -18,7 +18,7 @@ export interface Settings extends Deployment, HttpSettings {
   cardProcessor?: string;
 }
 
-export type Environment = Record<string, string | undefined>;
+type Environment = Record<string, string | undefined>;
 
 const shared = z.object({
   PORT: rules.wholeNumber(0, 65_535).default(DEFAULT_PORT),

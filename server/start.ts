@@ -13,7 +13,7 @@ import type { Settings } from './settings';
 
 const DRAIN_LIMIT_MS = 20_000;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Finishes the requests and jobs under way, ends the streams and closes the database. */
   stop(): Promise<void>;

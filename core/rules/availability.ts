@@ -5,7 +5,7 @@ interface Stocked {
   active: boolean;
 }
 
-export type Availability = 'inStock' | 'low' | 'soldOut' | 'noLongerSold';
+type Availability = 'inStock' | 'low' | 'soldOut' | 'noLongerSold';
 
 /** How many can be bought. A product that is no longer sold may still have stock on the books. */
 export function stockForSale({ stock, active }: Stocked): number {

@@ -2,7 +2,7 @@ import { isGTIN, isValid, upcE } from 'gtin';
 
 import { normaliseDigits } from './digits';
 
-export type GtinReading = { gtins: string[] } | { problem: 'check_digit' | 'not_a_barcode' };
+type GtinReading = { gtins: string[] } | { problem: 'check_digit' | 'not_a_barcode' };
 
 const GTIN_LENGTH = 14;
 const COULD_BE_UPC_E = /^[01]\d{7}$/;

@@ -6,7 +6,7 @@ export type Weekday = (typeof WEEKDAYS)[number];
 /** `HH:MM` pairs in the store's time zone. A span that does not end after it starts runs past midnight. */
 export type OpenHours = Partial<Record<Weekday, [string, string][]>>;
 
-export interface Opening {
+interface Opening {
   openNow: boolean;
   /** Null when closed, or open round the clock. */
   closesAt: Date | null;

@@ -2,7 +2,7 @@ import { normaliseDigits } from './digits';
 import { divideHalfUp } from './money';
 import { PACK_UNITS, type PackMeasure, type PackUnit } from './pack-units';
 
-export interface PackSize {
+interface PackSize {
   per: PackMeasure;
   /** Millionths of a kilogram, litre or piece: a whole number. */
   micros: number;

@@ -1,6 +1,6 @@
 import { readGtin } from './barcode';
 
-export type ScannedCode =
+type ScannedCode =
   | { kind: 'barcode'; gtins: string[] }
   | { kind: 'product'; productId: string }
   | { kind: 'payment'; reference: string }

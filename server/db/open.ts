@@ -1,7 +1,7 @@
 import type { OpenMode } from './migrate';
 import type { Database } from './types';
 
-export interface DatabaseOptions {
+interface DatabaseOptions {
   url?: string;
   dataDir?: string;
   mode: OpenMode;

@@ -30,7 +30,7 @@ import { closeFailedOrders } from './end-order';
 
 type Payout = DeletionPreview['payouts'][number];
 
-export interface MoneyFacts extends Pick<DeletionPreview, 'activeOrders' | 'paymentInFlight' | 'balance' | 'payouts'> {
+interface MoneyFacts extends Pick<DeletionPreview, 'activeOrders' | 'paymentInFlight' | 'balance' | 'payouts'> {
   cards: number;
   orders: number;
   walletEntries: number;

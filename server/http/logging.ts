@@ -8,7 +8,7 @@ function describeRequest({ method, routeOptions }: FastifyRequest): { method: st
   return { method, route: routeOptions.url };
 }
 
-export function describeError(error: unknown): { type: string; message: string; stack: string; code?: unknown } {
+function describeError(error: unknown): { type: string; message: string; stack: string; code?: unknown } {
   if (!(error instanceof Error)) return { type: typeof error, message: '', stack: '' };
   const stack = error.stack?.slice(error.stack.indexOf(error.message) + error.message.length).trim() ?? '';
   const type = error.constructor.name;

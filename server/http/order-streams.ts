@@ -5,7 +5,7 @@ import { SIGN_INS_ENDED } from '../modules/sign-ins';
 import { findSignIn } from '../modules/sign-ins/access-tokens';
 import { Refusal } from '../refusal';
 
-export interface Watch {
+interface Watch {
   userId: string;
   signInId: string;
   /** Left out for all of the shopper's orders. */
@@ -20,7 +20,7 @@ interface Stream extends Watch {
   reading: Promise<void>;
 }
 
-export interface OrderStreams {
+interface OrderStreams {
   /** `begin` sends the headers. It is not called when the stream is refused. */
   open(watch: Watch, begin: () => ServerResponse): void;
   closeAll(): void;

@@ -3,7 +3,7 @@ import { type AnyRequest, send } from './send';
 import { withAccessToken } from './tokens';
 
 type RoutesFor<Access> = { [R in Route]: Contract[R]['access'] extends Access ? R : never }[Route];
-export type ShopperRoute = RoutesFor<'shopper'>;
+type ShopperRoute = RoutesFor<'shopper'>;
 type Arguments<R extends Route> = object extends RequestOf<R> ? [request?: RequestOf<R>] : [request: RequestOf<R>];
 
 export function callPublic<R extends RoutesFor<'public'>>(route: R, ...[request]: Arguments<R>): Promise<Reply<R>> {

@@ -12,7 +12,7 @@ const SILENT_POLLS_MAX = 3;
 const RECONNECT_MS = 1000;
 const RECONNECT_MAX_MS = 15_000;
 
-export interface OrderStream {
+interface OrderStream {
   /** Opens it, or resumes it after the last event that it gave. */
   open: () => void;
   close: () => void;

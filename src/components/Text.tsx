@@ -11,7 +11,7 @@ import { useDirection } from '@/hooks/use-language';
 import { makeStyles } from '@/hooks/use-theme';
 import { TEXT_TONES, typeScale, type Tone, type Weight } from '@/theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
   tone?: Tone;
   weight?: Weight;

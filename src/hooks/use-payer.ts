@@ -21,7 +21,7 @@ export interface PayerState extends PaymentOptions {
   failure: string | undefined;
 }
 
-export interface Payer<M extends Method> extends PayerState {
+interface Payer<M extends Method> extends PayerState {
   /** Runs `spend` with the chosen payment, tokenising a new card first. What it throws is shown. */
   pay: (spend: Spend<M>) => void;
   /** False, with the reason shown, when the request never arrived or was declined. */

@@ -3,7 +3,7 @@ import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDirection } from './use-language';
 
-export interface ScreenInsets {
+interface ScreenInsets {
   paddingTop: number;
   paddingBottom: number;
   paddingStart: number;

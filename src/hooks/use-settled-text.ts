@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Settled } from '@/state/money-request';
 import { useFormat } from './use-format';
 
-export interface SettledText {
+interface SettledText {
   text: string;
   tone: 'good' | 'info' | 'danger';
 }

@@ -2,7 +2,7 @@ import { authenticateAsync, getEnrolledLevelAsync, isEnrolledAsync, SecurityLeve
 import { Platform } from 'react-native';
 import { readSecret, writeSecret } from './secure-store';
 
-export type GuardedSecret = { secret: string } | 'cancelled' | 'changed';
+type GuardedSecret = { secret: string } | 'cancelled' | 'changed';
 
 /** Only strong biometrics can guard a value in the keychain. */
 export async function canUseBiometrics(): Promise<boolean> {

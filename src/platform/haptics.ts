@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 
-export type Haptic = 'good' | 'info' | 'caution' | 'danger';
+type Haptic = 'good' | 'info' | 'caution' | 'danger';
 
 const PATTERNS: Record<Haptic, () => Promise<void>> = {
   good: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),

@@ -5,13 +5,13 @@ import { Platform, StyleSheet } from 'react-native';
 import GoogleMap, { Marker, PROVIDER_GOOGLE, type MapStyleElement, type Region } from 'react-native-maps';
 import { themes, type Scheme } from '@/theme';
 
-export interface MapPin extends Position {
+interface MapPin extends Position {
   id: string;
   title?: string;
   onOpen?: () => void;
 }
 
-export interface MapViewProps {
+interface MapViewProps {
   /** The map opens just wide enough to show these. */
   around: Position[];
   pins: MapPin[];

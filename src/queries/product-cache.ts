@@ -8,7 +8,7 @@ export const PRODUCT_LISTS = ['products', 'list'] as const;
 
 type ProductList = Product[] | InfiniteData<Page<Product>>;
 
-export interface Sighting {
+interface Sighting {
   product: Product;
   /** When the server gave these figures. Zero when that is not known. */
   at: number;

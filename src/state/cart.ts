@@ -8,7 +8,7 @@ import { onWipe } from './device-storage';
 
 export type QueuedEdit = CartChange<CartItem> & { seq: number };
 
-export interface Cart {
+interface Cart {
   /** What the shopper sees: the server's cart with the queue applied. */
   items: CartItem[];
   /** Edits that the server has not acknowledged. A guest has none: their whole cart is merged at sign-in. */

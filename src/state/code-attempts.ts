@@ -84,7 +84,7 @@ export function forgetCodeAttempt(forgotten: CodePurpose): void {
   keepOnly((_, purpose) => purpose !== forgotten);
 }
 
-export function forgetCodeAttempts(): void {
+function forgetCodeAttempts(): void {
   keepOnly(() => false);
 }
 

@@ -14,7 +14,7 @@ import { dropOwedCookieSignOut, oweSignOut, sendOwedSignOut } from './owed-sign-
 import { usePreferences } from './preferences';
 
 /** "refused" means that the server ended the sign-in. */
-export type SignOutReason = 'signedOut' | 'refused' | 'deleted';
+type SignOutReason = 'signedOut' | 'refused' | 'deleted';
 
 interface StoredSession {
   profile: Profile | null;

@@ -7,7 +7,7 @@ const MAX_TEXT_MEGABYTES = 200;
 /** Further down, a NUL is only an old system's padding. */
 const NUL_IN_FIRST_LINE = /^\n*[^\n\0]*\0/;
 
-export interface FileText {
+interface FileText {
   text: string;
   /** Some bytes were not in the encoding, and stand in `text` as U+FFFD. */
   misencoded: boolean;

@@ -32,7 +32,7 @@ export interface RowOptions {
   stock?: number;
 }
 
-export interface ReadRows {
+interface ReadRows {
   entries: Entry[];
   refused: RowProblem[];
   /** Rows that load, but without something that the file gave. */

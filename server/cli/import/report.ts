@@ -7,7 +7,7 @@ import { describeProblem, quote, type RowProblem } from './table';
 const EXAMPLES_SHOWN = 20;
 const REFUSALS_SHOWN = 1000;
 
-export interface Report {
+interface Report {
   written: boolean;
   columns: PriceList['columns'];
   added: number;

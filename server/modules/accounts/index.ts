@@ -6,8 +6,8 @@ import { Refusal } from '../../refusal';
 
 type ProfileRow = typeof profiles.$inferSelect;
 export type Shopper = ProfileRow & { email: string; passwordHash: string };
-export type NewShopper = Pick<Shopper, 'email' | 'name' | 'passwordHash' | 'language' | 'createdAt'>;
-export type ShopperChanges = Partial<Omit<Shopper, 'id' | 'createdAt' | 'deletedAt'>>;
+type NewShopper = Pick<Shopper, 'email' | 'name' | 'passwordHash' | 'language' | 'createdAt'>;
+type ShopperChanges = Partial<Omit<Shopper, 'id' | 'createdAt' | 'deletedAt'>>;
 
 const BATCH_SIZE = 100;
 const UNIQUE_VIOLATION = '23505';

@@ -33,7 +33,7 @@ export async function hashNewPassword(password: string): Promise<string> {
   return inTurn(() => hash(password, COSTS));
 }
 
-export interface PasswordGuard {
+interface PasswordGuard {
   /** Throws to refuse the try. */
   before(): Promise<void>;
   onWrong(): Promise<unknown>;

@@ -62,7 +62,7 @@ function subjectOf(preparedName: string): string[] {
   return amountAt === -1 ? words : words.slice(0, amountAt);
 }
 
-export interface SearchEntry {
+interface SearchEntry {
   /** A tsvector. A is the last word of the subject, B the rest of it, C the rest of the name, D brand and pack size. */
   searchTerms: string;
   nameWordCount: number;

@@ -8,7 +8,7 @@ import type { Db } from '../../db/types';
 export const ORDER_NEWS = 'order_news';
 export const EVENTS_PER_READ = 200;
 
-export interface OrderNews {
+interface OrderNews {
   userId: string;
   orderId: string;
   /** "changed" is a change that has no event, such as a payment. */

@@ -12,7 +12,7 @@ import { found } from '../../refusal';
 export type OrderRow = typeof orders.$inferSelect;
 export type StoredOrder = OrderRow & { events: OrderEvent[] };
 
-export interface OrderFilter extends PageQuery {
+interface OrderFilter extends PageQuery {
   userId?: string;
   storeId?: string;
   segment?: 'current' | 'past';

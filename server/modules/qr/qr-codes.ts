@@ -9,7 +9,7 @@ import { qrCodes } from '../../db/schema';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
 
-export type QrRow = typeof qrCodes.$inferSelect;
+type QrRow = typeof qrCodes.$inferSelect;
 type NewCode = Omit<typeof qrCodes.$inferInsert, 'reference' | 'expiresAt' | 'paymentId'>;
 
 /** For this long an old code is called "expired" or "used" rather than "unknown". */

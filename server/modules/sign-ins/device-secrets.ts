@@ -9,7 +9,7 @@ import { keyedHash, randomToken } from '../../secrets';
 import type { SignIn } from './access-tokens';
 
 type Row = typeof deviceSecrets.$inferSelect;
-export type DeviceSecretKind = Row['kind'];
+type DeviceSecretKind = Row['kind'];
 
 /** Replaces the sign-in's earlier secret of that kind. */
 export async function createDeviceSecret(

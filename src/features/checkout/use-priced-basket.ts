@@ -7,7 +7,7 @@ import { useQuote } from '@/queries/orders';
 import { setCartLine } from '@/state/cart';
 import type { Destination } from './use-destination';
 
-export interface PricedBasket {
+interface PricedBasket {
   /** Null while a delivery has no address. */
   basket: Basket | null;
   query: UseQueryResult<Quote>;

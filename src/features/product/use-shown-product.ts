@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { newestSighting } from '@/queries/product-cache';
 import { useProduct } from '@/queries/products';
 
-export interface ShownProduct {
+interface ShownProduct {
   /** The newest figures on the device: the tapped card's, until the server answers. */
   product: Product | undefined;
   /** When the server gave them. Zero when that is not known. */
