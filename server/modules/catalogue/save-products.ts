@@ -23,10 +23,10 @@ export interface PriceChange {
   at: Date;
 }
 
-function blankProduct(id: string, storeId: string, position: number): StaffRow {
+function blankProduct(id: string, storeId: string): StaffRow {
   // prettier-ignore
   return {
-    id, storeId, position, sku: '', category: 'Other', categoryId: '', name: '', brand: null, unit: '', description: '',
+    id, storeId, position: 0, sku: '', category: 'Other', categoryId: '', name: '', brand: null, unit: '', description: '',
     priceCents: 0, stock: 0, active: true, barcode: null, otherBarcodes: [], gtins: [], packPer: null, packMicros: null,
     supplier: null, ingredients: null, allergens: null, mayContain: null, nutrition: null, origin: null, storage: null,
     imageUrls: [], searchTerms: '', nameWordCount: 0,
@@ -45,17 +45,22 @@ function gtinsOf({ barcode, otherBarcodes }: StaffRow): string[] {
   return [...new Set(readings.flatMap((reading) => ('gtins' in reading ? reading.gtins.slice(0, 1) : [])))];
 }
 
-/** Fills in what follows from the store's own fields, and gives the words that the product is found by. */
-function derive(row: StaffRow, categoryIds: Map<string, string>): string[] {
+interface Draft {
+  row: StaffRow;
+  /** What the product is found by. */
+  words: string[];
+}
+
+/** Fills in what follows from the store's own fields. */
+function derive(row: StaffRow): Draft {
   const pack = parsePackSize(row.unit);
   const { words, ...searchColumns } = searchEntryOf(row);
   Object.assign(row, searchColumns, {
-    categoryId: found(categoryIds.get(row.category), 'category'),
     packPer: pack?.per ?? null,
     packMicros: pack?.micros ?? null,
     gtins: gtinsOf(row),
   } satisfies Partial<StaffRow>);
-  return words;
+  return { row, words };
 }
 
 async function lastPosition(tx: Db, storeId: string): Promise<number> {
@@ -97,25 +102,28 @@ export async function saveProducts(
 ): Promise<StaffProduct[]> {
   await analyseIfGrown(db, products.id, products.storeId, products.categoryId, products.position, products.active);
   // The id follows from the store and the SKU, so a batch is found by primary key however large the store is.
-  const sent = items.map((item) => ({ id: nameBasedUuid(item.sku, storeId), item }));
-  const ids = sent.map(({ id }) => id);
-
+  const ids = items.map(({ sku }) => nameBasedUuid(sku, storeId));
+  // Worked out before the store is locked, and so while an import's previous batch is being written.
+  const ifNew = items.map((item, index) => derive(withInput(blankProduct(ids[index]!, storeId), item)));
   return db.transaction(async (tx) => {
     const store = await lockStore(tx, storeId);
     const before = new Map((await lockProducts(tx, ids)).map((row) => [row.sku, row]));
     await checkProducts(tx, items, new Set(before.keys()));
 
     let position = await lastPosition(tx, storeId);
-    const rows = sent.map(({ id, item }) =>
-      withInput(before.get(item.sku) ?? blankProduct(id, storeId, ++position), item),
-    );
-    const changed = rows.filter((row) => !isDeepStrictEqual(row, before.get(row.sku)));
+    const changed: Draft[] = [];
+    const rows = items.map((item, index) => {
+      const known = before.get(item.sku);
+      const row = known ? withInput(known, item) : Object.assign(ifNew[index]!.row, { position: ++position });
+      if (!isDeepStrictEqual(row, known)) changed.push(known ? derive(row) : ifNew[index]!);
+      return row;
+    });
     if (changed.length > 0) {
-      const categoryNames = changed.map(({ category }) => category);
-      const categoryIds = await ensureCategories(tx, storeId, categoryNames);
-      const words = changed.flatMap((row) => derive(row, categoryIds));
-      await writeProducts(tx, changed, before, historyOf);
-      await learnSpellings(tx, words);
+      const changedRows = changed.map(({ row }) => row);
+      const categoryIds = await ensureCategories(tx, storeId, changedRows.map(({ category }) => category));
+      for (const row of changedRows) row.categoryId = found(categoryIds.get(row.category), 'category');
+      await writeProducts(tx, changedRows, before, historyOf);
+      await learnSpellings(tx, changed.flatMap(({ words }) => words));
     }
     return rows.map((row) => presentStaffProduct(row, store.name));
   });
