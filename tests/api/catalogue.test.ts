@@ -22,9 +22,20 @@ describe('stores', () => {
     expect(names(await get(`/stores?lat=0&lng=179.99&limit=1&cursor=${first.nextCursor}`))).toEqual(['Far']);
   });
 
+  test('come nearest first in the far north, where a flat map misleads', async () => {
+    const places = { North: [80.5, 0], South: [79.4, 0], East: [80, 2], 'Further north': [81, 0] };
+    for (const [name, [lat, lng]] of Object.entries(places)) await server.openStore([{}], { name, lat, lng });
+    expect(names(await get('/stores?lat=80&lng=0&limit=1'))).toEqual(['East']);
+    expect(names(await get('/stores?lat=80&lng=0&limit=4'))).toEqual(['East', 'North', 'South', 'Further north']);
+  });
+
   test('come by name without a position, and half a position is refused', async () => {
-    await server.openStore([{}], { name: 'áardvark' });
-    expect((await get('/stores')).items[0]).toMatchObject({ name: 'áardvark', distanceKm: null });
+    for (const name of ['áardvark', 'áardvark']) await server.openStore([{}], { name });
+    const first = await get('/stores?limit=1');
+    expect(first.items).toMatchObject([{ name: 'áardvark', distanceKm: null }]);
+    const second = await get(`/stores?limit=2&cursor=${first.nextCursor}`);
+    expect(names(second)).toEqual(['áardvark', 'Across']);
+    expect(second.items[0].id).not.toBe(first.items[0].id);
     expect((await server.call('GET /stores?lat=1')).body.error.fields).toEqual({ lng: 'required' });
   });
 

@@ -85,6 +85,16 @@ describe('deleting an account', () => {
     expect((await ok(server.call(`GET /products/${product.id}`))).stock).toBe(product.stock);
   });
 
+  test('the summary lists the newest 100 active orders, and counts them all', async () => {
+    const shopper = await server.signUp({ balance: '20.00' });
+    const [sweet] = (await server.openStore([{ costPrice: '0.01', stock: 101 }])).products;
+    const ids = [];
+    while (ids.length < 101) ids.unshift((await ok(shopper.order(sweet))).id);
+    const { activeOrders, kept } = await ok(shopper.call('GET /account/deletion'));
+    expect(activeOrders.map(({ id }) => id)).toEqual(ids.slice(0, 100));
+    expect(kept).toMatchObject({ orders: 101, cardCharges: 1 });
+  });
+
   test('a payment in flight blocks it until the outcome is known', async () => {
     const shopper = await server.signUp();
     await topUp(shopper, await shopper.addCard(TEST_CARDS.paysLate.number), '7.00');

@@ -43,7 +43,12 @@ export const stores = pgTable('stores', {
   nameKey: keyText().notNull(),
   cityKey: keyText().notNull(),
   postcodeKey: keyText().notNull(),
-});
+}, (table) => [
+  index().on(table.nameKey, table.id),
+  index().on(table.cityKey),
+  index().on(table.postcodeKey),
+  index('stores_position_index').using('gist', sql`point(lng, lat)`),
+]);
 
 export const categories = pgTable(
   'categories',

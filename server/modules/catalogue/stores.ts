@@ -1,4 +1,5 @@
 import { eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { NIL } from 'uuid';
 import { z } from 'zod';
 import type { Store } from '../../../core/contract/catalogue';
 import type { Page, PageQuery } from '../../../core/contract/common';
@@ -8,7 +9,7 @@ import { formatCents } from '../../../core/rules/money';
 import { openingAt } from '../../../core/rules/opening-hours';
 import { packed } from '../../db/packed';
 import { readCursor, toPage } from '../../db/paging';
-import { perDatabase, type Prepared } from '../../db/prepared';
+import { perDatabase } from '../../db/prepared';
 import { stores } from '../../db/schema/catalogue';
 import type { Db } from '../../db/types';
 import { invalid } from '../../refusal';
@@ -54,23 +55,42 @@ export function remoteness(from: Record<keyof Position, SQLWrapper>, to: Record<
     + cos(radians(${from.lat})) * cos(radians(${to.lat})) * sin(radians(${to.lng} - ${from.lng}) / 2) ^ 2`;
 }
 
-function storePage(name: string, order: SQLWrapper): Prepared<StoreRow> {
-  return perDatabase((db) =>
-    db
-      .select()
-      .from(stores)
-      .orderBy(sql`${order}`, stores.id)
-      .limit(placeholder('limit'))
-      .offset(placeholder('offset'))
-      .prepare(name),
-  );
-}
-
-const storesByName = storePage('stores_by_name', stores.nameKey);
-const storesByDistance = storePage(
-  'stores_by_distance',
-  remoteness({ lat: placeholder('lat'), lng: placeholder('lng') }, stores),
+const afterId = sql`${placeholder('after')}::uuid`;
+const afterName = sql`coalesce((select name_key from stores where id = ${afterId}), '')`;
+const storesByName = perDatabase((db) =>
+  db
+    .select({ store: packedStore })
+    .from(stores)
+    .where(sql`(${stores.nameKey}, ${stores.id}) > (${afterName}, ${afterId})`)
+    .orderBy(stores.nameKey, stores.id)
+    .limit(placeholder('limit'))
+    .prepare('stores_by_name'),
 );
+
+/**
+ * The index knows only a flat map, whose nearest stores are not quite the globe's. But the globe's nearest are no
+ * further off than those, so only the band of latitudes within that reach needs sorting.
+ */
+const storesByDistance = perDatabase((db) => {
+  const from = { lat: sql`${placeholder('lat')}::float8`, lng: sql`${placeholder('lng')}::float8` };
+  const distance = remoteness(from, stores);
+  const onFlatMap = db
+    .select({ distance: distance.as('distance') })
+    .from(stores)
+    .orderBy(sql`point(lng, lat) <-> point(${from.lng}, ${from.lat})`)
+    .limit(placeholder('wanted'));
+  const band = sql`select box(point(-180, ${from.lat} - reach), point(180, ${from.lat} + reach))
+    from (select degrees(2 * asin(sqrt(least(max(distance), 1)))) + 0.00001 as reach from ${onFlatMap} flat) furthest`;
+  return db
+    .select()
+    .from(stores)
+    .where(sql`point(lng, lat) <@ (${band})`)
+    .orderBy(distance, stores.id)
+    .limit(placeholder('limit'))
+    .offset(placeholder('offset'))
+    .prepare('stores_by_distance');
+});
+const idCursor = z.uuid();
 const offsetCursor = z.int32().min(0);
 
 function positionIn({ lat, lng }: Partial<Position>): Position | undefined {
@@ -79,10 +99,19 @@ function positionIn({ lat, lng }: Partial<Position>): Position | undefined {
   throw invalid(lat === undefined ? { lat: 'required' } : { lng: 'required' });
 }
 
+async function pageByName(db: Db, { cursor, limit }: PageQuery): Promise<Page<StoreRow>> {
+  const rows = await storesByName(db).execute({ after: readCursor(cursor, idCursor) ?? NIL, limit: limit + 1 });
+  return toPage(rows.map(({ store }) => store), limit, ({ id }) => id);
+}
+
+async function pageByDistance(db: Db, { cursor, limit }: PageQuery, from: Position): Promise<Page<StoreRow>> {
+  const offset = readCursor(cursor, offsetCursor) ?? 0;
+  const rows = await storesByDistance(db).execute({ offset, limit: limit + 1, wanted: offset + limit + 1, ...from });
+  return toPage(rows, limit, () => offset + limit);
+}
+
 export async function listStores(db: Db, query: PageQuery & Partial<Position>, now: Date): Promise<Page<Store>> {
   const from = positionIn(query);
-  const offset = readCursor(query.cursor, offsetCursor) ?? 0;
-  const rows = await (from ? storesByDistance : storesByName)(db).execute({ offset, limit: query.limit + 1, ...from });
-  const { items, nextCursor } = toPage(rows, query.limit, () => offset + query.limit);
+  const { items, nextCursor } = await (from ? pageByDistance(db, query, from) : pageByName(db, query));
   return { items: items.map((row) => presentStore(toStoreRecord(row), now, from)), nextCursor };
 }
