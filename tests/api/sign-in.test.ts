@@ -50,6 +50,7 @@ describe('passwords', () => {
 describe('staying signed in', () => {
   test('an access token lasts ten minutes, and a sign-in until 30 days without use', async () => {
     const shopper = await server.signUp();
+    expect(outcome(await profile(shopper))).toBe('200');
     await server.advanceClock(601);
     expect(outcome(await profile(shopper))).toBe('401 not_signed_in');
     for (const days of [29, 29]) {

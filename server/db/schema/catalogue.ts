@@ -23,32 +23,36 @@ const keyText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
 
-export const stores = pgTable('stores', {
-  id: primaryId(),
-  lat: doublePrecision().notNull(),
-  lng: doublePrecision().notNull(),
-  name: text().notNull(),
-  line1: text(),
-  city: text().notNull(),
-  postcode: text().notNull(),
-  country: text().notNull().default(''),
-  timeZone: text().notNull(),
-  openHours: jsonb().$type<OpenHours>(),
-  pickupEnabled: boolean().notNull(),
-  deliveryRadiusKm: doublePrecision().notNull(),
-  baseFeeCents: cents().notNull(),
-  perKmFeeCents: cents().notNull(),
-  prepMinutes: integer().notNull().default(25),
-  minutesPerKm: doublePrecision().notNull().default(4),
-  nameKey: keyText().notNull(),
-  cityKey: keyText().notNull(),
-  postcodeKey: keyText().notNull(),
-}, (table) => [
-  index().on(table.nameKey, table.id),
-  index().on(table.cityKey),
-  index().on(table.postcodeKey),
-  index('stores_position_index').using('gist', sql`point(lng, lat)`),
-]);
+export const stores = pgTable(
+  'stores',
+  {
+    id: primaryId(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    name: text().notNull(),
+    line1: text(),
+    city: text().notNull(),
+    postcode: text().notNull(),
+    country: text().notNull().default(''),
+    timeZone: text().notNull(),
+    openHours: jsonb().$type<OpenHours>(),
+    pickupEnabled: boolean().notNull(),
+    deliveryRadiusKm: doublePrecision().notNull(),
+    baseFeeCents: cents().notNull(),
+    perKmFeeCents: cents().notNull(),
+    prepMinutes: integer().notNull().default(25),
+    minutesPerKm: doublePrecision().notNull().default(4),
+    nameKey: keyText().notNull(),
+    cityKey: keyText().notNull(),
+    postcodeKey: keyText().notNull(),
+  },
+  (table) => [
+    index().on(table.nameKey, table.id),
+    index().on(table.cityKey),
+    index().on(table.postcodeKey),
+    index('stores_position_index').using('gist', sql`point(lng, lat)`),
+  ],
+);
 
 export const categories = pgTable(
   'categories',

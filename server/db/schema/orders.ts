@@ -46,7 +46,9 @@ export const orders = pgTable(
     index()
       .on(table.retryUntil)
       .where(sql`${table.current} and ${isNotNull(table.retryUntil)}`),
-    index('orders_unpaid_index').on(table.userId).where(sql`${table.current} and ${table.paymentState} = 'unpaid'`),
+    index('orders_unpaid_index')
+      .on(table.userId)
+      .where(sql`${table.current} and ${table.paymentState} = 'unpaid'`),
     check('orders_total_adds_up', sql`${table.totalCents} = ${table.subtotalCents} + ${table.deliveryFeeCents}`),
   ],
 );

@@ -120,10 +120,17 @@ export async function saveProducts(
     });
     if (changed.length > 0) {
       const changedRows = changed.map(({ row }) => row);
-      const categoryIds = await ensureCategories(tx, storeId, changedRows.map(({ category }) => category));
+      const categoryIds = await ensureCategories(
+        tx,
+        storeId,
+        changedRows.map(({ category }) => category),
+      );
       for (const row of changedRows) row.categoryId = found(categoryIds.get(row.category), 'category');
       await writeProducts(tx, changedRows, before, historyOf);
-      await learnSpellings(tx, changed.flatMap(({ words }) => words));
+      await learnSpellings(
+        tx,
+        changed.flatMap(({ words }) => words),
+      );
     }
     return rows.map((row) => presentStaffProduct(row, store.name));
   });

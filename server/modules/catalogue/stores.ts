@@ -101,7 +101,11 @@ function positionIn({ lat, lng }: Partial<Position>): Position | undefined {
 
 async function pageByName(db: Db, { cursor, limit }: PageQuery): Promise<Page<StoreRow>> {
   const rows = await storesByName(db).execute({ after: readCursor(cursor, idCursor) ?? NIL, limit: limit + 1 });
-  return toPage(rows.map(({ store }) => store), limit, ({ id }) => id);
+  return toPage(
+    rows.map(({ store }) => store),
+    limit,
+    ({ id }) => id,
+  );
 }
 
 async function pageByDistance(db: Db, { cursor, limit }: PageQuery, from: Position): Promise<Page<StoreRow>> {
