@@ -1,8 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { InteractionManager } from 'react-native';
 import { onDemand, type ScreenModule } from '@/components/on-demand';
 import { whenStarted } from './start-up';
+
+// Without a deadline, a list draws its next rows only when the browser is idle, which on a busy one takes seconds.
+InteractionManager.setDeadline(50);
 
 // These come with the first script, so that opening the shop or a product waits for no other.
 const firstScreens = require.context('../app', true, /\/(_layout|index|welcome|shop|(store|product)\/\[id\])\.tsx$/);

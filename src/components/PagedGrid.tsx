@@ -43,7 +43,7 @@ export function PagedGrid<Item>(props: PagedGridProps<Item>): ReactElement {
   const { width, height, fontScale } = useWindowDimensions();
   const columns = Math.max(1, columnsFor(Math.min(width, sizes.wide) / Math.max(1, fontScale)));
   const screenful = Math.ceil(height / rowHeight);
-  const { loadMore, onEndReached } = useNextPage(query);
+  const { loadMore, onEndReached } = useNextPage(query, screenful * columns);
 
   const row = (cell: (column: number) => ReactNode, key?: number): ReactElement => (
     <View key={key} style={styles.row}>

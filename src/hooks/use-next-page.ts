@@ -3,14 +3,19 @@ import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 /** A list reports its end only once, so the wish for more is kept until a page arrives: past a refresh or an outage. */
-export function useNextPage(query: UseInfiniteQueryResult<unknown[]>): {
+export function useNextPage(
+  query: UseInfiniteQueryResult<unknown[]>,
+  itemsInView: number,
+): {
   loadMore: () => void;
   onEndReached: () => void;
 } {
   const navigation = useNavigation();
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
   const [endReachedAt, setEndReachedAt] = useState<number>();
-  const due = endReachedAt === data?.length && hasNextPage && !isFetching && !isFetchNextPageError;
+  // One too short to scroll may never report it.
+  const atEnd = data !== undefined && (endReachedAt === data.length || data.length <= itemsInView);
+  const due = atEnd && hasNextPage && !isFetching && !isFetchNextPageError;
 
   useEffect(() => {
     if (due) void fetchNextPage({ cancelRefetch: false });

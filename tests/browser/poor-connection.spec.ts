@@ -2,7 +2,7 @@ import { ok } from '../support/shop';
 import { expect, test } from './support';
 import { cancelOrder, onScreen } from './support/paying';
 
-test('lists load page after page, and a dropped page, read, picture or reply to Cancel heals itself', async ({
+test('lists load page after page, and a dropped script, page, read, picture or reply to Cancel heals itself', async ({
   page,
   shop,
   signIn,
@@ -16,6 +16,7 @@ test('lists load page after page, and a dropped page, read, picture or reply to 
     return route.continue({ url: url.href });
   });
   await page.route(/\/api\/wallet\?.*cursor/, (route) => route.abort(), { times: 2 });
+  await page.route('**/entry-*.js', (route) => route.abort(), { times: 1 });
   await page.goto('/wallet');
   await expect(page.getByTestId('wallet-transaction')).toHaveCount(4);
   await page.getByTestId('tab-orders').click();
@@ -42,4 +43,11 @@ test('lists load page after page, and a dropped page, read, picture or reply to 
   await cancelOrder(page);
   await expect(onScreen(page, 'order-status')).toHaveText('Cancelled');
   expect(await ann.balance()).toBe('12.00');
+});
+
+test('a list draws more rows in a browser that is never idle', async ({ page, shop }) => {
+  const store = await shop.openStore(Array.from({ length: 20 }, (_, index) => ({ name: `Lot ${index}` })));
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await page.goto(`/store/${store.id}`);
+  await expect(page.getByTestId('product-card').nth(12)).toBeAttached();
 });
