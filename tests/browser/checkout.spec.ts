@@ -1,15 +1,18 @@
 import { TEST_CARDS } from '../../server/adapters/test-cards';
 import { ok } from '../support/shop';
-import { expect, expectAccessible, test } from './support';
-import { cancelOrder, onScreen, openCheckout, ordersOf, typeCard } from './support/paying';
+import { expect, expectAccessible } from './support';
+import { cancelOrder, openCheckout, ordersOf, typeCard, test } from './support/paying';
 
-test('acceptance 5: delivery fee, and acceptance 6: outside delivery area', async ({ page, shop, signIn }) => {
-  const see = (testId) => onScreen(page, testId);
-  const [{ products }, ann] = await Promise.all([shop.openStore(), shop.signUp({ balance: '20.00' })]);
+test('acceptance 5: delivery fee, and acceptance 6: outside delivery area', async ({
+  page,
+  see,
+  shop,
+  signedInAtStore,
+}) => {
+  const { ann, products } = await signedInAtStore({ balance: '20.00' });
   await shop.openStore([{}], { name: 'Northern Grocer', lat: 52.478 });
   await ann.addAddress(4);
   await ann.addAddress(12, { label: 'Cottage' });
-  await signIn(ann);
   await openCheckout(page, ann, products);
   await expect(see('checkout-fee')).toHaveText('€4.00');
   await expect(see('checkout-total')).toHaveText('€8.00');
@@ -27,13 +30,12 @@ test('acceptance 5: delivery fee, and acceptance 6: outside delivery area', asyn
   await expect(see('order-total')).toHaveText('€4.00');
 });
 
-test('acceptance 7: wallet too low; then a saved card pays, and is refunded', async ({ page, shop, signIn }) => {
-  const see = (testId) => onScreen(page, testId);
-  const [{ products }, ann] = await Promise.all([
-    shop.openStore([{ costPrice: '8.00' }]),
-    shop.signUp({ balance: '5.00' }),
-  ]);
-  await signIn(ann);
+test('acceptance 7: wallet too low; then a saved card pays, and is refunded', async ({
+  page,
+  see,
+  signedInAtStore,
+}) => {
+  const { ann, products } = await signedInAtStore({ balance: '5.00', items: [{ costPrice: '8.00' }] });
   await openCheckout(page, ann, products);
   await see('payment-wallet').click();
   await expect(page.getByRole('button', { name: 'Top up' })).toBeVisible();
@@ -47,13 +49,8 @@ test('acceptance 7: wallet too low; then a saved card pays, and is refunded', as
   expect(await ann.balance()).toBe('5.00');
 });
 
-test('acceptance 8: wallet payment, and acceptance 9: cancel and refund', async ({ page, shop, signIn }) => {
-  const see = (testId) => onScreen(page, testId);
-  const [{ products }, ann] = await Promise.all([
-    shop.openStore([{ costPrice: '8.00' }]),
-    shop.signUp({ balance: '20.00' }),
-  ]);
-  await signIn(ann);
+test('acceptance 8: wallet payment, and acceptance 9: cancel and refund', async ({ page, see, signedInAtStore }) => {
+  const { ann, products } = await signedInAtStore({ balance: '20.00', items: [{ costPrice: '8.00' }] });
   await openCheckout(page, ann, products);
   await see('checkout-place').dblclick();
   await expect(see('order-status')).toHaveText('Processing');
@@ -72,14 +69,13 @@ test('acceptance 8: wallet payment, and acceptance 9: cancel and refund', async 
 
 test('a new price, less stock and a new fee are shown, and nothing is charged until they are accepted', async ({
   page,
+  see,
   shop,
-  signIn,
+  signedInAtStore,
 }) => {
-  const see = (testId) => onScreen(page, testId);
-  const store = await shop.openStore([{ name: 'Plums', costPrice: '5.00' }, { name: 'Pears' }]);
-  const ann = await shop.signUp({ balance: '20.00' });
+  const items = [{ name: 'Plums', costPrice: '5.00' }, { name: 'Pears' }];
+  const { ann, store } = await signedInAtStore({ balance: '20.00', items });
   await ann.addAddress(4);
-  await signIn(ann);
   await openCheckout(page, ann, store.products);
   await expect(see('checkout-total')).toHaveText('€13.00');
 
@@ -104,12 +100,10 @@ test('a new price, less stock and a new fee are shown, and nothing is charged un
 
 test('a new card is checked as typed; declined, it is retried with another and neither is saved', async ({
   page,
-  shop,
-  signIn,
+  see,
+  signedInAtStore,
 }) => {
-  const see = (testId) => onScreen(page, testId);
-  const [{ products }, ann] = await Promise.all([shop.openStore(), shop.signUp()]);
-  await signIn(ann);
+  const { ann, products } = await signedInAtStore();
   await openCheckout(page, ann, products);
   await see('card-number').fill('4242424242424241');
   await expect(see('card-number')).toHaveValue('4242 4242 4242 4241');
@@ -131,13 +125,11 @@ test('a new card is checked as typed; declined, it is retried with another and n
 
 test('a request that never arrived is not sent again, and a lost reply or a reload lands on the one order', async ({
   page,
-  shop,
-  signIn,
+  see,
+  signedInAtStore,
 }) => {
-  const see = (testId) => onScreen(page, testId);
-  const [{ products }, ann] = await Promise.all([shop.openStore(), shop.signUp({ balance: '20.00' })]);
+  const { ann, products } = await signedInAtStore({ balance: '20.00' });
   const onNextOrder = (handle) => page.route('**/api/orders', handle, { times: 1 });
-  await signIn(ann);
   await openCheckout(page, ann, products);
 
   let delayed;
@@ -174,16 +166,15 @@ test('a request that never arrived is not sent again, and a lost reply or a relo
 test('a closed store says so, a shop without cards hides them, and offline nothing can be paid', async ({
   page,
   context,
+  see,
   shop,
-  signIn,
+  signedInAtStore,
 }) => {
-  const see = (testId) => onScreen(page, testId);
   const inThreeDays = new Date(Date.parse((await shop.advanceClock(0)).now) + 3 * 86_400_000);
   const openHours = { [inThreeDays.toUTCString().slice(0, 3).toLowerCase()]: [['09:00', '10:00']] };
-  const [{ products }, ann] = await Promise.all([shop.openStore([{}], { openHours }), shop.signUp()]);
+  const { ann, products } = await signedInAtStore({ store: { openHours } });
   const config = await ok(shop.call('GET /config'));
   await page.route('**/api/config', (route) => route.fulfill({ json: { ...config, cardsEnabled: false } }));
-  await signIn(ann);
   await openCheckout(page, ann, products);
   await expect(see('checkout-closed')).toContainText(/The store is closed now.*09:00/);
   await expect(see('payment-qr')).toBeChecked();

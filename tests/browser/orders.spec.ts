@@ -1,18 +1,21 @@
 import { byCard, testCard } from '../support/money';
 import { ok } from '../support/shop';
-import { expect, expectAccessible, test } from './support';
-import { cancelOrder, onScreen } from './support/paying';
+import { expect, expectAccessible } from './support';
+import { cancelOrder, test } from './support/paying';
 
-async function placeOrder(shop) {
-  const [{ products }, ann] = await Promise.all([shop.openStore(), shop.signUp({ balance: '20.00' })]);
-  return { ann, apples: products[0], order: await ok(ann.order(products[0])) };
+async function placeOrder(signedInAtStore) {
+  const { ann, products } = await signedInAtStore({ balance: '20.00' });
+  return ok(ann.order(products[0]));
 }
 
-test('acceptance 10: cancel not allowed, and acceptance 11: live status', async ({ page, shop, signIn }) => {
-  const see = (testId) => onScreen(page, testId);
-  const { ann, order } = await placeOrder(shop);
+test('acceptance 10: cancel not allowed, and acceptance 11: live status', async ({
+  page,
+  see,
+  shop,
+  signedInAtStore,
+}) => {
+  const order = await placeOrder(signedInAtStore);
   await ok(shop.moveOrder(order, 'Confirmed'));
-  await signIn(ann);
   const stream = page.waitForResponse('**/api/orders/events');
   await page.goto(`/order/${order.id}`);
   await expect(see('order-status')).toHaveText('Confirmed');
@@ -32,12 +35,11 @@ test('acceptance 10: cancel not allowed, and acceptance 11: live status', async 
 
 test('a stream that stays silent gives way to polling, and a cancel that comes too late says so', async ({
   page,
+  see,
   shop,
-  signIn,
+  signedInAtStore,
 }) => {
-  const see = (testId) => onScreen(page, testId);
-  const { ann, order } = await placeOrder(shop);
-  await signIn(ann);
+  const order = await placeOrder(signedInAtStore);
   await page.clock.install();
   await page.route('**/api/orders/events', () => {});
   await page.goto(`/order/${order.id}`);
@@ -58,12 +60,11 @@ test('a stream that stays silent gives way to polling, and a cancel that comes t
 
 test('a slow refund is shown until it arrives, and a failed payment closes by itself', async ({
   page,
+  see,
   shop,
-  signIn,
+  signedInAtStore,
 }) => {
-  const see = (testId) => onScreen(page, testId);
-  const [{ products }, ann] = await Promise.all([shop.openStore(), shop.signUp()]);
-  await signIn(ann);
+  const { ann, products } = await signedInAtStore();
   await page.goto('/orders');
   await expect(page.getByRole('heading', { name: 'No orders yet' })).toBeVisible();
   await expectAccessible(page);
@@ -83,10 +84,12 @@ test('a slow refund is shown until it arrives, and a failed payment closes by it
   await expect(see('order-pay-again')).toBeHidden();
 });
 
-test('orders can be read after a restart without the server, but not cancelled', async ({ page, shop, signIn }) => {
-  const see = (testId) => onScreen(page, testId);
-  const { ann, order } = await placeOrder(shop);
-  await signIn(ann);
+test('orders can be read after a restart without the server, but not cancelled', async ({
+  page,
+  see,
+  signedInAtStore,
+}) => {
+  const order = await placeOrder(signedInAtStore);
   await page.goto('/orders');
   await page.waitForFunction((id) => localStorage.queries?.includes(id), order.id);
   await page.route('**/api/**', (route) => route.abort());

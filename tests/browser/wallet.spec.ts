@@ -1,16 +1,16 @@
 import { TEST_CARDS } from '../../server/adapters/test-cards';
 import { askForPayment, redeem } from '../support/money';
 import { ok } from '../support/shop';
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible } from './support';
 import { expectAccessibleInLightAndDark } from './support/accounts';
-import { cancelOrder, givePassword, onScreen, openCheckout, scanScreen, typeCard } from './support/paying';
+import { cancelOrder, givePassword, openCheckout, scanScreen, typeCard, test } from './support/paying';
 
 test('cards are added, made the default and removed; top-ups are bounded, and can be pending', async ({
   page,
+  see,
   shop,
   signIn,
 }) => {
-  const see = (testId) => onScreen(page, testId);
   const ann = await shop.signUp();
   await ann.addCard(TEST_CARDS.declines.number);
   await signIn(ann);
@@ -50,13 +50,12 @@ test('cards are added, made the default and removed; top-ups are bounded, and ca
 
 test('a QR order is paid by its pay-code, which scans in the dark theme, and is refunded', async ({
   page,
+  see,
   shop,
-  signIn,
+  signedInAtStore,
 }) => {
-  const see = (testId) => onScreen(page, testId);
-  const [{ products }, ann] = await Promise.all([shop.openStore(), shop.signUp({ balance: '20.00' })]);
+  const { ann, products } = await signedInAtStore({ balance: '20.00' });
   await ann.addCard(TEST_CARDS.declines.number);
-  await signIn(ann);
   await page.clock.install();
   await openCheckout(page, ann, products);
   await see('payment-qr').click();
@@ -100,11 +99,14 @@ test('a QR order is paid by its pay-code, which scans in the dark theme, and is 
   expect(await ann.balance()).toBe('20.00');
 });
 
-test("a store's request is paid once, and a used or forged one says why not", async ({ page, shop, signIn }) => {
-  const see = (testId) => onScreen(page, testId);
-  const [store, ann] = await Promise.all([shop.openStore(), shop.signUp({ balance: '20.00' })]);
+test("a store's request is paid once, and a used or forged one says why not", async ({
+  page,
+  see,
+  shop,
+  signedInAtStore,
+}) => {
+  const { ann, store } = await signedInAtStore({ balance: '20.00' });
   const { reference } = await askForPayment(shop, { storeId: store.id, amount: '6.50' });
-  await signIn(ann);
   await page.goto(`/qr-pay?request=${reference}`);
   await expect(see('qr-bill')).toContainText(/Corner Market.*€6\.50/);
   await expectAccessible(page);

@@ -21,7 +21,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
     async ({}, use) => {
       const server = await startServer({ WEB_DIR: process.env.WEB_DIR ?? 'dist/web' }, ['demo', '--in-memory']);
       await use(server);
-      await server.stop();
+      await server.stop('SIGKILL');
     },
     { scope: 'worker', timeout: 120_000 },
   ],

@@ -1,13 +1,30 @@
 import { readFileSync } from 'node:fs';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { fillCart } from '../../support/fill-cart';
 import { ok } from '../../support/shop';
+import { test as base } from '.';
 
 /** Leaves out the screens of other tabs, which stay in the page. */
 export const onScreen = (page: Page, testId: string) =>
   page.locator(`[data-testid="${testId}"]:not([aria-hidden="true"] *)`).filter({ visible: true });
 export const ordersOf = async (shopper) => (await ok(shopper.call('GET /orders'))).items;
+
+interface Fixtures {
+  see: (testId: string) => Locator;
+  /** Opens a store with these items and changes, and signs the browser in as a new shopper. */
+  signedInAtStore: (scene?: { balance?: string; items?: object[]; store?: object }) => Promise<any>;
+}
+
+export const test = base.extend<Fixtures>({
+  see: ({ page }, use) => use((testId) => onScreen(page, testId)),
+  signedInAtStore: ({ shop, signIn }, use) =>
+    use(async ({ balance, items, store: changes } = {}) => {
+      const [store, ann] = await Promise.all([shop.openStore(items, changes), shop.signUp({ balance })]);
+      await signIn(ann);
+      return { ann, store, products: store.products };
+    }),
+});
 
 /** Opens Checkout, from the cart, with one of each product. */
 export async function openCheckout(page: Page, shopper, products) {
