@@ -1,3 +1,7 @@
+// Large libraries with no Flow types, which need nothing of Babel's.
+const PLAIN_LIBRARIES =
+  '/node_modules/(expo-router|react-native-(reanimated|worklets|gesture-handler|screens|svg))/.+\\.[jt]sx?$';
+
 /** The real routes under one of jest-expo's phone presets. */
 function project(platform) {
   const preset = { ...require(`jest-expo/${platform}/jest-preset`) };
@@ -6,8 +10,12 @@ function project(platform) {
   const [babel, options] = preset.transform[SOURCES];
   return {
     ...preset,
-    // Metro handles the import() that loads a language. Jest does not.
-    transform: { ...preset.transform, [SOURCES]: [babel, { ...options, plugins: ['dynamic-import-node'] }] },
+    transform: {
+      [PLAIN_LIBRARIES]: ['<rootDir>/tests/app/support/compile-library.js', { platform }],
+      ...preset.transform,
+      // Metro handles the import() that loads a language. Jest does not.
+      [SOURCES]: [babel, { ...options, plugins: ['dynamic-import-node'] }],
+    },
     roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/core', '<rootDir>/tests/app'],
     testMatch: ['<rootDir>/tests/app/**/*.test.ts?(x)'],
     testEnvironment: '<rootDir>/tests/app/support/environment.js',

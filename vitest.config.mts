@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
+import { SHORT_LIVED } from './tests/support/server-process';
 
 const folder = (name: string): string => fileURLToPath(new URL(name, import.meta.url));
 
@@ -9,6 +10,9 @@ export default defineConfig({
   test: {
     include: ['tests/**/*.test.ts'],
     exclude: ['tests/app/**', 'tests/browser/**'],
+    // Loading the server and compiling PGlite take seconds, so each worker does it once and not for each file.
+    isolate: false,
+    execArgv: [SHORT_LIVED],
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000 } },

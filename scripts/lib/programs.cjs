@@ -7,10 +7,11 @@ function find(names, moreFolders = []) {
   return names.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
 }
 
+/** The headless shell comes first, since it opens a page with about half the work. */
 exports.findChromium = () =>
   process.env.CHROMIUM ||
   find(
-    ['chromium', 'chromium-browser', 'google-chrome', 'Google Chrome'],
+    ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome', 'Google Chrome'],
     ['/Applications/Google Chrome.app/Contents/MacOS'],
   );
 

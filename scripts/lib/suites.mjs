@@ -1,6 +1,3 @@
-import { availableParallelism } from 'node:os';
-
-const workers = String(Math.min(4, availableParallelism()));
 const bin = (path) => `node_modules/${path}`;
 
 const countsOfJest = (report) => ({
@@ -14,57 +11,77 @@ const countsOfPlaywright = ({ stats }) => ({
   skipped: stats.skipped,
 });
 
-function vitest(report, ...filters) {
-  const reporters = ['--reporter=dot', '--reporter=json', `--outputFile.json=${report}`];
+function vitest(...filters) {
+  const reporters = ['--reporter=dot', '--reporter=json'];
   return {
-    args: [bin('vitest/vitest.mjs'), 'run', `--maxWorkers=${workers}`, ...reporters, ...filters],
+    command: (report, workers) => ({
+      args: [
+        bin('vitest/vitest.mjs'),
+        'run',
+        `--maxWorkers=${workers}`,
+        ...reporters,
+        `--outputFile.json=${report}`,
+        ...filters,
+      ],
+    }),
     count: countsOfJest,
   };
 }
 
-/** Checks that read the code. Each counts as one test. */
-export const CHECKS = [
-  { name: 'lint', args: [bin('eslint/bin/eslint.js'), '--max-warnings=0', '.'] },
-  { name: 'app types', args: [bin('typescript/bin/tsc'), '-p', 'tsconfig.json'] },
-  { name: 'server types', args: [bin('typescript/bin/tsc'), '-p', 'server/tsconfig.json'] },
-  { name: 'format', args: [bin('prettier/bin/prettier.cjs'), '--check', '--log-level=warn', '.'] },
-  { name: 'import rules', args: [bin('dependency-cruiser/bin/dependency-cruise.mjs'), 'app', 'src', 'core', 'server'] },
-];
+/** A check reads the code, and counts as one test. */
+const check = (name, program, ...args) => ({
+  part: 'checks',
+  name,
+  command: () => ({ args: [bin(program), ...args] }),
+});
 
-/** Each suite writes its results to the file `report`. */
-export const suites = (report) => [
+/**
+ * Longest first, so that no core waits for a long one at the end.
+ * `command(report, workers)` gives Node's arguments, and `count` reads the results that it wrote to the file `report`.
+ */
+export const SUITES = [
   {
-    id: 'embedded',
-    name: 'unit tests, and API tests on the embedded database',
-    ...vitest(report, '--exclude=tests/{races,simulation,system,package}/**'),
-    // What is skipped here needs PostgreSQL, and runs in the next suite.
-    count: (results) => ({ ...countsOfJest(results), skipped: 0 }),
-    env: { TEST_DATABASE_URL: '' },
+    part: 'browser',
+    name: 'the web build in Chromium',
+    needs: 'Chromium',
+    needsWebBuild: true,
+    command: (report, workers) => ({
+      args: [bin('@playwright/test/cli.js'), 'test', `--workers=${workers}`, '--reporter=list,json'],
+      env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+    }),
+    count: countsOfPlaywright,
   },
   {
-    id: 'postgres',
-    name: 'API, race and simulation tests on PostgreSQL',
-    needs: 'PostgreSQL',
-    ...vitest(report, 'tests/api/', 'tests/races/', 'tests/simulation/'),
-  },
-  {
-    id: 'system',
-    name: 'system tests, on real processes',
-    wants: ['PostgreSQL', 'nginx'],
-    ...vitest(report, 'tests/system/'),
-  },
-  {
-    id: 'phone',
+    part: 'phone',
     name: 'the app under the iOS and Android presets',
-    args: [bin('jest/bin/jest.js'), '--json', `--outputFile=${report}`],
+    command: (report, workers) => ({
+      args: [bin('jest/bin/jest.js'), `--maxWorkers=${workers}`, '--json', `--outputFile=${report}`],
+    }),
     count: countsOfJest,
   },
   {
-    id: 'browser',
-    name: 'the web build in Chromium',
-    needs: 'Chromium',
-    args: [bin('@playwright/test/cli.js'), 'test', '--reporter=list,json'],
-    env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
-    count: countsOfPlaywright,
+    part: 'system',
+    name: 'system tests, on real processes',
+    wants: ['PostgreSQL', 'nginx'],
+    ...vitest('tests/system/'),
   },
+  {
+    part: 'embedded',
+    name: 'unit tests, and API tests on the embedded database',
+    env: { TEST_DATABASE_URL: '' },
+    ...vitest('--exclude=tests/{races,simulation,system,package}/**'),
+    // What is skipped here needs PostgreSQL, and runs in the next suite.
+    count: (results) => ({ ...countsOfJest(results), skipped: 0 }),
+  },
+  {
+    part: 'postgres',
+    name: 'API, race and simulation tests on PostgreSQL',
+    needs: 'PostgreSQL',
+    ...vitest('tests/api/', 'tests/races/', 'tests/simulation/'),
+  },
+  check('lint', 'eslint/bin/eslint.js', '--max-warnings=0', '.'),
+  check('app types', 'typescript/bin/tsc', '-p', 'tsconfig.json'),
+  check('server types', 'typescript/bin/tsc', '-p', 'server/tsconfig.json'),
+  check('format', 'prettier/bin/prettier.cjs', '--check', '--log-level=warn', '.'),
+  check('import rules', 'dependency-cruiser/bin/dependency-cruise.mjs', 'app', 'src', 'core', 'server'),
 ];

@@ -27,6 +27,7 @@ test.use({
       args: [
         ...(launchOptions.args ?? []),
         '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
         `--use-file-for-fake-video-capture=${VIDEO}`,
       ],
     }),

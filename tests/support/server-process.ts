@@ -6,6 +6,8 @@ import { freePort } from '../../scripts/lib/free-port.cjs';
 
 export const STAFF_KEY = 'test-staff-key-0123456789abcdefghij';
 export const SECRET = 'test-secret-0123456789abcdefghijklm';
+/** V8 spends seconds optimising PGlite's WebAssembly, which a test's process ends too soon to earn back. */
+export const SHORT_LIVED = '--wasm-tiering-budget=2000000000';
 
 type Env = Record<string, string | undefined>;
 
@@ -43,7 +45,7 @@ export function launch(command: string, args: string[], env: Env = {}, cwd?: str
 
 /** The `store-delivery` command, built from the sources as they stand. */
 export const launchCli = (args: string[], env: Env = {}) =>
-  launch(process.execPath, [resolve('scripts/cli.mjs'), ...args], env);
+  launch(process.execPath, [SHORT_LIVED, resolve('scripts/cli.mjs'), ...args], env);
 
 /** A real server process. By default, the in-memory demo on a free port. */
 export async function startServer(env: Env = {}, args = ['demo', '--in-memory', '--no-web']) {
