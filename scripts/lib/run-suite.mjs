@@ -6,6 +6,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expoEnv, root, say } from './run.mjs';
 
+let webBuild;
+
 /** Runs one suite, and counts its results. Unless it runs alone, its output is held back and printed in one piece. */
 export async function runSuite(suite, { workers, alone }) {
   const started = Date.now();
@@ -24,8 +26,8 @@ export async function runSuite(suite, { workers, alone }) {
   }
 
   const buildsWeb = suite.needsWebBuild && !process.env.WEB_DIR;
-  if (buildsWeb) say('Bringing the web build up to date');
-  const ready = !buildsWeb || (await succeeds({ args: ['scripts/build.mjs'] }));
+  if (buildsWeb && !webBuild) say('Bringing the web build up to date');
+  const ready = !buildsWeb || (await (webBuild ??= succeeds({ args: ['scripts/build.mjs'] })));
   if (ready) say(`Running ${suite.name}`);
   const succeeded = ready && (await succeeds(suite.command(report, workers)));
 

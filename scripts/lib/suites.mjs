@@ -28,6 +28,26 @@ function vitest(...filters) {
   };
 }
 
+/** Playwright empties its output folder, so each suite has its own. */
+const browser = (folder, name, filter) => ({
+  part: 'browser',
+  name,
+  needs: 'Chromium',
+  needsWebBuild: true,
+  command: (report, workers) => ({
+    args: [
+      bin('@playwright/test/cli.js'),
+      'test',
+      filter,
+      `--workers=${workers}`,
+      `--output=test-results/${folder}`,
+      '--reporter=list,json',
+    ],
+    env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+  }),
+  count: countsOfPlaywright,
+});
+
 /** A check reads the code, and counts as one test. */
 const check = (name, program, ...args) => ({
   part: 'checks',
@@ -40,17 +60,7 @@ const check = (name, program, ...args) => ({
  * `command(report, workers)` gives Node's arguments, and `count` reads the results that it wrote to the file `report`.
  */
 export const SUITES = [
-  {
-    part: 'browser',
-    name: 'the web build in Chromium',
-    needs: 'Chromium',
-    needsWebBuild: true,
-    command: (report, workers) => ({
-      args: [bin('@playwright/test/cli.js'), 'test', `--workers=${workers}`, '--reporter=list,json'],
-      env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
-    }),
-    count: countsOfPlaywright,
-  },
+  browser('journeys', 'journeys through the web build in Chromium', '--grep-invert=every-screen'),
   {
     part: 'phone',
     name: 'the app under the iOS and Android presets',
@@ -59,6 +69,7 @@ export const SUITES = [
     }),
     count: countsOfJest,
   },
+  browser('screens', 'every screen of the web build in Chromium', '--grep=every-screen'),
   {
     part: 'system',
     name: 'system tests, on real processes',
