@@ -69,9 +69,13 @@ test('a slow refund is shown until it arrives, and a failed payment closes by it
   await expect(page.getByRole('heading', { name: 'No orders yet' })).toBeVisible();
   await expectAccessible(page);
 
-  await ok(ann.order(products[0], { payment: byCard(await testCard(ann, 'refundFailsOnce')) }));
+  const paid = await ok(ann.order(products[0], { payment: byCard(await testCard(ann, 'refundFailsOnce')) }));
   await ok(ann.order(products[0], { payment: byCard(await testCard(ann, 'declines')) }));
-  await see('order-card').filter({ hasText: 'Processing' }).click();
+  // The declined order is also Processing until its charge is answered.
+  await see('order-card')
+    .filter({ hasText: `Order ${paid.number}` })
+    .filter({ hasText: 'Processing' })
+    .click();
   await cancelOrder(page);
   await expect(see('order-payment')).toContainText('Refund on its way');
   await shop.advanceClock(901);
