@@ -27,7 +27,7 @@ const screens = Object.assign(
 
 /** One at a time, so that they hold up neither pictures nor requests. They then open at once, and offline too. */
 async function fetchOthers(): Promise<void> {
-  for (const [file, screen] of others) if (!NEEDS_LARGE_LIBRARY.test(file)) await screen.fetch();
+  for (const [file, screen] of others) if (!NEEDS_LARGE_LIBRARY.test(file)) await screen.fetch().catch(() => {});
 }
 
 function RouterRoot(): ReactElement {

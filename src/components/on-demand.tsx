@@ -1,4 +1,4 @@
-import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { callPublic } from '@/api/client';
@@ -14,16 +14,12 @@ const RETRY_EVERY_MS = 3000;
 
 /** A screen whose script is fetched when needed. React's own `lazy` never tries again after a dropped request. */
 export function onDemand(load: () => Promise<ScreenModule>): ScreenModule & { fetch: () => Promise<void> } {
-  const useScript = create<{ Loaded?: ComponentType; failed?: boolean }>(() => ({}));
-  const fetch = (): Promise<void> =>
-    load().then(
-      ({ default: Loaded }) => useScript.setState({ Loaded }),
-      () => useScript.setState({ failed: true }),
-    );
+  const useScript = create<Partial<ScreenModule>>(() => ({}));
+  const fetch = async (): Promise<void> => useScript.setState({ default: (await load()).default });
 
   function OnDemand(): ReactElement {
-    const { Loaded, failed } = useScript();
-    return Loaded ? <Loaded /> : <Waiting fetch={fetch} failed={failed} />;
+    const { default: Fetched } = useScript();
+    return Fetched ? <Fetched /> : <Waiting fetch={fetch} />;
   }
   return { default: OnDemand, fetch };
 }
@@ -36,11 +32,13 @@ function reloadIfServerAnswers(): void {
   );
 }
 
-function Waiting({ fetch, failed }: { fetch: () => Promise<void>; failed?: boolean }): ReactElement {
+function Waiting({ fetch }: { fetch: () => Promise<void> }): ReactElement {
   const { t } = useTranslation();
+  const [failed, setFailed] = useState(false);
   useEffect(() => {
-    void fetch();
-    const timer = setInterval(() => void fetch(), RETRY_EVERY_MS);
+    const attempt = (): void => void fetch().catch(() => setFailed(true));
+    attempt();
+    const timer = setInterval(attempt, RETRY_EVERY_MS);
     return () => clearInterval(timer);
   }, [fetch]);
   return (

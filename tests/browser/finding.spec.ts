@@ -65,6 +65,19 @@ test('a store of 25,000 products scrolls with a bounded number of cards mounted'
   }).toPass({ intervals: [100] });
   expect(await page.getByTestId('product-card').count()).toBeLessThan(50);
 
+  // Beneath a product the list has no height. It must neither load on nor lose its place.
+  const name = page.getByTestId('product-card-name');
+  const tapped = name.filter({ hasText: (await name.allTextContents()).at(-5) });
+  await tapped.click();
+  const pages = [];
+  page.on('request', (request) => request.url().includes('cursor=') && pages.push(request.url()));
+  await page.getByTestId('product-add').click();
+  await expect(page.getByTestId('toast')).toBeVisible();
+  await expect(page.getByTestId('toast')).toBeHidden();
+  expect(pages.length).toBeLessThan(2);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(tapped).toBeInViewport();
+
   await page.getByRole('radio', { name: 'Last shelf' }).click();
   await expect(page.getByTestId('product-card-name')).toHaveText(['Zest']);
 });

@@ -7,3 +7,23 @@ test('the web app runs under its security policy, and its scripts are cached for
   expect(document?.headers()['cache-control']).toBe('no-cache');
   expect((await script).headers()['cache-control']).toContain('immutable');
 });
+
+test('a screen or language whose script is dropped arrives later, and tabs not yet visited open offline', async ({
+  page,
+  context,
+}) => {
+  const DROPPED = /\/(language|de)-\w+\.js$/;
+  await page.route(DROPPED, (route) => route.abort());
+  const lastScreenFetched = page.waitForResponse(/privacy-policy-\w+\.js$/);
+  await page.goto('/language');
+  await expect(page.getByTestId('error-state')).toBeVisible();
+  await page.unroute(DROPPED);
+  await page.route(/\/de-\w+\.js$/, (route) => route.abort(), { times: 1 });
+  await page.getByRole('radio', { name: /Deutsch/ }).click();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'de');
+
+  await lastScreenFetched;
+  await context.setOffline(true);
+  await page.getByTestId('tab-cart').click();
+  await expect(page.getByTestId('cart-screen')).toBeVisible();
+});

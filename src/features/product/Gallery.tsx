@@ -13,7 +13,7 @@ import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { makeStyles } from '@/hooks/use-theme';
 import { showToast } from '@/state/toast';
 import { radius, spacing } from '@/theme';
-import { loadViewer } from './load-viewer';
+import type * as Viewer from './PictureViewer';
 import { Thumbnails } from './Thumbnails';
 
 interface GalleryProps {
@@ -23,13 +23,18 @@ interface GalleryProps {
   style: StyleProp<ViewStyle>;
 }
 
+/** The gesture and animation libraries are large, so they load only when a picture is enlarged. */
+function loadViewer(): Promise<typeof Viewer> {
+  return import('./PictureViewer');
+}
+
 export function Gallery({ product, width, style }: GalleryProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const still = useReducedMotion();
   const pager = useRef<ScrollView>(null);
   const [index, setIndex] = useState(0);
-  const [viewer, setViewer] = useState<Awaited<ReturnType<typeof loadViewer>>>();
+  const [viewer, setViewer] = useState<typeof Viewer>();
   const pictures = product.imageUrls.map((address) => onServer(address));
   const total = pictures.length;
 
