@@ -1,11 +1,12 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useNextPage } from '@/hooks/use-next-page';
 import { useTheme } from '@/hooks/use-theme';
 import { sizes, spacing } from '@/theme';
+import { List } from './List';
 import { Loaded } from './Loaded';
 import { Notice } from './Notice';
 import { PullToRefresh } from './PullToRefresh';
@@ -26,7 +27,6 @@ interface PagedGridProps<Item> {
 }
 
 const SKELETON_ROWS = 3;
-const SCREENS_MOUNTED = 5;
 
 function inRows<Item>(items: Item[], columns: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
@@ -35,7 +35,7 @@ function inRows<Item>(items: Item[], columns: number): Item[][] {
 }
 
 /** A list that loads as it scrolls and mounts only what is near the screen. Whole rows are its items, so it mirrors. */
-export function PagedGrid<Item>(props: PagedGridProps<Item>): ReactElement {
+export function PagedGrid<Item extends { id: string }>(props: PagedGridProps<Item>): ReactElement {
   const { query, columnsFor, renderItem, rowHeight, skeleton, empty, header, testID } = props;
   const { t } = useTranslation();
   const errorText = useErrorText();
@@ -70,8 +70,9 @@ export function PagedGrid<Item>(props: PagedGridProps<Item>): ReactElement {
   );
 
   return (
-    <FlatList
+    <List
       data={inRows(query.data ?? [], columns)}
+      keyExtractor={([first]) => first!.id}
       renderItem={({ item: items }) => row((column) => items[column] && renderItem(items[column]))}
       ListHeaderComponent={header}
       ListEmptyComponent={
@@ -82,11 +83,8 @@ export function PagedGrid<Item>(props: PagedGridProps<Item>): ReactElement {
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
-      initialNumToRender={screenful}
-      maxToRenderPerBatch={screenful}
-      windowSize={SCREENS_MOUNTED}
+      screenful={screenful}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-      keyboardShouldPersistTaps="handled"
       testID={testID}
     />
   );

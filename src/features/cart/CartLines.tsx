@@ -3,9 +3,10 @@ import { formatCents } from '@core/rules/money';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AmountRow } from '@/components/AmountRow';
 import { Card } from '@/components/Card';
+import { List } from '@/components/List';
 import { PullToRefresh } from '@/components/PullToRefresh';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
@@ -20,13 +21,11 @@ export function CartLines({ items, first }: { items: CartItem[]; first: CartItem
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <FlatList
+    <List
       data={items}
       keyExtractor={(item) => item.productId}
       renderItem={({ item }) => <CartLine item={item} />}
-      initialNumToRender={6}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
+      screenful={6}
       refreshControl={<PullToRefresh onRefresh={syncCart} />}
       contentContainerStyle={styles.list}
       ListHeaderComponentStyle={styles.store}
