@@ -29,6 +29,17 @@ test('starts over after a kill during the first start, syncs every commit and ad
   await close();
 });
 
+test('the page cache starts small, and fits the data after a restart', async () => {
+  const cache = async (db) => parseInt((await db.execute(sql`show shared_buffers`)).rows[0].shared_buffers);
+  const first = await open();
+  expect(await cache(first.db)).toBe(16);
+  await first.db.execute(sql`create table filler as select repeat('x', 1000) from generate_series(1, 20000)`);
+  await first.close();
+  const second = await open();
+  expect(await cache(second.db)).toBeGreaterThan(20);
+  await second.close();
+});
+
 test('production refuses what the demo made, and a newer database is refused', async () => {
   await expect(open('production')).rejects.toThrow('made in demo mode');
   const { db, close } = await open();
