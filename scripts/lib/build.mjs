@@ -62,7 +62,9 @@ function compileWhileDownloading(file) {
 async function precompress(file) {
   const bytes = fs.readFileSync(file);
   fs.writeFileSync(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
-  fs.writeFileSync(`${file}.br`, await promisify(zlib.brotliCompress)(bytes));
+  // The best quality is twenty times slower, and worth it for the script that every visit waits for.
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: FIRST_SCRIPT.test(file) ? 11 : 9 };
+  fs.writeFileSync(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, { params }));
 }
 
 /** Builds beside the target and renames, so that nothing ever runs a half-written build. */

@@ -2,6 +2,7 @@
 import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import words from '../../core/locales/en/app.json';
+import { inHomeTab } from '../../src/utils/home-tab';
 import { accessibilityFaults, expect, test as base } from './support';
 import { findLayoutFaults } from './support/layout-faults';
 import { accountStops, DEMO_HOME, guestStops, regularShopper, shoppingStops, type Stop } from './support/tour';
@@ -32,6 +33,16 @@ const IN_ENGLISH = [...WIDTHS, 'narrow-dark', 'tablet-dark', 'notch', 'notch-sid
 /** Axe is slow, so it reads each look at one width, and the looks take turns. */
 const WITH_AXE = ['en narrow', 'en tablet-dark', 'de tablet', 'ar narrow'];
 
+/** This tour starts the app anew for each screen, which is slow. The others follow links in the running app. */
+const BY_COLD_LINK = 'de';
+
+function openInApp(page: Page, path: string) {
+  return page.evaluate((address) => {
+    history.pushState(null, '', address);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, inHomeTab(path));
+}
+
 async function inspect(page: Page, view: View, withAxe: boolean) {
   const text = await page.locator('#root').evaluate((root: HTMLElement) => {
     const labels = [...root.querySelectorAll('[aria-label]')].map((element) => element.ariaLabel);
@@ -59,9 +70,11 @@ for (const language of LANGUAGES.split(',')) {
     if (views.includes('large-text')) await reportFontScale(page);
     const visited = new Set(['index', ...PHONE_ONLY]);
     const faults: string[] = [];
+    let isRunning = false;
 
     async function visit({ name, route, path, act }: Stop) {
-      if (path) await page.goto(path);
+      if (path) await (isRunning && language !== BY_COLD_LINK ? openInApp(page, path) : page.goto(path));
+      isRunning = true;
       await act?.(page);
       await page.getByRole('main').first().waitFor();
       await settle();
@@ -83,6 +96,7 @@ for (const language of LANGUAGES.split(',')) {
     for (const stop of guestStops(shop, scene.shopper.email, language)) await visit(stop);
     await context.grantPermissions(['geolocation']);
     await signIn(scene.shopper);
+    isRunning = false;
     for (const stop of [...shoppingStops(scene), ...accountStops(scene)]) await visit(stop);
 
     const routes = readdirSync('app', { recursive: true, encoding: 'utf8' })

@@ -3,11 +3,10 @@ import { once } from 'node:events';
 import { resolve } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { freePort } from '../../scripts/lib/free-port.cjs';
+import { SHORT_LIVED } from './short-lived.mjs';
 
 export const STAFF_KEY = 'test-staff-key-0123456789abcdefghij';
 export const SECRET = 'test-secret-0123456789abcdefghijklm';
-/** V8 spends seconds optimising PGlite's WebAssembly, which a test's process ends too soon to earn back. */
-export const SHORT_LIVED = '--wasm-tiering-budget=2000000000';
 
 type Env = Record<string, string | undefined>;
 
