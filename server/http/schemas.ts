@@ -10,6 +10,7 @@ export function useContractSchemas(app: FastifyInstance): void {
   });
   app.setSerializerCompiler<z.ZodType>(({ schema }) => {
     let compiled: z.ZodType | undefined;
-    return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+    // Fastify takes bytes too. Text would be encoded once each for its tag, its length and the socket.
+    return (reply) => Buffer.from(JSON.stringify((compiled ??= z.compile(schema)).parse(reply))) as unknown as string;
   });
 }

@@ -7,7 +7,7 @@ import { thumbnailOf } from './picture-address';
 
 export type ProductRow = typeof products.$inferSelect;
 
-const cardColumns = {
+export const cardColumns = {
   id: products.id,
   storeId: products.storeId,
   storeName: stores.name,
@@ -23,6 +23,7 @@ const cardColumns = {
   barcode: products.barcode,
   imageUrls: products.imageUrls,
   active: products.active,
+  position: products.position,
 };
 
 /** What a list needs of each product. Select it from `products` joined to `stores`. */
@@ -39,7 +40,7 @@ function unitPriceOf({
   return cents === null ? null : { amount: formatCents(cents), per };
 }
 
-export function presentCard({ card: row }: { card: CardRow }): Product {
+export function presentCard(row: CardRow): Product {
   return presentProduct(row, row.storeName);
 }
 

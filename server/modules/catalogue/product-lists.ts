@@ -4,30 +4,35 @@ import type { Product } from '../../../core/contract/catalogue';
 import type { Page, PageQuery } from '../../../core/contract/common';
 import { PAGE_MAX_SIZE } from '../../../core/rules/limits';
 import { readScannedCode } from '../../../core/rules/scanned-code';
+import { packedRows } from '../../db/packed';
 import { readCursor, toPage } from '../../db/paging';
 import { perDatabase, type Prepared } from '../../db/prepared';
 import { products, stores } from '../../db/schema/catalogue';
 import type { Db } from '../../db/types';
 import { found, Refusal } from '../../refusal';
-import { card, type CardRow, presentCard } from './product-card';
+import { card, cardColumns, type CardRow, presentCard } from './product-card';
 import { findStore } from './stores';
 
-type CardQuery = Prepared<{ card: CardRow; position: number }>;
+type CardQuery = Prepared<CardRow>;
 
 const { placeholder } = sql;
 const SIMILAR_MAX = 6;
 
 function cardQuery(name: string, where: SQL | undefined, order: SQL[] = [asc(products.position)]): CardQuery {
-  return perDatabase((db) =>
-    db
-      .select({ card, position: products.position })
+  return perDatabase((db) => {
+    const page = db
+      .select({ card })
       .from(products)
       .innerJoin(stores, eq(stores.id, products.storeId))
       .where(where)
       .orderBy(...order)
-      .limit(placeholder('limit'))
-      .prepare(name),
-  );
+      .limit(placeholder('limit'));
+    const query = db
+      .select({ cards: packedRows(cardColumns, page) })
+      .from(sql`(select) one_row`)
+      .prepare(name);
+    return { execute: async (values) => (await query.execute(values))[0]!.cards };
+  });
 }
 
 const inStore = eq(products.storeId, placeholder('storeId'));
@@ -61,7 +66,7 @@ const byIds = cardQuery('products_by_ids', sql`${products.id} = any(${placeholde
 export async function readProducts(db: Db, ids: string[]): Promise<Product[]> {
   if (ids.length === 0) return [];
   const rows = await byIds(db).execute({ ids, limit: ids.length });
-  const byId = new Map(rows.map((row) => [row.card.id, presentCard(row)]));
+  const byId = new Map(rows.map((row) => [row.id, presentCard(row)]));
   return [...new Set(ids)].flatMap((id) => byId.get(id) ?? []);
 }
 
@@ -80,7 +85,7 @@ export async function lookUpProducts(db: Db, code: string, storeId: string | und
   if (scanned.kind !== 'barcode') throw new Refusal('code_unknown', 'This is neither a barcode nor a product link');
 
   const rows = await byGtins(db).execute({ gtins: scanned.gtins, storeId: storeId ?? null, limit: PAGE_MAX_SIZE });
-  const candidates = rows.map(presentCard).filter(({ active }) => active === rows[0]?.card.active);
+  const candidates = rows.map(presentCard).filter(({ active }) => active === rows[0]?.active);
   const preferred = candidates.filter((row) => row.storeId === storeId);
   return preferred.length > 0 ? preferred : candidates;
 }

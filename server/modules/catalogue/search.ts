@@ -87,7 +87,11 @@ export async function searchProducts(
     const mayGoOn = offset + limit < SEARCH_MAX_RESULTS;
     const page = { offset, limit: mayGoOn ? limit + 1 : limit };
     const rows = await bestMatches(db).execute({ ...queriesFor(sought, storeId), ...page });
-    return toPage(rows.map(presentCard), limit, () => [offset + limit, corrections !== undefined]);
+    return toPage(
+      rows.map((row) => presentCard(row.card)),
+      limit,
+      () => [offset + limit, corrections !== undefined],
+    );
   }
 
   const nothing = { items: [], nextCursor: null };
