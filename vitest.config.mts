@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
-import { SHORT_LIVED } from './tests/support/short-lived.mjs';
+import { SHORT_LIVED } from './tests/support/short-lived.cjs';
 
 const folder = (name: string): string => fileURLToPath(new URL(name, import.meta.url));
 

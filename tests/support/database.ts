@@ -14,11 +14,13 @@ import { createPostgresDatabase, hasPostgres } from './postgres';
 
 export { hasPostgres };
 
+export async function openEmbeddedTestDatabase(): Promise<Database> {
+  return asDatabase(await PGlite.create({ loadDataDir: await migratedSnapshot() }), 'demo');
+}
+
 /** A fresh, migrated database: on TEST_DATABASE_URL if that is set, else PGlite in memory. */
 export async function openTestDatabase(): Promise<Database> {
-  if (!hasPostgres) {
-    return asDatabase(await PGlite.create({ loadDataDir: await migratedSnapshot() }), 'demo');
-  }
+  if (!hasPostgres) return openEmbeddedTestDatabase();
   const { url, drop } = await createPostgresDatabase();
   const database = await openDatabase({ url, mode: 'demo' });
   return { ...database, close: () => database.close().finally(drop) };

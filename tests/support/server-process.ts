@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { resolve } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { freePort } from '../../scripts/lib/free-port.cjs';
-import { SHORT_LIVED } from './short-lived.mjs';
+import { SHORT_LIVED } from './short-lived.cjs';
 
 export const STAFF_KEY = 'test-staff-key-0123456789abcdefghij';
 export const SECRET = 'test-secret-0123456789abcdefghijklm';

@@ -80,7 +80,7 @@ export async function viewer(page: Page) {
 /** A browser always reports a font scale of 1. This has the app's layouts read the one that a view sets. */
 export async function reportFontScale(page: Page) {
   const scripts = new Map<string, string>();
-  await page.route(/\/(entry|__common)-\w+\.js$/, async (route) => {
+  await page.route(/\/(entry|__common)-[\w-]+\.js$/, async (route) => {
     const url = route.request().url();
     if (!scripts.has(url)) {
       const source = await (await route.fetch()).text();

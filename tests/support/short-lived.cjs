@@ -1,2 +1,2 @@
 /** V8 spends seconds optimising PGlite's WebAssembly, which a test's process ends too soon to earn back. */
-export const SHORT_LIVED = '--wasm-tiering-budget=2000000000';
+exports.SHORT_LIVED = '--wasm-tiering-budget=2000000000';
