@@ -1,5 +1,13 @@
 import type { ReactElement } from 'react';
-import { FlatList, View, type CellRendererProps, type FlatListProps, type ViewProps } from 'react-native';
+import {
+  FlatList,
+  ScrollView,
+  View,
+  type CellRendererProps,
+  type FlatListProps,
+  type ScrollViewProps,
+  type ViewProps,
+} from 'react-native';
 
 const SCREENS_MOUNTED = 5;
 
@@ -13,6 +21,13 @@ function Cell({ onLayout, onFocusCapture, style, children }: CellRendererProps<u
   );
 }
 
+/** The last report of a scroll comes late. If a tap has covered the list by then, it says that the list is at the top. */
+function renderScroller({ onScroll, ...props }: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return (
+    <ScrollView {...props} onScroll={(event) => event.nativeEvent.layoutMeasurement.width > 0 && onScroll?.(event)} />
+  );
+}
+
 interface ListProps<Item> extends FlatListProps<Item> {
   /** How many rows fill the screen. The first frame draws no more. */
   screenful: number;
@@ -23,6 +38,7 @@ export function List<Item>({ screenful, ...list }: ListProps<Item>): ReactElemen
   return (
     <FlatList
       CellRendererComponent={Cell}
+      renderScrollComponent={renderScroller}
       initialNumToRender={screenful}
       maxToRenderPerBatch={screenful}
       windowSize={SCREENS_MOUNTED}

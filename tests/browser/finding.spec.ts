@@ -72,6 +72,8 @@ test('a store of 25,000 products scrolls with a bounded number of cards mounted'
   const pages = [];
   page.on('request', (request) => request.url().includes('cursor=') && pages.push(request.url()));
   await page.getByTestId('product-add').click();
+  // As when the tap came while the list was still moving.
+  await page.getByTestId('store-products').dispatchEvent('scroll');
   await expect(page.getByTestId('toast')).toBeVisible();
   await expect(page.getByTestId('toast')).toBeHidden();
   expect(pages.length).toBeLessThan(2);
