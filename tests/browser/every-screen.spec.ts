@@ -108,7 +108,7 @@ for (const language of LANGUAGES.split(',')) {
 }
 
 test('a dark launch is dark before the app has loaded', async ({ page }) => {
-  await page.route('**/_expo/**', (route) => route.abort());
+  await page.route('**/_expo/**', (route) => route.fulfill({ contentType: 'text/javascript', body: '' }));
   const background = async () => {
     await page.goto('/');
     return page.evaluate(() => getComputedStyle(document.documentElement).backgroundColor);
