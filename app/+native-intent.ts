@@ -1,4 +1,4 @@
-import { inHomeTab } from '@/utils/home-tab';
+import { inHomeTab } from '@/platform/home-tab';
 
 export function redirectSystemPath({ path }: { path: string }): string {
   return inHomeTab(path);

@@ -1,11 +1,11 @@
 import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { Appearance } from '@/components/Appearance';
-import { AppFrame } from '@/components/AppFrame';
-import { CrashScreen } from '@/components/CrashScreen';
-import { ScreenStack } from '@/components/ScreenStack';
+import { Appearance } from '@/features/frame/Appearance';
+import { AppFrame } from '@/features/frame/AppFrame';
+import { CrashScreen } from '@/components/feedback/CrashScreen';
+import { ScreenStack } from '@/components/layout/ScreenStack';
 import { FeaturesRoot } from '@/features-root';
-import { FormatProvider } from '@/hooks/use-format';
+import { FormatProvider } from '@/domains/formats/use-format';
 import { reportCrash, startCrashReports } from '@/platform/crash-reports';
 import { QueryProvider } from '@/queries/client';
 import { useHasStarted } from '@/start-up';

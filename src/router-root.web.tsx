@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { InteractionManager } from 'react-native';
-import { onDemand, type ScreenModule } from '@/components/on-demand';
+import { onDemand, type ScreenModule } from '@/components/layout/on-demand';
 import { whenStarted } from './start-up';
 
 // Without a deadline, a list draws its next rows only when the browser is idle, which on a busy one takes seconds.

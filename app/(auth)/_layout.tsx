@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScreenStack } from '@/components/ScreenStack';
+import { ScreenStack } from '@/components/layout/ScreenStack';
 import { useLeaveWhenSignedIn } from '@/features/auth/use-auth-boundary';
 
 export default function AuthLayout(): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { CodeScreen } from '@/features/auth/CodeScreen';
 import { finishSignUp, signInInstead } from '@/features/auth/sign-up';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { AuthScreen } from '@/features/auth/AuthScreen';
 import { BiometricUnlock } from '@/features/auth/BiometricUnlock';
 import { leaveAuth } from '@/features/auth/leave-auth';

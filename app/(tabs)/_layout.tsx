@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { TabBar, TABS } from '@/components/TabBar';
+import { TabBar, TABS } from '@/features/frame/TabBar';
 import { useWelcomeWhenSignedOut } from '@/features/auth/use-auth-boundary';
 
 export default function TabsLayout(): ReactElement {

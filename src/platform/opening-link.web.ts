@@ -1,4 +1,4 @@
-import { inHomeTab } from '@/utils/home-tab';
+import { inHomeTab } from './home-tab';
 
 export const openingPath: string | undefined = location.pathname;
 

@@ -2,7 +2,7 @@ import type { Product, ProductDetail } from '@core/contract/catalogue';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { UseInfiniteQueryResult, UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import { callPublic } from '@/api/client';
-import { nearestCopiesFirst } from '@/utils/nearest-copies-first';
+import { nearestCopiesFirst } from './nearest-copies-first';
 import { queryClient } from './client';
 import { allItems, BY_CURSOR, type PagedQuery } from './paging';
 import { PRODUCT_LISTS, updateCards } from './product-cache';

@@ -3,7 +3,7 @@ import type { FaqItem, SupportTicket } from '@core/contract/support';
 import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callPublic, callSignedIn } from '@/api/client';
 import { sendOnce } from '@/api/send-once';
-import { useLanguage } from '@/hooks/use-language';
+import { useLanguage } from '@/i18n/use-language';
 import { queryClient } from './client';
 import { allItems, BY_CURSOR } from './paging';
 import { READABLE_OFFLINE } from './saved-cache';

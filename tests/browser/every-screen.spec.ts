@@ -2,7 +2,7 @@
 import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import words from '../../core/locales/en/app.json';
-import { inHomeTab } from '../../src/utils/home-tab';
+import { inHomeTab } from '../../src/platform/home-tab';
 import { accessibilityFaults, expect, test as base } from './support';
 import { findLayoutFaults } from './support/layout-faults';
 import { accountStops, DEMO_HOME, guestStops, regularShopper, shoppingStops, type Stop } from './support/tour';

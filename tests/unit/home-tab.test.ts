@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { inHomeTab } from '../../src/utils/home-tab';
+import { inHomeTab } from '../../src/platform/home-tab';
 
 test.each([
   ['/product/42', '/(tabs)/(shop)/product/42'],

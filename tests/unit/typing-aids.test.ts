@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { likelyAddress } from '../../src/utils/likely-address';
-import { codeAfterEdit } from '../../src/utils/typed-code';
+import { likelyAddress } from '../../src/domains/identity/likely-address';
+import { codeAfterEdit } from '../../src/domains/identity/typed-code';
 
 test.each([
   ['', '047 593\n', '047593'],

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LanguageChoices } from '@/components/LanguageChoices';
-import { Screen } from '@/components/Screen';
+import { LanguageChoices } from '@/domains/identity/LanguageChoices';
+import { Screen } from '@/components/layout/Screen';
 
 export default function LanguageScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { router, useFocusEffect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/layout/Screen';
 import { CartLines } from '@/features/cart/CartLines';
 import { CheckoutBar } from '@/features/cart/CheckoutBar';
 import { useCart } from '@/state/cart';

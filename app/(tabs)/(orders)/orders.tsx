@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/Screen';
-import { SignInFirst } from '@/components/SignInFirst';
+import { Screen } from '@/components/layout/Screen';
+import { SignInFirst } from '@/domains/identity/SignInFirst';
 import { OrderList } from '@/features/orders/OrderList';
 import { useProfile } from '@/state/session';
 

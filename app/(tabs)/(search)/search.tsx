@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { ProductSearch } from '@/features/search/ProductSearch';
 
 export default function SearchScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { StoreFinder } from '@/features/shop/StoreFinder';
-import { useHasBeenShown } from '@/hooks/use-has-been-shown';
+import { useHasBeenShown } from '@/components/layout/use-has-been-shown';
 
 export default function ShopScreen(): ReactElement {
   const { t } = useTranslation();

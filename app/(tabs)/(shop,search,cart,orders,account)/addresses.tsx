@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { Screen } from '@/components/layout/Screen';
 import { AddressList } from '@/features/addresses/AddressList';
 import { WithAddresses } from '@/features/addresses/WithAddresses';
 import { useProfile } from '@/state/session';

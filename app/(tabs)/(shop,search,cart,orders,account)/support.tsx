@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Screen } from '@/components/Screen';
-import { Segments } from '@/components/Segments';
-import { SignInFirst } from '@/components/SignInFirst';
+import { Button } from '@/components/controls/Button';
+import { Screen } from '@/components/layout/Screen';
+import { Segments } from '@/components/controls/Segments';
+import { SignInFirst } from '@/domains/identity/SignInFirst';
 import { Faq } from '@/features/support/Faq';
 import { showSupportSection, useSupportSection } from '@/features/support/support-section';
 import { Tickets } from '@/features/support/Tickets';

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { makeStyles } from '@/hooks/use-theme';
+import { Button } from '@/components/controls/Button';
+import { Icon } from '@/components/content/Icon';
+import { Text } from '@/components/content/Text';
+import { makeStyles } from '@/components/layout/use-theme';
 import { useProfile } from '@/state/session';
 import { radius, spacing } from '@/theme';
 

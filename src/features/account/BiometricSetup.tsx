@@ -1,9 +1,9 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goBack } from '@/components/BackButton';
-import { PasswordForm } from '@/components/PasswordForm';
-import { Text } from '@/components/Text';
+import { goBack } from '@/components/layout/BackButton';
+import { PasswordForm } from '@/domains/identity/PasswordForm';
+import { Text } from '@/components/content/Text';
 import { hasSecureStore } from '@/platform/secure-store';
 import { enableBiometrics } from '@/state/device-proof';
 

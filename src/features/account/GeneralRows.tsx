@@ -2,8 +2,8 @@ import { LANGUAGE_NAMES } from '@core/rules/languages';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
 import { usePreferences } from '@/state/preferences';
 
 /** The rows that a guest has too. */

@@ -1,12 +1,12 @@
 import { readNewPassword, readPassword } from '@core/rules/fields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goBack } from '@/components/BackButton';
-import { FormField } from '@/components/FormField';
-import { NewPasswordField } from '@/components/NewPasswordField';
-import { SubmitButton } from '@/components/SubmitButton';
-import { Text } from '@/components/Text';
-import { useRuledForm } from '@/hooks/use-ruled-form';
+import { goBack } from '@/components/layout/BackButton';
+import { FormField } from '@/components/forms/FormField';
+import { NewPasswordField } from '@/domains/identity/NewPasswordField';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { Text } from '@/components/content/Text';
+import { useRuledForm } from '@/components/forms/use-ruled-form';
 import { hasSecureStore } from '@/platform/secure-store';
 import { changePassword } from '@/queries/profile';
 import { forgetDeviceProofs } from '@/state/device-proof';

@@ -1,8 +1,8 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goBack } from '@/components/BackButton';
-import { PinSetup } from '@/components/PinSetup';
+import { goBack } from '@/components/layout/BackButton';
+import { PinSetup } from '@/domains/identity/PinSetup';
 import { hasSecureStore } from '@/platform/secure-store';
 import { showToast } from '@/state/toast';
 

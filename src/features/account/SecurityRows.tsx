@@ -1,9 +1,9 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { SwitchRow } from '@/components/SwitchRow';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { SwitchRow } from '@/components/lists/SwitchRow';
 import { canUseBiometrics } from '@/platform/biometrics';
 import { hasSecureStore } from '@/platform/secure-store';
 import { disableBiometrics, hasPin } from '@/state/device-proof';

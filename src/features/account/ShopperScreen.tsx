@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { Screen } from '@/components/Screen';
-import { SignInFirst } from '@/components/SignInFirst';
+import { Screen } from '@/components/layout/Screen';
+import { SignInFirst } from '@/domains/identity/SignInFirst';
 
 /** A screen under Account that only a signed-in shopper can use. */
 export function ShopperScreen({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceRow } from '@/components/ChoiceRow';
-import { RowGroup } from '@/components/RowGroup';
+import { ChoiceRow } from '@/components/lists/ChoiceRow';
+import { RowGroup } from '@/components/lists/RowGroup';
 import { setTheme, usePreferences } from '@/state/preferences';
 
 const THEMES = [

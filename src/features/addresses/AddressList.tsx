@@ -2,10 +2,10 @@ import type { Address } from '@core/contract/addresses';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/EmptyState';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { joinFacts } from '@/utils/join-facts';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { joinFacts } from '@/domains/formats/join-facts';
 
 export function AddressList({ addresses }: { addresses: Address[] }): ReactElement {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import type { Position } from '@core/rules/distance';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { useTheme } from '@/hooks/use-theme';
+import { Button } from '@/components/controls/Button';
+import { Sheet } from '@/components/layout/Sheet';
+import { Text } from '@/components/content/Text';
+import { useTheme } from '@/components/layout/use-theme';
 import { MapView } from '@/platform/map-view';
 import { radius } from '@/theme';
 

@@ -1,11 +1,11 @@
 import type { Place } from '@core/contract/catalogue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/Card';
-import { PlaceResults } from '@/components/PlaceResults';
-import { SearchField } from '@/components/SearchField';
-import { Sheet } from '@/components/Sheet';
-import { usePlaceSearch } from '@/hooks/use-place-search';
+import { Card } from '@/components/layout/Card';
+import { PlaceResults } from '@/domains/places/PlaceResults';
+import { SearchField } from '@/components/forms/SearchField';
+import { Sheet } from '@/components/layout/Sheet';
+import { usePlaceSearch } from '@/domains/places/use-place-search';
 
 export function PlaceSheet({
   onChoose,

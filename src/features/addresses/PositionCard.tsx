@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { FieldError } from '@/components/FieldError';
-import { Row } from '@/components/Row';
-import { Separator } from '@/components/Separator';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { FieldError } from '@/components/forms/FieldError';
+import { Row } from '@/components/lists/Row';
+import { Separator } from '@/components/layout/Separator';
+import { Text } from '@/components/content/Text';
 import { locateDevice, type LocationProblem } from '@/platform/location';
 import { hasMap } from '@/platform/map-view';
 import { spacing } from '@/theme';

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { useErrorText } from '@/hooks/use-error-text';
+import { Button } from '@/components/controls/Button';
+import { useErrorText } from '@/components/feedback/use-error-text';
 import { removeAddress } from '@/queries/addresses';
 import { confirm } from '@/state/dialog';
 import { showToast } from '@/state/toast';

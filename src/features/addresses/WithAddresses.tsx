@@ -1,11 +1,11 @@
 import type { Address } from '@core/contract/addresses';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/Card';
-import { Loaded } from '@/components/Loaded';
-import { SignInFirst } from '@/components/SignInFirst';
-import { Skeleton } from '@/components/Skeleton';
-import { SkeletonGroup } from '@/components/SkeletonGroup';
+import { Card } from '@/components/layout/Card';
+import { Loaded } from '@/components/feedback/Loaded';
+import { SignInFirst } from '@/domains/identity/SignInFirst';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { SkeletonGroup } from '@/components/feedback/SkeletonGroup';
 import { useAddresses } from '@/queries/addresses';
 
 /** Asks a guest to sign in, and shows loading and failure, until the shopper's addresses are there. */

@@ -4,9 +4,9 @@ import { normaliseDigits } from '@core/rules/digits';
 import type { Position } from '@core/rules/distance';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounced } from '@/hooks/use-debounced';
+import { useDebounced } from '@/components/forms/use-debounced';
 import { findPlaces, usePlaces } from '@/queries/places';
-import { placeName } from '@/utils/place-name';
+import { placeName } from '@/domains/places/place-name';
 import { suggestPlace } from './suggest-place';
 
 export interface AddressPosition extends Position {

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { goBack } from '@/components/BackButton';
-import { BrandMark } from '@/components/BrandMark';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { goBack } from '@/components/layout/BackButton';
+import { BrandMark } from '@/components/content/BrandMark';
+import { Screen } from '@/components/layout/Screen';
+import { Text } from '@/components/content/Text';
 import { spacing } from '@/theme';
 
 interface AuthScreenProps {

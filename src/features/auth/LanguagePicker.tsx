@@ -2,12 +2,12 @@ import { LANGUAGE_NAMES } from '@core/rules/languages';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { LanguageChoices } from '@/components/LanguageChoices';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { makeStyles } from '@/hooks/use-theme';
+import { Icon } from '@/components/content/Icon';
+import { LanguageChoices } from '@/domains/identity/LanguageChoices';
+import { Sheet } from '@/components/layout/Sheet';
+import { Text } from '@/components/content/Text';
+import { Touchable } from '@/components/controls/Touchable';
+import { makeStyles } from '@/components/layout/use-theme';
 import { usePreferences } from '@/state/preferences';
 import { radius, sizes, spacing } from '@/theme';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
-import { Text } from '@/components/Text';
-import { makeStyles } from '@/hooks/use-theme';
+import { Text } from '@/components/content/Text';
+import { makeStyles } from '@/components/layout/use-theme';
 import { radius, spacing } from '@/theme';
 import mark from '../../../assets/images/mark.png';
 import apple from '../../../assets/images/welcome/apple.png';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/feedback/Notice';
 import { useSession } from '@/state/session';
 
 /** Says why the shopper is looking at Welcome again. */

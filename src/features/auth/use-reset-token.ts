@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { callPublic } from '@/api/client';
-import type { CodeEntryOptions } from '@/hooks/use-code-entry';
+import type { CodeEntryOptions } from '@/domains/identity/use-code-entry';
 import { forgetCodeAttempt, useCodeAttempts } from '@/state/code-attempts';
 
 export interface VerifiedReset {

@@ -5,9 +5,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '@/api/connectivity';
-import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
-import { useFormat } from '@/hooks/use-format';
+import { Button } from '@/components/controls/Button';
+import { Text } from '@/components/content/Text';
+import { useFormat } from '@/domains/formats/use-format';
 import { subtotalCents } from './cart-totals';
 
 export function CheckoutBar({ items }: { items: CartItem[] }): ReactElement {

@@ -2,11 +2,11 @@ import type { Quote } from '@core/contract/orders';
 import type { Money } from '@core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Notice } from '@/components/Notice';
-import { Row } from '@/components/Row';
-import { useFormat } from '@/hooks/use-format';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { Notice } from '@/components/feedback/Notice';
+import { Row } from '@/components/lists/Row';
+import { useFormat } from '@/domains/formats/use-format';
 
 interface ChangesProps {
   quote: Quote;

@@ -4,16 +4,16 @@ import type { Quote } from '@core/contract/orders';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { ChoiceRow } from '@/components/ChoiceRow';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { Segments } from '@/components/Segments';
-import { Sheet } from '@/components/Sheet';
-import { useFormat } from '@/hooks/use-format';
-import { useMomentText } from '@/hooks/use-moment-text';
-import { joinFacts } from '@/utils/join-facts';
-import { streetAddress } from '@/utils/street-address';
+import { Button } from '@/components/controls/Button';
+import { ChoiceRow } from '@/components/lists/ChoiceRow';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { Segments } from '@/components/controls/Segments';
+import { Sheet } from '@/components/layout/Sheet';
+import { useFormat } from '@/domains/formats/use-format';
+import { useMomentText } from '@/domains/formats/use-moment-text';
+import { joinFacts } from '@/domains/formats/join-facts';
+import { streetAddress } from '@/domains/places/street-address';
 import type { Destination } from './use-destination';
 
 interface DestinationPickerProps {

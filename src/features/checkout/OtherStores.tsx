@@ -4,9 +4,9 @@ import { formatCents } from '@core/rules/money';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { useFormat } from '@/hooks/use-format';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { useFormat } from '@/domains/formats/use-format';
 import { useStores } from '@/queries/stores';
 
 const STORES_OFFERED = 3;

@@ -5,9 +5,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRefusal } from '@/api/errors';
-import { Notice } from '@/components/Notice';
-import { useErrorText } from '@/hooks/use-error-text';
-import { useMomentText } from '@/hooks/use-moment-text';
+import { Notice } from '@/components/feedback/Notice';
+import { useErrorText } from '@/components/feedback/use-error-text';
+import { useMomentText } from '@/domains/formats/use-moment-text';
 import { OtherStores } from './OtherStores';
 
 interface QuoteNoticeProps {

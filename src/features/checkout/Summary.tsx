@@ -3,13 +3,13 @@ import { formatCents, lineTotalCents } from '@core/rules/money';
 import type { OrderMode } from '@core/rules/order-status';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountRow } from '@/components/AmountRow';
-import { Card } from '@/components/Card';
-import { CardsSkeleton } from '@/components/CardsSkeleton';
-import { OrderTotals } from '@/components/OrderTotals';
-import { Separator } from '@/components/Separator';
-import { Text } from '@/components/Text';
-import { useFormat } from '@/hooks/use-format';
+import { AmountRow } from '@/components/lists/AmountRow';
+import { Card } from '@/components/layout/Card';
+import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
+import { OrderTotals } from '@/domains/orders/OrderTotals';
+import { Separator } from '@/components/layout/Separator';
+import { Text } from '@/components/content/Text';
+import { useFormat } from '@/domains/formats/use-format';
 
 export function Summary({ quote, mode }: { quote: Quote | undefined; mode: OrderMode }): ReactElement {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import type { DeletionPreview } from '@core/contract/deletion';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/Notice';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
+import { Notice } from '@/components/feedback/Notice';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
 
 export function DeletionBlockers({ preview }: { preview: DeletionPreview }): ReactElement | null {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import type { DeletionPreview } from '@core/contract/deletion';
 import { toCents } from '@core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/Card';
-import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/utils/join-facts';
+import { Card } from '@/components/layout/Card';
+import { useFormat } from '@/domains/formats/use-format';
+import { joinFacts } from '@/domains/formats/join-facts';
 import { Fact } from './Fact';
 
 const ERASED = ['addresses', 'cards', 'cartLines', 'tickets'] as const;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { callSignedIn } from '@/api/client';
 import { useOnline } from '@/api/connectivity';
 import { isRefusal, Unanswered } from '@/api/errors';
-import { Button } from '@/components/Button';
-import { useErrorText } from '@/hooks/use-error-text';
+import { Button } from '@/components/controls/Button';
+import { useErrorText } from '@/components/feedback/use-error-text';
 import { shareExport } from '@/platform/export-file';
 import { showToast } from '@/state/toast';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { Icon, type IconName } from '@/components/content/Icon';
+import { Text } from '@/components/content/Text';
 import { spacing, type Tone } from '@/theme';
 
 interface FactProps {

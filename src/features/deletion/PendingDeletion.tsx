@@ -1,9 +1,9 @@
 import { useFocusEffect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/Notice';
-import { useErrorText } from '@/hooks/use-error-text';
-import { useFormat } from '@/hooks/use-format';
+import { Notice } from '@/components/feedback/Notice';
+import { useErrorText } from '@/components/feedback/use-error-text';
+import { useFormat } from '@/domains/formats/use-format';
 import { useWithdrawDeletion } from '@/queries/deletion';
 import { refreshProfile } from '@/queries/profile';
 import { useProfile } from '@/state/session';

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { Text } from '@/components/content/Text';
 import { askForNotifications, readNotificationAccess } from '@/platform/notifications';
 
 const ANSWERED = 'notifications-offered';

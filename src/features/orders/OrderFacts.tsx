@@ -2,12 +2,12 @@ import type { Order } from '@core/contract/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card } from '@/components/Card';
-import { Row } from '@/components/Row';
-import { Tag } from '@/components/Tag';
-import { useCardText } from '@/hooks/use-card-text';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/lists/Row';
+import { Tag } from '@/components/content/Tag';
+import { useCardText } from '@/domains/payments/use-card-text';
 import { spacing, type TagTone } from '@/theme';
-import { streetAddress } from '@/utils/street-address';
+import { streetAddress } from '@/domains/places/street-address';
 
 const PAYMENT_TONES: Record<Order['paymentState'], TagTone> = {
   unpaid: 'neutral',

@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { onServer } from '@/api/server-address';
-import { Card } from '@/components/Card';
-import { OrderTotals } from '@/components/OrderTotals';
-import { Picture } from '@/components/Picture';
-import { Separator } from '@/components/Separator';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { useFormat } from '@/hooks/use-format';
+import { Card } from '@/components/layout/Card';
+import { OrderTotals } from '@/domains/orders/OrderTotals';
+import { Picture } from '@/components/content/Picture';
+import { Separator } from '@/components/layout/Separator';
+import { Text } from '@/components/content/Text';
+import { Touchable } from '@/components/controls/Touchable';
+import { useFormat } from '@/domains/formats/use-format';
 import { radius, spacing } from '@/theme';
 
 export function OrderLines({ order }: { order: Order }): ReactElement {

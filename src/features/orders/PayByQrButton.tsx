@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 
 export function PayByQrButton({ orderId }: { orderId: string }): ReactElement {
   const { t } = useTranslation();

@@ -2,15 +2,15 @@ import type { Order, Payment } from '@core/contract/orders';
 import { PAYMENT_RETRY_MINUTES } from '@core/rules/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/Notice';
-import { PayButton } from '@/components/PayButton';
-import { PaymentPicker } from '@/components/PaymentPicker';
-import { useFormat } from '@/hooks/use-format';
-import { usePayer } from '@/hooks/use-payer';
-import { useSecondsUntil } from '@/hooks/use-seconds-until';
+import { Notice } from '@/components/feedback/Notice';
+import { PayButton } from '@/domains/payments/PayButton';
+import { PaymentPicker } from '@/domains/payments/PaymentPicker';
+import { useFormat } from '@/domains/formats/use-format';
+import { usePayer } from '@/domains/payments/use-payer';
+import { useSecondsUntil } from '@/components/feedback/use-seconds-until';
 import { playHaptic } from '@/platform/haptics';
 import { payOrderAgain } from '@/queries/payments';
-import { asClock } from '@/utils/as-clock';
+import { asClock } from '@/domains/formats/as-clock';
 
 function TimeLeft({ until, declined }: { until: string; declined: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -3,10 +3,10 @@ import { ORDER_STEPS, type OrderStatus } from '@core/rules/order-status';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { useMomentText } from '@/hooks/use-moment-text';
-import { makeStyles } from '@/hooks/use-theme';
+import { Icon } from '@/components/content/Icon';
+import { Text } from '@/components/content/Text';
+import { useMomentText } from '@/domains/formats/use-moment-text';
+import { makeStyles } from '@/components/layout/use-theme';
 import { radius, spacing } from '@/theme';
 import { STATUS_LOOKS } from './status-looks';
 

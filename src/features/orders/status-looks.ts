@@ -1,5 +1,5 @@
 import type { OrderStatus } from '@core/rules/order-status';
-import type { IconName } from '@/components/Icon';
+import type { IconName } from '@/components/content/Icon';
 import type { TagTone } from '@/theme';
 
 export const STATUS_LOOKS: Record<OrderStatus, { tone: TagTone; icon: IconName }> = {

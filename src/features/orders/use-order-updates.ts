@@ -9,7 +9,7 @@ import { fetchOrder, reloadOrdersAndWallet, rememberedOrder, useOrders } from '@
 import { useMoneyRequest } from '@/state/money-request';
 import { useProfile } from '@/state/session';
 import { showToast, type ToastTone } from '@/state/toast';
-import { openOrder } from '@/utils/open-order';
+import { openOrder } from '@/domains/orders/open-order';
 
 const TONES: Partial<Record<OrderStatus, ToastTone>> = { Cancelled: 'info', PaymentFailed: 'danger' };
 

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useSettledText } from '@/hooks/use-settled-text';
+import { useSettledText } from '@/domains/payments/use-settled-text';
 import { resumePayment } from '@/queries/payments';
 import type { Settled } from '@/state/money-request';
 import { useProfile } from '@/state/session';
 import { showToast } from '@/state/toast';
-import { landOnOrder } from '@/utils/open-order';
+import { landOnOrder } from '@/domains/orders/open-order';
 
 /** When the app was closed in the middle of a payment, finds out what became of it and shows the shopper. */
 export function useResumedPayment(): void {

@@ -3,9 +3,9 @@ import type { Allergen } from '@core/rules/allergens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/Card';
-import { Tag } from '@/components/Tag';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/layout/Card';
+import { Tag } from '@/components/content/Tag';
+import { Text } from '@/components/content/Text';
 import { spacing } from '@/theme';
 
 interface AllergenLineProps {

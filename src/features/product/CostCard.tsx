@@ -2,11 +2,11 @@ import type { ProductDetail } from '@core/contract/catalogue';
 import { formatCents, type Money } from '@core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountRow } from '@/components/AmountRow';
-import { Card } from '@/components/Card';
-import { Separator } from '@/components/Separator';
-import { Text } from '@/components/Text';
-import { useFormat } from '@/hooks/use-format';
+import { AmountRow } from '@/components/lists/AmountRow';
+import { Card } from '@/components/layout/Card';
+import { Separator } from '@/components/layout/Separator';
+import { Text } from '@/components/content/Text';
+import { useFormat } from '@/domains/formats/use-format';
 
 export function CostCard({ price, detail }: { price: Money; detail: ProductDetail | undefined }): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Card } from '@/components/Card';
-import { Skeleton } from '@/components/Skeleton';
-import { SkeletonGroup } from '@/components/SkeletonGroup';
+import { Card } from '@/components/layout/Card';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { SkeletonGroup } from '@/components/feedback/SkeletonGroup';
 
 /** Stands for the cards, and for the top of the page too when nothing of the product is known yet. */
 export function DetailSkeleton({ withPicture = false }: { withPicture?: boolean }): ReactElement {

@@ -4,11 +4,11 @@ import { formatCents } from '@core/rules/money';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/components/Row';
-import { useFormat } from '@/hooks/use-format';
-import { useOpening } from '@/hooks/use-opening';
+import { Row } from '@/components/lists/Row';
+import { useFormat } from '@/domains/formats/use-format';
+import { useOpening } from '@/domains/catalogue/use-opening';
 import { useDefaultAddress } from '@/queries/addresses';
-import { joinFacts } from '@/utils/join-facts';
+import { joinFacts } from '@/domains/formats/join-facts';
 import { RowsCard } from './RowsCard';
 
 function DeliveryRow({ store, open }: { store: Store; open: boolean }): ReactElement {

@@ -2,9 +2,9 @@ import type { Nutrition } from '@core/contract/catalogue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AmountRow } from '@/components/AmountRow';
-import { Card } from '@/components/Card';
-import { useFormat } from '@/hooks/use-format';
+import { AmountRow } from '@/components/lists/AmountRow';
+import { Card } from '@/components/layout/Card';
+import { useFormat } from '@/domains/formats/use-format';
 import { spacing } from '@/theme';
 
 /** In the order of an EU label. */

@@ -2,9 +2,9 @@ import type { ProductDetail } from '@core/contract/catalogue';
 import { distanceMetres } from '@core/rules/distance';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StoreOffer } from '@/components/StoreOffer';
-import { useFormat } from '@/hooks/use-format';
-import { useShopperPlace } from '@/hooks/use-shopper-place';
+import { StoreOffer } from '@/domains/catalogue/StoreOffer';
+import { useFormat } from '@/domains/formats/use-format';
+import { useShopperPlace } from '@/domains/places/use-shopper-place';
 import { RowsCard } from './RowsCard';
 
 export function OtherStores({ offers }: { offers: ProductDetail['otherStores'] }): ReactElement | null {

@@ -1,8 +1,8 @@
 import type { Product } from '@core/contract/catalogue';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { PullToRefresh } from '@/components/PullToRefresh';
-import { useScreenInsets } from '@/hooks/use-screen-insets';
+import { PullToRefresh } from '@/components/lists/PullToRefresh';
+import { useScreenInsets } from '@/components/layout/use-screen-insets';
 import { radius, sizes, spacing } from '@/theme';
 import { Gallery } from './Gallery';
 import { TOP_BAR_HEIGHT, TopBar } from './TopBar';

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '@/components/Card';
-import { Separator } from '@/components/Separator';
+import { Card } from '@/components/layout/Card';
+import { Separator } from '@/components/layout/Separator';
 import { spacing } from '@/theme';
 
 /** Rows under a heading that sits inside the card, like every other heading on this page. */

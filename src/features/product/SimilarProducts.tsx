@@ -2,8 +2,8 @@ import type { Product } from '@core/contract/catalogue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ProductCard } from '@/components/ProductCard';
-import { SectionHeading } from '@/components/SectionHeading';
+import { ProductCard } from '@/domains/catalogue/ProductCard';
+import { SectionHeading } from '@/components/content/SectionHeading';
 import { spacing } from '@/theme';
 
 const CARD_WIDTH = 156;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Directed } from '@/components/Directed';
-import { makeStyles } from '@/hooks/use-theme';
+import { Directed } from '@/components/layout/Directed';
+import { makeStyles } from '@/components/layout/use-theme';
 import { spacing } from '@/theme';
 import type { PriceSteps } from './price-steps';
 

@@ -2,14 +2,14 @@ import type { Product } from '@core/contract/catalogue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { StatusLine } from '@/components/StatusLine';
-import { Text } from '@/components/Text';
-import { useAvailability } from '@/hooks/use-availability';
-import { useFormat } from '@/hooks/use-format';
-import { usePackText } from '@/hooks/use-pack-text';
+import { StatusLine } from '@/components/content/StatusLine';
+import { Text } from '@/components/content/Text';
+import { useAvailability } from '@/domains/catalogue/use-availability';
+import { useFormat } from '@/domains/formats/use-format';
+import { usePackText } from '@/domains/catalogue/use-pack-text';
 import { useQtyInCart } from '@/state/cart';
 import { spacing } from '@/theme';
-import { joinFacts } from '@/utils/join-facts';
+import { joinFacts } from '@/domains/formats/join-facts';
 
 /** A name beyond this is set smaller and may be cut short, so that the price stays in view. */
 export const LONG_NAME = 50;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Picture } from '@/components/Picture';
-import { Touchable } from '@/components/Touchable';
-import { makeStyles } from '@/hooks/use-theme';
+import { Picture } from '@/components/content/Picture';
+import { Touchable } from '@/components/controls/Touchable';
+import { makeStyles } from '@/components/layout/use-theme';
 import { radius, sizes, spacing } from '@/theme';
 
 export interface ThumbnailsProps {

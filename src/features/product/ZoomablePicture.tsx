@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { IconButton } from '@/components/IconButton';
-import { Picture } from '@/components/Picture';
+import { IconButton } from '@/components/controls/IconButton';
+import { Picture } from '@/components/content/Picture';
 import { spacing } from '@/theme';
 import { useZoom } from './use-zoom';
 

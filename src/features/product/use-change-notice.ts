@@ -2,7 +2,7 @@ import type { Product } from '@core/contract/catalogue';
 import { availabilityOf, stockForSale } from '@core/rules/availability';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/domains/formats/use-format';
 
 /** What has changed since the shopper last acted on the figures. `wanted` counts what is in the cart too. */
 export function useChangeNotice(product: Product, wanted: number): { message: string; acknowledge: () => void } {

@@ -2,9 +2,9 @@ import type { Money } from '@core/rules/money';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
-import { useFormat } from '@/hooks/use-format';
+import { Card } from '@/components/layout/Card';
+import { Text } from '@/components/content/Text';
+import { useFormat } from '@/domains/formats/use-format';
 import { spacing } from '@/theme';
 
 interface BillProps {

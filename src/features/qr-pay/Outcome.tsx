@@ -1,12 +1,12 @@
 import type { Money } from '@core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goBack } from '@/components/BackButton';
-import { EmptyState } from '@/components/EmptyState';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/utils/join-facts';
-import { landOnOrder } from '@/utils/open-order';
+import { goBack } from '@/components/layout/BackButton';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { useAnnouncement } from '@/components/feedback/use-announcement';
+import { useFormat } from '@/domains/formats/use-format';
+import { joinFacts } from '@/domains/formats/join-facts';
+import { landOnOrder } from '@/domains/orders/open-order';
 import { QrScreen } from './QrScreen';
 
 export interface OutcomeProps {

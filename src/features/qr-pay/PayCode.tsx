@@ -2,11 +2,11 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { Tag } from '@/components/Tag';
-import { Text } from '@/components/Text';
-import { useSecondsUntil } from '@/hooks/use-seconds-until';
+import { Tag } from '@/components/content/Tag';
+import { Text } from '@/components/content/Text';
+import { useSecondsUntil } from '@/components/feedback/use-seconds-until';
 import { radius, spacing } from '@/theme';
-import { asClock } from '@/utils/as-clock';
+import { asClock } from '@/domains/formats/as-clock';
 
 // Scanners expect dark on light, so the code ignores the theme.
 const INK = '#000000';

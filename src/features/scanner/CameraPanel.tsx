@@ -2,8 +2,8 @@ import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Notice } from '@/components/feedback/Notice';
 import { openSystemSettings } from '@/platform/system-settings';
 import { Viewfinder } from './Viewfinder';
 

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Field } from '@/components/Field';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { Field } from '@/components/forms/Field';
+import { Notice } from '@/components/feedback/Notice';
+import { Screen } from '@/components/layout/Screen';
 import { CameraPanel } from './CameraPanel';
 import { StoreChoices } from './StoreChoices';
 import { useCodeReader } from './use-code-reader';

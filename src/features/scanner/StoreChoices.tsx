@@ -2,13 +2,13 @@ import type { Product } from '@core/contract/catalogue';
 import { distanceMetres } from '@core/rules/distance';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '@/components/RowGroup';
-import { StoreOffer } from '@/components/StoreOffer';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { useFormat } from '@/hooks/use-format';
-import { useShopperPlace } from '@/hooks/use-shopper-place';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { StoreOffer } from '@/domains/catalogue/StoreOffer';
+import { useAnnouncement } from '@/components/feedback/use-announcement';
+import { useFormat } from '@/domains/formats/use-format';
+import { useShopperPlace } from '@/domains/places/use-shopper-place';
 import { useStores } from '@/queries/stores';
-import { joinFacts } from '@/utils/join-facts';
+import { joinFacts } from '@/domains/formats/join-facts';
 
 /** One barcode at several stores, nearest first. */
 export function StoreChoices({ products }: { products: Product[] }): ReactElement {

@@ -3,8 +3,8 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
+import { Notice } from '@/components/feedback/Notice';
+import { Text } from '@/components/content/Text';
 import { prepareBarcodeDecoder } from '@/platform/barcode-decoder';
 import { radius, spacing, themes } from '@/theme';
 

@@ -3,7 +3,7 @@ import { readScannedCode } from '@core/rules/scanned-code';
 import { router, useFocusEffect, type Href } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '@/hooks/use-error-text';
+import { useErrorText } from '@/components/feedback/use-error-text';
 import { playHaptic } from '@/platform/haptics';
 import { lookUpProducts } from '@/queries/products';
 import { useCartStoreId } from '@/state/cart';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/EmptyState';
-import { ProductGrid } from '@/components/ProductGrid';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ProductGrid } from '@/domains/catalogue/ProductGrid';
+import { useAnnouncement } from '@/components/feedback/use-announcement';
 import { useProductSearch } from '@/queries/products';
 
 interface SearchResultsProps {

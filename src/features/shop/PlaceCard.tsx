@@ -2,17 +2,17 @@ import type { Place } from '@core/contract/catalogue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { PlaceResults } from '@/components/PlaceResults';
-import { SearchField } from '@/components/SearchField';
-import { Text } from '@/components/Text';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { usePlaceSearch } from '@/hooks/use-place-search';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { PlaceResults } from '@/domains/places/PlaceResults';
+import { SearchField } from '@/components/forms/SearchField';
+import { Text } from '@/components/content/Text';
+import { useAnnouncement } from '@/components/feedback/use-announcement';
+import { usePlaceSearch } from '@/domains/places/use-place-search';
 import { openSystemSettings } from '@/platform/system-settings';
 import { setPlace } from '@/state/place';
 import { spacing } from '@/theme';
-import { placeName } from '@/utils/place-name';
+import { placeName } from '@/domains/places/place-name';
 import type { Locator } from './use-locator';
 
 /** Says why location helps before the system asks, and always offers the search instead. */

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
-import { EmptyState } from '@/components/EmptyState';
-import { ProductGrid } from '@/components/ProductGrid';
+import { Chip } from '@/components/controls/Chip';
+import { ChipRow } from '@/components/controls/ChipRow';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ProductGrid } from '@/domains/catalogue/ProductGrid';
 import { useStoreProducts } from '@/queries/products';
 import { useCategories } from '@/queries/stores';
 

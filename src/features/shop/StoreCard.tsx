@@ -6,17 +6,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { StatusLine } from '@/components/StatusLine';
-import { Tag } from '@/components/Tag';
-import { Text } from '@/components/Text';
-import { useFormat } from '@/hooks/use-format';
-import { useLargeText } from '@/hooks/use-large-text';
-import { useOpening } from '@/hooks/use-opening';
-import { makeStyles } from '@/hooks/use-theme';
+import { Card } from '@/components/layout/Card';
+import { Icon } from '@/components/content/Icon';
+import { StatusLine } from '@/components/content/StatusLine';
+import { Tag } from '@/components/content/Tag';
+import { Text } from '@/components/content/Text';
+import { useFormat } from '@/domains/formats/use-format';
+import { useLargeText } from '@/components/layout/use-large-text';
+import { useOpening } from '@/domains/catalogue/use-opening';
+import { makeStyles } from '@/components/layout/use-theme';
 import { radius, spacing } from '@/theme';
-import { joinFacts } from '@/utils/join-facts';
+import { joinFacts } from '@/domains/formats/join-facts';
 
 export function StoreCard({ store, near }: { store: Store; near: Position | null }): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
-import { EmptyState } from '@/components/EmptyState';
-import { PagedGrid } from '@/components/PagedGrid';
-import { Skeleton } from '@/components/Skeleton';
-import { useShopperPlace } from '@/hooks/use-shopper-place';
+import { Card } from '@/components/layout/Card';
+import { Chip } from '@/components/controls/Chip';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { PagedGrid } from '@/components/lists/PagedGrid';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { useShopperPlace } from '@/domains/places/use-shopper-place';
 import { hasMap } from '@/platform/map-view';
 import { useStores } from '@/queries/stores';
 import { usePlace } from '@/state/place';

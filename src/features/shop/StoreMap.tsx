@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/components/layout/use-theme';
 import { MapView } from '@/platform/map-view';
 import type { ShopperPlace } from '@/state/place';
 import { radius } from '@/theme';

@@ -1,11 +1,11 @@
 import type { FaqItem } from '@core/contract/support';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardsSkeleton } from '@/components/CardsSkeleton';
-import { EmptyState } from '@/components/EmptyState';
-import { Loaded } from '@/components/Loaded';
-import { RowGroup } from '@/components/RowGroup';
-import { SearchField } from '@/components/SearchField';
+import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Loaded } from '@/components/feedback/Loaded';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { SearchField } from '@/components/forms/SearchField';
 import { useFaq } from '@/queries/support';
 import { searchFaq } from './faq-search';
 import { Question } from './Question';

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceRow } from '@/components/ChoiceRow';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { Sheet } from '@/components/Sheet';
-import { useFormat } from '@/hooks/use-format';
+import { ChoiceRow } from '@/components/lists/ChoiceRow';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { Sheet } from '@/components/layout/Sheet';
+import { useFormat } from '@/domains/formats/use-format';
 import { useOrders } from '@/queries/orders';
-import { joinFacts } from '@/utils/join-facts';
+import { joinFacts } from '@/domains/formats/join-facts';
 
 interface OrderPickerProps {
   orderId: string | null;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Card } from '@/components/Card';
-import { CardsSkeleton } from '@/components/CardsSkeleton';
-import { Loaded } from '@/components/Loaded';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/layout/Card';
+import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
+import { Loaded } from '@/components/feedback/Loaded';
+import { Text } from '@/components/content/Text';
 import { usePrivacyPolicy } from '@/queries/support';
 
 function Section({ heading, text }: { heading: string; text: string }): ReactElement {

@@ -1,10 +1,10 @@
 import type { FaqItem } from '@core/contract/support';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { RowContent } from '@/components/RowContent';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Icon } from '@/components/content/Icon';
+import { RowContent } from '@/components/lists/RowContent';
+import { Text } from '@/components/content/Text';
+import { Touchable } from '@/components/controls/Touchable';
 import { spacing } from '@/theme';
 
 export function Question({ item }: { item: FaqItem }): ReactElement {

@@ -2,11 +2,11 @@ import type { SupportTicket } from '@core/contract/support';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '@/components/Card';
-import { Tag } from '@/components/Tag';
-import { Text } from '@/components/Text';
-import { useFormat } from '@/hooks/use-format';
-import { makeStyles } from '@/hooks/use-theme';
+import { Card } from '@/components/layout/Card';
+import { Tag } from '@/components/content/Tag';
+import { Text } from '@/components/content/Text';
+import { useFormat } from '@/domains/formats/use-format';
+import { makeStyles } from '@/components/layout/use-theme';
 import { radius, spacing } from '@/theme';
 
 const TONES = { open: 'pending', answered: 'finished', closed: 'neutral' } as const;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { CardsSkeleton } from '@/components/CardsSkeleton';
-import { EmptyState } from '@/components/EmptyState';
-import { Loaded } from '@/components/Loaded';
+import { Button } from '@/components/controls/Button';
+import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Loaded } from '@/components/feedback/Loaded';
 import { useTickets } from '@/queries/support';
 import { TicketCard } from './TicketCard';
 

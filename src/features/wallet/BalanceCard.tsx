@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/api/connectivity';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Notice } from '@/components/Notice';
-import { SectionHeading } from '@/components/SectionHeading';
-import { Text } from '@/components/Text';
-import { useFormat } from '@/hooks/use-format';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { Notice } from '@/components/feedback/Notice';
+import { SectionHeading } from '@/components/content/SectionHeading';
+import { Text } from '@/components/content/Text';
+import { useFormat } from '@/domains/formats/use-format';
 import type { Wallet } from '@/queries/wallet';
 import { spacing } from '@/theme';
 

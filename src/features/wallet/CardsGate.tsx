@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
-import { SignInFirst } from '@/components/SignInFirst';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { SignInFirst } from '@/domains/identity/SignInFirst';
 import { useServerConfig } from '@/queries/config';
 import { useProfile } from '@/state/session';
 

@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goBack } from '@/components/BackButton';
-import { CardFields } from '@/components/CardFields';
-import { Screen } from '@/components/Screen';
-import { SubmitButton } from '@/components/SubmitButton';
-import { useCardForm } from '@/hooks/use-card-form';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { goBack } from '@/components/layout/BackButton';
+import { CardFields } from '@/domains/payments/CardFields';
+import { Screen } from '@/components/layout/Screen';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useCardForm } from '@/domains/payments/use-card-form';
+import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { useServerConfig } from '@/queries/config';
 import { showToast } from '@/state/toast';
 

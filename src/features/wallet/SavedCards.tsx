@@ -3,16 +3,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { hasExpired, useCardText } from '@/hooks/use-card-text';
-import { useErrorText } from '@/hooks/use-error-text';
+import { IconButton } from '@/components/controls/IconButton';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { hasExpired, useCardText } from '@/domains/payments/use-card-text';
+import { useErrorText } from '@/components/feedback/use-error-text';
 import { makeCardDefault, removeCard } from '@/queries/cards';
 import { confirm } from '@/state/dialog';
 import { showToast } from '@/state/toast';
 import { spacing } from '@/theme';
-import { joinFacts } from '@/utils/join-facts';
+import { joinFacts } from '@/domains/formats/join-facts';
 
 function CardRow({ card }: { card: SavedCard }): ReactElement {
   const { t } = useTranslation();

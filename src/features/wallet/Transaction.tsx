@@ -4,10 +4,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card } from '@/components/Card';
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
-import { useFormat } from '@/hooks/use-format';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/lists/Row';
+import { Text } from '@/components/content/Text';
+import { useFormat } from '@/domains/formats/use-format';
 import { spacing } from '@/theme';
 
 const ICONS = {

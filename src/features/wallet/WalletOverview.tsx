@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CardsSkeleton } from '@/components/CardsSkeleton';
-import { Loaded } from '@/components/Loaded';
-import { PagedGrid } from '@/components/PagedGrid';
-import { SectionHeading } from '@/components/SectionHeading';
-import { Skeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
+import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
+import { Loaded } from '@/components/feedback/Loaded';
+import { PagedGrid } from '@/components/lists/PagedGrid';
+import { SectionHeading } from '@/components/content/SectionHeading';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { Text } from '@/components/content/Text';
 import { useCards } from '@/queries/cards';
 import { useServerConfig } from '@/queries/config';
 import { useWallet, useWalletTransactions } from '@/queries/wallet';

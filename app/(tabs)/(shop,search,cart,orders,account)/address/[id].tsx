@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/layout/Screen';
 import { AddressForm } from '@/features/addresses/AddressForm';
 import { WithAddresses } from '@/features/addresses/WithAddresses';
 import { useAddresses } from '@/queries/addresses';

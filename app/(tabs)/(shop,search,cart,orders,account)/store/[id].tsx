@@ -2,13 +2,13 @@ import { distanceMetres } from '@core/rules/distance';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { Shelves } from '@/features/shop/Shelves';
-import { useFormat } from '@/hooks/use-format';
-import { useOpening } from '@/hooks/use-opening';
-import { useShopperPlace } from '@/hooks/use-shopper-place';
+import { useFormat } from '@/domains/formats/use-format';
+import { useOpening } from '@/domains/catalogue/use-opening';
+import { useShopperPlace } from '@/domains/places/use-shopper-place';
 import { useStore } from '@/queries/stores';
-import { joinFacts } from '@/utils/join-facts';
+import { joinFacts } from '@/domains/formats/join-facts';
 
 export default function StoreScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { spacing } from '@/theme';
+import mark from '../../../assets/images/mark.png';
+import { Text } from './Text';
+
+export function BrandMark({ size = 48 }: { size?: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.brand}>
+      <Image aria-hidden source={mark} style={{ width: size, height: size }} />
+      <Text variant="title" style={styles.name}>
+        {t('common.appName')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,58 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { makeStyles } from '@/components/layout/use-theme';
+import { answerDialog, reportDialogClosed, useDialog } from '@/state/dialog';
+import { radius, spacing } from '@/theme';
+import { Button } from '@/components/controls/Button';
+import { Overlay } from '@/components/layout/Overlay';
+import { Text } from '@/components/content/Text';
+
+/** Shows the question asked through confirm(). */
+export function DialogHost(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const question = useDialog((dialog) => dialog.question);
+  useEffect(reportDialogClosed, [question]);
+  if (!question) return null;
+  const decline = (): void => answerDialog(false);
+  return (
+    <Overlay label={question.title} placement="center" onClose={decline}>
+      <ScrollView style={styles.dialog} contentContainerStyle={styles.content} testID="dialog">
+        <Text heading={2} variant="title">
+          {question.title}
+        </Text>
+        {question.message ? <Text tone="muted">{question.message}</Text> : null}
+        {/* The harmless answer comes first, so that it is the one that takes focus. */}
+        <View style={styles.answers}>
+          <Button
+            variant="quiet"
+            label={question.cancelLabel ?? t('common.cancel')}
+            onPress={decline}
+            testID="dialog-cancel"
+          />
+          <Button
+            variant={question.destructive ? 'danger' : 'filled'}
+            label={question.confirmLabel}
+            onPress={() => answerDialog(true)}
+            testID="dialog-confirm"
+          />
+        </View>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  dialog: {
+    flexGrow: 0,
+    width: '88%',
+    maxWidth: 400,
+    marginBottom: spacing.xxl,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.strong,
+  },
+  content: { gap: spacing.sm, padding: spacing.xl },
+  answers: { flexDirection: 'column-reverse', gap: spacing.sm, marginTop: spacing.md },
+}));

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useErrorText } from './use-error-text';
+import { ErrorState } from './ErrorState';
+
+interface LoadedProps<Data> {
+  query: { data: Data | undefined; error: unknown; isFetching: boolean; refetch: () => unknown };
+  skeleton: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows data if there is any, however old. Otherwise the failure with Retry, never an empty list. */
+export function Loaded<Data>({ query, skeleton, children }: LoadedProps<Data>): ReactNode {
+  const errorText = useErrorText();
+  if (query.data !== undefined) return children(query.data);
+  if (!query.error) return skeleton;
+  return <ErrorState message={errorText(query.error)} onRetry={() => void query.refetch()} busy={query.isFetching} />;
+}

@@ -1,0 +1,24 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { useContext } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDirection } from '@/i18n/use-language';
+
+interface ScreenInsets {
+  paddingTop: number;
+  paddingBottom: number;
+  paddingStart: number;
+  paddingEnd: number;
+}
+
+/** The padding that clears notch and home bar. Above the tabs, the tab bar clears the latter. */
+export function useScreenInsets(): ScreenInsets {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const mirrored = useDirection() === 'rtl';
+  return {
+    paddingTop: top,
+    paddingBottom: aboveTabs ? 0 : bottom,
+    paddingStart: mirrored ? right : left,
+    paddingEnd: mirrored ? left : right,
+  };
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import type { Settled } from '@/state/money-request';
+import { useFormat } from '@/domains/formats/use-format';
+
+interface SettledText {
+  text: string;
+  tone: 'good' | 'info' | 'danger';
+}
+
+/** Says what became of a request that moves money. */
+export function useSettledText(): (settled: Settled) => SettledText {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  return ({ outcome, purpose }) => {
+    if (outcome === 'not_received') return { tone: 'danger', text: t('wallet.pay.notReceived') };
+    if (outcome === 'declined') return { tone: 'danger', text: t('errors.refusal.card_declined') };
+    if (outcome === 'pending') return { tone: 'info', text: t('wallet.pay.pending') };
+    if (purpose.kind !== 'topUp') return { tone: 'good', text: t('wallet.pay.done') };
+    return { tone: 'good', text: t('wallet.topUp.done', { amount: money(purpose.amount) }) };
+  };
+}

@@ -1,0 +1,19 @@
+import type { ReactElement, ReactNode } from 'react';
+import { LanguageContext } from '@/i18n/use-language';
+import { ThemeContext } from '@/components/layout/use-theme';
+import { useShownLanguage } from '@/i18n';
+import { useSystemIsDark } from '@/platform/system-scheme';
+import { usePreferences } from '@/state/preferences';
+import { themes } from '@/theme';
+
+/** Follows theme and language once for everything inside. Nearly every view reads them, and context is cheapest. */
+export function Appearance({ children }: { children: ReactNode }): ReactElement {
+  const choice = usePreferences((preferences) => preferences.theme);
+  const system = useSystemIsDark() ? 'dark' : 'light';
+  const language = useShownLanguage((shown) => shown.language);
+  return (
+    <ThemeContext value={themes[choice === 'system' ? system : choice]}>
+      <LanguageContext value={language}>{children}</LanguageContext>
+    </ThemeContext>
+  );
+}
