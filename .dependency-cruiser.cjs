@@ -1,6 +1,22 @@
 /** Imports run one way, from the first layer of each list to the last. */
-const APP_LAYERS = ['app/', 'src/features/', 'src/(components|queries)/', 'src/state/', 'src/(api|platform)/'];
-const SERVER_LAYERS = ['server/(http|cli)/', 'server/flows/', 'server/modules/', 'server/db/'];
+const APP_LAYERS = [
+  'app/',
+  'src/features/',
+  'src/domains/',
+  'src/(components|queries)/',
+  'src/state/',
+  'src/(api|platform|i18n)/',
+];
+const SERVER_LAYERS = [
+  'server/cli/',
+  'server/(http|jobs|demo)/',
+  'server/flows/',
+  'server/modules/',
+  'server/adapters/',
+  'server/db/',
+  'server/(config|text)/',
+];
+const SCHEMA = '/schema\\.ts$';
 
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 const oneWay = (layers) =>
@@ -9,8 +25,12 @@ const oneWay = (layers) =>
     .map((layer, index) =>
       forbid('layers-run-one-way', { path: `^${layer}` }, { path: `^(${layers.slice(0, index + 1).join('|')})` }),
     );
-const strangers = (name, folder) =>
-  forbid(name, { path: `^${folder}/([^/]+)/` }, { path: `^${folder}/`, pathNot: `^${folder}/$1/` });
+const strangers = (name, folder, exempt) =>
+  forbid(
+    name,
+    { path: `^${folder}/([^/]+)/`, ...(exempt && { pathNot: exempt }) },
+    { path: `^${folder}/`, pathNot: `^${folder}/$1/` },
+  );
 
 module.exports = {
   forbidden: [
@@ -19,7 +39,18 @@ module.exports = {
     ...oneWay(APP_LAYERS),
     ...oneWay(SERVER_LAYERS),
     strangers('features-stay-apart', 'src/features'),
-    strangers('modules-stay-apart', 'server/modules'),
+    // A foreign key names another module's table, so schemas alone may import each other.
+    strangers('modules-stay-apart', 'server/modules', SCHEMA),
+    forbid(
+      'schemas-import-only-schemas',
+      { path: `^server/modules/([^/]+)${SCHEMA}` },
+      { path: '^server/modules/', pathNot: [SCHEMA, '^server/modules/$1/'] },
+    ),
+    forbid(
+      'every-folder-has-a-layer',
+      {},
+      { path: '^(src|server)/[^/]+/', pathNot: `^(${[...APP_LAYERS, ...SERVER_LAYERS].join('|')})` },
+    ),
     forbid('components-are-given-their-data', { path: '^src/components/' }, { path: '^src/queries/' }),
     forbid('app-never-imports-server', { path: '^(app|src)/' }, { path: '^server/' }),
     forbid('server-never-imports-app', { path: '^server/' }, { path: '^(app|src)/' }),

@@ -2,7 +2,7 @@
 // anywhere, then: npx tsx scripts/pack-cities.ts <folder of that package>/dist/cities500.txt
 import { readFileSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
-import { placeKey } from '../server/fold-text';
+import { placeKey } from '../server/text/fold-text';
 import { CITIES_FILE } from '../server/modules/places/cities';
 
 const MIN_POPULATION = 15_000;

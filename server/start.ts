@@ -8,8 +8,8 @@ import { buildApp } from './app';
 import type { Edges } from './context';
 import { openDatabase } from './db/open';
 import type { Database } from './db/types';
-import { OperatorError } from './operator-error';
-import type { Settings } from './settings';
+import { OperatorError } from './config/operator-error';
+import type { Settings } from './config/settings';
 
 const DRAIN_LIMIT_MS = 20_000;
 

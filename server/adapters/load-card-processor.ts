@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { z } from 'zod';
-import { OperatorError } from '../operator-error';
+import { OperatorError } from '../config/operator-error';
 import type { CardProcessor } from './card-processor';
 
 const METHODS = ['tokenise', 'charge', 'lookUp', 'refund', 'forget'] satisfies (keyof CardProcessor)[];

@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import type { CheckSetting } from '../adapters/check-card-processor';
-import { TEST_CARDS } from '../adapters/test-cards';
+import { TEST_CARDS } from '../adapters/test-processor/test-cards';
 import { print, type StaffOptions } from './staff-client';
 
 export function registerCheckProcessor(program: Command): void {

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { description, version } from '../../package.json';
-import { OperatorError } from '../operator-error';
+import { OperatorError } from '../config/operator-error';
 import { registerCommands } from './commands';
 import { safeLines } from './terminal';
 

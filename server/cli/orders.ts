@@ -3,7 +3,7 @@ import type { Order } from '../../core/contract/orders';
 import { PAGE_MAX_SIZE } from '../../core/rules/limits';
 import { ORDER_STATUSES, type OrderStatus } from '../../core/rules/order-status';
 import { normaliseDigits } from '../../core/rules/digits';
-import { OperatorError } from '../operator-error';
+import { OperatorError } from '../config/operator-error';
 import { storeId } from './option-values';
 import { everyItem } from './pages';
 import { createStaffClient, print, type StaffClient, staffCommand, type StaffOptions } from './staff-client';

@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 import type { Sent } from '../../core/contract';
 import { PAGE_MAX_SIZE } from '../../core/rules/limits';
-import { OperatorError } from '../operator-error';
+import { OperatorError } from '../config/operator-error';
 import { fee, storeId } from './option-values';
 import { describeOrders, lookUpOrder, ORDER_ARGUMENT } from './orders';
 import { allItems } from './pages';

@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Mail } from '../adapters/mailer';
-import type { Mode } from '../db/migrate';
-import { DEFAULT_DATA_DIR } from '../defaults';
-import { OperatorError } from '../operator-error';
+import type { Mode } from '../config/settings';
+import { DEFAULT_DATA_DIR } from '../config/defaults';
+import { OperatorError } from '../config/operator-error';
 import { packagePath } from '../paths';
-import { readSettings, type Settings } from '../settings';
+import { readSettings, type Settings } from '../config/settings';
 import type { ServeOptions } from './serve';
 import { safe } from './terminal';
 

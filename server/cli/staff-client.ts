@@ -2,9 +2,9 @@ import type { Command } from 'commander';
 import type { Reply, RequestOf, Route } from '../../core/contract';
 import type { RefusalCode } from '../../core/contract/refusals';
 import { routeAddress } from '../../core/rules/route-address';
-import { DEFAULT_DATA_DIR, DEFAULT_PORT } from '../defaults';
-import { readDemoKeys } from '../demo-keys';
-import { OperatorError } from '../operator-error';
+import { DEFAULT_DATA_DIR, DEFAULT_PORT } from '../config/defaults';
+import { readDemoKeys } from '../config/demo-keys';
+import { OperatorError } from '../config/operator-error';
 import { safeJson, safeLines } from './terminal';
 
 const TIMEOUT_MS = 120_000;

@@ -3,7 +3,7 @@ import type { Store } from '../../core/contract/catalogue';
 import type { StaffStoreInput } from '../../core/contract/staff-catalogue';
 import { PAGE_MAX_SIZE } from '../../core/rules/limits';
 import type { OpenHours } from '../../core/rules/opening-hours';
-import { OperatorError } from '../operator-error';
+import { OperatorError } from '../config/operator-error';
 import { decimal, fee, HOURS_EXAMPLE, storeId, timeZone, weeklyHours } from './option-values';
 import { allItems } from './pages';
 import { createStaffClient, print, staffCommand, type StaffOptions } from './staff-client';

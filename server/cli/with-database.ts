@@ -1,7 +1,7 @@
 import type { OpenMode } from '../db/migrate';
 import { openDatabase } from '../db/open';
 import type { Db } from '../db/types';
-import { DEFAULT_DATA_DIR } from '../defaults';
+import { DEFAULT_DATA_DIR } from '../config/defaults';
 
 /** For a command that works on the database itself, not through a running server. */
 export async function withDatabase<Result>(mode: OpenMode, work: (db: Db) => Promise<Result>): Promise<Result> {

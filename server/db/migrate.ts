@@ -1,11 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles, type MigrationConfig } from 'drizzle-orm/migrator';
-import { OperatorError } from '../operator-error';
+import type { Mode } from '../config/settings';
+import { OperatorError } from '../config/operator-error';
 import { packagePath } from '../paths';
-import { installation } from './schema/installation';
+import { installation } from './schema';
 import type { Db } from './types';
-
-export type Mode = typeof installation.$inferSelect.mode;
 
 /** "as-is" opens an existing database of either mode and changes nothing, as a backup must. */
 export type OpenMode = Mode | 'as-is';

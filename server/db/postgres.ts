@@ -2,7 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { OperatorError } from '../operator-error';
+import { OperatorError } from '../config/operator-error';
 import { migrateDatabase, type OpenMode } from './migrate';
 import { createListener } from './postgres-listener';
 import type { Database } from './types';

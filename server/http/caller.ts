@@ -1,6 +1,6 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
-import type { Caller } from '../flows/proofs';
+import type { Caller } from '../flows/accounts/proofs';
 import type { SignIn } from '../modules/sign-ins/access-tokens';
 
 /** The address that limits count against. One IPv6 subscriber holds a whole /64, which counts as one. */

@@ -3,6 +3,7 @@ import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import helmet from 'helmet';
+import type { HttpSettings } from '../config/settings';
 import type { Edges } from '../context';
 import { Refusal } from '../refusal';
 import { loggingOptions } from './logging';
@@ -12,17 +13,6 @@ const BODY_LIMIT_BYTES = 128 * 1024;
 /** An import is many requests in a row. */
 const STAFF_RATE_FACTOR = 20;
 const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
-
-export interface HttpSettings {
-  logLevel: string;
-  /** Standard output, unless given. */
-  logStream?: { write(line: string): void };
-  /** How many proxies stand in front of the server, or their addresses. */
-  trustProxy?: number | string[];
-  /** Requests a minute from one address. */
-  ipRateLimit: number | 'off';
-  webDir?: string;
-}
 
 export function serverOptions({ logLevel, logStream, trustProxy }: HttpSettings): FastifyServerOptions {
   return {

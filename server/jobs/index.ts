@@ -1,7 +1,7 @@
 import type { Job } from '../context';
-import { finishRequestedDeletions, purgeAfterRetention } from '../flows/delete-account';
-import { dropUnusedPictures } from '../flows/drop-pictures';
-import { purgeExpired } from '../flows/purge-expired';
+import { finishRequestedDeletions, purgeAfterRetention } from '../flows/privacy/delete-account';
+import { dropUnusedPictures } from '../flows/catalogue/drop-pictures';
+import { purgeExpired } from '../flows/accounts/purge-expired';
 import { sendMail } from '../modules/mail';
 import { moneyJobs } from './money';
 

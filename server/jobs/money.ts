@@ -1,9 +1,9 @@
 import type { Context, Job } from '../context';
 import type { Db } from '../db/types';
-import { closeOverdueOrders } from '../flows/end-order';
-import { forgetCard } from '../flows/keep-cards';
-import { payDebt } from '../flows/pay-debt';
-import { settleUnknownCharge } from '../flows/settle-charge';
+import { closeOverdueOrders } from '../flows/orders/end-order';
+import { forgetCard } from '../flows/payments/keep-cards';
+import { payDebt } from '../flows/payments/pay-debt';
+import { settleUnknownCharge } from '../flows/payments/settle-charge';
 import { claimCardsToForget } from '../modules/cards/cards';
 import { claimUnknownCharges } from '../modules/charges/charges';
 import { claimDebts } from '../modules/charges/debts';

@@ -4,7 +4,6 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { contract } from '../../core/contract';
-import * as schema from '../../server/db/schema';
 import { askForPayment, QR } from '../support/money';
 import { useServer } from '../support/server';
 import { CARD_THAT_PAYS, ok, PASSWORD } from '../support/shop';
@@ -16,6 +15,7 @@ const routes = Object.keys(contract).filter((route) => {
   const { access, params, query, body } = contract[route];
   return access !== 'demo' && !route.endsWith('/events') && (params || query || body);
 });
+const schema = Object.assign({}, ...Object.values(import.meta.glob('../../server/**/schema.ts', { eager: true })));
 /** A refusal may count against a limit. It must leave everything else alone. */
 const COUNTERS = [schema.limitCounters, schema.codeAttempts];
 

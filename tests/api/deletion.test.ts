@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { TEST_CARDS } from '../../server/adapters/test-cards';
-import { testMovements, testTokens } from '../../server/db/schema';
+import { TEST_CARDS } from '../../server/adapters/test-processor/test-cards';
+import { testMovements, testTokens } from '../../server/adapters/test-processor/schema';
 import { accountSteps, otherThan, outcome, pageVisitor } from '../support/accounts';
 import { byCard } from '../support/money';
 import { startServer, useServer } from '../support/server';

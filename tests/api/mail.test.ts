@@ -3,7 +3,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createSmtpMailer } from '../../server/adapters/smtp-mailer';
-import { mailOutbox } from '../../server/db/schema';
+import { mailOutbox } from '../../server/modules/mail/schema';
 import { accountSteps, outcome } from '../support/accounts';
 import { dumpDatabase } from '../support/dump';
 import { startServer } from '../support/server';

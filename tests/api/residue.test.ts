@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
-import { TEST_CARDS } from '../../server/adapters/test-cards';
+import { TEST_CARDS } from '../../server/adapters/test-processor/test-cards';
 import { accountSteps, pageVisitor } from '../support/accounts';
 import { dumpDatabase } from '../support/dump';
 import { basketOf, byCard, QR } from '../support/money';

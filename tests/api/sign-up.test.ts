@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { codeAttempts, profiles } from '../../server/db/schema';
+import { codeAttempts } from '../../server/modules/codes/schema';
+import { profiles } from '../../server/modules/accounts/schema';
 import { accountSteps, otherThan, outcome } from '../support/accounts';
 import { useServer } from '../support/server';
 import { newEmail, ok, PASSWORD } from '../support/shop';

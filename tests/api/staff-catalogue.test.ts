@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { products } from '../../server/db/schema/catalogue';
+import { products } from '../../server/modules/catalogue/schema';
 import { useServer } from '../support/server';
 import { ok } from '../support/shop';
 

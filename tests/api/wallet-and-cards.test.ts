@@ -1,5 +1,5 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { TEST_CARDS } from '../../server/adapters/test-cards';
+import { TEST_CARDS } from '../../server/adapters/test-processor/test-cards';
 import { outcome } from '../support/accounts';
 import { dumpDatabase } from '../support/dump';
 import { byCard, cancel, QR, shopperAndApples, testCard, topUp } from '../support/money';

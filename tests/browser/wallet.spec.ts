@@ -1,4 +1,4 @@
-import { TEST_CARDS } from '../../server/adapters/test-cards';
+import { TEST_CARDS } from '../../server/adapters/test-processor/test-cards';
 import { askForPayment, redeem } from '../support/money';
 import { ok } from '../support/shop';
 import { expect, expectAccessible } from './support';

@@ -1,4 +1,4 @@
-import { TEST_CARDS } from '../../server/adapters/test-cards';
+import { TEST_CARDS } from '../../server/adapters/test-processor/test-cards';
 import { ok } from './shop';
 
 export const WALLET = { method: 'wallet' };

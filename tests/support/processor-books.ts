@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { testMovements, testTokens } from '../../server/db/schema';
+import { testMovements, testTokens } from '../../server/adapters/test-processor/schema';
 
 /** The money that the test processor really moved for one charge, as "charge 400" and "refund 400". */
 export async function movementsOf(server, reference) {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { sendInBatches } from '../../server/cli/import/batches';
-import { OperatorError } from '../../server/operator-error';
+import { OperatorError } from '../../server/config/operator-error';
 
 it('stops sending at a failure, and says how much was saved', async () => {
   const saved = [];

@@ -5,7 +5,7 @@ import { readMapping } from '../../server/cli/import/map-columns';
 import { MAX_LINES } from '../../server/cli/import/read-file';
 import { readPriceList } from '../../server/cli/import/read-price-list';
 import { describeProblem } from '../../server/cli/import/table';
-import { OperatorError } from '../../server/operator-error';
+import { OperatorError } from '../../server/config/operator-error';
 import { useScratchFiles } from '../support/scratch';
 
 const write = useScratchFiles();

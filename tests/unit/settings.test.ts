@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readSettings } from '../../server/settings';
+import { readSettings } from '../../server/config/settings';
 
 const GOOD = {
   SECRET: '9f2c41d07be5a8361c0fd94e72ab5c38',

@@ -1,5 +1,10 @@
 import { expect, test } from 'vitest';
-import { checkTypedExpiry, checkTypedNumber, formatCardNumber, formatExpiry } from '../../src/domains/payments/typed-card';
+import {
+  checkTypedExpiry,
+  checkTypedNumber,
+  formatCardNumber,
+  formatExpiry,
+} from '../../src/domains/payments/typed-card';
 
 test.each([
   ['42424', '4242 4', undefined],

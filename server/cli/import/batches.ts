@@ -1,7 +1,7 @@
 import { SingleBar } from 'cli-progress';
 import type { StaffProduct } from '../../../core/contract/staff-catalogue';
 import { PRODUCT_BATCH_MAX_ITEMS } from '../../../core/rules/limits';
-import { OperatorError } from '../../operator-error';
+import { OperatorError } from '../../config/operator-error';
 import { everyItem } from '../pages';
 import { type StaffClient, StaffRefusal } from '../staff-client';
 

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { staffCatalogueRoutes } from '../../../core/contract/staff-catalogue';
-import { OperatorError } from '../../operator-error';
+import { OperatorError } from '../../config/operator-error';
 import type { PostcodeOptions } from '../postcodes';
 import { createStaffClient, print } from '../staff-client';
 import { sendInBatches } from './batches';

@@ -1,4 +1,4 @@
-import { OperatorError } from '../../operator-error';
+import { OperatorError } from '../../config/operator-error';
 import { type Field, FIELDS, fold, USUAL_HEADINGS } from './headings';
 import { isCurrency } from './read-number';
 import { quote } from './table';

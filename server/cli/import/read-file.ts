@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { getBOMEncoding, normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
-import { OperatorError } from '../../operator-error';
+import { OperatorError } from '../../config/operator-error';
 
 export const MAX_LINES = 600_000;
 const MAX_TEXT_MEGABYTES = 200;

@@ -1,5 +1,5 @@
 import { extname } from 'node:path';
-import { OperatorError } from '../../operator-error';
+import { OperatorError } from '../../config/operator-error';
 import { findHeader, type Header, missingHeaderMessage } from './find-header';
 import type { Mapping } from './map-columns';
 import { misencodingCause, readBytes, readText, refuseManyLines } from './read-file';

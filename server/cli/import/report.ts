@@ -1,5 +1,5 @@
 import type { StaffProductInput } from '../../../core/contract/staff-catalogue';
-import { OperatorError } from '../../operator-error';
+import { OperatorError } from '../../config/operator-error';
 import type { Change, Plan } from './plan';
 import type { PriceList } from './read-price-list';
 import { describeProblem, quote, type RowProblem } from './table';

@@ -1,4 +1,4 @@
-import { OperatorError } from '../../operator-error';
+import { OperatorError } from '../../config/operator-error';
 import { createStaffClient, print } from '../staff-client';
 import { requireStore, sendInBatches, storedProducts } from './batches';
 import type { ImportOptions } from './command';

@@ -1,7 +1,7 @@
 import { readdir, stat } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import { PICTURE_MAX_MEGABYTES, PRODUCT_MAX_PICTURES } from '../../../core/rules/limits';
-import { OperatorError } from '../../operator-error';
+import { OperatorError } from '../../config/operator-error';
 import type { PictureOptions } from '../pictures';
 import { createStaffClient, print, type StaffClient, StaffRefusal } from '../staff-client';
 import { requireStore, sendInBatches, storedProducts } from './batches';

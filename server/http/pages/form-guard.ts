@@ -1,7 +1,7 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
-import { isSameHash, keyedHash, randomToken } from '../../secrets';
-import { privateCookie } from '../refresh-cookie';
+import { isSameHash, keyedHash, randomToken } from '../../config/secrets';
+import { privateCookie } from '../api/refresh-cookie';
 
 const COOKIE = 'form_key';
 

@@ -1,7 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import { isRightToLeft, type Language } from '../../../core/rules/languages';
-import { type HtmlPart, html } from '../../html';
-import { APP_NAME } from '../../words';
+import { type HtmlPart, html } from '../../text/html';
+import { APP_NAME } from '../../text/translate';
 import { FONT_SHEET_URL, MARK_URL } from './assets';
 import { STYLE } from './style';
 

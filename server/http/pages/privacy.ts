@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../context';
-import { html } from '../../html';
+import { html } from '../../text/html';
 import { privacyPolicyIn } from '../../modules/support/texts';
 import { PRIVACY_PATH, readerOf, sendPublicPage } from './public-page';
 

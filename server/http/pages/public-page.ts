@@ -1,8 +1,8 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { closestLanguage, type Language, LANGUAGE_NAMES, LANGUAGES } from '../../../core/rules/languages';
 import type { Context } from '../../context';
-import { type Html, type HtmlPart, html } from '../../html';
-import { type Translate, translator } from '../../words';
+import { type Html, type HtmlPart, html } from '../../text/html';
+import { type Translate, translator } from '../../text/translate';
 import { sendPage } from './frame';
 
 export const DELETION_PATH = '/delete-account';

@@ -1,4 +1,4 @@
-import { html } from '../../html';
+import { html } from '../../text/html';
 
 /** The colours, radii and type sizes of the app's theme. */
 // prettier-ignore

@@ -1,6 +1,6 @@
 import { and, asc, eq, gt, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import { perDatabase, placeholders, type Prepared } from '../../db/prepared';
-import { profiles } from '../../db/schema';
+import { profiles } from './schema';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
 

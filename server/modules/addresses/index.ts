@@ -3,7 +3,7 @@ import { and, asc, desc, eq, getTableColumns, type Placeholder, sql } from 'driz
 import type { Address, AddressInput } from '../../../core/contract/addresses';
 import { ADDRESSES_MAX } from '../../../core/rules/limits';
 import { perDatabase } from '../../db/prepared';
-import { addresses } from '../../db/schema';
+import { addresses } from './schema';
 import type { Db } from '../../db/types';
 import { found, Refusal } from '../../refusal';
 

@@ -3,7 +3,7 @@ import type { SavedCard } from '../../../core/contract/payments';
 import { SAVED_CARDS_MAX } from '../../../core/rules/limits';
 import { secondsAfter } from '../../adapters/clock';
 import { claimDue } from '../../db/due';
-import { cards } from '../../db/schema';
+import { cards } from './schema';
 import type { Db } from '../../db/types';
 import { found, Refusal } from '../../refusal';
 

@@ -1,7 +1,7 @@
 import { and, desc, eq, notInArray, sql } from 'drizzle-orm';
 import type { CartLine } from '../../../core/rules/cart';
 import { insertRows } from '../../db/bulk';
-import { cartDevices, cartItems } from '../../db/schema/cart';
+import { cartDevices, cartItems } from './schema';
 import type { Db } from '../../db/types';
 
 export type StoredLine = CartLine & { priceSnapshotCents: number };

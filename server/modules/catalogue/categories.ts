@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Category } from '../../../core/contract/catalogue';
 import { insertRows } from '../../db/bulk';
 import { perDatabase } from '../../db/prepared';
-import { categories, products } from '../../db/schema/catalogue';
+import { categories, products } from './schema';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
 import { findStore } from './stores';

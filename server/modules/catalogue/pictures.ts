@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { PICTURE_MAX_MEGABYTES } from '../../../core/rules/limits';
-import { pictures } from '../../db/schema/catalogue';
+import { pictures } from './schema';
 import type { Db } from '../../db/types';
 import { invalid, Refusal } from '../../refusal';
 import { pictureAddress, type PictureRef } from './picture-address';

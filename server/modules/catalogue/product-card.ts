@@ -2,7 +2,7 @@ import type { Product, ProductFacts } from '../../../core/contract/catalogue';
 import { formatCents } from '../../../core/rules/money';
 import { unitPriceCents } from '../../../core/rules/pack-size';
 import { packed } from '../../db/packed';
-import { products, stores } from '../../db/schema/catalogue';
+import { products, stores } from './schema';
 import { thumbnailOf } from './picture-address';
 
 export type ProductRow = typeof products.$inferSelect;

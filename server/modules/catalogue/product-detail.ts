@@ -6,7 +6,7 @@ import { formatCents } from '../../../core/rules/money';
 import { DAY_MS } from '../../../core/rules/wall-clock';
 import { packed } from '../../db/packed';
 import { perDatabase } from '../../db/prepared';
-import { priceChanges, products, stores } from '../../db/schema/catalogue';
+import { priceChanges, products, stores } from './schema';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
 import { factsOf, presentProduct } from './product-card';

@@ -7,7 +7,7 @@ import { readScannedCode } from '../../../core/rules/scanned-code';
 import { packedRows } from '../../db/packed';
 import { readCursor, toPage } from '../../db/paging';
 import { perDatabase, type Prepared } from '../../db/prepared';
-import { products, stores } from '../../db/schema/catalogue';
+import { products, stores } from './schema';
 import type { Db } from '../../db/types';
 import { found, Refusal } from '../../refusal';
 import { card, cardColumns, type CardRow, presentCard } from './product-card';

@@ -6,7 +6,7 @@ import { readGtin } from '../../../core/rules/barcode';
 import { toCents } from '../../../core/rules/money';
 import { parsePackSize } from '../../../core/rules/pack-size';
 import { insertRows, upsertRows } from '../../db/bulk';
-import { priceChanges, products } from '../../db/schema/catalogue';
+import { priceChanges, products } from './schema';
 import { analyseIfGrown } from '../../db/statistics';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';

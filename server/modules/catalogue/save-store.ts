@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import type { StaffStoreInput } from '../../../core/contract/staff-catalogue';
 import { toCents } from '../../../core/rules/money';
-import { stores } from '../../db/schema/catalogue';
+import { stores } from './schema';
 import type { Db } from '../../db/types';
-import { foldText, placeKey } from '../../fold-text';
+import { foldText, placeKey } from '../../text/fold-text';
 import { found, invalid } from '../../refusal';
 import { type StoreRecord, toStoreRecord } from './stores';
 

@@ -1,5 +1,5 @@
 // Words are found here and handed to PostgreSQL ready-made, because its own parser depends on the locale.
-import { foldText } from '../../fold-text';
+import { foldText } from '../../text/fold-text';
 
 const WORD_MAX_LENGTH = 40;
 const QUERY_MAX_WORDS = 12;

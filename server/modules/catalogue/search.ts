@@ -4,7 +4,7 @@ import type { Product } from '../../../core/contract/catalogue';
 import type { Page, PageQuery } from '../../../core/contract/common';
 import { readCursor, toPage } from '../../db/paging';
 import { perDatabase } from '../../db/prepared';
-import { products, stores } from '../../db/schema/catalogue';
+import { products, stores } from './schema';
 import type { Db } from '../../db/types';
 import { card, presentCard } from './product-card';
 import { storeTerm, typedWordsOf } from './search-terms';

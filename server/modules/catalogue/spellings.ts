@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { insertRows } from '../../db/bulk';
 import { perDatabase } from '../../db/prepared';
-import { spellings } from '../../db/schema/catalogue';
+import { spellings } from './schema';
 import type { Db } from '../../db/types';
 
 const KEY_SOURCE_LENGTH = 4;

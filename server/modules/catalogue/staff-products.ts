@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Page, PageQuery } from '../../../core/contract/common';
 import type { StaffProduct } from '../../../core/contract/staff-catalogue';
 import { readCursor, toPage } from '../../db/paging';
-import { categories, products } from '../../db/schema/catalogue';
+import { categories, products } from './schema';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
 import { factsOf, presentProduct, type ProductRow } from './product-card';

@@ -1,6 +1,6 @@
 import type { Place } from '../../../core/contract/catalogue';
 import { keyMatches } from '../../db/key-match';
-import { stores } from '../../db/schema/catalogue';
+import { stores } from './schema';
 import type { Db } from '../../db/types';
 
 type Match = Place & { key: string };

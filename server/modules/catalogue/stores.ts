@@ -10,7 +10,7 @@ import { openingAt } from '../../../core/rules/opening-hours';
 import { packed } from '../../db/packed';
 import { readCursor, toPage } from '../../db/paging';
 import { perDatabase } from '../../db/prepared';
-import { stores } from '../../db/schema/catalogue';
+import { stores } from './schema';
 import type { Db } from '../../db/types';
 import { invalid } from '../../refusal';
 

@@ -1,5 +1,5 @@
 import { and, lte, type SQL, sql } from 'drizzle-orm';
-import { pictures } from '../../db/schema/catalogue';
+import { pictures } from './schema';
 import type { Db } from '../../db/types';
 
 /** Written as a difference of sets, so that every plan reads the products once. */

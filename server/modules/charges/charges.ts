@@ -2,7 +2,7 @@ import { and, desc, eq, gt, inArray, lt, type SQL, sql } from 'drizzle-orm';
 import type { ChargeOutcome } from '../../adapters/card-processor';
 import { secondsAfter } from '../../adapters/clock';
 import { claimDue } from '../../db/due';
-import { charges } from '../../db/schema';
+import { charges } from './schema';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
 

@@ -5,7 +5,7 @@ import type { PageQuery } from '../../../core/contract/common';
 import { formatCents } from '../../../core/rules/money';
 import { claimDue } from '../../db/due';
 import { readCursor, toPage } from '../../db/paging';
-import { charges, debts } from '../../db/schema';
+import { charges, debts } from './schema';
 import type { Db } from '../../db/types';
 import type { Charge } from './charges';
 

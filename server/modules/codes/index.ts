@@ -5,10 +5,10 @@ import { CODE_LENGTH, CODE_LIFETIME_SECONDS, CODE_TRIES } from '../../../core/ru
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
 import { perDatabase, placeholders } from '../../db/prepared';
-import { codeAttempts as attempts, codePasses } from '../../db/schema';
+import { codeAttempts as attempts, codePasses } from './schema';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
-import { isSameHash, keyedHash } from '../../secrets';
+import { isSameHash, keyedHash } from '../../config/secrets';
 
 export type CodeAttempt = typeof attempts.$inferSelect;
 export type Purpose = CodeAttempt['purpose'];

@@ -1,9 +1,9 @@
 import { and, eq, gt } from 'drizzle-orm';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
-import { codePasses } from '../../db/schema';
+import { codePasses } from './schema';
 import type { Db } from '../../db/types';
-import { keyedHash } from '../../secrets';
+import { keyedHash } from '../../config/secrets';
 import { codeExpired, type Purpose } from '.';
 
 const LIFETIME_SECONDS = 900;

@@ -4,10 +4,10 @@ import type { RefusalCode } from '../../../core/contract/refusals';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
 import { perDatabase, placeholders } from '../../db/prepared';
-import { limitCounters as counters } from '../../db/schema';
+import { limitCounters as counters } from './schema';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
-import { keyedHash } from '../../secrets';
+import { keyedHash } from '../../config/secrets';
 
 /** At most `max` uses in a window that opens with the first use. */
 export interface Limit {

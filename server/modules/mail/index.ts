@@ -5,9 +5,9 @@ import { secondsAfter } from '../../adapters/clock';
 import type { Context, Job } from '../../context';
 import { claimDue } from '../../db/due';
 import { perDatabase, placeholders } from '../../db/prepared';
-import { mailOutbox } from '../../db/schema';
+import { mailOutbox } from './schema';
 import type { Db } from '../../db/types';
-import { keyedHash } from '../../secrets';
+import { keyedHash } from '../../config/secrets';
 import { type Letter, writeMail } from './letters';
 
 const NOTICE_LIFETIME_SECONDS = 7 * 86_400;

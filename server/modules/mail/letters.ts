@@ -3,8 +3,8 @@ import { CODE_LIFETIME_SECONDS } from '../../../core/rules/limits';
 import type { Money } from '../../../core/rules/money';
 import type { Mail } from '../../adapters/mailer';
 import type { Deployment } from '../../context';
-import { type Html, html } from '../../html';
-import { APP_NAME, formatMoney, translator } from '../../words';
+import { type Html, html } from '../../text/html';
+import { APP_NAME, formatMoney, translator } from '../../text/translate';
 
 /** A mail before it has words. `kind` names its entry in mail.json. */
 export interface Letter {

@@ -1,7 +1,7 @@
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import type { OrderEvent } from '../../../core/contract/orders';
 import { perDatabase } from '../../db/prepared';
-import { orderEvents } from '../../db/schema';
+import { orderEvents } from './schema';
 import type { Db } from '../../db/types';
 
 /** The NOTIFY channel. News only says where to look: streams read the events table. */

@@ -5,7 +5,7 @@ import type { Order, OrderEvent } from '../../../core/contract/orders';
 import { PAGE_MAX_SIZE } from '../../../core/rules/limits';
 import { formatCents } from '../../../core/rules/money';
 import { readCursor, toPage } from '../../db/paging';
-import { orders } from '../../db/schema';
+import { orders } from './schema';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
 

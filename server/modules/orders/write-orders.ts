@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import type { OrderEvent } from '../../../core/contract/orders';
 import type { OrderStatus } from '../../../core/rules/order-status';
-import { orderEvents, orders } from '../../db/schema';
+import { orderEvents, orders } from './schema';
 import { statement } from '../../db/statement';
 import type { Db } from '../../db/types';
 import { describeNews, ORDER_NEWS } from './order-news';

@@ -1,9 +1,9 @@
 import type { Place } from '../../../core/contract/catalogue';
 import { upsertRows } from '../../db/bulk';
 import { keyMatches } from '../../db/key-match';
-import { postcodes } from '../../db/schema/catalogue';
+import { postcodes } from './schema';
 import type { Db } from '../../db/types';
-import { placeKey } from '../../fold-text';
+import { placeKey } from '../../text/fold-text';
 
 /** A postcode that is sent again with the same country and place name is updated. Gives the number saved. */
 export async function savePostcodes(db: Db, items: Required<Place>[]): Promise<number> {

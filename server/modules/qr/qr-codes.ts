@@ -5,7 +5,7 @@ import { QR_LIFETIME_SECONDS } from '../../../core/rules/limits';
 import { formatCents } from '../../../core/rules/money';
 import { paymentQrText } from '../../../core/rules/scanned-code';
 import { secondsAfter } from '../../adapters/clock';
-import { qrCodes } from '../../db/schema';
+import { qrCodes } from './schema';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
 

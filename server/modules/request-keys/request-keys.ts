@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { requestKeys } from '../../db/schema';
+import { requestKeys } from './schema';
 import { statement } from '../../db/statement';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
-import { keyedHash } from '../../secrets';
+import { keyedHash } from '../../config/secrets';
 
 type KeyRow = typeof requestKeys.$inferSelect;
 type FirstUse = Omit<KeyRow, 'userId' | 'key'>;

@@ -5,7 +5,7 @@ import { Lru } from 'toad-cache';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
 import { perDatabase } from '../../db/prepared';
-import { signIns } from '../../db/schema';
+import { signIns } from './schema';
 import type { Db } from '../../db/types';
 
 export interface SignIn {

@@ -2,10 +2,10 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { perDatabase } from '../../db/prepared';
-import { deviceSecrets } from '../../db/schema';
+import { deviceSecrets } from './schema';
 import type { Db } from '../../db/types';
 import { found, Refusal } from '../../refusal';
-import { keyedHash, randomToken } from '../../secrets';
+import { keyedHash, randomToken } from '../../config/secrets';
 import type { SignIn } from './access-tokens';
 
 type Row = typeof deviceSecrets.$inferSelect;

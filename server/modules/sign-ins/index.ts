@@ -2,10 +2,10 @@ import { and, eq, gt, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
 import { perDatabase, placeholders } from '../../db/prepared';
-import { signIns } from '../../db/schema';
+import { signIns } from './schema';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
-import { isSameHash, keyedHash } from '../../secrets';
+import { isSameHash, keyedHash } from '../../config/secrets';
 import { issueAccessToken, type SignIn } from './access-tokens';
 
 /** The NOTIFY channel that names a shopper, once one or more of their sign-ins has ended. */

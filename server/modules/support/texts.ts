@@ -3,7 +3,7 @@ import type { Reply } from '../../../core/contract';
 import type { FaqItem } from '../../../core/contract/support';
 import type { Language } from '../../../core/rules/languages';
 import type { Deployment } from '../../context';
-import { entriesOf, translator } from '../../words';
+import { entriesOf, translator } from '../../text/translate';
 
 export function faqIn(deployment: Deployment, language: Language): FaqItem[] {
   const t = translator(deployment, language);

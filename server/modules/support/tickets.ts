@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Page, PageQuery } from '../../../core/contract/common';
 import type { SupportTicket } from '../../../core/contract/support';
 import { readCursor, toPage } from '../../db/paging';
-import { supportTickets as tickets } from '../../db/schema';
+import { supportTickets as tickets } from './schema';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
 

@@ -5,7 +5,7 @@ import type { Page, PageQuery } from '../../../core/contract/common';
 import type { WalletTxn } from '../../../core/contract/payments';
 import { formatCents } from '../../../core/rules/money';
 import { readCursor, toPage } from '../../db/paging';
-import { walletEntries } from '../../db/schema';
+import { walletEntries } from './schema';
 import { statement } from '../../db/statement';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';

@@ -4,14 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CardForm } from './use-card-form';
 import { spacing } from '@/theme';
-import {
-  brandOf,
-  checkTypedExpiry,
-  checkTypedNumber,
-  digitsOf,
-  formatCardNumber,
-  formatExpiry,
-} from './typed-card';
+import { brandOf, checkTypedExpiry, checkTypedNumber, digitsOf, formatCardNumber, formatExpiry } from './typed-card';
 import { FieldPair } from '@/components/forms/FieldPair';
 import { FormField } from '@/components/forms/FormField';
 import { Text } from '@/components/content/Text';

@@ -1,9 +1,9 @@
 import { isDeleteWord } from '../../../../core/rules/delete-word';
 import { type FieldRule, readCode, readEmail } from '../../../../core/rules/fields';
 import type { Context } from '../../../context';
-import { deleteFromPage, keepFromPage } from '../../../flows/delete-account';
-import { resendCode, sendCode } from '../../../flows/one-time-codes';
-import { tradeCodeForPass } from '../../../flows/passes';
+import { deleteFromPage, keepFromPage } from '../../../flows/privacy/delete-account';
+import { resendCode, sendCode } from '../../../flows/accounts/one-time-codes';
+import { tradeCodeForPass } from '../../../flows/accounts/passes';
 import { invalid, Refusal } from '../../../refusal';
 import type { Reader } from '../public-page';
 import type { Progress } from './progress';

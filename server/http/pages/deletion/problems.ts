@@ -1,5 +1,5 @@
 import type { Refusal } from '../../../refusal';
-import type { Translate } from '../../../words';
+import type { Translate } from '../../../text/translate';
 
 /** Something to tell the visitor. One that names a field is shown on it. */
 export interface Problem {

@@ -2,7 +2,7 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../../context';
-import { privateCookie } from '../../refresh-cookie';
+import { privateCookie } from '../../api/refresh-cookie';
 import { DELETION_PATH } from '../public-page';
 
 const COOKIE = 'deletion_progress';

@@ -1,7 +1,7 @@
 import type { DeletionPreview } from '../../../../core/contract/deletion';
 import { CODE_LIFETIME_SECONDS } from '../../../../core/rules/limits';
-import { type Html, type HtmlPart, html } from '../../../html';
-import type { Values } from '../../../words';
+import { type Html, type HtmlPart, html } from '../../../text/html';
+import type { Values } from '../../../text/translate';
 import type { Problem } from './problems';
 
 export interface View {

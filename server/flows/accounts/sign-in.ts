@@ -1,0 +1,73 @@
+import type { Received } from '../../../core/contract';
+import type { Profile } from '../../../core/contract/accounts';
+import type { Context } from '../../context';
+import type { Db } from '../../db/types';
+import { findShopperByEmail, isDeleted, lockShopperByEmail, type Shopper } from '../../modules/accounts';
+import { passwordMatches } from '../../modules/accounts/passwords';
+import { checkLimits, countUse, isUsedUp, type Limit, resetLimit } from '../../modules/limits';
+import { readRefreshToken, refreshSignIn, startSignIn, type TokenPair } from '../../modules/sign-ins';
+import { Refusal } from '../../refusal';
+import { profileOf } from './profile';
+
+export type NewSignIn = TokenPair & { profile: Profile };
+
+/** Wrong passwords allowed in one window. */
+export const WRONG_PASSWORDS = {
+  windowSeconds: 900,
+  oneCaller: 10,
+  oneIp: 100,
+  oneAddress: 30,
+  /** Once an address has had its share, each IP still gets these, so that strangers cannot lock its owner out. */
+  oneCallerAfterThat: 2,
+};
+
+function wrongPasswords(subject: string, scope: string, max: number): Limit {
+  return { subject, name: `wrong passwords ${scope}`, max, windowSeconds: WRONG_PASSWORDS.windowSeconds };
+}
+
+export async function signInAs(tx: Db, ctx: Context, shopper: Shopper): Promise<NewSignIn> {
+  return { ...(await startSignIn(tx, ctx, shopper.id)), profile: await profileOf(tx, shopper) };
+}
+
+/** Deletion leaves no trace of its sign-ins, so a device names its account to learn that this is why it is refused. */
+export async function staySignedIn(ctx: Context, refreshToken: string, userId?: string): Promise<TokenPair> {
+  try {
+    return await refreshSignIn(ctx, refreshToken);
+  } catch (error) {
+    const deleted = userId && readRefreshToken(ctx, refreshToken) && (await isDeleted(ctx.db, userId));
+    throw deleted ? new Refusal('not_signed_in', 'This account has been deleted', { deleted }) : error;
+  }
+}
+
+export function forgiveWrongPasswords(tx: Db, ctx: Context, email: string, ip: string): Promise<void> {
+  return resetLimit(tx, ctx, wrongPasswords(email, ip, WRONG_PASSWORDS.oneCaller));
+}
+
+export async function logIn(
+  ctx: Context,
+  { email, password }: Received<'POST /auth/login', 'body'>,
+  ip: string,
+): Promise<NewSignIn> {
+  const { db } = ctx;
+  const { oneCaller, oneIp, oneAddress, oneCallerAfterThat } = WRONG_PASSWORDS;
+  const forAddress = wrongPasswords(email, 'anywhere', oneAddress);
+  const fromIp = wrongPasswords(ip, 'for anyone', oneIp);
+  const known = await findShopperByEmail(db, email);
+  const matches = await passwordMatches(password, known?.passwordHash, {
+    async before() {
+      const tries = (await isUsedUp(db, ctx, forAddress)) ? oneCallerAfterThat : oneCaller;
+      await checkLimits(db, ctx, [wrongPasswords(email, ip, tries), fromIp]);
+    },
+    onWrong: () => countUse(db, ctx, [forAddress, wrongPasswords(email, ip, oneCaller), fromIp]),
+  });
+  const refusal = new Refusal('bad_credentials', 'The e-mail address or the password is wrong');
+  if (!matches) throw refusal;
+
+  return db.transaction(async (tx) => {
+    const shopper = await lockShopperByEmail(tx, email);
+    // A reset or a deletion may have come while the hash was being checked.
+    if (!shopper || shopper.passwordHash !== known?.passwordHash) throw refusal;
+    await forgiveWrongPasswords(tx, ctx, email, ip);
+    return signInAs(tx, ctx, shopper);
+  });
+}

@@ -1,0 +1,132 @@
+import type { DeletionPreview } from '../../../core/contract/deletion';
+import { order as orderReply } from '../../../core/contract/orders';
+import { formatCents } from '../../../core/rules/money';
+import { secondsAfter } from '../../adapters/clock';
+import type { Context } from '../../context';
+import type { Db } from '../../db/types';
+import { type CardRow, eraseCards, listEveryCard, purgeCards } from '../../modules/cards/cards';
+import {
+  type Charge,
+  countCharges,
+  IN_FLIGHT_SECONDS,
+  listCharges,
+  listTopUps,
+  listUnsettledCharges,
+  purgeCharges,
+} from '../../modules/charges/charges';
+import { cardsOwedMoney, describeDebt, listDebts, owe, purgeDebts } from '../../modules/charges/debts';
+import {
+  countOrders,
+  listActiveOrders,
+  listEveryOrder,
+  listFailedOrders,
+  toOrder,
+} from '../../modules/orders/read-orders';
+import { anonymiseOrders, purgeOrders } from '../../modules/orders/write-orders';
+import { eraseCodes, listCodes } from '../../modules/qr/qr-codes';
+import { eraseRequestKeys, listRequestKeys } from '../../modules/request-keys/request-keys';
+import { appendEntry, exportEntries, purgeEntries, readWallet } from '../../modules/wallet/ledger';
+import { closeFailedOrders } from '../orders/end-order';
+
+type Payout = DeletionPreview['payouts'][number];
+
+interface MoneyFacts extends Pick<DeletionPreview, 'activeOrders' | 'paymentInFlight' | 'balance' | 'payouts'> {
+  cards: number;
+  orders: number;
+  walletEntries: number;
+  cardCharges: number;
+}
+
+/** Newest top-up first, and never more than it paid. Only top-ups bring money in, so they always cover the balance. */
+async function planPayouts(db: Db, userId: string, balanceCents: number): Promise<{ topUp: Charge; cents: number }[]> {
+  const plan = [];
+  let leftCents = balanceCents;
+  for (const topUp of await listTopUps(db, userId, balanceCents)) {
+    const cents = Math.min(leftCents, topUp.amountCents);
+    plan.push({ topUp, cents });
+    leftCents -= cents;
+  }
+  return plan;
+}
+
+function describePayout(cards: CardRow[], cardId: string, cents: number): Payout {
+  const { brand = '', last4 = '' } = cards.find((card) => card.id === cardId)?.details ?? {};
+  return { brand, last4, amount: formatCents(cents) };
+}
+
+/** What blocks a deletion and what it would do. To decide on one, call it under the shopper's lock. */
+export async function moneyFacts(db: Db, userId: string, now: Date): Promise<MoneyFacts> {
+  const { balanceCents, entries } = await readWallet(db, userId);
+  const cards = await listEveryCard(db, userId);
+  const centsByCard = new Map<string, number>();
+  for (const { topUp, cents } of await planPayouts(db, userId, balanceCents)) {
+    centsByCard.set(topUp.cardId, (centsByCard.get(topUp.cardId) ?? 0) + cents);
+  }
+  const inFlightSince = secondsAfter(now, -IN_FLIGHT_SECONDS);
+  return {
+    activeOrders: (await listActiveOrders(db, userId)).map((order) => ({ ...order, number: String(order.number) })),
+    paymentInFlight: (await listUnsettledCharges(db, userId)).some((charge) => charge.createdAt > inFlightSince),
+    cards: cards.filter((card) => card.state === 'saved').length,
+    orders: await countOrders(db, userId),
+    walletEntries: entries,
+    cardCharges: await countCharges(db, userId),
+    balance: formatCents(balanceCents),
+    payouts: [...centsByCard].map(([cardId, cents]) => describePayout(cards, cardId, cents)),
+  };
+}
+
+/** Deletion's share of the money. Gives all that is now owed. The caller holds the shopper's lock, and has seen that nothing blocks. */
+export async function closeMoney(tx: Db, ctx: Context, userId: string): Promise<ReturnType<typeof describeDebt>[]> {
+  const now = ctx.clock.now();
+  await closeFailedOrders(tx, await listFailedOrders(tx, userId), now);
+
+  const { balanceCents } = await readWallet(tx, userId);
+  for (const { topUp, cents } of await planPayouts(tx, userId, balanceCents)) {
+    await owe(tx, 'payout', topUp, cents, now);
+  }
+  if (balanceCents > 0) await appendEntry(tx, { userId, type: 'payout', amountCents: -balanceCents, at: now });
+
+  await eraseCards(tx, userId, now);
+  await anonymiseOrders(tx, userId);
+  await eraseCodes(tx, userId);
+  await eraseRequestKeys(tx, userId);
+  return (await listDebts(tx, userId)).filter((debt) => !debt.paidAt).map(describeDebt);
+}
+
+export async function exportMoney(db: Db, userId: string): Promise<Record<string, unknown>> {
+  const withAmount = <Row extends { amountCents: number }>({ amountCents, ...row }: Row): object => ({
+    ...row,
+    amount: formatCents(amountCents),
+  });
+  return {
+    orders: (await listEveryOrder(db, userId)).map((order) => ({
+      ...orderReply.parse(toOrder(order)),
+      address: order.address,
+      distanceMetres: order.distanceMetres,
+    })),
+    wallet: {
+      balance: formatCents((await readWallet(db, userId)).balanceCents),
+      entries: await exportEntries(db, userId),
+    },
+    cards: (await listEveryCard(db, userId)).map(({ id, state, tokenRef, details, isDefault, createdAt }) => ({
+      id,
+      state,
+      tokenRef,
+      ...details,
+      isDefault,
+      createdAt,
+    })),
+    cardCharges: (await listCharges(db, userId)).map(({ position, dueAt, tries, ...charge }) => withAmount(charge)),
+    cardRefunds: (await listDebts(db, userId)).map((debt) => ({ ...describeDebt(debt), paidAt: debt.paidAt })),
+    qrCodes: (await listCodes(db, userId)).map(({ reference, ...code }) => withAmount(code)),
+    requestKeys: await listRequestKeys(db, userId),
+  };
+}
+
+/** Drops a deleted shopper's records after retention. While money is owed or unsettled it keeps them, and gives false. */
+export async function purgeMoney(tx: Db, userId: string): Promise<boolean> {
+  if ((await cardsOwedMoney(tx, userId)).length > 0 || (await listUnsettledCharges(tx, userId)).length > 0)
+    return false;
+  for (const purge of [purgeDebts, purgeCharges, purgeCards, purgeEntries, purgeOrders]) await purge(tx, userId);
+  return true;
+}

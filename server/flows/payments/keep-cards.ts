@@ -1,0 +1,82 @@
+import type { SavedCard } from '../../../core/contract/payments';
+import { type CardEntry, inTime } from '../../adapters/card-processor';
+import { secondsAfter } from '../../adapters/clock';
+import type { Context } from '../../context';
+import { lockShopperEvenIfDeleted } from '../../modules/accounts';
+import {
+  type CardRow,
+  discardToken,
+  insertCard,
+  listSavedCards,
+  markCardForgotten,
+  markCardRemoved,
+  releaseUnsavedCard,
+  requireRoomForCard,
+  setDefaultCard,
+} from '../../modules/cards/cards';
+import { listUnsettledCharges } from '../../modules/charges/charges';
+import { cardsOwedMoney } from '../../modules/charges/debts';
+import { spendLimits } from '../../modules/limits';
+import { Refusal } from '../../refusal';
+import { withShopperLock } from '../shopper-lock';
+import { cardDeclined, refuseExpiredCard, requireProcessor } from './take-payment';
+
+/** So that the route is no use for trying stolen numbers. */
+const NEW_CARDS = { name: 'new-cards', max: 30, windowSeconds: 3600 };
+const ASK_AGAIN_AFTER_SECONDS = 3600;
+
+export async function addCard(
+  ctx: Context,
+  userId: string,
+  { save, ...entry }: CardEntry & { save: boolean },
+): Promise<SavedCard> {
+  const processor = requireProcessor(ctx);
+  refuseExpiredCard(entry, ctx.clock.now());
+  if (save) requireRoomForCard(await listSavedCards(ctx.db, userId));
+  await spendLimits(ctx.db, ctx, [{ subject: userId, ...NEW_CARDS }]);
+
+  const token = await inTime(processor.tokenise(entry)).catch(() => {
+    // The error itself is not logged: it may quote the card.
+    ctx.log.warn('the card processor failed to tokenise');
+    throw new Refusal('unavailable', 'The card processor did not answer');
+  });
+  if (!token) throw cardDeclined();
+
+  const { tokenRef, brand } = token;
+  const card = {
+    userId,
+    tokenRef,
+    brand,
+    last4: entry.number.slice(-4),
+    expMonth: entry.expMonth,
+    expYear: entry.expYear,
+  };
+  try {
+    return await withShopperLock(ctx, userId, (tx) => insertCard(tx, card, save, ctx.clock.now()));
+  } catch (error) {
+    if (error instanceof Refusal) await discardToken(ctx.db, userId, tokenRef, ctx.clock.now());
+    throw error;
+  }
+}
+
+export function chooseDefaultCard(ctx: Context, userId: string, cardId: string): Promise<void> {
+  return withShopperLock(ctx, userId, (tx) => setDefaultCard(tx, userId, cardId));
+}
+
+export async function removeCard(ctx: Context, userId: string, cardId: string): Promise<void> {
+  await withShopperLock(ctx, userId, (tx) => markCardRemoved(tx, userId, cardId, ctx.clock.now()));
+  ctx.jobs.wake('forget-cards');
+}
+
+/** Has the processor forget a card that is not saved, unless a charge on it is out or money is owed to it. */
+export async function forgetCard(ctx: Context, { id, userId, tokenRef }: CardRow): Promise<void> {
+  const isNeeded = await ctx.db.transaction(async (tx) => {
+    await lockShopperEvenIfDeleted(tx, userId);
+    await releaseUnsavedCard(tx, id, secondsAfter(ctx.clock.now(), ASK_AGAIN_AFTER_SECONDS));
+    const isCharging = (await listUnsettledCharges(tx, userId)).some((charge) => charge.cardId === id);
+    return isCharging || (await cardsOwedMoney(tx, userId)).includes(id);
+  });
+  if (isNeeded) return;
+  await inTime(requireProcessor(ctx).forget(tokenRef!));
+  await markCardForgotten(ctx.db, id);
+}

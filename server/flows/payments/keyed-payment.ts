@@ -1,0 +1,34 @@
+import type { Context } from '../../context';
+import type { Db } from '../../db/types';
+import type { Shopper } from '../../modules/accounts';
+import type { Charge } from '../../modules/charges/charges';
+import { claimKey, type Intent, type KeyedRequest } from '../../modules/request-keys/request-keys';
+import { withShopperLock } from '../shopper-lock';
+import { awaitCharge, sendCharge } from './settle-charge';
+import type { StartedPayment } from './take-payment';
+
+interface Outcome<Started> {
+  resultId: string;
+  /** What `start` gave. Undefined for a repeat. */
+  started?: Started;
+  /** Undefined when no card was charged. */
+  chargeState?: Charge['state'];
+}
+
+/**
+ * The frame of every shopper's request that moves money. One transaction locks the shopper, claims the key and runs
+ * `start`, unless the key has been seen. A card is charged only after that commit.
+ */
+export async function payOnce<Started extends Pick<StartedPayment, 'charge'>>(
+  ctx: Context,
+  request: KeyedRequest,
+  intent: Intent,
+  start: (tx: Db, resultId: string, shopper: Shopper) => Promise<Started>,
+): Promise<Outcome<Started>> {
+  const { resultId, started } = await withShopperLock(ctx, request.userId, async (tx, shopper) => {
+    const { resultId, isRepeat } = await claimKey(tx, ctx, request, intent);
+    return { resultId, started: isRepeat ? undefined : await start(tx, resultId, shopper) };
+  });
+  if (!started) return { resultId, chargeState: await awaitCharge(ctx, resultId) };
+  return { resultId, started, chargeState: started.charge && (await sendCharge(ctx, started.charge)) };
+}

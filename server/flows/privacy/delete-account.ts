@@ -1,0 +1,163 @@
+// One deletion for the app, the request page and the job that finishes a request.
+import type { Received } from '../../../core/contract';
+import type { DeletionPreview } from '../../../core/contract/deletion';
+import type { Context, Job } from '../../context';
+import type { Db } from '../../db/types';
+import {
+  anonymiseShopper,
+  awaitingDeletion,
+  deletedBefore,
+  isLive,
+  lockShopperEvenIfDeleted,
+  purgeShopper,
+  readShopper,
+  type Shopper,
+  updateShopper,
+} from '../../modules/accounts';
+import { eraseAddresses, listAddresses } from '../../modules/addresses';
+import { eraseCart, readCart } from '../../modules/cart';
+import { eraseCodes, voidCodes } from '../../modules/codes';
+import { eraseLimits } from '../../modules/limits';
+import { eraseMailTo, queueMail, sendMail } from '../../modules/mail';
+import { endAllSignIns } from '../../modules/sign-ins';
+import { requireDeviceSecret } from '../../modules/sign-ins/device-secrets';
+import { countTickets, eraseTickets } from '../../modules/support/tickets';
+import { Refusal } from '../../refusal';
+import { closeMoney, moneyFacts, purgeMoney } from '../payments/close-money';
+import { redeemCode } from '../accounts/one-time-codes';
+import { lockPassHolder } from '../accounts/passes';
+import { withShopperLock } from '../shopper-lock';
+import type { Caller } from '../accounts/proofs';
+
+const JOBS_AFTER_DELETION = ['pay-debts', 'forget-cards', sendMail.name];
+
+export async function previewDeletion(ctx: Context, { id, deletionRequestedAt }: Shopper): Promise<DeletionPreview> {
+  const { db } = ctx;
+  const { cards, orders, walletEntries, cardCharges, ...money } = await moneyFacts(db, id, ctx.clock.now());
+  const erased = {
+    addresses: (await listAddresses(db, id)).length,
+    cards,
+    tickets: await countTickets(db, id),
+    cartLines: (await readCart(db, id)).length,
+  };
+  const kept = { orders, walletEntries, cardCharges, years: ctx.deployment.retentionYears };
+  return { ...money, erased, kept, requestedAt: deletionRequestedAt?.toISOString() ?? null };
+}
+
+async function obstacleTo(tx: Db, ctx: Context, userId: string): Promise<Refusal | null> {
+  const { activeOrders: orders, paymentInFlight } = await moneyFacts(tx, userId, ctx.clock.now());
+  if (orders.length > 0) return new Refusal('active_orders', 'Finish or cancel your active orders first', { orders });
+  return paymentInFlight ? new Refusal('payment_in_flight', 'A payment is being processed. Try again shortly') : null;
+}
+
+/** Under the shopper's lock. What must happen outside the database is left as rows for jobs, so a crash loses none of it. */
+async function erase(tx: Db, ctx: Context, { id, email, language }: Shopper): Promise<void> {
+  const owed = await closeMoney(tx, ctx, id);
+  await endAllSignIns(tx, id);
+  await eraseAddresses(tx, id);
+  await eraseCart(tx, id);
+  await eraseTickets(tx, id);
+  await eraseCodes(tx, id, email);
+  await eraseMailTo(tx, ctx, email);
+  await eraseLimits(tx, ctx, [id, email]);
+  await anonymiseShopper(tx, id, ctx.clock.now());
+  await queueMail(tx, ctx, { kind: 'deleted', to: email, language, owed });
+}
+
+async function eraseOrRefuse(tx: Db, ctx: Context, shopper: Shopper): Promise<void> {
+  const obstacle = await obstacleTo(tx, ctx, shopper.id);
+  if (obstacle) throw obstacle;
+  await erase(tx, ctx, shopper);
+}
+
+function startFollowUp({ jobs }: Context): void {
+  for (const name of JOBS_AFTER_DELETION) jobs.wake(name);
+}
+
+export async function deleteFromApp(
+  ctx: Context,
+  { userId, signInId, ip }: Caller,
+  proof: Received<'DELETE /account', 'body'>,
+): Promise<void> {
+  if ('deviceSecret' in proof) {
+    await withShopperLock(ctx, userId, async (tx, shopper) => {
+      await requireDeviceSecret(tx, ctx, signInId, proof.deviceSecret, ['biometric']);
+      await eraseOrRefuse(tx, ctx, shopper);
+    });
+  } else {
+    await redeemCode(ctx, { purpose: 'deletion', ...proof, userId, ip }, async (tx) =>
+      eraseOrRefuse(tx, ctx, await readShopper(tx, userId)),
+    );
+  }
+  startFollowUp(ctx);
+}
+
+/** With `mayWait`, whatever blocks the deletion only puts it off. */
+export async function deleteFromPage(ctx: Context, pass: string, mayWait: boolean): Promise<'deleted' | 'scheduled'> {
+  const outcome = await ctx.db.transaction(async (tx) => {
+    const shopper = await lockPassHolder(tx, ctx, 'deletionPage', pass);
+    const obstacle = await obstacleTo(tx, ctx, shopper.id);
+    if (!obstacle) {
+      await erase(tx, ctx, shopper);
+      return 'deleted';
+    }
+    if (!mayWait) throw obstacle;
+    const { id, email, name, language, deletionRequestedAt } = shopper;
+    await updateShopper(tx, id, { deletionRequestedAt: deletionRequestedAt ?? ctx.clock.now() });
+    await voidCodes(tx, id);
+    await queueMail(tx, ctx, { kind: 'deletionScheduled', to: email, name, language });
+    return 'scheduled';
+  });
+  startFollowUp(ctx);
+  return outcome;
+}
+
+/** Ends the visit's pass, and withdraws an earlier request to be deleted later. */
+export function keepFromPage(ctx: Context, pass: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    const { id } = await lockPassHolder(tx, ctx, 'deletionPage', pass);
+    await updateShopper(tx, id, { deletionRequestedAt: null });
+    await voidCodes(tx, id);
+  });
+}
+
+/** One shopper's trouble must not hold up the rest. */
+async function forEachShopper(
+  ctx: Context,
+  userIds: AsyncIterable<string>,
+  work: (tx: Db, userId: string) => Promise<void>,
+): Promise<void> {
+  for await (const userId of userIds) {
+    await ctx.db
+      .transaction((tx) => work(tx, userId))
+      .catch((error: unknown) => ctx.log.error({ err: error }, 'deletion step failed'));
+  }
+}
+
+export const finishRequestedDeletions: Job = {
+  name: 'finish-requested-deletions',
+  everySeconds: 15,
+  async run(ctx) {
+    let anyDeleted = false;
+    await forEachShopper(ctx, awaitingDeletion(ctx.db), async (tx, userId) => {
+      const shopper = await lockShopperEvenIfDeleted(tx, userId);
+      if (!isLive(shopper) || !shopper.deletionRequestedAt || (await obstacleTo(tx, ctx, userId))) return;
+      await erase(tx, ctx, shopper);
+      anyDeleted = true;
+    });
+    if (anyDeleted) startFollowUp(ctx);
+  },
+};
+
+export const purgeAfterRetention: Job = {
+  name: 'purge-after-retention',
+  everySeconds: 3600,
+  async run(ctx) {
+    const cutOff = new Date(ctx.clock.now());
+    cutOff.setUTCFullYear(cutOff.getUTCFullYear() - ctx.deployment.retentionYears);
+    await forEachShopper(ctx, deletedBefore(ctx.db, cutOff), async (tx, userId) => {
+      await lockShopperEvenIfDeleted(tx, userId);
+      if (await purgeMoney(tx, userId)) await purgeShopper(tx, userId);
+    });
+  },
+};

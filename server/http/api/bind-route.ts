@@ -1,0 +1,81 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import { type Contract, contract, type Received, type Reply, type Route } from '../../../core/contract';
+import { keyOfRequest } from '../../../core/contract/common';
+import { REFUSAL_STATUS } from '../../../core/contract/refusals';
+import type { RouteSpec } from '../../../core/contract/route';
+import type { Context } from '../../context';
+import type { SignIn } from '../../modules/sign-ins/access-tokens';
+import { requireShopper, requireStaff, requireThisComputer } from './access';
+
+const POSITION_OR_SEARCH = /[?&](lat|q)=/;
+
+export type Call<R extends Route> = {
+  params: Received<R, 'params'>;
+  query: Received<R, 'query'>;
+  body: Received<R, 'body'>;
+  request: FastifyRequest;
+  reply: FastifyReply;
+} & (Contract[R]['access'] extends 'shopper' ? SignIn : unknown) &
+  (Contract[R] extends { keyed: true } ? { idempotencyKey: string } : unknown);
+
+/** Gives a route of the contract its handler. Access, validation and the reply's shape come from the contract. */
+export type On = <R extends Route>(route: R, handler: (call: Call<R>) => Reply<R> | Promise<Reply<R>>) => void;
+
+const keyedHeaders = z.looseObject({ 'idempotency-key': keyOfRequest });
+
+function hasNoBody({ headers }: FastifyRequest): boolean {
+  return !headers['transfer-encoding'] && (headers['content-length'] ?? '0') === '0';
+}
+
+function successStatus(spec: RouteSpec): number {
+  return spec.status ?? (spec.reply ? 200 : 204);
+}
+
+function schemaOf(spec: RouteSpec): FastifySchema {
+  const { summary, access, params, query, body, keyed, reply, refusals = [] } = spec;
+  return {
+    summary,
+    description: refusals.map((code) => `- ${REFUSAL_STATUS[code]} \`${code}\``).join('\n'),
+    tags: [access],
+    ...((access === 'shopper' || access === 'staff') && { security: [{ [access]: [] }] }),
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    ...(keyed && { headers: keyedHeaders }),
+    ...(reply && { response: { [successStatus(spec)]: reply } }),
+  };
+}
+
+export function createRouteBinder(app: FastifyInstance, ctx: Context): On {
+  const signIns = new WeakMap<FastifyRequest, SignIn>();
+
+  return (route, handler) => {
+    const spec: RouteSpec = contract[route];
+    const [method = '', path = ''] = route.split(' ');
+    app.route({
+      method,
+      url: `/api${path}`,
+      schema: schemaOf(spec),
+      bodyLimit: spec.bodyLimit,
+      // Before the body is read, so that a stranger cannot make us parse a large one.
+      async preParsing(request, reply) {
+        // Many clients call every request JSON, and Fastify refuses JSON that is empty.
+        if (hasNoBody(request)) delete request.headers['content-type'];
+        // A device's cache would keep the URL, and outlast a sign-out or a deletion.
+        const isPersonal = spec.access !== 'public' || method !== 'GET' || POSITION_OR_SEARCH.test(request.url);
+        if (isPersonal) reply.header('cache-control', 'no-store');
+        if (spec.access === 'shopper') signIns.set(request, await requireShopper(ctx, request));
+        if (spec.access === 'staff') requireStaff(ctx, request);
+        if (spec.access === 'demo') requireThisComputer(request);
+      },
+      async handler(request, reply) {
+        const { params, query, body, headers } = request;
+        const idempotencyKey = headers['idempotency-key'];
+        const call = { params, query, body, request, reply, idempotencyKey, ...signIns.get(request) };
+        reply.code(successStatus(spec));
+        return handler(call as unknown as Call<typeof route>);
+      },
+    });
+  };
+}

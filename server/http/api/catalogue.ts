@@ -1,0 +1,22 @@
+import type { Context } from '../../context';
+import { wholeList } from '../../db/paging';
+import { listCategories } from '../../modules/catalogue/categories';
+import { readProductDetail } from '../../modules/catalogue/product-detail';
+import { listProducts, lookUpProducts, readProducts } from '../../modules/catalogue/product-lists';
+import { searchProducts } from '../../modules/catalogue/search';
+import { findStore, listStores, presentStore } from '../../modules/catalogue/stores';
+import { found } from '../../refusal';
+import type { On } from './bind-route';
+
+export function catalogueRoutes(on: On, { db, clock }: Context): void {
+  on('GET /stores', ({ query }) => listStores(db, query, clock.now()));
+  on('GET /stores/:id', async ({ params }) =>
+    presentStore(found(await findStore(db, params.id), 'store'), clock.now()),
+  );
+  on('GET /stores/:id/categories', async ({ params }) => wholeList(await listCategories(db, params.id)));
+  on('GET /stores/:id/products', ({ params, query }) => listProducts(db, params.id, query));
+  on('GET /products', ({ query }) => searchProducts(db, query));
+  on('GET /products/lookup', async ({ query }) => wholeList(await lookUpProducts(db, query.code, query.storeId)));
+  on('GET /products/batch', async ({ query }) => wholeList(await readProducts(db, query.ids)));
+  on('GET /products/:id', ({ params }) => readProductDetail(db, params.id, clock.now()));
+}

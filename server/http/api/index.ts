@@ -1,0 +1,45 @@
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../../context';
+import { createRouteBinder } from './bind-route';
+import { registerDemoDesk } from '../demo/routes';
+import { catalogueRoutes } from './catalogue';
+import { cartRoutes } from './cart';
+import { placeRoutes } from './places';
+import { pictureRoutes } from './pictures';
+import { staffCatalogueRoutes } from './staff-catalogue';
+import { authRoutes } from './auth';
+import { accountRoutes } from './account';
+import { addressRoutes } from './addresses';
+import { orderEventRoutes } from './order-events';
+import { orderRoutes } from './orders';
+import { paymentRoutes } from './payments';
+import { supportRoutes } from './support';
+import { deletionRoutes } from './deletion';
+import { privacyPage } from '../pages/privacy';
+import { deletionPage } from '../pages/deletion';
+import { pageAssets } from '../pages/assets';
+import { demoRoutes } from './demo';
+import { serverInfoRoutes } from './server-info';
+
+export async function registerRoutes(app: FastifyInstance, ctx: Context): Promise<void> {
+  const on = createRouteBinder(app, ctx);
+  serverInfoRoutes(on, ctx);
+  catalogueRoutes(on, ctx);
+  staffCatalogueRoutes(on, ctx);
+  placeRoutes(on, ctx);
+  cartRoutes(on, ctx);
+  pictureRoutes(app, ctx);
+  authRoutes(on, ctx);
+  accountRoutes(on, ctx);
+  addressRoutes(on, ctx);
+  orderRoutes(on, ctx);
+  await orderEventRoutes(on, ctx, app);
+  paymentRoutes(on, ctx);
+  supportRoutes(on, ctx);
+  deletionRoutes(on, ctx);
+  privacyPage(app, ctx);
+  await deletionPage(app, ctx);
+  await pageAssets(app);
+  demoRoutes(on, ctx);
+  await registerDemoDesk(app, ctx);
+}

@@ -1,0 +1,51 @@
+import type { Context } from '../../context';
+import { wholeList } from '../../db/paging';
+import { auditBooks } from '../../flows/payments/audit';
+import { addCard, chooseDefaultCard, removeCard } from '../../flows/payments/keep-cards';
+import {
+  checkPaymentRequest,
+  makePayCode,
+  makePaymentRequest,
+  payPaymentRequest,
+  redeemPayCode,
+  showPaymentRequest,
+} from '../../flows/payments/pay-by-qr';
+import { requirePaymentProof } from '../../flows/accounts/proofs';
+import { settleKey } from '../../flows/payments/settle-key';
+import { showWallet, topUp } from '../../flows/payments/top-up';
+import { listSavedCards } from '../../modules/cards/cards';
+import { listOwed } from '../../modules/charges/debts';
+import type { On } from './bind-route';
+import { ipOf } from '../caller';
+
+export function paymentRoutes(on: On, ctx: Context): void {
+  on('GET /cards', async ({ userId }) => wholeList(await listSavedCards(ctx.db, userId)));
+  on('POST /cards', ({ userId, body }) => addCard(ctx, userId, body));
+  on('POST /cards/:id/default', ({ userId, params }) => chooseDefaultCard(ctx, userId, params.id));
+  on('DELETE /cards/:id', ({ userId, params }) => removeCard(ctx, userId, params.id));
+
+  on('GET /wallet', ({ userId, query }) => showWallet(ctx, userId, query));
+  on('POST /wallet/topup', async (call) => {
+    const result = await topUp(ctx, call, call.body);
+    if (result.pending) call.reply.code(202);
+    return result;
+  });
+
+  on('POST /orders/:id/pay-code', async (call) => {
+    await requirePaymentProof(ctx, call, call.body.proof, ipOf(call.request));
+    return makePayCode(ctx, call.userId, call.params.id, call.body.payment);
+  });
+  on('GET /payment-requests/:reference', ({ userId, params }) => showPaymentRequest(ctx, userId, params.reference));
+  on('POST /payment-requests/:reference/pay', async (call) => {
+    await requirePaymentProof(ctx, call, call.body.proof, ipOf(call.request));
+    return payPaymentRequest(ctx, call, call.params.reference, call.body.payment);
+  });
+
+  on('POST /request-keys/:key/settle', ({ userId, params }) => settleKey(ctx, { userId, idempotencyKey: params.key }));
+
+  on('POST /staff/payment-requests', ({ body }) => makePaymentRequest(ctx, body));
+  on('GET /staff/payment-requests/:reference', ({ params }) => checkPaymentRequest(ctx, params.reference));
+  on('POST /staff/pay-codes/redeem', ({ body }) => redeemPayCode(ctx, body.code));
+  on('GET /staff/audit', () => auditBooks(ctx.db));
+  on('GET /staff/payouts', ({ query }) => listOwed(ctx.db, query));
+}

@@ -1,0 +1,27 @@
+import { isNotNull } from 'drizzle-orm';
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { LANGUAGES } from '../../../core/rules/languages';
+import { moment, primaryId } from '../../db/columns';
+
+/** A deleted shopper keeps an anonymous row, for the accounting records that refer to it. */
+export const profiles = pgTable(
+  'profiles',
+  {
+    id: primaryId(),
+    email: text().unique(),
+    name: text().notNull(),
+    phone: text(),
+    passwordHash: text(),
+    language: text({ enum: LANGUAGES }).notNull(),
+    theme: text({ enum: ['system', 'light', 'dark'] })
+      .notNull()
+      .default('system'),
+    createdAt: moment().notNull(),
+    deletionRequestedAt: moment(),
+    deletedAt: moment(),
+  },
+  (table) => [
+    index().on(table.deletionRequestedAt).where(isNotNull(table.deletionRequestedAt)),
+    index().on(table.deletedAt).where(isNotNull(table.deletedAt)),
+  ],
+);

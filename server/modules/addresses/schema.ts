@@ -1,0 +1,23 @@
+import { boolean, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { moment, primaryId } from '../../db/columns';
+import { profiles } from '../accounts/schema';
+
+export const addresses = pgTable(
+  'addresses',
+  {
+    id: primaryId(),
+    userId: uuid()
+      .notNull()
+      .references(() => profiles.id),
+    label: text().notNull(),
+    line1: text().notNull(),
+    city: text().notNull(),
+    postcode: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    approximate: boolean().notNull().default(false),
+    isDefault: boolean().notNull().default(false),
+    createdAt: moment().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

@@ -1,0 +1,22 @@
+import { isNotNull } from 'drizzle-orm';
+import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { dueColumns, moment, primaryId } from '../../db/columns';
+import { profiles } from '../accounts/schema';
+
+/** A card that is no longer saved comes due, to be forgotten by the processor. */
+export const cards = pgTable(
+  'cards',
+  {
+    id: primaryId(),
+    userId: uuid()
+      .notNull()
+      .references(() => profiles.id),
+    state: text({ enum: ['saved', 'one_off', 'removed'] }).notNull(),
+    tokenRef: text(),
+    details: jsonb().$type<{ brand: string; last4: string; expMonth: number; expYear: number }>(),
+    isDefault: boolean().notNull().default(false),
+    createdAt: moment().notNull(),
+    ...dueColumns(),
+  },
+  (table) => [index().on(table.userId), index().on(table.dueAt).where(isNotNull(table.dueAt))],
+);

@@ -1,0 +1,144 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  customType,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { Nutrition } from '../../../core/contract/catalogue';
+import { ALLERGENS } from '../../../core/rules/allergens';
+import type { OpenHours } from '../../../core/rules/opening-hours';
+import { cents, keyText, moment, primaryId } from '../../db/columns';
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+
+export const stores = pgTable(
+  'stores',
+  {
+    id: primaryId(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    name: text().notNull(),
+    line1: text(),
+    city: text().notNull(),
+    postcode: text().notNull(),
+    country: text().notNull().default(''),
+    timeZone: text().notNull(),
+    openHours: jsonb().$type<OpenHours>(),
+    pickupEnabled: boolean().notNull(),
+    deliveryRadiusKm: doublePrecision().notNull(),
+    baseFeeCents: cents().notNull(),
+    perKmFeeCents: cents().notNull(),
+    prepMinutes: integer().notNull().default(25),
+    minutesPerKm: doublePrecision().notNull().default(4),
+    nameKey: keyText().notNull(),
+    cityKey: keyText().notNull(),
+    postcodeKey: keyText().notNull(),
+  },
+  (table) => [
+    index().on(table.nameKey, table.id),
+    index().on(table.cityKey),
+    index().on(table.postcodeKey),
+    index('stores_position_index').using('gist', sql`point(lng, lat)`),
+  ],
+);
+
+export const categories = pgTable(
+  'categories',
+  {
+    id: primaryId(),
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    name: text().notNull(),
+    sort: integer().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.storeId, table.name)],
+);
+
+/** Never deleted, so that old links and orders still find theirs. What search ranks by comes first in the row. */
+export const products = pgTable(
+  'products',
+  {
+    id: primaryId(),
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    categoryId: uuid()
+      .notNull()
+      .references(() => categories.id),
+    priceCents: cents().notNull(),
+    stock: integer().notNull(),
+    /** Products are listed in the order in which the store first sent them. */
+    position: integer().notNull(),
+    nameWordCount: integer().notNull(),
+    active: boolean().notNull(),
+    searchTerms: tsvector().notNull(),
+    sku: keyText().notNull(),
+    name: text().notNull(),
+    brand: text(),
+    unit: text().notNull(),
+    packPer: text({ enum: ['kg', 'l', 'each'] }),
+    packMicros: bigint({ mode: 'number' }),
+    barcode: text(),
+    otherBarcodes: text().array().notNull(),
+    /** Every barcode of the product, as 14 digits. */
+    gtins: text().array().notNull(),
+    imageUrls: text().array().notNull(),
+    description: text().notNull(),
+    supplier: text(),
+    ingredients: text(),
+    allergens: text({ enum: ALLERGENS }).array(),
+    mayContain: text({ enum: ALLERGENS }).array(),
+    nutrition: jsonb().$type<Nutrition>(),
+    origin: text(),
+    storage: text(),
+  },
+  (table) => [
+    uniqueIndex().on(table.storeId, table.sku),
+    index().on(table.storeId, table.position),
+    index()
+      .on(table.categoryId, table.position)
+      .where(sql`active`),
+    // Every read scans a GIN index's list of pending entries, so that list is kept short or off.
+    index('products_search_index').using('gin', table.searchTerms).with({ gin_pending_list_limit: 256 }),
+    index('products_gtins_index').using('gin', table.gtins).with({ fastupdate: 'off' }),
+  ],
+);
+
+export const priceChanges = pgTable(
+  'price_changes',
+  {
+    productId: uuid()
+      .notNull()
+      .references(() => products.id),
+    /** Orders two changes made in the same millisecond. */
+    serial: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    priceCents: cents().notNull(),
+    at: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.productId, table.serial] })],
+);
+
+/** Every word that a product has had, filed under the keys that it shares with its misspellings. */
+export const spellings = pgTable('spellings', { key: keyText().notNull(), word: keyText().notNull() }, (table) => [
+  primaryKey({ columns: [table.key, table.word] }),
+]);
+
+/** Named by their content. `small` is null when the picture is small already. */
+export const pictures = pgTable('pictures', {
+  hash: keyText().primaryKey(),
+  large: bytes().notNull(),
+  small: bytes(),
+  /** From then on it is removed when no product has it. Null keeps it for good. */
+  keptUntil: moment(),
+});

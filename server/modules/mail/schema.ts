@@ -1,0 +1,17 @@
+import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { dueColumns, moment } from '../../db/columns';
+import { codeAttempts } from '../codes/schema';
+
+export const mailOutbox = pgTable(
+  'mail_outbox',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    recipientHash: text().notNull(),
+    /** Encrypted, since it holds the address and perhaps a code. */
+    sealedLetter: text().notNull(),
+    attemptId: uuid().references(() => codeAttempts.id, { onDelete: 'cascade' }),
+    expiresAt: moment().notNull(),
+    ...dueColumns(),
+  },
+  (table) => [index().on(table.dueAt), index().on(table.attemptId)],
+);

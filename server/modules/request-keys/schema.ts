@@ -1,0 +1,18 @@
+import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { profiles } from '../accounts/schema';
+
+/** Idempotency keys. A key points at what its request made, and holds nothing of the request but a keyed hash. */
+export const requestKeys = pgTable(
+  'request_keys',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => profiles.id),
+    key: text().notNull(),
+    kind: text({ enum: ['order', 'retry', 'topup', 'store_request', 'withdrawn'] }).notNull(),
+    orderId: uuid(),
+    fingerprint: text().notNull(),
+    resultId: uuid().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.key] })],
+);
