@@ -10,7 +10,7 @@ import { registerRoutes } from './http/api';
 import { useContractSchemas } from './http/api/schemas';
 import { registerSecurity, serverOptions } from './http/security';
 import type { HttpSettings } from './config/settings';
-import { refuseUnstorableInput } from './http/storable-input';
+import { guardInput } from './http/input-guard';
 import { registerWebApp } from './http/web-app';
 import { jobs } from './jobs';
 import { createJobRunner } from './jobs/runner';
@@ -22,7 +22,7 @@ export async function buildApp(edges: Edges, settings: HttpSettings): Promise<{ 
 
   useContractSchemas(app);
   app.setErrorHandler(answerOutageOrError);
-  app.addHook('preValidation', refuseUnstorableInput);
+  app.addHook('preValidation', guardInput);
   app.addHook('onClose', () => ctx.jobs.stop());
   await registerSecurity(app, edges, settings);
   await registerCaching(app);

@@ -90,7 +90,7 @@ export const order = z.object({
 });
 export type Order = z.output<typeof order>;
 
-export const FUNDS_REFUSALS = ['wallet_too_low', 'card_expired', 'cards_unavailable', 'too_many_requests'] as const;
+export const FUNDS_REFUSALS = ['wallet_too_low', 'card_expired', 'cards_unavailable', 'not_found'] as const;
 const listQuery = pageQuery.extend({ segment: z.enum(['current', 'past']).optional() });
 
 export const orderRoutes = {
@@ -99,7 +99,7 @@ export const orderRoutes = {
     access: 'shopper',
     body: basket,
     reply: quote,
-    refusals: ['outside_delivery_area', 'pickup_unavailable'],
+    refusals: ['outside_delivery_area', 'pickup_unavailable', 'not_found'],
   },
   'POST /orders': {
     summary: 'Place an order. A declined card gives one in PaymentFailed',

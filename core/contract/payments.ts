@@ -83,7 +83,7 @@ export const paymentRoutes = {
     body: z.object({ amount: field(readTopUpAmount), cardId: id }),
     status: 201,
     reply: z.object({ balance: money, pending: z.boolean() }),
-    refusals: ['card_declined', 'card_expired', 'cards_unavailable', 'too_many_requests'],
+    refusals: ['card_declined', 'card_expired', 'cards_unavailable', 'not_found'],
   },
   'POST /orders/:id/pay-code': {
     summary: "Make an unpaid order's pay-code, for staff to redeem. It replaces any earlier one",

@@ -43,7 +43,7 @@ export const supportRoutes = {
     body: z.object({ subject: field(lineOfText(TICKET_SUBJECT_MAX_LENGTH)), message, orderId: id.nullish() }),
     status: 201,
     reply: supportTicket,
-    refusals: ['too_many_requests'],
+    refusals: ['not_found'],
   },
   'GET /staff/tickets': {
     summary: 'Tickets, newest first',

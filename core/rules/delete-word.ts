@@ -1,3 +1,5 @@
+import { NORMALISED_MAX_LENGTH } from './fields';
+
 /** Without case, accents, or the dot that Turkish keeps on a capital I. */
 function plain(text: string): string {
   return text
@@ -9,5 +11,5 @@ function plain(text: string): string {
 
 /** The word that confirms a deletion: DELETE, or its translation. */
 export function isDeleteWord(typed: string, translated: string): boolean {
-  return ['DELETE', plain(translated)].includes(plain(typed));
+  return typed.length <= NORMALISED_MAX_LENGTH && ['DELETE', plain(translated)].includes(plain(typed));
 }

@@ -54,11 +54,15 @@ export function paragraphs(maxLength: number): FieldRule {
 
 export const readName = lineOfText(NAME_MAX_LENGTH);
 
-// Leaves out every character that means something in a mail header, so that an address is always one recipient.
+/** Normalising a run of accents takes time that grows with its square, so longer text is refused first. */
+export const NORMALISED_MAX_LENGTH = 1000;
+
+// Leaves out every character that means something in a mail header, so that an e-mail is always one recipient.
 const EMAIL = /^[\p{L}\p{M}\p{N}!#$%&'*+/=?^_`{|}~.-]{1,64}@(?:[\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
 
-/** The one place where an address is trimmed and lower-cased. Dots and +tags are kept. */
+/** The one place where an e-mail address is trimmed and lower-cased. Dots and +tags are kept. */
 export function readEmail(text: string): Reading {
+  if (text.length > NORMALISED_MAX_LENGTH) return reject('email_invalid');
   const email = text
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
@@ -71,6 +75,7 @@ export function readEmail(text: string): Reading {
 
 /** Keyboards compose accents differently, so passwords are compared in one normal form. */
 export function readPassword(text: string): Reading {
+  if (text.length > NORMALISED_MAX_LENGTH) return reject('password_long');
   const password = text.normalize('NFKC');
   if (password === '') return reject('required');
   return [...password].length > PASSWORD_MAX_LENGTH ? reject('password_long') : accept(password);

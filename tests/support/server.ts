@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, expect } from 'vitest';
 import { buildApp } from '../../server/app';
 import { demoEdges } from '../../server/demo/edges';
 import { openTestDatabase } from './database';
@@ -60,6 +60,7 @@ export async function startServer({ changeEdges = (_edges) => ({}), database = u
     async close() {
       await app.close();
       if (!database) await edges.database.close();
+      expect(logLines.filter((line) => line.includes('refusal is not in the contract'))).toEqual([]);
     },
   };
 }

@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { type Contract, contract, type Received, type Reply, type Route } from '../../../core/contract';
 import { keyOfRequest } from '../../../core/contract/common';
 import { REFUSAL_STATUS } from '../../../core/contract/refusals';
-import type { RouteSpec } from '../../../core/contract/route';
+import { refusalsOf, type RouteSpec } from '../../../core/contract/route';
 import type { Context } from '../../context';
 import type { SignIn } from '../../modules/sign-ins/access-tokens';
+import { Refusal } from '../../refusal';
 import { requireShopper, requireStaff, requireThisComputer } from './access';
 
 const POSITION_OR_SEARCH = /[?&](lat|q)=/;
@@ -33,10 +34,12 @@ function successStatus(spec: RouteSpec): number {
 }
 
 function schemaOf(spec: RouteSpec): FastifySchema {
-  const { summary, access, params, query, body, keyed, reply, refusals = [] } = spec;
+  const { summary, access, params, query, body, keyed, reply } = spec;
   return {
     summary,
-    description: refusals.map((code) => `- ${REFUSAL_STATUS[code]} \`${code}\``).join('\n'),
+    description: refusalsOf(spec)
+      .map((code) => `- ${REFUSAL_STATUS[code]} \`${code}\``)
+      .join('\n'),
     tags: [access],
     ...((access === 'shopper' || access === 'staff') && { security: [{ [access]: [] }] }),
     ...(params && { params }),
@@ -68,6 +71,12 @@ export function createRouteBinder(app: FastifyInstance, ctx: Context): On {
         if (spec.access === 'shopper') signIns.set(request, await requireShopper(ctx, request));
         if (spec.access === 'staff') requireStaff(ctx, request);
         if (spec.access === 'demo') requireThisComputer(request);
+      },
+      // The caller still gets the true reason. The tests' server fails when it finds this line in its log.
+      async onError(request, _reply, error) {
+        if (error instanceof Refusal && !refusalsOf(spec).includes(error.code)) {
+          request.log.error({ route, refusal: error.code }, 'refusal is not in the contract');
+        }
       },
       async handler(request, reply) {
         const { params, query, body, headers } = request;
