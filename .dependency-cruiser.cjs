@@ -52,6 +52,12 @@ module.exports = {
       { path: '^(src|server)/[^/]+/', pathNot: `^(${[...APP_LAYERS, ...SERVER_LAYERS].join('|')})` },
     ),
     forbid('components-are-given-their-data', { path: '^src/components/' }, { path: '^src/queries/' }),
+    // Queries need to know who is signed in, so the two files that open and end a sign-in sit below them.
+    forbid(
+      'only-queries-call-the-server',
+      { path: '^(app|src)/', pathNot: '^src/(queries/|api/|state/(session|owed-sign-out)\\.ts$)' },
+      { path: '^src/api/(client|send|send-once|tokens)\\.ts$' },
+    ),
     forbid('app-never-imports-server', { path: '^(app|src)/' }, { path: '^server/' }),
     forbid('server-never-imports-app', { path: '^server/' }, { path: '^(app|src)/' }),
     forbid('core-stands-alone', { path: '^core/' }, { path: '^(app|src|server)/|^node_modules/(react|expo)' }),

@@ -68,6 +68,20 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: APP,
+    ignores: ['src/queries/**', 'src/components/feedback/use-action.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@tanstack/react-query',
+          allowTypeImports: true,
+          message: 'Read with a hook from src/queries. Write with a function from there, in useRuledForm or useAction.',
+        },
+      ],
+    },
+  },
   // Drizzle's column types cannot be written out by hand.
   { files: ['server/db/columns.ts'], rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
   {

@@ -9,12 +9,16 @@ const PROBE_TIMEOUT_MS = 4000;
 const useConnectivity = create(() => ({ online: true, cutOff: false }));
 let nextProbe: ReturnType<typeof setTimeout> | undefined;
 
-async function probe(): Promise<void> {
+export async function isServerAnswering(): Promise<boolean> {
   const controller = new AbortController();
   const timeout = setTimeout(() => controller.abort(), PROBE_TIMEOUT_MS);
   const reply = await fetch(onServer('/api/health'), { signal: controller.signal }).catch(() => null);
   clearTimeout(timeout);
-  reportReachable(reply !== null && reply.status < 500);
+  return reply !== null && reply.status < 500;
+}
+
+async function probe(): Promise<void> {
+  reportReachable(await isServerAnswering());
 }
 
 export function reportReachable(online: boolean): void {

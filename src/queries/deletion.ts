@@ -1,5 +1,7 @@
+import type { Reply, RequestOf } from '@core/contract';
+import type { Attempt } from '@core/contract/accounts';
 import type { DeletionPreview } from '@core/contract/deletion';
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { callSignedIn } from '@/api/client';
 import { queryClient } from './client';
@@ -29,11 +31,19 @@ export function refreshDeletionPreview(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: shopperKey('deletion') });
 }
 
-export function useWithdrawDeletion(): UseMutationResult<void, Error, void> {
-  return useMutation({
-    async mutationFn() {
-      await callSignedIn('DELETE /account/deletion');
-      await refreshProfile();
-    },
-  });
+export function requestDeletionCode(requestKey: string): Promise<Attempt> {
+  return callSignedIn('POST /account/deletion/code', { body: { requestKey } });
+}
+
+export function requestDeletion(body: RequestOf<'DELETE /account'>['body']): Promise<Reply<'DELETE /account'>> {
+  return callSignedIn('DELETE /account', { body });
+}
+
+export async function withdrawDeletion(): Promise<void> {
+  await callSignedIn('DELETE /account/deletion');
+  await refreshProfile();
+}
+
+export function fetchAccountExport(): Promise<Reply<'GET /account/export'>> {
+  return callSignedIn('GET /account/export');
 }

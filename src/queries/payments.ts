@@ -6,14 +6,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callSignedIn } from '@/api/client';
 import { isRefusal } from '@/api/errors';
 import { removeFromCart, useCart } from '@/state/cart';
-import { forgetRefusedProof } from '@/state/device-proof';
-import {
-  type Purpose,
-  resumeMoneyRequest,
-  sendMoneyRequest,
-  type Settled,
-  type Settlement,
-} from '@/state/money-request';
+import { forgetRefusedProof } from './device-proof';
+import { type Purpose, resumeMoneyRequest, sendMoneyRequest, type Settled, type Settlement } from './money-request';
 import { queryClient } from './client';
 import { reloadOrdersAndWallet, rememberOrder } from './orders';
 import { useShopperScope } from './shopper-scope';

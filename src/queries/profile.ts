@@ -1,4 +1,4 @@
-import type { Profile } from '@core/contract/accounts';
+import type { Attempt, Profile } from '@core/contract/accounts';
 import type { RequestOf } from '@core/contract';
 import { useQuery } from '@tanstack/react-query';
 import { callSignedIn } from '@/api/client';
@@ -48,6 +48,10 @@ async function rememberChange(profile: Profile, justSent?: ProfileChanges): Prom
 
 export async function changeProfile(body: ProfileChanges): Promise<void> {
   await rememberChange(await callSignedIn('PATCH /profile', { body }), body);
+}
+
+export function requestNewEmail(body: RequestOf<'POST /account/email'>['body']): Promise<Attempt> {
+  return callSignedIn('POST /account/email', { body });
 }
 
 export async function confirmNewEmail(body: { attemptId: string; code: string }, email?: string): Promise<void> {

@@ -94,7 +94,7 @@ test('the data is shared and the account deleted by biometrics, and the phone ke
 
 test('a PIN is set with the password, and five wrong tries erase it even across a restart', async () => {
   const shopper = await shop.signUp();
-  const tryPin = (pin: string) => require('@/state/device-proof').proveByPin(pin);
+  const tryPin = (pin: string) => require('@/queries/device-proof').proveByPin(pin);
   await signIn(shopper);
   const app = await launch('/pin');
   await app.givePassword(shopper.password);

@@ -6,7 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { CartLines } from '@/features/cart/CartLines';
 import { CheckoutBar } from '@/features/cart/CheckoutBar';
 import { useCart } from '@/state/cart';
-import { syncCart } from '@/state/cart-sync';
+import { syncCart } from '@/queries/cart-sync';
 
 function refresh(): void {
   void syncCart();

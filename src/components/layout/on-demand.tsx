@@ -1,7 +1,7 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
-import { callPublic } from '@/api/client';
+import { isServerAnswering } from '@/api/connectivity';
 import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { Screen } from './Screen';
@@ -26,10 +26,7 @@ export function onDemand(load: () => Promise<ScreenModule>): ScreenModule & { fe
 
 /** After an upgrade of the server, the scripts that this page asks for no longer exist. */
 function reloadIfServerAnswers(): void {
-  callPublic('GET /config').then(
-    () => location.reload(),
-    () => {},
-  );
+  void isServerAnswering().then((answers) => answers && location.reload());
 }
 
 function Waiting({ fetch }: { fetch: () => Promise<void> }): ReactElement {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { playHaptic } from '@/platform/haptics';
-import { proveByPin } from '@/state/device-proof';
+import { proveByPin } from '@/queries/device-proof';
 import { Button } from '@/components/controls/Button';
 import { CodeInput } from './CodeInput';
 import { Notice } from '@/components/feedback/Notice';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '@/components/feedback/use-announcement';
 import { playHaptic } from '@/platform/haptics';
-import { requestDeviceSecret, savePin, type DeviceSecret } from '@/state/device-proof';
+import { requestDeviceSecret, savePin, type DeviceSecret } from '@/queries/device-proof';
 import { CodeInput } from './CodeInput';
 import { PasswordForm } from './PasswordForm';
 import { Text } from '@/components/content/Text';

@@ -2,7 +2,7 @@ import { readCode } from '@core/rules/fields';
 import { CODE_LIFETIME_SECONDS, CODE_RESEND_SECONDS } from '@core/rules/limits';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { callPublic } from '@/api/client';
+import { resendCode } from '@/queries/auth';
 import { isRefusal, Unanswered } from '@/api/errors';
 import { playHaptic } from '@/platform/haptics';
 import { amendCodeAttempt, codeWasMailed, forgetCodeAttempt } from '@/state/code-attempts';
@@ -77,7 +77,7 @@ export function useCodeEntry({ purpose, attempt, verify }: CodeEntryOptions): Co
   }
 
   async function mailAgain(): Promise<void> {
-    codeWasMailed(purpose, await callPublic('POST /auth/resend', { body: { attemptId } }), attempt);
+    codeWasMailed(purpose, await resendCode(attemptId), attempt);
     setCode('');
     showToast(t('auth.code.resent'));
   }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '@/api/connectivity';
 import type { PayerState } from './use-payer';
-import { useMoneyRequest } from '@/state/money-request';
+import { useMoneyRequest } from '@/queries/money-request';
 import { Button, type ButtonProps } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { Shortfall } from './Shortfall';

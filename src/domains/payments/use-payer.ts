@@ -2,7 +2,7 @@ import type { Payment } from '@core/contract/orders';
 import type { Money } from '@core/rules/money';
 import { useRef, useState } from 'react';
 import { useOnline } from '@/api/connectivity';
-import { type Settled, useMoneyRequest } from '@/state/money-request';
+import { type Settled, useMoneyRequest } from '@/queries/money-request';
 import { type CardForm, useCardForm } from './use-card-form';
 import { useErrorText } from '@/components/feedback/use-error-text';
 import { type Method, type PaymentOptions, usePaymentOptions } from './use-payment-options';

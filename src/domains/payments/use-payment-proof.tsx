@@ -6,7 +6,7 @@ import { PinEntry } from '@/domains/identity/PinEntry';
 import { PinSetup } from '@/domains/identity/PinSetup';
 import { Sheet } from '@/components/layout/Sheet';
 import { hasSecureStore } from '@/platform/secure-store';
-import { hasPin, proveByBiometrics } from '@/state/device-proof';
+import { hasPin, proveByBiometrics } from '@/queries/device-proof';
 
 interface Question {
   way: 'password' | 'pin' | 'newPin';

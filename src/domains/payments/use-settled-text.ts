@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Settled } from '@/state/money-request';
+import type { Settled } from '@/queries/money-request';
 import { useFormat } from '@/domains/formats/use-format';
 
 interface SettledText {

@@ -5,7 +5,7 @@ import { goBack } from '@/components/layout/BackButton';
 import { PasswordForm } from '@/domains/identity/PasswordForm';
 import { Text } from '@/components/content/Text';
 import { hasSecureStore } from '@/platform/secure-store';
-import { enableBiometrics } from '@/state/device-proof';
+import { enableBiometrics } from '@/queries/device-proof';
 
 async function turnOn(password: string): Promise<void> {
   if (await enableBiometrics(password)) goBack('/account');

@@ -1,7 +1,6 @@
 import { readEmail, readPassword } from '@core/rules/fields';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { callSignedIn } from '@/api/client';
 import { goBack } from '@/components/layout/BackButton';
 import { CodeForm } from '@/domains/identity/CodeForm';
 import { EmailField } from '@/domains/identity/EmailField';
@@ -9,7 +8,7 @@ import { FormField } from '@/components/forms/FormField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Text } from '@/components/content/Text';
 import { useRuledForm } from '@/components/forms/use-ruled-form';
-import { confirmNewEmail } from '@/queries/profile';
+import { confirmNewEmail, requestNewEmail } from '@/queries/profile';
 import { askForCode, forgetCodeAttempt, useCodeAttempts } from '@/state/code-attempts';
 import { useProfile } from '@/state/session';
 import { showToast } from '@/state/toast';
@@ -23,9 +22,7 @@ export function EmailChange(): ReactElement {
     rules: { email: readEmail, password: readPassword },
     initial: { email: attempt?.email },
     async onSubmit(body) {
-      await askForCode('email', body.email, (requestKey) =>
-        callSignedIn('POST /account/email', { body: { ...body, requestKey } }),
-      );
+      await askForCode('email', body.email, (requestKey) => requestNewEmail({ ...body, requestKey }));
       setEditing(false);
     },
   });

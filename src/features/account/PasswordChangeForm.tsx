@@ -9,7 +9,7 @@ import { Text } from '@/components/content/Text';
 import { useRuledForm } from '@/components/forms/use-ruled-form';
 import { hasSecureStore } from '@/platform/secure-store';
 import { changePassword } from '@/queries/profile';
-import { forgetDeviceProofs } from '@/state/device-proof';
+import { forgetDeviceProofs } from '@/queries/device-proof';
 import { showToast } from '@/state/toast';
 
 export function PasswordChangeForm(): ReactElement {

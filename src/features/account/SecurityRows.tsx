@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/lists/RowGroup';
 import { SwitchRow } from '@/components/lists/SwitchRow';
 import { canUseBiometrics } from '@/platform/biometrics';
 import { hasSecureStore } from '@/platform/secure-store';
-import { disableBiometrics, hasPin } from '@/state/device-proof';
+import { disableBiometrics, hasPin } from '@/queries/device-proof';
 import { useSession } from '@/state/session';
 import { showToast } from '@/state/toast';
 

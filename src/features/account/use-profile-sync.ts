@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useOnline } from '@/api/connectivity';
+import { useAction } from '@/components/feedback/use-action';
 import { changeProfile, useProfileRefresh } from '@/queries/profile';
 import { usePreferences } from '@/state/preferences';
 import { useProfile } from '@/state/session';
@@ -12,15 +12,14 @@ export function useProfileSync(): void {
   const language = usePreferences((preferences) => preferences.language);
   const theme = usePreferences((preferences) => preferences.theme);
   const online = useOnline();
-  // One scope sends quick changes in the order they were made.
-  const { mutate } = useMutation({ mutationFn: changeProfile, scope: { id: 'preferences' } });
+  const { run: save } = useAction(changeProfile, { quiet: true });
   const newLanguage = profile && profile.language !== language ? language : undefined;
   const newTheme = profile && profile.theme !== theme ? theme : undefined;
 
   useEffect(() => {
-    if (online && newLanguage) mutate({ language: newLanguage });
-  }, [online, newLanguage, mutate]);
+    if (online && newLanguage) save({ language: newLanguage });
+  }, [online, newLanguage, save]);
   useEffect(() => {
-    if (online && newTheme) mutate({ theme: newTheme });
-  }, [online, newTheme, mutate]);
+    if (online && newTheme) save({ theme: newTheme });
+  }, [online, newTheme, save]);
 }

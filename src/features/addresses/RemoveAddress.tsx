@@ -1,20 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
-import { useErrorText } from '@/components/feedback/use-error-text';
+import { useAction } from '@/components/feedback/use-action';
 import { removeAddress } from '@/queries/addresses';
 import { confirm } from '@/state/dialog';
-import { showToast } from '@/state/toast';
 
 export function RemoveAddress({ id, onRemoved }: { id: string; onRemoved: () => void }): ReactElement {
   const { t } = useTranslation();
-  const errorText = useErrorText();
-  const removal = useMutation({
-    mutationFn: () => removeAddress(id),
-    onSuccess: onRemoved,
-    onError: (error) => showToast(errorText(error), 'danger'),
-  });
+  const removal = useAction(() => removeAddress(id).then(onRemoved));
 
   async function ask(): Promise<void> {
     const sure = await confirm({
@@ -23,7 +16,7 @@ export function RemoveAddress({ id, onRemoved }: { id: string; onRemoved: () => 
       confirmLabel: t('addresses.remove.confirm'),
       destructive: true,
     });
-    if (sure) removal.mutate();
+    if (sure) removal.run();
   }
 
   return (
@@ -31,7 +24,7 @@ export function RemoveAddress({ id, onRemoved }: { id: string; onRemoved: () => 
       variant="dangerText"
       icon="trash-outline"
       label={t('addresses.remove.action')}
-      busy={removal.isPending}
+      busy={removal.busy}
       onPress={() => void ask()}
       testID="address-remove"
     />

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/content/Text';
-import { unlockWithBiometrics } from '@/state/device-proof';
+import { unlockWithBiometrics } from '@/queries/device-proof';
 
 /** Asks once by itself, and again at a tap. */
 export function BiometricUnlock(): ReactElement {

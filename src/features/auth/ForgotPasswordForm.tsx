@@ -2,7 +2,7 @@ import { readEmail } from '@core/rules/fields';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { callPublic } from '@/api/client';
+import { requestReset } from '@/queries/auth';
 import { EmailField } from '@/domains/identity/EmailField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useRuledForm } from '@/components/forms/use-ruled-form';
@@ -19,9 +19,7 @@ export function ForgotPasswordForm(): ReactElement {
     rules: { email: readEmail },
     initial: { email: typedEmail || earlierEmail },
     async onSubmit({ email }) {
-      await askForCode('reset', email, (requestKey) =>
-        callPublic('POST /auth/reset', { body: { email, language, requestKey } }),
-      );
+      await askForCode('reset', email, (requestKey) => requestReset({ email, language, requestKey }));
       router.push('/reset-password');
     },
   });

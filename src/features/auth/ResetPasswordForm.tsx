@@ -1,7 +1,7 @@
 import { readNewPassword } from '@core/rules/fields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { callPublic } from '@/api/client';
+import { completeReset } from '@/queries/auth';
 import { isRefusal } from '@/api/errors';
 import { goBack } from '@/components/layout/BackButton';
 import { NewPasswordField } from '@/domains/identity/NewPasswordField';
@@ -25,7 +25,7 @@ export function ResetPasswordForm({ email, resetToken }: VerifiedReset): ReactEl
     rules: { password: readNewPassword },
     onSubmit: ({ password }) =>
       beginSession(() =>
-        orSignInIfDone(callPublic('POST /auth/reset/complete', { body: { resetToken, password } }), {
+        orSignInIfDone(completeReset({ resetToken, password }), {
           email,
           password,
         }),

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { callPublic } from '@/api/client';
+import { signIn } from '@/queries/auth';
 import { Button } from '@/components/controls/Button';
 import { EmailField } from '@/domains/identity/EmailField';
 import { FormField } from '@/components/forms/FormField';
@@ -20,7 +20,7 @@ export function SignInForm(): ReactElement {
   const form = useRuledForm({
     rules: { email: readEmail, password: readPassword },
     initial: { email: lockedEmail },
-    onSubmit: (body) => beginSession(() => callPublic('POST /auth/login', { body })),
+    onSubmit: (body) => beginSession(() => signIn(body)),
   });
 
   const { setValue } = form;

@@ -1,5 +1,5 @@
 import type { SignedIn } from '@core/contract/accounts';
-import { callPublic } from '@/api/client';
+import { signIn } from '@/queries/auth';
 import { isRefusal } from '@/api/errors';
 
 export interface Credentials {
@@ -13,7 +13,7 @@ export async function orSignInIfDone(step: Promise<SignedIn>, credentials: Crede
     return await step;
   } catch (refusal) {
     if (!credentials || !isRefusal(refusal, 'code_expired')) throw refusal;
-    return callPublic('POST /auth/login', { body: credentials }).catch((error: unknown) => {
+    return signIn(credentials).catch((error: unknown) => {
       throw isRefusal(error) ? refusal : error;
     });
   }

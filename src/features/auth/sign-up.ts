@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { callPublic } from '@/api/client';
+import { amendSignUp, requestSignUp, verifySignUp } from '@/queries/auth';
 import { i18n } from '@/i18n';
 import { canUseBiometrics } from '@/platform/biometrics';
 import { amendCodeAttempt, askForCode, useCodeAttempts } from '@/state/code-attempts';
-import { enableBiometrics } from '@/state/device-proof';
+import { enableBiometrics } from '@/queries/device-proof';
 import { confirm } from '@/state/dialog';
 import { usePreferences } from '@/state/preferences';
 import { beginSession } from '@/state/session';
@@ -23,8 +23,8 @@ export async function startSignUp({ name, email, password }: Credentials & { nam
   await askForCode(
     'signUp',
     email,
-    (requestKey) => callPublic('POST /auth/signup', { body: { ...details, email, requestKey } }),
-    (attemptId) => callPublic('PATCH /auth/signup', { body: { ...details, attemptId } }),
+    (requestKey) => requestSignUp({ ...details, email, requestKey }),
+    (attemptId) => amendSignUp({ ...details, attemptId }),
   );
   amendCodeAttempt('signUp', { name });
   sent = { email, password };
@@ -52,7 +52,7 @@ async function offerBiometrics(password: string | undefined): Promise<void> {
 
 export async function finishSignUp(proof: { attemptId: string; code: string }): Promise<void> {
   const password = sent?.password;
-  const { name } = await beginSession(() => orSignInIfDone(callPublic('POST /auth/verify', { body: proof }), sent), {
+  const { name } = await beginSession(() => orSignInIfDone(verifySignUp(proof), sent), {
     isNewAccount: true,
   });
   showToast(i18n.t('auth.signUp.done', { name }));

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import { callPublic } from '@/api/client';
+import { verifyReset } from '@/queries/auth';
 import type { CodeEntryOptions } from '@/domains/identity/use-code-entry';
 import { forgetCodeAttempt, useCodeAttempts } from '@/state/code-attempts';
 
@@ -19,7 +19,6 @@ export function useResetToken(): { reset: VerifiedReset | undefined; verify: Cod
   }, [reset]);
   return {
     reset,
-    verify: async (proof) =>
-      setReset({ email, ...(await callPublic('POST /auth/reset/verify', { body: { ...proof, requestKey } })) }),
+    verify: async (proof) => setReset({ email, ...(await verifyReset({ ...proof, requestKey })) }),
   };
 }

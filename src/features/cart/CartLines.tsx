@@ -12,7 +12,7 @@ import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { Text } from '@/components/content/Text';
 import { useFormat } from '@/domains/formats/use-format';
-import { syncCart } from '@/state/cart-sync';
+import { syncCart } from '@/queries/cart-sync';
 import { spacing } from '@/theme';
 import { subtotalCents } from './cart-totals';
 import { CartLine } from './CartLine';

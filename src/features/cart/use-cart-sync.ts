@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { useOnline } from '@/api/connectivity';
 import { onStoredElsewhere } from '@/platform/other-tabs';
 import { useCart } from '@/state/cart';
-import { syncCart } from '@/state/cart-sync';
+import { syncCart } from '@/queries/cart-sync';
 import { useProfile } from '@/state/session';
 
 /** Syncs at sign-in, on reconnection, after each edit and on return to the app. */

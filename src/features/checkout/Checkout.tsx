@@ -9,7 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { SignInFirst } from '@/domains/identity/SignInFirst';
 import { useAddresses } from '@/queries/addresses';
 import { useStore } from '@/queries/stores';
-import { useMoneyRequest } from '@/state/money-request';
+import { useMoneyRequest } from '@/queries/money-request';
 import { useProfile } from '@/state/session';
 import { CheckoutForm } from './CheckoutForm';
 

@@ -1,5 +1,4 @@
 import { isDeleteWord } from '@core/rules/delete-word';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +7,7 @@ import { Button } from '@/components/controls/Button';
 import { Field } from '@/components/forms/Field';
 import { Notice } from '@/components/feedback/Notice';
 import { Text } from '@/components/content/Text';
-import { useErrorText } from '@/components/feedback/use-error-text';
+import { useAction } from '@/components/feedback/use-action';
 import { useSession } from '@/state/session';
 import { spacing } from '@/theme';
 import { askForDeletionCode, deleteByBiometrics } from './delete-account';
@@ -16,17 +15,17 @@ import { askForDeletionCode, deleteByBiometrics } from './delete-account';
 /** The typed word, then biometrics or the request for a code. */
 export function ConfirmDeletion({ onCodeSent }: { onCodeSent: () => void }): ReactElement {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const online = useOnline();
   const hasBiometrics = useSession((session) => session.biometricSecretId !== null);
   const [typed, setTyped] = useState('');
-  const { mutate, isPending, error } = useMutation({
-    async mutationFn(way: 'biometrics' | 'code') {
+  const { run, busy, failure } = useAction(
+    async (way: 'biometrics' | 'code') => {
       if (way === 'biometrics' && (await deleteByBiometrics()) !== 'needsCode') return;
       await askForDeletionCode();
       onCodeSent();
     },
-  });
+    { quiet: true },
+  );
   const word = t('deletion.word');
   const ready = online && isDeleteWord(typed, word);
   const nextStep = hasBiometrics ? t('deletion.nextBiometrics') : t('deletion.nextCode');
@@ -42,12 +41,12 @@ export function ConfirmDeletion({ onCodeSent }: { onCodeSent: () => void }): Rea
         returnKeyType="done"
         testID="deletion-word"
       />
-      {error && <Notice tone="danger" message={errorText(error)} testID="deletion-failure" />}
+      {failure && <Notice tone="danger" message={failure} testID="deletion-failure" />}
       <Button
         variant="danger"
         label={t('deletion.submit')}
-        onPress={() => mutate(hasBiometrics ? 'biometrics' : 'code')}
-        busy={isPending}
+        onPress={() => run(hasBiometrics ? 'biometrics' : 'code')}
+        busy={busy}
         disabled={!ready}
         testID="deletion-submit"
       />
@@ -58,8 +57,8 @@ export function ConfirmDeletion({ onCodeSent }: { onCodeSent: () => void }): Rea
         <Button
           variant="text"
           label={t('deletion.useCode')}
-          onPress={() => mutate('code')}
-          disabled={!ready || isPending}
+          onPress={() => run('code')}
+          disabled={!ready || busy}
           testID="deletion-use-code"
         />
       )}

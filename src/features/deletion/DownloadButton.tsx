@@ -1,27 +1,18 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { callSignedIn } from '@/api/client';
 import { useOnline } from '@/api/connectivity';
-import { isRefusal, Unanswered } from '@/api/errors';
 import { Button } from '@/components/controls/Button';
-import { useErrorText } from '@/components/feedback/use-error-text';
+import { useAction } from '@/components/feedback/use-action';
 import { shareExport } from '@/platform/export-file';
+import { fetchAccountExport } from '@/queries/deletion';
 import { showToast } from '@/state/toast';
 
 export function DownloadButton(): ReactElement {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const online = useOnline();
-  const download = useMutation({
-    mutationFn: async () =>
-      shareExport(JSON.stringify(await callSignedIn('GET /account/export'), null, 2), t('deletion.download')),
-    onError(error) {
-      showToast(
-        isRefusal(error) || error instanceof Unanswered ? errorText(error) : t('deletion.downloadFailed'),
-        'danger',
-      );
-    },
+  const download = useAction(async () => {
+    const json = JSON.stringify(await fetchAccountExport(), null, 2);
+    await shareExport(json, t('deletion.download')).catch(() => showToast(t('deletion.downloadFailed'), 'danger'));
   });
   return (
     <Button
@@ -29,8 +20,8 @@ export function DownloadButton(): ReactElement {
       size="medium"
       icon="download-outline"
       label={t('deletion.download')}
-      onPress={() => download.mutate()}
-      busy={download.isPending}
+      onPress={() => download.run()}
+      busy={download.busy}
       disabled={!online}
       testID="deletion-download"
     />

@@ -2,9 +2,9 @@ import { useFocusEffect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
-import { useErrorText } from '@/components/feedback/use-error-text';
+import { useAction } from '@/components/feedback/use-action';
 import { useFormat } from '@/domains/formats/use-format';
-import { useWithdrawDeletion } from '@/queries/deletion';
+import { withdrawDeletion } from '@/queries/deletion';
 import { refreshProfile } from '@/queries/profile';
 import { useProfile } from '@/state/session';
 import { showToast } from '@/state/toast';
@@ -17,18 +17,10 @@ function lookForRequest(): void {
 export function PendingDeletion(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const requestedAt = useProfile()?.deletionRequestedAt;
-  const withdrawal = useWithdrawDeletion();
+  const withdrawal = useAction(() => withdrawDeletion().then(() => showToast(t('deletion.request.withdrawn'))));
   useFocusEffect(lookForRequest);
   if (!requestedAt) return null;
-
-  function withdraw(): void {
-    withdrawal.mutateAsync().then(
-      () => showToast(t('deletion.request.withdrawn')),
-      (error: unknown) => showToast(errorText(error), 'danger'),
-    );
-  }
 
   return (
     <Notice
@@ -37,8 +29,8 @@ export function PendingDeletion(): ReactElement | null {
       message={t('deletion.request.message', { date: format.date(requestedAt) })}
       action={{
         label: t('deletion.request.withdraw'),
-        onPress: withdraw,
-        busy: withdrawal.isPending,
+        onPress: () => withdrawal.run(),
+        busy: withdrawal.busy,
         testID: 'deletion-withdraw',
       }}
       testID="deletion-pending"

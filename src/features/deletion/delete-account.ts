@@ -1,16 +1,15 @@
 import type { RequestOf } from '@core/contract';
-import { callSignedIn } from '@/api/client';
 import { isRefusal, Unanswered } from '@/api/errors';
-import { refreshDeletionPreview } from '@/queries/deletion';
+import { refreshDeletionPreview, requestDeletion, requestDeletionCode } from '@/queries/deletion';
 import { refreshProfile } from '@/queries/profile';
 import { askForCode } from '@/state/code-attempts';
-import { forgetRefusedProof, proveByBiometrics } from '@/state/device-proof';
+import { forgetRefusedProof, proveByBiometrics } from '@/queries/device-proof';
 import { amendSession, endSession, useSession } from '@/state/session';
 
 export async function deleteAccount(proof: RequestOf<'DELETE /account'>['body']): Promise<void> {
   await amendSession({ isDeleting: true });
   try {
-    await callSignedIn('DELETE /account', { body: proof });
+    await requestDeletion(proof);
   } catch (error) {
     // Unanswered, it may have gone through. The server's next answer tells, now or once it can be reached.
     const mayBeDeleted = error instanceof Unanswered && useSession.getState().isDeleting;
@@ -38,7 +37,5 @@ export async function deleteByBiometrics(): Promise<'deleted' | 'cancelled' | 'n
 
 export function askForDeletionCode(): Promise<void> {
   const email = useSession.getState().profile?.email ?? '';
-  return askForCode('deletion', email, (requestKey) =>
-    callSignedIn('POST /account/deletion/code', { body: { requestKey } }),
-  );
+  return askForCode('deletion', email, requestDeletionCode);
 }

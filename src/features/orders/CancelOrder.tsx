@@ -1,21 +1,19 @@
 import type { Order } from '@core/contract/orders';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '@/api/connectivity';
 import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/content/Text';
-import { useErrorText } from '@/components/feedback/use-error-text';
+import { useAction } from '@/components/feedback/use-action';
 import { useFormat } from '@/domains/formats/use-format';
 import { cancelOrder } from '@/queries/orders';
 import { confirm } from '@/state/dialog';
-import { showToast } from '@/state/toast';
 
 export function CancelOrder({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const errorText = useErrorText();
   const online = useOnline();
-  const [busy, setBusy] = useState(false);
+  const { run: cancel, busy } = useAction(() => cancelOrder(order.id));
 
   async function ask(): Promise<void> {
     const unpaid = order.paymentState === 'unpaid';
@@ -26,11 +24,7 @@ export function CancelOrder({ order }: { order: Order }): ReactElement {
       cancelLabel: t('orders.cancel.keep'),
       destructive: true,
     });
-    if (!confirmed) return;
-    setBusy(true);
-    // A toast, because this button is gone once the order has moved on.
-    await cancelOrder(order.id).catch((error: unknown) => showToast(errorText(error), 'danger'));
-    setBusy(false);
+    if (confirmed) cancel();
   }
 
   return (

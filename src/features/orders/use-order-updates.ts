@@ -6,7 +6,7 @@ import { i18n } from '@/i18n';
 import { clearNotifications, onOrderNotificationTap, showOrderNotification } from '@/platform/notifications';
 import { createLocalPushChannel } from '@/platform/push-channel';
 import { fetchOrder, reloadOrdersAndWallet, rememberedOrder, useOrders } from '@/queries/orders';
-import { useMoneyRequest } from '@/state/money-request';
+import { useMoneyRequest } from '@/queries/money-request';
 import { useProfile } from '@/state/session';
 import { showToast, type ToastTone } from '@/state/toast';
 import { openOrder } from '@/domains/orders/open-order';

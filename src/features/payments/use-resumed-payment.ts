@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useSettledText } from '@/domains/payments/use-settled-text';
 import { resumePayment } from '@/queries/payments';
-import type { Settled } from '@/state/money-request';
+import type { Settled } from '@/queries/money-request';
 import { useProfile } from '@/state/session';
 import { showToast } from '@/state/toast';
 import { landOnOrder } from '@/domains/orders/open-order';

@@ -7,20 +7,19 @@ import { IconButton } from '@/components/controls/IconButton';
 import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { hasExpired, useCardText } from '@/domains/payments/use-card-text';
-import { useErrorText } from '@/components/feedback/use-error-text';
+import { useAction } from '@/components/feedback/use-action';
 import { makeCardDefault, removeCard } from '@/queries/cards';
 import { confirm } from '@/state/dialog';
-import { showToast } from '@/state/toast';
 import { spacing } from '@/theme';
 import { joinFacts } from '@/domains/formats/join-facts';
 
 function CardRow({ card }: { card: SavedCard }): ReactElement {
   const { t } = useTranslation();
   const cardText = useCardText();
-  const errorText = useErrorText();
   const name = cardText.name(card);
   const expired = hasExpired(card);
-  const showFailure = (error: unknown): void => showToast(errorText(error), 'danger');
+  const removal = useAction(removeCard);
+  const defaulting = useAction(makeCardDefault);
 
   async function remove(): Promise<void> {
     const confirmed = await confirm({
@@ -29,7 +28,7 @@ function CardRow({ card }: { card: SavedCard }): ReactElement {
       confirmLabel: t('wallet.cards.remove'),
       destructive: true,
     });
-    if (confirmed) await removeCard(card.id);
+    if (confirmed) removal.run(card.id);
   }
 
   const actions = (
@@ -39,7 +38,7 @@ function CardRow({ card }: { card: SavedCard }): ReactElement {
           variant="plain"
           icon="star-outline"
           label={joinFacts(t('wallet.cards.makeDefault'), name)}
-          onPress={() => void makeCardDefault(card.id).catch(showFailure)}
+          onPress={() => defaulting.run(card.id)}
           testID="card-make-default"
         />
       )}
@@ -47,7 +46,7 @@ function CardRow({ card }: { card: SavedCard }): ReactElement {
         variant="plain"
         icon="trash-outline"
         label={joinFacts(t('wallet.cards.remove'), name)}
-        onPress={() => void remove().catch(showFailure)}
+        onPress={() => void remove()}
         testID="card-remove"
       />
     </View>

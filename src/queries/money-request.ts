@@ -7,7 +7,7 @@ import { create } from 'zustand';
 import { callSignedIn } from '@/api/client';
 import { isOnline } from '@/api/connectivity';
 import { isRefusal, Refused, Unanswered } from '@/api/errors';
-import { onWipe } from './device-storage';
+import { onWipe } from '@/state/device-storage';
 
 /** Enough to finish the job after a restart. It holds no card, password or PIN. */
 export type Purpose =

@@ -4,9 +4,9 @@ import { CART_MAX_EDITS } from '@core/rules/limits';
 import { randomUUID } from 'expo-crypto';
 import { callPublic, callSignedIn } from '@/api/client';
 import { i18n } from '@/i18n';
-import { clearCart, qtyOf, type QueuedEdit, setCartLine, useCart } from './cart';
-import { confirm } from './dialog';
-import { useSession } from './session';
+import { clearCart, qtyOf, type QueuedEdit, setCartLine, useCart } from '@/state/cart';
+import { confirm } from '@/state/dialog';
+import { useSession } from '@/state/session';
 
 function signedInId(): string | undefined {
   const { status, profile } = useSession.getState();

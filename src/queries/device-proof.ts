@@ -4,8 +4,8 @@ import { callSignedIn } from '@/api/client';
 import { i18n } from '@/i18n';
 import { guardSecret, openGuardedSecret } from '@/platform/biometrics';
 import { eraseSecret, readSecret, writeSecret } from '@/platform/secure-store';
-import { amendSession, unlockSession, useSession } from './session';
-import { showToast } from './toast';
+import { amendSession, unlockSession, useSession } from '@/state/session';
+import { showToast } from '@/state/toast';
 
 const PIN_TRIES = 5;
 
