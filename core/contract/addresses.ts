@@ -1,16 +1,17 @@
 import { z } from 'zod';
-import { lineOfText } from '../rules/fields';
-import { ADDRESS_TEXT_MAX_LENGTH } from '../rules/limits';
+import { ADDRESS_RULES } from '../rules/address';
 import { field, idParams, latitude, listOf, longitude, replyId } from './common';
 import type { RouteTable } from './route';
 
-const text = field(lineOfText(ADDRESS_TEXT_MAX_LENGTH));
+const nullIfEmpty = (text: string | null): string | null => text || null;
 
 const addressInput = z.object({
-  label: text,
-  line1: text,
-  city: text,
-  postcode: text,
+  label: field(ADDRESS_RULES.label),
+  line1: field(ADDRESS_RULES.line1),
+  line2: field(ADDRESS_RULES.line2).nullable().transform(nullIfEmpty).optional(),
+  city: field(ADDRESS_RULES.city),
+  postcode: field(ADDRESS_RULES.postcode).optional(),
+  note: field(ADDRESS_RULES.note).nullable().transform(nullIfEmpty).optional(),
   lat: latitude,
   lng: longitude,
   /** The position is only the centre of a postcode or city. */
@@ -24,8 +25,11 @@ export const address = z.object({
   userId: replyId,
   label: z.string(),
   line1: z.string(),
+  line2: z.string().nullable(),
   city: z.string(),
+  /** Empty when the address has none. */
   postcode: z.string(),
+  note: z.string().nullable(),
   lat: z.number(),
   lng: z.number(),
   approximate: z.boolean(),

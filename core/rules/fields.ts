@@ -52,6 +52,14 @@ export function paragraphs(maxLength: number): FieldRule {
   return (text) => withinLength(text.replace(/[^\P{Cc}\n\t]/gu, '').trim(), maxLength);
 }
 
+/** The same rule for a field that may be left empty. */
+export function mayBeEmpty(rule: FieldRule): FieldRule {
+  return (text) => {
+    const reading = rule(text);
+    return !reading.ok && reading.problem === 'required' ? accept('') : reading;
+  };
+}
+
 export const readName = lineOfText(NAME_MAX_LENGTH);
 
 /** Normalising a run of accents takes time that grows with its square, so longer text is refused first. */
