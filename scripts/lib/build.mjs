@@ -3,7 +3,6 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { splitFirstScript } from './first-script.mjs';
 import { root, runExpo, say } from './run.mjs';
 
 const SERVER_SOURCES = ['server', 'core', 'scripts/lib', 'package.json'];
@@ -43,7 +42,6 @@ export function buildWeb() {
   return whenChanged(target, fingerprint(WEB_SOURCES, settings.sort()), async (draft) => {
     say('Building the web app (about a minute, again only when its sources change)');
     runExpo(['export', '--platform', 'web', '--output-dir', draft]);
-    splitFirstScript(draft);
     await Promise.all(
       filesUnder(draft)
         .filter((file) => COMPRESSIBLE.test(file))
