@@ -47,6 +47,16 @@ test('the camera reads an EAN-13 and a QR with our own decoder, and opens nothin
   const origins = new Set<string>();
   page.on('request', (request) => origins.add(new URL(request.url()).origin));
 
+  // With the fake camera, full Chromium reports the permission as given from the start. A first visit has not given it.
+  await page.addInitScript(() => {
+    const { permissions, mediaDevices } = navigator;
+    const [query, getUserMedia] = [permissions.query.bind(permissions), mediaDevices.getUserMedia.bind(mediaDevices)];
+    permissions.query = async () => ({ state: 'prompt' }) as PermissionStatus;
+    mediaDevices.getUserMedia = (wanted) => {
+      permissions.query = query;
+      return getUserMedia(wanted);
+    };
+  });
   await holdUp('ean13', '9521234543213');
   await page.goto('/scanner');
   await expect(page.getByText('No picture is saved or sent')).toBeVisible();

@@ -1,4 +1,4 @@
-import type { Page, Request } from '@playwright/test';
+import { expect, type Page, type Request } from '@playwright/test';
 import type { Insets } from './layout-faults';
 
 export interface View {
@@ -59,7 +59,7 @@ export async function viewer(page: Page) {
 
   async function show({ width, height, scheme = 'light', insets = NO_INSETS, fontScale = 1 }: View) {
     await page.evaluate((scale) => {
-      Object.assign(window, { fontScale: scale });
+      Object.assign(window, { fontScale: scale, fontScaleRead: undefined });
       visualViewport!.dispatchEvent(new Event('resize'));
     }, fontScale);
     await page.setViewportSize({ width, height });
@@ -67,6 +67,8 @@ export async function viewer(page: Page) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.waitForFunction((wanted) => document.documentElement.dataset.theme === wanted, scheme);
     await settle();
+    if (fontScale !== 1)
+      expect(await page.evaluate('fontScaleRead'), 'the font scale that the app read').toBe(fontScale);
     if (fontScale === 1 && !(await page.locator('[data-scale]:not([data-scale="1"])').count())) return;
     await page.evaluate(scaleText, fontScale);
     await settle();
@@ -84,7 +86,7 @@ export async function reportFontScale(page: Page) {
     const url = route.request().url();
     if (!scripts.has(url)) {
       const source = await (await route.fetch()).text();
-      scripts.set(url, source.replaceAll('{fontScale:1,', '{fontScale:window.fontScale??1,'));
+      scripts.set(url, source.replaceAll('{fontScale:1,', '{fontScale:window.fontScaleRead=window.fontScale??1,'));
     }
     await route.fulfill({ contentType: 'text/javascript', body: scripts.get(url) });
   });
