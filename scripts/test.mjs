@@ -6,8 +6,10 @@ import { install } from './lib/install.mjs';
 import { findChromium, findNginx, findPostgres } from './lib/programs.cjs';
 import { runSuite } from './lib/run-suite.mjs';
 import { say } from './lib/run.mjs';
-import { SUITES } from './lib/suites.mjs';
+import { SUITES, WEB_BUILD } from './lib/suites.mjs';
 
+/** Each lane holds a server and perhaps a browser in memory. */
+const MOST_LANES = 8;
 const skipsFail = ['true', '1'].includes(process.env.CI);
 const total = { passed: 0, failed: 0 };
 const summary = [];
@@ -44,21 +46,29 @@ for (const suite of SUITES.filter(({ part }) => chosen.includes(part))) {
   else waiting.push(suite);
 }
 
-// Each worker starts and warms up a server of its own, so two suites side by side cost less than one with twice the workers.
-const cores = Math.min(4, availableParallelism());
-const lanes = Math.min(2, cores, waiting.length);
+// Tests spend much of their time waiting for a server or a browser, so there is one lane more than there are cores.
+const lanes = Math.min(availableParallelism() + 1, MOST_LANES, waiting.length);
 
-async function runLane() {
+let webBuild;
+let isWebBuilding = !process.env.WEB_DIR && waiting.some((suite) => suite.needsWebBuild);
+
+async function runAndCount(suite) {
+  const { passed, failed, skipped, verdict } = await runSuite(suite, { alone: lanes === 1 });
+  total.passed += passed;
+  total.failed += failed;
+  summary.push(verdict);
+  if (skipped > 0) skip(`${skipped} of: ${suite.name}`, suite.wants?.filter((program) => !found[program]) ?? []);
+}
+
+/** The first lane builds the web app. Until that is done, the others take the suites that do not need it. */
+async function runLane(_, lane) {
+  if (lane === 0 && isWebBuilding) {
+    await (webBuild = runAndCount(WEB_BUILD));
+    isWebBuilding = false;
+  }
   while (waiting.length > 0) {
-    const suite = waiting.shift();
-    const { passed, failed, skipped, verdict } = await runSuite(suite, {
-      workers: Math.floor(cores / lanes),
-      alone: lanes === 1,
-    });
-    total.passed += passed;
-    total.failed += failed;
-    summary.push(verdict);
-    if (skipped > 0) skip(`${skipped} of: ${suite.name}`, suite.wants?.filter((program) => !found[program]) ?? []);
+    const next = waiting.findIndex((suite) => !(suite.needsWebBuild && isWebBuilding));
+    await (next < 0 ? webBuild : runAndCount(...waiting.splice(next, 1)));
   }
 }
 await Promise.all(Array.from({ length: lanes }, runLane));

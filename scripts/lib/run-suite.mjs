@@ -6,30 +6,25 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expoEnv, root, say } from './run.mjs';
 
-let webBuild;
+/** Compilers and linters make much short-lived garbage, and finish sooner with more room for it. */
+const ROOM_FOR_GARBAGE = '--max-semi-space-size=64';
 
 /** Runs one suite, and counts its results. Unless it runs alone, its output is held back and printed in one piece. */
-export async function runSuite(suite, { workers, alone }) {
+export async function runSuite(suite, { alone }) {
   const started = Date.now();
   const report = join(tmpdir(), `store-delivery-results-${randomUUID()}.json`);
   const output = [];
 
-  async function succeeds({ args, env }) {
-    const child = spawn(process.execPath, args, {
-      cwd: root,
-      env: { ...process.env, ...expoEnv, ...suite.env, ...env },
-      stdio: alone ? 'inherit' : ['ignore', 'pipe', 'pipe'],
-    });
-    for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => output.push(chunk));
-    const [status] = await once(child, 'close');
-    return status === 0;
-  }
-
-  const buildsWeb = suite.needsWebBuild && !process.env.WEB_DIR;
-  if (buildsWeb && !webBuild) say('Bringing the web build up to date');
-  const ready = !buildsWeb || (await (webBuild ??= succeeds({ args: ['scripts/build.mjs'] })));
-  if (ready) say(`Running ${suite.name}`);
-  const succeeded = ready && (await succeeds(suite.command(report, workers)));
+  say(`Running ${suite.name}`);
+  const { args, env } = suite.command(report);
+  const child = spawn(process.execPath, [ROOM_FOR_GARBAGE, ...args], {
+    cwd: root,
+    env: { ...process.env, ...expoEnv, ...suite.env, ...env },
+    stdio: alone ? 'inherit' : ['ignore', 'pipe', 'pipe'],
+  });
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => output.push(chunk));
+  const [status] = await once(child, 'close');
+  const succeeded = status === 0;
 
   const counts = existsSync(report)
     ? suite.count(JSON.parse(readFileSync(report, 'utf8')))

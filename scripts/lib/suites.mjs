@@ -14,11 +14,11 @@ const countsOfPlaywright = ({ stats }) => ({
 function vitest(...filters) {
   const reporters = ['--reporter=dot', '--reporter=json'];
   return {
-    command: (report, workers) => ({
+    command: (report) => ({
       args: [
         bin('vitest/vitest.mjs'),
         'run',
-        `--maxWorkers=${workers}`,
+        '--maxWorkers=1',
         ...reporters,
         `--outputFile.json=${report}`,
         ...filters,
@@ -29,17 +29,17 @@ function vitest(...filters) {
 }
 
 /** Playwright empties its output folder, so each suite has its own. */
-const browser = (folder, name, filter) => ({
+const browser = (folder, name, ...filters) => ({
   part: 'browser',
   name,
   needs: 'Chromium',
   needsWebBuild: true,
-  command: (report, workers) => ({
+  command: (report) => ({
     args: [
       bin('@playwright/test/cli.js'),
       'test',
-      filter,
-      `--workers=${workers}`,
+      ...filters,
+      '--workers=1',
       `--output=test-results/${folder}`,
       '--reporter=list,json',
     ],
@@ -55,21 +55,38 @@ const check = (name, program, ...args) => ({
   command: () => ({ args: [bin(program), ...args] }),
 });
 
+const phone = (platform, name) => ({
+  part: 'phone',
+  name,
+  command: (report) => ({
+    args: [
+      bin('jest/bin/jest.js'),
+      `--selectProjects=${platform}`,
+      '--maxWorkers=1',
+      '--json',
+      `--outputFile=${report}`,
+    ],
+  }),
+  count: countsOfJest,
+});
+
+/** Cuts a long browser suite into parts that run side by side. */
+const inParts = (parts, folder, name, filter) =>
+  Array.from({ length: parts }, (_, index) =>
+    browser(`${folder}-${index + 1}`, `${name}, part ${index + 1}`, filter, `--shard=${index + 1}/${parts}`),
+  );
+
+export const WEB_BUILD = { name: 'the web build', command: () => ({ args: ['scripts/build.mjs'] }) };
+
 /**
  * Longest first, so that no core waits for a long one at the end.
- * `command(report, workers)` gives Node's arguments, and `count` reads the results that it wrote to the file `report`.
+ * `command(report)` gives Node's arguments, and `count` reads the results that it wrote to the file `report`.
  */
 export const SUITES = [
-  browser('journeys', 'journeys through the web build in Chromium', '--grep-invert=every-screen'),
-  {
-    part: 'phone',
-    name: 'the app under the iOS and Android presets',
-    command: (report, workers) => ({
-      args: [bin('jest/bin/jest.js'), `--maxWorkers=${workers}`, '--json', `--outputFile=${report}`],
-    }),
-    count: countsOfJest,
-  },
-  browser('screens', 'every screen of the web build in Chromium', '--grep=every-screen'),
+  ...inParts(3, 'screens', 'every screen of the web build in Chromium', '--grep=every screen fits'),
+  ...inParts(4, 'journeys', 'journeys through the web build in Chromium', '--grep-invert=every screen fits'),
+  phone('ios', 'the app under the iOS preset'),
+  phone('android', 'the app under the Android preset, where it differs'),
   {
     part: 'system',
     name: 'system tests, on real processes',
@@ -91,8 +108,8 @@ export const SUITES = [
     ...vitest('tests/api/', 'tests/races/', 'tests/simulation/'),
   },
   check('lint', 'eslint/bin/eslint.js', '--max-warnings=0', '.'),
-  check('app types', 'typescript/bin/tsc', '-p', 'tsconfig.json'),
-  check('server types', 'typescript/bin/tsc', '-p', 'server/tsconfig.json'),
+  check('app types', 'typescript-native/bin/tsc', '-p', 'tsconfig.json'),
+  check('server types', 'typescript-native/bin/tsc', '-p', 'server/tsconfig.json'),
   check('format', 'prettier/bin/prettier.cjs', '--check', '--log-level=warn', '.'),
   check('import rules', 'dependency-cruiser/bin/dependency-cruise.mjs', 'app', 'src', 'core', 'server'),
 ];
