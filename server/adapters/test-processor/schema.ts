@@ -1,5 +1,6 @@
 import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { cents } from '../../db/columns';
+import { noShopperData } from '../../db/personal-data';
 
 // The test card processor's own books. Nothing else writes them, and in production they stay empty.
 
@@ -21,3 +22,8 @@ export const testMovements = pgTable(
   },
   (table) => [index().on(table.reference)],
 );
+
+export const dataRules = [
+  noShopperData(testTokens, ['tokenRef', 'behaviour']),
+  noShopperData(testMovements, ['key', 'kind', 'reference', 'behaviour', 'amountCents', 'status', 'tries']),
+];

@@ -1,5 +1,4 @@
 import type { DeletionPreview } from '../../../core/contract/deletion';
-import { order as orderReply } from '../../../core/contract/orders';
 import { formatCents } from '../../../core/rules/money';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
@@ -9,23 +8,14 @@ import {
   type Charge,
   countCharges,
   IN_FLIGHT_SECONDS,
-  listCharges,
   listTopUps,
   listUnsettledCharges,
   purgeCharges,
 } from '../../modules/charges/charges';
 import { cardsOwedMoney, describeDebt, listDebts, owe, purgeDebts } from '../../modules/charges/debts';
-import {
-  countOrders,
-  listActiveOrders,
-  listEveryOrder,
-  listFailedOrders,
-  toOrder,
-} from '../../modules/orders/read-orders';
-import { anonymiseOrders, purgeOrders } from '../../modules/orders/write-orders';
-import { eraseCodes, listCodes } from '../../modules/qr/qr-codes';
-import { eraseRequestKeys, listRequestKeys } from '../../modules/request-keys/request-keys';
-import { appendEntry, exportEntries, purgeEntries, readWallet } from '../../modules/wallet/ledger';
+import { countOrders, listActiveOrders, listFailedOrders } from '../../modules/orders/read-orders';
+import { purgeOrders } from '../../modules/orders/write-orders';
+import { appendEntry, purgeEntries, readWallet } from '../../modules/wallet/ledger';
 import { closeFailedOrders } from '../orders/end-order';
 
 type Payout = DeletionPreview['payouts'][number];
@@ -87,40 +77,7 @@ export async function closeMoney(tx: Db, ctx: Context, userId: string): Promise<
   if (balanceCents > 0) await appendEntry(tx, { userId, type: 'payout', amountCents: -balanceCents, at: now });
 
   await eraseCards(tx, userId, now);
-  await anonymiseOrders(tx, userId);
-  await eraseCodes(tx, userId);
-  await eraseRequestKeys(tx, userId);
   return (await listDebts(tx, userId)).filter((debt) => !debt.paidAt).map(describeDebt);
-}
-
-export async function exportMoney(db: Db, userId: string): Promise<Record<string, unknown>> {
-  const withAmount = <Row extends { amountCents: number }>({ amountCents, ...row }: Row): object => ({
-    ...row,
-    amount: formatCents(amountCents),
-  });
-  return {
-    orders: (await listEveryOrder(db, userId)).map((order) => ({
-      ...orderReply.parse(toOrder(order)),
-      address: order.address,
-      distanceMetres: order.distanceMetres,
-    })),
-    wallet: {
-      balance: formatCents((await readWallet(db, userId)).balanceCents),
-      entries: await exportEntries(db, userId),
-    },
-    cards: (await listEveryCard(db, userId)).map(({ id, state, tokenRef, details, isDefault, createdAt }) => ({
-      id,
-      state,
-      tokenRef,
-      ...details,
-      isDefault,
-      createdAt,
-    })),
-    cardCharges: (await listCharges(db, userId)).map(({ position, dueAt, tries, ...charge }) => withAmount(charge)),
-    cardRefunds: (await listDebts(db, userId)).map((debt) => ({ ...describeDebt(debt), paidAt: debt.paidAt })),
-    qrCodes: (await listCodes(db, userId)).map(({ reference, ...code }) => withAmount(code)),
-    requestKeys: await listRequestKeys(db, userId),
-  };
 }
 
 /** Drops a deleted shopper's records after retention. While money is owed or unsettled it keeps them, and gives false. */

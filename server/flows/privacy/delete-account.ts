@@ -2,32 +2,33 @@
 import type { Received } from '../../../core/contract';
 import type { DeletionPreview } from '../../../core/contract/deletion';
 import type { Context, Job } from '../../context';
+import { erasePersonalData } from '../../db/personal-data';
 import type { Db } from '../../db/types';
 import {
-  anonymiseShopper,
   awaitingDeletion,
   deletedBefore,
   isLive,
   lockShopperEvenIfDeleted,
+  markDeleted,
   purgeShopper,
   readShopper,
   type Shopper,
   updateShopper,
 } from '../../modules/accounts';
-import { eraseAddresses, listAddresses } from '../../modules/addresses';
-import { eraseCart, readCart } from '../../modules/cart';
-import { eraseCodes, voidCodes } from '../../modules/codes';
-import { eraseLimits } from '../../modules/limits';
-import { eraseMailTo, queueMail, sendMail } from '../../modules/mail';
+import { listAddresses } from '../../modules/addresses';
+import { readCart } from '../../modules/cart';
+import { voidCodes } from '../../modules/codes';
+import { queueMail, sendMail } from '../../modules/mail';
 import { endAllSignIns } from '../../modules/sign-ins';
 import { requireDeviceSecret } from '../../modules/sign-ins/device-secrets';
-import { countTickets, eraseTickets } from '../../modules/support/tickets';
+import { countTickets } from '../../modules/support/tickets';
 import { Refusal } from '../../refusal';
 import { closeMoney, moneyFacts, purgeMoney } from '../payments/close-money';
 import { redeemCode } from '../accounts/one-time-codes';
 import { lockPassHolder } from '../accounts/passes';
 import { withShopperLock } from '../shopper-lock';
 import type { Caller } from '../accounts/proofs';
+import { DATA_RULES, personOf } from './data-rules';
 
 const JOBS_AFTER_DELETION = ['pay-debts', 'forget-cards', sendMail.name];
 
@@ -54,13 +55,8 @@ async function obstacleTo(tx: Db, ctx: Context, userId: string): Promise<Refusal
 async function erase(tx: Db, ctx: Context, { id, email, language }: Shopper): Promise<void> {
   const owed = await closeMoney(tx, ctx, id);
   await endAllSignIns(tx, id);
-  await eraseAddresses(tx, id);
-  await eraseCart(tx, id);
-  await eraseTickets(tx, id);
-  await eraseCodes(tx, id, email);
-  await eraseMailTo(tx, ctx, email);
-  await eraseLimits(tx, ctx, [id, email]);
-  await anonymiseShopper(tx, id, ctx.clock.now());
+  await erasePersonalData(tx, DATA_RULES, personOf(ctx, { id, email }));
+  await markDeleted(tx, id, ctx.clock.now());
   await queueMail(tx, ctx, { kind: 'deleted', to: email, language, owed });
 }
 

@@ -1,34 +1,47 @@
+import { formatCents } from '../../../core/rules/money';
 import type { Context } from '../../context';
+import { readPersonalData } from '../../db/personal-data';
+import type { Db } from '../../db/types';
 import { readShopper } from '../../modules/accounts';
-import { listAddresses } from '../../modules/addresses';
-import { listCartDevices } from '../../modules/cart';
-import { listAttempts } from '../../modules/codes';
-import { listPasses } from '../../modules/codes/passes';
-import { listSignIns } from '../../modules/sign-ins';
-import { listDeviceSecrets } from '../../modules/sign-ins/device-secrets';
-import { allTicketsOf } from '../../modules/support/tickets';
-import { exportMoney } from '../payments/close-money';
-import { profileOf } from '../accounts/profile';
-import { showCart } from '../orders/sync-cart';
+import { readProducts } from '../../modules/catalogue/product-lists';
+import { readWallet } from '../../modules/wallet/ledger';
+import { DATA_RULES, personOf } from './data-rules';
 
-/** Everything held about a shopper at one moment, but for the hashes of passwords, codes and secrets. */
-export function exportAccount({ db, clock, deployment }: Context, userId: string): Promise<Record<string, unknown>> {
-  return db.transaction(
-    async (tx) => ({
-      exportedAt: clock.now(),
-      operator: deployment.operatorName,
-      currency: deployment.currency,
-      profile: await profileOf(tx, await readShopper(tx, userId)),
-      addresses: await listAddresses(tx, userId),
-      cart: (await showCart(tx, userId)).map(({ product, ...line }) => ({ ...line, name: product.name })),
-      cartDevices: await listCartDevices(tx, userId),
-      ...(await exportMoney(tx, userId)),
-      supportTickets: await allTicketsOf(tx, userId),
-      signIns: await listSignIns(tx, userId),
-      deviceSecrets: await listDeviceSecrets(tx, userId),
-      openCodes: await listAttempts(tx, userId),
-      confirmedCodes: await listPasses(tx, userId),
-    }),
+type Row = Record<string, unknown>;
+
+/** `totalCents: 400` becomes `total: "4.00"`, as in every other reply. */
+function withDecimalMoney(row: Row): Row {
+  return Object.fromEntries(
+    Object.entries(row).map(([name, value]) =>
+      name.endsWith('Cents')
+        ? [name.replace(/Cents$/, ''), value === null ? null : formatCents(value as number)]
+        : [name, value],
+    ),
+  );
+}
+
+/** A product's id alone tells a reader nothing. */
+async function addProductNames(db: Db, rows: Row[]): Promise<void> {
+  const unnamed = rows.filter((row) => row.productId && !row.name);
+  const products = await readProducts(
+    db,
+    unnamed.map((row) => row.productId as string),
+  );
+  const names = new Map<unknown, string>(products.map(({ id, name }) => [id, name]));
+  for (const row of unnamed) row.name = names.get(row.productId);
+}
+
+/** Everything held about a shopper at one moment, except the columns that the data rules call secret. */
+export function exportAccount(ctx: Context, userId: string): Promise<Row> {
+  const { operatorName: operator, currency } = ctx.deployment;
+  return ctx.db.transaction(
+    async (tx) => {
+      const person = personOf(ctx, await readShopper(tx, userId));
+      const { profile, walletEntries, ...lists } = await readPersonalData(tx, DATA_RULES, person, withDecimalMoney);
+      await addProductNames(tx, Object.values(lists).flat());
+      const wallet = { balance: formatCents((await readWallet(tx, userId)).balanceCents), entries: walletEntries };
+      return { exportedAt: ctx.clock.now(), operator, currency, profile: profile?.[0], wallet, ...lists };
+    },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );
 }

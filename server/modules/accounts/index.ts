@@ -97,12 +97,8 @@ export async function moveToEmail(tx: Db, userId: string, email: string): Promis
   });
 }
 
-export async function anonymiseShopper(tx: Db, userId: string, now: Date): Promise<void> {
-  const blank = { email: null, name: '', phone: null, passwordHash: null, language: 'en', theme: 'system' } as const;
-  await tx
-    .update(profiles)
-    .set({ ...blank, deletionRequestedAt: null, deletedAt: now })
-    .where(eq(profiles.id, userId));
+export async function markDeleted(tx: Db, userId: string, now: Date): Promise<void> {
+  await tx.update(profiles).set({ deletedAt: now }).where(eq(profiles.id, userId));
 }
 
 export function awaitingDeletion(db: Db): AsyncGenerator<string> {

@@ -1,7 +1,8 @@
-import { isNotNull } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
 import { LANGUAGES } from '../../../core/rules/languages';
 import { moment, primaryId } from '../../db/columns';
+import { shopperData } from '../../db/personal-data';
 
 /** A deleted shopper keeps an anonymous row, for the accounting records that refer to it. */
 export const profiles = pgTable(
@@ -25,3 +26,14 @@ export const profiles = pgTable(
     index().on(table.deletedAt).where(isNotNull(table.deletedAt)),
   ],
 );
+
+export const dataRules = [
+  shopperData(profiles, {
+    exportAs: 'profile',
+    rowsOf: ({ id }) => eq(profiles.id, id),
+    blank: { name: '', language: 'en' },
+    personal: ['email', 'name', 'phone', 'language', 'theme', 'deletionRequestedAt'],
+    secret: ['passwordHash'],
+    kept: ['id', 'createdAt', 'deletedAt'],
+  }),
+];

@@ -78,7 +78,3 @@ export async function removeAddress(tx: Db, userId: string, id: string): Promise
   const [oldest] = await listAddresses(tx, userId);
   if (oldest) await makeDefault(tx, userId, oldest.id);
 }
-
-export async function eraseAddresses(tx: Db, userId: string): Promise<void> {
-  await tx.delete(addresses).where(eq(addresses.userId, userId));
-}

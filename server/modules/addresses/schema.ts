@@ -1,6 +1,7 @@
 import { boolean, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, primaryId } from '../../db/columns';
 import { profiles } from '../accounts/schema';
+import { shopperData } from '../../db/personal-data';
 
 export const addresses = pgTable(
   'addresses',
@@ -23,3 +24,24 @@ export const addresses = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+
+export const dataRules = [
+  shopperData(addresses, {
+    exportAs: 'addresses',
+    personal: [
+      'id',
+      'label',
+      'line1',
+      'line2',
+      'city',
+      'postcode',
+      'note',
+      'lat',
+      'lng',
+      'approximate',
+      'isDefault',
+      'createdAt',
+    ],
+    other: ['userId'],
+  }),
+];

@@ -2,6 +2,7 @@ import { isNotNull } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { dueColumns, moment, primaryId } from '../../db/columns';
 import { profiles } from '../accounts/schema';
+import { shopperData } from '../../db/personal-data';
 
 /** A card that is no longer saved comes due, to be forgotten by the processor. */
 export const cards = pgTable(
@@ -20,3 +21,12 @@ export const cards = pgTable(
   },
   (table) => [index().on(table.userId), index().on(table.dueAt).where(isNotNull(table.dueAt))],
 );
+
+export const dataRules = [
+  shopperData(cards, {
+    exportAs: 'cards',
+    personal: ['details', 'isDefault'],
+    kept: ['id', 'state', 'tokenRef', 'createdAt'],
+    other: ['userId', 'dueAt', 'tries'],
+  }),
+];

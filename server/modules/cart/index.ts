@@ -55,13 +55,3 @@ export async function advanceDevice(
     });
   return known?.lastSeq ?? 0;
 }
-
-export function listCartDevices(db: Db, userId: string): Promise<{ deviceId: string; syncedAt: Date }[]> {
-  const { deviceId, syncedAt } = cartDevices;
-  return db.select({ deviceId, syncedAt }).from(cartDevices).where(eq(cartDevices.userId, userId));
-}
-
-export async function eraseCart(tx: Db, userId: string): Promise<void> {
-  await writeCart(tx, userId, []);
-  await tx.delete(cartDevices).where(eq(cartDevices.userId, userId));
-}

@@ -2,6 +2,7 @@ import { integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { cents, moment } from '../../db/columns';
 import { profiles } from '../accounts/schema';
 import { products } from '../catalogue/schema';
+import { shopperData } from '../../db/personal-data';
 
 export const cartItems = pgTable(
   'cart_items',
@@ -33,3 +34,16 @@ export const cartDevices = pgTable(
   },
   (table) => [primaryKey({ columns: [table.userId, table.deviceId] })],
 );
+
+export const dataRules = [
+  shopperData(cartItems, {
+    exportAs: 'cart',
+    personal: ['productId', 'storeId', 'qty', 'priceSnapshotCents'],
+    other: ['userId', 'position'],
+  }),
+  shopperData(cartDevices, {
+    exportAs: 'cartDevices',
+    personal: ['deviceId', 'syncedAt'],
+    other: ['userId', 'lastSeq'],
+  }),
+];

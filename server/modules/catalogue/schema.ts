@@ -17,6 +17,7 @@ import type { Nutrition } from '../../../core/contract/catalogue';
 import { ALLERGENS } from '../../../core/rules/allergens';
 import type { OpenHours } from '../../../core/rules/opening-hours';
 import { cents, keyText, moment, primaryId } from '../../db/columns';
+import { noShopperData } from '../../db/personal-data';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
@@ -142,3 +143,60 @@ export const pictures = pgTable('pictures', {
   /** From then on it is removed when no product has it. Null keeps it for good. */
   keptUntil: moment(),
 });
+
+export const dataRules = [
+  noShopperData(stores, [
+    'id',
+    'lat',
+    'lng',
+    'name',
+    'line1',
+    'city',
+    'postcode',
+    'country',
+    'timeZone',
+    'openHours',
+    'pickupEnabled',
+    'deliveryRadiusKm',
+    'baseFeeCents',
+    'perKmFeeCents',
+    'prepMinutes',
+    'minutesPerKm',
+    'nameKey',
+    'cityKey',
+    'postcodeKey',
+  ]),
+  noShopperData(categories, ['id', 'storeId', 'name', 'sort']),
+  noShopperData(products, [
+    'id',
+    'storeId',
+    'categoryId',
+    'priceCents',
+    'stock',
+    'position',
+    'nameWordCount',
+    'active',
+    'searchTerms',
+    'sku',
+    'name',
+    'brand',
+    'unit',
+    'packPer',
+    'packMicros',
+    'barcode',
+    'otherBarcodes',
+    'gtins',
+    'imageUrls',
+    'description',
+    'supplier',
+    'ingredients',
+    'allergens',
+    'mayContain',
+    'nutrition',
+    'origin',
+    'storage',
+  ]),
+  noShopperData(priceChanges, ['productId', 'serial', 'priceCents', 'at']),
+  noShopperData(spellings, ['key', 'word']),
+  noShopperData(pictures, ['hash', 'large', 'small', 'keptUntil']),
+];

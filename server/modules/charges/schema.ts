@@ -3,6 +3,7 @@ import { bigint, check, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-
 import { cents, dueColumns, moment, primaryId } from '../../db/columns';
 import { profiles } from '../accounts/schema';
 import { cards } from '../cards/schema';
+import { shopperData } from '../../db/personal-data';
 
 /** One attempt to take money from a card. Its id is the key that the processor sees. */
 export const charges = pgTable(
@@ -60,3 +61,16 @@ export const debts = pgTable(
     check('debts_are_positive', sql`${table.amountCents} > 0`),
   ],
 );
+
+export const dataRules = [
+  shopperData(charges, {
+    exportAs: 'cardCharges',
+    kept: ['id', 'cardId', 'purpose', 'orderId', 'storeId', 'amountCents', 'state', 'reference', 'createdAt'],
+    other: ['userId', 'position', 'dueAt', 'tries'],
+  }),
+  shopperData(debts, {
+    exportAs: 'cardRefunds',
+    kept: ['id', 'kind', 'chargeId', 'amountCents', 'createdAt', 'paidAt'],
+    other: ['userId', 'position', 'dueAt', 'tries'],
+  }),
+];

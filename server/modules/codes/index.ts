@@ -134,11 +134,6 @@ export async function voidCodes(tx: Db, userId: string): Promise<void> {
 
 export const SIGNED_IN_PURPOSES: Purpose[] = ['emailChange', 'deletion'];
 
-export function listAttempts(db: Db, userId: string): Promise<Pick<CodeAttempt, 'purpose' | 'email' | 'expiresAt'>[]> {
-  const { purpose, email, expiresAt } = attempts;
-  return db.select({ purpose, email, expiresAt }).from(attempts).where(eq(attempts.userId, userId));
-}
-
 export async function eraseCodes(tx: Db, userId: string, email: string): Promise<void> {
   await tx.delete(attempts).where(or(eq(attempts.userId, userId), eq(attempts.email, email)));
   await tx.delete(codePasses).where(eq(codePasses.userId, userId));

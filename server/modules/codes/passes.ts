@@ -28,8 +28,3 @@ export async function passHolder(db: Db, ctx: Context, purpose: Purpose, token: 
   if (!pass) throw codeExpired();
   return pass.userId;
 }
-
-export function listPasses(db: Db, userId: string): Promise<{ purpose: Purpose; expiresAt: Date }[]> {
-  const { purpose, expiresAt } = codePasses;
-  return db.select({ purpose, expiresAt }).from(codePasses).where(eq(codePasses.userId, userId));
-}

@@ -1,7 +1,9 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { eq, or } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { LANGUAGES } from '../../../core/rules/languages';
 import { moment, primaryId } from '../../db/columns';
 import { profiles } from '../accounts/schema';
+import { shopperData } from '../../db/personal-data';
 
 const PURPOSES = ['signUp', 'reset', 'emailChange', 'deletion', 'deletionPage'] as const;
 
@@ -38,3 +40,42 @@ export const codePasses = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+
+/** How far one browser has come with one e-mail address on the deletion page. It outlives the deletion by a day, to report it. */
+export const deletionVisits = pgTable(
+  'deletion_visits',
+  {
+    keyHash: text().primaryKey(),
+    attemptId: uuid(),
+    /** Tells a wrong code that is posted again from a new try. */
+    lastTryHash: text(),
+    /** Set by the right code. */
+    userId: uuid().references(() => profiles.id, { onDelete: 'cascade' }),
+    decided: boolean().notNull().default(false),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const dataRules = [
+  shopperData(codeAttempts, {
+    exportAs: 'openCodes',
+    rowsOf: ({ id, email }) => or(eq(codeAttempts.userId, id), eq(codeAttempts.email, email)),
+    personal: ['purpose', 'email', 'wrongTries', 'expiresAt'],
+    // A sign-up's details may be those of a stranger who typed this address.
+    secret: ['id', 'language', 'name', 'passwordHash', 'codeHash'],
+    other: ['userId'],
+  }),
+  shopperData(codePasses, {
+    exportAs: 'confirmedCodes',
+    personal: ['purpose', 'expiresAt'],
+    secret: ['tokenHash'],
+    other: ['userId'],
+  }),
+  shopperData(deletionVisits, {
+    exportAs: 'deletionPageVisits',
+    secret: ['attemptId', 'lastTryHash'],
+    kept: ['decided', 'expiresAt'],
+    other: ['keyHash', 'userId'],
+  }),
+];

@@ -1,6 +1,8 @@
+import { eq } from 'drizzle-orm';
 import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { dueColumns, moment } from '../../db/columns';
 import { codeAttempts } from '../codes/schema';
+import { shopperData } from '../../db/personal-data';
 
 export const mailOutbox = pgTable(
   'mail_outbox',
@@ -15,3 +17,13 @@ export const mailOutbox = pgTable(
   },
   (table) => [index().on(table.dueAt), index().on(table.attemptId)],
 );
+
+export const dataRules = [
+  shopperData(mailOutbox, {
+    exportAs: 'unsentMail',
+    rowsOf: ({ email, hash }) => eq(mailOutbox.recipientHash, hash('recipient', email)),
+    personal: ['dueAt', 'expiresAt'],
+    secret: ['recipientHash', 'sealedLetter'],
+    other: ['id', 'attemptId', 'tries'],
+  }),
+];

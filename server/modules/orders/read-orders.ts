@@ -87,10 +87,6 @@ export function listFailedOrders(db: Db, userId: string): Promise<StoredOrder[]>
   return newestFirst(db, currentOrdersOf(userId, eq(orders.status, 'PaymentFailed')));
 }
 
-export function listEveryOrder(db: Db, userId: string): Promise<StoredOrder[]> {
-  return newestFirst(db, eq(orders.userId, userId));
-}
-
 export function countOrders(db: Db, userId: string): Promise<number> {
   return db.$count(orders, eq(orders.userId, userId));
 }

@@ -4,6 +4,7 @@ import type { Order, OrderLine } from '../../../core/contract/orders';
 import { ORDER_MODES, ORDER_STATUSES } from '../../../core/rules/order-status';
 import { cents, moment, primaryId } from '../../db/columns';
 import { profiles } from '../accounts/schema';
+import { shopperData } from '../../db/personal-data';
 
 /** Store, address, card and lines are copies, so that later edits never change an order. */
 export const orders = pgTable(
@@ -68,3 +69,36 @@ export const orderEvents = pgTable(
   },
   (table) => [index().on(table.orderId), index().on(table.userId, table.position)],
 );
+
+export const dataRules = [
+  shopperData(orders, {
+    exportAs: 'orders',
+    personal: ['addressId', 'address', 'distanceMetres', 'card'],
+    kept: [
+      'id',
+      'number',
+      'storeId',
+      'store',
+      'mode',
+      'lines',
+      'subtotalCents',
+      'deliveryFeeCents',
+      'totalCents',
+      'status',
+      'paymentMethod',
+      'paymentState',
+      'paidWith',
+      'paymentRef',
+      'estimatedAt',
+      'createdAt',
+      'updatedAt',
+    ],
+    other: ['userId', 'current', 'retryUntil', 'statusBeforeFailure'],
+  }),
+  shopperData(orderEvents, {
+    exportAs: 'events',
+    partOf: { table: orders, by: 'orderId' },
+    kept: ['status', 'at'],
+    other: ['id', 'position', 'orderId', 'userId'],
+  }),
+];

@@ -68,13 +68,6 @@ export async function updateOrder(
   return { ...order, ...update, events: [...order.events, ...events] };
 }
 
-export async function anonymiseOrders(tx: Db, userId: string): Promise<void> {
-  await tx
-    .update(orders)
-    .set({ addressId: null, address: null, distanceMetres: null, card: null })
-    .where(eq(orders.userId, userId));
-}
-
 export async function purgeOrders(tx: Db, userId: string): Promise<void> {
   await tx.delete(orders).where(eq(orders.userId, userId));
 }

@@ -1,5 +1,6 @@
 import { doublePrecision, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { keyText } from '../../db/columns';
+import { noShopperData } from '../../db/personal-data';
 
 export const postcodes = pgTable(
   'postcodes',
@@ -13,3 +14,5 @@ export const postcodes = pgTable(
   },
   (table) => [primaryKey({ columns: [table.key, table.country, table.name] })],
 );
+
+export const dataRules = [noShopperData(postcodes, ['key', 'country', 'name', 'postcode', 'lat', 'lng'])];

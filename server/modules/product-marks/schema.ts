@@ -2,6 +2,7 @@ import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../../db/columns';
 import { profiles } from '../accounts/schema';
 import { products } from '../catalogue/schema';
+import { shopperData } from '../../db/personal-data';
 
 /** A shopper's mark on a product: a favourite, or a wish for one mail when it is back in stock. */
 export const productMarks = pgTable(
@@ -21,3 +22,11 @@ export const productMarks = pgTable(
     index().on(table.kind, table.productId),
   ],
 );
+
+export const dataRules = [
+  shopperData(productMarks, {
+    exportAs: 'productMarks',
+    personal: ['kind', 'productId', 'createdAt'],
+    other: ['userId'],
+  }),
+];

@@ -76,11 +76,3 @@ export async function expirePayCodes(tx: Db, userId: string, orderId: string, no
 export async function dropOldCodes(db: Db, now: Date): Promise<void> {
   await db.delete(qrCodes).where(lt(qrCodes.expiresAt, secondsAfter(now, -KEPT_SECONDS)));
 }
-
-export function listCodes(db: Db, userId: string): Promise<QrRow[]> {
-  return db.select().from(qrCodes).where(eq(qrCodes.userId, userId));
-}
-
-export async function eraseCodes(tx: Db, userId: string): Promise<void> {
-  await tx.delete(qrCodes).where(eq(qrCodes.userId, userId));
-}

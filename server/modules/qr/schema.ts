@@ -2,6 +2,7 @@ import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Funds } from '../../../core/contract/orders';
 import { cents, moment } from '../../db/columns';
 import { profiles } from '../accounts/schema';
+import { shopperData } from '../../db/personal-data';
 
 export const qrCodes = pgTable(
   'qr_codes',
@@ -21,3 +22,12 @@ export const qrCodes = pgTable(
   },
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
+
+export const dataRules = [
+  shopperData(qrCodes, {
+    exportAs: 'qrCodes',
+    personal: ['kind', 'storeId', 'orderId', 'amountCents', 'funds', 'expiresAt', 'paymentId'],
+    secret: ['reference'],
+    other: ['userId'],
+  }),
+];

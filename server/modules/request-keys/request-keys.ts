@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { requestKeys } from './schema';
 import { statement } from '../../db/statement';
@@ -57,13 +57,4 @@ export async function claimKey(
 
 export function withdrawUnlessClaimed(tx: Db, request: KeyedRequest): Promise<FirstUse> {
   return firstUseOf(tx, request, { kind: 'withdrawn', orderId: null, fingerprint: '', resultId: randomUUID() });
-}
-
-export async function listRequestKeys(db: Db, userId: string): Promise<string[]> {
-  const rows = await db.select({ key: requestKeys.key }).from(requestKeys).where(eq(requestKeys.userId, userId));
-  return rows.map((row) => row.key);
-}
-
-export async function eraseRequestKeys(tx: Db, userId: string): Promise<void> {
-  await tx.delete(requestKeys).where(eq(requestKeys.userId, userId));
 }

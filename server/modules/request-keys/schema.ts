@@ -1,5 +1,6 @@
 import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { profiles } from '../accounts/schema';
+import { shopperData } from '../../db/personal-data';
 
 /** Idempotency keys. A key points at what its request made, and holds nothing of the request but a keyed hash. */
 export const requestKeys = pgTable(
@@ -16,3 +17,12 @@ export const requestKeys = pgTable(
   },
   (table) => [primaryKey({ columns: [table.userId, table.key] })],
 );
+
+export const dataRules = [
+  shopperData(requestKeys, {
+    exportAs: 'requestKeys',
+    personal: ['key', 'kind', 'orderId', 'resultId'],
+    secret: ['fingerprint'],
+    other: ['userId'],
+  }),
+];

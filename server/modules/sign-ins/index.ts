@@ -88,11 +88,6 @@ export function endOtherSignIns(tx: Db, { userId, signInId }: SignIn): Promise<v
   return endWhere(tx, and(eq(signIns.userId, userId), ne(signIns.id, signInId)));
 }
 
-export function listSignIns(db: Db, userId: string): Promise<Pick<SignInRow, 'createdAt' | 'lastUsedAt'>[]> {
-  const { createdAt, lastUsedAt } = signIns;
-  return db.select({ createdAt, lastUsedAt }).from(signIns).where(eq(signIns.userId, userId)).orderBy(createdAt);
-}
-
 export async function purgeIdleSignIns(db: Db, now: Date): Promise<void> {
   await db.delete(signIns).where(lte(signIns.lastUsedAt, secondsAfter(now, -IDLE_LIMIT_SECONDS)));
 }

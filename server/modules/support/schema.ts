@@ -1,6 +1,7 @@
 import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, primaryId } from '../../db/columns';
 import { profiles } from '../accounts/schema';
+import { shopperData } from '../../db/personal-data';
 
 export const supportTickets = pgTable(
   'support_tickets',
@@ -21,3 +22,11 @@ export const supportTickets = pgTable(
   },
   (table) => [index().on(table.userId, table.position), index().on(table.status, table.position)],
 );
+
+export const dataRules = [
+  shopperData(supportTickets, {
+    exportAs: 'supportTickets',
+    personal: ['id', 'orderId', 'subject', 'message', 'status', 'answer', 'createdAt'],
+    other: ['userId', 'position'],
+  }),
+];

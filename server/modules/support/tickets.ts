@@ -49,14 +49,6 @@ export async function changeTicket(
   return toTicket(found(row, 'ticket'));
 }
 
-export async function allTicketsOf(db: Db, userId: string): Promise<SupportTicket[]> {
-  return (await db.select().from(tickets).where(eq(tickets.userId, userId)).orderBy(tickets.position)).map(toTicket);
-}
-
 export function countTickets(db: Db, userId: string): Promise<number> {
   return db.$count(tickets, eq(tickets.userId, userId));
-}
-
-export async function eraseTickets(tx: Db, userId: string): Promise<void> {
-  await tx.delete(tickets).where(eq(tickets.userId, userId));
 }

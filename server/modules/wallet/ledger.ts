@@ -85,15 +85,6 @@ export async function listEntries(
   return { items: items.map(toWalletTxn), nextCursor, balance: formatCents(newest?.balanceCents ?? 0) };
 }
 
-export async function exportEntries(db: Db, userId: string): Promise<(WalletTxn & { storeId: string | null })[]> {
-  const rows = await db
-    .select()
-    .from(walletEntries)
-    .where(eq(walletEntries.userId, userId))
-    .orderBy(walletEntries.position);
-  return rows.map((row) => ({ ...toWalletTxn(row), storeId: row.storeId }));
-}
-
 export async function purgeEntries(tx: Db, userId: string): Promise<void> {
   await tx.delete(walletEntries).where(eq(walletEntries.userId, userId));
 }

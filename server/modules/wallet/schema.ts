@@ -3,6 +3,7 @@ import { check, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg
 import type { WalletTxn } from '../../../core/contract/payments';
 import { cents, moment, primaryId } from '../../db/columns';
 import { profiles } from '../accounts/schema';
+import { shopperData } from '../../db/personal-data';
 
 /** Append-only. Each entry follows the one before it and carries the sum so far, so two writers cannot both spend it. */
 export const walletEntries = pgTable(
@@ -26,3 +27,11 @@ export const walletEntries = pgTable(
     check('wallet_is_never_overdrawn', sql`${table.balanceCents} >= 0`),
   ],
 );
+
+export const dataRules = [
+  shopperData(walletEntries, {
+    exportAs: 'walletEntries',
+    kept: ['id', 'type', 'amountCents', 'balanceCents', 'orderId', 'storeId', 'at'],
+    other: ['userId', 'position'],
+  }),
+];
