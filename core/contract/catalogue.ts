@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ALLERGENS } from '../rules/allergens';
+import { DIETARY_LABELS } from '../rules/dietary-labels';
 import { lineOfText } from '../rules/fields';
 import { CART_MAX_LINES, SEARCH_MAX_LENGTH, SEARCH_MIN_LENGTH } from '../rules/limits';
 import { WEEKDAYS } from '../rules/opening-hours';
@@ -37,6 +38,11 @@ export type Store = z.output<typeof store>;
 const category = z.object({ id: replyId, storeId: replyId, name: z.string(), sort: z.number() });
 export type Category = z.output<typeof category>;
 
+/** Null means "not provided". An empty list means "none declared". */
+export const allergens = z.array(z.enum(ALLERGENS)).max(ALLERGENS.length).nullable();
+
+export const dietaryLabels = z.array(z.enum(DIETARY_LABELS)).max(DIETARY_LABELS.length);
+
 /** A product as lists give it. Picture addresses that start with "/" are relative to the server. */
 export const product = z.object({
   id: replyId,
@@ -48,12 +54,22 @@ export const product = z.object({
   description: z.string(),
   unit: z.string(),
   costPrice: money,
+  /** The percentage of VAT inside `costPrice`. Null means "not stated", which is not 0%. */
+  vatRate: z.number().nullable(),
+  /** The container deposit inside `costPrice`, if there is one. */
+  deposit: money.nullable(),
+  /** The price is for the weight in `unit`, and a lighter pick costs less. */
+  soldByWeight: z.boolean(),
+  /** Leaves out the deposit. */
   unitPrice: z.object({ amount: money, per: z.enum(['kg', 'l', 'each']) }).nullable(),
   stock: z.number(),
   barcode: z.string().nullable(),
   imageUrls: z.array(z.string()),
   thumbnailUrl: z.string().nullable(),
   active: z.boolean(),
+  labels: dietaryLabels,
+  allergens,
+  mayContain: allergens,
 });
 export type Product = z.output<typeof product>;
 
@@ -73,15 +89,10 @@ export const nutrition = z
   .extend({ per: z.enum(['100g', '100ml']) });
 export type Nutrition = z.output<typeof nutrition>;
 
-/** Null means "not provided". An empty list means "none declared". */
-export const allergens = z.array(z.enum(ALLERGENS)).max(ALLERGENS.length).nullable();
-
 export const productFacts = z.object({
   supplier: z.string().nullable(),
   /** Allergens stand between underscores, as in Open Food Facts: "Wholemeal _wheat_ flour". */
   ingredients: z.string().nullable(),
-  allergens,
-  mayContain: allergens,
   nutrition: nutrition.nullable(),
   origin: z.string().nullable(),
   storage: z.string().nullable(),

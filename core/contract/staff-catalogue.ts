@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import { lineOfText, paragraphs } from '../rules/fields';
 import { PRODUCT_BATCH_MAX_ITEMS, PRODUCT_MAX_BARCODES, PRODUCT_MAX_PICTURES, STOCK_MAX } from '../rules/limits';
-import { allergens, nutrition, openHours, product, productFacts, store } from './catalogue';
+import { allergens, dietaryLabels, nutrition, openHours, product, productFacts, store } from './catalogue';
 import { field, idParams, latitude, listOf, longitude, pageQuery, price } from './common';
 import type { RouteTable } from './route';
 
 const MEGABYTE = 1024 * 1024;
 const shortText = field(lineOfText(200));
 const longText = field(paragraphs(5000));
+/** A percentage with up to three decimals, such as 5.5 or 8.875. */
+const vatRate = z.number().min(0).max(100).multipleOf(0.001);
 
 export const staffStoreInput = z.object({
   name: shortText,
@@ -36,6 +38,11 @@ export const staffProductInput = z
     category: shortText,
     unit: z.string().trim().max(100),
     costPrice: price,
+    vatRate: vatRate.nullable(),
+    deposit: price.nullable(),
+    /** Needs a `unit` that is a weight. */
+    soldByWeight: z.boolean(),
+    labels: dietaryLabels,
     stock: z.number().int().min(0).max(STOCK_MAX),
     active: z.boolean(),
     barcode: z.string().max(50).nullable(),

@@ -5,6 +5,7 @@ import type { Db } from '../../db/types';
 import { invalid } from '../../refusal';
 import { readPictureAddress } from './picture-address';
 import { storedHashes } from './pictures';
+import type { StaffRow } from './staff-products';
 
 type Fault = [field: keyof StaffProductInput, problem: FieldProblem, cause: string];
 
@@ -27,18 +28,25 @@ function* pictureFaults(addresses: string[], stored: Set<string>): Generator<Fau
   }
 }
 
-/** Refuses the whole batch if any item is wrong, naming each by its index and SKU. */
-export async function checkProducts(db: Db, items: StaffProductInput[], knownSkus: Set<string>): Promise<void> {
+/** Refuses the whole batch if any item is wrong, naming each by its index and SKU. `rows` are the items' results. */
+export async function checkProducts(
+  db: Db,
+  items: StaffProductInput[],
+  rows: StaffRow[],
+  knownSkus: Set<string>,
+): Promise<void> {
   const hashes = items.flatMap(({ imageUrls = [] }) => imageUrls.flatMap((url) => readPictureAddress(url)?.hash ?? []));
   const storedPictures = await storedHashes(db, [...new Set(hashes)]);
   const seenSkus = new Set<string>();
 
-  function* faultsOf(item: StaffProductInput): Generator<Fault> {
+  function* faultsOf(item: StaffProductInput, row: StaffRow): Generator<Fault> {
     if (seenSkus.has(item.sku)) yield ['sku', 'invalid', 'is in this batch twice'];
     seenSkus.add(item.sku);
     for (const field of ['name', 'costPrice'] as const) {
       if (item[field] === undefined && !knownSkus.has(item.sku)) yield [field, 'required', 'a new product needs one'];
     }
+    if (row.depositCents > row.priceCents) yield ['deposit', 'invalid', 'is more than the price, which includes it'];
+    if (row.soldByWeight && row.packPer !== 'kg') yield ['soldByWeight', 'invalid', 'needs a weight as the unit'];
     yield* barcodeFaults('barcode', item.barcode ? [item.barcode] : []);
     yield* barcodeFaults('otherBarcodes', item.otherBarcodes ?? []);
     yield* pictureFaults(item.imageUrls ?? [], storedPictures);
@@ -46,7 +54,12 @@ export async function checkProducts(db: Db, items: StaffProductInput[], knownSku
 
   const faults = items
     .flatMap((item, index) =>
-      [...faultsOf(item)].map(([field, problem, cause]) => ({ path: `items.${index}.${field}`, problem, cause, item })),
+      [...faultsOf(item, rows[index]!)].map(([field, problem, cause]) => ({
+        path: `items.${index}.${field}`,
+        problem,
+        cause,
+        item,
+      })),
     )
     .slice(0, FAULTS_NAMED);
   if (faults.length === 0) return;

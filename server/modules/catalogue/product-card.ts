@@ -17,12 +17,18 @@ export const cardColumns = {
   description: products.description,
   unit: products.unit,
   priceCents: products.priceCents,
+  vatRate: products.vatRate,
+  depositCents: products.depositCents,
+  soldByWeight: products.soldByWeight,
   packPer: products.packPer,
   packMicros: products.packMicros,
   stock: products.stock,
   barcode: products.barcode,
   imageUrls: products.imageUrls,
   active: products.active,
+  labels: products.labels,
+  allergens: products.allergens,
+  mayContain: products.mayContain,
   position: products.position,
 };
 
@@ -32,11 +38,12 @@ export type CardRow = Pick<ProductRow, Exclude<keyof typeof cardColumns, 'storeN
 
 function unitPriceOf({
   priceCents,
+  depositCents,
   packPer: per,
   packMicros: micros,
 }: Omit<CardRow, 'storeName'>): Product['unitPrice'] {
   if (per === null || micros === null) return null;
-  const cents = unitPriceCents(priceCents, { per, micros });
+  const cents = unitPriceCents(priceCents - depositCents, { per, micros });
   return cents === null ? null : { amount: formatCents(cents), per };
 }
 
@@ -55,16 +62,22 @@ export function presentProduct(row: Omit<CardRow, 'storeName'>, storeName: strin
     description: row.description,
     unit: row.unit,
     costPrice: formatCents(row.priceCents),
+    vatRate: row.vatRate,
+    deposit: row.depositCents > 0 ? formatCents(row.depositCents) : null,
+    soldByWeight: row.soldByWeight,
     unitPrice: unitPriceOf(row),
     stock: row.stock,
     barcode: row.barcode,
     imageUrls: row.imageUrls,
     thumbnailUrl: row.imageUrls[0] ? thumbnailOf(row.imageUrls[0]) : null,
     active: row.active,
+    labels: row.labels,
+    allergens: row.allergens,
+    mayContain: row.mayContain,
   };
 }
 
 export function factsOf(row: ProductRow): ProductFacts {
-  const { supplier, ingredients, allergens, mayContain, nutrition, origin, storage } = row;
-  return { supplier, ingredients, allergens, mayContain, nutrition, origin, storage };
+  const { supplier, ingredients, nutrition, origin, storage } = row;
+  return { supplier, ingredients, nutrition, origin, storage };
 }

@@ -29,14 +29,16 @@ function blankProduct(id: string, storeId: string): StaffRow {
     id, storeId, position: 0, sku: '', category: 'Other', categoryId: '', name: '', brand: null, unit: '', description: '',
     priceCents: 0, stock: 0, active: true, barcode: null, otherBarcodes: [], gtins: [], packPer: null, packMicros: null,
     supplier: null, ingredients: null, allergens: null, mayContain: null, nutrition: null, origin: null, storage: null,
-    imageUrls: [], searchTerms: '', nameWordCount: 0,
+    imageUrls: [], searchTerms: '', nameWordCount: 0, vatRate: null, depositCents: 0, soldByWeight: false, labels: [],
   };
 }
 
-function withInput(row: StaffRow, { costPrice, ...fields }: StaffProductInput): StaffRow {
+function withInput(row: StaffRow, { costPrice, deposit, labels, ...fields }: StaffProductInput): StaffRow {
   const merged = Object.assign({ ...row }, fields);
   merged.barcode ||= null;
   if (costPrice) merged.priceCents = toCents(costPrice);
+  if (deposit !== undefined) merged.depositCents = toCents(deposit ?? '0');
+  if (labels) merged.labels = [...new Set(labels)];
   return merged;
 }
 
@@ -108,7 +110,6 @@ export async function saveProducts(
   return db.transaction(async (tx) => {
     const store = await lockStore(tx, storeId);
     const before = new Map((await lockProducts(tx, ids)).map((row) => [row.sku, row]));
-    await checkProducts(tx, items, new Set(before.keys()));
 
     let position = await lastPosition(tx, storeId);
     const changed: Draft[] = [];
@@ -118,6 +119,7 @@ export async function saveProducts(
       if (!isDeepStrictEqual(row, known)) changed.push(known ? derive(row) : ifNew[index]!);
       return row;
     });
+    await checkProducts(tx, items, rows, new Set(before.keys()));
     if (changed.length > 0) {
       const changedRows = changed.map(({ row }) => row);
       const categoryIds = await ensureCategories(

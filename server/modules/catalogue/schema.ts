@@ -15,6 +15,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { Nutrition } from '../../../core/contract/catalogue';
 import { ALLERGENS } from '../../../core/rules/allergens';
+import { DIETARY_LABELS } from '../../../core/rules/dietary-labels';
 import type { OpenHours } from '../../../core/rules/opening-hours';
 import { cents, keyText, moment, primaryId } from '../../db/columns';
 import { noShopperData } from '../../db/personal-data';
@@ -103,6 +104,12 @@ export const products = pgTable(
     nutrition: jsonb().$type<Nutrition>(),
     origin: text(),
     storage: text(),
+    /** The percentage of VAT inside the price. Null when the store has not stated it. */
+    vatRate: doublePrecision(),
+    /** The container deposit inside the price. */
+    depositCents: cents().notNull().default(0),
+    soldByWeight: boolean().notNull().default(false),
+    labels: text({ enum: DIETARY_LABELS }).array().notNull().default([]),
   },
   (table) => [
     uniqueIndex().on(table.storeId, table.sku),
