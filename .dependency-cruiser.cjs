@@ -12,6 +12,7 @@ const SERVER_LAYERS = [
   'server/(http|jobs|demo)/',
   'server/flows/',
   'server/modules/',
+  'server/formats/',
   'server/adapters/',
   'server/db/',
   'server/(config|text)/',

@@ -1,12 +1,8 @@
-/** Control and text-direction characters, with which a shopper's text could take over a terminal. */
-const UNSAFE = /[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]/gu;
+import { safe, UNSAFE } from '../text/safe-text';
 
-/** Other people's text on one line, safe to print. */
-export function safe(text: string): string {
-  return text.replace(UNSAFE, (character) => (/\s/.test(character) ? ' ' : '\ufffd'));
-}
+export { safe };
 
-/** The same, keeping line breaks. */
+/** As `safe`, keeping line breaks. */
 export function safeLines(text: string): string {
   return text.split(/\r?\n/).map(safe).join('\n');
 }

@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { formatCents } from '../../core/rules/money';
-import { readBarcodes } from '../../server/cli/import/read-codes';
-import { readAllergens } from '../../server/cli/import/read-food-facts';
-import { decimalMarkOf, readPrice, readStock } from '../../server/cli/import/read-number';
-import { DELIMITERS, splitText } from '../../server/cli/import/split-text';
-import { Unreadable } from '../../server/cli/import/table';
+import { readBarcodes } from '../../server/formats/price-lists/read-codes';
+import { readAllergens } from '../../server/formats/price-lists/read-food-facts';
+import { decimalMarkOf, readPrice, readStock } from '../../server/formats/tables/read-number';
+import { DELIMITERS, splitText } from '../../server/formats/tables/split-text';
+import { Unreadable } from '../../server/formats/tables/table';
 import { weeklyHours } from '../../server/cli/option-values';
 
 const SEEDED = { seed: 9, numRuns: 500 };

@@ -1,17 +1,23 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { readMapping } from '../../server/cli/import/map-columns';
-import { MAX_LINES } from '../../server/cli/import/read-file';
-import { readPriceList } from '../../server/cli/import/read-price-list';
-import { describeProblem } from '../../server/cli/import/table';
+import { readNamedFile } from '../../server/cli/read-file';
+import { readMapping } from '../../server/formats/price-lists/map-columns';
+import { MAX_LINES } from '../../server/formats/tables/decode-text';
+import { readPriceList } from '../../server/formats/price-lists/read-price-list';
+import { describeProblem } from '../../server/formats/tables/table';
 import { OperatorError } from '../../server/config/operator-error';
 import { useScratchFiles } from '../support/scratch';
 
 const write = useScratchFiles();
 
 async function readFile(file, { map = [], ...options } = {}) {
-  const list = await readPriceList(file, { encoding: 'utf-8', currency: 'EUR', mapping: readMapping(map), ...options });
+  const list = await readPriceList(await readNamedFile(file), {
+    encoding: 'utf-8',
+    currency: 'EUR',
+    mapping: readMapping(map),
+    ...options,
+  });
   const products = [...list.products.values()].map(({ sku, barcodes, values }) => ({ sku, barcodes, ...values }));
   return { products, refused: list.refused.map(describeProblem), warnings: list.warnings.map(describeProblem) };
 }

@@ -2,8 +2,8 @@ import { type Command, Option } from 'commander';
 import { STOCK_MAX } from '../../../core/rules/limits';
 import { storeId, wholeNumberUpTo } from '../option-values';
 import { staffCommand, type StaffOptions } from '../staff-client';
-import { FIELDS } from './headings';
-import type { DecimalMark } from './read-number';
+import { FIELDS } from '../../formats/price-lists/headings';
+import type { DecimalMark } from '../../formats/tables/read-number';
 
 export interface ImportOptions extends StaffOptions {
   store: string;

@@ -2,11 +2,12 @@ import type { z } from 'zod';
 import { staffCatalogueRoutes } from '../../../core/contract/staff-catalogue';
 import { OperatorError } from '../../config/operator-error';
 import type { PostcodeOptions } from '../postcodes';
+import { readNamedFile } from '../read-file';
 import { createStaffClient, print } from '../staff-client';
 import { sendInBatches } from './batches';
-import { misencodingCause, readText } from './read-file';
+import { decodeText, misencodingCause } from '../../formats/tables/decode-text';
 import { describeRefusals, stopAtBadRows } from './report';
-import { describeProblem, type RowProblem } from './table';
+import { describeProblem, type RowProblem } from '../../formats/tables/table';
 
 const BATCH_SIZE = 2000;
 // Country, postcode, place, three pairs of region name and code, latitude, longitude, accuracy.
@@ -37,7 +38,7 @@ async function readPostcodes(
   file: string,
   encoding: string,
 ): Promise<{ postcodes: Postcode[]; refused: RowProblem[] }> {
-  const { text, misencoded } = await readText(file, encoding);
+  const { text, misencoded } = decodeText(await readNamedFile(file), encoding);
   const lines = text.split('\n');
   if (misencoded) {
     const row = lines.findIndex((line) => line.includes('\ufffd')) + 1;

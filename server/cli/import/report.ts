@@ -1,8 +1,8 @@
 import type { StaffProductInput } from '../../../core/contract/staff-catalogue';
 import { OperatorError } from '../../config/operator-error';
-import type { Change, Plan } from './plan';
-import type { PriceList } from './read-price-list';
-import { describeProblem, quote, type RowProblem } from './table';
+import type { Change, Plan } from '../../formats/price-lists/plan';
+import type { PriceList } from '../../formats/price-lists/read-price-list';
+import { describeProblem, quote, type RowProblem } from '../../formats/tables/table';
 
 const EXAMPLES_SHOWN = 20;
 const REFUSALS_SHOWN = 1000;

@@ -1,10 +1,11 @@
 import { OperatorError } from '../../config/operator-error';
+import { readNamedFile } from '../read-file';
 import { createStaffClient, print } from '../staff-client';
 import { requireStore, sendInBatches, storedProducts } from './batches';
 import type { ImportOptions } from './command';
-import { readMapping } from './map-columns';
-import { inputsOf, planImport } from './plan';
-import { readPriceList } from './read-price-list';
+import { readMapping } from '../../formats/price-lists/map-columns';
+import { inputsOf, planImport } from '../../formats/price-lists/plan';
+import { readPriceList } from '../../formats/price-lists/read-price-list';
 import { buildReport, describeReport, stopAtBadRows } from './report';
 
 // Small enough that a batch with the longest descriptions fits a request, and holds its row locks only briefly.
@@ -18,7 +19,7 @@ export async function runImport(file: string, options: ImportOptions): Promise<v
   const params = { id: options.store };
 
   const { currency } = await client.call('GET /config');
-  const list = await readPriceList(file, { ...options, mapping, currency });
+  const list = await readPriceList(await readNamedFile(file), { ...options, mapping, currency });
   const plan = await planImport(list, storedProducts(client, options.store));
 
   const dryRun = options.dryRun === true;

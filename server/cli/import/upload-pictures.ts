@@ -5,8 +5,8 @@ import { OperatorError } from '../../config/operator-error';
 import type { PictureOptions } from '../pictures';
 import { createStaffClient, print, type StaffClient, StaffRefusal } from '../staff-client';
 import { requireStore, sendInBatches, storedProducts } from './batches';
-import { shortestForm } from './read-codes';
-import { readBytes } from './read-file';
+import { shortestForm } from '../../formats/price-lists/read-codes';
+import { readNamedFile } from '../read-file';
 
 const PICTURE_FILE = /^[^.].*\.(jpe?g|png|webp|avif|gif|tiff?)$/i;
 
@@ -73,7 +73,7 @@ async function matchToProducts(
 }
 
 async function upload(file: string, client: StaffClient): Promise<string> {
-  const base64 = (await readBytes(file, PICTURE_MAX_MEGABYTES)).toString('base64');
+  const base64 = (await readNamedFile(file, PICTURE_MAX_MEGABYTES)).bytes.toString('base64');
   const { url } = await client.call('POST /staff/pictures', { body: { base64 } }).catch((error: unknown) => {
     throw error instanceof StaffRefusal ? new OperatorError(`${file}: ${error.message}`) : error;
   });

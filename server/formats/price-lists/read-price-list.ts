@@ -1,12 +1,13 @@
+import type { NamedFile } from '../tables/decode-text';
 import { unifyCategories } from './categories';
 import { type Field, FIELDS } from './headings';
-import { mapColumns } from './map-columns';
+import { isKnownHeading, mapColumns, type Mapping } from './map-columns';
 import { type Merged, mergeRepeats } from './merge-repeats';
 import { warnOfOtherCurrencies } from './other-currencies';
 import { readRows, type RowOptions } from './read-rows';
-import { readTable, type TableOptions } from './read-table';
+import { readTable, type TableOptions } from '../tables/read-table';
 import { flattenShopExport } from './shop-exports';
-import { columnName, type RowProblem } from './table';
+import { columnName, type RowProblem } from '../tables/table';
 
 export interface PriceList extends Merged {
   headings: string[];
@@ -17,10 +18,13 @@ export interface PriceList extends Merged {
 
 /** Everything that can be known from the file alone. */
 export async function readPriceList(
-  file: string,
-  options: TableOptions & RowOptions & { currency: string },
+  file: NamedFile,
+  options: Omit<TableOptions, 'isKnownHeading'> & RowOptions & { currency: string; mapping: Mapping },
 ): Promise<PriceList> {
-  const raw = await readTable(file, options);
+  const raw = await readTable(file, {
+    ...options,
+    isKnownHeading: (heading) => isKnownHeading(heading, options.mapping),
+  });
   const { table, columns } = await flattenShopExport({
     table: raw,
     columns: mapColumns(raw.headings, options.mapping),

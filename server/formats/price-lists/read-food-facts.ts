@@ -1,8 +1,8 @@
 import { type Nutrition, nutrition } from '../../../core/contract/catalogue';
 import { type Allergen, ALLERGENS } from '../../../core/rules/allergens';
 import { fold } from './headings';
-import { readNumber } from './read-number';
-import { type Cell, quote, textOf, Unreadable } from './table';
+import { readNumber } from '../tables/read-number';
+import { type Cell, quote, textOf, Unreadable } from '../tables/table';
 
 export type Nutrient = Exclude<keyof Nutrition, 'per'>;
 export const NUTRIENTS = Object.keys(nutrition.shape).filter((key) => key !== 'per') as Nutrient[];

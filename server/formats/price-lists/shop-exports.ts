@@ -1,7 +1,7 @@
 // Shopify and WooCommerce spread a product over several rows. This makes each row that is for sale complete.
 import { type Field, fold } from './headings';
 import type { Columns } from './map-columns';
-import { isBlank, type Row, type Table, textOf } from './table';
+import { isBlank, type Row, type Table, textOf } from '../tables/table';
 
 const INHERITED: Field[] = ['name', 'category', 'brand', 'description', 'active'];
 const SHOPIFY_OPTIONS = ['option1value', 'option2value', 'option3value'];

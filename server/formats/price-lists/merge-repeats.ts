@@ -1,7 +1,7 @@
 import { PRODUCT_MAX_BARCODES } from '../../../core/rules/limits';
 import { shortestForm } from './read-codes';
 import type { Entry } from './read-rows';
-import { quote, type RowProblem } from './table';
+import { quote, type RowProblem } from '../tables/table';
 
 export interface Merged {
   products: Map<string, Entry>;

@@ -1,5 +1,5 @@
-import { isCurrency } from './read-number';
-import { type RowProblem, type Table, textOf } from './table';
+import { isCurrency } from '../tables/read-number';
+import { type RowProblem, type Table, textOf } from '../tables/table';
 
 const MARK = /\p{Sc}|(?<!\p{L})[A-Z]{3}(?!\p{L})/u;
 

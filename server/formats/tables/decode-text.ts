@@ -1,4 +1,3 @@
-import { readFile, stat } from 'node:fs/promises';
 import { getBOMEncoding, normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { OperatorError } from '../../config/operator-error';
 
@@ -13,22 +12,23 @@ interface FileText {
   misencoded: boolean;
 }
 
-export async function readBytes(file: string, maxMegabytes: number): Promise<Buffer> {
-  const found = await stat(file);
-  if (found.isDirectory()) throw new OperatorError(`${file} is a folder. Name a file.`);
-  if (found.size > maxMegabytes * 1024 * 1024) {
-    throw new OperatorError(`${file} is larger than the limit of ${maxMegabytes} MB.`);
-  }
-  return readFile(file);
+/** A file from disk or from an upload. */
+export interface NamedFile {
+  name: string;
+  bytes: Buffer;
+}
+
+export function refuseLargeFile(name: string, bytes: number, maxMegabytes = MAX_TEXT_MEGABYTES): void {
+  if (bytes > maxMegabytes * 1024 * 1024)
+    throw new OperatorError(`${name} is larger than the limit of ${maxMegabytes} MB.`);
 }
 
 /** A file's text, with every kind of line end as "\n". A byte-order mark overrules `encoding`. */
-export async function readText(file: string, encoding: string): Promise<FileText> {
+export function decodeText({ name, bytes }: NamedFile, encoding: string): FileText {
   const label = normalizeEncoding(encoding);
   if (!label || label === 'replacement') {
     throw new OperatorError(`--encoding "${encoding}" is not known. Examples: utf-8, windows-1252, shift_jis.`);
   }
-  const bytes = await readBytes(file, MAX_TEXT_MEGABYTES);
   const decode = (fatal: boolean): string =>
     new TextDecoder(getBOMEncoding(bytes) ?? label, { fatal }).decode(bytes).replace(/\r\n?/g, '\n');
 
@@ -40,7 +40,7 @@ export async function readText(file: string, encoding: string): Promise<FileText
   }
   if (NUL_IN_FIRST_LINE.test(read.text)) {
     throw new OperatorError(
-      `${file} is not ${encoding.toUpperCase()} text: it holds NUL bytes. For UTF-16, add --encoding utf-16le or utf-16be. ` +
+      `${name} is not ${encoding.toUpperCase()} text: it holds NUL bytes. For UTF-16, add --encoding utf-16le or utf-16be. ` +
         'A workbook needs a name that ends in .xlsx, and an archive must be unpacked.',
     );
   }

@@ -1,8 +1,7 @@
 import { extname } from 'node:path';
 import { OperatorError } from '../../config/operator-error';
-import { findHeader, type Header, missingHeaderMessage } from './find-header';
-import type { Mapping } from './map-columns';
-import { misencodingCause, readBytes, readText, refuseManyLines } from './read-file';
+import { findHeader, type Header } from './find-header';
+import { misencodingCause, decodeText, type NamedFile, refuseLargeFile, refuseManyLines } from './decode-text';
 import { DELIMITERS, splitText } from './split-text';
 import { type Cell, columnName, describeProblem, isBlank, quote, type Table, textOf } from './table';
 
@@ -13,26 +12,27 @@ const OTHER_FORMATS = ['.xls', '.xlsb', '.ods', '.numbers', '.pdf', '.zip', '.gz
 export interface TableOptions {
   encoding: string;
   sheet?: string;
-  mapping: Mapping;
+  /** The header is the row with the most such headings, and at least two. */
+  isKnownHeading: (heading: string) => boolean;
 }
 
 /** Reads a CSV, TSV or xlsx file from its header down, without its empty rows. */
-export async function readTable(file: string, options: TableOptions): Promise<Table> {
-  const extension = extname(file).toLowerCase();
+export async function readTable(file: NamedFile, options: TableOptions): Promise<Table> {
+  const extension = extname(file.name).toLowerCase();
   if (OTHER_FORMATS.includes(extension)) {
     throw new OperatorError(`A ${extension} file cannot be imported. Unpack or save it as CSV, TSV or xlsx.`);
   }
   return extension === '.xlsx' ? readWorkbook(file, options) : readDelimited(file, options);
 }
 
-async function readDelimited(file: string, { encoding, mapping }: TableOptions): Promise<Table> {
-  const { text, misencoded } = await readText(file, encoding);
-  if (text.trim() === '') throw new OperatorError(`${file} is empty.`);
+function readDelimited(file: NamedFile, { encoding, isKnownHeading }: TableOptions): Table {
+  const { text, misencoded } = decodeText(file, encoding);
+  if (text.trim() === '') throw new OperatorError(`${file.name} is empty.`);
 
   // The delimiter is the one that reveals the headings, which title rows and decimal commas cannot upset.
   const [best] = DELIMITERS.map((delimiter) => ({
     delimiter,
-    header: findHeader(splitText(text.slice(0, OPENING_CHARACTERS), delimiter), mapping),
+    header: findHeader(splitText(text.slice(0, OPENING_CHARACTERS), delimiter), isKnownHeading),
   })).sort((one, other) => other.header.known - one.header.known || other.header.width - one.header.width);
   const { delimiter, header } = best!;
 
@@ -48,11 +48,11 @@ function misencodedCell(grid: string[][], header: Header, encoding: string): Ope
   return new OperatorError(describeProblem({ row: index + 1, column, cause: misencodingCause(encoding) }));
 }
 
-async function readWorkbook(file: string, { sheet: wanted, mapping }: TableOptions): Promise<Table> {
-  const bytes = await readBytes(file, MAX_WORKBOOK_MEGABYTES);
+async function readWorkbook(file: NamedFile, { sheet: wanted, isKnownHeading }: TableOptions): Promise<Table> {
+  refuseLargeFile(file.name, file.bytes.length, MAX_WORKBOOK_MEGABYTES);
   const { default: readSheets } = await import('read-excel-file/node');
-  const workbook = await readSheets(bytes).catch((error: Error) => {
-    throw new OperatorError(`${file} cannot be read as an xlsx workbook: ${error.message}`);
+  const workbook = await readSheets(file.bytes).catch((error: Error) => {
+    throw new OperatorError(`${file.name} cannot be read as an xlsx workbook: ${error.message}`);
   });
 
   const sheets = workbook
@@ -60,11 +60,11 @@ async function readWorkbook(file: string, { sheet: wanted, mapping }: TableOptio
     .map(({ sheet, data }) => {
       refuseManyLines(data.length);
       const grid = data.map((cells) => cells.map(workbookCell));
-      return { name: sheet, grid, header: findHeader(grid, mapping) };
+      return { name: sheet, grid, header: findHeader(grid, isKnownHeading) };
     });
-  const withProducts = sheets.filter(({ header }) => header.found);
-  const chosen = withProducts[0] ?? sheets[0];
-  if (!chosen || withProducts.length > 1) {
+  const withHeader = sheets.filter(({ header }) => header.found);
+  const chosen = withHeader[0] ?? sheets[0];
+  if (!chosen || withHeader.length > 1) {
     const names = workbook.map(({ sheet }) => quote(sheet)).join(', ');
     throw new OperatorError(`Choose one of the workbook's sheets with --sheet: ${names}.`);
   }
@@ -78,13 +78,16 @@ function workbookCell(value: unknown): Cell {
 }
 
 function tableBelow(header: Header, grid: Cell[][], delimiter: string | null): Table {
-  if (!header.found) throw new OperatorError(missingHeaderMessage(header));
+  if (!header.found)
+    throw new OperatorError(
+      `No row of known headings is among the first 50. Row ${header.index + 1} has: ${header.headings.map(quote).join(', ')}`,
+    );
   const { headings, index } = header;
   // Lists that were printed in pages, or joined together, repeat their header.
   const repeatsHeader = (cells: Cell[]): boolean => headings.every((heading, at) => textOf(cells[at]) === heading);
   const rows = grid
     .map((cells, at) => ({ number: at + 1, cells }))
     .filter(({ cells }, at) => at > index && !cells.every(isBlank) && !repeatsHeader(cells));
-  if (rows.length === 0) throw new OperatorError(`The file has no products below its headings in row ${index + 1}.`);
+  if (rows.length === 0) throw new OperatorError(`The file has no rows below its headings in row ${index + 1}.`);
   return { headings, rows, delimiter };
 }

@@ -1,4 +1,4 @@
-import { safe } from '../terminal';
+import { safe } from '../../text/safe-text';
 
 /** A workbook's number cells stay numbers, so that their decimal mark is never in doubt. */
 export type Cell = string | number;

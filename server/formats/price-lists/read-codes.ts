@@ -1,7 +1,7 @@
 import { minify } from 'gtin';
 import { readGtin } from '../../../core/rules/barcode';
 import { normaliseDigits } from '../../../core/rules/digits';
-import { type Cell, quote, textOf, Unreadable } from './table';
+import { type Cell, quote, textOf, Unreadable } from '../tables/table';
 
 const EXPONENT = /^(\d)(?:[.,](\d+))?e\+(\d+)$/i;
 

@@ -1,7 +1,7 @@
 import { OperatorError } from '../../config/operator-error';
 import { type Field, FIELDS, fold, USUAL_HEADINGS } from './headings';
-import { isCurrency } from './read-number';
-import { quote } from './table';
+import { isCurrency } from '../tables/read-number';
+import { quote } from '../tables/table';
 
 /** The operator's own headings by field. An empty list leaves the field out. */
 export type Mapping = Partial<Record<Field, string[]>>;
@@ -25,10 +25,8 @@ export function readMapping(pairs: string[]): Mapping {
   return mapping;
 }
 
-export function countKnownHeadings(headings: string[], mapping: Mapping): number {
-  const mapped = Object.values(mapping).flat().map(fold);
-  const known = headings.filter((heading) => USUAL_KEYS.has(usualKey(heading)) || mapped.includes(fold(heading)));
-  return new Set(known.filter(Boolean)).size;
+export function isKnownHeading(heading: string, mapping: Mapping): boolean {
+  return USUAL_KEYS.has(usualKey(heading)) || Object.values(mapping).flat().map(fold).includes(fold(heading));
 }
 
 export function mapColumns(headings: string[], mapping: Mapping): Columns {

@@ -4,8 +4,8 @@ import type { Money } from '../../../core/rules/money';
 import { type Field, fold } from './headings';
 import { readBarcodes, readCode } from './read-codes';
 import { type Nutrient, NUTRIENTS, readAllergens, readNutrient, readNutritionBasis } from './read-food-facts';
-import { currencySignOf, type DecimalMark, readPrice, readStock } from './read-number';
-import { type Cell, quote, textOf, Unreadable } from './table';
+import { currencySignOf, type DecimalMark, readPrice, readStock } from '../tables/read-number';
+import { type Cell, quote, textOf, Unreadable } from '../tables/table';
 
 type LineField = 'sku' | 'name' | 'category' | 'unit' | 'brand' | 'supplier' | 'origin';
 type ParagraphField = 'description' | 'ingredients' | 'storage';

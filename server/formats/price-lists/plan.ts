@@ -8,7 +8,7 @@ import { shortestForm } from './read-codes';
 import { NUTRIENTS } from './read-food-facts';
 import type { PriceList } from './read-price-list';
 import type { Entry } from './read-rows';
-import type { RowProblem } from './table';
+import type { RowProblem } from '../tables/table';
 
 type ProductField = keyof StaffProductInput & keyof StaffProduct;
 

@@ -2,8 +2,8 @@ import type { Field } from './headings';
 import type { Columns } from './map-columns';
 import { type CellValues, type Habits, readCell } from './read-cells';
 import { shortCodesAreBarcodes, shortestForm } from './read-codes';
-import { currencySignOf, type DecimalMark, decimalMarkOf } from './read-number';
-import { shapeCheck } from './row-shape';
+import { currencySignOf, type DecimalMark, decimalMarkOf } from '../tables/read-number';
+import { shapeCheck } from '../tables/row-shape';
 import {
   type Cell,
   columnName,
@@ -14,7 +14,7 @@ import {
   type Table,
   textOf,
   Unreadable,
-} from './table';
+} from '../tables/table';
 
 /** What may serve as a SKU from the barcode column, though it is no barcode. Words such as "n/a" may not. */
 const STORE_CODE = /^(?=.*\d)[\w-]{1,50}$/;

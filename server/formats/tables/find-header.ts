@@ -1,4 +1,3 @@
-import { countKnownHeadings, listHeadings, type Mapping } from './map-columns';
 import { type Cell, isBlank, textOf } from './table';
 
 const ROWS_SEARCHED = 50;
@@ -16,10 +15,10 @@ export interface Header {
 }
 
 /** The header is the row with the most known headings, so titles and notes above it are passed over. */
-export function findHeader(grid: Cell[][], mapping: Mapping): Header {
+export function findHeader(grid: Cell[][], isKnown: (heading: string) => boolean): Header {
   const candidates = grid.slice(0, ROWS_SEARCHED).map((cells, index) => {
     const headings = cells.map(textOf);
-    const known = countKnownHeadings(headings, mapping);
+    const known = new Set(headings.filter((heading) => heading && isKnown(heading))).size;
     const width = headings.filter((heading) => !isBlank(heading)).length;
     return { index, headings, known, width, found: known >= MIN_KNOWN_HEADINGS };
   });
@@ -27,12 +26,4 @@ export function findHeader(grid: Cell[][], mapping: Mapping): Header {
   const found = candidates.filter((row) => row.found).sort((one, other) => other.known - one.known)[0];
   const likeliest = candidates.find(({ width }) => width > widest / 2);
   return found ?? likeliest ?? { index: 0, headings: [], known: 0, width: 0, found: false };
-}
-
-export function missingHeaderMessage({ index, headings }: Header): string {
-  return [
-    `No row of known headings is among the first ${ROWS_SEARCHED}.`,
-    'Name the columns, as in --map sku=Heading --map name=Heading --map costPrice=Heading.',
-    `Row ${index + 1} has: ${listHeadings(headings)}`,
-  ].join('\n');
 }
