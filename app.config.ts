@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 
-type Prompts = Record<'camera' | 'location' | 'faceId', string>;
+type Prompts = Record<'camera' | 'location' | 'faceId' | 'motion', string>;
 
 // The page colours of src/theme.ts. Expo compiles this file alone, so it cannot import them.
 const PAGE = { light: '#f6d09f', dark: '#1f1512' };
@@ -17,6 +17,29 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.RECEIVE_BOOT_COMPLETED',
   'com.google.android.c2dm.permission.RECEIVE',
 ];
+
+/** What the app sends to the shop, in Apple's terms. docs/phone.md has the same list in words. */
+const COLLECTED_DATA = [
+  ...['Name', 'EmailAddress', 'PhoneNumber', 'PhysicalAddress', 'PreciseLocation', 'UserID', 'DeviceID'],
+  ...['PaymentInfo', 'OtherFinancialInfo', 'PurchaseHistory', 'CustomerSupport', 'OtherUserContent', 'CrashData'],
+];
+
+/** The system calls for which Apple wants a reason, with the reasons that our libraries give. */
+const API_REASONS = { FileTimestamp: 'C617.1', UserDefaults: 'CA92.1', SystemBootTime: '35F9.1', DiskSpace: 'E174.1' };
+
+const PRIVACY_MANIFEST = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: COLLECTED_DATA.map((type) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  })),
+  NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reason]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: [reason],
+  })),
+};
 
 /** Notifications are local, so the app needs no push entitlement. */
 const withoutPush: ConfigPlugin = (config) =>
@@ -35,11 +58,12 @@ function readPrompts(projectRoot: string): Record<string, Prompts> {
   );
 }
 
-function infoPlistStrings({ camera, location, faceId }: Prompts): Record<string, string> {
+function infoPlistStrings({ camera, location, faceId, motion }: Prompts): Record<string, string> {
   return {
     NSCameraUsageDescription: camera,
     NSLocationWhenInUseUsageDescription: location,
     NSFaceIDUsageDescription: faceId,
+    NSMotionUsageDescription: motion,
   };
 }
 
@@ -55,7 +79,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const appId = env.APP_ID || 'com.example.storedelivery';
   const buildNumber = env.APP_BUILD_NUMBER || '1';
   const prompts = readPrompts(projectRoot);
-  const { camera, location, faceId } = prompts.en!;
+  const { camera, location, faceId, motion } = prompts.en!;
 
   return withoutPush({
     name: 'Store Delivery',
@@ -70,6 +94,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       buildNumber,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
+      privacyManifests: PRIVACY_MANIFEST,
       infoPlist: {
         NSAppTransportSecurity: {
           NSAllowsArbitraryLoads: false,
@@ -90,6 +115,8 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     },
     web: { output: 'single', favicon: './assets/images/favicon.png' },
     plugins: [
+      // An app built with Xcode 27 crashes at launch without scenes.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
@@ -108,7 +135,8 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
           locationWhenInUsePermission: location,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          // expo-location always links CoreMotion, and the App Store refuses an upload that has no words for it.
+          motionUsagePermission: motion,
         },
       ],
       ['expo-local-authentication', { faceIDPermission: faceId }],

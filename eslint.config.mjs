@@ -8,6 +8,25 @@ import typescript from 'typescript-eslint';
 const APP = ['app/**/*.{ts,tsx}', 'src/**/*.{ts,tsx}'];
 const WORDED_PROP = /(^l|L)abel$|^(accessibilityHint|aria-label|detail|hint|message|placeholder|(sub)?title)$/;
 
+// Node and browsers have these, so no test would notice that the phone's engine does not.
+const MISSING_IN_HERMES = [
+  ...['toSorted', 'formatToParts', 'formatRange'].map((property) => ({ property })),
+  ...Object.entries({
+    Object: ['groupBy'],
+    Map: ['groupBy'],
+    Array: ['fromAsync'],
+    Intl: [
+      'ListFormat',
+      'DisplayNames',
+      'RelativeTimeFormat',
+      'DurationFormat',
+      'Segmenter',
+      'Locale',
+      'supportedValuesOf',
+    ],
+  }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
+].map((member) => ({ ...member, message: 'Hermes lacks this on iOS, Android or both.' }));
+
 export default defineConfig(
   globalIgnores(['dist', '.data', '.expo', 'ios', 'android', 'test-results', 'playwright-report', 'expo-env.d.ts']),
   js.configs.recommended,
@@ -82,6 +101,7 @@ export default defineConfig(
       ],
     },
   },
+  { files: [...APP, 'core/rules/**'], rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] } },
   // Drizzle's column types cannot be written out by hand.
   { files: ['server/db/columns.ts'], rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
   {

@@ -1,4 +1,5 @@
 import { readGtin } from './barcode';
+import { normaliseDigits } from './digits';
 
 type ScannedCode =
   | { kind: 'barcode'; gtins: string[] }
@@ -11,6 +12,8 @@ const APP_SCHEME = 'storedelivery://';
 
 // Patterns rather than URL, whose parts React Native does not fully implement. A link is only read, never opened.
 const PAYMENT_LINK = /^storedelivery:\/\/pay\/([\w-]{10,64})$/i;
+// A whole reference or its first half. No barcode is as long as either.
+const TYPED_REFERENCE = /^(?:[\da-f]{16}){1,2}$/;
 const PRODUCT_LINK =
   /^(?:storedelivery:\/\/?|https?:\/\/[^\s/?#]+)\/product\/([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\/?(?:[?#].*)?$/i;
 const GS1_DIGITAL_LINK = /^https?:\/\/[^\s/?#]+(?:\/[^\s/?#]+)*?\/(?:01|gtin)\/(\d{8}|\d{12,14})(?:[/?#]|$)/i;
@@ -22,6 +25,9 @@ export function readScannedCode(text: string): ScannedCode {
   const reference = PAYMENT_LINK.exec(code)?.[1];
   if (reference) return { kind: 'payment', reference };
 
+  const typed = normaliseDigits(code).replaceAll('-', '').toLowerCase().replaceAll('o', '0');
+  if (TYPED_REFERENCE.test(typed)) return { kind: 'payment', reference: typed };
+
   const productId = PRODUCT_LINK.exec(code)?.[1];
   if (productId) return { kind: 'product', productId: productId.toLowerCase() };
 
@@ -32,6 +38,14 @@ export function readScannedCode(text: string): ScannedCode {
 
 export function paymentQrText(reference: string): string {
   return `${APP_SCHEME}pay/${reference}`;
+}
+
+/** What to print under a payment's QR code, for someone without a camera: the reference's first half, in fours. */
+export function paymentCodeToType(reference: string): string {
+  return reference
+    .slice(0, 16)
+    .toUpperCase()
+    .replace(/.{4}(?!$)/g, '$& ');
 }
 
 export function productLink(origin: string, productId: string): string {

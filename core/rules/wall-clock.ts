@@ -2,6 +2,14 @@
 
 export const DAY_MS = 86_400_000;
 
+/** An older phone knows these zones only by the name that they had before. */
+const FORMER_NAMES: Partial<Record<string, string>> = {
+  'Europe/Kyiv': 'Europe/Kiev',
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
 // Making a formatter costs a hundred times more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
@@ -23,11 +31,21 @@ function offsetAt(instant: number, timeZone: string): number {
   return Date.UTC(year, month - 1, day, hour, minute) - Math.floor(instant / 60_000) * 60_000;
 }
 
+function isKnownZone(timeZone: string | undefined): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** A phone that knows a zone by neither name uses its own, since shoppers are seldom far from their store. */
 function formatterFor(timeZone: string): Intl.DateTimeFormat {
   let formatter = formatters.get(timeZone);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: [timeZone, FORMER_NAMES[timeZone]].find(isKnownZone),
       hourCycle: 'h23',
       year: 'numeric',
       month: 'numeric',

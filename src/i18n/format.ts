@@ -1,3 +1,4 @@
+import { withAsciiDigits } from '@core/rules/digits';
 import type { Language } from '@core/rules/languages';
 import dayjs from 'dayjs';
 import 'dayjs/locale/en-gb';
@@ -30,6 +31,13 @@ const DAYJS_LOCALES: Partial<Record<Language, string>> = { en: 'en-gb', zh: 'zh-
 const HINDI_CLOCK = { time: 'HH:mm', dateTime: 'll, HH:mm' };
 const USUAL_CLOCK = { time: 'LT', dateTime: 'lll' };
 
+const ARABIC_THOUSANDS_SIGN = /\u066c/g;
+
+/** Hermes on iOS ignores the numbering system that a locale asks for. */
+function westernise(text: string): string {
+  return withAsciiDigits(text).replace(ARABIC_THOUSANDS_SIGN, ',');
+}
+
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
 /** Building a formatter costs far more than using one, and a grid shows dozens of prices. */
@@ -37,7 +45,7 @@ function formatNumber(locale: string, value: number, options: Intl.NumberFormatO
   const key = locale + JSON.stringify(options);
   const formatter = numberFormats.get(key) ?? new Intl.NumberFormat(locale, options);
   numberFormats.set(key, formatter);
-  return formatter.format(value);
+  return westernise(formatter.format(value));
 }
 
 export function createFormat(
@@ -59,7 +67,8 @@ export function createFormat(
     money: (amount) => formatNumber(locale, Number(amount), moneyStyle),
     distance: (km) => withKilometres(number(km, km < 100 ? 1 : 0)),
     date: (moment) => local(moment).format('ll'),
-    dayMonth: (moment) => local(moment).toDate().toLocaleDateString(locale, { day: 'numeric', month: 'short' }),
+    dayMonth: (moment) =>
+      westernise(local(moment).toDate().toLocaleDateString(locale, { day: 'numeric', month: 'short' })),
     time: (moment) => local(moment).format(clock.time),
     dateTime: (moment) => local(moment).format(clock.dateTime),
     // A phone's clock may trail the server's, and nothing is "in a few seconds" old.

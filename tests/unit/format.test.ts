@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { LANGUAGES } from '../../core/rules/languages';
 import { DATE_LOCALE_LOADERS } from '../../src/i18n/date-locales';
 import { createFormat } from '../../src/i18n/format';
@@ -12,6 +12,16 @@ test('money and distance follow the language', () => {
   expect(formatFor('de').money('1234.50')).toBe('1.234,50\u00a0€');
   expect(formatFor('ar').money('3.28')).toContain('3.28');
   expect(formatFor('fr').distance(1.26)).toBe('1,3 km');
+});
+
+test('Arabic prices keep Western digits on an engine that ignores the numbering system', () => {
+  const { NumberFormat } = Intl;
+  const engine = vi.spyOn(Intl, 'NumberFormat').mockImplementation(function (_, options) {
+    return new NumberFormat('ar-EG', options);
+  });
+  onTestFinished(() => engine.mockRestore());
+  expect(createFormat('ar', 'CHF', inKilometres).money('1234.50')).toContain('1,234.50');
+  expect(engine).toHaveBeenCalled();
 });
 
 test('money has no sign until the server has named its currency', () => {

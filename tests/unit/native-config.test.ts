@@ -1,7 +1,9 @@
 import { execFile } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
 import { promisify } from 'node:util';
 import { beforeAll, describe, expect, test } from 'vitest';
 import prompts from '../../core/locales/en/permissions.json';
+import { devDependencies } from '../../package.json';
 import { themes } from '../../src/theme';
 
 const RELEASE = {
@@ -30,14 +32,39 @@ describe('the native projects of a release', () => {
     android = config._internal.modResults.android.manifest.manifest;
   });
 
-  test('iOS asks for camera, when-in-use location and Face ID only, in our words', () => {
+  test('iOS has our words for camera, when-in-use location and Face ID, and for the motion that a library links', () => {
     const asked = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
     expect(Object.fromEntries(asked)).toEqual({
       NSCameraUsageDescription: prompts.camera,
       NSLocationWhenInUseUsageDescription: prompts.location,
       NSFaceIDUsageDescription: prompts.faceId,
+      NSMotionUsageDescription: prompts.motion,
     });
     expect(config.locales.en.ios).toEqual(Object.fromEntries(asked));
+  });
+
+  test('iOS starts in a scene, as builds with Xcode 27 must', () => {
+    const [scene] = ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    expect(scene.UISceneDelegateClassName).toBe('EXExpoAppSceneDelegate');
+  });
+
+  test('the iOS privacy manifest denies tracking, and gives a reason for each call that a library declares', () => {
+    const declared = Object.keys(devDependencies)
+      .filter((name) => /^(expo-|react-native|@react-native)/.test(name))
+      .flatMap((name) =>
+        readdirSync(`node_modules/${name}`, { recursive: true }).map((file) => `node_modules/${name}/${file}`),
+      )
+      .filter((file) => file.endsWith('.xcprivacy'))
+      .flatMap((file) => readFileSync(file, 'utf8').match(/NSPrivacyAccessedAPICategory\w+/g) ?? []);
+    const manifest = config.ios.privacyManifests;
+    expect(new Set(manifest.NSPrivacyAccessedAPITypes.map((api) => api.NSPrivacyAccessedAPIType))).toEqual(
+      new Set(declared),
+    );
+    expect(manifest.NSPrivacyTracking).toBe(false);
+  });
+
+  test('Android reports where the keyboard starts, which it does only for a window that asks to be resized', () => {
+    expect(android.application[0].activity[0].$['android:windowSoftInputMode']).toBe('adjustResize');
   });
 
   test('iOS has no entitlement and does nothing in the background', () => {

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { openingAt, WEEKDAYS, type OpenHours } from '../../core/rules/opening-hours';
 
@@ -12,6 +12,18 @@ describe('opening hours', () => {
 
   it('stays open past midnight, in the store’s time zone', () => {
     expect(inBerlin(fridayNight, '2027-01-08T23:30Z')).toEqual(openUntil('2027-01-09T01:00Z'));
+  });
+
+  it('works on a phone that does not know the store’s time zone', () => {
+    const { DateTimeFormat } = Intl;
+    const engine = vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, options) {
+      if (/Kyiv|Coyhaique/.test(options.timeZone)) throw new RangeError('Invalid timezone name');
+      return new DateTimeFormat(locale, { ...options, timeZone: options.timeZone ?? 'America/Santiago' });
+    });
+    onTestFinished(() => engine.mockRestore());
+    const fridayEvening = new Date('2027-01-08T22:00Z');
+    expect(openingAt(fridayNight, 'Europe/Kyiv', fridayEvening)).toEqual(openUntil('2027-01-09T00:00Z'));
+    expect(openingAt(fridayNight, 'America/Coyhaique', fridayEvening)).toEqual(openUntil('2027-01-09T05:00Z'));
   });
 
   it('is open at the opening minute and closed at the closing minute', () => {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { readGtin } from '../../core/rules/barcode';
-import { paymentQrText, productLink, readScannedCode } from '../../core/rules/scanned-code';
+import { paymentCodeToType, paymentQrText, productLink, readScannedCode } from '../../core/rules/scanned-code';
 
 const PRODUCT_ID = '0b9f6c1e-5a52-4d0c-9d7e-3f1a2b4c5d6e';
 
@@ -36,6 +36,13 @@ describe('barcodes', () => {
 });
 
 describe('scanned codes', () => {
+  it.each([paymentCodeToType('0a1b2c3d4e5f60718293a4b5c6d7e8f9'), 'oa1b-2c3d-4e5f-6O71'])(
+    'reads %j as a typed payment code',
+    (text) => {
+      expect(readScannedCode(text)).toEqual({ kind: 'payment', reference: '0a1b2c3d4e5f6071' });
+    },
+  );
+
   it('tells a wrong check digit from an unknown code', () => {
     expect(readScannedCode('050000463917')).toEqual({ kind: 'wrong_check_digit' });
   });

@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { create } from 'zustand';
 import { makeStyles } from '@/components/layout/use-theme';
 import { answerDialog, reportDialogClosed, useDialog } from '@/state/dialog';
 import { radius, spacing } from '@/theme';
@@ -8,13 +9,28 @@ import { Button } from '@/components/controls/Button';
 import { Overlay } from '@/components/layout/Overlay';
 import { Text } from '@/components/content/Text';
 
-/** Shows the question asked through confirm(). */
+const useHostIds = create<string[]>(() => []);
+
+function useIsTopmostHost(): boolean {
+  const id = useId();
+  useEffect(() => {
+    useHostIds.setState((ids) => [...ids, id], true);
+    return () => useHostIds.setState((ids) => ids.filter((other) => other !== id), true);
+  }, [id]);
+  return useHostIds((ids) => ids.at(-1) === id);
+}
+
+/**
+ * Shows the question that is being asked. iOS shows a second modal only from inside the first, so each modal holds a
+ * host of its own, and the topmost one draws the dialog.
+ */
 export function DialogHost(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const question = useDialog((dialog) => dialog.question);
   useEffect(reportDialogClosed, [question]);
-  if (!question) return null;
+  const isTopmost = useIsTopmostHost();
+  if (!question || !isTopmost) return null;
   const decline = (): void => answerDialog(false);
   return (
     <Overlay label={question.title} placement="center" onClose={decline}>

@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useFont } from '@/components/content/use-font';
 import { useDirection } from '@/i18n/use-language';
 import { makeStyles, useTheme } from '@/components/layout/use-theme';
 import { radius, sizes, spacing } from '@/theme';
+import { useAutoFocus } from './use-auto-focus';
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -20,6 +21,8 @@ export function InputBox({
   leading,
   trailing,
   leftToRight = false,
+  autoFocus = false,
+  ref,
   onFocus,
   onBlur,
   style,
@@ -30,10 +33,14 @@ export function InputBox({
   const font = useFont('regular');
   const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
   const [focused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current!, []);
+  useAutoFocus(input, autoFocus);
   return (
     <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
       {leading && <View style={styles.leading}>{leading}</View>}
       <TextInput
+        ref={input}
         aria-invalid={invalid}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.muted}

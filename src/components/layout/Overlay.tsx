@@ -1,9 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CanRaiseKeyboard } from '@/components/forms/use-auto-focus';
 import { useDirection } from '@/i18n/use-language';
 import { makeStyles } from './use-theme';
 import { spacing } from '@/theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Directed } from './Directed';
 
 interface OverlayProps {
@@ -13,11 +15,15 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+/** Android shows a modal's window first, and lets it take the keyboard a moment later. */
+const WINDOW_FOCUS_MS = 150;
+
 /** The scrim under sheets and dialogs. It holds focus, and closes on a tap, Back or Escape. */
 export function Overlay({ label, placement, onClose, children }: OverlayProps): ReactElement {
   const styles = useStyles();
   const direction = useDirection();
   const paddingTop = useSafeAreaInsets().top + spacing.xl;
+  const [canRaiseKeyboard, setCanRaiseKeyboard] = useState(Platform.OS !== 'android');
   return (
     <Modal
       transparent
@@ -26,14 +32,15 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
       onRequestClose={onClose}
+      onShow={() => setTimeout(() => setCanRaiseKeyboard(true), WINDOW_FOCUS_MS)}
     >
       <Directed direction={direction} style={styles.scrim} onAccessibilityEscape={onClose}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <AboveKeyboard style={styles.fill}>
           <View style={[styles.stage, { justifyContent: placement, paddingTop }]}>
-            {children}
+            <CanRaiseKeyboard value={canRaiseKeyboard}>{children}</CanRaiseKeyboard>
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
           </View>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </Directed>
     </Modal>
   );

@@ -1,13 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useCutOff } from '@/api/connectivity';
 import { useScreenInsets } from './use-screen-insets';
 import { makeStyles } from './use-theme';
 import { applyShellTitle } from '@/platform/shell';
 import { sizes, spacing } from '@/theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { PullToRefresh } from '@/components/lists/PullToRefresh';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -50,7 +51,7 @@ export function Screen({
   }, [focused, pageTitle]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
+    <AboveKeyboard style={styles.page} testID={testID}>
       <View role="main" style={[styles.fill, { paddingTop }]}>
         {focused && cutOff && <OfflineBanner />}
         <View style={[styles.fill, sides]}>
@@ -75,7 +76,7 @@ export function Screen({
           {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
         </View>
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from './use-theme';
 import { radius, sizes, spacing } from '@/theme';
 import { IconButton } from '@/components/controls/IconButton';
+import { DialogHost } from '@/components/feedback/DialogHost';
 import { Overlay } from './Overlay';
 import { SheetPanel } from './SheetPanel';
 import { Text } from '@/components/content/Text';
@@ -41,6 +42,7 @@ export function Sheet({ visible, title, onClose, testID, children }: SheetProps)
           {children}
         </ScrollView>
       </SheetPanel>
+      <DialogHost />
     </Overlay>
   );
 }

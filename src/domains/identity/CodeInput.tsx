@@ -1,10 +1,11 @@
 import { CODE_LENGTH } from '@core/rules/limits';
-import { useEffect, useId, useRef, useState, type ReactElement } from 'react';
+import { useId, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { makeStyles } from '@/components/layout/use-theme';
 import { radius, spacing } from '@/theme';
 import { codeAfterEdit } from './typed-code';
 import { Directed } from '@/components/layout/Directed';
+import { useAutoFocus } from '@/components/forms/use-auto-focus';
 import { FieldError } from '@/components/forms/FieldError';
 import { Text } from '@/components/content/Text';
 
@@ -33,9 +34,7 @@ export function CodeInput(props: CodeInputProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const current = focused && !disabled ? Math.min(value.length, CODE_LENGTH - 1) : undefined;
 
-  useEffect(() => {
-    if (!disabled && value === '') input.current?.focus();
-  }, [disabled, value]);
+  useAutoFocus(input, !disabled && value === '');
 
   function edit(text: string): void {
     const digits = codeAfterEdit(value, text);
@@ -58,7 +57,6 @@ export function CodeInput(props: CodeInputProps): ReactElement {
         </View>
         <TextInput
           ref={input}
-          autoFocus
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-disabled={disabled}
@@ -72,7 +70,9 @@ export function CodeInput(props: CodeInputProps): ReactElement {
           autoComplete={secret ? 'off' : 'one-time-code'}
           autoCorrect={false}
           secureTextEntry={secret}
-          caretHidden
+          // Hiding the caret would also take away Paste on Android.
+          cursorColor="transparent"
+          selectionColor="transparent"
           allowFontScaling={false}
           style={styles.input}
           testID={testID}

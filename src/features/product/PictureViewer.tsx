@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
+import { DialogHost } from '@/components/feedback/DialogHost';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Directed } from '@/components/layout/Directed';
@@ -55,6 +56,7 @@ export function PictureViewer({ name, onClose, ...gallery }: PictureViewerProps)
           {pictures.length > 1 && <Thumbnails {...gallery} />}
         </Directed>
       </GestureHandlerRootView>
+      <DialogHost />
     </Modal>
   );
 }

@@ -38,7 +38,7 @@ export function Scanner(): ReactElement {
           value={typed}
           onChangeText={setTyped}
           onSubmitEditing={submit}
-          inputMode="numeric"
+          autoCapitalize="characters"
           enterKeyHint="search"
           autoCorrect={false}
           maxLength={CODE_MAX_LENGTH}
