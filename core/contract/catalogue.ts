@@ -16,6 +16,8 @@ export const store = z.object({
   line1: z.string().nullable(),
   city: z.string(),
   postcode: z.string(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
   lat: z.number(),
   lng: z.number(),
   timeZone: z.string(),

@@ -7,6 +7,7 @@ import { deletionRoutes } from './deletion';
 import { orderRoutes } from './orders';
 import { paymentRoutes } from './payments';
 import { serverInfoRoutes } from './server-info';
+import { staffRoutes } from './staff';
 import { staffCatalogueRoutes } from './staff-catalogue';
 import { supportRoutes } from './support';
 
@@ -17,6 +18,7 @@ export const contract = {
   ...deletionRoutes,
   ...supportRoutes,
   ...catalogueRoutes,
+  ...staffRoutes,
   ...staffCatalogueRoutes,
   ...cartRoutes,
   ...orderRoutes,

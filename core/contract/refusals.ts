@@ -18,6 +18,7 @@ export const REFUSAL_STATUS = {
   resend_too_soon: 429,
   password_wrong: 422,
   proof_refused: 422,
+  member_exists: 409,
 
   active_orders: 409,
   payment_in_flight: 409,

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { RefusalCode } from './refusals';
 
-/** Who may call: anyone, a signed-in shopper, the holder of the staff key, or this computer in demo mode. */
+/** Who may call: anyone, a signed-in shopper, staff (see server/flows/staff), or this computer in demo mode. */
 export type Access = 'public' | 'shopper' | 'staff' | 'demo';
 
 export interface RouteSpec {

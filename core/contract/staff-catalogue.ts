@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { lineOfText, paragraphs } from '../rules/fields';
+import { lineOfText, paragraphs, readEmail, readStorePhone } from '../rules/fields';
 import { PRODUCT_BATCH_MAX_ITEMS, PRODUCT_MAX_BARCODES, PRODUCT_MAX_PICTURES, STOCK_MAX } from '../rules/limits';
 import { allergens, dietaryLabels, nutrition, openHours, product, productFacts, store } from './catalogue';
 import { field, idParams, latitude, listOf, longitude, pageQuery, price } from './common';
@@ -16,6 +16,8 @@ export const staffStoreInput = z.object({
   line1: shortText.nullish(),
   city: shortText,
   postcode: shortText,
+  phone: field(readStorePhone).nullish(),
+  email: field(readEmail).nullish(),
   /** ISO 3166 code, shown in the place search. */
   country: z.string().length(2).toUpperCase().optional(),
   lat: latitude,

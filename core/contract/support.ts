@@ -51,6 +51,14 @@ export const supportRoutes = {
     query: pageQuery.extend({ status: ticketStatus.optional() }),
     reply: listOf(supportTicket),
   },
+  'GET /staff/tickets/:id': {
+    summary: 'One ticket, and who wrote it',
+    access: 'staff',
+    params: idParams,
+    reply: supportTicket.extend({
+      shopper: z.object({ name: z.string(), email: z.string(), phone: z.string().nullable() }),
+    }),
+  },
   'POST /staff/tickets/:id/answer': {
     summary: 'Answer a ticket',
     access: 'staff',

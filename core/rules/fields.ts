@@ -81,6 +81,13 @@ export function readEmail(text: string): Reading {
   return wellFormed ? accept(email) : reject('email_invalid');
 }
 
+/** Kept as the store writes it on its door, with or without a country code. */
+export function readStorePhone(text: string): Reading {
+  const reading = lineOfText(40)(text);
+  const isDiallable = reading.ok && /^\+?\d{3,15}$/.test(normaliseDigits(reading.value).replace(/[()./\p{Pd}]/gu, ''));
+  return isDiallable ? reading : reject('phone_invalid');
+}
+
 /** Keyboards compose accents differently, so passwords are compared in one normal form. */
 export function readPassword(text: string): Reading {
   if (text.length > NORMALISED_MAX_LENGTH) return reject('password_long');

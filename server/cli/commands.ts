@@ -8,6 +8,7 @@ import { registerPictures } from './pictures';
 import { registerPostcodes } from './postcodes';
 import { registerBackup } from './backup';
 import { registerServe } from './serve';
+import { registerStaff } from './staff';
 import { registerStores } from './stores';
 import { registerTickets } from './tickets';
 
@@ -15,6 +16,7 @@ import { registerTickets } from './tickets';
 export function registerCommands(program: Command): void {
   registerServe(program);
   registerBackup(program);
+  registerStaff(program);
   registerStores(program);
   registerImport(program);
   registerPictures(program);

@@ -2,6 +2,7 @@ import type { Job } from '../context';
 import { finishRequestedDeletions, purgeAfterRetention } from '../flows/privacy/delete-account';
 import { dropUnusedPictures } from '../flows/catalogue/drop-pictures';
 import { purgeExpired } from '../flows/accounts/purge-expired';
+import { purgeStaffRecords } from '../flows/staff/perform';
 import { sendMail } from '../modules/mail';
 import { moneyJobs } from './money';
 
@@ -9,6 +10,7 @@ import { moneyJobs } from './money';
 export const jobs: readonly Job[] = [
   ...moneyJobs,
   purgeExpired,
+  purgeStaffRecords,
   finishRequestedDeletions,
   purgeAfterRetention,
   dropUnusedPictures,

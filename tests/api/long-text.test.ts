@@ -14,6 +14,7 @@ test.for([9_000, 20_000])('a text of %i accents is refused before it is normalis
   const normalise = vi.spyOn(String.prototype, 'normalize');
   onTestFinished(() => normalise.mockRestore());
 
+  await server.call('POST /auth/reset', { body: { email: `ann-${count}@example.test` } });
   const logIn = async (body) => (await server.call('POST /auth/login', { body })).body.error.fields;
   expect(await logIn({ email: text, password: PASSWORD })).toHaveProperty('email');
   expect(await logIn({ email: 'ann@example.test', password: text })).toHaveProperty('password');

@@ -28,6 +28,7 @@ import {
 } from '../../modules/codes';
 import { giveBackUse, type Limit, spendLimits } from '../../modules/limits';
 import { type OutboxLetter, queueMail, sendMail } from '../../modules/mail';
+import { findMemberByEmail } from '../../modules/staff/members';
 
 const DAY_SECONDS = 86_400;
 const DAILY_CAPS = { codes: { oneCaller: 10, everyone: 40 }, wrongTries: { oneCaller: 20, everyone: 60 } };
@@ -79,6 +80,13 @@ function letterFor({ purpose, email: to, language }: AttemptDraft, holder: Shopp
   return { kind: purpose === 'reset' ? 'reset' : 'deletion', to, language: holder.language, name: holder.name, code };
 }
 
+async function staffLetterFor(tx: Db, { email: to, language }: AttemptDraft): Promise<OutboxLetter> {
+  const member = await findMemberByEmail(tx, to);
+  return member
+    ? { kind: 'staffSignIn', to, language, name: member.name, code: drawCode() }
+    : { kind: null, to, language };
+}
+
 function waitsAfter(secondsGone: number, attemptId: string): Attempt {
   const resendInSeconds = Math.max(0, CODE_RESEND_SECONDS - secondsGone);
   return { attemptId, resendInSeconds, expiresInSeconds: CODE_LIFETIME_SECONDS - secondsGone };
@@ -103,14 +111,15 @@ export async function issueCode(
 ): Promise<Attempt> {
   const requester = requesterOf(draft);
   if (requester) await lockShopper(tx, requester);
-  const holder = await (requester ? findShopperByEmail : lockShopperByEmail)(tx, draft.email);
+  const isStaff = draft.purpose === 'staff';
+  const holder = isStaff ? undefined : await (requester ? findShopperByEmail : lockShopperByEmail)(tx, draft.email);
   if (draft.id) await lockAttempt(tx, draft.id);
   const id = requestKey ? attemptIdFor(ctx, draft, requestKey, requester) : draft.id;
   const repeated = requestKey && id && (await repeatReply(tx, ctx, id, draft));
   if (repeated) return repeated;
   await spendLimits(tx, ctx, [cooldown(draft), ...dailyCaps('codes', draft, ip)]);
 
-  const letter = letterFor(draft, holder);
+  const letter = isStaff ? await staffLetterFor(tx, draft) : letterFor(draft, holder);
   const userId = requester ?? (letter.code && holder?.id) ?? null;
   const attempt = await saveAttempt(tx, ctx, { ...draft, id, userId }, letter.code ?? null);
   await queueMail(tx, ctx, letter, attempt);

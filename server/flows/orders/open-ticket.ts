@@ -14,8 +14,8 @@ export function openTicket(
   ticket: Received<'POST /support/tickets', 'body'>,
 ): Promise<SupportTicket> {
   return withShopperLock(ctx, userId, async (tx) => {
-    if (ticket.orderId) await findOrder(tx, ticket.orderId, userId);
+    const order = ticket.orderId ? await findOrder(tx, ticket.orderId, userId) : undefined;
     await spendLimits(tx, ctx, [{ subject: userId, ...TICKETS_A_DAY }]);
-    return addTicket(tx, { ...ticket, userId, createdAt: ctx.clock.now() });
+    return addTicket(tx, { ...ticket, userId, storeId: order?.storeId, createdAt: ctx.clock.now() });
   });
 }

@@ -46,13 +46,14 @@ export function makePayCode(ctx: Context, userId: string, orderId: string, funds
   });
 }
 
-export async function redeemPayCode(ctx: Context, text: string): Promise<Order> {
+/** `text` is what the QR code holds, or only its reference. */
+export function findPayCode(db: Db, text: string): ReturnType<typeof findCode> {
   const scanned = readScannedCode(text);
-  const { reference, orderId, funds } = await findCode(
-    ctx.db,
-    'pay_code',
-    scanned.kind === 'payment' ? scanned.reference : text.trim(),
-  );
+  return findCode(db, 'pay_code', scanned.kind === 'payment' ? scanned.reference : text.trim());
+}
+
+export async function redeemPayCode(ctx: Context, text: string): Promise<Order> {
+  const { reference, orderId, funds } = await findPayCode(ctx.db, text);
   const { charge } = await withOrderLocked(ctx, orderId!, async (tx, order) => {
     const paymentId = randomUUID();
     await spendCode(tx, reference, { userId: order.userId, paymentId }, ctx.clock.now());

@@ -1,10 +1,12 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
+import type { Actor, StaffRoute } from '../../flows/staff/action';
+import { requireRight } from '../../flows/staff/perform';
+import { findActor } from '../../flows/staff/sign-in';
 import { checkAccessToken, type SignIn } from '../../modules/sign-ins/access-tokens';
 import { Refusal } from '../../refusal';
 
-const LOOPBACK_ADDRESS = /^(::1|(::ffff:)?127(\.\d+){3})$/;
+const LOOPBACK_IP = /^(::1|(::ffff:)?127(\.\d+){3})$/;
 const LOOPBACK_HOST = /^(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d+)?$/i;
 const FORWARDING_HEADERS = [
   'forwarded',
@@ -25,21 +27,18 @@ export async function requireShopper(ctx: Context, request: FastifyRequest): Pro
   return signIn;
 }
 
-function digest(text: string): Buffer {
-  return createHash('sha256').update(text).digest();
-}
-
-export function requireStaff(ctx: Context, request: FastifyRequest): void {
-  if (!timingSafeEqual(digest(bearerToken(request)), digest(ctx.deployment.staffKey))) {
-    throw new Refusal('bad_staff_key', 'Send the staff key as "Authorization: Bearer KEY"');
-  }
+export async function requireStaff(ctx: Context, request: FastifyRequest, route: StaffRoute): Promise<Actor> {
+  const actor = await findActor(ctx, bearerToken(request));
+  if (!actor) throw new Refusal('bad_staff_key', `Send the staff key or a member's token as "Authorization: Bearer …"`);
+  requireRight(actor, route);
+  return actor;
 }
 
 /** The socket alone is not enough: a proxy, a rebound DNS name or another site's page can all connect from here. */
 export function requireThisComputer(request: FastifyRequest): void {
   const { host = '', origin } = request.headers;
   const isLocal =
-    LOOPBACK_ADDRESS.test(request.socket.remoteAddress ?? '') &&
+    LOOPBACK_IP.test(request.socket.remoteAddress ?? '') &&
     LOOPBACK_HOST.test(host) &&
     (origin === undefined || origin === `http://${host}`) &&
     !FORWARDING_HEADERS.some((name) => name in request.headers);

@@ -5,6 +5,7 @@ import { keyOfRequest } from '../../../core/contract/common';
 import { REFUSAL_STATUS } from '../../../core/contract/refusals';
 import { refusalsOf, type RouteSpec } from '../../../core/contract/route';
 import type { Context } from '../../context';
+import type { Actor, StaffRoute } from '../../flows/staff/action';
 import type { SignIn } from '../../modules/sign-ins/access-tokens';
 import { Refusal } from '../../refusal';
 import { requireShopper, requireStaff, requireThisComputer } from './access';
@@ -15,13 +16,19 @@ export type Call<R extends Route> = {
   params: Received<R, 'params'>;
   query: Received<R, 'query'>;
   body: Received<R, 'body'>;
+  idempotencyKey: Contract[R] extends { keyed: true } ? string : undefined;
   request: FastifyRequest;
   reply: FastifyReply;
 } & (Contract[R]['access'] extends 'shopper' ? SignIn : unknown) &
-  (Contract[R] extends { keyed: true } ? { idempotencyKey: string } : unknown);
+  (R extends StaffRoute ? { actor: Actor } : unknown);
 
 /** Gives a route of the contract its handler. Access, validation and the reply's shape come from the contract. */
-export type On = <R extends Route>(route: R, handler: (call: Call<R>) => Reply<R> | Promise<Reply<R>>) => void;
+export type RouteBinder<Routes extends Route = Route> = <R extends Routes>(
+  route: R,
+  handler: (call: Call<R>) => Reply<R> | Promise<Reply<R>>,
+) => void;
+/** Staff routes get no handler of their own: each is an action in flows/staff/actions. */
+export type On = RouteBinder<Exclude<Route, StaffRoute>>;
 
 const keyedHeaders = z.looseObject({ 'idempotency-key': keyOfRequest });
 
@@ -50,8 +57,8 @@ function schemaOf(spec: RouteSpec): FastifySchema {
   };
 }
 
-export function createRouteBinder(app: FastifyInstance, ctx: Context): On {
-  const signIns = new WeakMap<FastifyRequest, SignIn>();
+export function createRouteBinder(app: FastifyInstance, ctx: Context): RouteBinder {
+  const callers = new WeakMap<FastifyRequest, SignIn | { actor: Actor }>();
 
   return (route, handler) => {
     const spec: RouteSpec = contract[route];
@@ -68,8 +75,9 @@ export function createRouteBinder(app: FastifyInstance, ctx: Context): On {
         // A device's cache would keep the URL, and outlast a sign-out or a deletion.
         const isPersonal = spec.access !== 'public' || method !== 'GET' || POSITION_OR_SEARCH.test(request.url);
         if (isPersonal) reply.header('cache-control', 'no-store');
-        if (spec.access === 'shopper') signIns.set(request, await requireShopper(ctx, request));
-        if (spec.access === 'staff') requireStaff(ctx, request);
+        if (spec.access === 'shopper') callers.set(request, await requireShopper(ctx, request));
+        if (spec.access === 'staff')
+          callers.set(request, { actor: await requireStaff(ctx, request, route as StaffRoute) });
         if (spec.access === 'demo') requireThisComputer(request);
       },
       // The caller still gets the true reason. The tests' server fails when it finds this line in its log.
@@ -81,7 +89,7 @@ export function createRouteBinder(app: FastifyInstance, ctx: Context): On {
       async handler(request, reply) {
         const { params, query, body, headers } = request;
         const idempotencyKey = headers['idempotency-key'];
-        const call = { params, query, body, request, reply, idempotencyKey, ...signIns.get(request) };
+        const call = { params, query, body, request, reply, idempotencyKey, ...callers.get(request) };
         reply.code(successStatus(spec));
         return handler(call as unknown as Call<typeof route>);
       },

@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import { wholeList } from '../../db/paging';
+import { searchPlaces } from '../../flows/catalogue/search-places';
 import { listCategories } from '../../modules/catalogue/categories';
 import { readProductDetail } from '../../modules/catalogue/product-detail';
 import { listProducts, lookUpProducts, readProducts } from '../../modules/catalogue/product-lists';
@@ -18,5 +19,6 @@ export function catalogueRoutes(on: On, { db, clock }: Context): void {
   on('GET /products', ({ query }) => searchProducts(db, query));
   on('GET /products/lookup', async ({ query }) => wholeList(await lookUpProducts(db, query.code, query.storeId)));
   on('GET /products/batch', async ({ query }) => wholeList(await readProducts(db, query.ids)));
+  on('GET /geo/search', async ({ query }) => wholeList(await searchPlaces(db, query.q)));
   on('GET /products/:id', ({ params }) => readProductDetail(db, params.id, clock.now()));
 }

@@ -18,7 +18,7 @@ export async function registerOpenapi(app: FastifyInstance): Promise<void> {
       components: {
         securitySchemes: {
           shopper: { type: 'http', scheme: 'bearer', description: 'The access token from a sign-in' },
-          staff: { type: 'http', scheme: 'bearer', description: "The server's STAFF_KEY" },
+          staff: { type: 'http', scheme: 'bearer', description: "The server's STAFF_KEY, or a member's token" },
         },
       },
     },

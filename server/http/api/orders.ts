@@ -1,6 +1,5 @@
 import type { Context } from '../../context';
 import { cancelOrder } from '../../flows/orders/end-order';
-import { moveOrder, recordTillPayment } from '../../flows/orders/move-order';
 import { placeOrder } from '../../flows/orders/place-order';
 import { quoteBasket } from '../../flows/orders/price-basket';
 import { retryPayment } from '../../flows/payments/retry-payment';
@@ -14,9 +13,4 @@ export function orderRoutes(on: On, ctx: Context): void {
   on('GET /orders/:id', async ({ userId, params }) => toOrder(await findOrder(ctx.db, params.id, userId)));
   on('POST /orders/:id/pay', (call) => retryPayment(ctx, call, call.params.id, call.body.payment));
   on('POST /orders/:id/cancel', ({ userId, params }) => cancelOrder(ctx, userId, params.id));
-
-  on('GET /staff/orders', ({ query }) => listOrders(ctx.db, query));
-  on('GET /staff/orders/:id', async ({ params }) => toOrder(await findOrder(ctx.db, params.id)));
-  on('POST /staff/orders/:id/status', ({ params, body }) => moveOrder(ctx, params.id, body.status));
-  on('POST /staff/orders/:id/till-payment', ({ params }) => recordTillPayment(ctx, params.id));
 }

@@ -1,20 +1,11 @@
 import type { Context } from '../../context';
 import { wholeList } from '../../db/paging';
-import { auditBooks } from '../../flows/payments/audit';
 import { addCard, chooseDefaultCard, removeCard } from '../../flows/payments/keep-cards';
-import {
-  checkPaymentRequest,
-  makePayCode,
-  makePaymentRequest,
-  payPaymentRequest,
-  redeemPayCode,
-  showPaymentRequest,
-} from '../../flows/payments/pay-by-qr';
+import { makePayCode, payPaymentRequest, showPaymentRequest } from '../../flows/payments/pay-by-qr';
 import { requirePaymentProof } from '../../flows/accounts/proofs';
 import { settleKey } from '../../flows/payments/settle-key';
 import { showWallet, topUp } from '../../flows/payments/top-up';
 import { listSavedCards } from '../../modules/cards/cards';
-import { listOwed } from '../../modules/charges/debts';
 import type { On } from './bind-route';
 import { ipOf } from '../caller';
 
@@ -42,10 +33,4 @@ export function paymentRoutes(on: On, ctx: Context): void {
   });
 
   on('POST /request-keys/:key/settle', ({ userId, params }) => settleKey(ctx, { userId, idempotencyKey: params.key }));
-
-  on('POST /staff/payment-requests', ({ body }) => makePaymentRequest(ctx, body));
-  on('GET /staff/payment-requests/:reference', ({ params }) => checkPaymentRequest(ctx, params.reference));
-  on('POST /staff/pay-codes/redeem', ({ body }) => redeemPayCode(ctx, body.code));
-  on('GET /staff/audit', () => auditBooks(ctx.db));
-  on('GET /staff/payouts', ({ query }) => listOwed(ctx.db, query));
 }

@@ -33,6 +33,8 @@ export const stores = pgTable(
     line1: text(),
     city: text().notNull(),
     postcode: text().notNull(),
+    phone: text(),
+    email: text(),
     country: text().notNull().default(''),
     timeZone: text().notNull(),
     openHours: jsonb().$type<OpenHours>(),

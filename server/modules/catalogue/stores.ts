@@ -1,4 +1,4 @@
-import { eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import { z } from 'zod';
 import type { Store } from '../../../core/contract/catalogue';
@@ -47,6 +47,12 @@ const storeById = perDatabase((db) =>
 export async function findStore(db: Db, id: string): Promise<StoreRecord | undefined> {
   const [row] = await storeById(db).execute({ id });
   return row && toStoreRecord(row.store);
+}
+
+/** Those that exist, by name. */
+export async function findStores(db: Db, ids: string[]): Promise<StoreRecord[]> {
+  const rows = await db.select().from(stores).where(inArray(stores.id, ids)).orderBy(stores.nameKey);
+  return rows.map(toStoreRecord);
 }
 
 /** Grows with the distance between two positions. It only sorts; distances that people see come from `core`. */

@@ -15,6 +15,7 @@ export interface Letter {
     | 'emailChange'
     | 'addressTaken'
     | 'deletion'
+    | 'staffSignIn'
     | 'emailChanged'
     | 'passwordChanged'
     | 'deletionScheduled'

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, lt, lte, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, lt, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Page, PageQuery } from '../../../core/contract/common';
 import type { Order, OrderEvent } from '../../../core/contract/orders';
@@ -15,6 +15,8 @@ export type StoredOrder = OrderRow & { events: OrderEvent[] };
 interface OrderFilter extends PageQuery {
   userId?: string;
   storeId?: string;
+  /** The stores that a member of staff is limited to. */
+  storeIds?: string[];
   segment?: 'current' | 'past';
 }
 
@@ -56,11 +58,12 @@ export async function findOrder(db: Db, id: string, userId?: string): Promise<St
 }
 
 export async function listOrders(db: Db, filter: OrderFilter & { number?: number }): Promise<Page<Order>> {
-  const { userId, storeId, segment, number, cursor, limit } = filter;
+  const { userId, storeId, storeIds, segment, number, cursor, limit } = filter;
   const before = readCursor(cursor, z.int());
   const condition = and(
     userId ? eq(orders.userId, userId) : undefined,
     storeId ? eq(orders.storeId, storeId) : undefined,
+    storeIds && inArray(orders.storeId, storeIds),
     segment ? eq(orders.current, segment === 'current') : undefined,
     number ? eq(orders.number, number) : undefined,
     before === undefined ? undefined : lt(orders.number, before),

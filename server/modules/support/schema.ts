@@ -12,6 +12,8 @@ export const supportTickets = pgTable(
       .notNull()
       .references(() => profiles.id),
     orderId: uuid(),
+    /** The store of the order, whose managers may read the ticket. */
+    storeId: uuid(),
     subject: text().notNull(),
     message: text().notNull(),
     status: text({ enum: ['open', 'answered', 'closed'] })

@@ -1,4 +1,4 @@
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Page, PageQuery } from '../../../core/contract/common';
 import type { SupportTicket } from '../../../core/contract/support';
@@ -8,7 +8,10 @@ import type { Db } from '../../db/types';
 import { found } from '../../refusal';
 
 type Row = typeof tickets.$inferSelect;
-type NewTicket = Pick<typeof tickets.$inferInsert, 'userId' | 'orderId' | 'subject' | 'message' | 'createdAt'>;
+type NewTicket = Pick<
+  typeof tickets.$inferInsert,
+  'userId' | 'orderId' | 'storeId' | 'subject' | 'message' | 'createdAt'
+>;
 
 function toTicket({ position, createdAt, ...ticket }: Row): SupportTicket {
   return { ...ticket, createdAt: createdAt.toISOString() };
@@ -21,7 +24,13 @@ export async function addTicket(tx: Db, ticket: NewTicket): Promise<SupportTicke
 
 export async function listTickets(
   db: Db,
-  { userId, status, cursor, limit }: PageQuery & Partial<Pick<Row, 'userId' | 'status'>>,
+  {
+    userId,
+    storeIds,
+    status,
+    cursor,
+    limit,
+  }: PageQuery & { storeIds?: string[] } & Partial<Pick<Row, 'userId' | 'status'>>,
 ): Promise<Page<SupportTicket>> {
   const before = readCursor(cursor, z.int());
   const rows = await db
@@ -30,6 +39,7 @@ export async function listTickets(
     .where(
       and(
         userId === undefined ? undefined : eq(tickets.userId, userId),
+        storeIds && inArray(tickets.storeId, storeIds),
         status && eq(tickets.status, status),
         before === undefined ? undefined : lt(tickets.position, before),
       ),
@@ -38,6 +48,11 @@ export async function listTickets(
     .limit(limit + 1);
   const { items, nextCursor } = toPage(rows, limit, (last) => last.position);
   return { items: items.map(toTicket), nextCursor };
+}
+
+export async function readTicket(db: Db, id: string): Promise<SupportTicket> {
+  const [row] = await db.select().from(tickets).where(eq(tickets.id, id));
+  return toTicket(found(row, 'ticket'));
 }
 
 export async function changeTicket(

@@ -1,0 +1,74 @@
+// One working request for every staff route, and who may make it. staff-access.test.ts walks them all.
+import { askForPayment, QR } from './money';
+import { newEmail, ok, STORE_POSITION } from './shop';
+import { addMember } from './staff';
+
+const ONE_PIXEL = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+
+/** A store with a paid order, an unpaid one and a ticket. Nothing of it may reach another store's staff. */
+export async function setStaffScene(server) {
+  const store = await server.openStore([{}], { name: 'Private Pantry' });
+  const shopper = await server.signUp({ name: 'Private Person', balance: '50.00' });
+  const [product] = store.products;
+  const order = await ok(shopper.order(product));
+  const unpaid = await ok(shopper.order(product, { payment: QR }));
+  const body = { subject: 'Private question', message: 'Bruised', orderId: order.id };
+  const ticket = await ok(shopper.call('POST /support/tickets', { body }));
+  const ready = (which) => ok(server.moveOrder(which, 'ReadyForPickup'));
+  return { server, store, shopper, product, order, unpaid, ticket, ready };
+}
+
+/**
+ * Each is `[who, request]`. `who` is the least member who may: 'picker', 'manager', or 'head' for a manager of all
+ * stores. `request(scene)` gives the path's params, `query` and `body`. Another store's member must get 404, unless
+ * the request says `forAnyStore`: then they get a reply with nothing of this store in it.
+ */
+export const STAFF_SAMPLES = {
+  'GET /staff/members': ['head'],
+  'POST /staff/members': ['head', () => ({ body: { email: newEmail(), name: 'Bo', role: 'picker' } })],
+  'PATCH /staff/members/:id': [
+    'head',
+    async ({ server }) => ({ id: (await addMember(server, 'picker')).id, body: { role: 'manager' } }),
+  ],
+  'DELETE /staff/members/:id': ['head', ({ server }) => addMember(server, 'picker')],
+  'GET /staff/log': ['manager', () => ({ forAnyStore: true })],
+
+  'GET /staff/stores': ['picker', () => ({ forAnyStore: true })],
+  'POST /staff/stores': ['head', ({ store }) => ({ body: { ...store, products: undefined } })],
+  'PATCH /staff/stores/:id': ['manager', ({ store }) => ({ id: store.id, body: { baseFee: '1.00' } })],
+  'GET /staff/stores/:id/products': ['picker', ({ store }) => store],
+  'POST /staff/stores/:id/products': [
+    'picker',
+    ({ store }) => ({ id: store.id, body: { items: [{ sku: 'SKU-0', stock: 9 }] } }),
+  ],
+  'POST /staff/pictures': ['manager', () => ({ forAnyStore: true, body: { base64: ONE_PIXEL } })],
+  'POST /staff/postcodes': [
+    'head',
+    () => ({ body: { items: [{ country: 'NL', postcode: '1012', name: 'Amsterdam', ...STORE_POSITION }] } }),
+  ],
+
+  'GET /staff/orders': ['picker', () => ({ forAnyStore: true })],
+  'GET /staff/orders/:id': ['picker', ({ order }) => order],
+  'POST /staff/orders/:id/status': ['picker', ({ order }) => ({ id: order.id, body: { status: 'Confirmed' } })],
+  'POST /staff/orders/:id/till-payment': ['picker', ({ unpaid, ready }) => ready(unpaid)],
+
+  'POST /staff/payment-requests': ['picker', ({ unpaid }) => ({ body: { orderId: unpaid.id } })],
+  'GET /staff/payment-requests/:reference': [
+    'picker',
+    ({ server, store }) => askForPayment(server, { storeId: store.id, amount: '1.00' }),
+  ],
+  'POST /staff/pay-codes/redeem': [
+    'picker',
+    async ({ shopper, unpaid }) => {
+      const body = { payment: { method: 'wallet' }, proof: { password: shopper.password } };
+      return { body: { code: (await ok(shopper.call(`POST /orders/${unpaid.id}/pay-code`, { body }))).qr } };
+    },
+  ],
+  'GET /staff/audit': ['head'],
+  'GET /staff/payouts': ['head'],
+
+  'GET /staff/tickets': ['manager', () => ({ forAnyStore: true })],
+  'GET /staff/tickets/:id': ['manager', ({ ticket }) => ticket],
+  'POST /staff/tickets/:id/answer': ['manager', ({ ticket }) => ({ id: ticket.id, body: { answer: 'Sorry' } })],
+  'POST /staff/tickets/:id/close': ['manager', ({ ticket }) => ticket],
+};
