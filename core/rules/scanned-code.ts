@@ -8,6 +8,7 @@ type ScannedCode =
   | { kind: 'wrong_check_digit' }
   | { kind: 'unknown' };
 
+export const TYPED_REFERENCE_LENGTH = 16;
 const APP_SCHEME = 'storedelivery://';
 
 // Patterns rather than URL, whose parts React Native does not fully implement. A link is only read, never opened.
@@ -43,7 +44,7 @@ export function paymentQrText(reference: string): string {
 /** What to print under a payment's QR code, for someone without a camera: the reference's first half, in fours. */
 export function paymentCodeToType(reference: string): string {
   return reference
-    .slice(0, 16)
+    .slice(0, TYPED_REFERENCE_LENGTH)
     .toUpperCase()
     .replace(/.{4}(?!$)/g, '$& ');
 }

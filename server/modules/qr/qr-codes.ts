@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { and, eq, lt } from 'drizzle-orm';
+import { and, between, eq, lt, type SQL } from 'drizzle-orm';
 import type { QrCode } from '../../../core/contract/payments';
 import { QR_LIFETIME_SECONDS } from '../../../core/rules/limits';
 import { formatCents } from '../../../core/rules/money';
-import { paymentQrText } from '../../../core/rules/scanned-code';
+import { paymentQrText, TYPED_REFERENCE_LENGTH } from '../../../core/rules/scanned-code';
 import { secondsAfter } from '../../adapters/clock';
 import { qrCodes } from './schema';
 import type { Db } from '../../db/types';
@@ -28,12 +28,19 @@ export async function issueCode(db: Db, code: NewCode, now: Date): Promise<QrCod
   };
 }
 
+/** A person types only the first half of a reference. */
+function isNamedBy(reference: string): SQL {
+  return reference.length === TYPED_REFERENCE_LENGTH
+    ? between(qrCodes.reference, reference, `${reference}g`)
+    : eq(qrCodes.reference, reference);
+}
+
 /** To a `shopperId`, the code of another shopper's order is as unknown as a forged one. */
 export async function findCode(db: Db, kind: QrRow['kind'], reference: string, shopperId?: string): Promise<QrRow> {
   const [code] = await db
     .select()
     .from(qrCodes)
-    .where(and(eq(qrCodes.reference, reference.toLowerCase()), eq(qrCodes.kind, kind)));
+    .where(and(isNamedBy(reference.toLowerCase()), eq(qrCodes.kind, kind)));
   if (!code || (shopperId && code.orderId && code.userId !== shopperId)) {
     throw new Refusal('qr_unknown', 'This is not a code that can be paid here');
   }
