@@ -1,4 +1,4 @@
-import { CART_MAX_LINES } from './limits';
+import { CART_MAX_LINES, STOCK_MAX } from './limits';
 
 export interface CartLine {
   productId: string;
@@ -6,18 +6,25 @@ export interface CartLine {
   qty: number;
 }
 
-export type CartChange<Line extends CartLine> = { type: 'set'; line: Line } | { type: 'clear' };
+export type CartChange<Line extends CartLine> = { type: 'add' | 'set'; line: Line } | { type: 'clear' };
+
+/** Why a cart cannot take a line, if it cannot. */
+export function obstacleTo(line: CartLine, lines: CartLine[]): 'other_store' | 'cart_full' | undefined {
+  if (lines.some(({ storeId }) => storeId !== line.storeId)) return 'other_store';
+  const isNew = line.qty > 0 && !lines.some(({ productId }) => productId === line.productId);
+  return isNew && lines.length >= CART_MAX_LINES ? 'cart_full' : undefined;
+}
 
 /**
  * The cart after one edit. The app and the server both use this, so replaying a queue gives the same cart on each.
- * A quantity of 0 removes the line, a line from another store replaces the cart, and a full cart takes no new line.
+ * Setting a quantity of 0 removes the line. An edit that meets an obstacle changes nothing.
  */
 export function applyCartEdit<Line extends CartLine>(lines: Line[], edit: CartChange<Line>): Line[] {
   if (edit.type === 'clear') return [];
-  const { line } = edit;
-  const isSame = (other: Line): boolean => other.productId === line.productId;
-  if (line.qty === 0) return lines.filter((other) => !isSame(other));
-  if (lines.some((other) => other.storeId !== line.storeId)) return [line];
-  if (lines.some(isSame)) return lines.map((other) => (isSame(other) ? line : other));
-  return lines.length < CART_MAX_LINES ? [...lines, line] : lines;
+  if (obstacleTo(edit.line, lines)) return lines;
+  const before = lines.find(({ productId }) => productId === edit.line.productId);
+  const qty = Math.min(edit.line.qty + (edit.type === 'add' ? (before?.qty ?? 0) : 0), STOCK_MAX);
+  if (qty === 0) return lines.filter((line) => line !== before);
+  const after = { ...edit.line, qty };
+  return before ? lines.map((line) => (line === before ? after : line)) : [...lines, after];
 }

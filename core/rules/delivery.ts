@@ -16,10 +16,15 @@ export interface Delivery {
   minutes: number;
 }
 
+/** A radius of 0 is how a store says that it does not deliver. */
+export function delivers(store: Pick<DeliveryTerms, 'deliveryRadiusKm'>): boolean {
+  return store.deliveryRadiusKm > 0;
+}
+
 /** What delivery from a store costs and takes, or null beyond its radius. Exactly on the radius is inside. */
 export function planDelivery(store: DeliveryTerms, destination: Position): Delivery | null {
   const metres = distanceMetres(store, destination);
-  if (metres > Math.round(store.deliveryRadiusKm * 1000)) return null;
+  if (!delivers(store) || metres > Math.round(store.deliveryRadiusKm * 1000)) return null;
   return {
     metres,
     feeCents: toCents(store.baseFee) + divideHalfUp(toCents(store.perKmFee) * metres, 1000),

@@ -23,24 +23,24 @@ export function useDefaultAddress(): Address | undefined {
 }
 
 /** One change can move the default, so the whole list is loaded again. */
-function reloadAddresses(): Promise<void> {
+export function reloadAddresses(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: shopperKey('addresses') });
 }
 
-function addAddress(body: AddressInput): Promise<Address> {
+export async function addAddress(body: AddressInput): Promise<void> {
   const isIt = (saved: Address): boolean =>
     (['label', 'line1', 'postcode', 'city', 'lat', 'lng'] as const).every((part) => saved[part] === body[part]);
-  return sendOnce(
+  await sendOnce(
     'address',
     () => callSignedIn('POST /addresses', { body }),
     async () => (await fetchAddresses()).find(isIt),
   );
+  await reloadAddresses();
 }
 
-/** Adds an address, or changes the one with that id. */
-export async function saveAddress(body: AddressInput, id?: string): Promise<void> {
-  await (id ? callSignedIn('PATCH /addresses/:id', { params: { id }, body }) : addAddress(body));
-  await reloadAddresses();
+/** Reloads after a refusal too, since the address may have been removed on another device. */
+export async function changeAddress(id: string, body: Partial<AddressInput>): Promise<void> {
+  await callSignedIn('PATCH /addresses/:id', { params: { id }, body }).finally(reloadAddresses);
 }
 
 export async function removeAddress(id: string): Promise<void> {

@@ -2,7 +2,9 @@ import type { Basket, Order, Quote } from '@core/contract/orders';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { callSignedIn } from '@/api/client';
+import { isRefusal } from '@/api/errors';
 import { sendOnce } from '@/api/send-once';
+import { reloadAddresses } from './addresses';
 import { queryClient } from './client';
 import { allItems, BY_CURSOR } from './paging';
 import { READABLE_OFFLINE } from './saved-cache';
@@ -80,7 +82,13 @@ export function useQuote(basket: Basket | null, addressVersion: string): UseQuer
   const { queryKey, enabled } = useShopperScope('quote', basket, addressVersion);
   return useQuery({
     queryKey,
-    queryFn: () => callSignedIn('POST /orders/quote', { body: basket as Basket }),
+    queryFn: () =>
+      callSignedIn('POST /orders/quote', { body: basket as Basket }).catch((error: unknown) => {
+        // The address may have been removed on another device, or the store may have changed its terms.
+        if (isRefusal(error))
+          void Promise.all([reloadAddresses(), queryClient.invalidateQueries({ queryKey: ['stores', 'one'] })]);
+        throw error;
+      }),
     enabled: enabled && basket !== null,
     staleTime: 0,
     gcTime: 0,

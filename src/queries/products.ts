@@ -5,7 +5,7 @@ import { callPublic } from '@/api/client';
 import { nearestCopiesFirst } from './nearest-copies-first';
 import { queryClient } from './client';
 import { allItems, BY_CURSOR, type PagedQuery } from './paging';
-import { PRODUCT_LISTS, updateCards } from './product-cache';
+import { asListed, PRODUCT_LISTS, updateCopies } from './product-cache';
 import { READABLE_OFFLINE } from './saved-cache';
 
 const WATCH_EVERY_MS = 10_000;
@@ -47,7 +47,7 @@ export function productQuery(id: string): UseQueryOptions<ProductDetail> {
     queryKey: ['products', 'one', id],
     queryFn: async () => {
       const product = await callPublic('GET /products/:id', { params: { id } });
-      updateCards(product);
+      updateCopies([asListed(product)]);
       return product;
     },
     meta: READABLE_OFFLINE,

@@ -11,9 +11,12 @@ export type QueuedEdit = CartChange<CartItem> & { seq: number };
 interface Cart {
   /** What the shopper sees: the server's cart with the queue applied. */
   items: CartItem[];
-  /** Edits that the server has not acknowledged. A guest has none: their whole cart is merged at sign-in. */
+  /** Edits that the server has not acknowledged. A cart with no owner has none. */
   queue: QueuedEdit[];
-  /** Null for a guest. `deviceId` and `lastSeq` let the server apply each edit once. */
+  /**
+   * Null while this cart is on the device alone: a guest's, or one from another store than the account's cart.
+   * `deviceId` and `lastSeq` let the server apply each edit once.
+   */
   owner: { userId: string; deviceId: string; lastSeq: number } | null;
 }
 
@@ -25,38 +28,49 @@ export const useCart = create<Cart>()(
 
 onWipe(() => useCart.setState(EMPTY));
 
-/** Quantities are absolute, so an edit makes the one before it on the same line pointless. */
-function withoutOutdated(queue: QueuedEdit[], change: CartChange<CartItem>): QueuedEdit[] {
-  if (change.type === 'clear') return [];
+type LineChange = Exclude<CartChange<CartItem>, { type: 'clear' }>;
+
+/** Setting a quantity overrides the edit just before it on the same line, so that one need not be sent. */
+function withoutOverridden(queue: QueuedEdit[], { type, line }: LineChange): QueuedEdit[] {
   const last = queue.at(-1);
-  return last?.type === 'set' && last.line.productId === change.line.productId ? queue.slice(0, -1) : queue;
+  const overrides = type === 'set' && last?.type !== 'clear' && last?.line.productId === line.productId;
+  return overrides ? queue.slice(0, -1) : queue;
 }
 
-function edit(change: CartChange<CartItem>): void {
-  useCart.setState(({ items, queue, owner }) => ({
+function withChange({ items, queue, owner }: Cart, change: LineChange): Cart {
+  return {
     items: applyCartEdit(items, change),
-    ...(owner && {
-      queue: [...withoutOutdated(queue, change), { ...change, seq: owner.lastSeq + 1 }],
-      owner: { ...owner, lastSeq: owner.lastSeq + 1 },
-    }),
-  }));
+    queue: owner ? [...withoutOverridden(queue, change), { ...change, seq: owner.lastSeq + 1 }] : [],
+    owner: owner && { ...owner, lastSeq: owner.lastSeq + 1 },
+  };
+}
+
+function edit(...changes: LineChange[]): void {
+  useCart.setState((cart) => changes.reduce(withChange, cart));
+}
+
+function lineOf(product: Product, qty: number, priceSnapshot: string): CartItem {
+  return { productId: product.id, storeId: product.storeId, qty, priceSnapshot, product };
+}
+
+/** Adds to whatever the synced cart holds, which may be more than this device knows of. */
+export function addToCartLine(product: Product, qty: number): void {
+  edit({ type: 'add', line: lineOf(product, qty, product.costPrice) });
 }
 
 /** A quantity of 0 removes the line. `priceSnapshot` is the price that the shopper has seen and accepted. */
 export function setCartLine(product: Product, qty: number, priceSnapshot: string = product.costPrice): void {
-  edit({ type: 'set', line: { productId: product.id, storeId: product.storeId, qty, priceSnapshot, product } });
+  edit({ type: 'set', line: lineOf(product, qty, priceSnapshot) });
 }
 
-export function clearCart(): void {
-  edit({ type: 'clear' });
-}
-
-/** Takes out what an order bought, and leaves anything that was added since. */
 export function removeFromCart(productIds: readonly string[]): void {
-  const { items } = useCart.getState();
-  const bought = items.filter((item) => productIds.includes(item.productId));
-  if (bought.length === items.length) clearCart();
-  else bought.forEach(({ product }) => setCartLine(product, 0));
+  const removed = useCart.getState().items.filter((item) => productIds.includes(item.productId));
+  edit(...removed.map((item): LineChange => ({ type: 'set', line: { ...item, qty: 0 } })));
+}
+
+/** Removes the lines that the shopper can see, one by one. Any that another device has added meanwhile stay. */
+export function clearCart(): void {
+  removeFromCart(useCart.getState().items.map((item) => item.productId));
 }
 
 export function qtyOf(items: readonly CartItem[], productId: string): number {
@@ -73,4 +87,10 @@ export function useQtyInCart(productId: string): number {
 
 export function useCartStoreId(): string | undefined {
   return useCart((cart) => cart.items[0]?.storeId);
+}
+
+/** Whether signing out now would lose something that the account's cart does not have. */
+export function hasUnsyncedCart(): boolean {
+  const { items, queue, owner } = useCart.getState();
+  return (owner ? queue : items).length > 0;
 }

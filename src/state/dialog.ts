@@ -8,25 +8,32 @@ interface Question {
   destructive?: boolean;
 }
 
+type Answer = 'confirmed' | 'declined' | 'dismissed';
+
 interface DialogState {
   question?: Question;
-  resolve?: (confirmed: boolean) => void;
-  confirmed: boolean;
+  resolve?: (answer: Answer) => void;
+  answer: Answer;
 }
 
-export const useDialog = create<DialogState>(() => ({ confirmed: false }));
+export const useDialog = create<DialogState>(() => ({ answer: 'dismissed' }));
 
-/** Asks a yes-or-no question. Resolves once the dialog has closed, so the caller may navigate. */
-export function confirm(question: Question): Promise<boolean> {
-  useDialog.getState().resolve?.(false);
-  return new Promise((resolve) => useDialog.setState({ question, resolve, confirmed: false }));
+/** Asks a question where both buttons do something. Resolves once the dialog has closed, so the caller may navigate. */
+export function ask(question: Question): Promise<Answer> {
+  useDialog.getState().resolve?.('dismissed');
+  return new Promise((resolve) => useDialog.setState({ question, resolve, answer: 'dismissed' }));
 }
 
-export function answerDialog(confirmed: boolean): void {
-  useDialog.setState({ question: undefined, confirmed });
+/** Asks a yes-or-no question. Dismissing it counts as no. */
+export async function confirm(question: Question): Promise<boolean> {
+  return (await ask(question)) === 'confirmed';
+}
+
+export function answerDialog(answer: Answer): void {
+  useDialog.setState({ question: undefined, answer });
 }
 
 export function reportDialogClosed(): void {
-  const { question, resolve, confirmed } = useDialog.getState();
-  if (!question) resolve?.(confirmed);
+  const { question, resolve, answer } = useDialog.getState();
+  if (!question) resolve?.(answer);
 }

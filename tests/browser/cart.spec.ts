@@ -36,9 +36,13 @@ test('cart lines show a changed price and short stock, and can be changed and re
   await store.stock([{ sku: 'SKU-0', costPrice: '7.00', stock: 2 }]);
   await page.reload();
   await expect(visible(page, 'cart-line')).toContainText('Price changed from €5.00 to €7.00');
-  await expect(visible(page, 'cart-line')).toContainText('Available: 2');
+  await expect(visible(page, 'cart-line')).toContainText('You asked for 4. Available: 2');
+  await expect(visible(page, 'cart-line-qty')).toHaveValue('2');
   await expect(visible(page, 'cart-summary')).toContainText('€14.00');
   await expectAccessible(page);
+  await visible(page, 'cart-line-qty').fill('0');
+  await expect(visible(page, 'cart-line-qty')).toHaveValue('1');
+  await expect(visible(page, 'cart-summary')).toContainText('€7.00');
 
   await page.getByRole('button', { name: 'Remove Plums' }).click();
   await page.getByRole('button', { name: 'Go to Shop' }).click();
@@ -96,7 +100,56 @@ test("a guest's cart from another store replaces the account's only when they ag
   await addToCart(page, other.products[0]);
   await signInFromCart(page, shopper);
   await expect(page.getByText('saved cart from Orchard Stall')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await visible(page, 'header-back').click();
+  await expect(visible(page, 'cart-line')).toContainText('Leeks');
   expect(await savedLines(shopper)).toEqual(['2 Plums']);
+  await visible(page, 'cart-choose').click();
   await page.getByTestId('dialog-confirm').click();
   await expect.poll(() => savedLines(shopper)).toEqual(['1 Leeks']);
+});
+
+test('Add adds to what another device has put in the cart', async ({ page, shop, signIn }) => {
+  const [plums] = (await shop.openStore([{ name: 'Plums' }])).products;
+  const shopper = await shop.signUp();
+  await saveOnAnotherDevice(shopper, plums, 1);
+  await signIn(shopper);
+  await page.goto(`/product/${plums.id}`);
+  await expect(page.getByRole('tab', { name: 'Cart, 1 item' })).toBeVisible();
+  await saveOnAnotherDevice(shopper, plums, 6);
+  await page.getByTestId('product-add').click();
+  await expect(page.getByRole('tab', { name: 'Cart, 7 items' })).toBeVisible();
+  expect(await savedLines(shopper)).toEqual(['7 Plums']);
+});
+
+test('an offline edit for another store waits on the device until the shopper chooses', async ({
+  page,
+  shop,
+  signIn,
+}) => {
+  const orchard = await shop.openStore([{ name: 'Plums' }], { name: 'Orchard Stall' });
+  const field = await shop.openStore([{ name: 'Leeks' }], { name: 'Field Stall' });
+  const shopper = await shop.signUp();
+  await signIn(shopper);
+  await page.route('**/api/cart/edits', (route) => route.abort());
+  await addToCart(page, field.products[0]);
+  await saveOnAnotherDevice(shopper, orchard.products[0], 2);
+  await page.unroute('**/api/cart/edits');
+  await expect(page.getByTestId('dialog')).toContainText(/Orchard Stall.*Field Stall/);
+
+  await page.goto('/cart');
+  await expect(visible(page, 'cart-line')).toContainText('Leeks');
+  await page.getByRole('button', { name: 'Keep the cart from Orchard Stall' }).click();
+  await expect(visible(page, 'cart-line')).toContainText('Plums');
+  expect(await savedLines(shopper)).toEqual(['2 Plums']);
+});
+
+test('signing out says when it would lose cart edits', async ({ page, shop, signIn }) => {
+  const [plums] = (await shop.openStore([{ name: 'Plums' }])).products;
+  await signIn(await shop.signUp());
+  await page.route('**/api/cart/edits', (route) => route.abort());
+  await addToCart(page, plums);
+  await openTab(page, 'Account');
+  await page.getByTestId('account-sign-out').click();
+  await expect(page.getByTestId('dialog')).toContainText('If you sign out now, they are lost');
 });

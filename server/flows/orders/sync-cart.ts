@@ -1,10 +1,10 @@
-import type { CartEdit, CartItem } from '../../../core/contract/cart';
+import type { CartEdit, CartItem, EditedCart } from '../../../core/contract/cart';
 import type { Product } from '../../../core/contract/catalogue';
-import { applyCartEdit } from '../../../core/rules/cart';
+import { applyCartEdit, obstacleTo } from '../../../core/rules/cart';
 import { formatCents, toCents } from '../../../core/rules/money';
 import type { Context } from '../../context';
 import type { Db } from '../../db/types';
-import { advanceDevice, readCart, type StoredLine, writeCart } from '../../modules/cart';
+import { advanceDevice, lastSeqOf, readCart, type StoredLine, writeCart } from '../../modules/cart';
 import { readProducts } from '../../modules/catalogue/product-lists';
 import { withShopperLock } from '../shopper-lock';
 
@@ -20,13 +20,26 @@ function presentCart(lines: StoredLine[], products: Map<string, Product>): CartI
   });
 }
 
-function withEdit(lines: StoredLine[], edit: CartEdit, products: Map<string, Product>): StoredLine[] {
-  if (edit.type === 'clear') return applyCartEdit(lines, edit);
-  const { productId, qty, priceSnapshot } = edit;
-  const storeId = products.get(productId)?.storeId;
-  if (!storeId) return lines;
-  const line = { productId, storeId, qty, priceSnapshotCents: toCents(priceSnapshot) };
-  return applyCartEdit(lines, { type: 'set', line });
+function applyEdits(
+  before: StoredLine[],
+  edits: CartEdit[],
+  products: Map<string, Product>,
+): { lines: StoredLine[]; skipped: EditedCart['skipped'] } {
+  const skipped: EditedCart['skipped'] = [];
+  let lines = before;
+  for (const edit of edits) {
+    if (edit.type === 'clear') {
+      lines = [];
+      continue;
+    }
+    const { seq, type, productId, qty, priceSnapshot } = edit;
+    const product = products.get(productId);
+    const line = product && { productId, storeId: product.storeId, qty, priceSnapshotCents: toCents(priceSnapshot) };
+    const reason = line ? obstacleTo(line, lines) : 'unknown_product';
+    if (reason) skipped.push({ seq, reason });
+    else if (line) lines = applyCartEdit(lines, { type, line });
+  }
+  return { lines, skipped };
 }
 
 /** The cart, with each product as it is now. */
@@ -36,16 +49,21 @@ export async function showCart(db: Db, userId: string): Promise<CartItem[]> {
 }
 
 /** Applies the edits that this device has not sent before, in the order in which it made them. */
-export async function syncCart(ctx: Context, userId: string, deviceId: string, edits: CartEdit[]): Promise<CartItem[]> {
-  if (edits.length === 0) return showCart(ctx.db, userId);
+export async function syncCart(ctx: Context, userId: string, deviceId: string, edits: CartEdit[]): Promise<EditedCart> {
+  if (edits.length === 0) return { items: await showCart(ctx.db, userId), skipped: [] };
   return withShopperLock(ctx, userId, async (tx) => {
-    const lastSeq = Math.max(...edits.map(({ seq }) => seq));
-    const appliedSeq = await advanceDevice(tx, { userId, deviceId, lastSeq, syncedAt: ctx.clock.now() });
-    const fresh = edits.filter(({ seq }) => seq > appliedSeq).sort((a, b) => a.seq - b.seq);
+    const appliedSeq = await lastSeqOf(tx, userId, deviceId);
+    const fresh = edits
+      .filter(({ seq }) => seq > appliedSeq)
+      .sort((a, b) => a.seq - b.seq)
+      .filter(({ seq }, index, sorted) => seq !== sorted[index - 1]?.seq);
     const before = await readCart(tx, userId);
-    const products = await productsOf(tx, [...before, ...fresh.filter((edit) => edit.type === 'set')]);
-    const after = fresh.reduce((lines, edit) => withEdit(lines, edit, products), before);
-    if (after !== before) await writeCart(tx, userId, after);
-    return presentCart(after, products);
+    const products = await productsOf(tx, [...before, ...fresh.filter((edit) => edit.type !== 'clear')]);
+    const { lines, skipped } = applyEdits(before, fresh, products);
+    if (lines !== before) await writeCart(tx, userId, lines);
+    // Skipped edits at the end are not counted as seen, so a device that lost this reply is told of them again.
+    const lastSeq = fresh.findLast((edit) => !skipped.some(({ seq }) => seq === edit.seq))?.seq;
+    if (lastSeq) await advanceDevice(tx, { userId, deviceId, lastSeq, syncedAt: ctx.clock.now() });
+    return { items: presentCart(lines, products), skipped };
   });
 }

@@ -4,7 +4,5 @@ import type { On } from './bind-route';
 
 export function cartRoutes(on: On, ctx: Context): void {
   on('GET /cart', async ({ userId }) => ({ items: await showCart(ctx.db, userId) }));
-  on('POST /cart/edits', async ({ userId, body }) => ({
-    items: await syncCart(ctx, userId, body.deviceId, body.edits),
-  }));
+  on('POST /cart/edits', ({ userId, body }) => syncCart(ctx, userId, body.deviceId, body.edits));
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, notInArray, sql } from 'drizzle-orm';
+import { and, desc, eq, notInArray } from 'drizzle-orm';
 import type { CartLine } from '../../../core/rules/cart';
 import { insertRows } from '../../db/bulk';
 import { cartDevices, cartItems } from './schema';
@@ -27,31 +27,30 @@ export async function writeCart(tx: Db, userId: string, lines: StoredLine[]): Pr
   if (rows.length > 0) await tx.execute(insertRows(cartItems, rows));
 }
 
-/** Notes that a device's edits up to `lastSeq` are applied, and gives the number noted before. Hold the shopper's lock. */
-export async function advanceDevice(
-  tx: Db,
-  device: { userId: string; deviceId: string; lastSeq: number; syncedAt: Date },
-): Promise<number> {
-  const ofShopper = eq(cartDevices.userId, device.userId);
-  const [known] = await tx
+function isDevice(userId: string, deviceId: string): ReturnType<typeof and> {
+  return and(eq(cartDevices.userId, userId), eq(cartDevices.deviceId, deviceId));
+}
+
+/** The number of the last edit applied from a device, or 0. */
+export async function lastSeqOf(db: Db, userId: string, deviceId: string): Promise<number> {
+  const [device] = await db
     .select({ lastSeq: cartDevices.lastSeq })
     .from(cartDevices)
-    .where(and(ofShopper, eq(cartDevices.deviceId, device.deviceId)));
-  if (!known) {
-    const recent = tx
-      .select({ deviceId: cartDevices.deviceId })
-      .from(cartDevices)
-      .where(ofShopper)
-      .orderBy(desc(cartDevices.syncedAt))
-      .limit(DEVICES_REMEMBERED - 1);
-    await tx.delete(cartDevices).where(and(ofShopper, notInArray(cartDevices.deviceId, recent)));
-  }
-  await tx
-    .insert(cartDevices)
-    .values(device)
-    .onConflictDoUpdate({
-      target: [cartDevices.userId, cartDevices.deviceId],
-      set: { lastSeq: sql`greatest(${cartDevices.lastSeq}, excluded.last_seq)`, syncedAt: device.syncedAt },
-    });
-  return known?.lastSeq ?? 0;
+    .where(isDevice(userId, deviceId));
+  return device?.lastSeq ?? 0;
+}
+
+/** Notes that a device's edits up to `lastSeq` are applied. Hold the shopper's lock. */
+export async function advanceDevice(tx: Db, device: typeof cartDevices.$inferInsert): Promise<void> {
+  const [known] = await tx.update(cartDevices).set(device).where(isDevice(device.userId, device.deviceId)).returning();
+  if (known) return;
+  const ofShopper = eq(cartDevices.userId, device.userId);
+  const recent = tx
+    .select({ deviceId: cartDevices.deviceId })
+    .from(cartDevices)
+    .where(ofShopper)
+    .orderBy(desc(cartDevices.syncedAt))
+    .limit(DEVICES_REMEMBERED - 1);
+  await tx.delete(cartDevices).where(and(ofShopper, notInArray(cartDevices.deviceId, recent)));
+  await tx.insert(cartDevices).values(device);
 }

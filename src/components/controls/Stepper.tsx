@@ -37,21 +37,21 @@ export function Stepper({
   const styles = useStyles();
   const font = useFont('heavy');
   const { fontScale } = useWindowDimensions();
-  // Holds a number that is not allowed yet, such as the empty box before the first digit.
-  const [unfinished, setUnfinished] = useState<string>();
+  // The box is either empty, before the first digit, or shows the very number that totals are worked out from.
+  const [emptied, setEmptied] = useState(false);
 
-  const shown = unfinished ?? String(value);
+  const shown = emptied ? '' : String(value);
   const width = Math.max(sizes.touch, shown.length * DIGIT_WIDTH * Math.min(fontScale, 2));
 
   const choose = (wanted: number): void => {
-    setUnfinished(undefined);
+    setEmptied(false);
     onChange(Math.max(min, Math.min(wanted, max)));
   };
 
   const type = (text: string): void => {
     const digits = normaliseDigits(text);
     if (!/^\d*$/.test(digits)) return;
-    if (digits === '' || Number(digits) < Math.max(min, 1)) return setUnfinished(digits);
+    if (digits === '') return setEmptied(true);
     choose(Number(digits));
     if (Number(digits) > max) onOverMax?.();
   };
@@ -76,7 +76,7 @@ export function Stepper({
         readOnly={disabled}
         value={shown}
         onChangeText={type}
-        onBlur={() => (unfinished ? choose(Number(unfinished)) : setUnfinished(undefined))}
+        onBlur={() => setEmptied(false)}
         style={[styles.number, font, { width }]}
         testID={testID}
       />

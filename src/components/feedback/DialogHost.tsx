@@ -31,9 +31,8 @@ export function DialogHost(): ReactElement | null {
   useEffect(reportDialogClosed, [question]);
   const isTopmost = useIsTopmostHost();
   if (!question || !isTopmost) return null;
-  const decline = (): void => answerDialog(false);
   return (
-    <Overlay label={question.title} placement="center" onClose={decline}>
+    <Overlay label={question.title} placement="center" onClose={() => answerDialog('dismissed')}>
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content} testID="dialog">
         <Text heading={2} variant="title">
           {question.title}
@@ -44,13 +43,13 @@ export function DialogHost(): ReactElement | null {
           <Button
             variant="quiet"
             label={question.cancelLabel ?? t('common.cancel')}
-            onPress={decline}
+            onPress={() => answerDialog('declined')}
             testID="dialog-cancel"
           />
           <Button
             variant={question.destructive ? 'danger' : 'filled'}
             label={question.confirmLabel}
-            onPress={() => answerDialog(true)}
+            onPress={() => answerDialog('confirmed')}
             testID="dialog-confirm"
           />
         </View>

@@ -9,7 +9,7 @@ import { useAvailability } from './use-availability';
 import { useFormat } from '@/domains/formats/use-format';
 import { usePackText } from './use-pack-text';
 import { makeStyles } from '@/components/layout/use-theme';
-import { addToCart } from '@/state/add-to-cart';
+import { addToCart } from './add-to-cart';
 import { useQtyInCart } from '@/state/cart';
 import { radius, sizes, spacing } from '@/theme';
 import { Icon } from '@/components/content/Icon';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
+import { hasUnsyncedCart } from '@/state/cart';
 import { confirm } from '@/state/dialog';
 import { endSession } from '@/state/session';
 import { spacing } from '@/theme';
@@ -12,9 +13,11 @@ export function LeavingRows(): ReactElement {
   const { t } = useTranslation();
 
   async function signOut(): Promise<void> {
+    const losesCart = hasUnsyncedCart();
     const question = {
       title: t('account.signOutTitle'),
-      message: t('account.signOutMessage'),
+      message: t(losesCart ? 'account.signOutLosesCart' : 'account.signOutMessage'),
+      destructive: losesCart,
       confirmLabel: t('account.signOut'),
     };
     if (await confirm(question)) await endSession('signedOut');

@@ -1,6 +1,5 @@
 import type { Address } from '@core/contract/addresses';
-import { lineOfText } from '@core/rules/fields';
-import { ADDRESS_TEXT_MAX_LENGTH } from '@core/rules/limits';
+import { ADDRESS_RULES } from '@core/rules/address';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,14 +13,20 @@ import { Screen } from '@/components/layout/Screen';
 import { SwitchRow } from '@/components/lists/SwitchRow';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { useRuledForm } from '@/components/forms/use-ruled-form';
-import { saveAddress } from '@/queries/addresses';
+import { addAddress, changeAddress } from '@/queries/addresses';
 import { showToast } from '@/state/toast';
 import { PositionCard } from './PositionCard';
 import { RemoveAddress } from './RemoveAddress';
 import { useAddressPosition } from './use-address-position';
 
-const text = lineOfText(ADDRESS_TEXT_MAX_LENGTH);
-const RULES = { line1: text, postcode: text, city: text, label: text };
+type Typed = Record<keyof typeof ADDRESS_RULES, string>;
+
+/** Only these are sent, so that saving here does not undo what another device has changed. */
+function editedFields(typed: Typed, opened: Address): Partial<Typed> {
+  return Object.fromEntries(
+    Object.entries(typed).filter(([name, text]) => text !== (opened[name as keyof Typed] ?? '')),
+  );
+}
 
 interface AddressFormProps {
   /** Left out for a new address. */
@@ -29,18 +34,22 @@ interface AddressFormProps {
   isFirst: boolean;
 }
 
-export function AddressForm({ address, isFirst }: AddressFormProps): ReactElement {
+export function AddressForm({ address: latest, isFirst }: AddressFormProps): ReactElement {
   const { t } = useTranslation();
+  // Edits are measured against the address as the form first showed it.
+  const [address] = useState(latest);
   const alreadyDefault = address?.isDefault ?? isFirst;
   const [makeDefault, setMakeDefault] = useState(false);
   const [unplaced, setUnplaced] = useState(false);
-  const form = useRuledForm<keyof typeof RULES>({
-    rules: RULES,
-    initial: address ?? { label: isFirst ? t('addresses.form.usualLabel') : '' },
+  const form = useRuledForm<keyof Typed>({
+    rules: ADDRESS_RULES,
+    initial: address
+      ? { ...address, line2: address.line2 ?? '', note: address.note ?? '' }
+      : { label: isFirst ? t('addresses.form.usualLabel') : '' },
     onSubmit: (values) => save(values),
   });
-  const [postcode, city] = useWatch({ control: form.control, name: ['postcode', 'city'] });
-  const choice = useAddressPosition({ postcode, city }, address);
+  const [line1, postcode, city] = useWatch({ control: form.control, name: ['line1', 'postcode', 'city'] });
+  const choice = useAddressPosition({ line1, postcode, city }, address);
   const allowLeaving = useDiscardGuard(form.dirty || choice.chosen || makeDefault);
 
   function leave(message: string): void {
@@ -49,12 +58,24 @@ export function AddressForm({ address, isFirst }: AddressFormProps): ReactElemen
     goBack('/addresses');
   }
 
-  async function save(values: Record<keyof typeof RULES, string>): Promise<void> {
-    const position = await choice.settle();
-    setUnplaced(!position);
-    if (!position) return;
-    const { lat, lng, approximate } = position;
-    await saveAddress({ ...values, lat, lng, approximate, ...(makeDefault && { isDefault: true }) }, address?.id);
+  async function save(typed: Typed): Promise<void> {
+    const settled = await choice.settle();
+    setUnplaced(settled === 'unknown');
+    if (settled === 'unknown' || settled === 'undecided') return;
+    // A position is saved together with the postcode and city that it was checked against.
+    const place =
+      settled === 'unchanged'
+        ? undefined
+        : {
+            lat: settled.lat,
+            lng: settled.lng,
+            approximate: settled.approximate,
+            postcode: typed.postcode,
+            city: typed.city,
+          };
+    const isDefault = makeDefault || undefined;
+    if (address) await changeAddress(address.id, { ...editedFields(typed, address), ...place, isDefault });
+    else if (place) await addAddress({ ...typed, ...place, isDefault });
     leave(t('addresses.form.saved'));
   }
 
@@ -73,11 +94,19 @@ export function AddressForm({ address, isFirst }: AddressFormProps): ReactElemen
       <FormField
         form={form}
         name="line1"
-        next="postcode"
+        next="line2"
         label={t('addresses.form.line1')}
         autoComplete="address-line1"
         autoCapitalize="words"
         testID="address-line1"
+      />
+      <FormField
+        form={form}
+        name="line2"
+        next="postcode"
+        label={t('addresses.form.line2')}
+        autoComplete="address-line2"
+        testID="address-line2"
       />
       <FieldPair ratio={1.5}>
         <FormField
@@ -85,6 +114,7 @@ export function AddressForm({ address, isFirst }: AddressFormProps): ReactElemen
           name="postcode"
           next="city"
           label={t('addresses.form.postcode')}
+          hint={t('addresses.form.postcodeHint')}
           autoComplete="postal-code"
           autoCapitalize="characters"
           autoCorrect={false}
@@ -93,13 +123,21 @@ export function AddressForm({ address, isFirst }: AddressFormProps): ReactElemen
         <FormField
           form={form}
           name="city"
-          next="label"
+          next="note"
           label={t('addresses.form.city')}
           textContentType="addressCity"
           autoCapitalize="words"
           testID="address-city"
         />
       </FieldPair>
+      <FormField
+        form={form}
+        name="note"
+        next="label"
+        label={t('addresses.form.note')}
+        hint={t('addresses.form.noteHint')}
+        testID="address-note"
+      />
       <FormField
         form={form}
         name="label"

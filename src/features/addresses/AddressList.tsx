@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { joinFacts } from '@/domains/formats/join-facts';
+import { streetAddress } from '@/domains/places/street-address';
 
 export function AddressList({ addresses }: { addresses: Address[] }): ReactElement {
   const { t } = useTranslation();
@@ -16,13 +17,13 @@ export function AddressList({ addresses }: { addresses: Address[] }): ReactEleme
   }
   return (
     <RowGroup>
-      {addresses.map(({ id, label, line1, postcode, city, isDefault, approximate }) => (
+      {addresses.map(({ id, label, isDefault, approximate, note, ...address }) => (
         <Row
           key={id}
           icon={isDefault ? 'location' : 'location-outline'}
           label={label}
           value={isDefault ? t('addresses.default') : undefined}
-          detail={`${line1}\n${joinFacts(`${postcode} ${city}`, approximate && t('addresses.approximate'))}`}
+          detail={joinFacts(streetAddress(address), note, approximate && t('addresses.approximate'))}
           onPress={() => router.push(`/address/${id}`)}
           testID="address-row"
         />

@@ -51,6 +51,15 @@ export function PositionCard({ choice }: { choice: PositionChoice }): ReactEleme
         </Text>
       )}
       <View style={styles.actions}>
+        {choice.keepSaved && (
+          <Button
+            {...small}
+            icon="home-outline"
+            label={t('addresses.position.sameDoor')}
+            onPress={choice.keepSaved}
+            testID="address-same-door"
+          />
+        )}
         <Button
           {...small}
           icon="navigate-outline"

@@ -1,9 +1,11 @@
 import type { Place } from '@core/contract/catalogue';
-import { distanceMetres } from '@core/rules/distance';
+import { distanceMetres, type Position } from '@core/rules/distance';
 
 const SAME_TOWN_METRES = 30_000;
+const POSTCODE_REACH_METRES = 5000;
+const CITY_REACH_METRES = 10_000;
 
-/** Countries share postcodes, so one is believed only when it lies near a city of the name typed. */
+/** The same postcode exists in several countries, so one is used only if it lies near the city that was typed. */
 export function suggestPlace(byPostcode: Place[], byCity: Place[], postcode: string): Place | null {
   const typed = postcode.replace(/[\s-]/g, '').toUpperCase();
   // A search also finds postcodes that merely start with what was typed.
@@ -12,4 +14,10 @@ export function suggestPlace(byPostcode: Place[], byCity: Place[], postcode: str
   );
   if (!byCity[0]) return postcodes[0] ?? null;
   return postcodes.find((place) => byCity.some((city) => distanceMetres(place, city) <= SAME_TOWN_METRES)) ?? byCity[0];
+}
+
+/** Whether a position can belong to the suggested postcode or, with none, to any city of the name typed. */
+export function liesNear(position: Position, suggested: Place, byCity: Place[]): boolean {
+  if (suggested.postcode) return distanceMetres(position, suggested) <= POSTCODE_REACH_METRES;
+  return byCity.some((city) => distanceMetres(position, city) <= CITY_REACH_METRES);
 }

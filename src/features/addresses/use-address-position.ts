@@ -1,13 +1,15 @@
 import type { Address } from '@core/contract/addresses';
 import type { Place } from '@core/contract/catalogue';
 import { normaliseDigits } from '@core/rules/digits';
-import type { Position } from '@core/rules/distance';
+import { distanceMetres, type Position } from '@core/rules/distance';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounced } from '@/components/forms/use-debounced';
 import { findPlaces, usePlaces } from '@/queries/places';
 import { placeName } from '@/domains/places/place-name';
-import { suggestPlace } from './suggest-place';
+import { useFormat } from '@/domains/formats/use-format';
+import { ask } from '@/state/dialog';
+import { liesNear, suggestPlace } from './suggest-place';
 
 export interface AddressPosition extends Position {
   approximate: boolean;
@@ -19,20 +21,32 @@ export interface PositionChoice {
   position: AddressPosition | null;
   choose: (position: AddressPosition) => void;
   choosePlace: (place: Place) => void;
-  /** The position to save. It waits for a suggestion that is still on its way. */
-  settle: () => Promise<AddressPosition | null>;
+  /** Given when only the street was edited. Keeps the saved exact position, as after correcting a spelling. */
+  keepSaved: (() => void) | undefined;
+  /** The position to save. It looks up what was typed, and asks the shopper if that is far from the position chosen. */
+  settle: () => Promise<AddressPosition | 'unchanged' | 'unknown' | 'undecided'>;
   chosen: boolean;
 }
 
-/** What the shopper chose wins. Next is the saved position, until the address moves; then the postcode's or city's centre. */
-export function useAddressPosition(typed: Pick<Address, 'postcode' | 'city'>, saved?: Address): PositionChoice {
+/**
+ * The position is the one that the shopper chose in this form. Failing that it is the saved one, while the text still
+ * describes it, and otherwise the centre of the postcode or city.
+ */
+export function useAddressPosition(
+  typed: Pick<Address, 'line1' | 'postcode' | 'city'>,
+  saved?: Address,
+): PositionChoice {
   const { t } = useTranslation();
+  const format = useFormat();
   const [chosen, choose] = useState<AddressPosition>();
   const postcode = normaliseDigits(typed.postcode);
   const city = typed.city.trim();
   const settledPostcode = useDebounced(postcode);
-  const byPostcode = usePlaces(settledPostcode).data ?? [];
-  const byCity = usePlaces(useDebounced(city)).data ?? [];
+  const suggested = suggestPlace(
+    usePlaces(settledPostcode).data ?? [],
+    usePlaces(useDebounced(city)).data ?? [],
+    settledPostcode,
+  );
 
   const centreOf = (place: Place): AddressPosition => ({
     lat: place.lat,
@@ -40,22 +54,37 @@ export function useAddressPosition(typed: Pick<Address, 'postcode' | 'city'>, sa
     approximate: true,
     source: t('addresses.position.centreOf', { place: `${placeName(place)} (${place.country})` }),
   });
-  const suggest = (postcodes: Place[], cities: Place[], code: string): AddressPosition | null => {
-    const place = suggestPlace(postcodes, cities, code);
-    return place && centreOf(place);
-  };
 
-  const unmoved = saved && normaliseDigits(saved.postcode) === postcode && saved.city === city;
-  const kept = unmoved
-    ? { ...saved, source: t(saved.approximate ? 'addresses.position.savedCentre' : 'addresses.position.saved') }
-    : undefined;
-  const known = chosen ?? kept;
+  const inSameArea =
+    saved && normaliseDigits(saved.postcode) === postcode && saved.city === city
+      ? { ...saved, source: t(saved.approximate ? 'addresses.position.savedCentre' : 'addresses.position.saved') }
+      : undefined;
+  const kept = inSameArea?.approximate || inSameArea?.line1 === typed.line1.trim() ? inSameArea : undefined;
+
+  async function settle(): ReturnType<PositionChoice['settle']> {
+    if (kept && !chosen) return 'unchanged';
+    const [byPostcode, byCity] = await Promise.all([findPlaces(postcode), findPlaces(city)]);
+    const place = suggestPlace(byPostcode, byCity, postcode);
+    if (!chosen) return place ? centreOf(place) : 'unknown';
+    if (!place || liesNear(chosen, place, byCity)) return chosen;
+
+    const words = { place: placeName(place), distance: format.distance(distanceMetres(chosen, place) / 1000) };
+    const answer = await ask({
+      title: t('addresses.apart.title'),
+      message: t('addresses.apart.message', words),
+      confirmLabel: t('addresses.apart.useTyped', words),
+      cancelLabel: t('addresses.apart.usePosition'),
+    });
+    if (answer === 'dismissed') return 'undecided';
+    return answer === 'confirmed' ? centreOf(place) : chosen;
+  }
 
   return {
-    position: known ?? suggest(byPostcode, byCity, settledPostcode),
+    position: chosen ?? kept ?? (suggested && centreOf(suggested)),
     choose,
     choosePlace: (place) => choose(centreOf(place)),
-    settle: async () => known ?? suggest(...(await Promise.all([findPlaces(postcode), findPlaces(city)])), postcode),
+    keepSaved: inSameArea && !kept && !chosen ? () => choose(inSameArea) : undefined,
+    settle,
     chosen: chosen !== undefined,
   };
 }

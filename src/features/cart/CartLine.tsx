@@ -28,7 +28,6 @@ export function CartLine({ item }: { item: CartItem }): ReactElement {
   const format = useFormat();
   const pack = usePackText(product);
   const stock = stockForSale(product);
-  const shortStock = stock === 0 ? t('cart.line.soldOut') : t('cart.line.shortStock', { stock });
 
   function open(): void {
     rememberProduct(product);
@@ -71,15 +70,25 @@ export function CartLine({ item }: { item: CartItem }): ReactElement {
           })}
         />
       )}
-      {qty > stock && <Notice tone={stock === 0 ? 'danger' : 'caution'} message={shortStock} />}
+      {stock === 0 && <Notice tone="danger" message={t('cart.line.soldOut')} />}
+      {stock > 0 && qty > stock && (
+        <Notice
+          tone="caution"
+          message={t('cart.line.fewerThanAsked', { qty, stock })}
+          action={{
+            label: t('cart.line.takeFewer', { stock }),
+            onPress: () => setCartLine(product, stock, priceSnapshot),
+          }}
+        />
+      )}
       {stock > 0 && (
         <View style={styles.bottom}>
           <Stepper
             label={t('cart.line.quantity', { name })}
-            value={qty}
+            value={Math.min(qty, stock)}
             max={stock}
             onChange={(wanted) => setCartLine(product, wanted, priceSnapshot)}
-            onOverMax={() => showToast(shortStock, 'caution')}
+            onOverMax={() => showToast(t('cart.line.shortStock', { stock }), 'caution')}
             testID="cart-line-qty"
           />
           <Text variant="heading" testID="cart-line-total">

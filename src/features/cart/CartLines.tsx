@@ -1,4 +1,6 @@
 import type { CartItem } from '@core/contract/cart';
+import type { Store } from '@core/contract/catalogue';
+import { delivers } from '@core/rules/delivery';
 import { formatCents } from '@core/rules/money';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -6,20 +8,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AmountRow } from '@/components/lists/AmountRow';
 import { Card } from '@/components/layout/Card';
+import { Notice } from '@/components/feedback/Notice';
 import { List } from '@/components/lists/List';
 import { PullToRefresh } from '@/components/lists/PullToRefresh';
 import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { Text } from '@/components/content/Text';
 import { useFormat } from '@/domains/formats/use-format';
-import { syncCart } from '@/queries/cart-sync';
+import { askAgainWhichCart, syncCart, useOtherCart } from '@/queries/cart-sync';
+import { useStore } from '@/queries/stores';
 import { spacing } from '@/theme';
 import { subtotalCents } from './cart-totals';
 import { CartLine } from './CartLine';
 
+function feeNoteOf(store: Store | undefined): `cart.${'feeNote' | 'feeNoteDelivery' | 'feeNotePickup'}` {
+  if (!store?.pickupEnabled) return 'cart.feeNoteDelivery';
+  return delivers(store) ? 'cart.feeNote' : 'cart.feeNotePickup';
+}
+
 export function CartLines({ items, first }: { items: CartItem[]; first: CartItem }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const store = useStore(first.storeId).data;
+  const otherStore = useOtherCart((other) => other.storeName);
   return (
     <List
       data={items}
@@ -30,21 +41,30 @@ export function CartLines({ items, first }: { items: CartItem[]; first: CartItem
       contentContainerStyle={styles.list}
       ListHeaderComponentStyle={styles.store}
       ListHeaderComponent={
-        <RowGroup>
-          <Row
-            icon="storefront-outline"
-            label={first.product.storeName}
-            detail={t('cart.keepShopping')}
-            onPress={() => router.push(`/store/${first.storeId}`)}
-            testID="cart-store"
-          />
-        </RowGroup>
+        <>
+          {otherStore ? (
+            <Notice
+              tone="caution"
+              message={t('cart.twoCarts.notice', { store: otherStore })}
+              action={{ label: t('cart.twoCarts.choose'), onPress: askAgainWhichCart, testID: 'cart-choose' }}
+            />
+          ) : null}
+          <RowGroup>
+            <Row
+              icon="storefront-outline"
+              label={first.product.storeName}
+              detail={t('cart.keepShopping')}
+              onPress={() => router.push(`/store/${first.storeId}`)}
+              testID="cart-store"
+            />
+          </RowGroup>
+        </>
       }
       ListFooterComponent={
         <Card testID="cart-summary">
           <AmountRow strong label={t('cart.subtotal')} value={format.money(formatCents(subtotalCents(items)))} />
           <Text variant="secondary" tone="muted">
-            {t('cart.feeNote')}
+            {t(feeNoteOf(store))}
           </Text>
         </Card>
       }
@@ -54,5 +74,5 @@ export function CartLines({ items, first }: { items: CartItem[]; first: CartItem
 
 const styles = StyleSheet.create({
   list: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
-  store: { marginBottom: spacing.md },
+  store: { gap: spacing.md, marginBottom: spacing.md },
 });

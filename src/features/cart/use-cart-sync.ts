@@ -16,7 +16,9 @@ export function useCartSync(): void {
     void syncCart();
     const appState = AppState.addEventListener('change', (state) => state === 'active' && void syncCart());
     const stopWatching = useCart.subscribe((cart, before) => {
-      if (cart.queue.length > 0 && cart.owner !== before.owner) void syncCart();
+      const edited = cart.queue.length > 0 && cart.owner !== before.owner;
+      const emptied = !cart.owner && cart.items.length === 0 && before.items.length > 0;
+      if (edited || emptied) void syncCart();
     });
     return () => {
       appState.remove();

@@ -1,10 +1,12 @@
 import type { Address } from '@core/contract/addresses';
 import type { Store } from '@core/contract/catalogue';
 import type { Quote } from '@core/contract/orders';
+import { delivers } from '@core/rules/delivery';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
 import { ChoiceRow } from '@/components/lists/ChoiceRow';
 import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
@@ -26,7 +28,7 @@ interface DestinationPickerProps {
 
 export function DestinationPicker(props: DestinationPickerProps): ReactElement {
   const { store, addresses, destination, quote, disabled } = props;
-  const { mode, address } = destination;
+  const { mode, address, removedLabel } = destination;
   const { t } = useTranslation();
   const format = useFormat();
   const momentText = useMomentText();
@@ -51,7 +53,12 @@ export function DestinationPicker(props: DestinationPickerProps): ReactElement {
       <Segments
         label={t('checkout.mode')}
         options={[
-          { value: 'delivery', label: t('orders.mode.delivery'), icon: 'bicycle-outline', disabled },
+          {
+            value: 'delivery',
+            label: t('orders.mode.delivery'),
+            icon: 'bicycle-outline',
+            disabled: disabled || !delivers(store),
+          },
           {
             value: 'pickup',
             label: t('orders.mode.pickup'),
@@ -63,6 +70,7 @@ export function DestinationPicker(props: DestinationPickerProps): ReactElement {
         onChange={destination.setMode}
         testID="checkout-mode"
       />
+      {removedLabel ? <Notice tone="caution" message={t('checkout.addressRemoved', { label: removedLabel })} /> : null}
       <RowGroup>
         {mode === 'pickup' && <Row icon="storefront-outline" label={store.name} detail={streetAddress(store)} />}
         {address && (

@@ -9,7 +9,7 @@ import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { Stepper } from '@/components/controls/Stepper';
 import { useFormat } from '@/domains/formats/use-format';
-import { addToCart } from '@/state/add-to-cart';
+import { addToCart } from '@/domains/catalogue/add-to-cart';
 import { useQtyInCart } from '@/state/cart';
 import { showToast } from '@/state/toast';
 import { sizes, spacing } from '@/theme';

@@ -2,7 +2,7 @@ import type { Product, ProductDetail } from '@core/contract/catalogue';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
-import { newestSighting } from '@/queries/product-cache';
+import { newestListedCopy } from '@/queries/product-cache';
 import { useProduct } from '@/queries/products';
 
 interface ShownProduct {
@@ -15,8 +15,8 @@ interface ShownProduct {
 
 export function useShownProduct(id: string): ShownProduct {
   const detail = useProduct(id, useIsFocused());
-  const card = useMemo(() => newestSighting(id), [id]);
-  return card && (!detail.data || card.at > detail.dataUpdatedAt)
-    ? { product: card.product, figuresAt: card.at, detail }
+  const listed = useMemo(() => newestListedCopy(id), [id]);
+  return listed && (!detail.data || listed.fetchedAt > detail.dataUpdatedAt)
+    ? { product: listed.product, figuresAt: listed.fetchedAt, detail }
     : { product: detail.data, figuresAt: detail.dataUpdatedAt, detail };
 }

@@ -1,5 +1,5 @@
 import type { Store } from '@core/contract/catalogue';
-import { planDelivery } from '@core/rules/delivery';
+import { delivers, planDelivery } from '@core/rules/delivery';
 import { distanceMetres, type Position } from '@core/rules/distance';
 import { formatCents } from '@core/rules/money';
 import { router } from 'expo-router';
@@ -26,6 +26,7 @@ export function StoreCard({ store, near }: { store: Store; near: Position | null
   const largeText = useLargeText();
 
   function deliveryText(): string {
+    if (!delivers(store)) return t('shop.store.noDelivery');
     if (!near) return t('shop.store.deliveryFrom', { fee: format.money(store.baseFee) });
     const delivery = planDelivery(store, near);
     if (!delivery) return t('product.getting.outside');
