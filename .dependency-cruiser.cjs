@@ -41,7 +41,13 @@ module.exports = {
     ...oneWay(SERVER_LAYERS),
     strangers('features-stay-apart', 'src/features'),
     // A foreign key names another module's table, so schemas alone may import each other.
-    strangers('modules-stay-apart', 'server/modules', SCHEMA),
+    strangers('modules-stay-apart', 'server/modules', [SCHEMA, '^server/modules/orders/']),
+    // An order is read and stored in one statement with its payments and refunds.
+    forbid(
+      'orders-know-only-payments',
+      { path: '^server/modules/orders/', pathNot: SCHEMA },
+      { path: '^server/modules/', pathNot: ['^server/modules/orders/', `^server/modules/payments${SCHEMA}`] },
+    ),
     forbid(
       'schemas-import-only-schemas',
       { path: `^server/modules/([^/]+)${SCHEMA}` },

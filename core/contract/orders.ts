@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { CART_MAX_LINES, STOCK_MAX } from '../rules/limits';
 import { ORDER_MODES, ORDER_STATUSES } from '../rules/order-status';
+import { PAYMENT_METHODS, PAYMENT_STATES } from '../rules/payment-state';
 import { amount, id, idParams, instant, listOf, money, pageQuery, price, replyId } from './common';
 import type { RouteTable } from './route';
 
@@ -26,7 +27,7 @@ export type Funds = z.output<typeof funds>;
 const payment = z.discriminatedUnion('method', [byWallet, byCard, z.object({ method: z.literal('qr') })]);
 export type Payment = z.output<typeof payment>;
 
-const orderLine = z.object({
+export const quotedLine = z.object({
   productId: replyId,
   name: z.string(),
   unit: z.string(),
@@ -34,12 +35,12 @@ const orderLine = z.object({
   qty: z.number(),
   unitPrice: money,
 });
-export type OrderLine = z.output<typeof orderLine>;
+export type OrderLine = z.output<typeof quotedLine>;
 
 const changed = { productId: replyId, name: z.string() };
 const quote = z.object({
   /** What can be bought now: today's prices, quantities cut to the stock, and no line for what is gone. */
-  lines: z.array(orderLine),
+  lines: z.array(quotedLine),
   subtotal: money,
   deliveryFee: money,
   total: money,
@@ -77,15 +78,15 @@ export const order = z.object({
   total: money,
   paymentMethod: z.enum(['wallet', 'card', 'qr']),
   /** "pending" is a card charge whose outcome is not known yet. */
-  paymentState: z.enum(['unpaid', 'pending', 'paid', 'refund_pending', 'refunded']),
-  paidWith: z.enum(['wallet', 'card', 'till']).nullable(),
+  paymentState: z.enum(PAYMENT_STATES),
+  paidWith: z.enum(PAYMENT_METHODS).nullable(),
   card: z.object({ brand: z.string(), last4: z.string() }).nullable(),
   paymentRef: z.string().nullable(),
   retryUntil: instant.nullable(),
   estimatedAt: instant,
   createdAt: instant,
   updatedAt: instant,
-  lines: z.array(orderLine),
+  lines: z.array(quotedLine),
   events: z.array(orderEvent),
 });
 export type Order = z.output<typeof order>;

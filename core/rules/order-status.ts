@@ -1,3 +1,5 @@
+import { PAYMENT_RETRY_MINUTES } from './limits';
+
 export const ORDER_STATUSES = [
   'Processing',
   'Confirmed',
@@ -61,4 +63,22 @@ export function paymentAllowsMove({ paymentMethod, paymentState }: PaymentStandi
 
 export function awaitsQrPayment({ status, paymentMethod, paymentState }: PaymentStanding): boolean {
   return paymentMethod === 'qr' && paymentState === 'unpaid' && STAFF_MOVES[status].length > 0;
+}
+
+interface FailureStanding {
+  retryUntil: Date | null;
+  statusBeforeFailure: OrderStatus | null;
+}
+type FailureChange = Partial<FailureStanding & { steps: OrderStatus[] }>;
+
+/** The change when a payment fails. The first failure sets the deadline, and further ones leave it. */
+export function intoFailure({ status }: { status: OrderStatus }, now: Date): FailureChange {
+  if (status === 'PaymentFailed') return {};
+  const retryUntil = new Date(now.getTime() + PAYMENT_RETRY_MINUTES * 60_000);
+  return { steps: ['PaymentFailed'], statusBeforeFailure: status, retryUntil };
+}
+
+/** The change that gives a failed order back the status that it had. */
+export function outOfFailure({ statusBeforeFailure }: FailureStanding): FailureChange {
+  return statusBeforeFailure ? { steps: [statusBeforeFailure], statusBeforeFailure: null, retryUntil: null } : {};
 }

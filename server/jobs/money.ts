@@ -2,12 +2,13 @@ import type { Context, Job } from '../context';
 import type { Db } from '../db/types';
 import { closeOverdueOrders } from '../flows/orders/end-order';
 import { forgetCard } from '../flows/payments/keep-cards';
-import { payDebt } from '../flows/payments/pay-debt';
+import { SEND_REFUNDS } from '../flows/payments/refund-payment';
+import { sendRefund } from '../flows/payments/send-refund';
 import { settleUnknownCharge } from '../flows/payments/settle-charge';
 import { claimCardsToForget } from '../modules/cards/cards';
-import { claimUnknownCharges } from '../modules/charges/charges';
-import { claimDebts } from '../modules/charges/debts';
-import { dropOldCodes } from '../modules/qr/qr-codes';
+import { claimUnknownCharges } from '../modules/payments/payments';
+import { claimUnsentRefunds } from '../modules/payments/refunds';
+import { dropOldQrCodes } from '../modules/qr/qr-codes';
 
 /** One row's failure holds up no other, and the row comes due again. Without a processor the rows wait. */
 function processorJob<Row extends { id: string }>(
@@ -30,7 +31,7 @@ function processorJob<Row extends { id: string }>(
 export const moneyJobs: readonly Job[] = [
   processorJob('settle-charges', claimUnknownCharges, settleUnknownCharge),
   { name: 'close-failed-orders', everySeconds: 5, run: closeOverdueOrders },
-  processorJob('pay-debts', claimDebts, payDebt),
+  processorJob(SEND_REFUNDS, claimUnsentRefunds, sendRefund),
   processorJob('forget-cards', claimCardsToForget, forgetCard),
-  { name: 'drop-old-qr-codes', everySeconds: 3600, run: (ctx) => dropOldCodes(ctx.db, ctx.clock.now()) },
+  { name: 'drop-old-qr-codes', everySeconds: 3600, run: (ctx) => dropOldQrCodes(ctx.db, ctx.clock.now()) },
 ];

@@ -51,7 +51,7 @@ describe('staff commands', () => {
 
   test.each([
     ['wallet_entries', 'balance_cents = balance_cents + 1', 'balance_cents = balance_cents - 1', 'Each balance'],
-    ['charges', 'amount_cents = amount_cents + 1', 'amount_cents = amount_cents - 1', 'Each top-up'],
+    ['payments', 'amount_cents = amount_cents + 1', 'amount_cents = amount_cents - 1', 'Each wallet entry'],
     ['orders', `payment_state = 'unpaid'`, `payment_state = 'paid'`, 'Each paid order'],
     ['orders', `status = 'Confirmed'`, `status = 'Processing'`, "Each order's status"],
     ['orders', 'current = false', 'current = true', 'No order was completed unpaid'],

@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { listCharges } from '../../server/modules/charges/charges';
+import { dumpDatabase } from '../support/dump';
 import { accountSteps, outcome } from '../support/accounts';
 import {
   askForPayment,
@@ -137,7 +137,9 @@ test('charges that stay unknown stop holding up a deletion, and are refunded whe
 
   lookUp.mockRestore();
   await server.advanceClock(60);
-  const charges = (await listCharges(server.db, ann.id)).map(({ reference }) => movementsOf(server, reference));
+  const charges = (await dumpDatabase(server.db)).payments
+    .filter((row) => row.user_id === ann.id)
+    .map(({ reference }) => movementsOf(server, reference));
   expect((await Promise.all(charges)).flat()).toEqual(['charge 300', 'refund 300', 'charge 700', 'refund 700']);
   expect(await processorKnows(server, card)).toBe(false);
 });

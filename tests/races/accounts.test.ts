@@ -122,7 +122,7 @@ describe.runIf(hasPostgres)('accounts under parallel requests', () => {
       const cents = (rows) => rows.reduce((sum, row) => sum + row.amount_cents, 0);
       expect(['orders', 'addresses', 'support_tickets', 'cart_items'].flatMap(theirs)).toEqual([]);
       expect(cents(theirs('wallet_entries'))).toBe(0);
-      expect(cents(theirs('debts').filter((debt) => debt.paid_at))).toBe(cents(theirs('charges')));
+      expect(cents(theirs('refunds').filter((refund) => refund.paid_at))).toBe(cents(theirs('payments')));
     }
   });
 });

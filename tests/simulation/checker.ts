@@ -9,6 +9,8 @@ const NEXT = {
 
 const sum = (rows, amountOf = (row) => row.amount_cents) => rows.reduce((total, row) => total + amountOf(row), 0);
 
+const paidAtTill = (tables, { id }) => tables.payments.some((each) => each.order_id === id && each.method === 'till');
+
 function lookUpBy(rows, column) {
   const groups = new Map();
   for (const row of rows.toSorted((one, other) => one.position - other.position)) {
@@ -38,9 +40,10 @@ function* checkWallets(tables, world) {
 
 function* checkStock(tables, world) {
   const holding = tables.orders.filter((order) => order.current || order.status === 'Completed');
+  const linesOf = lookUpBy(tables.order_lines, 'order_id');
   const heldOf = lookUpBy(
-    holding.flatMap((order) => order.lines),
-    'productId',
+    holding.flatMap((order) => linesOf(order.id)),
+    'product_id',
   );
   for (const { id, stock } of tables.products) {
     if (stock < 0 || stock + sum(heldOf(id), (line) => line.qty) !== world.openingStock.get(id))
@@ -61,15 +64,16 @@ function* checkOrders(tables, world) {
   const eventsOf = lookUpBy(tables.order_events, 'order_id');
   const entriesOf = lookUpBy(tables.wallet_entries, 'order_id');
   const chargesOf = lookUpBy(
-    tables.charges.filter(({ state }) => state === 'succeeded'),
+    tables.payments.filter(({ method, status }) => method === 'card' && status === 'succeeded'),
     'order_id',
   );
-  const debtsOf = lookUpBy(tables.debts, 'charge_id');
+  const refundsOf = lookUpBy(tables.refunds, 'payment_id');
+  const linesOf = lookUpBy(tables.order_lines, 'order_id');
   const deleted = new Set(tables.profiles.filter((profile) => profile.deleted_at).map(({ id }) => id));
 
   for (const order of tables.orders) {
     const { id, status, total_cents: total } = order;
-    const linesCents = sum(order.lines, (line) => Number(line.unitPrice.replace('.', '')) * line.qty);
+    const linesCents = sum(linesOf(id), (line) => line.unit_price_cents * line.qty);
     // Every address is 2.345 km away, so the fee is 2.00 + 1.1725, rounded.
     if (total !== linesCents + (order.mode === 'delivery' ? 317 : 0)) yield `order ${id} does not add up`;
 
@@ -82,9 +86,9 @@ function* checkOrders(tables, world) {
     const entries = (type) => entriesOf(id).filter((entry) => entry.type === type);
     const payments = [
       ...amounts([...entries('payment'), ...chargesOf(id)]),
-      ...(order.paid_with === 'till' ? [total] : []),
+      ...(paidAtTill(tables, order) ? [total] : []),
     ];
-    const refunds = amounts([...entries('refund'), ...chargesOf(id).flatMap((charge) => debtsOf(charge.id))]);
+    const refunds = amounts([...entries('refund'), ...chargesOf(id).flatMap((charge) => refundsOf(charge.id))]);
     const isDead = !order.current && status !== 'Completed';
     const mustBePaid = status === 'Completed' || order.payment_state !== 'unpaid';
     if (String(payments) !== String(mustBePaid ? total : '')) yield `order ${id} of ${total} was paid [${payments}]`;
@@ -103,33 +107,35 @@ function* checkProcessor(tables) {
   const moved = tables.test_processor_movements.filter(({ status }) => status === 'succeeded');
   const list = (rows, key) => String(rows.map((row) => `${row[key]} ${row.amount_cents}`).sort());
   const [charged, refunded] = ['charge', 'refund'].map((kind) => moved.filter((movement) => movement.kind === kind));
-  const succeeded = tables.charges.filter(({ state }) => state === 'succeeded');
+  const succeeded = tables.payments.filter(({ method, status }) => method === 'card' && status === 'succeeded');
+  const toCards = tables.refunds.filter((refund) => succeeded.some(({ id }) => id === refund.payment_id));
   if (list(charged, 'key') !== list(succeeded, 'id')) yield "the processor's charges are not those in the books";
   if (
     list(refunded, 'key') !==
     list(
-      tables.debts.filter((debt) => debt.paid_at),
+      toCards.filter((refund) => refund.paid_at),
       'id',
     )
   )
     yield "the processor's refunds are not those in the books";
 
-  const owed = tables.debts.filter((debt) => !debt.paid_at);
+  const owed = toCards.filter((refund) => !refund.paid_at);
   const triesOf = lookUpBy(tables.test_processor_movements, 'key');
-  for (const { id } of owed) if (triesOf(id)[0]?.behaviour !== 'refundNeverArrives') yield `debt ${id} was never paid`;
-  for (const { id, state } of tables.charges)
+  for (const { id } of owed)
+    if (triesOf(id)[0]?.behaviour !== 'refundNeverArrives') yield `refund ${id} was never paid`;
+  for (const { id, status: state } of tables.payments)
     if (state !== 'succeeded' && state !== 'declined') yield `charge ${id} was never settled`;
 
-  const givenBack = new Set(tables.debts.map((debt) => debt.charge_id));
+  const givenBack = new Set(toCards.map((refund) => refund.payment_id));
   const sold =
     sum(
-      tables.orders.filter((order) => order.payment_state === 'paid' && order.paid_with !== 'till'),
+      tables.orders.filter((order) => order.payment_state === 'paid' && !paidAtTill(tables, order)),
       (order) => order.total_cents,
     ) +
     sum(succeeded.filter(({ id, purpose }) => purpose === 'store_request' && !givenBack.has(id))) -
     sum(tables.wallet_entries.filter((entry) => entry.type === 'payment' && !entry.order_id));
   const [taken, booked] = [sum(charged) - sum(refunded), sum(tables.wallet_entries) + sold + sum(owed)];
-  if (taken !== booked) yield `the processor holds ${taken} cents, and wallets, sales and debts come to ${booked}`;
+  if (taken !== booked) yield `the processor holds ${taken} cents, and wallets, sales and refunds come to ${booked}`;
 }
 
 /** Every broken rule, once all that was pending has had time to settle. */

@@ -1,7 +1,7 @@
 import type { Job } from '../../context';
 import { pictureAddress } from '../../modules/catalogue/picture-address';
 import { keepPictures, lockUnusedPictures, removeUnusedPictures } from '../../modules/catalogue/unused-pictures';
-import { thumbnailsInOrders } from '../../modules/orders/order-thumbnails';
+import { thumbnailsInOrders } from '../../modules/orders/read-orders';
 
 const thumbnail = (hash: string): string => pictureAddress({ hash, small: true });
 

@@ -1,11 +1,18 @@
+import { randomUUID } from 'node:crypto';
 import type { Order } from '../../../core/contract/orders';
-import { isAtHandover, type OrderStatus, paymentAllowsMove, stepsOfMove } from '../../../core/rules/order-status';
+import {
+  intoFailure,
+  isAtHandover,
+  type OrderStatus,
+  paymentAllowsMove,
+  stepsOfMove,
+} from '../../../core/rules/order-status';
 import type { Context } from '../../context';
-import { toOrder } from '../../modules/orders/read-orders';
-import { updateOrder } from '../../modules/orders/write-orders';
+import { toOrder } from '../../modules/orders/present-order';
 import { Refusal } from '../../refusal';
+import { payOrder } from '../payments/take-payment';
 import { cancelLockedOrder } from './end-order';
-import { intoFailure, withOrderLocked } from './order-moves';
+import { afterCommit, recordChange, withOrderLocked } from './record-order';
 
 export async function moveOrder(ctx: Context, orderId: string, to: OrderStatus): Promise<Order> {
   const moved = await withOrderLocked(ctx, orderId, (tx, order) => {
@@ -15,17 +22,11 @@ export async function moveOrder(ctx: Context, orderId: string, to: OrderStatus):
     if (!paymentAllowsMove(order, to)) {
       throw new Refusal('illegal_move', `The order cannot move to ${to} while its payment is "${paymentState}"`);
     }
-    const now = ctx.clock.now();
-    if (to === 'Cancelled') return cancelLockedOrder(tx, order, now);
-    return updateOrder(
-      tx,
-      order,
-      to === 'PaymentFailed' ? intoFailure(order, now) : { steps, current: to !== 'Completed' },
-      now,
-    );
+    if (to === 'Cancelled') return cancelLockedOrder(tx, ctx, order);
+    if (to === 'PaymentFailed') return recordChange(tx, ctx, order, intoFailure(order, ctx.clock.now()));
+    return recordChange(tx, ctx, order, { steps, current: to !== 'Completed' });
   });
-  if (moved.paymentState === 'refund_pending') ctx.jobs.wake('pay-debts');
-  return toOrder(moved);
+  return toOrder(afterCommit(ctx, moved));
 }
 
 export function recordTillPayment(ctx: Context, orderId: string): Promise<Order> {
@@ -36,6 +37,7 @@ export function recordTillPayment(ctx: Context, orderId: string): Promise<Order>
         'Only an unpaid order that is ready or out for delivery can be paid at the till',
       );
     }
-    return toOrder(await updateOrder(tx, order, { paymentState: 'paid', paidWith: 'till' }, ctx.clock.now()));
+    const { payments } = await payOrder(tx, ctx, order, randomUUID(), { method: 'till' });
+    return toOrder(await recordChange(tx, ctx, order, { payments }));
   });
 }

@@ -1,7 +1,7 @@
 import type { Address } from '../../../core/contract/addresses';
-import type { Basket, OrderLine, Quote } from '../../../core/contract/orders';
+import { type Basket, type Quote, quotedLine } from '../../../core/contract/orders';
 import { type Delivery, planDelivery } from '../../../core/rules/delivery';
-import { formatCents, lineTotalCents, toCents } from '../../../core/rules/money';
+import { formatCents, toCents } from '../../../core/rules/money';
 import { openingAt } from '../../../core/rules/opening-hours';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
@@ -10,6 +10,8 @@ import { findAddress } from '../../modules/addresses';
 import { type ProductForSale, readForSale } from '../../modules/catalogue/stock';
 import { findStore, type StoreRecord } from '../../modules/catalogue/stores';
 import { found, invalid, Refusal } from '../../refusal';
+import { toOrderLine } from '../../modules/orders/present-order';
+import type { StoredLine } from '../../modules/orders/read-orders';
 
 /** Who hands the basket over, and where. */
 interface Handover {
@@ -30,26 +32,35 @@ export async function planHandover(db: Db, userId: string, basket: Basket, store
   return { store, address, delivery };
 }
 
-function repriceLines(basket: Basket, products: ProductForSale[]): Pick<Quote, 'lines' | 'changes'> {
-  const known = new Map(products.map((product) => [product.id, product]));
-  const lines: OrderLine[] = [];
+interface PricedBasket {
+  lines: StoredLine[];
+  changes: Quote['changes'];
+  subtotalCents: number;
+  deliveryFeeCents: number;
+  totalCents: number;
+  distanceMetres: number | null;
+  opensAt: Date | null;
+  estimatedAt: Date;
+}
+
+function repriceLines(basket: Basket, products: ProductForSale[]): Pick<PricedBasket, 'lines' | 'changes'> {
+  const known = new Map(products.map((product) => [product.productId, product]));
+  const lines: StoredLine[] = [];
   const changes: Quote['changes'] = [];
   for (const productId of new Set(basket.lines.map((line) => line.productId))) {
-    const { name, unit, thumbnailUrl, priceCents, stock, active } = found(
-      known.get(productId),
-      'product in this store',
-    );
+    const { active, available, ...product } = found(known.get(productId), 'product in this store');
+    const { name, unitPriceCents } = product;
     const asked = basket.lines.filter((line) => line.productId === productId);
     const wanted = asked.reduce((sum, line) => sum + line.qty, 0);
-    const qty = active ? Math.min(wanted, stock) : 0;
+    const qty = active ? Math.min(wanted, available) : 0;
     if (qty < wanted) changes.push({ type: 'stock', productId, name, was: wanted, now: qty });
     if (qty === 0) continue;
 
-    const costPrice = formatCents(priceCents);
-    const stale = asked.find((line) => toCents(line.priceSnapshot) !== priceCents);
-    if (stale)
-      changes.push({ type: 'price', productId, name, was: formatCents(toCents(stale.priceSnapshot)), now: costPrice });
-    lines.push({ productId, name, unit, thumbnailUrl, qty, unitPrice: costPrice });
+    const staleCents = asked.map((line) => toCents(line.priceSnapshot)).find((cents) => cents !== unitPriceCents);
+    if (staleCents !== undefined) {
+      changes.push({ type: 'price', productId, name, was: formatCents(staleCents), now: formatCents(unitPriceCents) });
+    }
+    lines.push({ qty, ...product });
   }
   return { lines, changes };
 }
@@ -59,31 +70,40 @@ export function priceBasket(
   { store, delivery }: Handover,
   products: ProductForSale[],
   now: Date,
-): Quote {
+): PricedBasket {
   const { lines, changes } = repriceLines(basket, products);
-  const subtotalCents = lines.reduce((sum, line) => sum + lineTotalCents(line.unitPrice, line.qty), 0);
-  const feeCents = delivery?.feeCents ?? 0;
+  const subtotalCents = lines.reduce((sum, line) => sum + line.unitPriceCents * line.qty, 0);
+  const deliveryFeeCents = delivery?.feeCents ?? 0;
   const { opensAt } = openingAt(store.openHours, store.timeZone, now);
   return {
     lines,
     changes,
-    subtotal: formatCents(subtotalCents),
-    deliveryFee: formatCents(feeCents),
-    total: formatCents(subtotalCents + feeCents),
-    distanceKm: delivery && delivery.metres / 1000,
-    opensAt: opensAt?.toISOString() ?? null,
-    estimatedAt: secondsAfter(opensAt ?? now, (delivery?.minutes ?? store.prepMinutes) * 60).toISOString(),
+    subtotalCents,
+    deliveryFeeCents,
+    totalCents: subtotalCents + deliveryFeeCents,
+    distanceMetres: delivery?.metres ?? null,
+    opensAt,
+    estimatedAt: secondsAfter(opensAt ?? now, (delivery?.minutes ?? store.prepMinutes) * 60),
+  };
+}
+
+export function toQuote(priced: PricedBasket): Quote {
+  return {
+    // A quote also travels inside a refusal, which no contract cuts down to its fields.
+    lines: priced.lines.map((line) => quotedLine.parse(toOrderLine(line))),
+    changes: priced.changes,
+    subtotal: formatCents(priced.subtotalCents),
+    deliveryFee: formatCents(priced.deliveryFeeCents),
+    total: formatCents(priced.totalCents),
+    distanceKm: priced.distanceMetres === null ? null : priced.distanceMetres / 1000,
+    opensAt: priced.opensAt?.toISOString() ?? null,
+    estimatedAt: priced.estimatedAt.toISOString(),
   };
 }
 
 export async function quoteBasket(ctx: Context, userId: string, basket: Basket): Promise<Quote> {
   const store = found(await findStore(ctx.db, basket.storeId), 'store');
   const handover = await planHandover(ctx.db, userId, basket, store);
-  const products = await readForSale(
-    ctx.db,
-    basket.storeId,
-    basket.lines.map((line) => line.productId),
-    { lock: false },
-  );
-  return priceBasket(basket, handover, products, ctx.clock.now());
+  const products = await readForSale(ctx.db, store.id, basket.lines);
+  return toQuote(priceBasket(basket, handover, products, ctx.clock.now()));
 }

@@ -12,27 +12,33 @@ const RULES: Record<string, SQL> = {
       from wallet_entries window running as (partition by user_id order by position)
     ) entries where balance_cents <> summed or summed < 0 or position <> counted`,
 
-  'Each top-up in a wallet is a card charge of that amount': sql`
-    select e.id from wallet_entries e left join charges c on c.id = e.id and c.state = 'succeeded'
-    where e.type = 'topup' and c.amount_cents is distinct from e.amount_cents`,
+  'Each wallet entry is a payment or a refund of that amount': sql`
+    select e.id from wallet_entries e
+    left join payments p on p.id = e.id and p.status = 'succeeded' left join refunds r on r.id = e.id
+    where e.type <> 'payout' and e.amount_cents is distinct from
+      case e.type when 'topup' then p.amount_cents when 'payment' then -p.amount_cents else r.amount_cents end`,
+
+  'Each payment from a wallet, and each refund to one, is in that wallet': sql`
+    select id from payments where method = 'wallet'
+    union select r.id from refunds r join payments p on p.id = r.payment_id where p.method = 'wallet'
+    except select id from wallet_entries`,
 
   'Each charged top-up reached the wallet or is refunded': sql`
-    select id from charges c where purpose = 'topup' and state = 'succeeded'
-      and not exists (select from wallet_entries e where e.id = c.id)
-      and not exists (select from debts d where d.charge_id = c.id and d.kind = 'refund')`,
+    select id from payments p where purpose = 'topup' and status = 'succeeded'
+      and not exists (select from wallet_entries e where e.id = p.id)
+      and not exists (select from refunds r where r.payment_id = p.id and r.cause <> 'payout')`,
 
   "Each order's total is its lines plus the delivery fee": sql`
-    select id from orders where total_cents <> delivery_fee_cents + (
-      select sum((line->>'unitPrice')::numeric * 100 * (line->>'qty')::bigint) from jsonb_array_elements(lines) line)`,
+    select id from orders where total_cents is distinct from delivery_fee_cents + (
+      select sum(unit_price_cents * qty) from order_lines where order_id = id)`,
 
   'Each paid order holds exactly its total, and any other holds nothing': sql`
     with movements as (
-      select order_id, -amount_cents as cents from wallet_entries where order_id is not null
-      union all select order_id, amount_cents from charges where state = 'succeeded'
-      union all select c.order_id, -d.amount_cents from debts d join charges c on c.id = d.charge_id
+      select order_id, amount_cents as cents from payments where status in ('succeeded', 'succeeded_late')
+      union all select order_id, -amount_cents from refunds
     )
     select id from orders left join (select order_id, sum(cents) as cents from movements group by 1) held on order_id = id
-    where coalesce(cents, 0) <> case when payment_state = 'paid' and paid_with <> 'till' then total_cents else 0 end`,
+    where coalesce(cents, 0) <> case when payment_state = 'paid' then total_cents else 0 end`,
 
   'No order was completed unpaid, and no cancelled or closed one keeps money': sql`
     select id from orders where not current and total_cents > 0 and (status = 'Completed') <> (payment_state = 'paid')`,
@@ -41,15 +47,15 @@ const RULES: Record<string, SQL> = {
     select id from orders o
     where status is distinct from (select status from order_events where order_id = o.id order by position desc limit 1)`,
 
-  'No card gets back more than it paid': sql`
-    select d.id from debts d join charges c on c.id = d.charge_id
-    where c.state <> 'succeeded' or d.amount_cents > c.amount_cents`,
+  'No payment gets back more than it paid': sql`
+    select p.id from refunds r join payments p on p.id = r.payment_id group by p.id
+    having p.status not in ('succeeded', 'succeeded_late') or sum(r.amount_cents) > p.amount_cents`,
 
   "Each deleted shopper's balance is booked back to their cards": sql`
     select id from profiles p where deleted_at is not null and (
       exists (select from orders where user_id = p.id and current)
       or (select coalesce(sum(amount_cents), 0) from wallet_entries where user_id = p.id and type <> 'payout')
-      <> (select coalesce(sum(amount_cents), 0) from debts where user_id = p.id and kind = 'payout'))`,
+      <> (select coalesce(sum(amount_cents), 0) from refunds where user_id = p.id and cause = 'payout'))`,
 };
 
 export async function auditBooks(db: Db): Promise<Reply<'GET /staff/audit'>> {

@@ -14,8 +14,8 @@ import {
   requireRoomForCard,
   setDefaultCard,
 } from '../../modules/cards/cards';
-import { listUnsettledCharges } from '../../modules/charges/charges';
-import { cardsOwedMoney } from '../../modules/charges/debts';
+import { listChargesInFlight } from '../../modules/payments/payments';
+import { cardsAwaitingRefund } from '../../modules/payments/refunds';
 import { spendLimits } from '../../modules/limits';
 import { Refusal } from '../../refusal';
 import { withShopperLock } from '../shopper-lock';
@@ -73,8 +73,8 @@ export async function forgetCard(ctx: Context, { id, userId, tokenRef }: CardRow
   const isNeeded = await ctx.db.transaction(async (tx) => {
     await lockShopperEvenIfDeleted(tx, userId);
     await releaseUnsavedCard(tx, id, secondsAfter(ctx.clock.now(), ASK_AGAIN_AFTER_SECONDS));
-    const isCharging = (await listUnsettledCharges(tx, userId)).some((charge) => charge.cardId === id);
-    return isCharging || (await cardsOwedMoney(tx, userId)).includes(id);
+    const isCharging = (await listChargesInFlight(tx, userId)).some((charge) => charge.cardId === id);
+    return isCharging || (await cardsAwaitingRefund(tx, userId)).includes(id);
   });
   if (isNeeded) return;
   await inTime(requireProcessor(ctx).forget(tokenRef!));

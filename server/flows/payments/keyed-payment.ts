@@ -1,7 +1,7 @@
+import type { PaymentStatus } from '../../../core/rules/payment-state';
 import type { Context } from '../../context';
 import type { Db } from '../../db/types';
 import type { Shopper } from '../../modules/accounts';
-import type { Charge } from '../../modules/charges/charges';
 import { claimKey, type Intent, type KeyedRequest } from '../../modules/request-keys/request-keys';
 import { withShopperLock } from '../shopper-lock';
 import { awaitCharge, sendCharge } from './settle-charge';
@@ -12,7 +12,7 @@ interface Outcome<Started> {
   /** What `start` gave. Undefined for a repeat. */
   started?: Started;
   /** Undefined when no card was charged. */
-  chargeState?: Charge['state'];
+  chargeState?: PaymentStatus;
 }
 
 /**

@@ -1,12 +1,13 @@
 import type { Order, Payment } from '../../../core/contract/orders';
+import { outOfFailure } from '../../../core/rules/order-status';
 import type { Context } from '../../context';
-import { findOrder, toOrder } from '../../modules/orders/read-orders';
-import { updateOrder } from '../../modules/orders/write-orders';
+import { findOrder } from '../../modules/orders/read-orders';
+import { toOrder } from '../../modules/orders/present-order';
 import type { KeyedRequest } from '../../modules/request-keys/request-keys';
 import { Refusal } from '../../refusal';
 import { payOnce } from './keyed-payment';
-import { outOfFailure } from '../orders/order-moves';
-import { billFor, startPayment } from './take-payment';
+import { recordChange } from '../orders/record-order';
+import { payOrder } from './take-payment';
 
 export async function retryPayment(
   ctx: Context,
@@ -21,14 +22,9 @@ export async function retryPayment(
     if (!order.current || order.retryUntil <= now) throw new Refusal('retry_closed', 'The time to pay has run out');
     if (order.paymentState === 'pending') throw new Refusal('not_payable', 'A payment is already under way');
 
-    const { payment, charge } = await startPayment(tx, ctx, billFor(order, id), chosen);
+    const { payments, charge } = await payOrder(tx, ctx, order, id, chosen);
     // With a card, the order stays failed until the charge has succeeded.
-    await updateOrder(
-      tx,
-      order,
-      { ...payment, paymentMethod: chosen.method, ...(!charge && outOfFailure(order)) },
-      now,
-    );
+    await recordChange(tx, ctx, order, { payments, paymentMethod: chosen.method, ...(!charge && outOfFailure(order)) });
     return { charge };
   });
   return toOrder(await findOrder(ctx.db, orderId));

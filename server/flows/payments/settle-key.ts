@@ -1,10 +1,9 @@
 import type { Reply } from '../../../core/contract';
+import { outcomeOf } from '../../../core/rules/payment-state';
 import type { Context } from '../../context';
 import { type KeyedRequest, withdrawUnlessClaimed } from '../../modules/request-keys/request-keys';
 import { withShopperLock } from '../shopper-lock';
 import { awaitCharge } from './settle-charge';
-
-const OUTCOMES = { sending: 'pending', unknown: 'pending', succeeded: 'done', declined: 'declined' } as const;
 
 /** What became of a request whose reply was lost. One that has not arrived by now is refused when it does. */
 export async function settleKey(ctx: Context, request: KeyedRequest): Promise<Reply<'POST /request-keys/:key/settle'>> {
@@ -16,5 +15,5 @@ export async function settleKey(ctx: Context, request: KeyedRequest): Promise<Re
   const chargeState = await awaitCharge(ctx, resultId);
   // An order tells how its own payment went.
   if (kind === 'order') return { outcome: 'done', orderId: resultId };
-  return { outcome: kind === 'retry' || !chargeState ? 'done' : OUTCOMES[chargeState], orderId };
+  return { outcome: kind === 'retry' || !chargeState ? 'done' : outcomeOf(chargeState), orderId };
 }

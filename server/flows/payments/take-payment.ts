@@ -1,32 +1,31 @@
 import type { Funds, Payment } from '../../../core/contract/orders';
 import type { SavedCard } from '../../../core/contract/payments';
 import { isCardExpired } from '../../../core/rules/card';
+import { dueCents } from '../../../core/rules/payment-state';
 import type { CardProcessor } from '../../adapters/card-processor';
+import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
 import type { Db } from '../../db/types';
 import { findUsableCard } from '../../modules/cards/cards';
-import { type Charge, insertCharge, type NewCharge, refuseAfterRepeatedDeclines } from '../../modules/charges/charges';
-import type { OrderRow } from '../../modules/orders/read-orders';
-import type { OrderPayment } from '../../modules/orders/write-orders';
+import type { StoredOrder } from '../../modules/orders/read-orders';
+import { insertPayment, refuseAfterRepeatedDeclines } from '../../modules/payments/payments';
+import type { PaymentRow } from '../../modules/payments/schema';
 import { appendEntry, readWallet, walletTooLow } from '../../modules/wallet/ledger';
 import { Refusal } from '../../refusal';
 
-/** What is to be paid. `id` becomes the id of the wallet entry or of the charge. */
-type Bill = Omit<NewCharge, 'cardId'>;
+/** Longer than the processor may take, so that a job picks up only a charge whose server died. */
+const LOOK_UP_AFTER_SECONDS = 30;
+
+/** What is to be paid. `id` becomes the payment's id. */
+type Bill = Pick<PaymentRow, 'id' | 'userId' | 'purpose' | 'amountCents'> &
+  Partial<Pick<PaymentRow, 'orderId' | 'storeId'>>;
+type Tender = Payment | { method: 'till' };
 
 export interface StartedPayment {
-  payment: OrderPayment;
-  /** Booked but not sent: give it to `sendCharge` after the commit. */
-  charge?: Charge & { tokenRef: string };
-}
-
-export const UNPAID: OrderPayment = { paymentState: 'unpaid', paidWith: null, card: null, paymentRef: null };
-
-export function billFor(
-  { id: orderId, userId, storeId, totalCents }: Pick<OrderRow, 'id' | 'userId' | 'storeId' | 'totalCents'>,
-  id: string,
-): Bill {
-  return { id, userId, purpose: 'order', orderId, storeId, amountCents: totalCents };
+  /** Missing when nothing is due, or when the shopper will pay at handover. */
+  payment?: PaymentRow;
+  /** A card payment that the processor has yet to see: give it to `sendCharge` after the commit. */
+  charge?: PaymentRow & { tokenRef: string };
 }
 
 export function requireProcessor({ cardProcessor }: Context): CardProcessor {
@@ -63,17 +62,52 @@ export async function checkFunds(
   if (balanceCents < amountCents) throw walletTooLow(balanceCents);
 }
 
-/** Debits the wallet, or books a card charge. The caller holds the shopper's lock. */
-export async function startPayment(tx: Db, ctx: Context, bill: Bill, payment: Payment): Promise<StartedPayment> {
-  const { id, userId, amountCents, orderId = null, storeId = null } = bill;
+/** Debits the wallet or checks the card. The caller holds the shopper's lock, and stores the payment. */
+export async function startPayment(tx: Db, ctx: Context, bill: Bill, tender: Tender): Promise<StartedPayment> {
+  if (bill.amountCents === 0 || tender.method === 'qr') return {};
+  const { id, userId, purpose, amountCents, orderId = null, storeId = null } = bill;
   const now = ctx.clock.now();
-  if (amountCents === 0) return { payment: { ...UNPAID, paymentState: 'paid' } };
-  if (payment.method === 'qr') return { payment: UNPAID };
-  if (payment.method === 'wallet') {
+  const { method } = tender;
+  if (method === 'wallet') {
     await appendEntry(tx, { id, userId, type: 'payment', amountCents: -amountCents, orderId, storeId, at: now });
-    return { payment: { paymentState: 'paid', paidWith: 'wallet', card: null, paymentRef: id } };
   }
-  const { tokenRef, brand, last4 } = await findChargeableCard(tx, ctx, userId, payment.cardId);
-  const charge = await insertCharge(tx, { ...bill, cardId: payment.cardId }, now);
-  return { payment: { ...UNPAID, paymentState: 'pending', card: { brand, last4 } }, charge: { ...charge, tokenRef } };
+  const card = method === 'card' ? await findChargeableCard(tx, ctx, userId, tender.cardId) : null;
+  const payment: PaymentRow = {
+    id,
+    userId,
+    purpose,
+    orderId,
+    storeId,
+    amountCents,
+    method,
+    cardId: card && card.id,
+    cardLabel: card && orderId ? { brand: card.brand, last4: card.last4 } : null,
+    status: card ? 'sending' : 'succeeded',
+    reference: method === 'wallet' ? id : null,
+    createdAt: now,
+    dueAt: card && secondsAfter(now, LOOK_UP_AFTER_SECONDS),
+    tries: 0,
+  };
+  return card ? { payment, charge: { ...payment, tokenRef: card.tokenRef } } : { payment };
+}
+
+/** Starts a payment and stores it. */
+export async function takePayment(tx: Db, ctx: Context, bill: Bill, tender: Tender): Promise<StartedPayment> {
+  const started = await startPayment(tx, ctx, bill, tender);
+  if (started.payment) await insertPayment(tx, started.payment);
+  return started;
+}
+
+/** Takes what is due on a stored order. Gives all its payments, for `recordChange`. */
+export async function payOrder(
+  tx: Db,
+  ctx: Context,
+  order: StoredOrder,
+  paymentId: string,
+  tender: Tender,
+): Promise<Pick<StartedPayment, 'charge'> & Pick<StoredOrder, 'payments'>> {
+  const { id: orderId, userId, storeId } = order;
+  const bill = { id: paymentId, userId, orderId, storeId, amountCents: dueCents(order, order.totalCents) };
+  const { payment, charge } = await takePayment(tx, ctx, { purpose: 'order', ...bill }, tender);
+  return { payments: payment ? [...order.payments, payment] : order.payments, charge };
 }

@@ -8,11 +8,11 @@ import * as addresses from '../../modules/addresses/schema';
 import * as cards from '../../modules/cards/schema';
 import * as cart from '../../modules/cart/schema';
 import * as catalogue from '../../modules/catalogue/schema';
-import * as charges from '../../modules/charges/schema';
 import * as codes from '../../modules/codes/schema';
 import * as limits from '../../modules/limits/schema';
 import * as mail from '../../modules/mail/schema';
 import * as orders from '../../modules/orders/schema';
+import * as payments from '../../modules/payments/schema';
 import * as places from '../../modules/places/schema';
 import * as productMarks from '../../modules/product-marks/schema';
 import * as qr from '../../modules/qr/schema';
@@ -28,11 +28,11 @@ export const DATA_RULES: DataRule[] = [
   cards,
   cart,
   catalogue,
-  charges,
   codes,
   limits,
   mail,
   orders,
+  payments,
   places,
   productMarks,
   qr,

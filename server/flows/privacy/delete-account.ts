@@ -23,14 +23,15 @@ import { endAllSignIns } from '../../modules/sign-ins';
 import { requireDeviceSecret } from '../../modules/sign-ins/device-secrets';
 import { countTickets } from '../../modules/support/tickets';
 import { Refusal } from '../../refusal';
-import { closeMoney, moneyFacts, purgeMoney } from '../payments/close-money';
+import { settleAccount, moneyFacts, purgeMoney } from './settle-account';
+import { SEND_REFUNDS } from '../payments/refund-payment';
 import { redeemCode } from '../accounts/one-time-codes';
 import { lockPassHolder } from '../accounts/passes';
 import { withShopperLock } from '../shopper-lock';
 import type { Caller } from '../accounts/proofs';
 import { DATA_RULES, personOf } from './data-rules';
 
-const JOBS_AFTER_DELETION = ['pay-debts', 'forget-cards', sendMail.name];
+const JOBS_AFTER_DELETION = [SEND_REFUNDS, 'forget-cards', sendMail.name];
 
 export async function previewDeletion(ctx: Context, { id, deletionRequestedAt }: Shopper): Promise<DeletionPreview> {
   const { db } = ctx;
@@ -53,7 +54,7 @@ async function obstacleTo(tx: Db, ctx: Context, userId: string): Promise<Refusal
 
 /** Under the shopper's lock. What must happen outside the database is left as rows for jobs, so a crash loses none of it. */
 async function erase(tx: Db, ctx: Context, { id, email, language }: Shopper): Promise<void> {
-  const owed = await closeMoney(tx, ctx, id);
+  const owed = await settleAccount(tx, ctx, id);
   await endAllSignIns(tx, id);
   await erasePersonalData(tx, DATA_RULES, personOf(ctx, { id, email }));
   await markDeleted(tx, id, ctx.clock.now());

@@ -4,7 +4,7 @@ import type { StaffRole } from '../../../core/contract/staff';
 import type { Context } from '../../context';
 import type { Db } from '../../db/types';
 import { findStore } from '../../modules/catalogue/stores';
-import { findOrder } from '../../modules/orders/read-orders';
+import { findOrderHeader } from '../../modules/orders/read-orders';
 import { found } from '../../refusal';
 
 export type StaffRoute = { [R in Route]: Contract[R]['access'] extends 'staff' ? R : never }[Route];
@@ -62,7 +62,7 @@ export async function storeTarget(db: Db, id: string): Promise<Target> {
 }
 
 export async function orderTarget(db: Db, id: string): Promise<Target> {
-  const { storeId, number } = await findOrder(db, id);
+  const { storeId, number } = await findOrderHeader(db, id);
   return { kind: 'order', storeId, label: `#${number}` };
 }
 

@@ -3,13 +3,14 @@ import { cancelOrder } from '../../flows/orders/end-order';
 import { placeOrder } from '../../flows/orders/place-order';
 import { quoteBasket } from '../../flows/orders/price-basket';
 import { retryPayment } from '../../flows/payments/retry-payment';
-import { findOrder, listOrders, toOrder } from '../../modules/orders/read-orders';
+import { toOrder, toOrderPage } from '../../modules/orders/present-order';
+import { findOrder, listOrders } from '../../modules/orders/read-orders';
 import type { On } from './bind-route';
 
 export function orderRoutes(on: On, ctx: Context): void {
   on('POST /orders/quote', ({ userId, body }) => quoteBasket(ctx, userId, body));
   on('POST /orders', (call) => placeOrder(ctx, call, call.body));
-  on('GET /orders', ({ userId, query }) => listOrders(ctx.db, { ...query, userId }));
+  on('GET /orders', ({ userId, query }) => listOrders(ctx.db, { ...query, userId }).then(toOrderPage));
   on('GET /orders/:id', async ({ userId, params }) => toOrder(await findOrder(ctx.db, params.id, userId)));
   on('POST /orders/:id/pay', (call) => retryPayment(ctx, call, call.params.id, call.body.payment));
   on('POST /orders/:id/cancel', ({ userId, params }) => cancelOrder(ctx, userId, params.id));

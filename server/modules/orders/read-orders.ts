@@ -1,16 +1,24 @@
 import { and, desc, eq, getTableColumns, inArray, lt, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Page, PageQuery } from '../../../core/contract/common';
-import type { Order, OrderEvent } from '../../../core/contract/orders';
 import { PAGE_MAX_SIZE } from '../../../core/rules/limits';
-import { formatCents } from '../../../core/rules/money';
 import { readCursor, toPage } from '../../db/paging';
-import { orders } from './schema';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
+import { childRows } from '../../db/child-rows';
+import { type PaymentRow, payments, type RefundRow, refunds } from '../payments/schema';
+import { orderEvents, orderLines, orders } from './schema';
+import { perDatabase } from '../../db/prepared';
 
 export type OrderRow = typeof orders.$inferSelect;
-export type StoredOrder = OrderRow & { events: OrderEvent[] };
+export type StoredLine = Omit<typeof orderLines.$inferSelect, 'orderId' | 'position'>;
+export type StoredEvent = Omit<typeof orderEvents.$inferSelect, 'position'>;
+export interface StoredOrder extends OrderRow {
+  lines: StoredLine[];
+  events: StoredEvent[];
+  payments: PaymentRow[];
+  refunds: RefundRow[];
+}
 
 interface OrderFilter extends PageQuery {
   userId?: string;
@@ -22,42 +30,40 @@ interface OrderFilter extends PageQuery {
 
 const CLOSING_BATCH_SIZE = 50;
 
-const withEvents = {
+const wholeOrder = {
   ...getTableColumns(orders),
-  events: sql<OrderEvent[]>`(
-    select json_agg(json_build_object(
-      'id', e.id, 'orderId', e.order_id, 'status', e.status,
-      'at', to_char(e.at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
-    ) order by e.position)
-    from order_events e where e.order_id = orders.id)`,
+  lines: childRows(orderLines, eq(orderLines.orderId, orders.id)),
+  events: childRows(orderEvents, eq(orderEvents.orderId, orders.id)),
+  payments: childRows(payments, eq(payments.orderId, orders.id)),
+  refunds: childRows(refunds, eq(refunds.orderId, orders.id)),
 };
 
-export function toOrder(order: StoredOrder): Order {
-  return {
-    subtotal: formatCents(order.subtotalCents),
-    deliveryFee: formatCents(order.deliveryFeeCents),
-    total: formatCents(order.totalCents),
-    ...order,
-    number: String(order.number),
-    retryUntil: order.retryUntil?.toISOString() ?? null,
-    estimatedAt: order.estimatedAt.toISOString(),
-    createdAt: order.createdAt.toISOString(),
-    updatedAt: order.updatedAt.toISOString(),
-  };
-}
-
 function newestFirst(db: Db, condition: SQL | undefined, limit?: number): Promise<StoredOrder[]> {
-  const query = db.select(withEvents).from(orders).where(condition).orderBy(desc(orders.number));
+  const query = db.select(wholeOrder).from(orders).where(condition).orderBy(desc(orders.number));
   return limit ? query.limit(limit) : query;
 }
 
+const orderById = perDatabase((db) =>
+  db
+    .select(wholeOrder)
+    .from(orders)
+    .where(eq(orders.id, sql.placeholder('id')))
+    .prepare('order_by_id'),
+);
+
 /** Leave `userId` out only for staff and jobs. */
 export async function findOrder(db: Db, id: string, userId?: string): Promise<StoredOrder> {
-  const [order] = await newestFirst(db, and(eq(orders.id, id), userId ? eq(orders.userId, userId) : undefined));
-  return found(order, 'order');
+  const [order] = await orderById(db).execute({ id });
+  return found(userId && order?.userId !== userId ? undefined : order, 'order');
 }
 
-export async function listOrders(db: Db, filter: OrderFilter & { number?: number }): Promise<Page<Order>> {
+/** The order's own row, without its lines, events and money. */
+export async function findOrderHeader(db: Db, id: string): Promise<OrderRow> {
+  const [row] = await db.select().from(orders).where(eq(orders.id, id));
+  return found(row, 'order');
+}
+
+export async function listOrders(db: Db, filter: OrderFilter & { number?: number }): Promise<Page<StoredOrder>> {
   const { userId, storeId, storeIds, segment, number, cursor, limit } = filter;
   const before = readCursor(cursor, z.int());
   const condition = and(
@@ -68,8 +74,7 @@ export async function listOrders(db: Db, filter: OrderFilter & { number?: number
     number ? eq(orders.number, number) : undefined,
     before === undefined ? undefined : lt(orders.number, before),
   );
-  const { items, nextCursor } = toPage(await newestFirst(db, condition, limit + 1), limit, (last) => last.number);
-  return { items: items.map(toOrder), nextCursor };
+  return toPage(await newestFirst(db, condition, limit + 1), limit, (last) => last.number);
 }
 
 function currentOrdersOf(userId: string, condition: SQL): SQL | undefined {
@@ -98,13 +103,22 @@ export function countUnpaidOrders(db: Db, userId: string): Promise<number> {
   return db.$count(orders, currentOrdersOf(userId, eq(orders.paymentState, 'unpaid')));
 }
 
-/** Failed orders whose time is up. One with a charge still out waits until `retryUntil` is before `patienceEnded`. */
-export function listOverdueOrders(db: Db, now: Date, patienceEnded: Date, id?: string): Promise<StoredOrder[]> {
+/** Failed orders whose time is up. One with a charge in flight waits until `retryUntil` is before `inFlightSince`. */
+export function listOverdueOrders(db: Db, now: Date, inFlightSince: Date, id?: string): Promise<StoredOrder[]> {
   const isOverdue = and(
     sql`${orders.current}`,
     lte(orders.retryUntil, now),
-    or(ne(orders.paymentState, 'pending'), lte(orders.retryUntil, patienceEnded)),
+    or(ne(orders.paymentState, 'pending'), lte(orders.retryUntil, inFlightSince)),
     id ? eq(orders.id, id) : undefined,
   );
-  return db.select(withEvents).from(orders).where(isOverdue).orderBy(orders.retryUntil).limit(CLOSING_BATCH_SIZE);
+  return db.select(wholeOrder).from(orders).where(isOverdue).orderBy(orders.retryUntil).limit(CLOSING_BATCH_SIZE);
+}
+
+/** Those of `urls` that a line of any order shows. It reads every line, so it is for jobs only. */
+export async function thumbnailsInOrders(db: Db, urls: string[]): Promise<Set<string | null>> {
+  const rows = await db
+    .selectDistinct({ url: orderLines.thumbnailUrl })
+    .from(orderLines)
+    .where(inArray(orderLines.thumbnailUrl, urls));
+  return new Set(rows.map(({ url }) => url));
 }

@@ -1,12 +1,12 @@
 import { isNotNull, sql } from 'drizzle-orm';
-import { bigint, boolean, check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import type { Order, OrderLine } from '../../../core/contract/orders';
+import { bigint, boolean, check, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { Order } from '../../../core/contract/orders';
 import { ORDER_MODES, ORDER_STATUSES } from '../../../core/rules/order-status';
 import { cents, moment, primaryId } from '../../db/columns';
 import { profiles } from '../accounts/schema';
 import { shopperData } from '../../db/personal-data';
 
-/** Store, address, card and lines are copies, so that later edits never change an order. */
+/** Store and address are copies, so that later edits never change an order. */
 export const orders = pgTable(
   'orders',
   {
@@ -21,7 +21,6 @@ export const orders = pgTable(
     addressId: uuid(),
     address: jsonb().$type<Order['address'] & { lat: number; lng: number }>(),
     distanceMetres: integer(),
-    lines: jsonb().$type<OrderLine[]>().notNull(),
     subtotalCents: cents().notNull(),
     deliveryFeeCents: cents().notNull(),
     totalCents: cents().notNull(),
@@ -29,9 +28,6 @@ export const orders = pgTable(
     current: boolean().notNull(),
     paymentMethod: text().$type<Order['paymentMethod']>().notNull(),
     paymentState: text().$type<Order['paymentState']>().notNull(),
-    paidWith: text().$type<Order['paidWith']>(),
-    card: jsonb().$type<Order['card']>(),
-    paymentRef: text(),
     retryUntil: moment(),
     statusBeforeFailure: text({ enum: ORDER_STATUSES }),
     estimatedAt: moment().notNull(),
@@ -54,6 +50,24 @@ export const orders = pgTable(
   ],
 );
 
+/** What was ordered, copied from the product as it then was. */
+export const orderLines = pgTable(
+  'order_lines',
+  {
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id, { onDelete: 'cascade' }),
+    position: integer().notNull(),
+    productId: uuid().notNull(),
+    name: text().notNull(),
+    unit: text().notNull(),
+    thumbnailUrl: text(),
+    qty: integer().notNull(),
+    unitPriceCents: cents().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.orderId, table.productId] })],
+);
+
 export const orderEvents = pgTable(
   'order_events',
   {
@@ -73,27 +87,30 @@ export const orderEvents = pgTable(
 export const dataRules = [
   shopperData(orders, {
     exportAs: 'orders',
-    personal: ['addressId', 'address', 'distanceMetres', 'card'],
+    personal: ['addressId', 'address', 'distanceMetres'],
     kept: [
       'id',
       'number',
       'storeId',
       'store',
       'mode',
-      'lines',
       'subtotalCents',
       'deliveryFeeCents',
       'totalCents',
       'status',
       'paymentMethod',
       'paymentState',
-      'paidWith',
-      'paymentRef',
       'estimatedAt',
       'createdAt',
       'updatedAt',
     ],
     other: ['userId', 'current', 'retryUntil', 'statusBeforeFailure'],
+  }),
+  shopperData(orderLines, {
+    exportAs: 'lines',
+    partOf: { table: orders, by: 'orderId' },
+    kept: ['productId', 'name', 'unit', 'thumbnailUrl', 'qty', 'unitPriceCents'],
+    other: ['orderId', 'position'],
   }),
   shopperData(orderEvents, {
     exportAs: 'events',

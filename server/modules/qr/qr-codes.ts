@@ -10,20 +10,20 @@ import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
 
 type QrRow = typeof qrCodes.$inferSelect;
-type NewCode = Omit<typeof qrCodes.$inferInsert, 'reference' | 'expiresAt' | 'paymentId'>;
+type NewQrCode = Omit<typeof qrCodes.$inferInsert, 'reference' | 'expiresAt' | 'paymentId'>;
 
 /** For this long an old code is called "expired" or "used" rather than "unknown". */
 const KEPT_SECONDS = 86_400;
 
-export async function issueCode(db: Db, code: NewCode, now: Date): Promise<QrCode> {
+export async function issueQrCode(db: Db, qrCode: NewQrCode, now: Date): Promise<QrCode> {
   // Hexadecimal, so that a reference never looks like an option on a command line.
   const reference = randomBytes(16).toString('hex');
   const expiresAt = secondsAfter(now, QR_LIFETIME_SECONDS);
-  await db.insert(qrCodes).values({ ...code, reference, expiresAt });
+  await db.insert(qrCodes).values({ ...qrCode, reference, expiresAt });
   return {
     reference,
     qr: paymentQrText(reference),
-    amount: formatCents(code.amountCents),
+    amount: formatCents(qrCode.amountCents),
     expiresAt: expiresAt.toISOString(),
   };
 }
@@ -36,32 +36,32 @@ function isNamedBy(reference: string): SQL {
 }
 
 /** To a `shopperId`, the code of another shopper's order is as unknown as a forged one. */
-export async function findCode(db: Db, kind: QrRow['kind'], reference: string, shopperId?: string): Promise<QrRow> {
-  const [code] = await db
+export async function findQrCode(db: Db, kind: QrRow['kind'], reference: string, shopperId?: string): Promise<QrRow> {
+  const [qrCode] = await db
     .select()
     .from(qrCodes)
     .where(and(isNamedBy(reference.toLowerCase()), eq(qrCodes.kind, kind)));
-  if (!code || (shopperId && code.orderId && code.userId !== shopperId)) {
+  if (!qrCode || (shopperId && qrCode.orderId && qrCode.userId !== shopperId)) {
     throw new Refusal('qr_unknown', 'This is not a code that can be paid here');
   }
-  return code;
+  return qrCode;
 }
 
-export function requireFresh(code: QrRow, now: Date): void {
-  if (code.paymentId) throw new Refusal('qr_used', 'This code has been used');
-  if (code.expiresAt <= now) throw new Refusal('qr_expired', 'This code has expired');
+export function requireFresh(qrCode: QrRow, now: Date): void {
+  if (qrCode.paymentId) throw new Refusal('qr_used', 'This code has been used');
+  if (qrCode.expiresAt <= now) throw new Refusal('qr_expired', 'This code has expired');
 }
 
 /** Locks the code, since two shoppers may scan one request, and gives it to one payment. */
-export async function spendCode(
+export async function spendQrCode(
   tx: Db,
   reference: string,
   payment: { userId: string; paymentId: string },
   now: Date,
 ): Promise<void> {
-  const [code] = await tx.select().from(qrCodes).where(eq(qrCodes.reference, reference)).for('update');
-  if (!code) throw new Refusal('qr_expired', 'This code has expired');
-  requireFresh(code, now);
+  const [qrCode] = await tx.select().from(qrCodes).where(eq(qrCodes.reference, reference)).for('update');
+  if (!qrCode) throw new Refusal('qr_expired', 'This code has expired');
+  requireFresh(qrCode, now);
   await tx.update(qrCodes).set(payment).where(eq(qrCodes.reference, reference));
 }
 
@@ -80,6 +80,6 @@ export async function expirePayCodes(tx: Db, userId: string, orderId: string, no
     .where(and(eq(qrCodes.userId, userId), eq(qrCodes.orderId, orderId), eq(qrCodes.kind, 'pay_code')));
 }
 
-export async function dropOldCodes(db: Db, now: Date): Promise<void> {
+export async function dropOldQrCodes(db: Db, now: Date): Promise<void> {
   await db.delete(qrCodes).where(lt(qrCodes.expiresAt, secondsAfter(now, -KEPT_SECONDS)));
 }

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { requestKeys } from './schema';
-import { statement } from '../../db/statement';
+import { perDatabase, placeholders } from '../../db/prepared';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
 import { keyedHash } from '../../config/secrets';
@@ -23,18 +22,18 @@ export interface Intent {
   details: unknown;
 }
 
-const value = sql.placeholder;
-const insertOrRead = statement<KeyRow, FirstUse>(
-  'claim_request_key',
-  sql`insert into request_keys (user_id, key, kind, order_id, fingerprint, result_id)
-      values (${value('userId')}, ${value('key')}, ${value('kind')}, ${value('orderId')},
-              ${value('fingerprint')}, ${value('resultId')})
-      on conflict (user_id, key) do update set key = excluded.key
-      returning kind, order_id as "orderId", fingerprint, result_id as "resultId"`,
+// The update changes nothing. It makes the statement return the row that was there first.
+const insertOrRead = perDatabase((db) =>
+  db
+    .insert(requestKeys)
+    .values(placeholders('userId', 'key', 'kind', 'orderId', 'fingerprint', 'resultId'))
+    .onConflictDoUpdate({ target: [requestKeys.userId, requestKeys.key], set: placeholders('key') })
+    .returning()
+    .prepare('claim_request_key'),
 );
 
 async function firstUseOf(tx: Db, { userId, idempotencyKey: key }: KeyedRequest, use: FirstUse): Promise<FirstUse> {
-  const [first] = await insertOrRead(tx, { userId, key, ...use });
+  const [first] = await insertOrRead(tx).execute({ userId, key, ...use });
   return first!;
 }
 

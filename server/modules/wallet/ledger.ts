@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Page, PageQuery } from '../../../core/contract/common';
 import type { WalletTxn } from '../../../core/contract/payments';
 import { formatCents } from '../../../core/rules/money';
 import { readCursor, toPage } from '../../db/paging';
 import { walletEntries } from './schema';
-import { statement } from '../../db/statement';
+import { perDatabase } from '../../db/prepared';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
 
@@ -21,22 +21,33 @@ interface NewEntry {
   at: Date;
 }
 
-const value = sql.placeholder;
-const append = statement<Required<NewEntry>, { id: string }>(
-  'append_wallet_entry',
-  sql`with last as (
-        select position, balance_cents from wallet_entries where user_id = ${value('userId')} order by position desc limit 1
-      ), next as (
-        select coalesce(max(position), 0) + 1 as position,
-               coalesce(max(balance_cents), 0) + ${value('amountCents')}::bigint as balance_cents
-        from last
-      )
-      insert into wallet_entries (id, user_id, position, type, amount_cents, balance_cents, order_id, store_id, at)
-      select ${value('id')}, ${value('userId')}, position, ${value('type')}, ${value('amountCents')}, balance_cents,
-             ${value('orderId')}, ${value('storeId')}, ${value('at')}
-      from next where balance_cents >= 0
-      returning id`,
-);
+/** Adds the entry that follows the wallet's last one, unless that would overdraw it. */
+const append = perDatabase((db) => {
+  const given = (name: keyof NewEntry): SQL.Aliased => sql`${sql.placeholder(name)}`.as(name);
+  const last = db
+    .select({ position: walletEntries.position, balanceCents: walletEntries.balanceCents })
+    .from(walletEntries)
+    .where(eq(walletEntries.userId, sql.placeholder('userId')))
+    .orderBy(desc(walletEntries.position))
+    .limit(1)
+    .as('last');
+  const balanceCents = sql`coalesce(max(${last.balanceCents}), 0) + ${sql.placeholder('amountCents')}::bigint`;
+  const next = db
+    .select({
+      id: given('id'),
+      userId: given('userId'),
+      position: sql`coalesce(max(${last.position}), 0) + 1`.as('position'),
+      type: given('type'),
+      amountCents: given('amountCents'),
+      balanceCents: balanceCents.as('balanceCents'),
+      orderId: given('orderId'),
+      storeId: given('storeId'),
+      at: given('at'),
+    })
+    .from(last)
+    .having(sql`${balanceCents} >= 0`);
+  return db.insert(walletEntries).select(next).returning({ id: walletEntries.id }).prepare('append_wallet_entry');
+});
 
 export function walletTooLow(balanceCents: number): Refusal {
   return new Refusal('wallet_too_low', 'The wallet holds too little', { balance: formatCents(balanceCents) });
@@ -44,7 +55,7 @@ export function walletTooLow(balanceCents: number): Refusal {
 
 /** The only way to change a balance. The caller holds the shopper's lock. */
 export async function appendEntry(tx: Db, entry: NewEntry): Promise<void> {
-  const written = await append(tx, { id: randomUUID(), orderId: null, storeId: null, ...entry });
+  const written = await append(tx).execute({ id: randomUUID(), orderId: null, storeId: null, ...entry });
   if (written.length === 0) throw walletTooLow((await readWallet(tx, entry.userId)).balanceCents);
 }
 

@@ -1,4 +1,4 @@
-import { isNotNull, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { check, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { WalletTxn } from '../../../core/contract/payments';
 import { cents, moment, primaryId } from '../../db/columns';
@@ -23,7 +23,6 @@ export const walletEntries = pgTable(
   },
   (table) => [
     uniqueIndex().on(table.userId, table.position),
-    uniqueIndex().on(table.orderId, table.type).where(isNotNull(table.orderId)),
     check('wallet_is_never_overdrawn', sql`${table.balanceCents} >= 0`),
   ],
 );

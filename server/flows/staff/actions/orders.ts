@@ -1,4 +1,5 @@
-import { findOrder, listOrders, toOrder } from '../../../modules/orders/read-orders';
+import { toOrder, toOrderPage } from '../../../modules/orders/present-order';
+import { findOrder, listOrders } from '../../../modules/orders/read-orders';
 import { moveOrder, recordTillPayment } from '../../orders/move-order';
 import { orderInPath, type StaffActions } from '../action';
 
@@ -6,7 +7,7 @@ export const orderActions = {
   'GET /staff/orders': {
     role: 'picker',
     scope: 'ownStores',
-    run: ({ db }, { query, storeIds }) => listOrders(db, { ...query, storeIds }),
+    run: ({ db }, { query, storeIds }) => listOrders(db, { ...query, storeIds }).then(toOrderPage),
   },
   'GET /staff/orders/:id': {
     role: 'picker',

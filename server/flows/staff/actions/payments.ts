@@ -1,5 +1,5 @@
-import { listOwed } from '../../../modules/charges/debts';
-import { findCode } from '../../../modules/qr/qr-codes';
+import { listUnsentRefunds } from '../../../modules/payments/refunds';
+import { findQrCode } from '../../../modules/qr/qr-codes';
 import { auditBooks } from '../../payments/audit';
 import { checkPaymentRequest, findPayCode, makePaymentRequest, redeemPayCode } from '../../payments/pay-by-qr';
 import { orderTarget, type StaffActions, storeTarget } from '../action';
@@ -16,7 +16,7 @@ export const paymentActions = {
     role: 'picker',
     scope: async (db, { params }) => ({
       kind: 'request',
-      storeId: (await findCode(db, 'request', params.reference)).storeId,
+      storeId: (await findQrCode(db, 'request', params.reference)).storeId,
     }),
     run: (ctx, { params }) => checkPaymentRequest(ctx, params.reference),
   },
@@ -27,5 +27,9 @@ export const paymentActions = {
     run: (ctx, { body }) => redeemPayCode(ctx, body.code),
   },
   'GET /staff/audit': { role: 'manager', scope: 'allStores', run: ({ db }) => auditBooks(db) },
-  'GET /staff/payouts': { role: 'manager', scope: 'allStores', run: ({ db }, { query }) => listOwed(db, query) },
+  'GET /staff/payouts': {
+    role: 'manager',
+    scope: 'allStores',
+    run: ({ db }, { query }) => listUnsentRefunds(db, query),
+  },
 } satisfies StaffActions;

@@ -1,0 +1,73 @@
+export const PAYMENT_METHODS = ['wallet', 'card', 'till'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+/** Where one payment stands. Wallet and till payments start as "succeeded", and card payments as "sending". */
+export const PAYMENT_STATUSES = [
+  'sending',
+  // The processor gave no answer, and is asked again.
+  'unknown',
+  // The shopper's bank waits for them to confirm.
+  'needs_action',
+  // The shopper did not confirm in time.
+  'abandoned',
+  'declined',
+  'succeeded',
+  // An abandoned payment that the bank took after all. It pays for nothing, and all of it goes back.
+  'succeeded_late',
+] as const;
+export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
+
+const PAYMENT_MOVES: Record<PaymentStatus, readonly PaymentStatus[]> = {
+  sending: ['unknown', 'needs_action', 'declined', 'succeeded'],
+  unknown: ['needs_action', 'declined', 'succeeded'],
+  needs_action: ['abandoned', 'declined', 'succeeded'],
+  abandoned: ['declined', 'succeeded_late'],
+  declined: [],
+  succeeded: [],
+  succeeded_late: [],
+};
+
+/** The statuses from which a payment may move to this one. */
+export function statusesBefore(to: PaymentStatus): PaymentStatus[] {
+  return PAYMENT_STATUSES.filter((from) => PAYMENT_MOVES[from].includes(to));
+}
+
+/** A payment is in flight while it may still succeed. */
+export const IN_FLIGHT_STATUSES = statusesBefore('succeeded');
+
+export function outcomeOf(status: PaymentStatus): 'pending' | 'done' | 'declined' {
+  if (IN_FLIGHT_STATUSES.includes(status)) return 'pending';
+  return status === 'succeeded' ? 'done' : 'declined';
+}
+
+/** Where an order's money stands, over all its payments and refunds. "pending" means that a payment is in flight. */
+export const PAYMENT_STATES = ['unpaid', 'pending', 'paid', 'refund_pending', 'refunded'] as const;
+export type PaymentState = (typeof PAYMENT_STATES)[number];
+
+interface OrderMoney {
+  payments: { id: string; status: PaymentStatus; amountCents: number }[];
+  refunds: { paymentId: string; amountCents: number; paidAt: Date | null }[];
+}
+
+/** An order may have many attempts, of which at most one succeeds. */
+export function paymentThatPaid<Payment extends { status: PaymentStatus }>(payments: Payment[]): Payment | undefined {
+  return payments.find(({ status }) => status === 'succeeded');
+}
+
+/** What was paid less every refund, sent or not. It is also the most that can still be refunded. */
+export function netPaidCents({ payments, refunds }: OrderMoney): number {
+  const paid = paymentThatPaid(payments);
+  if (!paid) return 0;
+  return refunds.reduce((left, each) => left - (each.paymentId === paid.id ? each.amountCents : 0), paid.amountCents);
+}
+
+export function dueCents({ payments }: Pick<OrderMoney, 'payments'>, totalCents: number): number {
+  return paymentThatPaid(payments) ? 0 : totalCents;
+}
+
+export function paymentStateOf(order: OrderMoney, totalCents: number): PaymentState {
+  if (order.payments.some(({ status }) => IN_FLIGHT_STATUSES.includes(status))) return 'pending';
+  if (dueCents(order, totalCents) > 0) return 'unpaid';
+  if (order.refunds.length === 0 || netPaidCents(order) > 0) return 'paid';
+  return order.refunds.every(({ paidAt }) => paidAt) ? 'refunded' : 'refund_pending';
+}
