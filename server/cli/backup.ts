@@ -1,16 +1,30 @@
 import { existsSync } from 'node:fs';
+import type { Writable } from 'node:stream';
 import type { Command } from 'commander';
 import { OperatorError } from '../config/operator-error';
-import { withDatabase } from './with-database';
+import { databaseLocation, withDatabase } from './with-database';
+
+/** Gives the count of rows. */
+async function backUpTo(output: Writable): Promise<number> {
+  const { url, dataDir } = databaseLocation();
+  const { fetchBackup } = await import('../db/embedded/live-backup');
+  const fetched = url ? undefined : await fetchBackup(dataDir, output);
+  if (fetched !== undefined) return fetched;
+
+  const { streamBackup } = await import('../db/backup/write');
+  let count = 0;
+  await withDatabase('as-is', (db) => streamBackup(db, output, (rows) => (count = rows)));
+  return count;
+}
 
 export function registerBackup(program: Command): void {
   program
     .command('backup <file>')
-    .description('write the database at DATABASE_URL or DATA_DIR to a new file (stop an embedded one first)')
+    .description('write the database at DATABASE_URL or DATA_DIR to a new file, while the server runs or not')
     .action(async (file: string) => {
       if (existsSync(file)) throw new OperatorError(`${file} exists already. Choose another name.`);
-      const { writeBackup } = await import('../db/backup/write');
-      console.log(`Wrote ${await withDatabase('as-is', (db) => writeBackup(db, file))} rows to ${file}.`);
+      const { writeWhole } = await import('../db/backup/write');
+      console.log(`Wrote ${await writeWhole(file, backUpTo)} rows to ${file}.`);
     });
 
   program
@@ -18,7 +32,8 @@ export function registerBackup(program: Command): void {
     .description('load a backup of either database into an empty one, at DATABASE_URL or DATA_DIR')
     .action(async (file: string) => {
       const { checkBackup, restoreBackup } = await import('../db/backup/restore');
-      const { mode } = await checkBackup(file);
-      console.log(`Restored ${await withDatabase(mode, (db) => restoreBackup(db, file))} rows from ${file}.`);
+      const header = await checkBackup(file);
+      const count = await withDatabase('unmigrated', (db) => db.transaction((tx) => restoreBackup(tx, file, header)));
+      console.log(`Restored ${count} rows from ${file}.`);
     });
 }

@@ -3,14 +3,14 @@ import { openDatabase } from '../db/open';
 import type { Db } from '../db/types';
 import { DEFAULT_DATA_DIR } from '../config/defaults';
 
+export function databaseLocation(): { url?: string; dataDir: string } {
+  const { DATABASE_URL, DATA_DIR } = process.env;
+  return { url: DATABASE_URL?.trim(), dataDir: DATA_DIR?.trim() || DEFAULT_DATA_DIR };
+}
+
 /** For a command that works on the database itself, not through a running server. */
 export async function withDatabase<Result>(mode: OpenMode, work: (db: Db) => Promise<Result>): Promise<Result> {
-  const { DATABASE_URL, DATA_DIR } = process.env;
-  const database = await openDatabase({
-    url: DATABASE_URL?.trim(),
-    dataDir: DATA_DIR?.trim() || DEFAULT_DATA_DIR,
-    mode,
-  });
+  const database = await openDatabase({ ...databaseLocation(), mode });
   try {
     return await work(database.db);
   } finally {

@@ -1,4 +1,5 @@
 import { type SQL, sql } from 'drizzle-orm';
+import { connectionOf } from './pool';
 import type { Db } from './types';
 
 export type Prepared<Row> = (db: Db) => { execute(values: Record<string, unknown>): Promise<Row[]> };
@@ -8,17 +9,15 @@ export function placeholders<Name extends string>(...names: Name[]): Record<Name
   return Object.fromEntries(names.map((name) => [name, sql`${sql.placeholder(name)}`])) as Record<Name, SQL>;
 }
 
-/** The pool or, for a transaction, its connection, which outlives it. */
-function driverOf(db: Db): object {
-  return (db._.session as unknown as { client: object }).client;
-}
-
-/** Builds a hot query once per database, or per pooled connection inside transactions, instead of once per request. */
+/**
+ * Builds a frequent query once, not once per request. End `build` with `.prepare(name)`, and PostgreSQL plans it only
+ * once too. A transaction gets the copy that was built for its connection.
+ */
 export function perDatabase<Statement extends object>(build: (db: Db) => Statement): (db: Db) => Statement {
-  const statements = new WeakMap<object, Statement>();
+  const statements = new WeakMap<Db, Statement>();
   return (db) => {
-    const statement = statements.get(driverOf(db)) ?? build(db);
-    statements.set(driverOf(db), statement);
-    return statement;
+    const connection = connectionOf(db);
+    if (!statements.has(connection)) statements.set(connection, build(connection));
+    return statements.get(connection)!;
   };
 }

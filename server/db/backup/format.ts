@@ -10,10 +10,12 @@ export interface BackupHeader {
   format: typeof BACKUP_FORMAT;
   release: string;
   mode: Mode;
+  /** The time stamp of the last migration that the database had. */
   migration: number;
 }
 
-export type BackupLine = { table: string } | string | { sequence: string; value: string };
+/** A line that is neither the header nor a row. */
+export type BackupMarker = { table: string } | { sequence: string; value: string };
 
 export interface Table {
   name: string;
@@ -25,20 +27,13 @@ export async function rowsOf<Row>(db: Db, query: SQL): Promise<Row[]> {
   return ((await db.execute(query)) as { rows: Row[] }).rows;
 }
 
-/** Every table but `installation`, whose one row is in the header. */
-export function dataTables(db: Db): Promise<Table[]> {
+export function listTables(db: Db): Promise<Table[]> {
   return rowsOf(
     db,
     sql`select relname as name, string_agg(quote_ident(attname), ', ' order by attnum) as columns
         from pg_class join pg_attribute on attrelid = pg_class.oid
-        where relnamespace = 'public'::regnamespace and relkind = 'r' and relname <> 'installation'
+        where relnamespace = 'public'::regnamespace and relkind = 'r'
           and attnum > 0 and not attisdropped and attgenerated = ''
         group by relname order by relname`,
   );
-}
-
-/** A large shop takes longer than the limits that protect a request. */
-export async function liftTimeLimits(tx: Db): Promise<void> {
-  await tx.execute(sql`set local statement_timeout = 0`);
-  await tx.execute(sql`set local idle_in_transaction_session_timeout = 0`);
 }

@@ -1,26 +1,23 @@
-import { createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { open, rename, rm } from 'node:fs/promises';
+import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import { version } from '../../../package.json';
-import { BACKUP_FORMAT, type BackupHeader, type BackupLine, dataTables, liftTimeLimits, rowsOf } from './format';
-import { appliedMigrations } from '../migrate';
-import { installation } from '../schema';
+import { BACKUP_FORMAT, type BackupHeader, type BackupMarker, listTables, rowsOf } from './format';
+import { appliedMigrations, storedMode } from '../migrate';
 import type { Db } from '../types';
 
-const line = (value: BackupHeader | BackupLine): string => `${JSON.stringify(value)}\n`;
+const line = (value: BackupHeader | BackupMarker | string): string => `${JSON.stringify(value)}\n`;
 
-/** Writes the database as it stood at one moment. The file appears only when it is whole. Gives the count of rows. */
-export async function writeBackup(db: Db, file: string): Promise<number> {
+/** Writes the database as it stood at one moment. `onCounted` gets the count of rows, before `output` is ended. */
+export async function streamBackup(db: Db, output: Writable, onCounted: (rows: number) => void): Promise<void> {
   let count = 0;
 
   async function* lines(tx: Db): AsyncGenerator<string> {
-    await liftTimeLimits(tx);
-    const [marked] = await tx.select().from(installation);
     const migration = Math.max(...(await appliedMigrations(tx)));
-    yield line({ format: BACKUP_FORMAT, release: version, mode: marked!.mode, migration });
-    for (const { name } of await dataTables(tx)) {
+    yield line({ format: BACKUP_FORMAT, release: version, mode: (await storedMode(tx))!, migration });
+    for (const { name } of await listTables(tx)) {
       yield line({ table: name });
       await tx.execute(
         sql`declare backup cursor for select whole_row::text as text from ${sql.identifier(name)} whole_row`,
@@ -31,23 +28,31 @@ export async function writeBackup(db: Db, file: string): Promise<number> {
       }
       await tx.execute(sql`close backup`);
     }
-    const sequences = await rowsOf<BackupLine>(
+    const sequences = await rowsOf<BackupMarker>(
       tx,
       sql`select sequencename as sequence, last_value::text as value from pg_sequences
           where schemaname = 'public' and last_value is not null`,
     );
     yield* sequences.map(line);
+    onCounted(count);
   }
 
+  await db.transaction((tx) => pipeline(lines(tx), createGzip(), output), {
+    isolationLevel: 'repeatable read',
+    accessMode: 'read only',
+  });
+}
+
+/** Makes a file that only its owner can read, and that appears only when it is whole. */
+export async function writeWhole<Result>(file: string, write: (output: Writable) => Promise<Result>): Promise<Result> {
   const draft = `${file}.part`;
+  const output = (await open(draft, 'w', 0o600)).createWriteStream({ flush: true });
   try {
-    await db.transaction(
-      (tx) => pipeline(lines(tx), createGzip(), createWriteStream(draft, { mode: 0o600, flush: true })),
-      { isolationLevel: 'repeatable read', accessMode: 'read only' },
-    );
+    const result = await write(output);
     await rename(draft, file);
+    return result;
   } finally {
+    output.destroy();
     await rm(draft, { force: true });
   }
-  return count;
 }

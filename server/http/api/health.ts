@@ -1,8 +1,8 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { sql } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
-import { isDatabaseUnavailable } from '../../db/unavailable';
+import { isDatabaseUnavailable } from '../../db/pool';
+import { ping } from '../../db/signals';
 import { Refusal } from '../../refusal';
 import type { On } from './bind-route';
 import { answerError } from '../errors';
@@ -24,7 +24,7 @@ export function healthRoutes(on: On, { db }: Context): void {
   let probe: Promise<boolean> | undefined;
 
   on('GET /health', async () => {
-    probe ??= Promise.race([db.execute(sql`select 1`).then(() => true), pause(PATIENCE_MS, false, { ref: false })])
+    probe ??= Promise.race([ping(db).then(() => true), pause(PATIENCE_MS, false, { ref: false })])
       .catch(() => false)
       .finally(() => (probe = undefined));
     if (!(await probe)) throw outage();
