@@ -18,13 +18,19 @@ import { createJobRunner } from './jobs/runner';
 /** The only wiring. Jobs wait for `ctx.jobs.start()`; closing the app stops them. */
 export async function buildApp(edges: Edges, settings: HttpSettings): Promise<{ app: FastifyInstance; ctx: Context }> {
   const app = Fastify({ ...serverOptions(settings), frameworkErrors: answerError });
-  const ctx: Context = { ...edges, db: edges.database.db, log: app.log, jobs: createJobRunner(jobs, () => ctx) };
+  const ctx: Context = {
+    ...edges,
+    db: edges.database.db,
+    log: app.log,
+    jobs: createJobRunner(jobs, () => ctx),
+    ipRateLimit: settings.ipRateLimit,
+  };
 
   useContractSchemas(app);
   app.setErrorHandler(answerOutageOrError);
   app.addHook('preValidation', guardInput);
-  app.addHook('onClose', () => ctx.jobs.stop());
-  await registerSecurity(app, edges, settings);
+  app.addHook('onClose', () => ctx.jobs.stop().then(() => ctx.mailer.close?.()));
+  await registerSecurity(app, ctx);
   await registerCaching(app);
   await registerOpenapi(app);
   await app.register(cookie);

@@ -40,6 +40,8 @@ export interface JobRunner {
   start(): void;
   /** Runs a job now, without waiting for it. Call it after the commit that made the work. */
   wake(name: string): void;
+  /** Lets a job go on while slow work of its own ends. `idle` and `stop` wait for it. The result never rejects. */
+  finishInBackground(work: Promise<void>): Promise<void>;
   /** Resolves when no job is running. */
   idle(): Promise<void>;
   /** Runs every job until nothing is due. */
@@ -51,4 +53,6 @@ export interface Context extends Edges {
   db: Db;
   log: FastifyBaseLogger;
   jobs: JobRunner;
+  /** The setting IP_RATE_LIMIT. "off" also lifts the caps on one IP's sign-ups and cards. */
+  ipRateLimit: number | 'off';
 }

@@ -1,20 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
-import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import helmet from 'helmet';
 import type { HttpSettings } from '../config/settings';
-import type { Edges } from '../context';
-import { Refusal } from '../refusal';
+import type { Context } from '../context';
 import { loggingOptions } from './logging';
+import { limitRate } from './rate-limit';
 
 /** The largest shopper's request is a full cart. Routes that take more say so in the contract. */
 const BODY_LIMIT_BYTES = 128 * 1024;
-/** An import is many requests in a row. */
-const STAFF_RATE_FACTOR = 20;
+/** Without this, everyone behind a proxy on this computer would count as one client. */
+const LOCAL_PROXIES = ['loopback'];
 const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
-export function serverOptions({ logLevel, logStream, trustProxy }: HttpSettings): FastifyServerOptions {
+export function serverOptions({ logLevel, logStream, trustProxy = LOCAL_PROXIES }: HttpSettings): FastifyServerOptions {
   return {
     ...loggingOptions(logLevel, logStream),
     genReqId: () => randomUUID(),
@@ -26,11 +25,8 @@ export function serverOptions({ logLevel, logStream, trustProxy }: HttpSettings)
   };
 }
 
-export async function registerSecurity(
-  app: FastifyInstance,
-  { demo, deployment }: Edges,
-  settings: HttpSettings,
-): Promise<void> {
+export async function registerSecurity(app: FastifyInstance, ctx: Context): Promise<void> {
+  const { demo, deployment, ipRateLimit } = ctx;
   const isDemo = demo !== undefined;
   const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
@@ -64,22 +60,5 @@ export async function registerSecurity(
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
     maxAge: 7200,
   });
-  if (settings.ipRateLimit !== 'off') await limitRate(app, settings.ipRateLimit);
-}
-
-async function limitRate(app: FastifyInstance, perMinute: number): Promise<void> {
-  await app.register(rateLimit, { global: false, timeWindow: 60_000, cache: 50_000 });
-  const shoppers = app.createRateLimit({ max: perMinute });
-  const staff = app.createRateLimit({ max: perMinute * STAFF_RATE_FACTOR });
-  app.addHook('onRequest', async (request) => {
-    const route = request.routeOptions.url ?? '';
-    // One screen asks for dozens of files and pictures, and a load balancer must always get its answer.
-    const isFree = request.method === 'GET' && (!route.startsWith('/api/') || route === '/api/health');
-    if (isFree) return;
-    const count = await (route.startsWith('/api/staff/') ? staff : shoppers)(request);
-    if (count.isAllowed || !count.isExceeded) return;
-    throw new Refusal('too_many_requests', 'Too many requests from this address.', {
-      retryInSeconds: count.ttlInSeconds,
-    });
-  });
+  if (ipRateLimit !== 'off') await limitRate(app, ctx, ipRateLimit);
 }

@@ -7,6 +7,7 @@ import type { Context, Job, JobRunner } from '../context';
 export function createJobRunner(jobs: readonly Job[], getContext: () => Context): JobRunner {
   const running = new Map<string, Promise<void>>();
   const wanted = new Set<string>();
+  const background = new Set<Promise<void>>();
   let timers: NodeJS.Timeout[] = [];
   let stopped = false;
 
@@ -30,12 +31,19 @@ export function createJobRunner(jobs: readonly Job[], getContext: () => Context)
   }
 
   async function idle(): Promise<void> {
-    while (running.size > 0) await Promise.all(running.values());
+    while (running.size + background.size > 0) await Promise.all([...running.values(), ...background]);
   }
 
   return {
     wake,
     idle,
+    finishInBackground(work) {
+      const ended = work
+        .catch((err: unknown) => getContext().log.error({ err }, 'job failed'))
+        .finally(() => background.delete(ended));
+      background.add(ended);
+      return ended;
+    },
     start() {
       timers = jobs.map((job) => setInterval(wake, job.everySeconds * 1000, job.name).unref());
       for (const job of jobs) wake(job.name);

@@ -51,6 +51,11 @@ export async function openKeyring(
   if (tokens) await keep(keyring, tokens);
 }
 
+/** It may have expired. */
+export function heldAccessToken(): string | undefined {
+  return keyring?.access?.token;
+}
+
 export function closeKeyring(): void {
   keyring = null;
 }

@@ -58,12 +58,15 @@ test('a request with no body may still call itself JSON', async () => {
 });
 
 test.for([
-  { trustProxy: undefined, otherShopper: 429 },
+  { trustProxy: undefined, otherShopper: 200 },
+  { trustProxy: undefined, ip: '192.0.2.9', otherShopper: 429 },
+  { trustProxy: 0, otherShopper: 429 },
   { trustProxy: 1, otherShopper: 200 },
-])('the rate limit with trustProxy $trustProxy', async ({ trustProxy, otherShopper }) => {
+])('the rate limit with trustProxy $trustProxy and peer $ip', async ({ trustProxy, ip, otherShopper }) => {
   const limited = await startServer({ database: server.ctx.database, ipRateLimit: 2, trustProxy });
   onTestFinished(limited.close);
-  const from = (addresses, route = 'GET /config') => limited.call(route, { headers: { 'x-forwarded-for': addresses } });
+  const from = (addresses, route = 'GET /config') =>
+    limited.call(route, { ip, headers: { 'x-forwarded-for': addresses } });
   await ok(from('203.0.113.1'));
   await ok(from('203.0.113.1'));
   expect(await from('198.51.100.9, 203.0.113.1')).toMatchObject({

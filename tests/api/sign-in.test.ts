@@ -41,9 +41,12 @@ describe('passwords', () => {
     expect(outcome(await logIn(email, PASSWORD, { ip: '192.0.2.11' }))).toBe('200');
   });
 
-  test('one IP that tries many addresses is slowed', async () => {
+  test('one IP that tries many accounts is slowed, and a neighbour there still signs in', async () => {
     for (let tries = 0; tries < 100; tries++) await guess(newEmail(), '192.0.2.21', 1);
-    expect(outcome(await logIn(newEmail(), PASSWORD, { ip: '192.0.2.21' }))).toBe('429 too_many_requests');
+    const [victim, neighbour] = [await server.signUp(), await server.signUp()];
+    await guess(victim.email, '192.0.2.21', 2);
+    expect(outcome(await logIn(victim.email, PASSWORD, { ip: '192.0.2.21' }))).toBe('429 too_many_requests');
+    expect(outcome(await logIn(neighbour.email, PASSWORD, { ip: '192.0.2.21' }))).toBe('200');
   });
 });
 

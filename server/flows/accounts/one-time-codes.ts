@@ -31,6 +31,7 @@ import { type OutboxLetter, queueMail, sendMail } from '../../modules/mail';
 import { findMemberByEmail } from '../../modules/staff/members';
 
 const DAY_SECONDS = 86_400;
+const HOURLY_SIGN_UPS_FROM_ONE_IP = 200;
 const DAILY_CAPS = { codes: { oneCaller: 10, everyone: 40 }, wrongTries: { oneCaller: 20, everyone: 60 } };
 
 export interface CodeEntry {
@@ -57,6 +58,31 @@ function dailyCaps(counted: keyof typeof DAILY_CAPS, draft: AttemptDraft, ip: st
     { subject: draft.email, name, max: everyone, windowSeconds: DAY_SECONDS },
     { ...caller, max: oneCaller, windowSeconds: DAY_SECONDS },
   ];
+}
+
+/** The inbox that an e-mail address reaches: mail servers ignore a +tag, and Gmail also ignores dots. */
+function inboxOf(email: string): string {
+  const [name = '', domain = ''] = email.replace(/\+[^@]*/, '').split('@');
+  return ['gmail.com', 'googlemail.com'].includes(domain)
+    ? `${name.replaceAll('.', '')}@gmail.com`
+    : `${name}@${domain}`;
+}
+
+/** Further caps for the purposes that mail an inbox which has never asked to hear from us. */
+function unprovenEmailCaps({ ipRateLimit }: Context, { purpose, email }: AttemptDraft, ip: string): Limit[] {
+  if (purpose !== 'signUp' && purpose !== 'emailChange') return [];
+  const caps: Limit[] = [];
+  const spellings = { subject: inboxOf(email), name: 'other spellings', windowSeconds: DAY_SECONDS };
+  if (spellings.subject !== email) {
+    const { everyone, oneCaller } = DAILY_CAPS.codes;
+    caps.push({ ...spellings, max: everyone }, { ...spellings, name: `other spellings ${ip}`, max: oneCaller });
+  }
+  if (ipRateLimit !== 'off') {
+    // An operator who raises the rate limit for a crowded IP needs more sign-ups from it too.
+    const max = Math.max(HOURLY_SIGN_UPS_FROM_ONE_IP, Math.floor(ipRateLimit / 3));
+    caps.push({ subject: ip, name: 'sign-ups', max, windowSeconds: 3600 });
+  }
+  return caps;
 }
 
 function cooldown({ purpose, email }: AttemptDraft): Limit {
@@ -117,7 +143,7 @@ export async function issueCode(
   const id = requestKey ? attemptIdFor(ctx, draft, requestKey, requester) : draft.id;
   const repeated = requestKey && id && (await repeatReply(tx, ctx, id, draft));
   if (repeated) return repeated;
-  await spendLimits(tx, ctx, [cooldown(draft), ...dailyCaps('codes', draft, ip)]);
+  await spendLimits(tx, ctx, [cooldown(draft), ...dailyCaps('codes', draft, ip), ...unprovenEmailCaps(ctx, draft, ip)]);
 
   const letter = isStaff ? await staffLetterFor(tx, draft) : letterFor(draft, holder);
   const userId = requester ?? (letter.code && holder?.id) ?? null;

@@ -18,12 +18,9 @@ function passwordWrong(): Refusal {
 }
 
 /** Has its own budget, so that guesses on the sign-in screen never stop a signed-in shopper. */
-async function requirePassword(ctx: Context, { userId, signInId, ip }: Caller, password: string): Promise<Shopper> {
-  const { windowSeconds, oneCaller, oneIp } = WRONG_PASSWORDS;
-  const limits = [
-    { subject: userId, name: `wrong proofs ${signInId}`, max: oneCaller, windowSeconds },
-    { subject: ip, name: 'wrong proofs', max: oneIp, windowSeconds },
-  ];
+async function requirePassword(ctx: Context, { userId, signInId }: SignIn, password: string): Promise<Shopper> {
+  const { windowSeconds, oneCaller } = WRONG_PASSWORDS;
+  const limits = [{ subject: userId, name: `wrong proofs ${signInId}`, max: oneCaller, windowSeconds }];
   const shopper = await readShopper(ctx.db, userId);
   const matches = await passwordMatches(password, shopper.passwordHash, {
     before: () => checkLimits(ctx.db, ctx, limits),
@@ -53,8 +50,7 @@ export async function requirePaymentProof(
   ctx: Context,
   { userId, signInId }: SignIn,
   proof: PaymentProof,
-  ip: string,
 ): Promise<void> {
-  if ('password' in proof) await requirePassword(ctx, { userId, signInId, ip }, proof.password);
+  if ('password' in proof) await requirePassword(ctx, { userId, signInId }, proof.password);
   else await requireDeviceSecret(ctx.db, ctx, signInId, proof.deviceSecret, ['biometric', 'pin']);
 }

@@ -16,9 +16,11 @@ export const WRONG_PASSWORDS = {
   windowSeconds: 900,
   oneCaller: 10,
   oneIp: 100,
-  oneAddress: 30,
-  /** Once an address has had its share, each IP still gets these, so that strangers cannot lock its owner out. */
+  oneEmail: 30,
+  /** Once an account or an IP has had its share, each pair of them still gets these, so that others lock nobody out. */
   oneCallerAfterThat: 2,
+  /** Far more than neighbours mistype. It stops one password from being tried on every account. */
+  oneIpAtMost: 1000,
 };
 
 function wrongPasswords(subject: string, scope: string, max: number): Limit {
@@ -49,16 +51,17 @@ export async function logIn(
   ip: string,
 ): Promise<NewSignIn> {
   const { db } = ctx;
-  const { oneCaller, oneIp, oneAddress, oneCallerAfterThat } = WRONG_PASSWORDS;
-  const forAddress = wrongPasswords(email, 'anywhere', oneAddress);
+  const { oneCaller, oneIp, oneEmail, oneCallerAfterThat, oneIpAtMost } = WRONG_PASSWORDS;
+  const forEmail = wrongPasswords(email, 'anywhere', oneEmail);
   const fromIp = wrongPasswords(ip, 'for anyone', oneIp);
   const known = await findShopperByEmail(db, email);
   const matches = await passwordMatches(password, known?.passwordHash, {
     async before() {
-      const tries = (await isUsedUp(db, ctx, forAddress)) ? oneCallerAfterThat : oneCaller;
-      await checkLimits(db, ctx, [wrongPasswords(email, ip, tries), fromIp]);
+      const isUnderAttack = (await isUsedUp(db, ctx, forEmail)) || (await isUsedUp(db, ctx, fromIp));
+      const tries = isUnderAttack ? oneCallerAfterThat : oneCaller;
+      await checkLimits(db, ctx, [wrongPasswords(email, ip, tries), { ...fromIp, max: oneIpAtMost }]);
     },
-    onWrong: () => countUse(db, ctx, [forAddress, wrongPasswords(email, ip, oneCaller), fromIp]),
+    onWrong: () => countUse(db, ctx, [forEmail, wrongPasswords(email, ip, oneCaller), fromIp]),
   });
   const refusal = new Refusal('bad_credentials', 'The e-mail address or the password is wrong');
   if (!matches) throw refusal;

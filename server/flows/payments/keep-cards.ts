@@ -16,24 +16,36 @@ import {
 } from '../../modules/cards/cards';
 import { listChargesInFlight } from '../../modules/payments/payments';
 import { cardsAwaitingRefund } from '../../modules/payments/refunds';
-import { spendLimits } from '../../modules/limits';
+import { countUse, spendLimits } from '../../modules/limits';
 import { Refusal } from '../../refusal';
 import { withShopperLock } from '../shopper-lock';
 import { cardDeclined, refuseExpiredCard, requireProcessor } from './take-payment';
 
 /** So that the route is no use for trying stolen numbers. */
 const NEW_CARDS = { name: 'new-cards', max: 30, windowSeconds: 3600 };
+/** A shopper's first cards of a day do not count against their IP, which they may share with a fraudster. */
+const FIRST_CARDS = { name: 'first-cards', max: 2, windowSeconds: 86_400 };
 const ASK_AGAIN_AFTER_SECONDS = 3600;
+
+function countNewCard(ctx: Context, userId: string, ip: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    await spendLimits(tx, ctx, [{ subject: userId, ...NEW_CARDS }]);
+    if (ctx.ipRateLimit === 'off') return;
+    const [today] = await countUse(tx, ctx, [{ subject: userId, ...FIRST_CARDS }]);
+    if (today!.count > FIRST_CARDS.max) await spendLimits(tx, ctx, [{ subject: ip, ...NEW_CARDS }]);
+  });
+}
 
 export async function addCard(
   ctx: Context,
   userId: string,
   { save, ...entry }: CardEntry & { save: boolean },
+  ip: string,
 ): Promise<SavedCard> {
   const processor = requireProcessor(ctx);
   refuseExpiredCard(entry, ctx.clock.now());
   if (save) requireRoomForCard(await listSavedCards(ctx.db, userId));
-  await spendLimits(ctx.db, ctx, [{ subject: userId, ...NEW_CARDS }]);
+  await countNewCard(ctx, userId, ip);
 
   const token = await inTime(processor.tokenise(entry)).catch(() => {
     // The error itself is not logged: it may quote the card.

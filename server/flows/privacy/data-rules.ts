@@ -18,6 +18,7 @@ import * as productMarks from '../../modules/product-marks/schema';
 import * as qr from '../../modules/qr/schema';
 import * as requestKeys from '../../modules/request-keys/schema';
 import * as signIns from '../../modules/sign-ins/schema';
+import * as staff from '../../modules/staff/schema';
 import * as support from '../../modules/support/schema';
 import * as wallet from '../../modules/wallet/schema';
 
@@ -38,6 +39,7 @@ export const DATA_RULES: DataRule[] = [
   qr,
   requestKeys,
   signIns,
+  staff,
   support,
   wallet,
   installation,

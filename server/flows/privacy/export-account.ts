@@ -1,13 +1,19 @@
+import pLimit from 'p-limit';
 import { formatCents } from '../../../core/rules/money';
 import type { Context } from '../../context';
 import { readPersonalData } from '../../db/personal-data';
 import type { Db } from '../../db/types';
 import { readShopper } from '../../modules/accounts';
 import { readProducts } from '../../modules/catalogue/product-lists';
+import { spendLimits } from '../../modules/limits';
 import { readWallet } from '../../modules/wallet/ledger';
 import { DATA_RULES, personOf } from './data-rules';
 
 type Row = Record<string, unknown>;
+
+const EXPORTS_AN_HOUR = { name: 'exports', max: 10, windowSeconds: 3600 };
+/** An export holds a database connection, and a whole history in memory. */
+const oneAtATime = pLimit(1);
 
 /** `totalCents: 400` becomes `total: "4.00"`, as in every other reply. */
 function withDecimalMoney(row: Row): Row {
@@ -32,7 +38,7 @@ async function addProductNames(db: Db, rows: Row[]): Promise<void> {
 }
 
 /** Everything held about a shopper at one moment, except the columns that the data rules call secret. */
-export function exportAccount(ctx: Context, userId: string): Promise<Row> {
+function readAccount(ctx: Context, userId: string): Promise<Row> {
   const { operatorName: operator, currency } = ctx.deployment;
   return ctx.db.transaction(
     async (tx) => {
@@ -44,4 +50,9 @@ export function exportAccount(ctx: Context, userId: string): Promise<Row> {
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );
+}
+
+export async function exportAccount(ctx: Context, userId: string): Promise<Row> {
+  await spendLimits(ctx.db, ctx, [{ subject: userId, ...EXPORTS_AN_HOUR }]);
+  return oneAtATime(() => readAccount(ctx, userId));
 }

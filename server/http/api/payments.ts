@@ -11,7 +11,7 @@ import { ipOf } from '../caller';
 
 export function paymentRoutes(on: On, ctx: Context): void {
   on('GET /cards', async ({ userId }) => wholeList(await listSavedCards(ctx.db, userId)));
-  on('POST /cards', ({ userId, body }) => addCard(ctx, userId, body));
+  on('POST /cards', ({ userId, body, request }) => addCard(ctx, userId, body, ipOf(request)));
   on('POST /cards/:id/default', ({ userId, params }) => chooseDefaultCard(ctx, userId, params.id));
   on('DELETE /cards/:id', ({ userId, params }) => removeCard(ctx, userId, params.id));
 
@@ -23,12 +23,12 @@ export function paymentRoutes(on: On, ctx: Context): void {
   });
 
   on('POST /orders/:id/pay-code', async (call) => {
-    await requirePaymentProof(ctx, call, call.body.proof, ipOf(call.request));
+    await requirePaymentProof(ctx, call, call.body.proof);
     return makePayCode(ctx, call.userId, call.params.id, call.body.payment);
   });
   on('GET /payment-requests/:reference', ({ userId, params }) => showPaymentRequest(ctx, userId, params.reference));
   on('POST /payment-requests/:reference/pay', async (call) => {
-    await requirePaymentProof(ctx, call, call.body.proof, ipOf(call.request));
+    await requirePaymentProof(ctx, call, call.body.proof);
     return payPaymentRequest(ctx, call, call.params.reference, call.body.payment);
   });
 

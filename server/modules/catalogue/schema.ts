@@ -162,6 +162,8 @@ export const dataRules = [
     'line1',
     'city',
     'postcode',
+    'phone',
+    'email',
     'country',
     'timeZone',
     'openHours',

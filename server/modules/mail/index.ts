@@ -1,9 +1,11 @@
 // The outbox. A letter is saved with the change that caused it, and sent after that commit, until a mail server takes it.
-import { eq, sql } from 'drizzle-orm';
+import { setTimeout as pause } from 'node:timers/promises';
+import { and, eq, isNotNull, isNull, lt, lte, notExists, or, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { CompactEncrypt, compactDecrypt } from 'jose';
 import { secondsAfter } from '../../adapters/clock';
+import { MailRefused, MAILS_AT_ONCE } from '../../adapters/mailer';
 import type { Context, Job } from '../../context';
-import { claimDue } from '../../db/due';
 import { perDatabase, placeholders } from '../../db/prepared';
 import { mailOutbox } from './schema';
 import type { Db } from '../../db/types';
@@ -11,6 +13,13 @@ import { keyedHash } from '../../config/secrets';
 import { type Letter, writeMail } from './letters';
 
 const NOTICE_LIFETIME_SECONDS = 7 * 86_400;
+const CLAIM_SECONDS = 30;
+const FIRST_RETRY_SECONDS = 5;
+const LONGEST_RETRY_SECONDS = 3600;
+/** After this long the next letters no longer wait for a delivery. */
+const SLOW_DELIVERY_MS = 1000;
+
+type OutboxRow = typeof mailOutbox.$inferSelect;
 
 /** A letter with no `kind` is saved and never sent, so that a request for an unknown address does the same work. */
 export type OutboxLetter = Letter | (Omit<Letter, 'kind'> & { kind: null });
@@ -20,12 +29,6 @@ const insertLetter = perDatabase((db) => {
   const replaced = db.$with('replaced').as(db.delete(mailOutbox).where(eq(mailOutbox.attemptId, letter.attemptId)));
   return db.with(replaced).insert(mailOutbox).values(letter).prepare('queue_mail');
 });
-const deleteLetter = perDatabase((db) =>
-  db
-    .delete(mailOutbox)
-    .where(eq(mailOutbox.id, sql.placeholder('id')))
-    .prepare('delete_mail'),
-);
 
 function sealingKey(ctx: Context): Uint8Array {
   return Buffer.from(keyedHash(ctx, 'outbox-key'), 'base64url');
@@ -63,33 +66,61 @@ export async function eraseMailTo(tx: Db, ctx: Context, email: string): Promise<
   await tx.delete(mailOutbox).where(eq(mailOutbox.recipientHash, keyedHash(ctx, 'recipient', email)));
 }
 
-async function deliver(ctx: Context, row: typeof mailOutbox.$inferSelect): Promise<void> {
+/**
+ * Takes the next few letters, codes first. Their deadline moves out, so that no other server takes them and they come
+ * due again if this one dies. A notice waits for its recipient's earlier notices, so that they arrive in order.
+ */
+function claimLetters(db: Db, now: Date): Promise<OutboxRow[]> {
+  const { id, attemptId, recipientHash, dueAt, tries } = mailOutbox;
+  const earlier = alias(mailOutbox, 'earlier');
+  const earlierNotices = db
+    .select()
+    .from(earlier)
+    .where(and(eq(earlier.recipientHash, recipientHash), lt(earlier.id, id), isNull(earlier.attemptId)));
+  const next = db
+    .select({ id })
+    .from(mailOutbox)
+    .where(and(lte(dueAt, now), or(isNotNull(attemptId), notExists(earlierNotices))))
+    .orderBy(isNull(attemptId), tries, id)
+    .limit(MAILS_AT_ONCE)
+    .for('update', { skipLocked: true });
+  return db
+    .update(mailOutbox)
+    .set({ dueAt: secondsAfter(now, CLAIM_SECONDS), tries: sql`${tries} + 1` })
+    .where(sql`${id} = any(array${next})`)
+    .returning();
+}
+
+async function deliver(ctx: Context, row: OutboxRow): Promise<void> {
+  const isThisRow = eq(mailOutbox.id, row.id);
   try {
     const letter = row.expiresAt > ctx.clock.now() ? await unseal(ctx, row.sealedLetter) : null;
     if (letter?.kind) await ctx.mailer.send(writeMail(ctx.deployment, letter));
-    await deleteLetter(ctx.db).execute({ id: row.id });
   } catch (error) {
-    // Not the message: a mail server's answer can quote the address.
+    // The error's message is not logged, since a mail server's answer can quote the recipient.
     const { code, responseCode } = error as { code?: string; responseCode?: number };
-    ctx.log.warn({ mail: row.id, tries: row.tries, code, responseCode }, 'mail not sent, will try again');
+    const willRetry = !(error instanceof MailRefused);
+    ctx.log.warn({ mail: row.id, tries: row.tries, code, responseCode, willRetry }, 'mail not sent');
+    if (willRetry) {
+      const wait = Math.min(FIRST_RETRY_SECONDS * 2 ** (row.tries - 1), LONGEST_RETRY_SECONDS);
+      await ctx.db
+        .update(mailOutbox)
+        .set({ dueAt: secondsAfter(ctx.clock.now(), wait) })
+        .where(isThisRow);
+      return;
+    }
   }
+  await ctx.db.delete(mailOutbox).where(isThisRow);
 }
 
 export const sendMail: Job = {
   name: 'send-mail',
   everySeconds: 5,
   async run(ctx) {
-    const rows = await claimDue(ctx.db, mailOutbox, ctx.clock.now());
-    const queues = new Map<string, Promise<void>>();
-    // Recipients side by side, each one's letters in the order they were written.
-    for (const row of rows.toSorted((a, b) => a.id - b.id)) {
-      const earlier = queues.get(row.recipientHash) ?? Promise.resolve();
-      queues.set(
-        row.recipientHash,
-        earlier.then(() => deliver(ctx, row)),
-      );
-    }
-    await Promise.all(queues.values());
-    return rows.length > 0;
+    const rows = await claimLetters(ctx.db, ctx.clock.now());
+    if (rows.length === 0) return false;
+    const deliveries = rows.map((row) => ctx.jobs.finishInBackground(deliver(ctx, row)));
+    await Promise.race([Promise.all(deliveries), pause(SLOW_DELIVERY_MS, undefined, { ref: false })]);
+    return true;
   },
 };

@@ -57,7 +57,11 @@ export async function findSignIn(db: Db, id: string): Promise<SignIn | null> {
 /** A token comes with every request for ten minutes, and its signature needs checking only once. */
 const genuineTokens = new Lru<{ secret: string; claims: JWTPayload }>(10_000);
 
-async function readClaims({ clock, deployment: { secret } }: Context, token: string): Promise<JWTPayload | null> {
+/** Null for a forged or expired token. It does not ask the database whether the sign-in has ended. */
+export async function readClaims(
+  { clock, deployment: { secret } }: Context,
+  token: string,
+): Promise<JWTPayload | null> {
   const now = clock.now();
   const known = genuineTokens.get(token);
   if (known?.secret === secret && now.getTime() < known.claims.exp! * 1000) return known.claims;

@@ -1,6 +1,7 @@
 import { bigint, boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { STAFF_ROLES } from '../../../core/contract/staff';
 import { moment, primaryId } from '../../db/columns';
+import { noShopperData } from '../../db/personal-data';
 
 export const staffMembers = pgTable('staff_members', {
   id: primaryId(),
@@ -42,3 +43,9 @@ export const staffLog = pgTable(
     index().on(table.at),
   ],
 );
+
+export const dataRules = [
+  noShopperData(staffMembers, ['id', 'email', 'name', 'role', 'storeIds']),
+  noShopperData(staffSignIns, ['tokenHash', 'memberId', 'expiresAt']),
+  noShopperData(staffLog, ['position', 'at', 'memberId', 'memberName', 'action', 'storeId', 'detail', 'finished']),
+];

@@ -28,7 +28,7 @@ export const supportTickets = pgTable(
 export const dataRules = [
   shopperData(supportTickets, {
     exportAs: 'supportTickets',
-    personal: ['id', 'orderId', 'subject', 'message', 'status', 'answer', 'createdAt'],
+    personal: ['id', 'orderId', 'storeId', 'subject', 'message', 'status', 'answer', 'createdAt'],
     other: ['userId', 'position'],
   }),
 ];

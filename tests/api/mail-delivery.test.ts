@@ -1,0 +1,114 @@
+import { once } from 'node:events';
+import { SMTPServer } from 'smtp-server';
+import { expect, onTestFinished, test } from 'vitest';
+import { createSmtpMailer } from '../../server/adapters/smtp-mailer';
+import { issueCode } from '../../server/flows/accounts/one-time-codes';
+import { queueMail, sendMail } from '../../server/modules/mail';
+import { mailOutbox } from '../../server/modules/mail/schema';
+import { startServer, useServer } from '../support/server';
+import { newEmail } from '../support/shop';
+
+const first = useServer();
+
+/** The product, with a mail server of the test's own that has these options. */
+async function setUp(options, host = '127.0.0.1') {
+  const received = [];
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disableReverseLookup: true,
+    disabledCommands: ['STARTTLS'],
+    closeTimeout: 1,
+    onData: (stream, { envelope }, done) =>
+      stream.resume().on('end', () => {
+        received.push(envelope.rcptTo[0].address);
+        done();
+      }),
+    ...options,
+  });
+  smtp.on('error', () => {});
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  const mailer = createSmtpMailer({ url: `smtp://${host}:${smtp.server.address().port}`, from: 'shop@example.test' });
+  const server = await startServer({ database: first.ctx.database, changeEdges: () => ({ mailer }) });
+  onTestFinished(async () => {
+    await new Promise((resolve) => smtp.close(resolve));
+    await server.close();
+    await server.db.delete(mailOutbox);
+  });
+  const { db, ctx } = server;
+  return {
+    server,
+    received,
+    queueCode: (email) =>
+      db.transaction((tx) => issueCode(tx, ctx, { purpose: 'signUp', email, language: 'en' }, '::1')),
+    queueNotice: (to) => queueMail(db, ctx, { kind: 'passwordChanged', to, language: 'en' }),
+    send: () => ctx.jobs.wake(sendMail.name),
+  };
+}
+
+test.for([3, 1])(
+  'every code is sent at the first try through a mail server that allows %i connections',
+  async (maxClients) => {
+    const { server, received, queueCode, send } = await setUp({ maxClients });
+    const emails = Array.from({ length: maxClients === 3 ? 30 : 3 }, newEmail);
+    await Promise.all(emails.map(queueCode));
+    send();
+    await server.ctx.jobs.idle();
+    expect(received.sort()).toEqual(emails.sort());
+  },
+);
+
+test('a code goes ahead of notices that were queued before it', async () => {
+  const { server, received, queueCode, queueNotice, send } = await setUp({});
+  await Promise.all(Array.from({ length: 25 }, newEmail).map(queueNotice));
+  const email = newEmail();
+  await queueCode(email);
+  send();
+  await server.ctx.jobs.idle();
+  expect(received.slice(0, 3)).toContain(email);
+});
+
+test('recipients that hang on every pooled connection hold up no other', async () => {
+  const hanging = [];
+  const { received, queueCode, send } = await setUp({
+    onRcptTo: ({ address }, _session, done) => (address.startsWith('slow') ? hanging.push(done) : done()),
+  });
+  await Promise.all([1, 2, 3].map((n) => queueCode(`slow-${n}@example.test`)));
+  send();
+  await expect.poll(() => hanging, { timeout: 10_000 }).toHaveLength(3);
+  const email = newEmail();
+  await queueCode(email);
+  send();
+  await expect.poll(() => received, { timeout: 10_000 }).toEqual([email]);
+  for (const done of hanging) done();
+});
+
+test.for([
+  { responseCode: 550, tries: 1 },
+  { responseCode: 451, tries: 2 },
+])('a recipient refused with $responseCode is tried $tries times in a minute', async ({ responseCode, tries }) => {
+  let seen = 0;
+  const { server, queueNotice } = await setUp({
+    onRcptTo(_recipient, _session, done) {
+      seen += 1;
+      done(Object.assign(new Error('No'), { responseCode }));
+    },
+  });
+  await queueNotice(newEmail());
+  await server.advanceClock(0);
+  await server.advanceClock(60);
+  expect(seen).toBe(tries);
+});
+
+test('the password does not go in clear to a host that is not named as this computer', async () => {
+  const passwords = [];
+  const onAuth = ({ password }, _session, done) => done(null, { user: passwords.push(password) });
+  // The test's own mail server again, under a name that the mailer does not know as local.
+  const { server, received, queueNotice } = await setUp(
+    { allowInsecureAuth: true, onAuth },
+    'shop:secret@[::ffff:127.0.0.1]',
+  );
+  await queueNotice(newEmail());
+  await server.advanceClock(0);
+  expect([passwords, received]).toEqual([[], []]);
+  expect(server.logLines.join()).toContain('ETLS');
+});
