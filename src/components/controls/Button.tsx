@@ -23,6 +23,8 @@ export interface ButtonProps {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
+  /** Set it on a button that pays or destroys, so that a double tap elsewhere cannot press it. `danger` implies it. */
+  guarded?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -47,6 +49,7 @@ export function Button({
   return (
     <Touchable
       aria-busy={busy}
+      guarded={variant === 'danger'}
       disabled={disabled || busy}
       style={[styles.pill, styles[size], styles[variant], busy && styles.busy, style]}
       {...rest}

@@ -13,6 +13,8 @@ interface IconButtonProps {
   variant?: 'raised' | 'filled' | 'quiet' | 'plain';
   tone?: Tone;
   disabled?: boolean;
+  /** Set it on a button that destroys without asking, so that a double tap elsewhere cannot press it. */
+  guarded?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }

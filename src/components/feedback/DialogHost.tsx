@@ -47,6 +47,7 @@ export function DialogHost(): ReactElement | null {
             testID="dialog-cancel"
           />
           <Button
+            guarded
             variant={question.destructive ? 'danger' : 'filled'}
             label={question.confirmLabel}
             onPress={() => answerDialog('confirmed')}

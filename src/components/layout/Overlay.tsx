@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CanRaiseKeyboard } from '@/components/forms/use-auto-focus';
+import { restartTapGuards } from '@/components/controls/tap-guard';
 import { useDirection } from '@/i18n/use-language';
 import { makeStyles } from './use-theme';
 import { spacing } from '@/theme';
@@ -24,6 +25,8 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
   const direction = useDirection();
   const paddingTop = useSafeAreaInsets().top + spacing.xl;
   const [canRaiseKeyboard, setCanRaiseKeyboard] = useState(Platform.OS !== 'android');
+  // Closing uncovers the screen's own buttons.
+  useLayoutEffect(() => restartTapGuards, []);
   return (
     <Modal
       transparent

@@ -32,7 +32,7 @@ export function PayButton({ payer, hint, offlineHint, disabled, ...button }: Pay
       {!payer.busy && !reason && payer.shortfall && (
         <Shortfall amount={payer.shortfall} canTopUp={payer.methods.includes('card')} />
       )}
-      <Button busy={payer.busy} disabled={disabled || !payer.ready} {...button} />
+      <Button guarded busy={payer.busy} disabled={disabled || !payer.ready} {...button} />
     </>
   );
 }

@@ -20,8 +20,6 @@ import { topUp } from '@/queries/payments';
 import { showToast } from '@/state/toast';
 
 const SUGGESTIONS = ['10.00', '20.00', '50.00'];
-/** The screen stays this long, or the second tap of a double tap would land on Place order beneath it. */
-const DOUBLE_TAP_MS = 600;
 
 function startingAmount(wanted: string | undefined): string {
   const cents = readTypedAmount(wanted ?? '');
@@ -37,10 +35,7 @@ export function TopUp({ wanted }: { wanted: string | undefined }): ReactElement 
   const [leaving, setLeaving] = useState(false);
 
   async function add(amount: Money, cardId: string): Promise<void> {
-    const [settled] = await Promise.all([
-      topUp(amount, cardId),
-      new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)),
-    ]);
+    const settled = await topUp(amount, cardId);
     if (!payer.wentThrough(settled)) return;
     const { text, tone } = settledText(settled);
     showToast(text, tone);

@@ -11,3 +11,6 @@ delete (Intl as any).PluralRules;
 delete (Intl as any).RelativeTimeFormat;
 
 for (const [name, make] of Object.entries(STAND_INS)) jest.doMock(name, make);
+
+// These tests press a control by its id, the moment that it exists. Double taps are tested in the browser.
+jest.doMock('../../../src/components/controls/tap-guard', () => ({ useTapGuard: () => false, restartTapGuards() {} }));

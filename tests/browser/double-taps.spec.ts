@@ -1,0 +1,51 @@
+import { fillCart } from '../support/fill-cart';
+import { expect } from './support';
+import { openCheckout, ordersOf, test } from './support/paying';
+
+/**
+ * Taps a control, then taps Place order `gapMs` after it has come on screen. The page times the second tap itself,
+ * so that a busy machine cannot turn it into a deliberate one.
+ */
+async function doubleTapOntoPlaceOrder(page, control, gapMs) {
+  await control.click({ trial: true });
+  await control.evaluate(async (first, gapMs) => {
+    const placeOrder = () => document.querySelector<any>('[data-testid="checkout-place"]:not([aria-hidden="true"] *)');
+    await new Promise((resolve) => {
+      new MutationObserver(() => placeOrder() && resolve(null)).observe(document, {
+        subtree: true,
+        childList: true,
+        attributes: true,
+      });
+      first.click();
+    });
+    await new Promise((resolve) => setTimeout(resolve, gapMs));
+    placeOrder().click();
+  }, gapMs);
+  await expect(page.getByTestId('checkout-place')).toBeEnabled();
+}
+
+for (const gapMs of [120, 350]) {
+  test(`a second tap ${gapMs} ms after Checkout does not pay, and a deliberate one does`, async ({
+    page,
+    see,
+    signedInAtStore,
+  }) => {
+    const { ann, products } = await signedInAtStore({ balance: '20.00' });
+    await fillCart(ann, products);
+    await page.goto('/cart');
+    await doubleTapOntoPlaceOrder(page, see('cart-checkout'), gapMs);
+    expect(await ordersOf(ann)).toEqual([]);
+    await see('checkout-place').click();
+    await expect(see('order-status')).toHaveText('Processing');
+  });
+}
+
+test('a second tap on a screen that closes onto Checkout does not pay', async ({ page, see, signedInAtStore }) => {
+  const { ann, products } = await signedInAtStore({ balance: '1.00' });
+  await openCheckout(page, ann, products);
+  await see('payment-wallet').click();
+  await see('payment-top-up').click();
+  await doubleTapOntoPlaceOrder(page, see('top-up-submit'), 300);
+  expect(await ordersOf(ann)).toEqual([]);
+  expect(await ann.balance()).toBe('4.00');
+});
