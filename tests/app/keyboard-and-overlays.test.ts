@@ -1,4 +1,5 @@
-import { askForPayment } from '../support/money';
+import { askForPayment, shopperAndApples } from '../support/money';
+import { ok } from '../support/shop';
 import { paymentCodeToType } from '../../core/rules/scanned-code';
 import { device, shop, signIn } from './support';
 import { launch } from './support/accounts';
@@ -13,9 +14,11 @@ function modalsAround(element) {
 }
 
 async function openPasswordSheet() {
-  await signIn(await shop.signUp());
-  const app = await launch('/account');
-  app.fireEvent(await app.see('account-biometrics'), 'valueChange', true);
+  const { ann, apples } = await shopperAndApples(shop, '20.00');
+  const order = await ok(ann.order(apples, { payment: { method: 'qr' } }));
+  await signIn(ann);
+  const app = await launch(`/qr-pay?order=${order.id}`);
+  await app.tap('qr-show');
   return { app, field: await app.see('proof-password') };
 }
 
