@@ -10,7 +10,12 @@ export function useContractSchemas(app: FastifyInstance): void {
   });
   app.setSerializerCompiler<z.ZodType>(({ schema }) => {
     let compiled: z.ZodType | undefined;
-    // Fastify takes bytes too. Text would be encoded once each for its tag, its length and the socket.
-    return (reply) => Buffer.from(JSON.stringify((compiled ??= z.compile(schema)).parse(reply))) as unknown as string;
+    // A frozen reply comes from a cache and will be sent again, so its text is kept for as long as it lives.
+    const texts = new WeakMap<object, string>();
+    return (reply: object) => {
+      const text = texts.get(reply) ?? JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+      if (reply instanceof Object && Object.isFrozen(reply)) texts.set(reply, text);
+      return text;
+    };
   });
 }

@@ -1,18 +1,18 @@
-import { and, desc, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lte, max, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { ProductDetail } from '../../../core/contract/catalogue';
 import { distanceMetres, type Position } from '../../../core/rules/distance';
 import { formatCents } from '../../../core/rules/money';
 import { DAY_MS } from '../../../core/rules/wall-clock';
-import { packed } from '../../db/packed';
 import { perDatabase } from '../../db/prepared';
 import { priceChanges, products, stores } from './schema';
 import type { Db } from '../../db/types';
+import { rowVersion } from '../../db/version-cache';
 import { found } from '../../refusal';
-import { factsOf, presentProduct } from './product-card';
+import { factsOf, presentProduct } from './product-summary';
 import { listSimilar } from './product-lists';
 import { sameKindQuery } from './search-terms';
-import { packedStore, presentStore, remoteness, toStoreRecord } from './stores';
+import { presentStore, remoteness, storeAtVersion } from './stores';
 
 type Offer = Position & { productId: string; storeId: string; storeName: string; priceCents: number; stock: number };
 
@@ -24,12 +24,14 @@ const OTHER_STORES_SHOWN = 5;
 
 function recentPrices(db: Db): SQL<{ priceCents: number; at: string }[]> {
   const ofProduct = eq(priceChanges.productId, products.id);
-  const inForceAtStart = sql`select max(${priceChanges.serial}) from ${priceChanges}
-    where ${ofProduct} and ${priceChanges.at} <= ${sql.placeholder('since')}`;
+  const inForceAtStart = db
+    .select({ serial: max(priceChanges.serial) })
+    .from(priceChanges)
+    .where(and(ofProduct, lte(priceChanges.at, sql`${sql.placeholder('since')}`)));
   const newestFirst = db
     .select({ change: sql`json_build_object('priceCents', ${priceChanges.priceCents}, 'at', ${priceChanges.at})` })
     .from(priceChanges)
-    .where(and(ofProduct, sql`${priceChanges.serial} >= coalesce((${inForceAtStart}), 0)`))
+    .where(and(ofProduct, sql`${priceChanges.serial} >= coalesce(${inForceAtStart}, 0)`))
     .orderBy(desc(priceChanges.serial))
     .limit(HISTORY_MAX_CHANGES);
   return sql`array_to_json(array${newestFirst})`;
@@ -50,11 +52,13 @@ function nearestOffers(db: Db): SQL<Offer[]> {
   return sql`case when ${products.gtins} = '{}' then '[]' else array_to_json(array${nearestFirst}) end`;
 }
 
+const { searchTerms, sku, gtins, otherBarcodes, nameWordCount, ...shownColumns } = getTableColumns(products);
+
 const productPage = perDatabase((db) =>
   db
     .select({
-      product: packed(getTableColumns(products)),
-      store: packedStore,
+      product: shownColumns,
+      storeVersion: rowVersion(stores),
       prices: recentPrices(db),
       offers: nearestOffers(db),
     })
@@ -80,13 +84,14 @@ function presentOffers(offers: Offer[], from: Position): ProductDetail['otherSto
 export async function readProductDetail(db: Db, id: string, now: Date): Promise<ProductDetail> {
   const since = new Date(now.getTime() - HISTORY_DAYS * DAY_MS).toISOString();
   const [row] = await productPage(db).execute({ id, since });
-  const { product, store, prices, offers } = found(row, 'product');
+  const { product, storeVersion, prices, offers } = found(row, 'product');
+  const store = await storeAtVersion(db, product.storeId, storeVersion);
   const priceHistory = prices
     .map(({ priceCents, at }) => ({ costPrice: formatCents(priceCents), at: new Date(at).toISOString() }))
     .reverse();
   const canBeBought = product.active && product.stock > 0;
   return {
-    store: presentStore(toStoreRecord(store), now),
+    store: presentStore(store, now),
     priceSetAt: found(priceHistory.at(-1), 'price').at,
     priceHistory,
     otherStores: presentOffers(offers, store),

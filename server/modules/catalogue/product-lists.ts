@@ -1,47 +1,75 @@
 import { and, asc, desc, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Product } from '../../../core/contract/catalogue';
 import type { Page, PageQuery } from '../../../core/contract/common';
 import { PAGE_MAX_SIZE } from '../../../core/rules/limits';
 import { readScannedCode } from '../../../core/rules/scanned-code';
-import { packedRows } from '../../db/packed';
 import { readCursor, toPage } from '../../db/paging';
 import { perDatabase, type Prepared } from '../../db/prepared';
 import { products, stores } from './schema';
 import type { Db } from '../../db/types';
+import { rowVersion, versionCache } from '../../db/version-cache';
 import { found, Refusal } from '../../refusal';
-import { card, cardColumns, type CardRow, presentCard } from './product-card';
+import { summaryColumns, type SummaryRow, presentSummary } from './product-summary';
 import { findStore } from './stores';
-
-type CardQuery = Prepared<CardRow>;
 
 const { placeholder } = sql;
 const SIMILAR_MAX = 6;
 
-function cardQuery(name: string, where: SQL | undefined, order: SQL[] = [asc(products.position)]): CardQuery {
+const SHELF_ORDER = [asc(products.position)];
+const ofItsStore = eq(stores.id, products.storeId);
+const version = sql<string>`${rowVersion(products)} || ${rowVersion(stores)}`;
+
+function summaryQuery(
+  name: string,
+  where: SQL | undefined,
+  order = SHELF_ORDER,
+): Prepared<SummaryRow & { version: string }> {
   return perDatabase((db) => {
-    const page = db
-      .select({ card })
+    const rows = db
+      .select({ ...summaryColumns, version })
       .from(products)
-      .innerJoin(stores, eq(stores.id, products.storeId))
+      .innerJoin(stores, ofItsStore);
+    return rows
       .where(where)
       .orderBy(...order)
-      .limit(placeholder('limit'));
-    const query = db
-      .select({ cards: packedRows(cardColumns, page) })
-      .from(sql`(select) one_row`)
+      .limit(placeholder('limit'))
       .prepare(name);
-    return { execute: async (values) => (await query.execute(values))[0]!.cards };
   });
+}
+
+interface PageQueries {
+  rows: ReturnType<typeof summaryQuery>;
+  /** The same rows' versions as one text, which is far quicker to fetch than the rows. */
+  versions: Prepared<{ joined: string }>;
+}
+
+function pageQueries(name: string, where: SQL | undefined, order = SHELF_ORDER): PageQueries {
+  const versions = perDatabase((db) => {
+    const page = db
+      .select({ version: version.as('version') })
+      .from(products)
+      .innerJoin(stores, ofItsStore)
+      .where(where)
+      .orderBy(...order)
+      .limit(placeholder('limit'))
+      .as('page');
+    const joined = sql<string>`coalesce(string_agg(${page.version}, ','), '')`;
+    return db.select({ joined }).from(page).prepare(`${name}_versions`);
+  });
+  return { rows: summaryQuery(name, where, order), versions };
 }
 
 const inStore = eq(products.storeId, placeholder('storeId'));
 const inCategory = eq(products.categoryId, placeholder('categoryId'));
 const onSaleAfter = and(products.active, gt(products.position, placeholder('after')));
-const storePage = cardQuery('store_products', and(inStore, onSaleAfter));
+const storePage = pageQueries('store_products', and(inStore, onSaleAfter));
 // "is true" keeps the planner off the store's index, where it would walk every other category's products.
-const categoryPage = cardQuery('category_products', and(sql`(${inStore}) is true`, inCategory, onSaleAfter));
+const categoryPage = pageQueries('category_products', and(sql`(${inStore}) is true`, inCategory, onSaleAfter));
 const positionCursor = z.int32();
+/** Most shoppers open the same few pages. */
+const keptPages = versionCache<Page<Product>>(200);
 
 export async function listProducts(
   db: Db,
@@ -49,31 +77,34 @@ export async function listProducts(
   { categoryId, cursor, limit }: PageQuery & { categoryId?: string },
 ): Promise<Page<Product>> {
   const after = readCursor(cursor, positionCursor) ?? 0;
-  const rows = await (categoryId ? categoryPage : storePage)(db).execute({
-    storeId,
-    categoryId,
-    after,
-    limit: limit + 1,
+  const queries = categoryId ? categoryPage : storePage;
+  const values = { storeId, categoryId, after, limit: limit + 1 };
+  const { joined } = (await queries.versions(db).execute(values))[0]!;
+  if (joined === '') found(await findStore(db, storeId), 'store');
+  return keptPages(db, `${limit} ${joined}`, async () => {
+    const rows = await queries.rows(db).execute(values);
+    const { items, nextCursor } = toPage(rows, limit, ({ position }) => position);
+    return {
+      version: `${limit} ${rows.map((row) => row.version).join()}`,
+      value: { items: items.map(presentSummary), nextCursor },
+    };
   });
-  if (rows.length === 0) found(await findStore(db, storeId), 'store');
-  const { items, nextCursor } = toPage(rows, limit, ({ position }) => position);
-  return { items: items.map(presentCard), nextCursor };
 }
 
-const byIds = cardQuery('products_by_ids', sql`${products.id} = any(${placeholder('ids')}::uuid[])`);
+const byIds = summaryQuery('products_by_ids', sql`${products.id} = any(${placeholder('ids')}::uuid[])`);
 
 /** In the order asked for, with those that are no longer sold. Unknown ids are left out. */
 export async function readProducts(db: Db, ids: string[]): Promise<Product[]> {
   if (ids.length === 0) return [];
   const rows = await byIds(db).execute({ ids, limit: ids.length });
-  const byId = new Map(rows.map((row) => [row.id, presentCard(row)]));
+  const byId = new Map(rows.map((row) => [row.id, presentSummary(row)]));
   return [...new Set(ids)].flatMap((id) => byId.get(id) ?? []);
 }
 
-const byGtins = cardQuery('products_by_gtins', sql`${products.gtins} && ${placeholder('gtins')}::text[]`, [
+const byGtins = summaryQuery('products_by_gtins', sql`${products.gtins} && ${placeholder('gtins')}::text[]`, [
   desc(products.active),
   desc(sql`${products.storeId} is not distinct from ${placeholder('storeId')}`),
-  desc(sql`${products.stock} > 0`),
+  desc(gt(products.stock, 0)),
   sql`${stores.nameKey}, ${products.id}`,
 ]);
 
@@ -85,20 +116,25 @@ export async function lookUpProducts(db: Db, code: string, storeId: string | und
   if (scanned.kind !== 'barcode') throw new Refusal('code_unknown', 'This is neither a barcode nor a product link');
 
   const rows = await byGtins(db).execute({ gtins: scanned.gtins, storeId: storeId ?? null, limit: PAGE_MAX_SIZE });
-  const candidates = rows.map(presentCard).filter(({ active }) => active === rows[0]?.active);
+  const candidates = rows.map(presentSummary).filter(({ active }) => active === rows[0]?.active);
   const preferred = candidates.filter((row) => row.storeId === storeId);
   return preferred.length > 0 ? preferred : candidates;
 }
 
 /** A few products in stock from one category, however large it is. */
 function fewOnShelf(where: SQL, order: SQL): SQL {
-  return sql`array(select ${products.id} from ${products}
-    where ${and(inCategory, products.active, gt(products.stock, 0), where)} order by ${order} limit ${sql.raw(`${SIMILAR_MAX}`)})`;
+  const ids = new QueryBuilder({ casing: 'snake_case' })
+    .select({ id: products.id })
+    .from(products)
+    .where(and(inCategory, products.active, gt(products.stock, 0), where))
+    .orderBy(order)
+    .limit(SIMILAR_MAX);
+  return sql`array${ids}`;
 }
 
 const isSameKind = sql`${products.searchTerms} @@ ${placeholder('sameKind')}::tsquery`;
 const shelfDistance = sql`abs(${products.position} - ${placeholder('position')})`;
-const alternatives = cardQuery(
+const alternatives = summaryQuery(
   'similar_products',
   sql`${products.id} = any(${fewOnShelf(isSameKind, shelfDistance)}
     || ${fewOnShelf(gt(products.position, placeholder('position')), asc(products.position))}
@@ -111,5 +147,5 @@ export async function listSimilar(
   db: Db,
   like: { categoryId: string; position: number; sameKind: string },
 ): Promise<Product[]> {
-  return (await alternatives(db).execute({ ...like, limit: SIMILAR_MAX })).map(presentCard);
+  return (await alternatives(db).execute({ ...like, limit: SIMILAR_MAX })).map(presentSummary);
 }

@@ -6,7 +6,7 @@ import { readCursor, toPage } from '../../db/paging';
 import { perDatabase } from '../../db/prepared';
 import { products, stores } from './schema';
 import type { Db } from '../../db/types';
-import { card, presentCard } from './product-card';
+import { presentSummary, summaryColumns } from './product-summary';
 import { storeTerm, typedWordsOf } from './search-terms';
 import { findCorrections } from './spellings';
 
@@ -44,7 +44,7 @@ const bestMatches = perDatabase((db) => {
     .offset(placeholder('offset'))
     .as('best');
   return db
-    .select({ card })
+    .select(summaryColumns)
     .from(best)
     .innerJoin(products, eq(products.id, best.id))
     .innerJoin(stores, eq(stores.id, products.storeId))
@@ -87,11 +87,7 @@ export async function searchProducts(
     const mayGoOn = offset + limit < SEARCH_MAX_RESULTS;
     const page = { offset, limit: mayGoOn ? limit + 1 : limit };
     const rows = await bestMatches(db).execute({ ...queriesFor(sought, storeId), ...page });
-    return toPage(
-      rows.map((row) => presentCard(row.card)),
-      limit,
-      () => [offset + limit, corrections !== undefined],
-    );
+    return toPage(rows.map(presentSummary), limit, () => [offset + limit, corrections !== undefined]);
   }
 
   const nothing = { items: [], nextCursor: null };

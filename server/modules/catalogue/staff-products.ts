@@ -6,7 +6,7 @@ import { readCursor, toPage } from '../../db/paging';
 import { categories, products } from './schema';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
-import { factsOf, presentProduct, type ProductRow } from './product-card';
+import { factsOf, presentProduct, type ProductRow } from './product-summary';
 import { findStore } from './stores';
 
 export type StaffRow = ProductRow & { category: string };

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import { z } from 'zod';
 import type { Store } from '../../../core/contract/catalogue';
@@ -7,19 +7,17 @@ import type { DeliveryTerms } from '../../../core/rules/delivery';
 import { distanceMetres, type Position } from '../../../core/rules/distance';
 import { formatCents } from '../../../core/rules/money';
 import { openingAt } from '../../../core/rules/opening-hours';
-import { packed } from '../../db/packed';
 import { readCursor, toPage } from '../../db/paging';
 import { perDatabase } from '../../db/prepared';
 import { stores } from './schema';
 import type { Db } from '../../db/types';
-import { invalid } from '../../refusal';
+import { rowVersion, versionCache } from '../../db/version-cache';
+import { found, invalid } from '../../refusal';
 
 type StoreRow = typeof stores.$inferSelect;
 export type StoreRecord = StoreRow & DeliveryTerms;
 
 const { placeholder } = sql;
-
-export const packedStore = packed(getTableColumns(stores));
 
 export function toStoreRecord(row: StoreRow): StoreRecord {
   return { baseFee: formatCents(row.baseFeeCents), perKmFee: formatCents(row.perKmFeeCents), ...row };
@@ -38,7 +36,7 @@ export function presentStore(store: StoreRecord, now: Date, from?: Position): St
 
 const storeById = perDatabase((db) =>
   db
-    .select({ store: packedStore })
+    .select({ store: stores, version: rowVersion(stores) })
     .from(stores)
     .where(eq(stores.id, placeholder('id')))
     .prepare('store_by_id'),
@@ -47,6 +45,16 @@ const storeById = perDatabase((db) =>
 export async function findStore(db: Db, id: string): Promise<StoreRecord | undefined> {
   const [row] = await storeById(db).execute({ id });
   return row && toStoreRecord(row.store);
+}
+
+const keptStores = versionCache<StoreRecord>(1000);
+
+/** For a query that has just selected `rowVersion(stores)`. It needs no query of its own while the store is unchanged. */
+export function storeAtVersion(db: Db, id: string, currentVersion: string): Promise<StoreRecord> {
+  return keptStores(db, currentVersion, async () => {
+    const { store, version } = found((await storeById(db).execute({ id }))[0], 'store');
+    return { version, value: toStoreRecord(store) };
+  });
 }
 
 /** Those that exist, by name. */
@@ -62,20 +70,20 @@ export function remoteness(from: Record<keyof Position, SQLWrapper>, to: Record<
 }
 
 const afterId = sql`${placeholder('after')}::uuid`;
-const afterName = sql`coalesce((select name_key from stores where id = ${afterId}), '')`;
-const storesByName = perDatabase((db) =>
-  db
-    .select({ store: packedStore })
+const storesByName = perDatabase((db) => {
+  const afterName = db.select({ nameKey: stores.nameKey }).from(stores).where(eq(stores.id, afterId));
+  return db
+    .select()
     .from(stores)
-    .where(sql`(${stores.nameKey}, ${stores.id}) > (${afterName}, ${afterId})`)
+    .where(sql`(${stores.nameKey}, ${stores.id}) > (coalesce(${afterName}, ''), ${afterId})`)
     .orderBy(stores.nameKey, stores.id)
     .limit(placeholder('limit'))
-    .prepare('stores_by_name'),
-);
+    .prepare('stores_by_name');
+});
 
 /**
- * The index knows only a flat map, whose nearest stores are not quite the globe's. But the globe's nearest are no
- * further off than those, so only the band of latitudes within that reach needs sorting.
+ * The index finds the nearest stores on a flat map, which is only roughly right. The furthest of those gives a distance
+ * within which all the truly nearest stores lie, so only that band of latitudes is sorted by true distance.
  */
 const storesByDistance = perDatabase((db) => {
   const from = { lat: sql`${placeholder('lat')}::float8`, lng: sql`${placeholder('lng')}::float8` };
@@ -107,11 +115,7 @@ function positionIn({ lat, lng }: Partial<Position>): Position | undefined {
 
 async function pageByName(db: Db, { cursor, limit }: PageQuery): Promise<Page<StoreRow>> {
   const rows = await storesByName(db).execute({ after: readCursor(cursor, idCursor) ?? NIL, limit: limit + 1 });
-  return toPage(
-    rows.map(({ store }) => store),
-    limit,
-    ({ id }) => id,
-  );
+  return toPage(rows, limit, ({ id }) => id);
 }
 
 async function pageByDistance(db: Db, { cursor, limit }: PageQuery, from: Position): Promise<Page<StoreRow>> {

@@ -1,13 +1,13 @@
 import type { Product, ProductFacts } from '../../../core/contract/catalogue';
 import { formatCents } from '../../../core/rules/money';
 import { unitPriceCents } from '../../../core/rules/pack-size';
-import { packed } from '../../db/packed';
 import { products, stores } from './schema';
 import { thumbnailOf } from './picture-address';
 
 export type ProductRow = typeof products.$inferSelect;
 
-export const cardColumns = {
+/** What a list shows of each product. Select it from `products` joined to `stores`. */
+export const summaryColumns = {
   id: products.id,
   storeId: products.storeId,
   storeName: stores.name,
@@ -32,26 +32,24 @@ export const cardColumns = {
   position: products.position,
 };
 
-/** What a list needs of each product. Select it from `products` joined to `stores`. */
-export const card = packed(cardColumns);
-export type CardRow = Pick<ProductRow, Exclude<keyof typeof cardColumns, 'storeName'>> & { storeName: string };
+export type SummaryRow = Pick<ProductRow, Exclude<keyof typeof summaryColumns, 'storeName'>> & { storeName: string };
 
 function unitPriceOf({
   priceCents,
   depositCents,
   packPer: per,
   packMicros: micros,
-}: Omit<CardRow, 'storeName'>): Product['unitPrice'] {
+}: Omit<SummaryRow, 'storeName'>): Product['unitPrice'] {
   if (per === null || micros === null) return null;
   const cents = unitPriceCents(priceCents - depositCents, { per, micros });
   return cents === null ? null : { amount: formatCents(cents), per };
 }
 
-export function presentCard(row: CardRow): Product {
+export function presentSummary(row: SummaryRow): Product {
   return presentProduct(row, row.storeName);
 }
 
-export function presentProduct(row: Omit<CardRow, 'storeName'>, storeName: string): Product {
+export function presentProduct(row: Omit<SummaryRow, 'storeName'>, storeName: string): Product {
   return {
     id: row.id,
     storeId: row.storeId,
@@ -77,7 +75,7 @@ export function presentProduct(row: Omit<CardRow, 'storeName'>, storeName: strin
   };
 }
 
-export function factsOf(row: ProductRow): ProductFacts {
+export function factsOf(row: Pick<ProductRow, keyof ProductFacts>): ProductFacts {
   const { supplier, ingredients, nutrition, origin, storage } = row;
   return { supplier, ingredients, nutrition, origin, storage };
 }
