@@ -30,6 +30,17 @@ test.each([
   ['मुंबई', 'Mumbai', 'IN'],
   ['paris, france', 'Paris', 'FR'],
   ['rotterd', 'Rotterdam', 'NL'],
+  ['Amsterdam Netherlands', 'Amsterdam', 'NL'],
+  ['Amsterdam United States', 'Amsterdam', 'US'],
+  ['Damrak 1 Amsterdam', 'Amsterdam', 'NL'],
+  ['Frankfurt am Main Deutschland', 'Frankfurt am Main', 'DE'],
+  ['Amsterdm', 'Amsterdam', 'NL'],
+  ['Roterdam, NL', 'Rotterdam', 'NL'],
+  ["1018 DD A'dam", 'Amsterdam', 'NL'],
+  ['A’dam', 'Amsterdam', 'NL'],
+  ["L'Aquila", "L'Aquila", 'IT'],
+  ['Bergen', 'Bergen', 'NO'],
+  ['haa', 'Haarlem', 'NL'],
 ])('%s finds the city', async (q, name, country) => {
   expect((await find(q))[0]).toMatchObject({ name, country });
 });

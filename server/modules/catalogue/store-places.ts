@@ -1,4 +1,6 @@
+import { sql } from 'drizzle-orm';
 import type { Place } from '../../../core/contract/catalogue';
+import type { Position } from '../../../core/rules/distance';
 import { keyMatches } from '../../db/key-match';
 import { stores } from './schema';
 import type { Db } from '../../db/types';
@@ -25,4 +27,19 @@ export function findStorePostcodes(db: Db, start: string, whole: string[], limit
     .where(keyMatches(postcodeKey, start, whole))
     .orderBy(postcodeKey, cityKey, stores.id)
     .limit(limit);
+}
+
+/** The position of a store close to each place. The index measures on a flat map, which is true enough nearby. */
+export function findStoresNextTo(db: Db, places: Position[]): Promise<Position[]> {
+  const [lats, lngs] = [places.map(({ lat }) => lat), places.map(({ lng }) => lng)];
+  const nearest = db
+    .select({ lat: stores.lat, lng: stores.lng })
+    .from(stores)
+    .orderBy(sql`point(${stores.lng}, ${stores.lat}) <-> point(place.lng, place.lat)`)
+    .limit(1)
+    .as('nearest');
+  return db
+    .select({ lat: nearest.lat, lng: nearest.lng })
+    .from(sql`unnest(${sql.param(lats)}::float8[], ${sql.param(lngs)}::float8[]) place (lat, lng)`)
+    .crossJoinLateral(nearest);
 }

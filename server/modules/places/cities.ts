@@ -36,8 +36,12 @@ function firstLineFrom(lines: Buffer, key: Buffer): number {
   return low;
 }
 
-/** Cities with a name that starts with `key`: whole names first, then main names, then the largest city. */
-export async function findCities(key: string, limit: number): Promise<(Place & { key: string })[]> {
+/** Cities with a name that starts with `key` and `fits`: whole names first, then main names, then the largest city. */
+export async function findCities(
+  key: string,
+  limit: number,
+  fits: (name: string) => boolean,
+): Promise<(Place & { key: string })[]> {
   const { cities, names } = (gazetteer ??= await load());
   const from = firstLineFrom(names, Buffer.from(key));
   const to = firstLineFrom(names, Buffer.from(`${key}\u{10ffff}`));
@@ -49,6 +53,7 @@ export async function findCities(key: string, limit: number): Promise<(Place & {
       const [name = '', city, isMain] = line.split('\t');
       return { name, city: Number(city), tier: (name === key ? 0 : 2) + (isMain ? 0 : 1) };
     })
+    .filter(({ name }) => fits(name))
     .sort((a, b) => a.tier - b.tier || a.city - b.city);
 
   const best = new Map<number, string>();

@@ -1,0 +1,39 @@
+const CORRECTABLE = /^[\p{L}\p{M}]{4,}$/u;
+const VOWEL = /[aeiouyаеиоуі]/;
+
+/** The shortest typed word in which each slip is forgiven. In a shorter one it too often makes another real word. */
+const MIN_LENGTH = { swapped: 4, missing: 5, weakVowel: 5, wrong: 6, extra: 6, firstLetter: 8 };
+
+/** "brocolli" and "broccoli" are both "brocoli". */
+export function withoutDoubles(word: string): string {
+  return word.replace(/(.)\1+/gu, '$1');
+}
+
+export function isCorrectable(typed: string): boolean {
+  return CORRECTABLE.test(typed);
+}
+
+function slipBetween(typed: string, word: string): keyof typeof MIN_LENGTH | undefined {
+  let at = 0;
+  while (at < typed.length && typed[at] === word[at]) at++;
+  const restsAgree = (inTyped: number, inWord: number): boolean =>
+    typed.slice(at + inTyped) === word.slice(at + inWord);
+  if (typed[at] === word[at + 1] && typed[at + 1] === word[at] && restsAgree(2, 2)) return 'swapped';
+  if (restsAgree(0, 1)) return at === 0 ? 'firstLetter' : 'missing';
+  if (restsAgree(1, 0)) return at === 0 ? 'firstLetter' : 'extra';
+  if (!restsAgree(1, 1)) return undefined;
+  if (at === 0) return 'firstLetter';
+  // A vowel of a later syllable is hard to hear: "suger", "lemen".
+  const isWeak = at > 2 && at < typed.length - 1 && !VOWEL.test(typed[at - 1]!);
+  return isWeak && VOWEL.test(typed[at]!) && VOWEL.test(word[at]!) ? 'weakVowel' : 'wrong';
+}
+
+/** Whether `typed` may be a misspelling of `word`: "mlik" of milk, but neither "wine" of vine nor "bread" of bream. */
+export function isMisspellingOf(typed: string, word: string): boolean {
+  const isForgiven = (slip: keyof typeof MIN_LENGTH | undefined, length: number): boolean =>
+    slip !== undefined && length >= MIN_LENGTH[slip];
+  if (isForgiven(slipBetween(typed, word), typed.length)) return true;
+  const [plainTyped, plainWord] = [withoutDoubles(typed), withoutDoubles(word)];
+  // Wrong doubling and another slip together need a longer word than either does.
+  return plainTyped === plainWord || isForgiven(slipBetween(plainTyped, plainWord), plainTyped.length - 1);
+}
