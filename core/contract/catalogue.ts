@@ -107,7 +107,7 @@ const productDetail = product.extend({
   priceSetAt: instant,
   /** Oldest first: the price in force 90 days ago, if the product was sold then, and each change since. */
   priceHistory: z.array(z.object({ costPrice: money, at: instant })),
-  /** The same barcode at stores near this one: in stock first, then nearest. `distanceKm` is from this store. */
+  /** The same barcode at stores near the position given, or else near this store: in stock first, then nearest. */
   otherStores: z.array(
     z.object({
       productId: replyId,
@@ -134,16 +134,17 @@ const place = z.object({
 });
 export type Place = z.output<typeof place>;
 
+const positionQuery = {
+  lat: z.coerce.number<number>().pipe(latitude).optional(),
+  lng: z.coerce.number<number>().pipe(longitude).optional(),
+};
 const searchText = field(lineOfText(SEARCH_MAX_LENGTH)).pipe(z.string().min(SEARCH_MIN_LENGTH));
 
 export const catalogueRoutes = {
   'GET /stores': {
     summary: 'Stores, nearest first, or by name without a position',
     access: 'public',
-    query: pageQuery.extend({
-      lat: z.coerce.number<number>().pipe(latitude).optional(),
-      lng: z.coerce.number<number>().pipe(longitude).optional(),
-    }),
+    query: pageQuery.extend(positionQuery),
     reply: listOf(store),
   },
   'GET /stores/:id': { summary: 'One store', access: 'public', params: idParams, reply: store },
@@ -188,6 +189,7 @@ export const catalogueRoutes = {
     summary: 'Everything on the product page, for a product that is no longer sold too',
     access: 'public',
     params: idParams,
+    query: z.object(positionQuery),
     reply: productDetail,
   },
   'GET /geo/search': {

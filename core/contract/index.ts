@@ -6,6 +6,7 @@ import { catalogueRoutes } from './catalogue';
 import { deletionRoutes } from './deletion';
 import { orderRoutes } from './orders';
 import { paymentRoutes } from './payments';
+import { productMarkRoutes } from './product-marks';
 import { serverInfoRoutes } from './server-info';
 import { staffRoutes } from './staff';
 import { staffCatalogueRoutes } from './staff-catalogue';
@@ -20,6 +21,7 @@ export const contract = {
   ...catalogueRoutes,
   ...staffRoutes,
   ...staffCatalogueRoutes,
+  ...productMarkRoutes,
   ...cartRoutes,
   ...orderRoutes,
   ...paymentRoutes,

@@ -22,7 +22,7 @@ export interface RouteSpec {
 }
 
 /** Routes by "METHOD /path", below the base /api. */
-export type RouteTable = Record<`${'GET' | 'POST' | 'PATCH' | 'DELETE'} /${string}`, RouteSpec>;
+export type RouteTable = Record<`${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`, RouteSpec>;
 
 const ANY_ROUTE: RefusalCode[] = ['invalid', 'too_large', 'too_many_requests', 'server_error', 'unavailable'];
 const BY_ACCESS: Record<Access, RefusalCode[]> = {

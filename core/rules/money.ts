@@ -20,6 +20,13 @@ export function divideHalfUp(dividend: number, divisor: number): number {
   return (dividend - remainder) / divisor + (remainder * 2 >= divisor ? 1 : 0);
 }
 
+/** The VAT that is inside an amount, at a percentage with up to three decimals, rounded half-up. */
+export function vatInside(grossCents: number, rate: number): number {
+  const thousandths = BigInt(Math.round(rate * 1000));
+  const whole = 100_000n + thousandths;
+  return Number((2n * BigInt(grossCents) * thousandths + whole) / (2n * whole));
+}
+
 export function lineTotalCents(unitPrice: Money, qty: number): number {
   return toCents(unitPrice) * qty;
 }

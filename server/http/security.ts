@@ -57,7 +57,7 @@ export async function registerSecurity(app: FastifyInstance, ctx: Context): Prom
   await app.register(cors, {
     origin: isDemo ? [deployment.publicUrl, LOCAL_ORIGIN] : [deployment.publicUrl],
     credentials: true,
-    methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 7200,
   });
   if (ipRateLimit !== 'off') await limitRate(app, ctx, ipRateLimit);

@@ -5,6 +5,7 @@ import { type InfiniteData, type Query, replaceEqualDeep } from '@tanstack/react
 import { callPublic } from '@/api/client';
 import { useCart } from '@/state/cart';
 import { queryClient } from './client';
+import { shopperKey } from './shopper-scope';
 
 export const PRODUCT_LISTS = ['products', 'list'] as const;
 
@@ -16,8 +17,11 @@ interface CachedProduct {
   fetchedAt: number;
 }
 
+/** The catalogue's lists, and the shopper's own, such as their favourites. */
 function cachedLists(): Query[] {
-  return queryClient.getQueryCache().findAll({ queryKey: PRODUCT_LISTS });
+  return [PRODUCT_LISTS, shopperKey('products')].flatMap((queryKey) =>
+    queryClient.getQueryCache().findAll({ queryKey }),
+  );
 }
 
 function productsIn(query: Query): Product[] {

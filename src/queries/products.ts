@@ -1,12 +1,14 @@
 import type { Product, ProductDetail } from '@core/contract/catalogue';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import type { UseInfiniteQueryResult, UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
+import type { QueryState, UseInfiniteQueryResult, UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import { callPublic } from '@/api/client';
+import type { Position } from '@core/rules/distance';
 import { nearestCopiesFirst } from './nearest-copies-first';
 import { queryClient } from './client';
 import { allItems, BY_CURSOR, type PagedQuery } from './paging';
 import { asListed, PRODUCT_LISTS, updateCopies } from './product-cache';
 import { READABLE_OFFLINE } from './saved-cache';
+import { blurred } from './stores';
 
 const WATCH_EVERY_MS = 10_000;
 
@@ -42,11 +44,12 @@ export function useProductSearch(
   });
 }
 
-export function productQuery(id: string): UseQueryOptions<ProductDetail> {
+export function productQuery(id: string, near: Position | null = null): UseQueryOptions<ProductDetail> {
+  const position = near && blurred(near);
   return {
-    queryKey: ['products', 'one', id],
+    queryKey: ['products', 'one', id, ...(position ? [position] : [])],
     queryFn: async () => {
-      const product = await callPublic('GET /products/:id', { params: { id } });
+      const product = await callPublic('GET /products/:id', { params: { id }, query: { ...position } });
       updateCopies([asListed(product)]);
       return product;
     },
@@ -54,10 +57,21 @@ export function productQuery(id: string): UseQueryOptions<ProductDetail> {
   };
 }
 
+function loadedLast(id: string): QueryState | undefined {
+  const states = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: ['products', 'one', id] })
+    .map(({ state }) => state);
+  return states.sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)[0];
+}
+
 /** While `watched`, the product is loaded again every few seconds, and at once each time the watch resumes. */
-export function useProduct(id: string, watched: boolean): UseQueryResult<ProductDetail> {
+export function useProduct(id: string, near: Position | null, watched: boolean): UseQueryResult<ProductDetail> {
   return useQuery({
-    ...productQuery(id),
+    ...productQuery(id, near),
+    // The position only changes which other stores are offered, so the page starts from what any position loaded.
+    initialData: () => loadedLast(id)?.data as ProductDetail | undefined,
+    initialDataUpdatedAt: () => loadedLast(id)?.dataUpdatedAt,
     enabled: watched,
     staleTime: 0,
     // With nothing loaded, each new try would swap the explanation on screen for a skeleton.

@@ -11,7 +11,7 @@ import { READABLE_OFFLINE } from './saved-cache';
 const LISTS = ['stores', 'list'] as const;
 
 /** Three decimals are about 100 m: enough to sort stores, and too little to name a house. */
-function blurred({ lat, lng }: Position): Position {
+export function blurred({ lat, lng }: Position): Position {
   return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
 }
 

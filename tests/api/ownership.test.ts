@@ -13,6 +13,8 @@ const shopperRoutes = Object.entries(contract).filter(([, { access }]) => access
 function namesARecord([route, { params, body, query }]) {
   // Each shopper has keys of their own.
   if (route === 'POST /request-keys/:key/settle') return false;
+  // Products belong to no shopper.
+  if (route.endsWith('/:productId')) return false;
   const inputs = [body, query].filter(Boolean).map((schema) => z.toJSONSchema(schema, { io: 'input' }));
   return params !== undefined || /"(order|card|address|ticket|user)Id"/.test(JSON.stringify(inputs));
 }

@@ -8,7 +8,8 @@ test('a position far from the typed address is asked about', async ({ page, cont
   const { ann } = await signedInAtStore();
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: STORE_POSITION.lat, longitude: STORE_POSITION.lng });
-  await page.goto('/address/new');
+  await page.goto('/addresses');
+  await see('addresses-add').click();
   await see('address-use-location').click();
   await expect(see('address-position')).toContainText('Your current location');
   await see('address-line1').fill('Oudegracht 1');
@@ -33,7 +34,8 @@ test('an edit keeps what another device changed, and a new street loses the exac
 }) => {
   const { ann } = await signedInAtStore();
   const home = await ann.addAddress(2);
-  await page.goto(`/address/${home.id}`);
+  await page.goto('/addresses');
+  await see('address-row').click();
   await see('address-line1').fill('1 Quay Rd');
   await see('address-same-door').click();
   await ok(ann.call(`PATCH /addresses/${home.id}`, { body: { label: 'Boat', note: 'Knock' } }));

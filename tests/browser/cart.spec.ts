@@ -101,7 +101,7 @@ test("a guest's cart from another store replaces the account's only when they ag
   await signInFromCart(page, shopper);
   await expect(page.getByText('saved cart from Orchard Stall')).toBeVisible();
   await page.keyboard.press('Escape');
-  await visible(page, 'header-back').click();
+  await page.getByRole('button', { name: 'Back' }).click();
   await expect(visible(page, 'cart-line')).toContainText('Leeks');
   expect(await savedLines(shopper)).toEqual(['2 Plums']);
   await visible(page, 'cart-choose').click();

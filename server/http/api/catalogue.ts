@@ -20,5 +20,5 @@ export function catalogueRoutes(on: On, { db, clock }: Context): void {
   on('GET /products/lookup', async ({ query }) => wholeList(await lookUpProducts(db, query.code, query.storeId)));
   on('GET /products/batch', async ({ query }) => wholeList(await readProducts(db, query.ids)));
   on('GET /geo/search', async ({ query }) => wholeList(await searchPlaces(db, query.q)));
-  on('GET /products/:id', ({ params }) => readProductDetail(db, params.id, clock.now()));
+  on('GET /products/:id', ({ params, query }) => readProductDetail(db, params.id, clock.now(), query));
 }

@@ -42,12 +42,16 @@ function nearestOffers(db: Db): SQL<Offer[]> {
   const branch = alias(stores, 'branch');
   const offer = sql`json_build_object('productId', ${twin.id}, 'storeId', ${branch.id}, 'storeName', ${branch.name},
     'lat', ${branch.lat}, 'lng', ${branch.lng}, 'priceCents', ${twin.priceCents}, 'stock', ${twin.stock})`;
+  const origin = {
+    lat: sql`coalesce(${sql.placeholder('lat')}, ${stores.lat})`,
+    lng: sql`coalesce(${sql.placeholder('lng')}, ${stores.lng})`,
+  };
   const nearestFirst = db
     .select({ offer })
     .from(twin)
     .innerJoin(branch, eq(branch.id, twin.storeId))
     .where(and(sql`${twin.gtins} && ${products.gtins}`, ne(twin.storeId, products.storeId), twin.active))
-    .orderBy(remoteness(stores, branch), twin.id)
+    .orderBy(remoteness(origin, branch), twin.id)
     .limit(OTHER_STORES_CONSIDERED);
   return sql`case when ${products.gtins} = '{}' then '[]' else array_to_json(array${nearestFirst}) end`;
 }
@@ -81,9 +85,15 @@ function presentOffers(offers: Offer[], from: Position): ProductDetail['otherSto
 }
 
 /** One query, and a second for alternatives when the product cannot be bought. */
-export async function readProductDetail(db: Db, id: string, now: Date): Promise<ProductDetail> {
+export async function readProductDetail(
+  db: Db,
+  id: string,
+  now: Date,
+  { lat, lng }: Partial<Position> = {},
+): Promise<ProductDetail> {
   const since = new Date(now.getTime() - HISTORY_DAYS * DAY_MS).toISOString();
-  const [row] = await productPage(db).execute({ id, since });
+  const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
+  const [row] = await productPage(db).execute({ id, since, lat: null, lng: null, ...near });
   const { product, storeVersion, prices, offers } = found(row, 'product');
   const store = await storeAtVersion(db, product.storeId, storeVersion);
   const priceHistory = prices
@@ -94,7 +104,7 @@ export async function readProductDetail(db: Db, id: string, now: Date): Promise<
     store: presentStore(store, now),
     priceSetAt: found(priceHistory.at(-1), 'price').at,
     priceHistory,
-    otherStores: presentOffers(offers, store),
+    otherStores: presentOffers(offers, near ?? store),
     similar: canBeBought ? [] : await listSimilar(db, { ...product, sameKind: sameKindQuery(product.name) }),
     ...presentProduct(product, store.name),
     ...factsOf(product),

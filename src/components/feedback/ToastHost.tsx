@@ -7,13 +7,15 @@ import { hideToast, useToast, type Toast } from '@/state/toast';
 import { radius, spacing } from '@/theme';
 import { Notice } from './Notice';
 
+/** Toasts appear below the header, so that they cover neither it nor the main button. */
+const HEADER_HEIGHT = 68;
 const SHORTEST_STAY_MS = 3000;
 const READING_MS_PER_CHARACTER = 70;
 
-/** Shows the message given to showToast(). Taps pass through it, so it never blocks Back. */
+/** Shows the message given to showToast(). Taps pass through it. */
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + spacing.sm;
+  const top = useSafeAreaInsets().top + HEADER_HEIGHT;
   const toast = useToast((state) => state.toast);
   if (!toast) return null;
   return (

@@ -7,7 +7,8 @@ import { View } from 'react-native';
 import { onServer } from '@/api/server-address';
 import { useAvailability } from './use-availability';
 import { useFormat } from '@/domains/formats/use-format';
-import { usePackText } from './use-pack-text';
+import { usePackText, usePriceText } from './use-pack-text';
+import { AllergenWarning } from './AllergenWarning';
 import { makeStyles } from '@/components/layout/use-theme';
 import { addToCart } from './add-to-cart';
 import { useQtyInCart } from '@/state/cart';
@@ -25,6 +26,7 @@ export function ProductCard({ product, namesStore }: { product: Product; namesSt
   const format = useFormat();
   const availability = useAvailability(product);
   const pack = usePackText(product);
+  const priceText = usePriceText(product);
   const inCart = useQtyInCart(product.id);
   const forSale = stockForSale(product) > 0;
 
@@ -40,12 +42,13 @@ export function ProductCard({ product, namesStore }: { product: Product; namesSt
               {product.storeName}
             </Text>
           )}
-          <Text variant="caption" tone="muted" numberOfLines={2} style={styles.pack} testID="product-card-pack">
+          <AllergenWarning product={product} />
+          <Text variant="caption" tone="muted" numberOfLines={3} style={styles.pack} testID="product-card-pack">
             {pack.line}
           </Text>
           <View style={styles.priceLine}>
             <Text variant="heading" testID="product-card-price">
-              {format.money(product.costPrice)}
+              {priceText(product.costPrice)}
             </Text>
             <View style={styles.roomForButton} />
           </View>

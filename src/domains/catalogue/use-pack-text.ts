@@ -1,17 +1,28 @@
 import type { Product } from '@core/contract/catalogue';
+import type { Money } from '@core/rules/money';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '@/domains/formats/join-facts';
 import { useFormat } from '@/domains/formats/use-format';
 import { useDirection } from '@/i18n/use-language';
 
-type Pack = Pick<Product, 'unit' | 'unitPrice'>;
+type Pack = Pick<Product, 'unit' | 'unitPrice' | 'deposit'>;
 
 /** `unitPrice` is "€3.23/kg", or empty when the pack size cannot be read. `line` is "400 g · €3.23/kg". */
-export function usePackText({ unit, unitPrice: price }: Pack): { unitPrice: string; line: string } {
+export function usePackText({ unit, unitPrice: price, deposit }: Pack): { unitPrice: string; line: string } {
   const { t } = useTranslation();
   const format = useFormat();
   const unitPrice = price ? t(`product.unitPrice.${price.per}`, { price: format.money(price.amount) }) : '';
-  // Set apart, a Latin "400 g" neither turns an Arabic line round nor becomes "g 400".
+  // These direction marks stop a Latin "400 g" from reversing an Arabic line or showing as "g 400".
   const pack = useDirection() === 'rtl' && unit ? `\u200f\u2068${unit}\u2069` : unit;
-  return { unitPrice, line: joinFacts(pack, unitPrice) };
+  return {
+    unitPrice,
+    line: joinFacts(pack, unitPrice, deposit && t('product.includes.deposit', { deposit: format.money(deposit) })),
+  };
+}
+
+/** Writes an amount to pay for a product. For one sold by weight it says "about". */
+export function usePriceText({ soldByWeight }: Pick<Product, 'soldByWeight'>): (amount: Money) => string {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  return (amount) => (soldByWeight ? t('product.about', { price: money(amount) }) : money(amount));
 }

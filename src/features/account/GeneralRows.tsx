@@ -1,15 +1,20 @@
 import { LANGUAGE_NAMES } from '@core/rules/languages';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
+import { AvoidedAllergensSheet } from '@/domains/catalogue/AvoidedAllergensSheet';
+import { joinFacts } from '@/domains/formats/join-facts';
+import { useAvoidedAllergens } from '@/state/avoided-allergens';
 import { usePreferences } from '@/state/preferences';
 
 /** The rows that a guest has too. */
 export function GeneralRows(): ReactElement {
   const { t } = useTranslation();
   const { language, theme } = usePreferences();
+  const avoided = useAvoidedAllergens();
+  const [choosingAllergens, setChoosingAllergens] = useState(false);
   return (
     <>
       <RowGroup heading={t('account.groups.preferences')}>
@@ -27,7 +32,15 @@ export function GeneralRows(): ReactElement {
           onPress={() => router.push('/theme')}
           testID="account-theme"
         />
+        <Row
+          icon="warning-outline"
+          label={t('product.avoid.title')}
+          detail={joinFacts(...avoided.map((allergen) => t(`product.allergen.${allergen}`)))}
+          onPress={() => setChoosingAllergens(true)}
+          testID="account-allergens"
+        />
       </RowGroup>
+      {choosingAllergens && <AvoidedAllergensSheet onClose={() => setChoosingAllergens(false)} />}
       <RowGroup heading={t('account.groups.help')}>
         <Row
           icon="help-buoy-outline"

@@ -21,6 +21,12 @@ export function ShoppingRows(): ReactElement {
         testID="account-addresses"
       />
       <Row
+        icon="heart-outline"
+        label={t('product.favourite.title')}
+        onPress={() => router.push('/favourites')}
+        testID="account-favourites"
+      />
+      <Row
         icon="wallet-outline"
         label={t('wallet.title')}
         onPress={() => router.push('/wallet')}

@@ -14,7 +14,8 @@ import { Stepper } from '@/components/controls/Stepper';
 import { Text } from '@/components/content/Text';
 import { Touchable } from '@/components/controls/Touchable';
 import { useFormat } from '@/domains/formats/use-format';
-import { usePackText } from '@/domains/catalogue/use-pack-text';
+import { AllergenWarning } from '@/domains/catalogue/AllergenWarning';
+import { usePackText, usePriceText } from '@/domains/catalogue/use-pack-text';
 import { rememberProduct } from '@/queries/products';
 import { setCartLine } from '@/state/cart';
 import { showToast } from '@/state/toast';
@@ -27,6 +28,7 @@ export function CartLine({ item }: { item: CartItem }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const pack = usePackText(product);
+  const priceText = usePriceText(product);
   const stock = stockForSale(product);
 
   function open(): void {
@@ -61,6 +63,7 @@ export function CartLine({ item }: { item: CartItem }): ReactElement {
           testID="cart-line-remove"
         />
       </View>
+      <AllergenWarning product={product} />
       {toCents(priceSnapshot) !== toCents(product.costPrice) && (
         <Notice
           tone="caution"
@@ -92,7 +95,7 @@ export function CartLine({ item }: { item: CartItem }): ReactElement {
             testID="cart-line-qty"
           />
           <Text variant="heading" testID="cart-line-total">
-            {format.money(formatCents(itemTotalCents(item)))}
+            {priceText(formatCents(itemTotalCents(item)))}
           </Text>
         </View>
       )}

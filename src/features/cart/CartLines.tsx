@@ -1,5 +1,6 @@
 import type { CartItem } from '@core/contract/cart';
 import type { Store } from '@core/contract/catalogue';
+import { findAvoided } from '@core/rules/allergens';
 import { delivers } from '@core/rules/delivery';
 import { formatCents } from '@core/rules/money';
 import { router } from 'expo-router';
@@ -17,6 +18,7 @@ import { Text } from '@/components/content/Text';
 import { useFormat } from '@/domains/formats/use-format';
 import { askAgainWhichCart, syncCart, useOtherCart } from '@/queries/cart-sync';
 import { useStore } from '@/queries/stores';
+import { useAvoidedAllergens } from '@/state/avoided-allergens';
 import { spacing } from '@/theme';
 import { subtotalCents } from './cart-totals';
 import { CartLine } from './CartLine';
@@ -31,6 +33,10 @@ export function CartLines({ items, first }: { items: CartItem[]; first: CartItem
   const format = useFormat();
   const store = useStore(first.storeId).data;
   const otherStore = useOtherCart((other) => other.storeName);
+  const avoided = useAvoidedAllergens();
+  const withAvoided = items
+    .map(({ product }) => findAvoided(product, avoided))
+    .filter(({ contains, mayContain }) => contains.length + mayContain.length > 0).length;
   return (
     <List
       data={items}
@@ -49,6 +55,14 @@ export function CartLines({ items, first }: { items: CartItem[]; first: CartItem
               action={{ label: t('cart.twoCarts.choose'), onPress: askAgainWhichCart, testID: 'cart-choose' }}
             />
           ) : null}
+          {withAvoided > 0 && (
+            <Notice
+              tone="danger"
+              icon="warning"
+              message={t('cart.withAvoided', { count: withAvoided })}
+              testID="cart-avoided"
+            />
+          )}
           <RowGroup>
             <Row
               icon="storefront-outline"
@@ -66,6 +80,11 @@ export function CartLines({ items, first }: { items: CartItem[]; first: CartItem
           <Text variant="secondary" tone="muted">
             {t(feeNoteOf(store))}
           </Text>
+          {items.some(({ product }) => product.soldByWeight) && (
+            <Text variant="secondary" tone="muted">
+              {t('cart.weighedNote')}
+            </Text>
+          )}
         </Card>
       }
     />

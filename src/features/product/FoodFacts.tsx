@@ -5,11 +5,10 @@ import { View } from 'react-native';
 import { Card } from '@/components/layout/Card';
 import { Span } from '@/components/content/Span';
 import { Text } from '@/components/content/Text';
-import { AllergenCard } from './AllergenCard';
 import { NutritionCard } from './NutritionCard';
 import { LONG_NAME } from './Summary';
 
-/** Allergens stand between underscores, so splitting leaves them at the odd places. */
+/** Allergens stand between underscores, so after splitting they are the parts with an odd index. */
 function withAllergensInBold(ingredients: string): ReactNode[] {
   return ingredients.split(/_([^_]+)_/).map((words, index) =>
     index % 2 === 0 ? (
@@ -24,7 +23,7 @@ function withAllergensInBold(ingredients: string): ReactNode[] {
 
 export function FoodFacts({ product }: { product: ProductDetail }): ReactElement {
   const { t } = useTranslation();
-  const { name, description, ingredients, allergens, mayContain, nutrition } = product;
+  const { name, description, ingredients, nutrition } = product;
   const facts = (['origin', 'storage', 'barcode'] as const).filter((fact) => product[fact]);
   const nameWasCut = name.length > LONG_NAME;
 
@@ -44,7 +43,6 @@ export function FoodFacts({ product }: { product: ProductDetail }): ReactElement
           ))}
         </Card>
       )}
-      <AllergenCard allergens={allergens} mayContain={mayContain} />
       {ingredients ? (
         <Card heading={t('product.facts.ingredients')}>
           <Text testID="product-ingredients">{withAllergensInBold(ingredients)}</Text>

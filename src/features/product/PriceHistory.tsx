@@ -22,7 +22,7 @@ export function PriceHistory({ product, loadedAt }: { product: ProductDetail; lo
   return (
     <Card heading={t('product.history.heading')} testID="product-history">
       {lowCents === highCents ? (
-        <Text>{t('product.history.steady', since)}</Text>
+        <Text>{t('product.history.unchanged', since)}</Text>
       ) : (
         <>
           <StepChart steps={steps} label={t('product.history.summary', { ...range, ...since })} />

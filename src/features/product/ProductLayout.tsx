@@ -17,8 +17,8 @@ interface ProductLayoutProps {
 }
 
 const TWO_COLUMNS_FROM = 700;
-/** The picture leaves room for name, price and availability on the smallest phones. */
-const PICTURE_SHARE = 0.35;
+/** The picture leaves room for name, price, availability and allergens on the smallest phones. */
+const PICTURE_SHARE = 0.3;
 const PICTURE_MIN_HEIGHT = 168;
 
 export function ProductLayout({ product, offer, facts, onRefresh }: ProductLayoutProps): ReactElement {
@@ -28,10 +28,11 @@ export function ProductLayout({ product, offer, facts, onRefresh }: ProductLayou
   const width = Math.min(window.width - paddingStart - paddingEnd, sizes.wide);
   const twoColumns = width >= TWO_COLUMNS_FROM;
   const columnWidth = (width - spacing.lg * 3) / 2;
+  const pictureShare = product.imageUrls.length > 0 ? PICTURE_SHARE : 0;
   const pictureHeight = Math.round(
     twoColumns
       ? Math.min(columnWidth, window.height / 2)
-      : Math.max(PICTURE_MIN_HEIGHT, (window.height * PICTURE_SHARE) / Math.max(1, window.fontScale)),
+      : Math.max(PICTURE_MIN_HEIGHT, (window.height * pictureShare) / Math.max(1, window.fontScale)),
   );
   const solidFrom = twoColumns ? spacing.xs : pictureHeight - TOP_BAR_HEIGHT;
 

@@ -9,6 +9,7 @@ import { Loaded } from '@/components/feedback/Loaded';
 import { Screen } from '@/components/layout/Screen';
 import { CostCard } from './CostCard';
 import { DetailSkeleton } from './DetailSkeleton';
+import { DietFacts } from './DietFacts';
 import { FoodFacts } from './FoodFacts';
 import { GettingCard } from './GettingCard';
 import { OtherStores } from './OtherStores';
@@ -48,13 +49,14 @@ export function ProductPage({ id }: { id: string }): ReactElement {
   const offer = (
     <>
       <Summary product={product} staleSince={!online || detail.isError ? figuresAt : undefined} />
+      <DietFacts product={product} />
       {!forSale && detail.data && (
         <>
           <OtherStores offers={detail.data.otherStores} />
           <SimilarProducts products={detail.data.similar} />
         </>
       )}
-      {product.active && <CostCard price={product.costPrice} detail={detail.data} />}
+      {product.active && <CostCard product={product} detail={detail.data} />}
       <Loaded query={detail} skeleton={<DetailSkeleton />}>
         {(loaded) => (
           <>

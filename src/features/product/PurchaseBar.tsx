@@ -13,16 +13,46 @@ import { addToCart } from '@/domains/catalogue/add-to-cart';
 import { useQtyInCart } from '@/state/cart';
 import { showToast } from '@/state/toast';
 import { sizes, spacing } from '@/theme';
+import { usePriceText } from '@/domains/catalogue/use-pack-text';
+import { useProfile } from '@/state/session';
 import { useChangeNotice } from './use-change-notice';
+import { useMark } from './use-mark';
 
 /** The stepper, with the gaps and padding beside the button's words. */
 const TAKEN_WIDTH = 3 * sizes.touch + 2 * spacing.lg + spacing.sm + 2 * spacing.md;
 const LETTER_WIDTH = 8.2;
 const CHINESE = /[\u4e00-\u9fff]/g;
 
-/** An estimate, so that the first frame is already right. A Chinese character is two letters wide. */
+/** Estimated, not measured, so that the wording does not change after the first frame. A Chinese character is two letters wide. */
 function widthOf(words: string): number {
   return (words.length + (words.match(CHINESE)?.length ?? 0)) * LETTER_WIDTH;
+}
+
+function StockAlert({ productId }: { productId: string }): ReactElement {
+  const { t } = useTranslation();
+  const email = useProfile()?.email;
+  const { marked, toggle, busy } = useMark('stockAlert', productId);
+  return marked ? (
+    // The way to cancel stands above the words, so that the second tap of a double tap misses it.
+    <>
+      <Button
+        variant="text"
+        size="small"
+        label={t('product.stockAlert.cancel')}
+        onPress={toggle}
+        testID="product-alert-cancel"
+      />
+      <Notice tone="good" icon="mail" message={t('product.stockAlert.waiting', { email })} testID="product-alert-on" />
+    </>
+  ) : (
+    <Button
+      icon="mail-outline"
+      label={t('product.stockAlert.ask')}
+      onPress={toggle}
+      busy={busy}
+      testID="product-alert"
+    />
+  );
 }
 
 export function PurchaseBar({ product }: { product: Product }): ReactElement {
@@ -34,10 +64,10 @@ export function PurchaseBar({ product }: { product: Product }): ReactElement {
   const stock = stockForSale(product);
   const room = stock - inCart;
   const qty = Math.max(1, Math.min(wanted, room));
-  const total = format.money(formatCents(lineTotalCents(product.costPrice, qty)));
+  const total = usePriceText(product)(formatCents(lineTotalCents(product.costPrice, qty)));
   const { width, fontScale } = useWindowDimensions();
   const wordings = [t('product.addToCart', { total }), t('product.addShort', { total })];
-  // Where no wording fits beside the stepper, a cart stands for the words.
+  // Where no wording fits beside the stepper, the button shows a cart icon and the total.
   const wording = wordings.find((words) => widthOf(words) * fontScale <= width - TAKEN_WIDTH);
 
   async function add(): Promise<void> {
@@ -49,14 +79,16 @@ export function PurchaseBar({ product }: { product: Product }): ReactElement {
   return (
     <>
       {change.message ? <Notice tone="caution" message={change.message} testID="product-change" /> : null}
-      {stock === 0 ? (
+      {product.active && stock === 0 && <StockAlert productId={product.id} />}
+      {!product.active && (
         <Button
           variant="outlined"
           icon="storefront-outline"
           label={t('product.browseStore')}
           onPress={() => router.push(`/store/${product.storeId}`)}
         />
-      ) : (
+      )}
+      {stock > 0 && (
         <View style={styles.bar}>
           <Stepper
             label={t('product.quantity')}
@@ -68,7 +100,7 @@ export function PurchaseBar({ product }: { product: Product }): ReactElement {
             testID="product-qty"
           />
           <Button
-            // With all of the stock in the cart it looks spent, but a press still says why.
+            // When all of the stock is in the cart, the button looks inactive, but a press still explains why.
             variant={room < 1 ? 'quiet' : 'filled'}
             icon={wording ? undefined : 'cart'}
             label={wording ?? total}

@@ -15,7 +15,7 @@ export function RowsCard({
 }): ReactElement {
   return (
     <Card style={styles.card} {...card}>
-      {Children.map(children, (row, index) => (
+      {Children.map(Children.toArray(children), (row, index) => (
         <>
           {index > 0 && <Separator />}
           {row}

@@ -6,7 +6,7 @@ import { StatusLine } from '@/components/content/StatusLine';
 import { Text } from '@/components/content/Text';
 import { useAvailability } from '@/domains/catalogue/use-availability';
 import { useFormat } from '@/domains/formats/use-format';
-import { usePackText } from '@/domains/catalogue/use-pack-text';
+import { usePackText, usePriceText } from '@/domains/catalogue/use-pack-text';
 import { useQtyInCart } from '@/state/cart';
 import { spacing } from '@/theme';
 import { joinFacts } from '@/domains/formats/join-facts';
@@ -28,6 +28,12 @@ export function Summary({ product, staleSince }: SummaryProps): ReactElement {
   const inCart = useQtyInCart(product.id);
   const pack = joinFacts(product.brand, product.unit);
   const long = product.name.length > LONG_NAME;
+  const priceText = usePriceText(product);
+  const { vatRate, deposit } = product;
+  const included = joinFacts(
+    vatRate != null && t('product.includes.vat', { rate: format.number(vatRate, 3) }),
+    deposit && t('product.includes.deposit', { deposit: format.money(deposit) }),
+  );
 
   return (
     <View style={styles.summary}>
@@ -41,7 +47,7 @@ export function Summary({ product, staleSince }: SummaryProps): ReactElement {
       ) : null}
       <View style={styles.prices}>
         <Text variant="display" tone={product.active ? 'text' : 'muted'} testID="product-price">
-          {format.money(product.costPrice)}
+          {priceText(product.costPrice)}
         </Text>
         {unitPrice ? (
           <Text tone="muted" testID="product-unit-price">
@@ -49,6 +55,16 @@ export function Summary({ product, staleSince }: SummaryProps): ReactElement {
           </Text>
         ) : null}
       </View>
+      {included ? (
+        <Text variant="secondary" tone="muted" testID="product-includes">
+          {included}
+        </Text>
+      ) : null}
+      {product.soldByWeight && (
+        <Text variant="secondary" tone="muted" testID="product-weighed">
+          {t('product.weighed')}
+        </Text>
+      )}
       <StatusLine
         text={joinFacts(availability.text, inCart > 0 && t('product.inCart', { count: inCart }))}
         tone={availability.tone}

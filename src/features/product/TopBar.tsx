@@ -11,6 +11,7 @@ import { shareLink } from '@/platform/share-link';
 import { useServerConfig } from '@/queries/config';
 import { showToast } from '@/state/toast';
 import { spacing } from '@/theme';
+import { useMark } from './use-mark';
 
 export const TOP_BAR_HEIGHT = 64;
 
@@ -19,6 +20,7 @@ export function TopBar({ product, solid }: { product: Product; solid: boolean })
   const { t } = useTranslation();
   const styles = useStyles();
   const { publicUrl } = useServerConfig();
+  const favourite = useMark('favourite', product.id);
 
   function share(origin: string): void {
     shareLink(product.name, productLink(origin, product.id)).then(
@@ -35,6 +37,14 @@ export function TopBar({ product, solid }: { product: Product; solid: boolean })
           {product.name}
         </Text>
       )}
+      <IconButton
+        icon={favourite.marked ? 'heart' : 'heart-outline'}
+        tone={favourite.marked ? 'accent' : 'text'}
+        label={t(favourite.marked ? 'product.favourite.remove' : 'product.favourite.save')}
+        onPress={favourite.toggle}
+        style={styles.heart}
+        testID="product-favourite"
+      />
       {publicUrl ? (
         <IconButton
           icon="share-outline"
@@ -57,11 +67,11 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     height: TOP_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
   solid: { backgroundColor: colors.page, boxShadow: shadows.soft, pointerEvents: 'auto' },
+  heart: { marginStart: 'auto' },
   name: { flex: 1 },
 }));

@@ -2,6 +2,8 @@ import type { Product, ProductDetail } from '@core/contract/catalogue';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
+import { useLocator } from '@/domains/places/use-locator';
+import { useShopperPlace } from '@/domains/places/use-shopper-place';
 import { newestListedCopy } from '@/queries/product-cache';
 import { useProduct } from '@/queries/products';
 
@@ -14,7 +16,9 @@ interface ShownProduct {
 }
 
 export function useShownProduct(id: string): ShownProduct {
-  const detail = useProduct(id, useIsFocused());
+  // A shared link opens this page without passing through Shop, which is where the position is usually read.
+  useLocator();
+  const detail = useProduct(id, useShopperPlace(), useIsFocused());
   const listed = useMemo(() => newestListedCopy(id), [id]);
   return listed && (!detail.data || listed.fetchedAt > detail.dataUpdatedAt)
     ? { product: listed.product, figuresAt: listed.fetchedAt, detail }

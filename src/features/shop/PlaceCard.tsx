@@ -13,7 +13,7 @@ import { openSystemSettings } from '@/platform/system-settings';
 import { setPlace } from '@/state/place';
 import { spacing } from '@/theme';
 import { placeName } from '@/domains/places/place-name';
-import type { Locator } from './use-locator';
+import type { Locator } from '@/domains/places/use-locator';
 
 /** Says why location helps before the system asks, and always offers the search instead. */
 export function PlaceCard({ locator, onChosen }: { locator: Locator; onChosen: () => void }): ReactElement {

@@ -14,7 +14,7 @@ import { spacing } from '@/theme';
 import { PlaceCard } from './PlaceCard';
 import { StoreCard } from './StoreCard';
 import { StoreMap } from './StoreMap';
-import { useLocator } from './use-locator';
+import { useLocator } from '@/domains/places/use-locator';
 
 const CARD_WIDTH = 360;
 

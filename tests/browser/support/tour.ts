@@ -31,6 +31,7 @@ export async function regularShopper(shop: RemoteShop, language: string) {
   const order = await ok(shopper.order(plentiful[0], { ...basket, expectedTotal: total }));
   for (const status of ['Confirmed', 'OutForDelivery']) await shop.moveOrder(order, status);
   await fillCart(shopper, plentiful);
+  for (const { id } of plentiful) await ok(shopper.call(`PUT /favourites/${id}`));
 
   const write = (body) => ok(shopper.call('POST /support/tickets', { body }));
   const ticket = await write({ subject: 'Bruised apples', message: 'Two apples were bruised.', orderId: past.id });
@@ -96,6 +97,8 @@ export function shoppingStops({ store, product, order, unpaid, request }): Stop[
     plain('shop'),
     { name: 'store', route: 'store/[id]', path: `/store/${store.id}` },
     { name: 'product', route: 'product/[id]', path: `/product/${product.id}` },
+    { name: 'allergens', route: 'product/[id]', act: (page) => onScreen(page, 'product-avoid').click() },
+    plain('favourites'),
     {
       ...plain('search'),
       async act(page) {
