@@ -1,3 +1,3 @@
-// Before the router, so that storage is read and requests are under way while it loads.
+// Imported before the router, so that storage reads and requests are under way while the router loads.
 import './start-up';
 import './router-root';

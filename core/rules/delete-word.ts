@@ -1,6 +1,6 @@
 import { NORMALISED_MAX_LENGTH } from './fields';
 
-/** Without case, accents, or the dot that Turkish keeps on a capital I. */
+/** Removes case, accents and the dot that Turkish keeps on a capital I. */
 function plain(text: string): string {
   return text
     .normalize('NFKD')

@@ -1,4 +1,4 @@
-// These zeros sit on a multiple of 16, so the last hexadecimal digit of a character is its value.
+// In each of these scripts, zero's code point is a multiple of 16, so a digit's value is its code point modulo 16.
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
 const DEVANAGARI_DIGITS = /[\u0966-\u096f]/g;
 const DEVANAGARI_ZERO = 0x966;

@@ -30,7 +30,7 @@ export function openingAt(hours: OpenHours | null, timeZone: string, now: Date):
 
   const wallNow = toWallTime(now.getTime(), timeZone);
   for (const span of mergeTouching(spansAround(hours, wallNow))) {
-    // Spans that ended well before any change of the clocks could matter need no time zone look-up.
+    // Time zone look-ups are slow, so skip spans that are over even allowing for a change of the clocks.
     if (span.to < wallNow - 2 * HOUR_MS) continue;
     const closes = toInstant(span.to, timeZone);
     if (closes <= now.getTime()) continue;
@@ -44,7 +44,7 @@ export function openingAt(hours: OpenHours | null, timeZone: string, now: Date):
   return { openNow: false, closesAt: null, opensAt: null };
 }
 
-/** In wall time and in order, from yesterday's (which may still be running) to a week ahead. */
+/** Lists the open spans in wall time, from yesterday's (which may still be running) to a week ahead. */
 function spansAround(hours: OpenHours, wallNow: number): Span[] {
   const today = Math.floor(wallNow / DAY_MS);
   const spans: Span[] = [];

@@ -14,7 +14,7 @@ export type OrderStatus = (typeof ORDER_STATUSES)[number];
 export const ORDER_MODES = ['delivery', 'pickup'] as const;
 export type OrderMode = (typeof ORDER_MODES)[number];
 
-/** The steps of an order that goes well. */
+/** The statuses that an order passes through when it is neither cancelled nor fails to be paid. */
 export const ORDER_STEPS: Record<OrderMode, readonly OrderStatus[]> = {
   delivery: ['Processing', 'Confirmed', 'OutForDelivery', 'Completed'],
   pickup: ['Processing', 'Confirmed', 'ReadyForPickup', 'Completed'],
@@ -54,7 +54,7 @@ export function isAtHandover(status: OrderStatus): boolean {
   return STAFF_MOVES[status].includes('Completed');
 }
 
-/** Only a QR order travels unpaid, and it is not completed so. */
+/** Only a QR order may move on while unpaid, and it must be paid before it is completed. */
 export function paymentAllowsMove({ paymentMethod, paymentState }: PaymentStanding, to: OrderStatus): boolean {
   if (to === 'Cancelled') return true;
   if (to === 'PaymentFailed') return paymentState === 'unpaid';

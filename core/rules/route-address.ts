@@ -1,6 +1,6 @@
 type Values = Readonly<Record<string, unknown>>;
 
-/** Turns "GET /stores/:id" and its values into a method and an address below the server's origin. */
+/** Turns "GET /stores/:id" and its values into a method and a path on the server. */
 export function routeAddress(route: string, params: Values = {}, query: Values = {}): { method: string; path: string } {
   const [method = '', pattern = ''] = route.split(' ');
   const path = pattern.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(params[name])));

@@ -35,7 +35,7 @@ export function useOnline(): boolean {
   return useConnectivity((state) => state.online);
 }
 
-/** One lost request proves little on a poor connection. This takes two in a row, or the device's word. */
+/** Whether to show the Offline banner: two requests in a row have failed, or the device says it has no network. */
 export function isCutOff(): boolean {
   return useConnectivity.getState().cutOff;
 }

@@ -7,7 +7,7 @@ import { onServer } from './server-address';
 import { withAccessToken } from './tokens';
 
 const POLL_MS = 5000;
-/** A stream that has missed this many polls' worth of heartbeats is dropped and opened again. */
+/** A stream that stays silent for this many polls is dropped and opened again. */
 const SILENT_POLLS_MAX = 3;
 const RECONNECT_MS = 1000;
 const RECONNECT_MAX_MS = 15_000;
@@ -64,7 +64,7 @@ export function createOrderStream({ onEvent, onStale }: Listeners): OrderStream 
     for (let chunks = 0; ; chunks++) {
       const { done, value } = await reader.read();
       if (done || signal.aborted) return;
-      // Not every change has an event to replay.
+      // The server does not replay every change, so orders are loaded again on each new connection.
       if (chunks === 0) onStale();
       else failures = 0;
       pollWhileSilent();

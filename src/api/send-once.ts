@@ -25,7 +25,7 @@ export async function sendOnce<Result>(
   return result;
 }
 
-/** For a removal: what is already gone has been removed. */
+/** Treats "not found" as success, since a removal has then nothing left to do. */
 export function ignoreMissing(error: unknown): void {
   if (!isRefusal(error, 'not_found')) throw error;
 }

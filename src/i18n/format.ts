@@ -23,7 +23,7 @@ export interface Format {
   age(moment: Moment): string;
 }
 
-// Arabic keeps Western digits, so that prices match codes, cards and pack labels.
+// Arabic keeps Western digits, so that they match one-time codes, bank cards and pack labels.
 const INTL_LOCALES: Partial<Record<Language, string>> = { en: 'en-GB', ar: 'ar-u-nu-latn' };
 const DAYJS_LOCALES: Partial<Record<Language, string>> = { en: 'en-gb', zh: 'zh-cn' };
 
@@ -71,7 +71,7 @@ export function createFormat(
       westernise(local(moment).toDate().toLocaleDateString(locale, { day: 'numeric', month: 'short' })),
     time: (moment) => local(moment).format(clock.time),
     dateTime: (moment) => local(moment).format(clock.dateTime),
-    // A phone's clock may trail the server's, and nothing is "in a few seconds" old.
+    // A phone's clock may be behind the server's. Without this cap, a new record would read "in a few seconds".
     age: (moment) => local(Math.min(dayjs(moment).valueOf(), Date.now())).fromNow(),
   };
 }

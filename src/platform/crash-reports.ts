@@ -4,7 +4,7 @@ import { deleteItemAsync } from 'expo-secure-store';
 
 const ADDRESSES_AND_LONG_NUMBERS = /\S{1,64}@\S+|\d[\d ]{4,}\d/g;
 
-/** Bugsnag adds an id for the device, and lets it stand in for a missing user. */
+/** Bugsnag adds an id for the device, and also sends it as the user's id when nobody is signed in. Both are removed. */
 function keepOnlyUserId(event: Event): void {
   if (event.getUser().id === event.device.id) event.setUser(undefined);
   event.device.id = undefined;

@@ -13,7 +13,7 @@ const ALPHABETS = [
 ] as const;
 const RETRY_AFTER_MS = 3000;
 
-/** Until it is true, a browser would draw each icon as an empty box. */
+/** Whether the icon font has loaded. Before that, a browser would draw each icon as an empty box. */
 export const useHasIconFont = create(() => false);
 
 function loadIcons(): void {
@@ -26,14 +26,14 @@ function loadIcons(): void {
   );
 }
 
-/** A browser fetches only the alphabets on screen, each one file for all weights, and swaps them in as they arrive. */
+/** There is one font file for each alphabet. A browser fetches only those on screen, and swaps them in as they arrive. */
 export async function loadFonts(): Promise<void> {
   for (const [family, weight] of Object.entries(WEIGHTS)) {
     for (const [file, unicodeRange] of ALPHABETS) {
       document.fonts.add(new FontFace(family, `url("${file}")`, { weight, unicodeRange, display: 'swap' }));
     }
   }
-  // Fetched now, the usual alphabet is there for the first layout.
+  // Fetch the most used alphabet now, so that it is there for the first layout.
   for (const family of Object.keys(WEIGHTS)) document.fonts.load(`1em ${family}`).catch(() => {});
   loadIcons();
 }

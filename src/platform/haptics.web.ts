@@ -1,2 +1,2 @@
-/** Browsers log an error for a vibration that no tap led to, so the web stays still. */
+/** Browsers log an error for a vibration that does not follow a tap, so the web build never vibrates. */
 export function playHaptic(): void {}

@@ -25,7 +25,7 @@ async function readPosition(mayShowUserSettingsDialog: boolean): Promise<Positio
   return fix ? { lat: fix.coords.latitude, lng: fix.coords.longitude } : 'unavailable';
 }
 
-/** Has the system ask, if it must. */
+/** Asks for the location permission first, if it has not been granted. */
 export async function locateDevice(): Promise<Position | LocationProblem> {
   const permission = await Location.requestForegroundPermissionsAsync().catch(() => null);
   if (!permission) return 'unavailable';

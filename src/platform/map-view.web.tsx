@@ -1,4 +1,4 @@
-/** react-native-maps has no web version. Screens that would show a map stand without it. */
+/** react-native-maps has no web version, so the web build leaves maps out. */
 export const hasMap = false;
 
 export function MapView(): null {

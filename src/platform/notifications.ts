@@ -4,7 +4,7 @@ export type NotificationAccess = 'granted' | 'askable' | 'unavailable';
 
 const CHANNEL_ID = 'orders';
 
-// Without this the system hides what is raised while the app is open, which is the only time that we raise any.
+// The app raises notifications only while it is open, and without this handler the system would hide those.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,

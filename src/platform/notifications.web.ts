@@ -1,4 +1,4 @@
-// News comes only while the page is in view, where a toast serves better than a browser notification.
+// Order updates arrive only while the page is in view, where a toast serves better than a browser notification.
 import type * as Phone from './notifications';
 
 export const readNotificationAccess: typeof Phone.readNotificationAccess = async () => 'unavailable';

@@ -2,5 +2,5 @@ import { inHomeTab } from './home-tab';
 
 export const openingPath: string | undefined = location.pathname;
 
-// Runs before the router reads the address. The router then writes it back without the groups.
+// Adds the tab's route group to the URL before the router reads it. The router then hides the group again.
 history.replaceState(history.state, '', inHomeTab(location.href));

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 
-/** The cached pictures show what the shopper looked at. */
+/** Cached pictures reveal what the shopper looked at, so they are erased at sign-out. */
 export async function erasePictures(): Promise<void> {
   await Image.clearDiskCache();
 }

@@ -1,2 +1,2 @@
-// A page has no way into the browser's cache.
+// A page cannot clear the browser's cache.
 export async function erasePictures(): Promise<void> {}

@@ -10,7 +10,7 @@ export interface PushChannel {
   unregister: () => void;
 }
 
-/** Raises the order stream's events while the app is open, and on return those that it missed. */
+/** Passes on the order stream's events while the app is open, and catches up on missed ones when it is reopened. */
 export function createLocalPushChannel(onStale: () => void): PushChannel {
   const listeners = new Set<(message: OrderEvent) => void>();
   const stream = createOrderStream({ onStale, onEvent: (event) => listeners.forEach((listener) => listener(event)) });

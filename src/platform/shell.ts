@@ -2,7 +2,7 @@ import * as SystemUI from 'expo-system-ui';
 import { Appearance } from 'react-native';
 import type { Theme } from '@/theme';
 
-/** Dresses what lies around the app: root background, keyboard and system dialogs. */
+/** Applies the theme to the root background, the keyboard and system dialogs. */
 export function applyShellTheme(theme: Theme, followsSystem: boolean): void {
   Appearance.setColorScheme(followsSystem ? 'unspecified' : theme.scheme);
   void SystemUI.setBackgroundColorAsync(theme.colors.page);

@@ -3,7 +3,7 @@ import { configQuery } from './config';
 import { productQuery, storeProductsQuery } from './products';
 import { categoriesQuery, storeQuery } from './stores';
 
-/** A reply that comes this soon spares drawing the screen twice, first as a skeleton. */
+/** Waiting this long for the replies can save drawing the screen twice, first as a skeleton. */
 const WORTH_WAITING_MS = 60;
 
 /** Asks for what the screen at `path` will show, before it is drawn. */
@@ -20,7 +20,7 @@ export async function fetchAhead(path: string | undefined): Promise<void> {
           queryClient.prefetchQuery(categoriesQuery(id)),
         ]),
   ]);
-  // The wait starts once the script has run, since no reply can be read before that.
+  // Yield first, so that the timer starts after start-up has run. No reply can be handled before then.
   await Promise.resolve();
   await Promise.race([replies, new Promise((resolve) => setTimeout(resolve, WORTH_WAITING_MS))]);
 }

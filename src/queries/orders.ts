@@ -77,7 +77,7 @@ export async function cancelOrder(id: string): Promise<void> {
   }
 }
 
-/** Today's prices, stock and fee. `addressVersion` is whatever of the address the fee depends on. */
+/** Today's prices, stock and fee. `addressVersion` changes when the address moves, which asks for a new quote. */
 export function useQuote(basket: Basket | null, addressVersion: string): UseQueryResult<Quote> {
   const { queryKey, enabled } = useShopperScope('quote', basket, addressVersion);
   return useQuery({

@@ -14,7 +14,7 @@ type SavedQuery = PersistedClient['clientState']['queries'][number];
 function asSaved(query: SavedQuery): SavedQuery {
   const data = query.state.data as Partial<InfiniteData<unknown>>;
   const firstPages = { pages: data.pages?.slice(0, PAGES_KEPT), pageParams: data.pageParams?.slice(0, PAGES_KEPT) };
-  // A failed refresh is no reason to lose what was loaded before it.
+  // A query whose refresh failed is saved as a success, so that its earlier data is still readable after a restart.
   const settled = { status: 'success', error: null, fetchFailureReason: null, fetchFailureCount: 0 } as const;
   return { ...query, state: { ...query.state, ...settled, data: data.pageParams ? firstPages : data } };
 }

@@ -7,7 +7,7 @@ export function shopperKey(...parts: unknown[]): ShopperKey {
   return ['shopper', useSession.getState().profile?.id, ...parts];
 }
 
-/** Spread into a query's options: it files the result under the shopper, and keeps the query off for a guest. */
+/** Spread into a query's options. It puts the shopper's id in the key, and disables the query for a guest. */
 export function useShopperScope(...parts: unknown[]): { queryKey: ShopperKey; enabled: boolean } {
   const id = useProfile()?.id;
   return { queryKey: ['shopper', id, ...parts], enabled: id !== undefined };

@@ -20,7 +20,7 @@ interface PictureProps extends Pick<ImageProps, 'contentFit' | 'priority'> {
 
 const RETRY_MS = [2000, 6000, 20_000];
 
-/** The addresses that failed to load. They are forgotten after a while, a few times, and at each reconnection. */
+/** The URLs that failed to load. Each is tried again after a wait, a few times, and at every reconnection. */
 function useFailures(): [failed: string[], report: (address: string) => void] {
   const [history, setHistory] = useState<string[]>([]);
   const [forgotten, setForgotten] = useState(0);

@@ -59,7 +59,7 @@ function sizesWith(leading: number): Record<string, TextStyle> {
   return StyleSheet.create(Object.fromEntries(sizes));
 }
 
-// Sheets are compiled once. A style built while rendering is worked out again for every text on screen.
+// Style sheets are compiled once, whereas an inline style would be worked out again for every text on screen.
 const usualSizes = sizesWith(1);
 const tallSizes = sizesWith(TALL_SCRIPT_LEADING);
 const alignments = StyleSheet.create({

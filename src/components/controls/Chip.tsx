@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 interface ChipProps {
   label: string;
   onPress: () => void;
-  /** Given, the chip is one choice of several. Left out, it is a plain button. */
+  /** With this prop the chip is a radio button. Without it, the chip is a plain button. */
   selected?: boolean;
   icon?: IconName;
   testID?: string;

@@ -8,7 +8,7 @@ interface LoadedProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Shows data if there is any, however old. Otherwise the failure with Retry, never an empty list. */
+/** Shows the data if there is any, however old. A failed load shows its error and Retry, never an empty list. */
 export function Loaded<Data>({ query, skeleton, children }: LoadedProps<Data>): ReactNode {
   const errorText = useErrorText();
   if (query.data !== undefined) return children(query.data);

@@ -20,7 +20,7 @@ interface NoticeProps {
   tone?: keyof typeof LOOKS;
   icon?: IconName;
   action?: Action;
-  /** Has screen readers say it as it appears. All but plain information does. */
+  /** Whether screen readers say the notice when it appears. On by default for every tone but "info". */
   announced?: boolean;
   testID?: string;
 }

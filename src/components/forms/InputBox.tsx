@@ -11,7 +11,7 @@ export interface InputBoxProps extends TextInputProps {
   invalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Keeps card numbers, phones and addresses in their own order in a right-to-left language. */
+  /** Keeps card numbers, phone numbers and e-mails left to right in a right-to-left language. */
   leftToRight?: boolean;
 }
 

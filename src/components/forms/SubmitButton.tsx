@@ -10,7 +10,7 @@ interface SubmitButtonProps extends Omit<ButtonProps, 'onPress' | 'busy'> {
   testID: string;
 }
 
-/** A form's button, under any failure that belongs to no field. */
+/** A form's submit button. An error that belongs to no single field is shown above it. */
 export function SubmitButton({ form, ...button }: SubmitButtonProps): ReactElement {
   return (
     <View style={styles.submit}>

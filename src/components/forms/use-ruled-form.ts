@@ -12,7 +12,7 @@ interface Options<Name extends string> {
   initial?: Partial<Values<Name>>;
   /** Gets the values as the rules cleaned them. What it throws is shown, and what was typed stays. */
   onSubmit: (values: Values<Name>) => Promise<unknown>;
-  /** The field that takes a refused password. */
+  /** The field that shows the error when the server says the password is wrong. */
   passwordField?: NoInfer<Name>;
 }
 

@@ -5,7 +5,7 @@ interface DirectedProps extends ViewProps {
   direction: 'ltr' | 'rtl';
 }
 
-/** Lays its children out in a direction at once, where I18nManager would need a restart. */
+/** Sets the layout direction of its children. Doing so through I18nManager would need a restart. */
 export function Directed({ direction, style, ...rest }: DirectedProps): ReactElement {
   if (Platform.OS === 'web') return <View {...{ dir: direction }} style={style} {...rest} />;
   return <View style={[style, { direction }]} {...rest} />;

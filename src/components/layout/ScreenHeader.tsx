@@ -7,7 +7,7 @@ import { Text } from '@/components/content/Text';
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
-  /** root: a tab's large title. bare: only the buttons. floating: those, over the content. */
+  /** "root" is a tab's large title, "bare" shows only the buttons, and "floating" lays the buttons over the content. */
   header?: 'titled' | 'root' | 'bare' | 'floating' | 'none';
   trailing?: ReactNode;
   onBack?: () => void;

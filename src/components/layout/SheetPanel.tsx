@@ -15,7 +15,7 @@ export interface SheetPanelProps {
 
 const CLOSING_DRAG = 96;
 
-/** Slides up, and closes when dragged down. Reanimated skips both motions if asked for less. */
+/** Slides up, and closes when dragged down. Reanimated skips both motions when the system asks for reduced motion. */
 export function SheetPanel({ top, onClose, style, testID, children }: SheetPanelProps): ReactElement {
   const dragged = useSharedValue(0);
   const followFinger = useAnimatedStyle(() => ({ transform: [{ translateY: dragged.get() }] }));

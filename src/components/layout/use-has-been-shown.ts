@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-/** False while a screen only waits beneath the one that a link opened. */
+/** False until the screen has had focus. A link to another screen mounts this one hidden beneath it. */
 export function useHasBeenShown(): boolean {
   const focused = useIsFocused();
   const [shown, setShown] = useState(focused);

@@ -10,7 +10,7 @@ interface ScreenInsets {
   paddingEnd: number;
 }
 
-/** The padding that clears notch and home bar. Above the tabs, the tab bar clears the latter. */
+/** The padding that keeps content clear of the notch and the home bar. Inside a tab, the tab bar clears the home bar. */
 export function useScreenInsets(): ScreenInsets {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;

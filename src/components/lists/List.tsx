@@ -11,7 +11,7 @@ import {
 
 const SCREENS_MOUNTED = 5;
 
-/** A browser measures a screen beneath the open one as empty. Told so, the list would lose the shopper's place. */
+/** A browser reports a covered screen's size as zero. Passing that on would reset the list's scroll position. */
 function Cell({ onLayout, onFocusCapture, style, children }: CellRendererProps<unknown>): ReactElement {
   const keepSize: ViewProps['onLayout'] = (event) => event.nativeEvent.layout.width > 0 && onLayout?.(event);
   return (
@@ -21,7 +21,7 @@ function Cell({ onLayout, onFocusCapture, style, children }: CellRendererProps<u
   );
 }
 
-/** The last report of a scroll comes late. If a tap has covered the list by then, it says that the list is at the top. */
+/** A browser sends its last scroll event late. If another screen covers the list by then, it wrongly reports the top. */
 function renderScroller({ onScroll, ...props }: ScrollViewProps): ReactElement<ScrollViewProps> {
   return (
     <ScrollView {...props} onScroll={(event) => event.nativeEvent.layoutMeasurement.width > 0 && onScroll?.(event)} />

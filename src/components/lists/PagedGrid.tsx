@@ -14,7 +14,7 @@ import { SkeletonGroup } from '@/components/feedback/SkeletonGroup';
 
 interface PagedGridProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
-  /** How many columns fit a width, which is counted in ordinary text sizes. */
+  /** How many columns fit a width. The width is divided by the font scale, so large text gets fewer columns. */
   columnsFor: (width: number) => number;
   renderItem: (item: Item) => ReactNode;
   /** About how tall a row is, so that the first frame draws one screenful and no more. */
@@ -34,7 +34,7 @@ function inRows<Item>(items: Item[], columns: number): Item[][] {
   );
 }
 
-/** A list that loads as it scrolls and mounts only what is near the screen. Whole rows are its items, so it mirrors. */
+/** A grid that loads pages as it scrolls. Each list item is a whole row, so that columns mirror in right-to-left text. */
 export function PagedGrid<Item extends { id: string }>(props: PagedGridProps<Item>): ReactElement {
   const { query, columnsFor, renderItem, rowHeight, skeleton, empty, header, testID } = props;
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-/** A list reports its end only once, so the wish for more is kept until a page arrives: past a refresh or an outage. */
+/** Loads the next page. A list reports its end only once, so that is remembered through a refresh or an outage. */
 export function useNextPage(
   query: UseInfiniteQueryResult<unknown[]>,
   itemsInView: number,
@@ -13,7 +13,7 @@ export function useNextPage(
   const navigation = useNavigation();
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
   const [endReachedAt, setEndReachedAt] = useState<number>();
-  // One too short to scroll may never report it.
+  // A list that is too short to scroll may never report its end.
   const atEnd = data !== undefined && (endReachedAt === data.length || data.length <= itemsInView);
   const due = atEnd && hasNextPage && !isFetching && !isFetchNextPageError;
 
@@ -23,7 +23,7 @@ export function useNextPage(
 
   return {
     loadMore: () => void fetchNextPage({ cancelRefetch: false }),
-    // A browser gives a screen beneath the open one no height, so its end always seems near.
+    // A browser gives a covered screen no height, so its list would always seem to be at its end.
     onEndReached: () => navigation.isFocused() && setEndReachedAt(data?.length),
   };
 }

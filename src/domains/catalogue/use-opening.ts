@@ -24,7 +24,7 @@ export function useOpening(store: Store | undefined): { open: boolean; text: str
 
   const wallTime = toWallTime(change.getTime(), store.timeZone);
   const daysAway = Math.floor(wallTime / DAY_MS) - Math.floor(toWallTime(now.getTime(), store.timeZone) / DAY_MS);
-  // With no zone at its end, a moment is shown just as it is written.
+  // Dropping the "Z" stops the formatter from converting the store's time to the device's time zone.
   const moment = new Date(wallTime).toISOString().slice(0, 16);
   const when = { time: format.time(moment), date: format.dayMonth(moment) };
   if (open) {

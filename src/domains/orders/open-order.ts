@@ -5,7 +5,7 @@ export function openOrder(id: string): void {
   router.navigate(`/(tabs)/(orders)/order/${id}`);
 }
 
-/** Also closes the screens that led to the payment, so that none of them is waiting in its tab. */
+/** Opens an order after paying, and closes the payment's screens so that the shopper cannot come back to them. */
 export function landOnOrder(id: string): void {
   if (router.canDismiss()) router.dismissAll();
   openOrder(id);

@@ -23,14 +23,14 @@ async function moveToDevice(locate: typeof locateDevice, report: (status: Locato
     report(found);
     return false;
   }
-  // A city chosen while the position was on its way is the newer wish.
+  // If the shopper chose a city while the device was being located, keep their choice.
   const name = usePlace.getState().place?.name;
   if (!name || name === before) setPlace({ ...found, name: null });
   report('ready');
   return true;
 }
 
-/** Follows the device only where that is already allowed, so the system never asks unannounced. */
+/** Reads the position only if permission is already granted, so that the system never asks unannounced. */
 async function followPermission(report: (status: LocatorStatus) => void): Promise<void> {
   const permission = await readLocationPermission();
   if (!usePlace.persist.hasHydrated()) await usePlace.persist.rehydrate();
@@ -44,7 +44,7 @@ export function useLocator(): Locator {
 
   useEffect(() => {
     void followPermission(setStatus);
-    // The shopper may come back from the phone's settings with another answer.
+    // The shopper may have changed the permission in the phone's settings.
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') void followPermission(setStatus);
     });

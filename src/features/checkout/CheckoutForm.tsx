@@ -32,7 +32,7 @@ export function CheckoutForm({ items, store, addresses }: CheckoutFormProps): Re
   const { money } = useFormat();
   const destination = useDestination(store, addresses);
   const { basket, query, oldFee, hasChanges, acceptChanges } = usePricedBasket(store.id, items, destination);
-  // An earlier quote still serves while the server is away, but not once it has refused the basket.
+  // The last quote stays on screen while the server is unreachable, but not once the server has refused the basket.
   const quote = isRefusal(query.error) ? undefined : query.data;
   const payer = usePayer(['wallet', 'card', 'qr'], quote?.total);
 

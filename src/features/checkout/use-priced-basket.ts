@@ -11,13 +11,13 @@ interface PricedBasket {
   /** Null while a delivery has no address. */
   basket: Basket | null;
   query: UseQueryResult<Quote>;
-  /** The fee that the shopper saw, when it is no longer the fee. */
+  /** The fee that the shopper saw earlier. It is set only if the fee has changed since. */
   oldFee: Money | undefined;
   hasChanges: boolean;
   acceptChanges: () => void;
 }
 
-/** The cart as the server prices it today, and whatever in that the shopper has not yet agreed to. */
+/** The cart as the server prices it today, with any changes that the shopper has yet to accept. */
 export function usePricedBasket(storeId: string, items: CartItem[], { mode, address }: Destination): PricedBasket {
   const lines = items.map(({ productId, qty, priceSnapshot }) => ({ productId, qty, priceSnapshot }));
   const basket = mode === 'pickup' || address ? { storeId, mode, addressId: address?.id, lines } : null;
@@ -25,7 +25,7 @@ export function usePricedBasket(storeId: string, items: CartItem[], { mode, addr
   const query = useQuote(basket, place);
   const quote = query.data;
 
-  // Choosing another place changes the fee too, but that is the shopper's own doing.
+  // A fee that changes because the shopper chose another address needs no acceptance.
   const [seen, setSeen] = useState<{ place: string; fee: Money }>();
   if (quote && seen?.place !== place) setSeen({ place, fee: quote.deliveryFee });
   const oldFee = quote && seen?.place === place && seen.fee !== quote.deliveryFee ? seen.fee : undefined;

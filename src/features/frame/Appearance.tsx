@@ -6,7 +6,7 @@ import { useSystemIsDark } from '@/platform/system-scheme';
 import { usePreferences } from '@/state/preferences';
 import { themes } from '@/theme';
 
-/** Follows theme and language once for everything inside. Nearly every view reads them, and context is cheapest. */
+/** Provides theme and language through context. Nearly every view reads them, and a subscription each would cost more. */
 export function Appearance({ children }: { children: ReactNode }): ReactElement {
   const choice = usePreferences((preferences) => preferences.theme);
   const system = useSystemIsDark() ? 'dark' : 'light';

@@ -32,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           const label = t(`common.tabs.${name}`);
           const count = name === 'cart' ? cartCount : 0;
           const open = (): void => {
-            // The open tab's stack hears this, and returns to its first screen.
+            // On this event, a tab that is already open returns to its first screen.
             const target = state.routes[index]?.key;
             navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
             if (!selected) navigation.navigate(`(${name})`);

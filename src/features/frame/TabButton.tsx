@@ -33,7 +33,7 @@ export function TabButton({ label, icon, selected, badge, ...rest }: TabButtonPr
           </View>
         )}
       </View>
-      {/* Five labels share one line, so they grow little, like the systems' own tab bars. */}
+      {/* Five labels share one line, so large text enlarges them only a little, as in the systems' own tab bars. */}
       <Text
         variant="caption"
         weight={selected ? 'heavy' : 'bold'}

@@ -12,7 +12,7 @@ async function shouldOffer(): Promise<boolean> {
   return (await readNotificationAccess()) === 'askable' && (await AsyncStorage.getItem(ANSWERED)) === null;
 }
 
-/** Gives the reason before the system asks, once there is an order to hear about. It is offered until answered. */
+/** Explains notifications before the system asks for permission. It shows on an order until the shopper has answered. */
 export function NotificationOffer(): ReactElement | null {
   const { t } = useTranslation();
   const [offered, setOffered] = useState(false);

@@ -13,7 +13,7 @@ import { openOrder } from '@/domains/orders/open-order';
 
 const TONES: Partial<Record<OrderStatus, ToastTone>> = { Cancelled: 'info', PaymentFailed: 'danger' };
 
-/** What the shopper's own payment has just brought about is already on their screen. */
+/** A status that the shopper's own payment has just caused is already on their screen, so it is not announced. */
 function followsOwnPayment({ id, orderId, status }: OrderEvent): boolean {
   if (status !== 'PaymentFailed') return status === 'Processing';
   const seen = rememberedOrder(orderId)?.events.some((event) => event.id === id);
@@ -24,7 +24,7 @@ async function announce(event: OrderEvent): Promise<void> {
   if (followsOwnPayment(event)) return;
   const { id, orderId, status } = event;
   const { number, events } = await fetchOrder(orderId);
-  // Of several that came together, only the newest is news.
+  // When several events arrive together, only the newest is announced.
   if (events.at(-1)?.id !== id) return;
   const text = i18n.t('orders.update', { number, status: i18n.t(`orders.status.${status}`) });
   const shown = await showOrderNotification(orderId, i18n.t('orders.notifications.channel'), text);
@@ -34,7 +34,7 @@ async function announce(event: OrderEvent): Promise<void> {
 /** Keeps orders and the balance live on every screen, and tells the shopper of each new status. */
 export function useOrderUpdates(): void {
   const userId = useProfile()?.id;
-  // Current orders are then on the device when it goes offline, even if their tab was never opened.
+  // Loading current orders here makes them readable offline, even if the Orders tab was never opened.
   useOrders('current');
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import { Card } from '@/components/layout/Card';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { SkeletonGroup } from '@/components/feedback/SkeletonGroup';
 
-/** Stands for the cards, and for the top of the page too when nothing of the product is known yet. */
+/** The skeleton of the lower sections and, when nothing of the product is known yet, of the picture and name too. */
 export function DetailSkeleton({ withPicture = false }: { withPicture?: boolean }): ReactElement {
   return (
     <SkeletonGroup>

@@ -18,7 +18,7 @@ import { Thumbnails } from './Thumbnails';
 
 interface GalleryProps {
   product: Product;
-  /** Known ahead, so that the first frame is already right. */
+  /** Passed in, not measured, so that the first frame has the right size. */
   width: number;
   style: StyleProp<ViewStyle>;
 }

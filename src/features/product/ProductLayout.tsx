@@ -9,9 +9,9 @@ import { TOP_BAR_HEIGHT, TopBar } from './TopBar';
 
 interface ProductLayoutProps {
   product: Product;
-  /** Name, price and all about buying it. */
+  /** The name, the price and the sections on buying the product. */
   offer: ReactNode;
-  /** What the product is. On a wide screen this goes under the picture. */
+  /** The description, ingredients and nutrition. On a wide screen they go under the picture. */
   facts: ReactNode;
   onRefresh: () => Promise<unknown>;
 }

@@ -18,12 +18,12 @@ import { useProfile } from '@/state/session';
 import { useChangeNotice } from './use-change-notice';
 import { useMark } from './use-mark';
 
-/** The stepper, with the gaps and padding beside the button's words. */
+/** The width that is not available for the button's words: the stepper, the gaps and the padding. */
 const TAKEN_WIDTH = 3 * sizes.touch + 2 * spacing.lg + spacing.sm + 2 * spacing.md;
 const LETTER_WIDTH = 8.2;
 const CHINESE = /[\u4e00-\u9fff]/g;
 
-/** Estimated, not measured, so that the wording does not change after the first frame. A Chinese character is two letters wide. */
+/** Estimated, not measured, so that the wording never jumps. A Chinese character is two letters wide. */
 function widthOf(words: string): number {
   return (words.length + (words.match(CHINESE)?.length ?? 0)) * LETTER_WIDTH;
 }

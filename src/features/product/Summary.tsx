@@ -16,7 +16,7 @@ export const LONG_NAME = 50;
 
 interface SummaryProps {
   product: Product;
-  /** Given when the figures could not be refreshed: when the server gave them, or zero if that is not known. */
+  /** When price and stock were last loaded, or zero if unknown. It is set only when they could not be refreshed. */
   staleSince?: number;
 }
 

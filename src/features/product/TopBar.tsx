@@ -15,7 +15,7 @@ import { useMark } from './use-mark';
 
 export const TOP_BAR_HEIGHT = 64;
 
-/** Round buttons floating over the picture. Once that has scrolled away, a solid bar with the name. */
+/** Round buttons float over the picture. Once it has scrolled away, they sit on a solid bar with the product's name. */
 export function TopBar({ product, solid }: { product: Product; solid: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/domains/formats/use-format';
 
-/** What has changed since the shopper last acted on the figures. `wanted` counts what is in the cart too. */
+/** Says how price and stock have changed since the page opened or the last Add. `wanted` includes the cart's quantity. */
 export function useChangeNotice(product: Product, wanted: number): { message: string; acknowledge: () => void } {
   const { t } = useTranslation();
   const format = useFormat();
@@ -17,7 +17,7 @@ export function useChangeNotice(product: Product, wanted: number): { message: st
     const prices = { before: format.money(seen.costPrice), now: format.money(product.costPrice) };
     sentences.push(t('product.changed.price', prices));
   }
-  // Other shoppers take stock all day. It is news only when the words on the page or the quantity must change.
+  // Stock changes all day. Mention it only when few are left, or fewer than the shopper wants.
   const fewMatter = stock > 0 && stock !== stockForSale(seen) && (availability === 'low' || stock < wanted);
   if (fewMatter) sentences.push(t('product.changed.low', { count: stock }));
   else if (availability !== availabilityOf(seen) && availability !== 'low') {

@@ -8,9 +8,9 @@ import { newestListedCopy } from '@/queries/product-cache';
 import { useProduct } from '@/queries/products';
 
 interface ShownProduct {
-  /** The newest figures on the device: the tapped card's, until the server answers. */
+  /** The newest copy on the device. Until the server answers, that is the one from the list that was tapped. */
   product: Product | undefined;
-  /** When the server gave them. Zero when that is not known. */
+  /** When that copy was loaded. Zero when that is not known. */
   figuresAt: number;
   detail: UseQueryResult<ProductDetail>;
 }

@@ -20,7 +20,7 @@ function within(value: number, low: number, high: number): number {
   return Math.max(low, Math.min(value, high));
 }
 
-/** Pinch, double-tap and drag for a picture in a frame. At its own size, a drag is a swipe to a neighbour. */
+/** Pinch, double-tap and drag for a picture. When it is not zoomed, a drag moves to the next or previous picture. */
 export function useZoom({ width, height }: { width: number; height: number }, onSwipe: (step: number) => void): Zoom {
   const [zoomed, setZoomed] = useState(false);
   const scale = useSharedValue(1);

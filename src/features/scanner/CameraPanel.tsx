@@ -7,14 +7,14 @@ import { Notice } from '@/components/feedback/Notice';
 import { openSystemSettings } from '@/platform/system-settings';
 import { Viewfinder } from './Viewfinder';
 
-/** The reason comes first: the system asks only once the shopper has pressed the button. */
+/** Explains why the camera is needed. The system asks for permission only once the shopper has pressed the button. */
 export function CameraPanel({ onScan }: { onScan: (code: string) => void }): ReactElement | null {
   const { t } = useTranslation();
   const [permission, request, recheck] = useCameraPermissions();
   const [asked, setAsked] = useState(false);
 
   useEffect(() => {
-    // The shopper may come back from the phone's settings with another answer.
+    // The shopper may have changed the permission in the phone's settings.
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && void recheck());
     return () => subscription.remove();
   }, [recheck]);

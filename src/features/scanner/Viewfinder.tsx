@@ -47,7 +47,7 @@ export function Viewfinder({ onScan }: { onScan: (code: string) => void }): Reac
   );
 }
 
-// A camera's picture has no theme.
+// These colours lie over the camera's picture, so they are the same in both themes.
 const { page, text, scrim } = themes.dark.colors;
 
 const styles = StyleSheet.create({

@@ -17,7 +17,7 @@ export function StoreMap({ stores, place }: { stores: Store[]; place: ShopperPla
   return (
     <View style={styles.frame}>
       <MapView
-        // Other stores nearby mean another part of the map.
+        // The key mounts the map again when the nearest stores change, so that it moves to show them.
         key={nearest.map(({ id }) => id).join()}
         around={[place, ...nearest]}
         pins={stores.map(({ id, name, lat, lng }) => ({

@@ -27,7 +27,7 @@ export function searchFaq(items: FaqItem[], query: string): FaqItem[] {
   const fuse = new Fuse(items, OPTIONS);
   const points = new Map<FaqItem, number>();
   for (const word of telling.length > 0 ? telling : words) {
-    // A word that few answers hold says more, and so does a higher place among them.
+    // A rare word counts for more than a common one, and a close match for more than a loose one.
     fuse.search(word).forEach(({ item }, place, found) => {
       points.set(item, (points.get(item) ?? 0) + (2 - place / found.length) / found.length);
     });

@@ -3,7 +3,7 @@ import { onWipe } from '@/state/device-storage';
 
 type Section = 'questions' | 'messages';
 
-/** Outside the screen, so that the form can leave it showing the message that was just sent. */
+/** Kept outside the screen, so that the ticket form can switch Support to the message that it has just sent. */
 export const useSupportSection = create<{ section: Section }>(() => ({ section: 'questions' }));
 
 export function showSupportSection(section: Section): void {
