@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type { DocumentName } from '../core/contract/server-info';
 import type { CardProcessor } from './adapters/card-processor';
 import type { Clock, MovableClock } from './adapters/clock';
 import type { DemoInbox } from './adapters/demo-inbox';
@@ -14,6 +15,8 @@ export interface Deployment {
   operatorName: string;
   operatorContact: string;
   retentionYears: number;
+  /** The operator's Markdown. */
+  documents?: Partial<Record<DocumentName, string>>;
   currency: string;
 }
 

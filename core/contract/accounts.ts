@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { readCode, readEmail, readName, readNewPassword, readPassword } from '../rules/fields';
-import { field, id, idParams, instant, language, replyId } from './common';
+import { field, id, idParams, instant, language, listOf, replyId } from './common';
 import type { RouteTable } from './route';
 
 const theme = z.enum(['system', 'light', 'dark']);
@@ -8,7 +8,9 @@ const token = z.string().min(1).max(500);
 const email = field(readEmail);
 const password = field(readPassword);
 const newPassword = field(readNewPassword);
-/** Random. Repeated after a lost reply, it gets that reply again. */
+/** Names the sign-in in the list of devices. By default the name comes from the User-Agent header. */
+const device = field(readName).optional();
+/** Random. A request repeated with the same key gets the first reply again, and mails nothing. */
 export const requestKey = id.optional();
 const signUpDetails = z.object({ name: field(readName), password: newPassword, language });
 
@@ -34,6 +36,16 @@ export type Tokens = z.output<typeof tokens>;
 const signedIn = tokens.extend({ profile });
 export type SignedIn = z.output<typeof signedIn>;
 const refreshTokenBody = z.object({ refreshToken: token.optional() });
+
+const signedInDevice = z.object({
+  id: replyId,
+  /** Empty when unknown. */
+  device: z.string(),
+  createdAt: instant,
+  lastUsedAt: instant,
+  current: z.boolean(),
+});
+export type SignedInDevice = z.output<typeof signedInDevice>;
 
 export const codeProof = z.object({ attemptId: id, code: field(readCode) });
 export const deviceSecretProof = z.object({ deviceSecret: token });
@@ -64,7 +76,7 @@ export const accountRoutes = {
   'POST /auth/verify': {
     summary: 'Finish a sign-up with its code',
     access: 'public',
-    body: codeProof,
+    body: codeProof.extend({ device }),
     reply: signedIn,
     refusals: CODE_REFUSALS,
   },
@@ -78,7 +90,7 @@ export const accountRoutes = {
   'POST /auth/login': {
     summary: 'Sign in',
     access: 'public',
-    body: z.object({ email, password }),
+    body: z.object({ email, password, device }),
     reply: signedIn,
     refusals: ['bad_credentials', 'too_many_requests'],
   },
@@ -110,7 +122,7 @@ export const accountRoutes = {
   'POST /auth/reset/complete': {
     summary: 'Set the new password, end every other sign-in, and sign in',
     access: 'public',
-    body: z.object({ resetToken: token, password: newPassword }),
+    body: z.object({ resetToken: token, password: newPassword, device }),
     reply: signedIn,
     refusals: ['code_expired'],
   },
@@ -141,6 +153,13 @@ export const accountRoutes = {
     body: z.object({ currentPassword: password, password: newPassword }),
     refusals: ['password_wrong', 'too_many_requests'],
   },
+  'GET /account/sign-ins': {
+    summary: 'The devices that are signed in: this one, then those used most recently',
+    access: 'shopper',
+    reply: listOf(signedInDevice),
+  },
+  'DELETE /account/sign-ins': { summary: 'Sign out every other device', access: 'shopper' },
+  'DELETE /account/sign-ins/:id': { summary: 'Sign out one device', access: 'shopper', params: idParams },
   'POST /account/device-secrets': {
     summary: 'Make a secret for this sign-in, for the device to keep behind biometrics or a PIN',
     access: 'shopper',

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { readEmail, readName } from '../rules/fields';
 import { ORDER_STATUSES } from '../rules/order-status';
-import { CODE_REFUSALS, codeProof, deviceSecretProof, MAILS_A_CODE, requestKey } from './accounts';
-import { instant, listOf, money, pageQuery, replyId } from './common';
+import { CODE_REFUSALS, codeProof, deviceSecretProof, MAILS_A_CODE, profile, requestKey } from './accounts';
+import { field, idParams, instant, listOf, money, pageQuery, replyId } from './common';
 import type { RouteTable } from './route';
 
 const deletionPreview = z.object({
@@ -13,10 +14,29 @@ const deletionPreview = z.object({
   balance: money,
   /** The cards that the balance goes back to. */
   payouts: z.array(z.object({ brand: z.string(), last4: z.string(), amount: money })),
-  /** Set when the shopper asked, on the request page, to be deleted as soon as their orders end. */
+  /** Set when the shopper asked to be deleted as soon as their orders end. */
   requestedAt: instant.nullable(),
 });
 export type DeletionPreview = z.output<typeof deletionPreview>;
+
+/** Active orders then put the deletion off instead of refusing it. */
+const whenOrdersEnd = z.boolean().optional();
+const accountExport = z.record(z.string(), z.unknown());
+const foundShopper = profile.pick({
+  id: true,
+  name: true,
+  email: true,
+  phone: true,
+  createdAt: true,
+  deletionRequestedAt: true,
+});
+export type FoundShopper = z.output<typeof foundShopper>;
+
+const DELETES = {
+  status: 202,
+  reply: z.object({ deletionRequestedAt: instant }).optional(),
+  refusals: ['active_orders', 'payment_in_flight'],
+} as const;
 
 export const deletionRoutes = {
   'GET /account/deletion': {
@@ -32,15 +52,44 @@ export const deletionRoutes = {
   },
   'DELETE /account/deletion': { summary: 'Withdraw a request to be deleted later', access: 'shopper' },
   'DELETE /account': {
-    summary: 'Delete the account, with a code or the secret that biometrics unlock',
+    summary: 'Delete the account, with a code or the secret that biometrics unlock. 204 once deleted, 202 if it waits',
     access: 'shopper',
-    body: z.union([codeProof, deviceSecretProof]),
-    refusals: ['active_orders', 'payment_in_flight', 'proof_refused', ...CODE_REFUSALS],
+    body: z.union([codeProof.extend({ whenOrdersEnd }), deviceSecretProof.extend({ whenOrdersEnd })]),
+    ...DELETES,
+    refusals: [...DELETES.refusals, 'proof_refused', ...CODE_REFUSALS],
   },
   'GET /account/export': {
     summary: 'Everything held about the shopper',
     access: 'shopper',
-    reply: z.record(z.string(), z.unknown()),
+    reply: accountExport,
+  },
+  'GET /staff/shoppers': {
+    summary: 'Find a shopper by their e-mail address, or by words of their name',
+    access: 'staff',
+    query: z
+      .object({ email: field(readEmail), name: field(readName) })
+      .partial()
+      .refine(({ email, name }) => email ?? name, { path: ['email'], error: 'required' }),
+    reply: listOf(foundShopper),
+  },
+  'GET /staff/shoppers/:id/export': {
+    summary: 'Everything held about a shopper',
+    access: 'staff',
+    params: idParams,
+    reply: accountExport,
+  },
+  'GET /staff/shoppers/:id/deletion': {
+    summary: "What blocks a shopper's deletion, and what it would do",
+    access: 'staff',
+    params: idParams,
+    reply: deletionPreview,
+  },
+  'DELETE /staff/shoppers/:id': {
+    summary: 'Delete a shopper who asked by letter or phone. 204 once deleted, 202 if it waits',
+    access: 'staff',
+    params: idParams,
+    body: z.object({ whenOrdersEnd }).nullish(),
+    ...DELETES,
   },
   'GET /staff/payouts': {
     summary: 'Refunds and payouts that are still owed',

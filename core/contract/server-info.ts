@@ -2,6 +2,20 @@ import { z } from 'zod';
 import { instant } from './common';
 import type { RouteTable } from './route';
 
+const documentName = z.enum(['terms', 'legal']);
+export type DocumentName = z.output<typeof documentName>;
+
+/** A heading, paragraph, list item or table row of the operator's Markdown. */
+const documentBlock = z.object({
+  heading: z.boolean(),
+  /** How many lists it is inside. */
+  depth: z.number(),
+  /** The bullet or number that starts a list item. */
+  marker: z.string(),
+  runs: z.array(z.object({ text: z.string(), strong: z.boolean(), url: z.string().nullable() })),
+});
+export type DocumentBlock = z.output<typeof documentBlock>;
+
 const serverConfig = z.object({
   currency: z.string(),
   /** False without a card processor: cards and top-ups are off, and shoppers pay at handover. */
@@ -11,11 +25,19 @@ const serverConfig = z.object({
   operatorName: z.string(),
   operatorContact: z.string(),
   retentionYears: z.number(),
+  /** Those that the operator has given. */
+  documents: z.array(documentName),
 });
 export type ServerConfig = z.output<typeof serverConfig>;
 
 export const serverInfoRoutes = {
   'GET /config': { summary: 'What the app needs to know of this deployment', access: 'public', reply: serverConfig },
+  'GET /documents/:name': {
+    summary: "The operator's terms or legal notice",
+    access: 'public',
+    params: z.object({ name: documentName }),
+    reply: z.object({ blocks: z.array(documentBlock) }),
+  },
   'GET /health': {
     summary: 'Whether the server can reach its database',
     access: 'public',

@@ -9,6 +9,7 @@ import { registerPostcodes } from './postcodes';
 import { registerBackup } from './backup';
 import { registerServe } from './serve';
 import { registerStaff } from './staff';
+import { registerShoppers } from './shoppers';
 import { registerStores } from './stores';
 import { registerTickets } from './tickets';
 
@@ -26,4 +27,5 @@ export function registerCommands(program: Command): void {
   registerAudit(program);
   registerCheckProcessor(program);
   registerTickets(program);
+  registerShoppers(program);
 }

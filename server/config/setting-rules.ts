@@ -1,4 +1,5 @@
 // What each kind of setting accepts. A message continues a sentence that starts with the setting's name.
+import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
@@ -62,3 +63,13 @@ export const trustProxy = z
     (proxies) => typeof proxies === 'number' || proxies.every((proxy) => proxyAddress.safeParse(proxy).success),
     'must be the number of proxies in front of the server, or their addresses',
   );
+
+/** Takes a path, and gives the file's text. */
+export const textFile = z.string().transform((path, context) => {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path));
+  } catch {
+    context.addIssue('must be the path of a readable Markdown file, saved as UTF-8');
+    return z.NEVER;
+  }
+});

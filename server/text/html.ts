@@ -1,4 +1,4 @@
-/** Markup that is safe to send. Only `html` makes it. */
+/** Markup that is safe to send. Only this file makes it. */
 class Html {
   constructor(readonly markup: string) {}
 }
@@ -18,4 +18,9 @@ const ESCAPES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;'
 /** A template tag that escapes every value, unless that value is itself made by this tag. */
 export function html(template: TemplateStringsArray, ...parts: HtmlPart[]): Html {
   return new Html(template.map((markup, index) => markup + toMarkup(parts[index])).join(''));
+}
+
+/** Only for the output of a renderer that escapes its input itself. */
+export function alreadyEscaped(markup: string): Html {
+  return new Html(markup);
 }

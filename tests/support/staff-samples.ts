@@ -67,6 +67,11 @@ export const STAFF_SAMPLES = {
   'GET /staff/audit': ['head'],
   'GET /staff/payouts': ['head'],
 
+  'GET /staff/shoppers': ['head', ({ shopper }) => ({ query: { email: shopper.email } })],
+  'GET /staff/shoppers/:id/export': ['head', ({ shopper }) => ({ id: shopper.id })],
+  'GET /staff/shoppers/:id/deletion': ['head', ({ shopper }) => ({ id: shopper.id })],
+  'DELETE /staff/shoppers/:id': ['head', async ({ server }) => ({ id: (await server.signUp()).id })],
+
   'GET /staff/tickets': ['manager', () => ({ forAnyStore: true })],
   'GET /staff/tickets/:id': ['manager', ({ ticket }) => ticket],
   'POST /staff/tickets/:id/answer': ['manager', ({ ticket }) => ({ id: ticket.id, body: { answer: 'Sorry' } })],

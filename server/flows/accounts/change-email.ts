@@ -15,7 +15,8 @@ export async function startEmailChange(
   { email, password, requestKey }: Received<'POST /account/email', 'body'>,
 ): Promise<Attempt> {
   const attempt = await withPassword(ctx, caller, password, (tx, shopper) => {
-    if (email === shopper.email) throw invalid({ email: 'invalid' }, 'This is already the address of the account');
+    if (email === shopper.email)
+      throw invalid({ email: 'email_unchanged' }, 'This is already the address of the account');
     return issueCode(
       tx,
       ctx,

@@ -1,4 +1,4 @@
-// One mechanism for every purpose. Locks are taken in one order: shopper, attempt, counters.
+// Mails and checks the six-digit codes, whatever they are for. Locks are taken in one order: shopper, attempt, counters.
 import type { Attempt } from '../../../core/contract/accounts';
 import { CODE_LIFETIME_SECONDS, CODE_RESEND_SECONDS } from '../../../core/rules/limits';
 import type { Context } from '../../context';
@@ -24,15 +24,14 @@ import {
   readAttempt,
   requireOpen,
   saveAttempt,
-  SIGNED_IN_PURPOSES,
+  wrongCode,
 } from '../../modules/codes';
-import { giveBackUse, type Limit, spendLimits } from '../../modules/limits';
+import { giveBackUse, isUsedUp, type Limit, spendLimits } from '../../modules/limits';
 import { type OutboxLetter, queueMail, sendMail } from '../../modules/mail';
 import { findMemberByEmail } from '../../modules/staff/members';
-
-const DAY_SECONDS = 86_400;
-const HOURLY_SIGN_UPS_FROM_ONE_IP = 200;
-const DAILY_CAPS = { codes: { oneCaller: 10, everyone: 40 }, wrongTries: { oneCaller: 20, everyone: 60 } };
+import { Refusal } from '../../refusal';
+import { codeCaps, cooldown, dailyCaps, hourlyIpCap, requesterOf } from './code-limits';
+import { mailPasswordLink } from './mail-password-link';
 
 export interface CodeEntry {
   purpose: Purpose;
@@ -41,61 +40,13 @@ export interface CodeEntry {
   ip: string;
   /** The signed-in caller, for the purposes that have one. */
   userId?: string;
+  /** Says that this very try has been judged before, so that a form posted twice costs one try. */
+  isRepeat?: (tx: Db, attempt: CodeAttempt) => Promise<boolean>;
 }
 
 type CodeRequest = AttemptDraft & { requestKey?: string };
 
-function requesterOf({ purpose, userId }: AttemptDraft): string | undefined {
-  return (SIGNED_IN_PURPOSES.includes(purpose) && userId) || undefined;
-}
-
-function dailyCaps(counted: keyof typeof DAILY_CAPS, draft: AttemptDraft, ip: string): Limit[] {
-  const { oneCaller, everyone } = DAILY_CAPS[counted];
-  const name = `${counted} ${draft.purpose}`;
-  const requester = requesterOf(draft);
-  const caller = requester ? { subject: requester, name } : { subject: draft.email, name: `${name} ${ip}` };
-  return [
-    { subject: draft.email, name, max: everyone, windowSeconds: DAY_SECONDS },
-    { ...caller, max: oneCaller, windowSeconds: DAY_SECONDS },
-  ];
-}
-
-/** The inbox that an e-mail address reaches: mail servers ignore a +tag, and Gmail also ignores dots. */
-function inboxOf(email: string): string {
-  const [name = '', domain = ''] = email.replace(/\+[^@]*/, '').split('@');
-  return ['gmail.com', 'googlemail.com'].includes(domain)
-    ? `${name.replaceAll('.', '')}@gmail.com`
-    : `${name}@${domain}`;
-}
-
-/** Further caps for the purposes that mail an inbox which has never asked to hear from us. */
-function unprovenEmailCaps({ ipRateLimit }: Context, { purpose, email }: AttemptDraft, ip: string): Limit[] {
-  if (purpose !== 'signUp' && purpose !== 'emailChange') return [];
-  const caps: Limit[] = [];
-  const spellings = { subject: inboxOf(email), name: 'other spellings', windowSeconds: DAY_SECONDS };
-  if (spellings.subject !== email) {
-    const { everyone, oneCaller } = DAILY_CAPS.codes;
-    caps.push({ ...spellings, max: everyone }, { ...spellings, name: `other spellings ${ip}`, max: oneCaller });
-  }
-  if (ipRateLimit !== 'off') {
-    // An operator who raises the rate limit for a crowded IP needs more sign-ups from it too.
-    const max = Math.max(HOURLY_SIGN_UPS_FROM_ONE_IP, Math.floor(ipRateLimit / 3));
-    caps.push({ subject: ip, name: 'sign-ups', max, windowSeconds: 3600 });
-  }
-  return caps;
-}
-
-function cooldown({ purpose, email }: AttemptDraft): Limit {
-  return {
-    subject: email,
-    name: `cooldown ${purpose}`,
-    max: 1,
-    windowSeconds: CODE_RESEND_SECONDS,
-    refusal: 'resend_too_soon',
-  };
-}
-
-/** Whether an address has an account changes only what arrives in its inbox. */
+/** Whether an e-mail address has an account changes only what arrives in its inbox. */
 function letterFor({ purpose, email: to, language }: AttemptDraft, holder: Shopper | undefined): OutboxLetter {
   const code = drawCode();
   if (purpose === 'signUp' || purpose === 'emailChange') {
@@ -143,7 +94,7 @@ export async function issueCode(
   const id = requestKey ? attemptIdFor(ctx, draft, requestKey, requester) : draft.id;
   const repeated = requestKey && id && (await repeatReply(tx, ctx, id, draft));
   if (repeated) return repeated;
-  await spendLimits(tx, ctx, [cooldown(draft), ...dailyCaps('codes', draft, ip), ...unprovenEmailCaps(ctx, draft, ip)]);
+  await spendLimits(tx, ctx, [cooldown(draft), ...codeCaps(draft, ip), ...hourlyIpCap(ctx, draft, ip)]);
 
   const letter = isStaff ? await staffLetterFor(tx, draft) : letterFor(draft, holder);
   const userId = requester ?? (letter.code && holder?.id) ?? null;
@@ -152,14 +103,28 @@ export async function issueCode(
   return waitsAfter(0, attempt.id);
 }
 
+/** A stranger can use up an e-mail address's daily caps. Its owner is then mailed a link, and the refusal says so. */
+async function offerLink(ctx: Context, error: unknown, caps: Limit[], draft: AttemptDraft): Promise<never> {
+  const choosesPassword = draft.purpose === 'signUp' || draft.purpose === 'reset';
+  if (!choosesPassword || !(error instanceof Refusal) || error.code !== 'too_many_requests') throw error;
+  const usedUp = await Promise.all(caps.map((cap) => isUsedUp(ctx.db, ctx, cap)));
+  if (!usedUp.includes(true)) throw error;
+  await mailPasswordLink(ctx, draft);
+  throw new Refusal(error.code, error.message, { ...error.details, linkMailed: true });
+}
+
 export async function sendCode(ctx: Context, draft: CodeRequest, ip: string): Promise<Attempt> {
-  const attempt = await ctx.db.transaction((tx) => issueCode(tx, ctx, draft, ip));
+  const attempt = await ctx.db
+    .transaction((tx) => issueCode(tx, ctx, draft, ip))
+    .catch((error: unknown) => offerLink(ctx, error, codeCaps(draft, ip), draft));
   ctx.jobs.wake(sendMail.name);
   return attempt;
 }
 
 export async function resendCode(ctx: Context, attemptId: string, ip: string): Promise<Attempt> {
-  return sendCode(ctx, await readAttempt(ctx.db, attemptId), ip);
+  const attempt = await readAttempt(ctx.db, attemptId);
+  if (attempt.purpose === 'passwordLink') throw codeExpired();
+  return sendCode(ctx, attempt, ip);
 }
 
 /** Runs `act` in the transaction that uses up the code, under the shopper's lock. If `act` refuses, the code stays good. */
@@ -168,20 +133,22 @@ export async function redeemCode<Result>(
   entry: CodeEntry,
   act: (tx: Db, attempt: CodeAttempt) => Promise<Result>,
 ): Promise<Result> {
-  const outcome = await ctx.db.transaction(async (tx) => {
-    const { userId } = await readAttempt(tx, entry.attemptId);
-    if (userId) await lockShopperEvenIfDeleted(tx, userId);
+  const unlocked = await readAttempt(ctx.db, entry.attemptId);
+  const caps = dailyCaps('wrongTries', unlocked, entry.ip);
+  const judging = ctx.db.transaction(async (tx) => {
+    if (unlocked.userId) await lockShopperEvenIfDeleted(tx, unlocked.userId);
     const attempt = await lockAttempt(tx, entry.attemptId);
     if (attempt.purpose !== entry.purpose || requesterOf(attempt) !== entry.userId) throw codeExpired();
     requireOpen(attempt, ctx.clock.now());
+    if (await entry.isRepeat?.(tx, attempt)) throw wrongCode(attempt.wrongTries);
 
-    const caps = dailyCaps('wrongTries', attempt, entry.ip);
     await spendLimits(tx, ctx, caps);
     const refusal = await judgeCode(tx, ctx, attempt, entry.code);
     if (refusal) return { refusal };
     await giveBackUse(tx, ctx, caps);
     return { result: await act(tx, attempt) };
   });
+  const outcome = await judging.catch((error: unknown) => offerLink(ctx, error, caps, unlocked));
   if (outcome.refusal) throw outcome.refusal;
   return outcome.result;
 }

@@ -1,5 +1,6 @@
 import type { Job } from '../../context';
 import { purgeCodes } from '../../modules/codes';
+import { purgeVisits } from '../../modules/codes/deletion-visits';
 import { purgeLimits } from '../../modules/limits';
 import { purgeIdleSignIns } from '../../modules/sign-ins';
 
@@ -8,6 +9,7 @@ export const purgeExpired: Job = {
   everySeconds: 600,
   async run({ db, clock }) {
     await purgeCodes(db, clock.now());
+    await purgeVisits(db, clock.now());
     await purgeLimits(db, clock.now());
     await purgeIdleSignIns(db, clock.now());
   },

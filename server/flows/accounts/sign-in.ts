@@ -27,11 +27,11 @@ function wrongPasswords(subject: string, scope: string, max: number): Limit {
   return { subject, name: `wrong passwords ${scope}`, max, windowSeconds: WRONG_PASSWORDS.windowSeconds };
 }
 
-export async function signInAs(tx: Db, ctx: Context, shopper: Shopper): Promise<NewSignIn> {
-  return { ...(await startSignIn(tx, ctx, shopper.id)), profile: await profileOf(tx, shopper) };
+export async function signInAs(tx: Db, ctx: Context, shopper: Shopper, device = ''): Promise<NewSignIn> {
+  return { ...(await startSignIn(tx, ctx, shopper.id, device)), profile: await profileOf(tx, shopper) };
 }
 
-/** Deletion leaves no trace of its sign-ins, so a device names its account to learn that this is why it is refused. */
+/** A deleted account has no sign-ins left to look up, so a device sends its `userId` to learn of the deletion. */
 export async function staySignedIn(ctx: Context, refreshToken: string, userId?: string): Promise<TokenPair> {
   try {
     return await refreshSignIn(ctx, refreshToken);
@@ -47,7 +47,7 @@ export function forgiveWrongPasswords(tx: Db, ctx: Context, email: string, ip: s
 
 export async function logIn(
   ctx: Context,
-  { email, password }: Received<'POST /auth/login', 'body'>,
+  { email, password, device }: Received<'POST /auth/login', 'body'>,
   ip: string,
 ): Promise<NewSignIn> {
   const { db } = ctx;
@@ -71,6 +71,6 @@ export async function logIn(
     // A reset or a deletion may have come while the hash was being checked.
     if (!shopper || shopper.passwordHash !== known?.passwordHash) throw refusal;
     await forgiveWrongPasswords(tx, ctx, email, ip);
-    return signInAs(tx, ctx, shopper);
+    return signInAs(tx, ctx, shopper, device);
   });
 }

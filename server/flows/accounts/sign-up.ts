@@ -25,7 +25,7 @@ export async function correctSignUp(
 
 export function finishSignUp(
   ctx: Context,
-  proof: Received<'POST /auth/verify', 'body'>,
+  { device, ...proof }: Received<'POST /auth/verify', 'body'>,
   ip: string,
 ): Promise<NewSignIn> {
   return redeemCode(ctx, { purpose: 'signUp', ...proof, ip }, async (tx, { email, language, name, passwordHash }) => {
@@ -38,6 +38,6 @@ export function finishSignUp(
     });
     // Another attempt for this address was finished first.
     if (!shopper) throw codeExpired();
-    return signInAs(tx, ctx, shopper);
+    return signInAs(tx, ctx, shopper, device);
   });
 }

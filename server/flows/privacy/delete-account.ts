@@ -1,5 +1,5 @@
-// One deletion for the app, the request page and the job that finishes a request.
-import type { Received } from '../../../core/contract';
+// One deletion for the app, the request page, staff and the job that finishes a request.
+import type { Received, Reply } from '../../../core/contract';
 import type { DeletionPreview } from '../../../core/contract/deletion';
 import type { Context, Job } from '../../context';
 import { erasePersonalData } from '../../db/personal-data';
@@ -17,16 +17,14 @@ import {
 } from '../../modules/accounts';
 import { listAddresses } from '../../modules/addresses';
 import { readCart } from '../../modules/cart';
-import { voidCodes } from '../../modules/codes';
 import { queueMail, sendMail } from '../../modules/mail';
 import { endAllSignIns } from '../../modules/sign-ins';
 import { requireDeviceSecret } from '../../modules/sign-ins/device-secrets';
 import { countTickets } from '../../modules/support/tickets';
-import { Refusal } from '../../refusal';
+import { found, Refusal } from '../../refusal';
 import { settleAccount, moneyFacts, purgeMoney } from './settle-account';
 import { SEND_REFUNDS } from '../payments/refund-payment';
 import { redeemCode } from '../accounts/one-time-codes';
-import { lockPassHolder } from '../accounts/passes';
 import { withShopperLock } from '../shopper-lock';
 import type { Caller } from '../accounts/proofs';
 import { DATA_RULES, personOf } from './data-rules';
@@ -61,61 +59,77 @@ async function erase(tx: Db, ctx: Context, { id, email, language }: Shopper): Pr
   await queueMail(tx, ctx, { kind: 'deleted', to: email, language, owed });
 }
 
-async function eraseOrRefuse(tx: Db, ctx: Context, shopper: Shopper): Promise<void> {
-  const obstacle = await obstacleTo(tx, ctx, shopper.id);
-  if (obstacle) throw obstacle;
-  await erase(tx, ctx, shopper);
+export interface DeletionChoices {
+  /** Whatever blocks the deletion then only puts it off. */
+  whenOrdersEnd?: boolean;
 }
 
-function startFollowUp({ jobs }: Context): void {
+/** Undefined once the account is deleted. */
+export type Postponement = Reply<'DELETE /account'>;
+
+/** Under the shopper's lock. Call `startFollowUp` after the commit. */
+export async function deleteOrPostpone(
+  tx: Db,
+  ctx: Context,
+  shopper: Shopper,
+  { whenOrdersEnd }: DeletionChoices,
+): Promise<Postponement> {
+  const { id, email, name, language } = shopper;
+  const obstacle = await obstacleTo(tx, ctx, id);
+  if (!obstacle) {
+    await erase(tx, ctx, shopper);
+    return undefined;
+  }
+  if (!whenOrdersEnd) throw obstacle;
+  const deletionRequestedAt = shopper.deletionRequestedAt ?? ctx.clock.now();
+  if (!shopper.deletionRequestedAt) {
+    await updateShopper(tx, id, { deletionRequestedAt });
+    await queueMail(tx, ctx, { kind: 'deletionScheduled', to: email, name, language });
+  }
+  return { deletionRequestedAt: deletionRequestedAt.toISOString() };
+}
+
+/** Withdraws any request to be deleted later. Under the shopper's lock. Wake `sendMail` after the commit. */
+export async function keepAccount(tx: Db, ctx: Context, shopper: Shopper): Promise<void> {
+  const { id, email, name, language, deletionRequestedAt } = shopper;
+  if (!deletionRequestedAt) return;
+  await updateShopper(tx, id, { deletionRequestedAt: null });
+  await queueMail(tx, ctx, { kind: 'deletionWithdrawn', to: email, name, language });
+}
+
+export function startFollowUp({ jobs }: Context): void {
   for (const name of JOBS_AFTER_DELETION) jobs.wake(name);
 }
 
 export async function deleteFromApp(
   ctx: Context,
   { userId, signInId, ip }: Caller,
-  proof: Received<'DELETE /account', 'body'>,
-): Promise<void> {
-  if ('deviceSecret' in proof) {
-    await withShopperLock(ctx, userId, async (tx, shopper) => {
-      await requireDeviceSecret(tx, ctx, signInId, proof.deviceSecret, ['biometric']);
-      await eraseOrRefuse(tx, ctx, shopper);
-    });
-  } else {
-    await redeemCode(ctx, { purpose: 'deletion', ...proof, userId, ip }, async (tx) =>
-      eraseOrRefuse(tx, ctx, await readShopper(tx, userId)),
-    );
-  }
+  request: Received<'DELETE /account', 'body'>,
+): Promise<Postponement> {
+  const postponement = await ('deviceSecret' in request
+    ? withShopperLock(ctx, userId, async (tx, shopper) => {
+        await requireDeviceSecret(tx, ctx, signInId, request.deviceSecret, ['biometric']);
+        return deleteOrPostpone(tx, ctx, shopper, request);
+      })
+    : redeemCode(ctx, { purpose: 'deletion', ...request, userId, ip }, async (tx) =>
+        deleteOrPostpone(tx, ctx, await readShopper(tx, userId), request),
+      ));
   startFollowUp(ctx);
+  return postponement;
 }
 
-/** With `mayWait`, whatever blocks the deletion only puts it off. */
-export async function deleteFromPage(ctx: Context, pass: string, mayWait: boolean): Promise<'deleted' | 'scheduled'> {
-  const outcome = await ctx.db.transaction(async (tx) => {
-    const shopper = await lockPassHolder(tx, ctx, 'deletionPage', pass);
-    const obstacle = await obstacleTo(tx, ctx, shopper.id);
-    if (!obstacle) {
-      await erase(tx, ctx, shopper);
-      return 'deleted';
-    }
-    if (!mayWait) throw obstacle;
-    const { id, email, name, language, deletionRequestedAt } = shopper;
-    await updateShopper(tx, id, { deletionRequestedAt: deletionRequestedAt ?? ctx.clock.now() });
-    await voidCodes(tx, id);
-    await queueMail(tx, ctx, { kind: 'deletionScheduled', to: email, name, language });
-    return 'scheduled';
+export async function deleteByStaff(ctx: Context, userId: string, choices: DeletionChoices): Promise<Postponement> {
+  const postponement = await ctx.db.transaction(async (tx) => {
+    const shopper = await lockShopperEvenIfDeleted(tx, userId);
+    return deleteOrPostpone(tx, ctx, found(isLive(shopper) ? shopper : null, 'shopper'), choices);
   });
   startFollowUp(ctx);
-  return outcome;
+  return postponement;
 }
 
-/** Ends the visit's pass, and withdraws an earlier request to be deleted later. */
-export function keepFromPage(ctx: Context, pass: string): Promise<void> {
-  return ctx.db.transaction(async (tx) => {
-    const { id } = await lockPassHolder(tx, ctx, 'deletionPage', pass);
-    await updateShopper(tx, id, { deletionRequestedAt: null });
-    await voidCodes(tx, id);
-  });
+export async function keepFromApp(ctx: Context, userId: string): Promise<void> {
+  await withShopperLock(ctx, userId, (tx, shopper) => keepAccount(tx, ctx, shopper));
+  ctx.jobs.wake(sendMail.name);
 }
 
 /** One shopper's trouble must not hold up the rest. */

@@ -9,6 +9,7 @@ import { catalogueActions } from './actions/catalogue';
 import { memberActions } from './actions/members';
 import { orderActions } from './actions/orders';
 import { paymentActions } from './actions/payments';
+import { shopperActions } from './actions/shoppers';
 import { ticketActions } from './actions/tickets';
 
 const actions: { [R in StaffRoute]: StaffAction<R> } = {
@@ -16,6 +17,7 @@ const actions: { [R in StaffRoute]: StaffAction<R> } = {
   ...memberActions,
   ...orderActions,
   ...paymentActions,
+  ...shopperActions,
   ...ticketActions,
 };
 

@@ -91,7 +91,10 @@ export function createRouteBinder(app: FastifyInstance, ctx: Context): RouteBind
         const idempotencyKey = headers['idempotency-key'];
         const call = { params, query, body, request, reply, idempotencyKey, ...callers.get(request) };
         reply.code(successStatus(spec));
-        return handler(call as unknown as Call<typeof route>);
+        const result = await handler(call as unknown as Call<typeof route>);
+        // 202 says that work is left. A handler that has finished it all has nothing to report.
+        if (result === undefined && spec.status === 202) reply.code(204);
+        return result;
       },
     });
   };

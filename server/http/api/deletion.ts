@@ -1,8 +1,8 @@
 import type { Context } from '../../context';
-import { deleteFromApp, previewDeletion } from '../../flows/privacy/delete-account';
+import { deleteFromApp, keepFromApp, previewDeletion } from '../../flows/privacy/delete-account';
 import { exportAccount } from '../../flows/privacy/export-account';
 import { sendCode } from '../../flows/accounts/one-time-codes';
-import { readShopper, updateShopper } from '../../modules/accounts';
+import { readShopper } from '../../modules/accounts';
 import type { On } from './bind-route';
 import { callerOf, ipOf } from '../caller';
 import { clearRefreshCookie } from './refresh-cookie';
@@ -16,12 +16,11 @@ export function deletionRoutes(on: On, ctx: Context): void {
     return sendCode(ctx, { purpose: 'deletion', email, language, userId, ...body }, ipOf(request));
   });
 
-  on('DELETE /account/deletion', async ({ userId }) => {
-    await updateShopper(ctx.db, userId, { deletionRequestedAt: null });
-  });
+  on('DELETE /account/deletion', ({ userId }) => keepFromApp(ctx, userId));
 
   on('DELETE /account', async (call) => {
-    await deleteFromApp(ctx, callerOf(call), call.body);
-    clearRefreshCookie(ctx, call.reply);
+    const postponement = await deleteFromApp(ctx, callerOf(call), call.body);
+    if (!postponement) clearRefreshCookie(ctx, call.reply);
+    return postponement;
   });
 }

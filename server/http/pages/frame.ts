@@ -9,6 +9,8 @@ export interface PageContent {
   language: Language;
   /** The page's heading, and its name in the browser. */
   title: string;
+  /** The name in the header. */
+  brand?: string;
   body: HtmlPart;
   head?: HtmlPart;
   footer?: HtmlPart;
@@ -17,20 +19,20 @@ export interface PageContent {
 
 export function sendPage(
   reply: FastifyReply,
-  { language, title, body, head, footer, wide }: PageContent,
+  { language, title, brand = APP_NAME, body, head, footer, wide }: PageContent,
 ): FastifyReply {
   const page = html`<!doctype html>
     <html lang="${language}" dir="${isRightToLeft(language) ? 'rtl' : 'ltr'}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${title} · ${APP_NAME}</title>
+        <title>${title} · ${brand}</title>
         <link rel="icon" href="${MARK_URL}" />
         <link rel="stylesheet" href="${FONT_SHEET_URL}" />
         ${STYLE} ${head}
       </head>
       <body class="${wide && 'wide'}">
-        <header><img src="${MARK_URL}" alt="" width="40" height="40" />${APP_NAME}</header>
+        <header><img src="${MARK_URL}" alt="" width="40" height="40" />${brand}</header>
         <main>
           <h1>${title}</h1>
           ${body}

@@ -12,15 +12,17 @@ export const STYLE = html`<style>
     --danger: #ff9c94; --good: #add666; --caution: #f7d46b; }
 }
 * { box-sizing: border-box; }
-body { max-width: 40rem; margin: 0 auto; padding: 24px 16px 32px; background: var(--page); color: var(--text);
+body { max-width: 40rem; margin: 0 auto; padding: 16px 16px 32px; background: var(--page); color: var(--text);
   font: 500 1rem/1.5 'Nunito Variable', system-ui, sans-serif; overflow-wrap: anywhere; }
 body.wide { max-width: 70rem; }
-header { display: flex; align-items: center; gap: 12px; margin-bottom: 24px; font-size: 1.375rem; font-weight: 800; }
+header { display: flex; align-items: center; gap: 12px; margin-bottom: 16px; font-size: 1.125rem; font-weight: 800; }
 h1, h2, h3 { margin: 0 0 8px; font-weight: 800; line-height: 1.3; }
 h1 { font-size: 1.75rem; }
 h2 { font-size: 1.125rem; }
-p, ul { margin: 0 0 12px; }
-ul { padding-inline-start: 20px; }
+h3 { font-size: 1rem; }
+pre { white-space: pre-wrap; }
+p, ul, ol { margin: 0 0 12px; }
+ul, ol { padding-inline-start: 20px; }
 li + li { margin-top: 4px; }
 a { color: var(--accent); }
 :focus-visible { outline: 3px solid var(--accent); outline-offset: 2px; }
@@ -34,7 +36,8 @@ a { color: var(--accent); }
 dl, dd { margin: 0; }
 dl div { display: flex; justify-content: space-between; gap: 16px; }
 dd { flex: none; font-weight: 700; }
-.card + form { margin-top: 24px; }
+.card + form, form + .card { margin-top: 24px; }
+.decision { margin: 16px 0 24px; }
 .notice { padding: 12px 16px; border-radius: 16px; background: var(--well); font-weight: 700; }
 .error { color: var(--danger); font-weight: 700; }
 label { display: block; margin-bottom: 4px; font-weight: 700; }

@@ -1,4 +1,5 @@
-import { and, asc, eq, gt, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, asc, eq, gt, ilike, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { PAGE_MAX_SIZE } from '../../../core/rules/limits';
 import { perDatabase, placeholders, type Prepared } from '../../db/prepared';
 import { profiles } from './schema';
 import type { Db } from '../../db/types';
@@ -12,7 +13,7 @@ type ShopperChanges = Partial<Omit<Shopper, 'id' | 'createdAt' | 'deletedAt'>>;
 const BATCH_SIZE = 100;
 const UNIQUE_VIOLATION = '23505';
 
-/** Only deletion clears the address and the password. */
+/** A shopper who is not deleted always has an e-mail address and a password. */
 export function isLive(row: ProfileRow | undefined): row is Shopper {
   return row !== undefined && row.deletedAt === null;
 }
@@ -61,9 +62,13 @@ export async function lockShopperByEmail(tx: Db, email: string): Promise<Shopper
   return isLive(row) ? row : undefined;
 }
 
-export async function readShopper(db: Db, userId: string): Promise<Shopper> {
+export async function findShopper(db: Db, userId: string): Promise<Shopper | undefined> {
   const [row] = await readById(db).execute({ id: userId });
-  return live(row);
+  return isLive(row) ? row : undefined;
+}
+
+export async function readShopper(db: Db, userId: string): Promise<Shopper> {
+  return live(await findShopper(db, userId));
 }
 
 export async function isDeleted(db: Db, userId: string): Promise<boolean> {
@@ -76,7 +81,20 @@ export async function findShopperByEmail(db: Db, email: string): Promise<Shopper
   return isLive(row) ? row : undefined;
 }
 
-/** Undefined when the address is taken. */
+/** Every word must be in the name, in any order, since letters are signed "Bakker, Ann" too. */
+export async function findShoppersByName(db: Db, name: string): Promise<Shopper[]> {
+  const words = name.match(/[\p{L}\p{M}\p{N}]+/gu);
+  if (!words) return [];
+  const rows = await db
+    .select()
+    .from(profiles)
+    .where(and(...words.map((word) => ilike(profiles.name, `%${word}%`))))
+    .orderBy(asc(profiles.name))
+    .limit(PAGE_MAX_SIZE);
+  return rows.filter(isLive);
+}
+
+/** Undefined when the e-mail address is taken. */
 export async function createShopper(db: Db, shopper: NewShopper): Promise<Shopper | undefined> {
   const [row] = await insertProfile(db).execute(shopper);
   return isLive(row) ? row : undefined;
@@ -89,7 +107,7 @@ export async function updateShopper(db: Db, userId: string, changes: ShopperChan
   return live(row);
 }
 
-/** Undefined when the address is taken, which also spoils the transaction: roll it back. */
+/** Undefined when the e-mail address is taken. The transaction has then failed, and must be rolled back. */
 export async function moveToEmail(tx: Db, userId: string, email: string): Promise<Shopper | undefined> {
   return updateShopper(tx, userId, { email }).catch((error: Error) => {
     if ((error.cause as { code?: string } | undefined)?.code !== UNIQUE_VIOLATION) throw error;

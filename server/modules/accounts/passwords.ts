@@ -55,12 +55,12 @@ interface PasswordGuard {
 export function passwordMatches(
   password: string,
   passwordHash: string | undefined,
-  guard: PasswordGuard,
+  guard?: PasswordGuard,
 ): Promise<boolean> {
   return inTurn(async () => {
-    await guard.before();
+    await guard?.before();
     const matches = await verify(passwordHash ?? NOBODYS_HASH, password);
-    if (!matches) await guard.onWrong();
+    if (!matches) await guard?.onWrong();
     return matches;
   });
 }

@@ -45,7 +45,7 @@ export function drawCode(): string {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 }
 
-/** The same request always names the same attempt, and no key can name another's. */
+/** A repeated request gets the same id. The id is a keyed hash, so nobody can pick a key that gives someone else's. */
 export function attemptIdFor(
   ctx: Context,
   { purpose, email }: AttemptDraft,
@@ -61,6 +61,7 @@ export async function saveAttempt(
   ctx: Context,
   draft: AttemptDraft,
   code: string | null,
+  lifetimeSeconds = CODE_LIFETIME_SECONDS,
 ): Promise<CodeAttempt> {
   const id = draft.id ?? randomUUID();
   const [attempt] = await upsert(tx).execute({
@@ -70,7 +71,7 @@ export async function saveAttempt(
     ...draft,
     id,
     codeHash: code && keyedHash(ctx, 'code', id, code),
-    expiresAt: secondsAfter(ctx.clock.now(), CODE_LIFETIME_SECONDS),
+    expiresAt: secondsAfter(ctx.clock.now(), lifetimeSeconds),
   });
   return attempt!;
 }
@@ -86,8 +87,13 @@ export async function amendSignUpAttempt(
   if (!amended) throw codeExpired();
 }
 
-export async function readAttempt(db: Db, id: string): Promise<CodeAttempt> {
+export async function findAttempt(db: Db, id: string): Promise<CodeAttempt | undefined> {
   const [attempt] = await readById(db).execute({ id });
+  return attempt;
+}
+
+export async function readAttempt(db: Db, id: string): Promise<CodeAttempt> {
+  const attempt = await findAttempt(db, id);
   if (!attempt) throw codeExpired();
   return attempt;
 }
@@ -112,19 +118,30 @@ export function requireOpen(attempt: CodeAttempt, now: Date): void {
   if (attempt.expiresAt <= now) throw codeExpired();
 }
 
+export function isRightCode(ctx: Context, { id, codeHash }: CodeAttempt, code: string): boolean {
+  return isSameHash(keyedHash(ctx, 'code', id, code), codeHash ?? '');
+}
+
 /** Uses up a right code. For a wrong one the refusal is returned, since throwing it would undo the count. */
 export async function judgeCode(tx: Db, ctx: Context, attempt: CodeAttempt, code: string): Promise<Refusal | null> {
-  if (isSameHash(keyedHash(ctx, 'code', attempt.id, code), attempt.codeHash ?? '')) {
+  if (isRightCode(ctx, attempt, code)) {
     await deleteById(tx).execute({ id: attempt.id });
     return null;
   }
   const wrongTries = attempt.wrongTries + 1;
   await tx.update(attempts).set({ wrongTries }).where(eq(attempts.id, attempt.id));
+  return wrongCode(wrongTries);
+}
+
+export function wrongCode(wrongTries: number): Refusal {
   const triesLeft = CODE_TRIES - wrongTries;
   return triesLeft > 0 ? new Refusal('code_wrong', 'The code is wrong', { triesLeft }) : codeLocked();
 }
 
-/** Makes an account's open codes and passes useless, without showing a stranger who asked for one that it exists. */
+/**
+ * Makes an account's open codes and passes useless. Attempts that a stranger could have started are kept,
+ * with no right code, because their disappearance would show that the account exists.
+ */
 export async function voidCodes(tx: Db, userId: string): Promise<void> {
   const isTheirs = eq(attempts.userId, userId);
   await tx.delete(attempts).where(and(isTheirs, inArray(attempts.purpose, SIGNED_IN_PURPOSES)));

@@ -1,10 +1,10 @@
 import { isRightToLeft, type Language } from '../../../core/rules/languages';
-import { CODE_LIFETIME_SECONDS } from '../../../core/rules/limits';
+import { CODE_LIFETIME_SECONDS, PASSWORD_LINK_HOURS } from '../../../core/rules/limits';
 import type { Money } from '../../../core/rules/money';
 import type { Mail } from '../../adapters/mailer';
 import type { Deployment } from '../../context';
 import { type Html, html } from '../../text/html';
-import { APP_NAME, formatMoney, translator } from '../../text/translate';
+import { formatMoney, translator } from '../../text/translate';
 
 /** A mail before it has words. `kind` names its entry in mail.json. */
 export interface Letter {
@@ -19,30 +19,44 @@ export interface Letter {
     | 'emailChanged'
     | 'passwordChanged'
     | 'deletionScheduled'
+    | 'deletionWithdrawn'
+    | 'signUpLink'
+    | 'resetLink'
     | 'deleted';
   to: string;
   language: Language;
   /** Only from an account, to its own address: a stranger must not get words of their choice into someone's inbox. */
   name?: string;
   code?: string;
+  /** The path of a password link, sent in place of a code. */
+  link?: string;
   owed?: { kind: 'payout' | 'refund'; reference: string; amount: Money }[];
 }
 
-function paragraph(text: string): Html {
-  return html`<p style="margin:0 0 16px">${text}</p>`;
+const ENDS_WITH_DELETION_PAGE: Letter['kind'][] = ['deletion', 'deletionScheduled', 'deletionWithdrawn'];
+
+function paragraph(part: string | URL): Html {
+  const content = part instanceof URL ? html`<a href="${part.href}" style="color:#943f2e">${part.href}</a>` : part;
+  return html`<p style="margin:0 0 16px">${content}</p>`;
 }
 
-export function writeMail(deployment: Deployment, { kind, to, language, name, code, owed = [] }: Letter): Mail {
+export function writeMail(deployment: Deployment, { kind, to, language, name, code, link, owed = [] }: Letter): Mail {
   const t = translator(deployment, language);
-  const subject = t(`mail:${kind}.subject`);
+  const heading = t(`mail:${kind}.subject`);
+  // A subject shows on a locked screen, so it holds only the code that opens no existing account.
+  const subject = kind === 'signUp' ? t('mail:subjectWithCode', { code, subject: heading }) : heading;
   const opening = [name ? t('mail:greetingByName', { name }) : t('mail:greeting'), t(`mail:${kind}.lead`)];
   const closing = [
+    ...(link ? [new URL(link, deployment.publicUrl), t('mail:linkRules', { hours: PASSWORD_LINK_HOURS })] : []),
     ...(code ? [t('mail:codeRules', { minutes: CODE_LIFETIME_SECONDS / 60 })] : []),
     ...owed.map(({ kind: debt, reference, amount }) =>
       t(`mail:${debt}`, { reference, amount: formatMoney(deployment, language, amount) }),
     ),
     ...(owed.length > 0 ? [t('mail:payoutHelp')] : []),
     t(`mail:${kind}.note`),
+    ...(ENDS_WITH_DELETION_PAGE.includes(kind)
+      ? [new URL(`/delete-account?lang=${language}`, deployment.publicUrl)]
+      : []),
   ];
   const footer = t('mail:footer');
   const direction = isRightToLeft(language) ? 'rtl' : 'ltr';
@@ -60,8 +74,8 @@ export function writeMail(deployment: Deployment, { kind, to, language, name, co
           dir="${direction}"
           style="max-width:480px;margin:0 auto;padding:24px;border-radius:24px;background:#fff8ef;color:#65372e;font:16px/1.5 system-ui,sans-serif;overflow-wrap:anywhere"
         >
-          <p style="margin:0 0 8px;font-weight:800;color:#943f2e">${APP_NAME}</p>
-          <h1 style="margin:0 0 16px;font-size:22px;line-height:1.3">${subject}</h1>
+          <p style="margin:0 0 8px;font-weight:800;color:#943f2e">${deployment.operatorName}</p>
+          <h1 style="margin:0 0 16px;font-size:22px;line-height:1.3">${heading}</h1>
           ${opening.map(paragraph)}
           ${code && html`<p dir="ltr" style="margin:0 0 16px;padding:16px;border-radius:16px;background:#f9e6d2;font:700 32px/1 monospace;letter-spacing:6px;text-align:center;user-select:all">${code}</p>`}
           ${closing.map(paragraph)}

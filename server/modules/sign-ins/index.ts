@@ -1,10 +1,12 @@
-import { and, eq, gt, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
+import type { SignedInDevice } from '../../../core/contract/accounts';
+import { PAGE_MAX_SIZE } from '../../../core/rules/limits';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
 import { perDatabase, placeholders } from '../../db/prepared';
 import { signIns } from './schema';
 import type { Db } from '../../db/types';
-import { Refusal } from '../../refusal';
+import { found, Refusal } from '../../refusal';
 import { isSameHash, keyedHash } from '../../config/secrets';
 import { issueAccessToken, type SignIn } from './access-tokens';
 
@@ -38,18 +40,21 @@ async function tokensFor(ctx: Context, { id, userId, rotations }: SignInRow): Pr
 const insertSignIn = perDatabase((db) =>
   db
     .insert(signIns)
-    .values(placeholders('userId', 'createdAt', 'lastUsedAt'))
+    .values(placeholders('userId', 'device', 'createdAt', 'lastUsedAt'))
     .returning()
     .prepare('insert_sign_in'),
 );
 
-export async function startSignIn(tx: Db, ctx: Context, userId: string): Promise<TokenPair> {
+export async function startSignIn(tx: Db, ctx: Context, userId: string, device: string): Promise<TokenPair> {
   const now = ctx.clock.now();
-  const [row] = await insertSignIn(tx).execute({ userId, createdAt: now, lastUsedAt: now });
+  const [row] = await insertSignIn(tx).execute({ userId, device, createdAt: now, lastUsedAt: now });
   return tokensFor(ctx, row!);
 }
 
-/** The token just replaced gives the same successor again, in case a reply was lost. An older one has been copied. */
+/**
+ * The token that was just replaced gives the same successor again, in case a reply was lost.
+ * An older token can only be a stolen copy, so it ends the sign-in.
+ */
 export async function refreshSignIn(ctx: Context, refreshToken: string): Promise<TokenPair> {
   const token = readRefreshToken(ctx, refreshToken);
   if (token) {
@@ -86,6 +91,30 @@ export function endAllSignIns(tx: Db, userId: string): Promise<void> {
 
 export function endOtherSignIns(tx: Db, { userId, signInId }: SignIn): Promise<void> {
   return endWhere(tx, and(eq(signIns.userId, userId), ne(signIns.id, signInId)));
+}
+
+export async function endOwnSignIn(db: Db, userId: string, signInId: string): Promise<void> {
+  const [own] = await db
+    .select()
+    .from(signIns)
+    .where(and(eq(signIns.userId, userId), eq(signIns.id, signInId)));
+  await endSignIn(db, found(own, 'sign-in').id);
+}
+
+export async function listSignIns({ db, clock }: Context, { userId, signInId }: SignIn): Promise<SignedInDevice[]> {
+  const rows = await db
+    .select()
+    .from(signIns)
+    .where(and(eq(signIns.userId, userId), gt(signIns.lastUsedAt, secondsAfter(clock.now(), -IDLE_LIMIT_SECONDS))))
+    .orderBy(desc(eq(signIns.id, signInId)), desc(signIns.lastUsedAt))
+    .limit(PAGE_MAX_SIZE);
+  return rows.map(({ id, device, createdAt, lastUsedAt }) => ({
+    id,
+    device,
+    createdAt: createdAt.toISOString(),
+    lastUsedAt: lastUsedAt.toISOString(),
+    current: id === signInId,
+  }));
 }
 
 export async function purgeIdleSignIns(db: Db, now: Date): Promise<void> {

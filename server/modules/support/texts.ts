@@ -1,5 +1,6 @@
 import { NIL, v5 as nameBasedUuid } from 'uuid';
 import type { Reply } from '../../../core/contract';
+import type { DocumentName } from '../../../core/contract/server-info';
 import type { FaqItem } from '../../../core/contract/support';
 import type { Language } from '../../../core/rules/languages';
 import type { Deployment } from '../../context';
@@ -22,4 +23,9 @@ export function privacyPolicyIn(deployment: Deployment, language: Language): Rep
     text: t(`privacy:sections.${name}.text`),
   }));
   return { title: t('privacy:title'), sections };
+}
+
+/** The documents that the operator has given. */
+export function documentsOf({ documents }: Deployment): DocumentName[] {
+  return (['terms', 'legal'] as const).filter((name) => documents?.[name]);
 }

@@ -1,93 +1,114 @@
-// The request page: e-mail, code, summary, done. It needs no script and no password.
-import formBody from '@fastify/formbody';
+// The request page: e-mail, code, summary, done. Each tab's URL names its visit, and a post ends in a redirect to that
+// URL, so a reload, Back and a repeated post all show the visit as it really is.
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import { isDeleteWord } from '../../../../core/rules/delete-word';
+import { readCode, readEmail } from '../../../../core/rules/fields';
 import type { Context } from '../../../context';
+import { resendCode } from '../../../flows/accounts/one-time-codes';
 import { previewDeletion } from '../../../flows/privacy/delete-account';
-import { type Html, html } from '../../../text/html';
-import { readShopper } from '../../../modules/accounts';
-import { passHolder } from '../../../modules/codes/passes';
-import { Refusal } from '../../../refusal';
+import {
+  checkVisitCode,
+  decideVisit,
+  mailVisitCode,
+  readVisit,
+  type VisitState,
+} from '../../../flows/privacy/deletion-visit';
+import { exportAccount } from '../../../flows/privacy/export-account';
+import type { Html } from '../../../text/html';
 import { formatMoney } from '../../../text/translate';
 import { ipOf } from '../../caller';
-import { formToken, isOurForm } from '../form-guard';
+import { formToken, hashForBrowser } from '../form-guard';
+import { type Fields, fieldsOf, registerFormPage } from '../forms';
 import { DELETION_PATH, readerOf, sendPublicPage } from '../public-page';
-import { type Form, follow, staleForm } from './intents';
-import { describeProblem } from './problems';
-import { type Progress, readProgress, saveProgress } from './progress';
+import { messageFor, type Note, noteOfRefusal } from './notes';
 import { codeStep, doneStep, emailStep, summaryStep, type View } from './views';
 
-const formFields = z.record(z.string(), z.string()).catch({});
+const VISIT_ID_LENGTH = 16;
 
-function formOf(request: FastifyRequest): Form {
-  return formFields.parse(request.body);
+/** The id in the URL is of no use without this browser's cookie. */
+function keyOf(ctx: Context, request: FastifyRequest, visit: string): string {
+  return hashForBrowser(ctx, request, 'visit-key', visit);
 }
 
-async function bodyOf(ctx: Context, view: View, [step, key]: Progress): Promise<Html> {
-  if (step === 'email') return emailStep(view);
-  if (step === 'code' || step === 'resent') return codeStep(view, step === 'resent');
-  if (step !== 'summary') return doneStep(view, step);
-  try {
-    const shopper = await readShopper(ctx.db, await passHolder(ctx.db, ctx, 'deletionPage', key));
-    return summaryStep(view, shopper.email, await previewDeletion(ctx, shopper));
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    return emailStep({ ...view, typed: undefined, problem: { text: view.say('problems.expired') } });
-  }
+async function bodyOf(ctx: Context, view: View, state: VisitState): Promise<Html> {
+  if (state.step === 'email') return emailStep(view);
+  if (state.step === 'code') return codeStep(view, state.attempt);
+  if (state.step !== 'summary') return doneStep(view, state.step);
+  return summaryStep(view, state.shopper.email, await previewDeletion(ctx, state.shopper));
 }
 
-async function show(
-  ctx: Context,
-  request: FastifyRequest,
-  reply: FastifyReply,
-  refusal?: Refusal,
-): Promise<FastifyReply> {
+async function show(ctx: Context, request: FastifyRequest, reply: FastifyReply, asked: Fields): Promise<FastifyReply> {
   const reader = readerOf(ctx, request);
   const { language, t } = reader;
-  const form = formOf(request);
-  const isStale = refusal?.code === 'forbidden';
-  const progress: Progress = isStale || form.intent === 'sendCode' ? ['email'] : readProgress(request);
+  const { visit } = asked;
+  const query: Record<string, string> = visit ? { visit } : {};
+  const state: VisitState = visit ? await readVisit(ctx, keyOf(ctx, request, visit)) : { step: 'email' };
   const view: View = {
     say: (key, values) => t(`pages:deletion.${key}`, values),
     money: (amount) => formatMoney(ctx.deployment, language, amount),
-    action: `${DELETION_PATH}?lang=${language}`,
+    action: `${DELETION_PATH}?${new URLSearchParams({ lang: language, ...query })}`,
     token: formToken(ctx, request, reply, DELETION_PATH),
-    problem: refusal && describeProblem(t, refusal),
-    typed: isStale ? undefined : (form.email ?? form.word),
+    message: messageFor(t, state, asked, ctx.clock.now()),
+    typedEmail: fieldsOf(request.body).email,
   };
-  const [step] = progress;
-  const title = view.say(step === 'deleted' || step === 'scheduled' ? `${step}Title` : 'title');
-  return sendPublicPage(reply.code(refusal?.status ?? 200), reader, { title, body: await bodyOf(ctx, view, progress) });
+  const title = view.say(state.step === 'deleted' || state.step === 'scheduled' ? `${state.step}Title` : 'title');
+  return sendPublicPage(reply, reader, { title, body: await bodyOf(ctx, view, state), query });
 }
 
-export async function deletionPage(app: FastifyInstance, ctx: Context): Promise<void> {
-  // In a scope of its own, so that the API goes on refusing the form posts that any site can make.
-  await app.register(async (page) => {
-    await page.register(formBody);
+/** Does what the form asks. A form from a step that the visit has left does nothing. */
+async function act(ctx: Context, request: FastifyRequest, visitKey: string, email?: string): Promise<Note | void> {
+  const { language, t } = readerOf(ctx, request);
+  const { intent, ...form } = fieldsOf(request.body);
+  const state = await readVisit(ctx, visitKey);
+  const ip = ipOf(request);
+  if (state.step === 'summary') {
+    if (intent === 'keep') return decideVisit(ctx, visitKey, 'keep');
+    if (intent !== 'deleteNow' && intent !== 'deleteLater') return;
+    if (!isDeleteWord(form.word ?? '', t('pages:deletion.word'))) return { note: 'word' };
+    return decideVisit(ctx, visitKey, { whenOrdersEnd: intent === 'deleteLater' });
+  }
+  if (email) return mailVisitCode(ctx, visitKey, { email, language }, ip);
+  if (state.step !== 'code') return;
+  const { id: attemptId, wrongTries } = state.attempt;
+  if (intent === 'resend') return resendCode(ctx, attemptId, ip).then(() => ({ note: 'resent' }));
+  if (intent !== 'checkCode') return;
+  const code = readCode(form.code ?? '');
+  if (!code.ok) return { note: 'codeIncomplete' };
+  return checkVisitCode(ctx, visitKey, { attemptId, code: code.value, ip }, form.tries ?? String(wrongTries));
+}
+
+async function post(ctx: Context, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
+  const { intent, email: typedEmail = '' } = fieldsOf(request.body);
+  const lang = readerOf(ctx, request).language;
+  const goTo = (query: object): FastifyReply =>
+    reply.redirect(`${DELETION_PATH}?${new URLSearchParams({ lang, ...query })}`, 303);
+  if (intent === 'restart') return goTo({});
+
+  const email = intent === 'sendCode' ? readEmail(typedEmail) : undefined;
+  // Shown at once, because a redirect would lose what was typed or put it in a URL.
+  if (email && !email.ok) return show(ctx, request, reply.code(400), { note: 'email' });
+  const visit = email
+    ? hashForBrowser(ctx, request, 'visit-id', email.value).slice(0, VISIT_ID_LENGTH)
+    : (fieldsOf(request.query).visit ?? '');
+  const visitKey = keyOf(ctx, request, visit);
+
+  try {
+    const state = intent === 'download' && (await readVisit(ctx, visitKey));
+    if (state && state.step === 'summary') {
+      const json = JSON.stringify(await exportAccount(ctx, state.shopper.id), null, 2);
+      reply.header('cache-control', 'no-store').header('content-disposition', 'attachment; filename="my-data.json"');
+      return reply.type('application/json').send(json);
+    }
+    return goTo({ visit, ...(await act(ctx, request, visitKey, email?.value)) });
+  } catch (error) {
+    return goTo({ visit, ...noteOfRefusal(error, ctx.clock.now()) });
+  }
+}
+
+export function deletionPage(app: FastifyInstance, ctx: Context): Promise<void> {
+  return registerFormPage(app, ctx, 'pages:deletion.title', (page) => {
     const hidden = { schema: { hide: true } };
-
-    page.get(DELETION_PATH, hidden, (request, reply) => show(ctx, request, reply));
-
-    page.post(DELETION_PATH, hidden, async (request, reply) => {
-      const form = formOf(request);
-      const reader = readerOf(ctx, request);
-      try {
-        if (!isOurForm(ctx, request, form.token ?? '')) throw staleForm();
-        saveProgress(ctx, reply, await follow(ctx, reader, form, readProgress(request), ipOf(request)));
-      } catch (error) {
-        if (error instanceof Refusal) return show(ctx, request, reply, error);
-        throw error;
-      }
-      return reply.redirect(`${DELETION_PATH}?lang=${reader.language}`, 303);
-    });
-
-    page.setErrorHandler((error: Error & { status?: number; statusCode?: number }, request, reply) => {
-      const status = error.status ?? error.statusCode ?? 500;
-      if (status >= 500) request.log.error({ err: error }, 'request failed');
-      const reader = readerOf(ctx, request);
-      const problem = status >= 500 ? 'failed' : status === 429 ? 'tooMany' : 'expired';
-      const body = html`<p class="notice error" role="alert">${reader.t(`pages:deletion.problems.${problem}`)}</p>`;
-      return sendPublicPage(reply.code(status), reader, { title: reader.t('pages:deletion.title'), body });
-    });
+    page.get(DELETION_PATH, hidden, (request, reply) => show(ctx, request, reply, fieldsOf(request.query)));
+    page.post(DELETION_PATH, hidden, (request, reply) => post(ctx, request, reply));
   });
 }

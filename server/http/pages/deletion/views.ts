@@ -1,8 +1,10 @@
 import type { DeletionPreview } from '../../../../core/contract/deletion';
 import { CODE_LIFETIME_SECONDS } from '../../../../core/rules/limits';
+import type { CodeAttempt } from '../../../modules/codes';
 import { type Html, type HtmlPart, html } from '../../../text/html';
 import type { Values } from '../../../text/translate';
-import type { Problem } from './problems';
+import { postForm, textField } from '../forms';
+import type { Message } from './notes';
 
 export interface View {
   /** Reads a key below "deletion" in pages.json. */
@@ -10,38 +12,24 @@ export interface View {
   money(amount: string): string;
   action: string;
   token: string;
-  problem?: Problem;
-  /** What was typed in the field, when it comes back with a problem. */
-  typed?: string;
+  message?: Message;
+  typedEmail?: string;
 }
 
-/** Each form says what it is for in `intent`, since all post to the page's one address. */
+/** Each form says what it is for in `intent`, since all post to the same URL. */
 function form({ action, token }: View, intent: string, label: string, look: string, fields?: HtmlPart): Html {
-  return html`<form method="post" action="${action}" novalidate>
-    <input type="hidden" name="token" value="${token}" />
-    <input type="hidden" name="intent" value="${intent}" />
-    ${fields}
-    <button class="full ${look}">${label}</button>
-  </form>`;
+  return postForm(action, { token, intent }, html`${fields} <button class="full ${look}">${label}</button>`);
 }
 
-function field({ problem, typed }: View, name: string, label: string, attributes: Html): Html {
-  const error = problem?.field === name && problem.text;
-  return html`<label for="${name}">${label}</label>
-    <input
-      id="${name}"
-      name="${name}"
-      value="${typed}"
-      required
-      spellcheck="false"
-      ${attributes}
-      ${error && html`aria-invalid="true" aria-describedby="problem" autofocus`}
-    />
-    ${error && html`<p id="problem" class="error" role="alert">${error}</p>`}`;
+function field({ message, typedEmail }: View, name: string, label: string, attributes: Html): Html {
+  return textField({ name, label, attributes, value: typedEmail, error: message?.field === name && message.text });
 }
 
-function notice({ problem }: View): HtmlPart {
-  return problem && !problem.field && html`<p class="notice error" role="alert">${problem.text}</p>`;
+function notice({ message }: View): HtmlPart {
+  if (!message || message.field) return null;
+  return message.isError
+    ? html`<p class="notice error" role="alert">${message.text}</p>`
+    : html`<p class="notice" role="status">${message.text}</p>`;
 }
 
 function fact({ say }: View, name: string, rows: [label: string, value: string | number][] = []): Html {
@@ -64,11 +52,11 @@ export function emailStep(view: View): Html {
   const email = field(view, 'email', say('email'), html`type="email" autocomplete="email" dir="ltr"`);
   return html`${notice(view)}
     <p class="muted">${say('lead')}</p>
-    <div class="card">${['erased', 'kept', 'wallet', 'help'].map((name) => fact(view, name))}</div>
-    ${form(view, 'sendCode', say('sendCode'), '', email)}`;
+    ${form(view, 'sendCode', say('sendCode'), '', email)}
+    <div class="card">${['erased', 'kept', 'wallet', 'help'].map((name) => fact(view, name))}</div>`;
 }
 
-export function codeStep(view: View, wasResent: boolean): Html {
+export function codeStep(view: View, { email, wrongTries }: CodeAttempt): Html {
   const { say } = view;
   const code = field(
     view,
@@ -76,10 +64,11 @@ export function codeStep(view: View, wasResent: boolean): Html {
     say('code'),
     html`class="code" inputmode="numeric" autocomplete="one-time-code" dir="ltr"`,
   );
+  const tries = html`<input type="hidden" name="tries" value="${wrongTries}" />`;
   return html`${notice(view)}
-    ${wasResent && !view.problem && html`<p class="notice" role="status">${say('resent')}</p>`}
+    <p><strong dir="ltr">${email}</strong></p>
     <p class="muted">${say('codeLead', { minutes: CODE_LIFETIME_SECONDS / 60 })}</p>
-    ${form(view, 'checkCode', say('continue'), '', code)} ${form(view, 'resend', say('resend'), 'quiet')}
+    ${form(view, 'checkCode', say('continue'), '', [tries, code])} ${form(view, 'resend', say('resend'), 'quiet')}
     ${form(view, 'restart', say('restart'), 'quiet')}`;
 }
 
@@ -101,21 +90,24 @@ export function summaryStep(
   const intent = activeOrders.length > 0 ? 'deleteLater' : 'deleteNow';
   return html`${notice(view)} ${requestedAt && html`<p class="notice" role="status">${say('scheduledTitle')}</p>`}
     <p>${say('summaryLead', { email })}</p>
-    ${
-      activeOrders.length > 0 &&
-      html`<div class="card">
-        ${fact(view, 'active')}
-        <ul>
-          ${activeOrders.map(({ number }) => html`<li>${say('order', { number })}</li>`)}
-        </ul>
-      </div>`
-    }
+    ${activeOrders.length > 0 && html`<p class="notice">${say('activeLead')}</p>`}
+    ${form(view, 'download', say('download'), 'quiet')}
+    <div class="decision">
+      ${form(view, intent, say(intent), 'danger', word)} ${form(view, 'keep', say('keep'), 'quiet')}
+    </div>
     <div class="card">
+      ${
+        activeOrders.length > 0 &&
+        fact(
+          view,
+          'active',
+          activeOrders.map(({ number }) => [say('order', { number }), '']),
+        )
+      }
       ${fact(view, 'erased', counts(erased))}
       ${fact(view, 'kept', counts({ orders: kept.orders, walletEntries: kept.walletEntries }))}
       ${fact(view, 'wallet', [[say('balance'), money(balance)], ...toCards])}
-    </div>
-    ${form(view, intent, say(intent), 'danger', word)} ${form(view, 'keep', say('keep'), 'quiet')}`;
+    </div>`;
 }
 
 export function doneStep(view: View, outcome: 'deleted' | 'scheduled' | 'withdrawn'): Html {

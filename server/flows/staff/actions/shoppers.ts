@@ -1,0 +1,55 @@
+// For a request about personal data that comes by letter or phone.
+import type { Context } from '../../../context';
+import { wholeList } from '../../../db/paging';
+import { findShopper, findShopperByEmail, findShoppersByName, type Shopper } from '../../../modules/accounts';
+import { found } from '../../../refusal';
+import { deleteByStaff, previewDeletion } from '../../privacy/delete-account';
+import { exportAccount } from '../../privacy/export-account';
+import type { StaffActions } from '../action';
+
+type WithId = { params: { id: string } };
+
+const HEAD_MANAGER = { role: 'manager', scope: 'allStores' } as const;
+/** The random id is all that the accounting records keep of a deleted shopper, so the log may keep it too. */
+const logDetail = ({ params }: WithId): string => params.id;
+
+async function shopperInPath({ db }: Context, { params }: WithId): Promise<Shopper> {
+  return found(await findShopper(db, params.id), 'shopper');
+}
+
+export const shopperActions = {
+  'GET /staff/shoppers': {
+    ...HEAD_MANAGER,
+    async run({ db }, { query: { email, name = '' } }) {
+      const shoppers = email
+        ? [(await findShopperByEmail(db, email)) ?? []].flat()
+        : await findShoppersByName(db, name);
+      return wholeList(
+        shoppers.map((shopper) => ({
+          id: shopper.id,
+          name: shopper.name,
+          email: shopper.email,
+          phone: shopper.phone,
+          createdAt: shopper.createdAt.toISOString(),
+          deletionRequestedAt: shopper.deletionRequestedAt?.toISOString() ?? null,
+        })),
+      );
+    },
+  },
+  'GET /staff/shoppers/:id/export': {
+    ...HEAD_MANAGER,
+    logAs: 'shopperExported',
+    logDetail,
+    run: async (ctx, call) => exportAccount(ctx, (await shopperInPath(ctx, call)).id),
+  },
+  'GET /staff/shoppers/:id/deletion': {
+    ...HEAD_MANAGER,
+    run: async (ctx, call) => previewDeletion(ctx, await shopperInPath(ctx, call)),
+  },
+  'DELETE /staff/shoppers/:id': {
+    ...HEAD_MANAGER,
+    logAs: 'shopperDeleted',
+    logDetail,
+    run: (ctx, { params, body }) => deleteByStaff(ctx, params.id, body ?? {}),
+  },
+} satisfies StaffActions;
