@@ -1,10 +1,10 @@
 import type { FieldProblem } from '@core/rules/fields';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type Path, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/controls/IconButton';
 import type { RuledForm } from './use-ruled-form';
 import { Field, type FieldProps } from './Field';
-import { PasswordField } from './PasswordField';
 
 interface FormFieldProps<Name extends string> extends Omit<FieldProps, 'value' | 'onChangeText' | 'error' | 'ref'> {
   form: RuledForm<Name>;
@@ -16,6 +16,30 @@ interface FormFieldProps<Name extends string> extends Omit<FieldProps, 'value' |
   format?: (text: string) => string;
   /** Finds a problem while the text is still being typed. */
   check?: (text: string) => FieldProblem | undefined;
+}
+
+function PasswordField(props: FieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <Field
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="current-password"
+      secureTextEntry={!revealed}
+      trailing={
+        <IconButton
+          variant="plain"
+          tone="muted"
+          icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+          label={revealed ? t('common.hidePassword') : t('common.showPassword')}
+          onPress={() => setRevealed(!revealed)}
+          testID={props.testID && `${props.testID}-reveal`}
+        />
+      }
+      {...props}
+    />
+  );
 }
 
 export function FormField<Name extends string>(props: FormFieldProps<Name>): ReactElement {

@@ -1,16 +1,16 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useNavigation } from 'expo-router';
 import { useErrorText } from '@/components/feedback/use-error-text';
-import { useNextPage } from './use-next-page';
 import { useTheme } from '@/components/layout/use-theme';
 import { sizes, spacing } from '@/theme';
-import { List } from './List';
 import { Loaded } from '@/components/feedback/Loaded';
 import { Notice } from '@/components/feedback/Notice';
-import { PullToRefresh } from './PullToRefresh';
 import { SkeletonGroup } from '@/components/feedback/SkeletonGroup';
+import { List } from './List';
+import { PullToRefresh } from './PullToRefresh';
 
 interface PagedGridProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
@@ -32,6 +32,32 @@ function inRows<Item>(items: Item[], columns: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
     items.slice(row * columns, (row + 1) * columns),
   );
+}
+
+/** Loads the next page. A list reports its end only once, so that is remembered through a refresh or an outage. */
+function useNextPage(
+  query: UseInfiniteQueryResult<unknown[]>,
+  itemsInView: number,
+): {
+  loadMore: () => void;
+  onEndReached: () => void;
+} {
+  const navigation = useNavigation();
+  const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
+  const [endReachedAt, setEndReachedAt] = useState<number>();
+  // A list that is too short to scroll may never report its end.
+  const atEnd = data !== undefined && (endReachedAt === data.length || data.length <= itemsInView);
+  const due = atEnd && hasNextPage && !isFetching && !isFetchNextPageError;
+
+  useEffect(() => {
+    if (due) void fetchNextPage({ cancelRefetch: false });
+  }, [due, fetchNextPage]);
+
+  return {
+    loadMore: () => void fetchNextPage({ cancelRefetch: false }),
+    // A browser gives a covered screen no height, so its list would always seem to be at its end.
+    onEndReached: () => navigation.isFocused() && setEndReachedAt(data?.length),
+  };
 }
 
 /** A grid that loads pages as it scrolls. Each list item is a whole row, so that columns mirror in right-to-left text. */

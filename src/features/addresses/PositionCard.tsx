@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Place } from '@core/contract/catalogue';
 import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
 import { FieldError } from '@/components/forms/FieldError';
@@ -10,9 +11,27 @@ import { Text } from '@/components/content/Text';
 import { locateDevice, type LocationProblem } from '@/platform/location';
 import { hasMap } from '@/platform/map-view';
 import { spacing } from '@/theme';
+import { PlaceResults } from '@/domains/places/PlaceResults';
+import { SearchField } from '@/components/forms/SearchField';
+import { Sheet } from '@/components/layout/Sheet';
+import { usePlaceSearch } from '@/domains/places/use-place-search';
 import { PinSheet } from './PinSheet';
-import { PlaceSheet } from './PlaceSheet';
 import type { AddressPosition, PositionChoice } from './use-address-position';
+
+function PlaceSheet({ onChoose, onClose }: { onChoose: (place: Place) => void; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { field, results } = usePlaceSearch();
+  return (
+    <Sheet visible title={t('addresses.position.search')} onClose={onClose}>
+      <SearchField {...field} autoFocus />
+      {results && (
+        <Card>
+          <PlaceResults query={results} onChoose={onChoose} />
+        </Card>
+      )}
+    </Sheet>
+  );
+}
 
 export function PositionCard({ choice }: { choice: PositionChoice }): ReactElement {
   const { t } = useTranslation();

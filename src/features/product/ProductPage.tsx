@@ -1,14 +1,22 @@
 import { stockForSale } from '@core/rules/availability';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Product, ProductDetail } from '@core/contract/catalogue';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useOnline } from '@/api/connectivity';
 import { isRefusal } from '@/api/errors';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Loaded } from '@/components/feedback/Loaded';
 import { Screen } from '@/components/layout/Screen';
+import { Card } from '@/components/layout/Card';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { SkeletonGroup } from '@/components/feedback/SkeletonGroup';
+import { useLocator } from '@/domains/places/use-locator';
+import { useShopperPlace } from '@/domains/places/use-shopper-place';
+import { newestListedCopy } from '@/queries/product-cache';
+import { useProduct } from '@/queries/products';
 import { CostCard } from './CostCard';
-import { DetailSkeleton } from './DetailSkeleton';
 import { DietFacts } from './DietFacts';
 import { FoodFacts } from './FoodFacts';
 import { GettingCard } from './GettingCard';
@@ -18,7 +26,45 @@ import { ProductLayout } from './ProductLayout';
 import { PurchaseBar } from './PurchaseBar';
 import { SimilarProducts } from './SimilarProducts';
 import { Summary } from './Summary';
-import { useShownProduct } from './use-shown-product';
+
+/** The skeleton of the lower sections and, when nothing of the product is known yet, of the picture and name too. */
+function DetailSkeleton({ withPicture = false }: { withPicture?: boolean }): ReactElement {
+  return (
+    <SkeletonGroup>
+      {withPicture && (
+        <>
+          <Skeleton height={220} corner="card" />
+          <Skeleton width="70%" height={28} />
+          <Skeleton width="35%" height={36} />
+        </>
+      )}
+      <Card>
+        <Skeleton width="30%" height={14} />
+        <Skeleton height={44} />
+        <Skeleton height={44} />
+        <Skeleton height={44} />
+      </Card>
+    </SkeletonGroup>
+  );
+}
+
+interface ShownProduct {
+  /** The newest copy on the device. Until the server answers, that is the one from the list that was tapped. */
+  product: Product | undefined;
+  /** When that copy was loaded. Zero when that is not known. */
+  figuresAt: number;
+  detail: UseQueryResult<ProductDetail>;
+}
+
+function useShownProduct(id: string): ShownProduct {
+  // A shared link opens this page without passing through Shop, which is where the position is usually read.
+  useLocator();
+  const detail = useProduct(id, useShopperPlace(), useIsFocused());
+  const listed = useMemo(() => newestListedCopy(id), [id]);
+  return listed && (!detail.data || listed.fetchedAt > detail.dataUpdatedAt)
+    ? { product: listed.product, figuresAt: listed.fetchedAt, detail }
+    : { product: detail.data, figuresAt: detail.dataUpdatedAt, detail };
+}
 
 export function ProductPage({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import type { Product } from '@core/contract/catalogue';
-import { stockForSale } from '@core/rules/availability';
+import { stockForSale, availabilityOf } from '@core/rules/availability';
 import { formatCents, lineTotalCents } from '@core/rules/money';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -15,7 +15,6 @@ import { showToast } from '@/state/toast';
 import { sizes, spacing } from '@/theme';
 import { usePriceText } from '@/domains/catalogue/use-pack-text';
 import { useProfile } from '@/state/session';
-import { useChangeNotice } from './use-change-notice';
 import { useMark } from './use-mark';
 
 /** The width that is not available for the button's words: the stepper, the gaps and the padding. */
@@ -53,6 +52,29 @@ function StockAlert({ productId }: { productId: string }): ReactElement {
       testID="product-alert"
     />
   );
+}
+
+/** Says how price and stock have changed since the page opened or the last Add. `wanted` includes the cart's quantity. */
+function useChangeNotice(product: Product, wanted: number): { message: string; acknowledge: () => void } {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [seen, setSeen] = useState(product);
+  const availability = availabilityOf(product);
+  const stock = stockForSale(product);
+  const sentences: string[] = [];
+
+  if (product.costPrice !== seen.costPrice) {
+    const prices = { before: format.money(seen.costPrice), now: format.money(product.costPrice) };
+    sentences.push(t('product.changed.price', prices));
+  }
+  // Stock changes all day. Mention it only when few are left, or fewer than the shopper wants.
+  const fewMatter = stock > 0 && stock !== stockForSale(seen) && (availability === 'low' || stock < wanted);
+  if (fewMatter) sentences.push(t('product.changed.low', { count: stock }));
+  else if (availability !== availabilityOf(seen) && availability !== 'low') {
+    sentences.push(t(`product.changed.${availability}`));
+  }
+
+  return { message: sentences.join('\n'), acknowledge: () => setSeen(product) };
 }
 
 export function PurchaseBar({ product }: { product: Product }): ReactElement {
