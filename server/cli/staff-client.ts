@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 import type { Reply, RequestOf, Route } from '../../core/contract';
 import type { RefusalCode } from '../../core/contract/refusals';
-import { routeAddress } from '../../core/rules/route-address';
+import { routePath } from '../../core/rules/route-path';
 import { DEFAULT_DATA_DIR, DEFAULT_PORT } from '../config/defaults';
 import { readDemoKeys } from '../config/demo-keys';
 import { OperatorError } from '../config/operator-error';
@@ -61,7 +61,7 @@ export function createStaffClient({ url }: StaffOptions): StaffClient {
   return {
     async call<R extends Route>(route: R, ...[request]: RequestArgument<R>): Promise<Reply<R>> {
       const { params, query, body } = (request ?? {}) as Record<string, Record<string, unknown> | undefined>;
-      const { method, path } = routeAddress(route, params, query);
+      const { method, path } = routePath(route, params, query);
       const response = await fetch(base + path, {
         method,
         headers: { authorization, ...(body && { 'content-type': 'application/json' }) },

@@ -1,6 +1,6 @@
 import { addNetworkStateListener } from 'expo-network';
 import { create } from 'zustand';
-import { onServer } from './server-address';
+import { onServer } from './server-url';
 
 const PROBE_EVERY_MS = 2000;
 const PROBE_TIMEOUT_MS = 4000;

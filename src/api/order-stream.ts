@@ -3,7 +3,7 @@ import { createParser, type EventSourceMessage } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
 import { onConnectivityChange } from './connectivity';
 import { Refused, Unanswered } from './errors';
-import { onServer } from './server-address';
+import { onServer } from './server-url';
 import { withAccessToken } from './tokens';
 
 const POLL_MS = 5000;

@@ -1,8 +1,8 @@
-import { routeAddress } from '@core/rules/route-address';
+import { routePath } from '@core/rules/route-path';
 import { hasSecureStore } from '@/platform/secure-store';
 import { reportReachable } from './connectivity';
 import { type RefusalBody, Refused, Unanswered } from './errors';
-import { onServer } from './server-address';
+import { onServer } from './server-url';
 
 export interface AnyRequest {
   params?: Record<string, unknown>;
@@ -17,7 +17,7 @@ const WRITE_TIMEOUT_MS = 30_000;
 
 /** One request. Throws `Refused` or `Unanswered`, and tells the Offline banner what it saw. */
 export async function send(route: string, request: AnyRequest = {}, accessToken?: string): Promise<unknown> {
-  const { method, path } = routeAddress(route, request.params, request.query);
+  const { method, path } = routePath(route, request.params, request.query);
   const controller = new AbortController();
   const timeout = setTimeout(() => controller.abort(), method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS);
   let status: number;

@@ -2,13 +2,13 @@ import Bugsnag, { type Event } from '@bugsnag/expo';
 import NetInfo from '@react-native-community/netinfo';
 import { deleteItemAsync } from 'expo-secure-store';
 
-const ADDRESSES_AND_LONG_NUMBERS = /\S{1,64}@\S+|\d[\d ]{4,}\d/g;
+const EMAILS_AND_LONG_NUMBERS = /\S{1,64}@\S+|\d[\d ]{4,}\d/g;
 
 /** Bugsnag adds an id for the device, and also sends it as the user's id when nobody is signed in. Both are removed. */
 function keepOnlyUserId(event: Event): void {
   if (event.getUser().id === event.device.id) event.setUser(undefined);
   event.device.id = undefined;
-  for (const error of event.errors) error.errorMessage = error.errorMessage.replace(ADDRESSES_AND_LONG_NUMBERS, '…');
+  for (const error of event.errors) error.errorMessage = error.errorMessage.replace(EMAILS_AND_LONG_NUMBERS, '…');
 }
 
 /** Does nothing without a key. */

@@ -21,13 +21,13 @@ interface PictureProps extends Pick<ImageProps, 'contentFit' | 'priority'> {
 const RETRY_MS = [2000, 6000, 20_000];
 
 /** The URLs that failed to load. Each is tried again after a wait, a few times, and at every reconnection. */
-function useFailures(): [failed: string[], report: (address: string) => void] {
+function useFailures(): [failed: string[], report: (url: string) => void] {
   const [history, setHistory] = useState<string[]>([]);
   const [forgotten, setForgotten] = useState(0);
   useEffect(() => {
     if (history.length === forgotten) return;
     const forget = (): void => setForgotten(history.length);
-    const wait = RETRY_MS[history.filter((address) => address === history.at(-1)).length - 1];
+    const wait = RETRY_MS[history.filter((url) => url === history.at(-1)).length - 1];
     const timer = wait && isOnline() ? setTimeout(forget, wait) : undefined;
     const stopWatching = onConnectivityChange((online) => online && forget());
     return () => {
@@ -35,7 +35,7 @@ function useFailures(): [failed: string[], report: (address: string) => void] {
       stopWatching();
     };
   }, [history, forgotten]);
-  return [history.slice(forgotten), (address) => setHistory([...history, address])];
+  return [history.slice(forgotten), (url) => setHistory([...history, url])];
 }
 
 export function Picture({
@@ -49,7 +49,7 @@ export function Picture({
 }: PictureProps): ReactElement {
   const styles = useStyles();
   const [failed, reportFailure] = useFailures();
-  const shown = [uri, preview].find((address) => address && !failed.includes(address));
+  const shown = [uri, preview].find((url) => url && !failed.includes(url));
   return (
     <View style={[styles.frame, style]} testID={testID}>
       {shown ? (

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { onServer } from '@/api/server-address';
+import { onServer } from '@/api/server-url';
 import { useAvailability } from './use-availability';
 import { useFormat } from '@/domains/formats/use-format';
 import { usePackText, usePriceText } from './use-pack-text';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { onServer } from '@/api/server-address';
+import { onServer } from '@/api/server-url';
 import { Card } from '@/components/layout/Card';
 import { Icon } from '@/components/content/Icon';
 import { Picture } from '@/components/content/Picture';

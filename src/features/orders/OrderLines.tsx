@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { onServer } from '@/api/server-address';
+import { onServer } from '@/api/server-url';
 import { Card } from '@/components/layout/Card';
 import { OrderTotals } from '@/domains/orders/OrderTotals';
 import { Picture } from '@/components/content/Picture';

@@ -3,7 +3,7 @@ import { stockForSale } from '@core/rules/availability';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
-import { onServer } from '@/api/server-address';
+import { onServer } from '@/api/server-url';
 import { Directed } from '@/components/layout/Directed';
 import { Icon } from '@/components/content/Icon';
 import { Picture } from '@/components/content/Picture';
@@ -35,7 +35,7 @@ export function Gallery({ product, width, style }: GalleryProps): ReactElement {
   const pager = useRef<ScrollView>(null);
   const [index, setIndex] = useState(0);
   const [viewer, setViewer] = useState<typeof Viewer>();
-  const pictures = product.imageUrls.map((address) => onServer(address));
+  const pictures = product.imageUrls.map((url) => onServer(url));
   const total = pictures.length;
 
   function show(wanted: number): void {

@@ -8,7 +8,7 @@ import { openSystemSettings } from '@/platform/system-settings';
 import { Viewfinder } from './Viewfinder';
 
 /** Explains why the camera is needed. The system asks for permission only once the shopper has pressed the button. */
-export function CameraPanel({ onScan }: { onScan: (code: string) => void }): ReactElement | null {
+export function CameraPanel({ onScan }: { onScan: (text: string) => void }): ReactElement | null {
   const { t } = useTranslation();
   const [permission, request, recheck] = useCameraPermissions();
   const [asked, setAsked] = useState(false);

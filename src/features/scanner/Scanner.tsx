@@ -8,13 +8,13 @@ import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { CameraPanel } from './CameraPanel';
 import { StoreChoices } from './StoreChoices';
-import { useCodeReader } from './use-code-reader';
+import { useScanReader } from './use-scan-reader';
 
-const CODE_MAX_LENGTH = 500;
+const TYPED_MAX_LENGTH = 500;
 
 export function Scanner(): ReactElement {
   const { t } = useTranslation();
-  const { read, busy, choices, problem } = useCodeReader();
+  const { read, busy, choices, problem } = useScanReader();
   const [typed, setTyped] = useState('');
   const submit = (): void => read(typed, 'keyboard');
   const scroller = useRef<ScrollView>(null);
@@ -28,7 +28,7 @@ export function Scanner(): ReactElement {
   return (
     <Screen title={t('shop.scanner.title')} scrollRef={scroller} testID="scanner-screen">
       {choices && <StoreChoices products={choices} />}
-      <CameraPanel onScan={(code) => read(code, 'camera')} />
+      <CameraPanel onScan={(text) => read(text, 'camera')} />
       {problem?.source === 'camera' && <Notice tone="caution" message={problem.text} testID="scanner-problem" />}
       <Card>
         <Field
@@ -41,7 +41,7 @@ export function Scanner(): ReactElement {
           autoCapitalize="characters"
           enterKeyHint="search"
           autoCorrect={false}
-          maxLength={CODE_MAX_LENGTH}
+          maxLength={TYPED_MAX_LENGTH}
           leftToRight
           testID="scanner-code"
         />

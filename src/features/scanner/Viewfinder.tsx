@@ -8,9 +8,9 @@ import { Text } from '@/components/content/Text';
 import { prepareBarcodeDecoder } from '@/platform/barcode-decoder';
 import { radius, spacing, themes } from '@/theme';
 
-const CODES: BarcodeSettings = { barcodeTypes: ['qr', 'ean13', 'ean8', 'upc_a', 'upc_e', 'itf14'] };
+const BARCODE_TYPES: BarcodeSettings = { barcodeTypes: ['qr', 'ean13', 'ean8', 'upc_a', 'upc_e', 'itf14'] };
 
-export function Viewfinder({ onScan }: { onScan: (code: string) => void }): ReactElement {
+export function Viewfinder({ onScan }: { onScan: (text: string) => void }): ReactElement {
   const { t } = useTranslation();
   const focused = useIsFocused();
   const height = Math.max(160, Math.min(useWindowDimensions().height * 0.38, 420));
@@ -31,7 +31,7 @@ export function Viewfinder({ onScan }: { onScan: (code: string) => void }): Reac
         {focused && status === 'ready' && (
           <CameraView
             facing="back"
-            barcodeScannerSettings={CODES}
+            barcodeScannerSettings={BARCODE_TYPES}
             onBarcodeScanned={({ data }) => onScan(data)}
             onMountError={() => setStatus('failed')}
             style={StyleSheet.absoluteFill}

@@ -1,7 +1,7 @@
 type Values = Readonly<Record<string, unknown>>;
 
 /** Turns "GET /stores/:id" and its values into a method and a path on the server. */
-export function routeAddress(route: string, params: Values = {}, query: Values = {}): { method: string; path: string } {
+export function routePath(route: string, params: Values = {}, query: Values = {}): { method: string; path: string } {
   const [method = '', pattern = ''] = route.split(' ');
   const path = pattern.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(params[name])));
   const search = Object.entries(query)

@@ -10,8 +10,8 @@ import { useCartStoreId } from '@/state/cart';
 
 type Outcome = { open: Href } | { choices: Product[] } | { problem: string };
 
-interface CodeReader {
-  read: (code: string, source: 'camera' | 'keyboard') => void;
+interface ScanReader {
+  read: (text: string, source: 'camera' | 'keyboard') => void;
   busy: boolean;
   /** The same barcode at several stores. */
   choices?: Product[];
@@ -21,19 +21,19 @@ interface CodeReader {
 /** A camera reports a code many times a second. It counts as new once it has been out of sight this long. */
 const OUT_OF_SIGHT_MS = 2000;
 
-export function useCodeReader(): CodeReader {
+export function useScanReader(): ScanReader {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const cartStoreId = useCartStoreId();
-  const [shown, setShown] = useState<Omit<CodeReader, 'read'>>({ busy: false });
+  const [shown, setShown] = useState<Omit<ScanReader, 'read'>>({ busy: false });
   const listening = useRef(false);
   const focused = useRef(false);
-  const lastSeen = useRef({ code: '', at: 0 });
+  const lastSeen = useRef({ text: '', at: 0 });
 
   useFocusEffect(
     useCallback(() => {
       focused.current = listening.current = true;
-      lastSeen.current = { code: '', at: 0 };
+      lastSeen.current = { text: '', at: 0 };
       return () => {
         focused.current = listening.current = false;
       };
@@ -41,20 +41,20 @@ export function useCodeReader(): CodeReader {
   );
 
   async function outcomeOf(text: string): Promise<Outcome> {
-    const code = readScannedCode(text);
-    if (code.kind === 'unknown') return { problem: t('errors.refusal.code_unknown') };
-    if (code.kind === 'wrong_check_digit') return { problem: t('errors.refusal.barcode_check_digit') };
-    if (code.kind === 'payment') return { open: `/qr-pay?request=${code.reference}` };
-    if (code.kind === 'product') return { open: `/product/${code.productId}` };
+    const scanned = readScannedCode(text);
+    if (scanned.kind === 'unknown') return { problem: t('errors.refusal.code_unknown') };
+    if (scanned.kind === 'wrong_check_digit') return { problem: t('errors.refusal.barcode_check_digit') };
+    if (scanned.kind === 'payment') return { open: `/qr-pay?request=${scanned.reference}` };
+    if (scanned.kind === 'product') return { open: `/product/${scanned.productId}` };
     const choices = await lookUpProducts(text.trim(), cartStoreId);
     if (!choices[0]) return { problem: t('shop.scanner.notSold') };
     return choices.length === 1 ? { open: `/product/${choices[0].id}` } : { choices };
   }
 
-  async function follow(code: string, source: 'camera' | 'keyboard'): Promise<void> {
+  async function follow(text: string, source: 'camera' | 'keyboard'): Promise<void> {
     listening.current = false;
     setShown({ busy: true });
-    const outcome = await outcomeOf(code).catch((error): Outcome => ({ problem: errorText(error) }));
+    const outcome = await outcomeOf(text).catch((error): Outcome => ({ problem: errorText(error) }));
     setShown({
       busy: false,
       ...('choices' in outcome && outcome),
@@ -66,13 +66,13 @@ export function useCodeReader(): CodeReader {
     else listening.current = true;
   }
 
-  function read(code: string, source: 'camera' | 'keyboard'): void {
+  function read(text: string, source: 'camera' | 'keyboard'): void {
     if (source === 'camera') {
-      const repeated = code === lastSeen.current.code && Date.now() - lastSeen.current.at < OUT_OF_SIGHT_MS;
-      if (repeated || listening.current) lastSeen.current = { code, at: Date.now() };
+      const repeated = text === lastSeen.current.text && Date.now() - lastSeen.current.at < OUT_OF_SIGHT_MS;
+      if (repeated || listening.current) lastSeen.current = { text, at: Date.now() };
       if (repeated) return;
     }
-    if (listening.current) void follow(code, source);
+    if (listening.current) void follow(text, source);
   }
 
   return { read, ...shown };

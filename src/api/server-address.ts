@@ -1,9 +1,0 @@
-/** Empty on the web, where the app and the API share an origin. */
-const SERVER_ORIGIN = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/(\/api)?\/*$/, '');
-
-/** Completes a URL that the server gave relative to itself, such as a picture's. */
-export function onServer(address: string): string;
-export function onServer(address: string | null | undefined): string | undefined;
-export function onServer(address: string | null | undefined): string | undefined {
-  return address?.startsWith('/') ? SERVER_ORIGIN + address : (address ?? undefined);
-}
