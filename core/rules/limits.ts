@@ -23,6 +23,8 @@ export const PAGE_MAX_SIZE = 100;
 
 export const CART_MAX_LINES = 200;
 export const CART_MAX_EDITS = 500;
+/** For each shopper, of favourites and of stock alerts. */
+export const PRODUCT_MARKS_MAX = 500;
 export const STOCK_MAX = 10_000_000;
 export const LOW_STOCK = 5;
 export const PRODUCT_BATCH_MAX_ITEMS = 1000;

@@ -1,6 +1,7 @@
 import type { Job } from '../context';
 import { finishRequestedDeletions, purgeAfterRetention } from '../flows/privacy/delete-account';
 import { dropUnusedPictures } from '../flows/catalogue/drop-pictures';
+import { mailStockAlerts } from '../flows/catalogue/product-marks';
 import { purgeExpired } from '../flows/accounts/purge-expired';
 import { purgeStaffRecords } from '../flows/staff/perform';
 import { sendMail } from '../modules/mail';
@@ -14,5 +15,6 @@ export const jobs: readonly Job[] = [
   finishRequestedDeletions,
   purgeAfterRetention,
   dropUnusedPictures,
+  mailStockAlerts,
   sendMail,
 ];

@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { createRouteBinder } from './bind-route';
 import { registerDemoDesk } from '../demo/routes';
 import { catalogueRoutes } from './catalogue';
+import { productMarkRoutes } from './product-marks';
 import { cartRoutes } from './cart';
 import { pictureRoutes } from './pictures';
 import { staffRoutes } from './staff';
@@ -26,6 +27,7 @@ export async function registerRoutes(app: FastifyInstance, ctx: Context): Promis
   serverInfoRoutes(on, ctx);
   catalogueRoutes(on, ctx);
   staffRoutes(on, ctx);
+  productMarkRoutes(on, ctx);
   cartRoutes(on, ctx);
   pictureRoutes(app, ctx);
   authRoutes(on, ctx);

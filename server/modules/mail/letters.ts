@@ -4,7 +4,7 @@ import type { Money } from '../../../core/rules/money';
 import type { Mail } from '../../adapters/mailer';
 import type { Deployment } from '../../context';
 import { type Html, html } from '../../text/html';
-import { formatMoney, translator } from '../../text/translate';
+import { formatMoney, translator, type Values } from '../../text/translate';
 
 /** A mail before it has words. `kind` names its entry in mail.json. */
 export interface Letter {
@@ -16,6 +16,7 @@ export interface Letter {
     | 'addressTaken'
     | 'deletion'
     | 'staffSignIn'
+    | 'backInStock'
     | 'emailChanged'
     | 'passwordChanged'
     | 'deletionScheduled'
@@ -30,6 +31,10 @@ export interface Letter {
   code?: string;
   /** The path of a password link, sent in place of a code. */
   link?: string;
+  /** They fill the placeholders of the subject and the lead. */
+  values?: Values;
+  /** The page that the mail is about. */
+  url?: string;
   owed?: { kind: 'payout' | 'refund'; reference: string; amount: Money }[];
 }
 
@@ -40,13 +45,15 @@ function paragraph(part: string | URL): Html {
   return html`<p style="margin:0 0 16px">${content}</p>`;
 }
 
-export function writeMail(deployment: Deployment, { kind, to, language, name, code, link, owed = [] }: Letter): Mail {
+export function writeMail(deployment: Deployment, letter: Letter): Mail {
+  const { kind, to, language, name, code, link, values, url, owed = [] } = letter;
   const t = translator(deployment, language);
-  const heading = t(`mail:${kind}.subject`);
+  const heading = t(`mail:${kind}.subject`, values);
   // A subject shows on a locked screen, so it holds only the code that opens no existing account.
   const subject = kind === 'signUp' ? t('mail:subjectWithCode', { code, subject: heading }) : heading;
-  const opening = [name ? t('mail:greetingByName', { name }) : t('mail:greeting'), t(`mail:${kind}.lead`)];
+  const opening = [name ? t('mail:greetingByName', { name }) : t('mail:greeting'), t(`mail:${kind}.lead`, values)];
   const closing = [
+    ...(url ? [new URL(url)] : []),
     ...(link ? [new URL(link, deployment.publicUrl), t('mail:linkRules', { hours: PASSWORD_LINK_HOURS })] : []),
     ...(code ? [t('mail:codeRules', { minutes: CODE_LIFETIME_SECONDS / 60 })] : []),
     ...owed.map(({ kind: debt, reference, amount }) =>
