@@ -23,6 +23,9 @@ export async function startCluster(bin) {
   start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    port,
+    folder,
+    owner,
     start,
     stop,
     remove() {

@@ -17,6 +17,8 @@ exports.findChromium = () =>
 
 exports.findNginx = () => find(['nginx'], ['/usr/sbin']);
 
+exports.findPgBouncer = () => find(['pgbouncer'], ['/usr/sbin']);
+
 /** The folder that holds initdb and pg_ctl. Debian keeps them off the PATH. */
 exports.findPostgres = () => {
   const debian = '/usr/lib/postgresql';

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, ne } from 'drizzle-orm';
 import type { SavedCard } from '../../../core/contract/payments';
 import { SAVED_CARDS_MAX } from '../../../core/rules/limits';
 import { secondsAfter } from '../../adapters/clock';
@@ -72,7 +72,7 @@ export async function discardToken(db: Db, userId: string, tokenRef: string, now
 export async function setDefaultCard(tx: Db, userId: string, id: string): Promise<void> {
   const saved = await tx
     .update(cards)
-    .set({ isDefault: sql`${cards.id} = ${id}` })
+    .set({ isDefault: eq(cards.id, id) })
     .where(and(eq(cards.userId, userId), eq(cards.state, 'saved')))
     .returning({ isDefault: cards.isDefault });
   found(
@@ -88,7 +88,7 @@ export async function markCardRemoved(tx: Db, userId: string, id: string, now: D
   if (newest) await setDefaultCard(tx, userId, newest.id);
 }
 
-/** Ends the use of a card that is not saved, and brings it due for forgetting. A saved card is left alone. */
+/** Removes a card that was for one payment only, and queues its token to be deleted at the processor. A saved card is left alone. */
 export async function releaseUnsavedCard(tx: Db, id: string, dueAt: Date): Promise<void> {
   await tx
     .update(cards)
@@ -96,7 +96,7 @@ export async function releaseUnsavedCard(tx: Db, id: string, dueAt: Date): Promi
     .where(and(eq(cards.id, id), ne(cards.state, 'saved'), isNotNull(cards.tokenRef)));
 }
 
-/** A removed card may have been waiting for money that has now been paid. */
+/** Call it after a refund. A removed card's token is kept until its last refund is sent, and can then be deleted. */
 export async function wakeRemovedCard(tx: Db, id: string, now: Date): Promise<void> {
   await tx
     .update(cards)

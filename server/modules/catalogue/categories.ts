@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Category } from '../../../core/contract/catalogue';
 import { insertRows } from '../../db/bulk';
 import { perDatabase } from '../../db/prepared';
@@ -18,7 +18,7 @@ const categoriesInUse = perDatabase((db) => {
   return db
     .select()
     .from(categories)
-    .where(and(eq(categories.storeId, sql.placeholder('storeId')), sql`${firstProduct} is not null`))
+    .where(and(eq(categories.storeId, sql.placeholder('storeId')), isNotNull(firstProduct)))
     .orderBy(categories.sort)
     .prepare('categories_in_use');
 });
