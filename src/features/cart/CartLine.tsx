@@ -60,6 +60,7 @@ export function CartLine({ item }: { item: CartItem }): ReactElement {
           icon="trash-outline"
           label={t('cart.line.remove', { name })}
           onPress={remove}
+          guarded
           testID="cart-line-remove"
         />
       </View>
