@@ -14,6 +14,7 @@ import { guardInput } from './http/input-guard';
 import { registerWebApp } from './http/web-app';
 import { jobs } from './jobs';
 import { createJobRunner } from './jobs/runner';
+import { finishSearchRebuilds } from './modules/catalogue/search/rebuild';
 
 /** The only wiring. Jobs wait for `ctx.jobs.start()`; closing the app stops them. */
 export async function buildApp(edges: Edges, settings: HttpSettings): Promise<{ app: FastifyInstance; ctx: Context }> {
@@ -25,6 +26,8 @@ export async function buildApp(edges: Edges, settings: HttpSettings): Promise<{ 
     jobs: createJobRunner(jobs, () => ctx),
     ipRateLimit: settings.ipRateLimit,
   };
+
+  await finishSearchRebuilds(ctx.db, () => app.log.warn('Rebuilding the search index before serving'));
 
   useContractSchemas(app);
   app.setErrorHandler(answerOutageOrError);

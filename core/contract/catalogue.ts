@@ -4,6 +4,7 @@ import { DIETARY_LABELS } from '../rules/dietary-labels';
 import { lineOfText } from '../rules/fields';
 import { CART_MAX_LINES, SEARCH_MAX_LENGTH, SEARCH_MIN_LENGTH } from '../rules/limits';
 import { WEEKDAYS } from '../rules/opening-hours';
+import { LIST_MAX_ENTRIES, LIST_MAX_LENGTH } from '../rules/shopping-list';
 import { field, id, idParams, instant, latitude, listOf, longitude, money, pageQuery, replyId } from './common';
 import type { RouteTable } from './route';
 
@@ -138,6 +139,49 @@ const positionQuery = {
   lat: z.coerce.number<number>().pipe(latitude).optional(),
   lng: z.coerce.number<number>().pipe(longitude).optional(),
 };
+const productFilters = z.object({
+  /** The cheapest first. Unit prices go by kilogram, then by litre, then by piece, and products without one come last. */
+  sort: z.enum(['price', 'unitPrice']).optional(),
+  inStock: z.union([z.boolean(), z.stringbool()]).optional(),
+  /** Products must have every one. Separate several by commas, or repeat the parameter. */
+  label: z
+    .union([z.string(), z.array(z.string())])
+    .transform((labels) => String(labels).split(','))
+    .pipe(dietaryLabels)
+    .optional(),
+});
+export type ProductFilters = z.output<typeof productFilters>;
+export type ProductSort = NonNullable<ProductFilters['sort']>;
+
+const foundProduct = product.extend({
+  /** Null unless all stores were searched from a position. */
+  distanceKm: z.number().nullable(),
+  /** How many other stores have it in stock. Zero when one store was searched. */
+  otherStoreCount: z.number(),
+});
+export type FoundProduct = z.output<typeof foundProduct>;
+
+const searchPage = listOf(foundProduct).extend({
+  /** What was searched for instead, because the text as typed found nothing. */
+  correctedTo: z.string().nullable(),
+  /** The common spelling that was searched for as well, because few products have the typed one. */
+  alsoSearched: z.string().nullable(),
+});
+export type SearchPage = z.output<typeof searchPage>;
+
+const listMatch = z.object({
+  /** The entry without its bullet, count and amount. */
+  text: z.string(),
+  /** How many of the first product make up the entry. `packsFor` in core/rules gives it for the others. */
+  qty: z.number(),
+  /** The best match first. Empty when nothing was found. */
+  products: z.array(product),
+  count: z.number(),
+  amount: z.object({ per: z.enum(['kg', 'l', 'each']), micros: z.number() }).nullable(),
+  correctedTo: z.string().nullable(),
+});
+export type ListMatch = z.output<typeof listMatch>;
+
 const searchText = field(lineOfText(SEARCH_MAX_LENGTH)).pipe(z.string().min(SEARCH_MIN_LENGTH));
 
 export const catalogueRoutes = {
@@ -158,14 +202,22 @@ export const catalogueRoutes = {
     summary: "A store's products",
     access: 'public',
     params: idParams,
-    query: pageQuery.extend({ categoryId: id.optional() }),
+    query: pageQuery.extend({ categoryId: id.optional(), ...productFilters.shape }),
     reply: listOf(product),
   },
   'GET /products': {
     summary: 'Search products, best match first',
     access: 'public',
-    query: pageQuery.extend({ q: searchText, storeId: id.optional() }),
-    reply: listOf(product),
+    query: pageQuery.extend({ q: searchText, storeId: id.optional(), ...positionQuery, ...productFilters.shape }),
+    reply: searchPage,
+  },
+  'POST /stores/:id/match-list': {
+    summary: `Products for each of up to ${LIST_MAX_ENTRIES} entries of a shopping list. With a shopper's token, those bought before come first`,
+    access: 'public',
+    params: idParams,
+    body: z.object({ text: z.string().max(LIST_MAX_LENGTH) }),
+    reply: listOf(listMatch),
+    refusals: ['not_signed_in'],
   },
   'GET /products/lookup': {
     summary: 'The products with a barcode or QR content. Only the one at `storeId`, if that store sells it',

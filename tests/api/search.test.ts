@@ -1,7 +1,8 @@
 import fc from 'fast-check';
-import { beforeAll, expect, test } from 'vitest';
+import { isValid } from 'gtin';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { useServer } from '../support/server';
-import { ok } from '../support/shop';
+import { kmFromStore, ok, STORE_POSITION } from '../support/shop';
 
 const server = useServer();
 const search = (query) => server.call(`GET /products?${new URLSearchParams(query)}`);
@@ -60,17 +61,151 @@ test.each([
   expect(await namesFor(q, await storeWith(ranked))).toEqual(ranked);
 });
 
-test.each(['quince', 'qiunce'])('%s is paged over all stores without gaps or repeats', async (q) => {
-  const name = `Quince ${q.length + q.indexOf('u')}`;
-  const made = [...(await storeWith([name, name, name])).products, ...(await storeWith([name, name])).products];
-  const seen = [];
+const inCategories = (shelves) =>
+  Object.entries(shelves).flatMap(([category, names]) => names.map((name) => ({ name, category })));
+
+describe('in an English catalogue', () => {
+  let store;
+  beforeAll(async () => {
+    store = await storeWith(
+      inCategories({
+        'Bread and rolls': ['Sourdough loaf', 'Baguette'],
+        Fruit: ['Strawberries', 'Blueberry punnet', 'Peaches'],
+        Fresh: ['Whole sea bream', 'Vine tomatoes', 'Broad beans', 'Red peppers'],
+        Dairy: ['Chocolate milk', 'Whole milk', 'Grated mozzarella', 'Mozzarella', 'Salted butter', 'Unsalted butter'],
+        Sweets: ['Milk chocolate', 'Vanilla ice cream', 'Strawberry laces'],
+        Pantry: ['Corn flakes', 'Oatmeal', 'Mac & Cheese', 'Salt and vinegar crisps', 'Pancake batter'],
+        Freezer: ['Mozarella sticks'],
+        Dry: ['Bellino penne', 'Bellino fusilli', 'Bellino farfalle', 'Bellino orzo', 'Bellino rigatoni'],
+      }),
+    );
+  });
+
+  test.each([
+    ['bread', ['Sourdough loaf', 'Baguette']],
+    ['bread & rolls', ['Sourdough loaf', 'Baguette']],
+    ['wine', []],
+    ['red wine', []],
+    ['strawberry', ['Strawberries', 'Strawberry laces']],
+    ['berries', ['Strawberries', 'Blueberry punnet', 'Strawberry laces']],
+    ['loaves', ['Sourdough loaf']],
+    ['cornflakes', ['Corn flakes']],
+    ['icecream', ['Vanilla ice cream']],
+    ['oat meal', ['Oatmeal']],
+    ['milk chocolate', ['Milk chocolate', 'Chocolate milk']],
+    ['chocolate milk', ['Chocolate milk', 'Milk chocolate']],
+    ['mac and cheese', ['Mac & Cheese']],
+    ['salt & vinegar', ['Salt and vinegar crisps']],
+  ])('%s finds %j, with no correction', async (q, names) => {
+    const page = await ok(search({ q, storeId: store.id }));
+    expect(page).toMatchObject({ items: names.map((name) => ({ name })), correctedTo: null, alsoSearched: null });
+  });
+
+  test.each([
+    ['whole mlik', { correctedTo: 'whole milk' }, ['Whole milk']],
+    ['ripe peaches', { correctedTo: 'peaches' }, ['Peaches']],
+    ['mozarella', { alsoSearched: 'mozzarella' }, ['Mozzarella', 'Grated mozzarella', 'Mozarella sticks']],
+    ['batter', { alsoSearched: 'butter' }, ['Pancake batter', 'Salted butter', 'Unsalted butter']],
+  ])('%s says %j', async (q, said, names) => {
+    const page = await ok(search({ q, storeId: store.id }));
+    expect(page).toMatchObject({ items: names.map((name) => ({ name })), ...said });
+  });
+
+  test("a brand's products are shown when none is called what was typed", async () => {
+    const page = await ok(search({ q: 'Bellino pasta', storeId: store.id }));
+    expect([page.correctedTo, page.items.length]).toEqual(['Bellino', 5]);
+  });
+});
+
+// prettier-ignore
+test.each([
+  [['Milchschokolade mit Nüssen', 'Frische Vollmilch 3,5%', 'Kaffee mit Milch', 'Zwiebel rot', 'Natives Olivenöl', 'Oliven', 'Früchte-Müsli ohne Zucker'],
+    { milch: 'Frische Vollmilch 3,5%', schokolade: 'Milchschokolade mit Nüssen', zwiebeln: 'Zwiebel rot', 'oliven oel': 'Natives Olivenöl', öl: 'Natives Olivenöl', muesli: 'Früchte-Müsli ohne Zucker' }],
+  [['Chocolate leche', 'Dulce de leche', 'Leche entera fresca de vaca', 'Nueces peladas', 'Limón', 'Zumo de naranja sin pulpa'],
+    { leche: 'Leche entera fresca de vaca', nuez: 'Nueces peladas', limones: 'Limón' }],
+  [['Chocolat au lait', 'Lait demi-écrémé de montagne', 'Gâteau aux pommes', 'Pâte à tartiner aux noisettes'],
+    { lait: 'Lait demi-écrémé de montagne', gateaux: 'Gâteau aux pommes' }],
+  [['Czekolada mleczna z orzechami', 'Jabłko czerwone', 'Ogórek świeży'], { jablka: 'Jabłko czerwone', ogorki: 'Ogórek świeży' }],
+  [['Яблуко червоне', 'Сік із моркви'], { яблука: 'Яблуко червоне' }],
+])('the language of %j needs no setting', async (names, firstResults) => {
+  const store = await storeWith(names);
+  for (const [q, name] of Object.entries(firstResults)) expect([q, (await namesFor(q, store))[0]]).toEqual([q, name]);
+});
+
+test('a typed barcode finds its product, and a scale label the product with its item number', async () => {
+  const store = await storeWith([
+    { name: 'Pen', barcode: '4006381333931', sku: '777' },
+    { name: 'Ham', barcode: '2251290000005' },
+    { name: 'Brie', sku: '123', soldByWeight: true },
+  ]);
+  const scan = async (start) => {
+    const code = [...'0123456789'].map((digit) => start + digit).find((whole) => isValid(whole));
+    return (await ok(server.call(`GET /products/lookup?code=${code}&storeId=${store.id}`))).items.map(
+      ({ name }) => name,
+    );
+  };
+  expect(await namesFor('4006381 333931', store)).toEqual(['Pen']);
+  expect(await namesFor('4006381333931', shelf)).toEqual([]);
+  const labels = ['225129000349', '225129700349', '210012301250', '210077701250'];
+  expect(await Promise.all(labels.map(scan))).toEqual([['Ham'], ['Ham'], ['Brie'], []]);
+});
+
+async function everyPage(path, query) {
+  const items = [];
   let cursor;
   do {
-    const page = await ok(search({ q: name.replace('Quince', q), limit: '2', ...(cursor && { cursor }) }));
-    seen.push(...page.items.map(({ id }) => id));
+    const page = await ok(server.call(`GET ${path}?${new URLSearchParams({ ...query, ...(cursor && { cursor }) })}`));
+    items.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);
-  expect(seen.toSorted()).toEqual(made.map(({ id }) => id).toSorted());
+  return items;
+}
+
+test('all stores give each product once, from the nearest store that has it, on every page', async () => {
+  const jams = ['Quince jam', 'Quince jelly', 'Quince paste'].map((name) => ({ name }));
+  const far = await server.openStore([{ name: 'Quince tart' }, ...jams], kmFromStore(577));
+  const next = await server.openStore(jams, kmFromStore(5));
+  const near = await server.openStore([{ ...jams[0], stock: 0 }, ...jams.slice(1)], kmFromStore(1));
+  for (const q of ['quince', 'qiunce']) {
+    expect(await everyPage('/products', { q, limit: 1, ...STORE_POSITION })).toMatchObject([
+      { name: 'Quince jelly', storeId: near.id, distanceKm: 1, otherStoreCount: 2 },
+      { name: 'Quince paste', storeId: near.id, distanceKm: 1, otherStoreCount: 2 },
+      { name: 'Quince jam', storeId: next.id, distanceKm: 5, otherStoreCount: 1 },
+      { name: 'Quince tart', storeId: far.id, distanceKm: 577, otherStoreCount: 0 },
+    ]);
+  }
+});
+
+test('more matches than are ranked still put the best first, and are paged without gaps or repeats', async () => {
+  const names = [...Array.from({ length: 330 }, (_, index) => `Dried medlar slices ${index}`), 'Medlars'];
+  const [store] = [await storeWith(names), await storeWith(names)];
+  for (const scope of [{ storeId: store.id }, {}, STORE_POSITION]) {
+    const found = (await everyPage('/products', { q: 'medlar', limit: 70, ...scope })).map(({ name }) => name);
+    expect([found[0], found.toSorted()]).toEqual(['Medlars', names.toSorted()]);
+  }
+});
+
+test.each([
+  [{ sort: 'price' }, 'edbac'],
+  [{ sort: 'unitPrice' }, 'cabde'],
+  [{ sort: 'price', inStock: 'true' }, 'edac'],
+  [{ sort: 'price', inStock: 'false', label: 'vegan' }, 'ba'],
+  [{ label: 'vegan,organic' }, 'b'],
+  [{ label: 'vegan', inStock: 'true' }, 'a'],
+])('%j works alike in a list and in a search', async (filters, expected) => {
+  const { id, products } = await storeWith([
+    { name: 'Kale a', costPrice: '3.00', unit: '500 g', labels: ['vegan'] },
+    { name: 'Kale b', costPrice: '2.00', unit: '1 l', labels: ['organic', 'vegan'], stock: 0 },
+    { name: 'Kale c', costPrice: '3.00', unit: '2 kg' },
+    { name: 'Kale d', costPrice: '1.00', unit: '4 pcs' },
+    { name: 'Kale e', costPrice: '0.50', unit: 'a bunch' },
+  ]);
+  const lists = [
+    await everyPage(`/stores/${id}/products`, { ...filters, limit: 2 }),
+    await everyPage(`/stores/${id}/products`, { ...filters, limit: 2, categoryId: products[0].categoryId }),
+    await everyPage('/products', { ...filters, limit: 2, q: 'kale', storeId: id }),
+  ];
+  for (const list of lists) expect(list.map(({ name }) => name.at(-1)).join('')).toBe(expected);
 });
 
 test('a renamed product is found by its new name only', async () => {

@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import { wholeList } from '../../db/paging';
+import { matchList } from '../../flows/catalogue/match-list';
 import { searchPlaces } from '../../flows/catalogue/search-places';
 import { listCategories } from '../../modules/catalogue/categories';
 import { readProductDetail } from '../../modules/catalogue/product-detail';
@@ -7,9 +8,11 @@ import { listProducts, lookUpProducts, readProducts } from '../../modules/catalo
 import { searchProducts } from '../../modules/catalogue/search';
 import { findStore, listStores, presentStore } from '../../modules/catalogue/stores';
 import { found } from '../../refusal';
+import { bearerToken, requireShopper } from './access';
 import type { On } from './bind-route';
 
-export function catalogueRoutes(on: On, { db, clock }: Context): void {
+export function catalogueRoutes(on: On, ctx: Context): void {
+  const { db, clock } = ctx;
   on('GET /stores', ({ query }) => listStores(db, query, clock.now()));
   on('GET /stores/:id', async ({ params }) =>
     presentStore(found(await findStore(db, params.id), 'store'), clock.now()),
@@ -17,6 +20,10 @@ export function catalogueRoutes(on: On, { db, clock }: Context): void {
   on('GET /stores/:id/categories', async ({ params }) => wholeList(await listCategories(db, params.id)));
   on('GET /stores/:id/products', ({ params, query }) => listProducts(db, params.id, query));
   on('GET /products', ({ query }) => searchProducts(db, query));
+  on('POST /stores/:id/match-list', async ({ params, body, request }) => {
+    const shopper = bearerToken(request) ? await requireShopper(ctx, request) : undefined;
+    return wholeList(await matchList(db, params.id, body.text, shopper?.userId));
+  });
   on('GET /products/lookup', async ({ query }) => wholeList(await lookUpProducts(db, query.code, query.storeId)));
   on('GET /products/batch', async ({ query }) => wholeList(await readProducts(db, query.ids)));
   on('GET /geo/search', async ({ query }) => wholeList(await searchPlaces(db, query.q)));

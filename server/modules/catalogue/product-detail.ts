@@ -11,7 +11,7 @@ import { rowVersion } from '../../db/version-cache';
 import { found } from '../../refusal';
 import { factsOf, presentProduct } from './product-summary';
 import { listSimilar } from './product-lists';
-import { sameKindQuery } from './search-terms';
+import { sameKindQuery } from './search/entry';
 import { presentStore, remoteness, storeAtVersion } from './stores';
 
 type Offer = Position & { productId: string; storeId: string; storeName: string; priceCents: number; stock: number };
@@ -105,7 +105,9 @@ export async function readProductDetail(
     priceSetAt: found(priceHistory.at(-1), 'price').at,
     priceHistory,
     otherStores: presentOffers(offers, near ?? store),
-    similar: canBeBought ? [] : await listSimilar(db, { ...product, sameKind: sameKindQuery(product.name) }),
+    similar: canBeBought
+      ? []
+      : await listSimilar(db, { ...product, sameKind: sameKindQuery(product.name, store.catalogueLanguage) }),
     ...presentProduct(product, store.name),
     ...factsOf(product),
   };

@@ -1,8 +1,9 @@
-import { and, asc, desc, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, isNotNull, lt, type SQL, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
-import type { Product } from '../../../core/contract/catalogue';
+import type { Product, ProductFilters, ProductSort } from '../../../core/contract/catalogue';
 import type { Page, PageQuery } from '../../../core/contract/common';
+import { readScaleLabel } from '../../../core/rules/barcode';
 import { PAGE_MAX_SIZE } from '../../../core/rules/limits';
 import { readScannedCode } from '../../../core/rules/scanned-code';
 import { readCursor, toPage } from '../../db/paging';
@@ -11,6 +12,7 @@ import { products, stores } from './schema';
 import type { Db } from '../../db/types';
 import { rowVersion, versionCache } from '../../db/version-cache';
 import { found, Refusal } from '../../refusal';
+import { filterValues, passesFilters, SORT_KEYS } from './product-filters';
 import { summaryColumns, type SummaryRow, presentSummary } from './product-summary';
 import { findStore } from './stores';
 
@@ -63,10 +65,30 @@ function pageQueries(name: string, where: SQL | undefined, order = SHELF_ORDER):
 
 const inStore = eq(products.storeId, placeholder('storeId'));
 const inCategory = eq(products.categoryId, placeholder('categoryId'));
-const onSaleAfter = and(products.active, gt(products.position, placeholder('after')));
-const storePage = pageQueries('store_products', and(inStore, onSaleAfter));
+const isAfter = gt(products.position, placeholder('after'));
+
+/** In every order a cursor is the position of the last product shown. */
+function pagesWhere(name: string, where: SQL | undefined): Record<ProductSort | 'all' | 'filtered', PageQueries> {
+  const sortedBy = (sort: ProductSort): PageQueries => {
+    const key = { ...SORT_KEYS[sort], position: sql`${products.position}` };
+    const last = new QueryBuilder({ casing: 'snake_case' })
+      .select(key)
+      .from(products)
+      .where(and(inStore, eq(products.position, placeholder('after'))));
+    const follows = sql`((${key.group}, ${key.amount}, ${key.position}) > ${last}) is not false`;
+    return pageQueries(`${name}_by_${sort}`, and(where, passesFilters, follows), Object.values(key));
+  };
+  return {
+    all: pageQueries(name, and(where, products.active, isAfter)),
+    filtered: pageQueries(`${name}_filtered`, and(where, passesFilters, isAfter)),
+    price: sortedBy('price'),
+    unitPrice: sortedBy('unitPrice'),
+  };
+}
+
+const storePages = pagesWhere('store_products', inStore);
 // "is true" keeps the planner off the store's index, where it would walk every other category's products.
-const categoryPage = pageQueries('category_products', and(sql`(${inStore}) is true`, inCategory, onSaleAfter));
+const categoryPages = pagesWhere('category_products', and(sql`(${inStore}) is true`, inCategory));
 const positionCursor = z.int32();
 /** Most shoppers open the same few pages. */
 const keptPages = versionCache<Page<Product>>(200);
@@ -74,11 +96,13 @@ const keptPages = versionCache<Page<Product>>(200);
 export async function listProducts(
   db: Db,
   storeId: string,
-  { categoryId, cursor, limit }: PageQuery & { categoryId?: string },
+  { categoryId, cursor, limit, ...filters }: PageQuery & ProductFilters & { categoryId?: string },
 ): Promise<Page<Product>> {
   const after = readCursor(cursor, positionCursor) ?? 0;
-  const queries = categoryId ? categoryPage : storePage;
-  const values = { storeId, categoryId, after, limit: limit + 1 };
+  const queries = (categoryId ? categoryPages : storePages)[
+    filters.sort ?? (filters.inStock || filters.label ? 'filtered' : 'all')
+  ];
+  const values = { storeId, categoryId, after, limit: limit + 1, ...filterValues(filters) };
   const { joined } = (await queries.versions(db).execute(values))[0]!;
   if (joined === '') found(await findStore(db, storeId), 'store');
   return keptPages(db, `${limit} ${joined}`, async () => {
@@ -108,6 +132,37 @@ const byGtins = summaryQuery('products_by_gtins', sql`${products.gtins} && ${pla
   sql`${stores.nameKey}, ${products.id}`,
 ]);
 
+const storesToTry = new QueryBuilder({ casing: 'snake_case' })
+  .select({ id: stores.id })
+  .from(stores)
+  .where(
+    and(isNotNull(stores.catalogueLanguage), eq(stores.id, sql`coalesce(${placeholder('storeId')}, ${stores.id})`)),
+  );
+// Short SKUs are common, so a product with a maker's barcode is not taken for one from the scale.
+const byItemNumber = summaryQuery(
+  'products_by_item_number',
+  and(
+    sql`${products.storeId} = any(array${storesToTry})`,
+    sql`${products.sku} = any(${placeholder('skus')}::text[])`,
+    sql`(${products.soldByWeight} or coalesce(${products.gtins}[1], '02') like '02%')`,
+  ),
+  [desc(products.active), asc(stores.nameKey), asc(products.id)],
+);
+
+async function findByGtins(db: Db, gtins: string[], storeId: string | undefined): Promise<SummaryRow[]> {
+  const values = { storeId: storeId ?? null, limit: PAGE_MAX_SIZE };
+  const exact = await byGtins(db).execute({ ...values, gtins });
+  const label = readScaleLabel(gtins[0]!);
+  if (!label) return exact;
+  const likeliestFirst = [
+    exact,
+    await byGtins(db).execute({ ...values, gtins: label.gtins.slice(0, 1) }),
+    await byItemNumber(db).execute({ ...values, skus: label.skus }),
+    await byGtins(db).execute({ ...values, gtins: label.gtins.slice(1) }),
+  ].filter((rows) => rows.length > 0);
+  return likeliestFirst.find((rows) => rows.some((row) => row.storeId === storeId)) ?? likeliestFirst[0] ?? [];
+}
+
 /** The products that a scanned or typed code stands for. One that is no longer sold counts only if no other does. */
 export async function lookUpProducts(db: Db, code: string, storeId: string | undefined): Promise<Product[]> {
   const scanned = readScannedCode(code);
@@ -115,7 +170,7 @@ export async function lookUpProducts(db: Db, code: string, storeId: string | und
   if (scanned.kind === 'wrong_check_digit') throw new Refusal('barcode_check_digit', 'The check digit is wrong');
   if (scanned.kind !== 'barcode') throw new Refusal('code_unknown', 'This is neither a barcode nor a product link');
 
-  const rows = await byGtins(db).execute({ gtins: scanned.gtins, storeId: storeId ?? null, limit: PAGE_MAX_SIZE });
+  const rows = await findByGtins(db, scanned.gtins, storeId);
   const candidates = rows.map(presentSummary).filter(({ active }) => active === rows[0]?.active);
   const preferred = candidates.filter((row) => row.storeId === storeId);
   return preferred.length > 0 ? preferred : candidates;

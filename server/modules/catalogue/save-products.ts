@@ -13,8 +13,8 @@ import { found } from '../../refusal';
 import { ensureCategories } from './categories';
 import { checkProducts } from './check-products';
 import { lockStore } from './save-store';
-import { searchEntryOf } from './search-terms';
-import { learnSpellings } from './spellings';
+import { searchEntryOf } from './search/entry';
+import { learnWords } from './search/lexicon';
 import { lockProducts, presentStaffProduct, type StaffRow } from './staff-products';
 
 /** A price and when it took effect. */
@@ -29,7 +29,8 @@ function blankProduct(id: string, storeId: string): StaffRow {
     id, storeId, position: 0, sku: '', category: 'Other', categoryId: '', name: '', brand: null, unit: '', description: '',
     priceCents: 0, stock: 0, active: true, barcode: null, otherBarcodes: [], gtins: [], packPer: null, packMicros: null,
     supplier: null, ingredients: null, allergens: null, mayContain: null, nutrition: null, origin: null, storage: null,
-    imageUrls: [], searchTerms: '', nameWordCount: 0, vatRate: null, depositCents: 0, soldByWeight: false, labels: [],
+    imageUrls: [], searchTerms: '', searchOutline: '', twinKey: '',
+    nameWordCount: 0, vatRate: null, depositCents: 0, soldByWeight: false, labels: [],
   };
 }
 
@@ -56,11 +57,11 @@ interface Draft {
 /** Fills in what follows from the store's own fields. */
 function derive(row: StaffRow): Draft {
   const pack = parsePackSize(row.unit);
+  row.gtins = gtinsOf(row);
   const { words, ...searchColumns } = searchEntryOf(row);
   Object.assign(row, searchColumns, {
     packPer: pack?.per ?? null,
     packMicros: pack?.micros ?? null,
-    gtins: gtinsOf(row),
   } satisfies Partial<StaffRow>);
   return { row, words };
 }
@@ -129,8 +130,9 @@ export async function saveProducts(
       );
       for (const row of changedRows) row.categoryId = found(categoryIds.get(row.category), 'category');
       await writeProducts(tx, changedRows, before, historyOf);
-      await learnSpellings(
+      await learnWords(
         tx,
+        storeId,
         changed.flatMap(({ words }) => words),
       );
     }

@@ -47,11 +47,16 @@ export const stores = pgTable(
     nameKey: keyText().notNull(),
     cityKey: keyText().notNull(),
     postcodeKey: keyText().notNull(),
+    /** The ISO 639-3 code of the language that its products' names seem to be in. Null while it has no products. */
+    catalogueLanguage: text(),
   },
   (table) => [
     index().on(table.nameKey, table.id),
     index().on(table.cityKey),
     index().on(table.postcodeKey),
+    index()
+      .on(table.catalogueLanguage)
+      .where(sql`catalogue_language is not null`),
     index('stores_position_index').using('gist', sql`point(lng, lat)`),
   ],
 );
@@ -87,6 +92,10 @@ export const products = pgTable(
     nameWordCount: integer().notNull(),
     active: boolean().notNull(),
     searchTerms: tsvector().notNull(),
+    /** The folded words of the name, of brand and pack size, and of the category, which search ranks by. */
+    searchOutline: text().notNull().default(''),
+    /** The same for the same product in every store. */
+    twinKey: keyText().notNull().default(''),
     sku: keyText().notNull(),
     name: text().notNull(),
     brand: text(),
@@ -121,6 +130,7 @@ export const products = pgTable(
       .where(sql`active`),
     // Every read scans a GIN index's list of pending entries, so that list is kept short or off.
     index('products_search_index').using('gin', table.searchTerms).with({ gin_pending_list_limit: 256 }),
+    index().on(table.twinKey),
     index('products_gtins_index').using('gin', table.gtins).with({ fastupdate: 'off' }),
   ],
 );
@@ -139,10 +149,20 @@ export const priceChanges = pgTable(
   (table) => [primaryKey({ columns: [table.productId, table.serial] })],
 );
 
-/** Every word that a product has had, filed under the keys that it shares with its misspellings. */
-export const spellings = pgTable('spellings', { key: keyText().notNull(), word: keyText().notNull() }, (table) => [
-  primaryKey({ columns: [table.key, table.word] }),
-]);
+/** Every word that a product has had. `batch` numbers the saves that brought new words. */
+export const catalogueWords = pgTable(
+  'catalogue_words',
+  { word: keyText().primaryKey(), batch: integer().notNull() },
+  (table) => [index().on(table.batch)],
+);
+
+/** Stores whose search columns a migration has made stale. A server rewrites them before it serves. */
+export const searchRebuilds = pgTable('search_rebuilds', {
+  storeId: uuid()
+    .primaryKey()
+    .references(() => stores.id),
+  afterPosition: integer().notNull().default(0),
+});
 
 /** Named by their content. `small` is null when the picture is small already. */
 export const pictures = pgTable('pictures', {
@@ -176,6 +196,7 @@ export const dataRules = [
     'nameKey',
     'cityKey',
     'postcodeKey',
+    'catalogueLanguage',
   ]),
   noShopperData(categories, ['id', 'storeId', 'name', 'sort']),
   noShopperData(products, [
@@ -188,6 +209,12 @@ export const dataRules = [
     'nameWordCount',
     'active',
     'searchTerms',
+    'searchOutline',
+    'twinKey',
+    'vatRate',
+    'depositCents',
+    'soldByWeight',
+    'labels',
     'sku',
     'name',
     'brand',
@@ -208,6 +235,7 @@ export const dataRules = [
     'storage',
   ]),
   noShopperData(priceChanges, ['productId', 'serial', 'priceCents', 'at']),
-  noShopperData(spellings, ['key', 'word']),
+  noShopperData(catalogueWords, ['word', 'batch']),
+  noShopperData(searchRebuilds, ['storeId', 'afterPosition']),
   noShopperData(pictures, ['hash', 'large', 'small', 'keptUntil']),
 ];

@@ -107,7 +107,7 @@ const storesByDistance = perDatabase((db) => {
 const idCursor = z.uuid();
 const offsetCursor = z.int32().min(0);
 
-function positionIn({ lat, lng }: Partial<Position>): Position | undefined {
+export function positionIn({ lat, lng }: Partial<Position>): Position | undefined {
   if (lat !== undefined && lng !== undefined) return { lat, lng };
   if (lat === lng) return undefined;
   throw invalid(lat === undefined ? { lat: 'required' } : { lng: 'required' });

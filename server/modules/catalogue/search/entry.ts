@@ -1,0 +1,112 @@
+// What is stored with each product for search. Changing it needs a migration that fills `search_rebuilds`.
+import { hash } from 'node:crypto';
+import { LruMap } from 'toad-cache';
+import { isShopsOwnGtin } from '../../../../core/rules/barcode';
+import { grammarOf, isPrepositionAnywhere } from './grammar';
+import { isNumber, tidyNumbers, variantsOf, wordsOf } from './words';
+
+/** In an outline: punctuation that ends a phrase, the sign for "and", and the mark before a word with a capital. */
+export const PAUSE = ',';
+export const AMPERSAND = '&';
+export const CAPITAL = '^';
+
+const PIECE = /[,;:(/،，（&]|(?<= )[-–+](?= )|[^\s,;:(/،，（]+/g;
+const PAUSES = /^[-–+,;:(/،，（]$/;
+const ARABIC_WITH = /^بال/;
+
+interface Piece {
+  outline: string[];
+  variants: string[];
+}
+
+/** A catalogue repeats a few thousand words, and cutting one costs far more than looking it up. */
+const knownPieces = new LruMap<Piece>(30_000);
+
+function readPiece(text: string): Piece {
+  if (PAUSES.test(text)) return { outline: [PAUSE], variants: [] };
+  if (text === AMPERSAND) return { outline: [AMPERSAND], variants: [] };
+  const words = /^\p{Lu}/u.test(text) ? wordsOf(text).map((word) => CAPITAL + word) : wordsOf(text);
+  return { outline: ARABIC_WITH.test(text) ? [PAUSE, ...words] : words, variants: variantsOf(text) };
+}
+
+function readText(text: string): Piece {
+  const whole: Piece = { outline: [], variants: [] };
+  for (const part of tidyNumbers(text).match(PIECE) ?? []) {
+    let piece = knownPieces.get(part);
+    if (!piece) knownPieces.set(part, (piece = readPiece(part)));
+    whole.outline.push(...piece.outline);
+    whole.variants.push(...piece.variants);
+  }
+  return whole;
+}
+
+export function withoutCapital(token: string): string {
+  return token.startsWith(CAPITAL) ? token.slice(1) : token;
+}
+
+const isWord = (token: string): boolean => token !== PAUSE && token !== AMPERSAND;
+const wordsIn = (outline: string[]): string[] => outline.filter(isWord).map(withoutCapital);
+
+/** The words that may be the product's noun in some language: the first, and each that ends a phrase. */
+function leadingWords(outline: string[]): string[] {
+  const tokens = outline.map(withoutCapital);
+  return tokens.filter((token, index) => {
+    if (!isWord(token) || isNumber(token)) return false;
+    const next = tokens[index + 1] ?? PAUSE;
+    const endsCapitals = token !== outline[index] && next === outline[index + 1];
+    return index === 0 || next === PAUSE || isNumber(next) || isPrepositionAnywhere(next) || endsCapitals;
+  });
+}
+
+export const storeTerm = (storeId: string): string => `'@${storeId}'`;
+export const leadingTerm = (word: string): string => `'^${word}'`;
+export const otherTerm = (word: string): string => `'${word}'`;
+
+interface Described {
+  storeId: string;
+  name: string;
+  brand: string | null;
+  unit: string;
+  category: string;
+  gtins: string[];
+}
+
+export interface SearchEntry {
+  searchTerms: string;
+  searchOutline: string;
+  nameWordCount: number;
+  twinKey: string;
+  /** For the vocabulary. */
+  words: string[];
+}
+
+export function searchEntryOf(product: Described): SearchEntry {
+  const name = readText(product.name);
+  const label = readText(`${product.brand ?? ''} ${product.unit}`);
+  const category = readText(product.category);
+  const [nameWords, labelWords] = [wordsIn(name.outline), wordsIn(label.outline)];
+  const extraWords = [...labelWords, ...label.variants, ...name.variants];
+  const words = [...new Set([...nameWords, ...extraWords, ...wordsIn(category.outline)])];
+  const leading = leadingWords(name.outline);
+  const terms = words.map((word) => (leading.includes(word) ? leadingTerm(word) : otherTerm(word)));
+  const identity =
+    product.gtins.find((gtin) => !isShopsOwnGtin(gtin)) ??
+    `${nameWords.join(' ') || product.name}|${labelWords.join(' ')}`;
+  return {
+    searchTerms: `${storeTerm(product.storeId)} ${terms.join(' ')}`,
+    searchOutline: `${name.outline.join(' ')}|${extraWords.join(' ')}|${category.outline.join(' ')}`,
+    nameWordCount: nameWords.length,
+    twinKey: hash('sha256', identity, 'base64url').slice(0, 15),
+    words,
+  };
+}
+
+/** A tsquery for products of the same kind: for "Basil pesto", the other pestos. */
+export function sameKindQuery(name: string, language: string | null): string {
+  const tokens = readText(name).outline.map(withoutCapital);
+  const end = tokens.findIndex(
+    (token, index) => index > 0 && (token === PAUSE || isNumber(token) || isPrepositionAnywhere(token)),
+  );
+  const subject = wordsIn(end === -1 ? tokens : tokens.slice(0, end));
+  return leadingTerm(subject.at(grammarOf(language).noun === 'first' ? 0 : -1) ?? '');
+}

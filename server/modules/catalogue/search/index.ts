@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import type { FoundProduct, Product, SearchPage } from '../../../../core/contract/catalogue';
+import type { PageQuery } from '../../../../core/contract/common';
+import { readGtin } from '../../../../core/rules/barcode';
+import { readCursor, toPage } from '../../../db/paging';
+import type { Db } from '../../../db/types';
+import { lookUpProducts, readProducts } from '../product-lists';
+import { positionIn } from '../stores';
+import {
+  findOffers,
+  listMatches,
+  readCandidates,
+  type Result,
+  resultKeyOf,
+  RESULTS_MAX,
+  type Scope,
+} from './candidates';
+import { findMatches, loosen, openSearcher, type Outcome } from './matches';
+import { matchQuery } from './readings';
+import { typedWordsOf } from './words';
+
+const offsetCursor = z.int().min(0).max(RESULTS_MAX);
+const WRITTEN_WORD = /[\p{L}\p{M}'’]+|[\d.,%]+/gu;
+
+/** The text that was searched for in place of the typed one, with the accents that the products give its words. */
+export function correctedText(typed: string, { replaced }: Outcome, found: Product[]): string | null {
+  if (!replaced) return null;
+  const folded = (word: string): string => typedWordsOf(word).at(-1) ?? '';
+  const inNames = found.flatMap(({ name }) => name.toLowerCase().match(WRITTEN_WORD) ?? []);
+  const text = typed.replace(WRITTEN_WORD, (word) => {
+    const replacement = replaced.get(folded(word));
+    return (replacement && inNames.find((written) => folded(written) === replacement)) ?? replacement ?? word;
+  });
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+export async function findByBarcode(db: Db, code: string, scope: Scope): Promise<Result[]> {
+  if (!('gtins' in readGtin(code))) return [];
+  const found = await lookUpProducts(db, code, scope.storeId);
+  const ids = found.filter(({ storeId }) => storeId === (scope.storeId ?? storeId)).map(({ id }) => id);
+  const candidates = await readCandidates(db, ids, scope);
+  return [...new Map(candidates.map((candidate) => [resultKeyOf(candidate, scope), candidate])).values()];
+}
+
+/** The ranked matches, and after them any that were too many to rank. A sort by price takes the place of both. */
+async function stretchOf(db: Db, outcome: Outcome, scope: Scope, offset: number, limit: number): Promise<Result[]> {
+  if (outcome.matches.length === 0) return [];
+  const ranked = scope.sort ? [] : outcome.matches.map(({ candidate }) => candidate);
+  const first = ranked.slice(offset, offset + limit);
+  if (first.length === limit || !(scope.sort || outcome.isPartial)) return first;
+  const rest = { skipped: ranked, offset: Math.max(0, offset - ranked.length), limit: limit - first.length };
+  return [...first, ...(await listMatches(db, matchQuery(outcome.readings), scope, rest))];
+}
+
+async function present(db: Db, results: Result[], scope: Scope): Promise<FoundProduct[]> {
+  const offers = new Map((await findOffers(db, results, scope)).map((offer) => [offer.id, offer]));
+  const found = await readProducts(db, [...offers.keys()]);
+  return found.map((product) => Object.assign(product, offers.get(product.id)!));
+}
+
+export async function searchProducts(
+  db: Db,
+  { q, cursor, limit, ...scope }: PageQuery & Scope & { q: string },
+): Promise<SearchPage> {
+  positionIn(scope);
+  const offset = readCursor(cursor, offsetCursor) ?? 0;
+  // One more than a page shows whether another follows.
+  const wanted = offset + limit < RESULTS_MAX ? limit + 1 : limit;
+
+  let results = (await findByBarcode(db, q, scope)).slice(offset, offset + wanted);
+  let outcome: Outcome | undefined;
+  if (results.length === 0) {
+    const searcher = await openSearcher(db, scope);
+    outcome = await findMatches(searcher, q);
+    if (outcome.matches.length === 0) outcome = (await loosen(searcher, q)) ?? outcome;
+    results = await stretchOf(db, outcome, scope, offset, wanted);
+  }
+
+  const page = toPage(results, limit, () => offset + limit);
+  const items = await present(db, page.items, scope);
+  const corrected = outcome ? correctedText(q, outcome, items) : null;
+  return {
+    items,
+    nextCursor: page.nextCursor,
+    correctedTo: outcome?.keepsTyped ? null : corrected,
+    alsoSearched: outcome?.keepsTyped ? corrected : null,
+  };
+}

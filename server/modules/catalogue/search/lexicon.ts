@@ -1,0 +1,97 @@
+// The catalogues' words and languages: written when products are saved, and read before each search.
+import { and, eq, gt, inArray, isNotNull, max, type SQL, sql } from 'drizzle-orm';
+import type { Position } from '../../../../core/rules/distance';
+import { perDatabase, type Prepared } from '../../../db/prepared';
+import type { Db } from '../../../db/types';
+import { catalogueWords, products, stores } from '../schema';
+import { remoteness } from '../stores';
+import { detectLanguage, grammarOf } from './grammar';
+import type { Lexicon } from './readings';
+import { Vocabulary } from './vocabulary';
+import { isNumber } from './words';
+
+const { placeholder } = sql;
+const NAMES_TO_TELL_LANGUAGE = 64;
+
+async function learnLanguage(tx: Db, storeId: string): Promise<void> {
+  const inStore = eq(products.storeId, storeId);
+  const [last] = await tx
+    .select({ position: max(products.position) })
+    .from(products)
+    .where(inStore);
+  const step = Math.max(1, (last?.position ?? 0) / NAMES_TO_TELL_LANGUAGE);
+  const positions = Array.from({ length: NAMES_TO_TELL_LANGUAGE }, (_, index) => 1 + Math.floor(index * step));
+  const sample = await tx
+    .select({ name: products.name })
+    .from(products)
+    .where(and(inStore, inArray(products.position, positions)))
+    .orderBy(products.position);
+  const catalogueLanguage = detectLanguage(sample.map(({ name }) => name));
+  await tx
+    .update(stores)
+    .set({ catalogueLanguage })
+    .where(and(eq(stores.id, storeId), sql`${stores.catalogueLanguage} is distinct from ${catalogueLanguage}`));
+}
+
+/** Call it last in the transaction that wrote a store's products: other stores' saves wait from here to its commit. */
+export async function learnWords(tx: Db, storeId: string, words: string[]): Promise<void> {
+  await learnLanguage(tx, storeId);
+  const kept = [...new Set(words)].filter((word) => word.length > 1 && !isNumber(word));
+  // With the lock, batches are numbered in the order of their commits, so a server that has read one has read all before it.
+  await tx.select({ locked: sql`1` }).from(sql`pg_advisory_xact_lock(hashtext('store-delivery words'))`);
+  const lastBatch = tx.select({ batch: max(catalogueWords.batch) }).from(catalogueWords);
+  await tx
+    .insert(catalogueWords)
+    .select(sql`select unnest(${sql.param(kept)}::text[]), coalesce(${lastBatch}, 0) + 1`)
+    .onConflictDoNothing();
+}
+
+export const shopperPosition = { lat: sql`${placeholder('lat')}::float8`, lng: sql`${placeholder('lng')}::float8` };
+
+interface News {
+  words: string | null;
+  batch: number | null;
+  languages: (string | null)[];
+  nearestStoreId: string | null;
+}
+
+function newsQuery(name: string, isSearched: SQL): Prepared<News> {
+  return perDatabase((db) => {
+    const languages = db.selectDistinct({ language: stores.catalogueLanguage }).from(stores).where(isSearched);
+    const nearest = db
+      .select({ id: stores.id })
+      .from(stores)
+      .where(and(isSearched, isNotNull(shopperPosition.lat)))
+      .orderBy(remoteness(shopperPosition, stores), stores.id)
+      .limit(1);
+    return db
+      .select({
+        words: sql<string | null>`string_agg(${catalogueWords.word}, ' ')`,
+        batch: max(catalogueWords.batch),
+        languages: sql<(string | null)[]>`array${languages}`,
+        nearestStoreId: sql<string | null>`${nearest}`,
+      })
+      .from(catalogueWords)
+      .where(gt(catalogueWords.batch, placeholder('batch')))
+      .prepare(name);
+  });
+}
+
+const newsOfStore = newsQuery('store_lexicon', eq(stores.id, placeholder('storeId')));
+const newsOfAllStores = newsQuery('whole_lexicon', isNotNull(stores.catalogueLanguage));
+
+/** Words are only ever added, so each server keeps those that it has read and asks only for newer ones. */
+const wordsRead = perDatabase(() => ({ vocabulary: new Vocabulary(), batch: 0 }));
+
+export async function readLexicon(
+  db: Db,
+  { storeId, lat, lng }: { storeId?: string } & Partial<Position>,
+): Promise<Lexicon & { nearestStoreId: string | null }> {
+  const read = wordsRead(db);
+  const values = { storeId, lat: lat ?? null, lng: lng ?? null, batch: read.batch };
+  const [news] = await (storeId ? newsOfStore : newsOfAllStores)(db).execute(values);
+  const { words, batch, languages, nearestStoreId } = news!;
+  for (const word of words?.split(' ') ?? []) read.vocabulary.add(word);
+  read.batch = Math.max(read.batch, batch ?? 0);
+  return { vocabulary: read.vocabulary, grammars: [...new Set(languages.sort().map(grammarOf))], nearestStoreId };
+}

@@ -1,0 +1,86 @@
+// Tells the words that say what a product is from those that describe it.
+import { AMPERSAND, PAUSE, withoutCapital } from './entry';
+import { type Grammar, isConjunction } from './grammar';
+import { isNumber } from './words';
+
+export interface NameWord {
+  word: string;
+  /** From 0 to 1: how surely this word says what the product is. */
+  nounChance: number;
+  /** Amounts, "and" and "with" make a name neither longer nor part its other words. */
+  isFiller: boolean;
+}
+
+export const NOUN_CHANCE = {
+  sure: 1,
+  /** German puts flavours last too: "Joghurt Erdbeere". */
+  lastCapitalised: 0.75,
+  otherCapitalised: 0.55,
+  /** "Apple 100% juice", "Rice & broccoli". */
+  contested: 0.55,
+  describing: 0.25,
+  afterPause: 0.2,
+  afterPreposition: 0,
+};
+
+/** Marks the noun of a phrase: the words up to a comma or a preposition. */
+function markNoun(phrase: NameWord[], tokens: string[], grammar: Grammar): void {
+  const places = phrase.flatMap(({ isFiller }, at) => (isFiller ? [] : at));
+  const [first, last] = [places[0], places.at(-1)];
+  if (first === undefined || last === undefined) return;
+  const mark = (at: number, chance: number): void => {
+    const before = phrase[at - 1]?.word ?? '';
+    phrase[at]!.nounChance = before === AMPERSAND || isConjunction(before) ? chance * NOUN_CHANCE.contested : chance;
+  };
+  if (grammar.noun === 'last') {
+    const beforeAmount = places.find((at) => isNumber(phrase[at + 1]?.word ?? '')) ?? last;
+    const isShare = phrase[beforeAmount + 1]?.word.endsWith('%');
+    mark(beforeAmount, isShare ? NOUN_CHANCE.contested : NOUN_CHANCE.sure);
+    mark(last, NOUN_CHANCE.sure);
+    return;
+  }
+  if (grammar.noun === 'capitalised') {
+    const capitalised = places.filter((at) => tokens[at] !== phrase[at]!.word);
+    for (const at of capitalised) mark(at, NOUN_CHANCE.otherCapitalised);
+    mark(capitalised.at(-1) ?? last, NOUN_CHANCE.lastCapitalised);
+  }
+  // In German too a noun that opens the name is the product, since one that described it would be joined on.
+  mark(first, NOUN_CHANCE.sure);
+}
+
+function readPhrase(tokens: string[], grammar: Grammar, ceiling: number): NameWord[] {
+  const phrase = tokens.map((token, at) => {
+    const word = withoutCapital(token);
+    const before = tokens[at - 1] ?? '';
+    const isUnit = at > 1 && isNumber(before) && !before.endsWith('%');
+    const isLink = token === AMPERSAND || isConjunction(word) || grammar.prepositions.has(word);
+    const isFiller = isNumber(word) || isUnit || (isLink && !grammar.negations.has(word));
+    return { word, isFiller, nounChance: isFiller ? 0 : NOUN_CHANCE.describing };
+  });
+  if (ceiling === NOUN_CHANCE.sure) markNoun(phrase, tokens, grammar);
+  else for (const word of phrase) word.nounChance = Math.min(word.nounChance, ceiling);
+  return phrase;
+}
+
+/** Reads the outline of a name, or with `isList` of a category such as "Cheese, eggs & milk", which has several nouns. */
+export function findNouns(outline: string, grammar: Grammar, { isList = false } = {}): NameWord[] {
+  const words: NameWord[] = [];
+  let tokens: string[] = [];
+  let ceiling = NOUN_CHANCE.sure;
+  const endPhrase = (nextCeiling: number): void => {
+    if (tokens.length === 0) return;
+    words.push(...readPhrase(tokens, grammar, ceiling));
+    [tokens, ceiling] = [[], nextCeiling];
+  };
+  for (const token of outline.split(' ')) {
+    const word = withoutCapital(token);
+    if (token === PAUSE || (isList && (token === AMPERSAND || isConjunction(word)))) {
+      endPhrase(isList ? NOUN_CHANCE.sure : Math.min(ceiling, NOUN_CHANCE.afterPause));
+      continue;
+    }
+    if (grammar.prepositions.has(word)) endPhrase(NOUN_CHANCE.afterPreposition);
+    tokens.push(token);
+  }
+  endPhrase(ceiling);
+  return words;
+}

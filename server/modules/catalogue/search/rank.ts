@@ -1,0 +1,165 @@
+// Orders the candidates of one search. docs/search.md says what each part of the score is for.
+import { type Grammar, grammarOf } from './grammar';
+import { findNouns, type NameWord, NOUN_CHANCE } from './nouns';
+import type { Reading, Sought } from './readings';
+
+export interface Candidate {
+  id: string;
+  twinKey: string;
+  outline: string;
+  language: string | null;
+  inStock: boolean;
+  position: number;
+  distanceKm: number | null;
+}
+
+export interface Match {
+  candidate: Candidate;
+  score: number;
+  /** The search names the product itself, and not something that it contains or tastes of. */
+  isNamed: boolean;
+}
+
+/** How well a word of a product matches a typed one. */
+const QUALITY = { typed: 1, form: 0.96, kind: 0.93, kindWhereRare: 0.7, start: 0.45, holder: 0.3 };
+/** What is left of that outside the name. */
+const OUTSIDE_NAME = { category: 0.5, label: 0.4 };
+const WEIGHT = {
+  quality: 10,
+  noun: 4,
+  order: 3,
+  eachOtherWord: -0.35,
+  nounOfCategory: 2.5,
+  wholeCategory: 2,
+  categoryVote: 4,
+  soldOut: -1,
+  rewritten: -0.3,
+  farAway: -3,
+};
+const REVERSED_ORDER = 0.4;
+const OTHER_WORDS = { most: 8, whenNotInName: 2 };
+/** At this distance a store loses half of `WEIGHT.farAway`. */
+const FAR_AWAY_KM = 100;
+const VOTERS_PER_CATEGORY = 20;
+
+function qualityOf(word: string, sought: Sought, grammar: Grammar): number {
+  if (word === sought.word) return QUALITY.typed;
+  if (sought.forms.includes(word)) return QUALITY.form;
+  if (sought.kinds.has(word)) return grammar.compounds ? QUALITY.kind : QUALITY.kindWhereRare;
+  if (sought.starts.some((start) => word.startsWith(start))) return QUALITY.start;
+  return sought.holders.has(word) ? QUALITY.holder : 0;
+}
+
+/** How a name or category answers one reading. */
+interface Fit {
+  /** For each sought word. */
+  qualities: number[];
+  nounChance: number;
+  /** The share of neighbouring sought words that are neighbours here too, in the same order. */
+  order: number;
+  otherWords: number;
+}
+
+function fit(text: NameWord[], reading: Reading, grammar: Grammar): Fit {
+  const content = text.filter(({ isFiller }) => !isFiller);
+  const result: Fit = { qualities: [], nounChance: 0, order: reading.length > 1 ? 0 : 1, otherWords: content.length };
+  let previousAt = NaN;
+  for (const sought of reading) {
+    let best = { quality: 0, merit: 0, at: NaN, chance: 0 };
+    for (const candidate of text) {
+      let quality = qualityOf(candidate.word, sought, grammar);
+      if (quality === 0) continue;
+      const at = candidate.isFiller ? NaN : content.indexOf(candidate);
+      // Only a compound can answer two typed words: "Pear halves" are not "half and half".
+      if (at === previousAt && quality >= QUALITY.form) quality = QUALITY.holder;
+      // "Sahnejoghurt Erdbeere" is a yoghurt, whatever follows.
+      const isKind = quality === QUALITY.kind && candidate.nounChance >= NOUN_CHANCE.otherCapitalised;
+      const chance = isKind ? NOUN_CHANCE.sure * QUALITY.kind : candidate.nounChance;
+      const merit = quality + (at === previousAt + 1 ? 0.3 : 0) + chance / 5;
+      if (merit > best.merit) best = { quality, merit, at, chance };
+    }
+    const step = best.at - previousAt;
+    const follows = step === 1 || (step === 0 && best.quality > QUALITY.holder);
+    if (follows || step === -1) result.order += (follows ? 1 : REVERSED_ORDER) / (reading.length - 1);
+    if (best.at >= 0 && result.otherWords > 0) result.otherWords--;
+    result.qualities.push(best.quality);
+    result.nounChance = Math.max(result.nounChance, best.chance * best.quality);
+    previousAt = best.at;
+  }
+  return result;
+}
+
+function scoreOf(qualities: number[], name: Fit, category: Fit): number {
+  const isInName = name.qualities.some(Boolean);
+  const inCategory = Math.min(...category.qualities);
+  return (
+    (WEIGHT.quality * qualities.reduce((sum, quality) => sum + quality)) / qualities.length +
+    WEIGHT.noun * name.nounChance +
+    WEIGHT.order * (isInName ? name : category).order +
+    WEIGHT.eachOtherWord * (isInName ? Math.min(name.otherWords, OTHER_WORDS.most) : OTHER_WORDS.whenNotInName) +
+    WEIGHT.nounOfCategory * inCategory * category.nounChance +
+    WEIGHT.wholeCategory * (category.otherWords === 0 ? inCategory : 0)
+  );
+}
+
+interface Category {
+  fits: Fit[];
+  matches: Match[];
+  /** Scores by name, so that one product in five sizes votes once. */
+  voters: Map<string, number>;
+}
+
+function scoreByCategory(candidates: Candidate[], readings: Reading[]): Category[] {
+  const categories = new Map<string, Category>();
+  for (const candidate of candidates) {
+    const grammar = grammarOf(candidate.language);
+    const [nameOutline = '', label = '', categoryOutline = ''] = candidate.outline.split('|');
+    if (!categories.has(categoryOutline)) {
+      const words = findNouns(categoryOutline, grammar, { isList: true });
+      const fits = readings.map((reading) => fit(words, reading, grammar));
+      categories.set(categoryOutline, { fits, matches: [], voters: new Map() });
+    }
+    const { fits, matches, voters } = categories.get(categoryOutline)!;
+    const words = findNouns(nameOutline, grammar);
+    let best: Match | undefined;
+    for (const [index, reading] of readings.entries()) {
+      const [name, category] = [fit(words, reading, grammar), fits[index]!];
+      const qualities = reading.map(
+        (sought, at) =>
+          Math.max(name.qualities[at]!, OUTSIDE_NAME.category * category.qualities[at]!) ||
+          OUTSIDE_NAME.label * Math.max(...label.split(' ').map((word) => qualityOf(word, sought, grammar))),
+      );
+      if (qualities.includes(0)) continue;
+      const score = scoreOf(qualities, name, category) + (index > 0 ? WEIGHT.rewritten : 0);
+      if (!best || score > best.score) best = { candidate, score, isNamed: name.nounChance > 0.5 };
+    }
+    if (!best) continue;
+    matches.push(best);
+    voters.set(words.map(({ word, isFiller }) => (isFiller ? '' : word)).join(''), best.score);
+  }
+  return [...categories.values()];
+}
+
+/** The category with the best names is where the thing is sold: "apple" means the fruit, not the juice called Apple. */
+function votesFor({ voters }: Category): number {
+  const best = [...voters.values()].sort((a, b) => b - a).slice(0, VOTERS_PER_CATEGORY);
+  return Math.sqrt(best.reduce((sum, score) => sum + Math.exp(score), 0));
+}
+
+/** The candidates that match, best first. */
+export function rank(candidates: Candidate[], readings: Reading[]): Match[] {
+  const categories = scoreByCategory(candidates, readings);
+  const votes = categories.map(votesFor);
+  const mostVotes = Math.max(...votes);
+  for (const [index, { matches }] of categories.entries()) {
+    for (const match of matches) {
+      const { inStock, distanceKm } = match.candidate;
+      match.score += (WEIGHT.categoryVote * votes[index]!) / mostVotes + (inStock ? 0 : WEIGHT.soldOut);
+      if (distanceKm) match.score += (WEIGHT.farAway * distanceKm) / (distanceKm + FAR_AWAY_KM);
+    }
+  }
+  const byShelf = (a: Candidate, b: Candidate): number => a.position - b.position || (a.twinKey < b.twinKey ? -1 : 1);
+  return categories
+    .flatMap(({ matches }) => matches)
+    .sort((a, b) => b.score - a.score || byShelf(a.candidate, b.candidate));
+}
