@@ -30,6 +30,13 @@ export const store = z.object({
   perKmFee: money,
   prepMinutes: z.number(),
   minutesPerKm: z.number(),
+  /** The most that one shopper's orders to be paid at handover may add up to. */
+  unpaidLimit: money,
+  /** The most that an order paid by card may cost. */
+  orderLimit: money,
+  /** Percentages. Null is "not stated". */
+  feeVatRate: z.number().nullable(),
+  depositVatRate: z.number().nullable(),
   openNow: z.boolean(),
   closesAt: instant.nullable(),
   opensAt: instant.nullable(),

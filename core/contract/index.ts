@@ -10,6 +10,7 @@ import { productMarkRoutes } from './product-marks';
 import { serverInfoRoutes } from './server-info';
 import { staffRoutes } from './staff';
 import { staffCatalogueRoutes } from './staff-catalogue';
+import { staffOrderRoutes } from './staff-orders';
 import { supportRoutes } from './support';
 
 export const contract = {
@@ -24,6 +25,7 @@ export const contract = {
   ...productMarkRoutes,
   ...cartRoutes,
   ...orderRoutes,
+  ...staffOrderRoutes,
   ...paymentRoutes,
 };
 

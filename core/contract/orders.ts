@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { CART_MAX_LINES, STOCK_MAX } from '../rules/limits';
-import { ORDER_MODES, ORDER_STATUSES } from '../rules/order-status';
-import { PAYMENT_METHODS, PAYMENT_STATES } from '../rules/payment-state';
-import { amount, id, idParams, instant, listOf, money, pageQuery, price, replyId } from './common';
+import { mayBeEmpty, paragraphs } from '../rules/fields';
+import { CART_MAX_LINES, ORDER_NOTE_MAX_LENGTH, STOCK_MAX } from '../rules/limits';
+import { CLOSED_REASONS, ORDER_MODES, ORDER_STATUSES } from '../rules/order-status';
+import { PAYMENT_METHODS, PAYMENT_STATES, REFUND_CAUSES } from '../rules/payment-state';
+import { amount, field, id, idParams, instant, listOf, money, pageQuery, price, replyId } from './common';
 import type { RouteTable } from './route';
 
 const status = z.enum(ORDER_STATUSES);
@@ -16,6 +17,9 @@ const basket = z.object({
     .array(z.object({ productId: id, qty: z.number().int().min(1).max(STOCK_MAX), priceSnapshot: price }))
     .min(1)
     .max(CART_MAX_LINES),
+  note: field(mayBeEmpty(paragraphs(ORDER_NOTE_MAX_LENGTH))).nullish(),
+  /** Whether the store may replace what is short. Left out, it may not. */
+  substitutes: z.boolean().optional(),
 });
 export type Basket = z.output<typeof basket>;
 
@@ -35,7 +39,38 @@ export const quotedLine = z.object({
   qty: z.number(),
   unitPrice: money,
 });
-export type OrderLine = z.output<typeof quotedLine>;
+
+/** What is inside `unitPrice`. A null rate is "not stated". */
+const insidePrice = { vatRate: z.number().nullable(), deposit: money };
+const orderLine = quotedLine.extend({
+  ...insidePrice,
+  /** Null until the line is picked. */
+  pickedQty: z.number().nullable(),
+  /** The weight that `unitPrice` is for. Null unless the product is sold by weight. */
+  packGrams: z.number().nullable(),
+  grams: z.number().nullable(),
+  /** `amount` is what it costs on this order, which may be less than its own price. */
+  substitute: quotedLine
+    .omit({ thumbnailUrl: true })
+    .extend({ ...insidePrice, amount: money })
+    .nullable(),
+  /** For all that the shopper gets on this line, any substitute included. */
+  finalAmount: money,
+});
+export type OrderLine = z.output<typeof orderLine>;
+
+const refund = z.object({
+  id: replyId,
+  amount: money,
+  cause: z.enum(REFUND_CAUSES),
+  /** A manager's own words, or else the cause. */
+  reason: z.string(),
+  /** `replaces` is the ordered product for which this one was a substitute. */
+  lines: z.array(z.object({ productId: replyId, replaces: replyId.nullable(), name: z.string(), qty: z.number() })),
+  state: z.enum(['pending', 'refunded']),
+  at: instant,
+});
+export type Refund = z.output<typeof refund>;
 
 const changed = { productId: replyId, name: z.string() };
 const quote = z.object({
@@ -60,8 +95,19 @@ export type Quote = z.output<typeof quote>;
 const orderEvent = z.object({ id: replyId, orderId: replyId, status, at: instant });
 export type OrderEvent = z.output<typeof orderEvent>;
 
+export const orderAddress = z.object({
+  label: z.string(),
+  line1: z.string(),
+  line2: z.string().nullable(),
+  city: z.string(),
+  postcode: z.string(),
+  note: z.string().nullable(),
+});
+
 export const order = z.object({
   id: replyId,
+  /** Grows with every change. */
+  version: z.number(),
   /** Short, for saying aloud at the counter. */
   number: z.string(),
   userId: replyId,
@@ -69,13 +115,22 @@ export const order = z.object({
   store: z.object({ name: z.string(), line1: z.string().nullable(), city: z.string(), postcode: z.string() }),
   mode,
   addressId: replyId.nullable(),
-  address: z.object({ label: z.string(), line1: z.string(), city: z.string(), postcode: z.string() }).nullable(),
+  address: orderAddress.nullable(),
+  note: z.string().nullable(),
+  substitutes: z.boolean(),
   status,
-  /** False once the order is Completed, Cancelled, or PaymentFailed and closed. */
+  /** False once the order is Completed, Cancelled or closed. */
   current: z.boolean(),
+  closedReason: z.enum(CLOSED_REASONS).nullable(),
   subtotal: money,
   deliveryFee: money,
+  /** What the shopper accepted. It never changes. */
   total: money,
+  /** What the order costs as it was picked. */
+  finalTotal: money,
+  due: money,
+  /** What was paid, less all refunds. */
+  refundable: money,
   paymentMethod: z.enum(['wallet', 'card', 'qr']),
   /** "pending" is a card charge whose outcome is not known yet. */
   paymentState: z.enum(PAYMENT_STATES),
@@ -86,13 +141,33 @@ export const order = z.object({
   estimatedAt: instant,
   createdAt: instant,
   updatedAt: instant,
-  lines: z.array(quotedLine),
+  lines: z.array(orderLine),
+  refunds: z.array(refund),
   events: z.array(orderEvent),
 });
 export type Order = z.output<typeof order>;
 
+/** `vat` is inside `gross`. Where the rate is not stated, both `rate` and `vat` are null. */
+export const vatByRate = z.array(z.object({ rate: z.number().nullable(), gross: money, vat: money.nullable() }));
+
+export const receipt = order
+  .pick({ number: true, store: true, paidWith: true, lines: true, deliveryFee: true })
+  .extend({
+    /** When the order reached its status. */
+    at: instant,
+    /** False while the pick can still change. */
+    final: z.boolean(),
+    /** Inside `total`, as the fee is. */
+    deposit: money,
+    total: money,
+    vat: vatByRate,
+    /** Those that come off `total`. */
+    refunds: z.array(refund.extend({ vat: vatByRate })),
+  });
+export type Receipt = z.output<typeof receipt>;
+
 export const FUNDS_REFUSALS = ['wallet_too_low', 'card_expired', 'cards_unavailable', 'not_found'] as const;
-const listQuery = pageQuery.extend({ segment: z.enum(['current', 'past']).optional() });
+export const orderListQuery = pageQuery.extend({ segment: z.enum(['current', 'past']).optional() });
 
 export const orderRoutes = {
   'POST /orders/quote': {
@@ -114,16 +189,18 @@ export const orderRoutes = {
       'outside_delivery_area',
       'pickup_unavailable',
       'too_many_unpaid',
+      'over_limit',
       'deletion_requested',
       ...FUNDS_REFUSALS,
     ],
   },
-  'GET /orders': { summary: 'Orders, newest first', access: 'shopper', query: listQuery, reply: listOf(order) },
+  'GET /orders': { summary: 'Orders, newest first', access: 'shopper', query: orderListQuery, reply: listOf(order) },
   'GET /orders/events': {
     summary: "Server-sent OrderEvents of all the shopper's orders, from now or from Last-Event-ID",
     access: 'shopper',
   },
   'GET /orders/:id': { summary: 'One order', access: 'shopper', params: idParams, reply: order },
+  'GET /orders/:id/receipt': { summary: "An order's receipt", access: 'shopper', params: idParams, reply: receipt },
   'GET /orders/:id/events': {
     summary: 'Server-sent OrderEvents of one order, from its first or from Last-Event-ID',
     access: 'shopper',
@@ -136,7 +213,7 @@ export const orderRoutes = {
     params: idParams,
     body: z.object({ payment }),
     reply: order,
-    refusals: ['retry_closed', 'not_payable', ...FUNDS_REFUSALS],
+    refusals: ['retry_closed', 'not_payable', 'over_limit', 'too_many_unpaid', ...FUNDS_REFUSALS],
   },
   'POST /orders/:id/cancel': {
     summary: 'Cancel a Processing order and refund it',
@@ -144,27 +221,5 @@ export const orderRoutes = {
     params: idParams,
     reply: order,
     refusals: ['not_cancellable'],
-  },
-  'GET /staff/orders': {
-    summary: 'Orders, newest first',
-    access: 'staff',
-    query: listQuery.extend({ storeId: id.optional(), number: z.coerce.number<number>().int().min(1).optional() }),
-    reply: listOf(order),
-  },
-  'GET /staff/orders/:id': { summary: 'One order', access: 'staff', params: idParams, reply: order },
-  'POST /staff/orders/:id/status': {
-    summary: 'Move or cancel an order',
-    access: 'staff',
-    params: idParams,
-    body: z.object({ status }),
-    reply: order,
-    refusals: ['illegal_move'],
-  },
-  'POST /staff/orders/:id/till-payment': {
-    summary: "Record that a QR order was paid at the store's own till",
-    access: 'staff',
-    params: idParams,
-    reply: order,
-    refusals: ['not_payable'],
   },
 } as const satisfies RouteTable;

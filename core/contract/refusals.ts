@@ -36,6 +36,10 @@ export const REFUSAL_STATUS = {
   retry_closed: 409,
   not_payable: 409,
   illegal_move: 409,
+  over_limit: 409,
+  order_changed: 409,
+  substitute_refused: 422,
+  refund_too_large: 409,
 
   wallet_too_low: 402,
   card_declined: 402,

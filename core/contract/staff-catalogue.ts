@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { lineOfText, paragraphs, readEmail, readStorePhone } from '../rules/fields';
 import { PRODUCT_BATCH_MAX_ITEMS, PRODUCT_MAX_BARCODES, PRODUCT_MAX_PICTURES, STOCK_MAX } from '../rules/limits';
 import { allergens, dietaryLabels, nutrition, openHours, product, productFacts, store } from './catalogue';
-import { field, idParams, latitude, listOf, longitude, pageQuery, price } from './common';
+import { amount, field, idParams, latitude, listOf, longitude, pageQuery, price } from './common';
 import type { RouteTable } from './route';
 
 const MEGABYTE = 1024 * 1024;
@@ -30,6 +30,10 @@ export const staffStoreInput = z.object({
   perKmFee: price,
   prepMinutes: z.number().int().min(0).max(10_000).optional(),
   minutesPerKm: z.number().min(0).max(1000).optional(),
+  unpaidLimit: amount.optional(),
+  orderLimit: amount.optional(),
+  feeVatRate: vatRate.nullish(),
+  depositVatRate: vatRate.nullish(),
 });
 export type StaffStoreInput = z.output<typeof staffStoreInput>;
 
@@ -67,6 +71,8 @@ export type StaffProductInput = z.output<typeof staffProductInput>;
 
 const staffProduct = product.extend({
   ...productFacts.shape,
+  /** Here `stock` is the shelf count, and this is how much of it open orders hold. */
+  held: z.number(),
   sku: z.string(),
   category: z.string(),
   otherBarcodes: z.array(z.string()),

@@ -27,6 +27,15 @@ export function vatInside(grossCents: number, rate: number): number {
   return Number((2n * BigInt(grossCents) * thousandths + whole) / (2n * whole));
 }
 
+/** `cents × part ÷ whole`, rounded half-up. It is exact even where the product is too large for a number. */
+export function shareOf(cents: number, part: number, whole: number): number {
+  return Number((BigInt(cents) * BigInt(part * 2) + BigInt(whole)) / BigInt(whole * 2));
+}
+
+export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + valueOf(item), 0);
+}
+
 export function lineTotalCents(unitPrice: Money, qty: number): number {
   return toCents(unitPrice) * qty;
 }

@@ -44,6 +44,12 @@ export function outcomeOf(status: PaymentStatus): 'pending' | 'done' | 'declined
 export const PAYMENT_STATES = ['unpaid', 'pending', 'paid', 'refund_pending', 'refunded'] as const;
 export type PaymentState = (typeof PAYMENT_STATES)[number];
 
+/**
+ * Why money goes back. "picking" is what was paid above the final total, "staff" is a manager's decision, and a "payout"
+ * gives a deleted shopper's balance back to a top-up.
+ */
+export const REFUND_CAUSES = ['cancelled', 'picking', 'staff', 'closed', 'paid_too_late', 'payout'] as const;
+
 interface OrderMoney {
   payments: { id: string; status: PaymentStatus; amountCents: number }[];
   refunds: { paymentId: string; amountCents: number; paidAt: Date | null }[];
@@ -61,13 +67,22 @@ export function netPaidCents({ payments, refunds }: OrderMoney): number {
   return refunds.reduce((left, each) => left - (each.paymentId === paid.id ? each.amountCents : 0), paid.amountCents);
 }
 
-export function dueCents({ payments }: Pick<OrderMoney, 'payments'>, totalCents: number): number {
-  return paymentThatPaid(payments) ? 0 : totalCents;
+interface BilledOrder extends OrderMoney {
+  current: boolean;
+  totalCents: number;
+  finalTotalCents: number;
+  settledAt: Date | null;
 }
 
-export function paymentStateOf(order: OrderMoney, totalCents: number): PaymentState {
+export function dueCents({ current, payments, finalTotalCents }: BilledOrder): number {
+  return current && !paymentThatPaid(payments) ? finalTotalCents : 0;
+}
+
+export function paymentStateOf(order: BilledOrder): PaymentState {
   if (order.payments.some(({ status }) => IN_FLIGHT_STATUSES.includes(status))) return 'pending';
-  if (dueCents(order, totalCents) > 0) return 'unpaid';
-  if (order.refunds.length === 0 || netPaidCents(order) > 0) return 'paid';
+  // A pick that has come to nothing can still be corrected, so it makes an order free only once that is settled.
+  const isFree = (order.settledAt ? order.finalTotalCents : order.totalCents) === 0;
+  if (!paymentThatPaid(order.payments)) return isFree ? 'paid' : 'unpaid';
+  if (netPaidCents(order) > 0) return 'paid';
   return order.refunds.every(({ paidAt }) => paidAt) ? 'refunded' : 'refund_pending';
 }

@@ -7,6 +7,7 @@ import { registerImport } from './import/command';
 import { registerPictures } from './pictures';
 import { registerPostcodes } from './postcodes';
 import { registerBackup } from './backup';
+import { registerReport } from './report';
 import { registerServe } from './serve';
 import { registerStaff } from './staff';
 import { registerShoppers } from './shoppers';
@@ -24,6 +25,7 @@ export function registerCommands(program: Command): void {
   registerPostcodes(program);
   registerOrders(program);
   registerPayments(program);
+  registerReport(program);
   registerAudit(program);
   registerCheckProcessor(program);
   registerTickets(program);

@@ -61,10 +61,15 @@ export function createStaffClient({ url }: StaffOptions): StaffClient {
   return {
     async call<R extends Route>(route: R, ...[request]: RequestArgument<R>): Promise<Reply<R>> {
       const { params, query, body } = (request ?? {}) as Record<string, Record<string, unknown> | undefined>;
+      const key = (request as { idempotencyKey?: string } | undefined)?.idempotencyKey;
       const { method, path } = routePath(route, params, query);
       const response = await fetch(base + path, {
         method,
-        headers: { authorization, ...(body && { 'content-type': 'application/json' }) },
+        headers: {
+          authorization,
+          ...(key && { 'idempotency-key': key }),
+          ...(body && { 'content-type': 'application/json' }),
+        },
         body: body && JSON.stringify(body),
         redirect: 'manual',
         signal: AbortSignal.timeout(TIMEOUT_MS),

@@ -43,7 +43,15 @@ function withStoreOptions(command: Command, isNew: boolean): Command {
     .option('--pickup', 'offer pickup, as a new store does')
     .option('--no-pickup', 'offer delivery only')
     .option('--prep-minutes <n>', 'the time to pack an order', decimal)
-    .option('--minutes-per-km <n>', 'the time to drive a kilometre', decimal);
+    .option('--minutes-per-km <n>', 'the time to drive a kilometre', decimal)
+    .option(
+      '--unpaid-limit <amount>',
+      'the most that a shopper may have to pay at handover (500.00 in a new store)',
+      fee,
+    )
+    .option('--order-limit <amount>', 'the largest card order (2500.00 in a new store)', fee)
+    .option('--fee-vat-rate <percent>', 'the VAT inside the delivery fee', decimal)
+    .option('--deposit-vat-rate <percent>', 'the VAT inside deposits', decimal);
 }
 
 async function createStore(options: StoreOptions): Promise<void> {

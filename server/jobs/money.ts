@@ -1,6 +1,6 @@
 import type { Context, Job } from '../context';
 import type { Db } from '../db/types';
-import { closeOverdueOrders } from '../flows/orders/end-order';
+import { cancelForgottenOrders, closeOverdueOrders } from '../flows/orders/end-order';
 import { forgetCard } from '../flows/payments/keep-cards';
 import { SEND_REFUNDS } from '../flows/payments/refund-payment';
 import { sendRefund } from '../flows/payments/send-refund';
@@ -31,6 +31,7 @@ function processorJob<Row extends { id: string }>(
 export const moneyJobs: readonly Job[] = [
   processorJob('settle-charges', claimUnknownCharges, settleUnknownCharge),
   { name: 'close-failed-orders', everySeconds: 5, run: closeOverdueOrders },
+  { name: 'cancel-forgotten-orders', everySeconds: 60, run: cancelForgottenOrders },
   processorJob(SEND_REFUNDS, claimUnsentRefunds, sendRefund),
   processorJob('forget-cards', claimCardsToForget, forgetCard),
   { name: 'drop-old-qr-codes', everySeconds: 3600, run: (ctx) => dropOldQrCodes(ctx.db, ctx.clock.now()) },

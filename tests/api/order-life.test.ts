@@ -139,6 +139,7 @@ test('charges that stay unknown stop holding up a deletion, and are refunded whe
   await server.advanceClock(60);
   const charges = (await dumpDatabase(server.db)).payments
     .filter((row) => row.user_id === ann.id)
+    .sort((a, b) => b.position - a.position)
     .map(({ reference }) => movementsOf(server, reference));
   expect((await Promise.all(charges)).flat()).toEqual(['charge 300', 'refund 300', 'charge 700', 'refund 700']);
   expect(await processorKnows(server, card)).toBe(false);

@@ -51,6 +51,25 @@ export const STAFF_SAMPLES = {
   'GET /staff/orders/:id': ['picker', ({ order }) => order],
   'POST /staff/orders/:id/status': ['picker', ({ order }) => ({ id: order.id, body: { status: 'Confirmed' } })],
   'POST /staff/orders/:id/till-payment': ['picker', ({ unpaid, ready }) => ready(unpaid)],
+  'GET /staff/orders/:id/receipt': ['picker', ({ order }) => order],
+  'POST /staff/orders/:id/pick': ['picker', ({ order: { id, version } }) => ({ id, body: { version, lines: [] } })],
+  'POST /staff/orders/:id/ticks': ['picker', ({ order: { id, version, lines } }) => ({ id, body: { version, lines } })],
+  'POST /staff/orders/:id/refunds': [
+    'manager',
+    async ({ order, ready }) => ({ id: (await ready(order)).id, body: { amount: '1.00', reason: 'Bruised' } }),
+  ],
+  'POST /staff/orders/:id/close': [
+    'manager',
+    async ({ order, ready }) => ({
+      id: (await ready(order)).id,
+      body: { reason: 'not_collected', refund: true, restock: true },
+    }),
+  ],
+  'POST /staff/orders/:id/bar-shopper': ['manager', ({ order }) => ({ id: order.id, body: { barred: true } })],
+  'GET /staff/stores/:id/report': [
+    'manager',
+    ({ store }) => ({ id: store.id, query: { from: '2027-01-01', to: '2027-01-31' } }),
+  ],
 
   'POST /staff/payment-requests': ['picker', ({ unpaid }) => ({ body: { orderId: unpaid.id } })],
   'GET /staff/payment-requests/:reference': [

@@ -1,29 +1,19 @@
 import type { Received } from '../../../core/contract';
 import type { Address } from '../../../core/contract/addresses';
 import type { Order } from '../../../core/contract/orders';
-import { UNPAID_ORDERS_MAX } from '../../../core/rules/limits';
 import { toCents } from '../../../core/rules/money';
 import type { Context } from '../../context';
-import type { Db } from '../../db/types';
-import { countUnpaidOrders, findOrder, type OrderRow } from '../../modules/orders/read-orders';
+import { findOrder, type OrderRow } from '../../modules/orders/read-orders';
 import { toOrder } from '../../modules/orders/present-order';
 import { holdForSale } from '../../modules/catalogue/stock';
 import { findStore } from '../../modules/catalogue/stores';
 import type { KeyedRequest } from '../../modules/request-keys/request-keys';
 import { found, Refusal } from '../../refusal';
 import { payOnce } from '../payments/keyed-payment';
+import { requireWithinLimits } from './order-limits';
 import { planHandover, priceBasket, toQuote } from './price-basket';
 import { startPayment } from '../payments/take-payment';
 import { recordNewOrder } from './record-order';
-
-/** An unpaid order holds stock for nothing. */
-async function refuseAnotherUnpaidOrder(tx: Db, userId: string): Promise<void> {
-  if ((await countUnpaidOrders(tx, userId)) >= UNPAID_ORDERS_MAX) {
-    throw new Refusal('too_many_unpaid', `${UNPAID_ORDERS_MAX} orders are unpaid already`, {
-      limit: UNPAID_ORDERS_MAX,
-    });
-  }
-}
 
 export async function placeOrder(
   ctx: Context,
@@ -35,7 +25,6 @@ export async function placeOrder(
   const intent = { kind: 'order', details: basket } as const;
   const { resultId, started } = await payOnce(ctx, request, intent, async (tx, id, shopper) => {
     if (shopper.deletionRequestedAt) throw new Refusal('deletion_requested', 'This account is about to be deleted');
-    if (basket.payment.method !== 'wallet') await refuseAnotherUnpaidOrder(tx, userId);
     const handover = await planHandover(tx, userId, basket, store);
 
     const products = await holdForSale(tx, store.id, basket.lines);
@@ -46,6 +35,8 @@ export async function placeOrder(
       const quote = toQuote(priced);
       throw new Refusal('quote_changed', 'A price, the stock or the fee is not as the shopper saw it', { quote });
     }
+    const paymentMethod = basket.payment.method;
+    await requireWithinLimits(tx, ctx, store, { id, userId, paymentMethod, finalTotalCents: accepted.totalCents });
 
     const bill = { id, userId, orderId: id, storeId: store.id, amountCents: accepted.totalCents };
     const { payment, charge } = await startPayment(tx, ctx, { purpose: 'order', ...bill }, basket.payment);
@@ -57,7 +48,11 @@ export async function placeOrder(
       mode: basket.mode,
       addressId: handover.address?.id ?? null,
       address: handover.address && copyOf(handover.address),
-      paymentMethod: basket.payment.method,
+      note: basket.note || null,
+      substitutes: basket.substitutes ?? false,
+      feeVatRate: store.feeVatRate,
+      depositVatRate: store.depositVatRate,
+      paymentMethod,
       payments: payment ? [payment] : [],
       createdAt: now,
       ...accepted,
@@ -67,6 +62,6 @@ export async function placeOrder(
   return toOrder(started && !started.charge ? started.order : await findOrder(ctx.db, resultId));
 }
 
-function copyOf({ label, line1, city, postcode, lat, lng }: Address): OrderRow['address'] {
-  return { label, line1, city, postcode, lat, lng };
+function copyOf({ label, line1, line2, city, postcode, note, lat, lng }: Address): OrderRow['address'] {
+  return { label, line1, line2, city, postcode, note, lat, lng };
 }

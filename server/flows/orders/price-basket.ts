@@ -60,7 +60,7 @@ function repriceLines(basket: Basket, products: ProductForSale[]): Pick<PricedBa
     if (staleCents !== undefined) {
       changes.push({ type: 'price', productId, name, was: formatCents(staleCents), now: formatCents(unitPriceCents) });
     }
-    lines.push({ qty, ...product });
+    lines.push({ qty, pickedQty: null, grams: null, substitute: null, pickedInVersion: 0, ...product });
   }
   return { lines, changes };
 }

@@ -3,9 +3,10 @@
 import { randomUUID } from 'node:crypto';
 import type { OrderStatus } from '../../../core/rules/order-status';
 import { paymentStateOf } from '../../../core/rules/payment-state';
+import { finalTotalCents } from '../../../core/rules/picking';
 import type { Context } from '../../context';
 import type { Db } from '../../db/types';
-import { lockShopperEvenIfDeleted } from '../../modules/accounts';
+import { isLive, lockShopperEvenIfDeleted, type Shopper } from '../../modules/accounts';
 import {
   findOrder,
   findOrderHeader,
@@ -14,17 +15,22 @@ import {
   type StoredOrder,
 } from '../../modules/orders/read-orders';
 import { insertOrder, updateOrder } from '../../modules/orders/write-orders';
+import { Refusal } from '../../refusal';
 import { SEND_REFUNDS } from '../payments/refund-payment';
+import { bookSales } from './sales';
 
 const JUST_PLACED = {
   status: 'Processing',
   current: true,
+  version: 1,
+  settledAt: null,
+  closedReason: null,
   retryUntil: null,
   statusBeforeFailure: null,
 } as const;
 
 /** Columns that follow from an order's rows. They are stored so that queries can filter by them. */
-type DerivedColumns = Pick<OrderRow, 'paymentState'>;
+type DerivedColumns = Pick<OrderRow, 'paymentState' | 'finalTotalCents'>;
 type NewOrder = Omit<
   StoredOrder,
   keyof typeof JUST_PLACED | keyof DerivedColumns | 'number' | 'updatedAt' | 'events' | 'refunds'
@@ -36,7 +42,9 @@ export interface OrderChange extends Partial<Omit<StoredOrder, keyof DerivedColu
 }
 
 function derive(order: Omit<StoredOrder, keyof DerivedColumns | 'number'>): DerivedColumns {
-  return { paymentState: paymentStateOf(order, order.totalCents) };
+  const { current, totalCents, settledAt, payments, refunds } = order;
+  const billed = { current, totalCents, settledAt, payments, refunds, finalTotalCents: finalTotalCents(order) };
+  return { finalTotalCents: billed.finalTotalCents, paymentState: paymentStateOf(billed) };
 }
 
 function eventsFor({ id: orderId, userId }: NewOrder, steps: OrderStatus[], at: Date): StoredEvent[] {
@@ -56,25 +64,37 @@ export async function recordChange(
   before: StoredOrder,
   { steps = [], ...change }: OrderChange,
 ): Promise<StoredOrder> {
-  const now = ctx.clock.now();
+  const now = change.updatedAt ?? ctx.clock.now();
   const { lines, payments, refunds, ...chosen } = change;
   const changed = { ...before, ...change };
-  const columns = { ...chosen, ...derive(changed), status: steps.at(-1) ?? before.status, updatedAt: now };
+  const columns = {
+    ...chosen,
+    ...derive(changed),
+    status: steps.at(-1) ?? before.status,
+    version: before.version + 1,
+    updatedAt: now,
+  };
   const events = eventsFor(before, steps, now);
   await updateOrder(tx, before, columns, events);
-  return { ...changed, ...columns, events: [...before.events, ...events] };
+  const after = { ...changed, ...columns, events: [...before.events, ...events] };
+  await bookSales(tx, before, after);
+  return after;
+}
+
+export function orderChanged({ version }: OrderRow): Refusal {
+  return new Refusal('order_changed', 'The order has changed since you read it', { version });
 }
 
 /** For staff and jobs, who know only the order: takes its shopper's lock, and gives `work` the order as it then is. */
 export async function withOrderLocked<Result>(
   ctx: Context,
   orderId: string,
-  work: (tx: Db, order: StoredOrder) => Promise<Result>,
+  work: (tx: Db, order: StoredOrder, shopperUnlessDeleted: Shopper | null) => Promise<Result>,
 ): Promise<Result> {
   const { userId } = await findOrderHeader(ctx.db, orderId);
   return ctx.db.transaction(async (tx) => {
-    await lockShopperEvenIfDeleted(tx, userId);
-    return work(tx, await findOrder(tx, orderId));
+    const shopper = await lockShopperEvenIfDeleted(tx, userId);
+    return work(tx, await findOrder(tx, orderId), isLive(shopper) ? shopper : null);
   });
 }
 

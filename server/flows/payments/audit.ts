@@ -4,6 +4,14 @@ import type { Db } from '../../db/types';
 
 const EXAMPLES_MAX = 20;
 
+/** For each order: what was paid, what is left after all refunds, and the refunds that reports count. */
+const MONEY_HELD = sql`
+  select order_id, sum(paid) as paid_cents, sum(cents) as cents, sum(from_sale) as refunded_from_sale from (
+    select order_id, amount_cents as paid, amount_cents as cents, 0 as from_sale
+    from payments where status in ('succeeded', 'succeeded_late')
+    union all select order_id, 0, -amount_cents, case when portions is null then 0 else amount_cents end from refunds
+  ) movements group by order_id`;
+
 /** Each rule's query gives the ids of the records that break it. It is one statement, so it sees one moment. */
 const RULES: Record<string, SQL> = {
   'Each balance is the sum of its entries, and never negative': sql`
@@ -32,16 +40,32 @@ const RULES: Record<string, SQL> = {
     select id from orders where total_cents is distinct from delivery_fee_cents + (
       select sum(unit_price_cents * qty) from order_lines where order_id = id)`,
 
-  'Each paid order holds exactly its total, and any other holds nothing': sql`
-    with movements as (
-      select order_id, amount_cents as cents from payments where status in ('succeeded', 'succeeded_late')
-      union all select order_id, -amount_cents from refunds
-    )
-    select id from orders left join (select order_id, sum(cents) as cents from movements group by 1) held on order_id = id
-    where coalesce(cents, 0) <> case when payment_state = 'paid' then total_cents else 0 end`,
+  'Each paid order holds its final total less its refunds, and any other holds nothing': sql`
+    select id from orders left join (${MONEY_HELD}) held on order_id = id
+    where (coalesce(cents, 0) > 0) <> (payment_state = 'paid' and paid_cents is not null)
+      or cents > 0 and case when current and settled_at is null then cents not between final_total_cents and total_cents
+                            else cents + refunded_from_sale <> final_total_cents end
+      or payment_state = 'paid' and paid_cents is null and final_total_cents > 0`,
 
-  'No order was completed unpaid, and no cancelled or closed one keeps money': sql`
-    select id from orders where not current and total_cents > 0 and (status = 'Completed') <> (payment_state = 'paid')`,
+  'No order was completed unpaid, and only one that a manager closed keeps money without a handover': sql`
+    select id from orders where not current and final_total_cents > 0 and case
+      when status = 'Completed' then payment_state in ('unpaid', 'pending')
+      else payment_state = 'paid' and coalesce(closed_reason, '') not in ('not_collected', 'undeliverable') end`,
+
+  'Reports count exactly the money that ended orders hold, less refunds on open ones': sql`
+    select id from orders left join (${MONEY_HELD}) held on held.order_id = id
+    left join (select order_id, sum(gross_cents) as cents from sales_entries group by 1) booked on booked.order_id = id
+    where coalesce(booked.cents, 0) <> coalesce(case when current then -refunded_from_sale else held.cents end, 0)`,
+
+  "Each product's held stock is what open orders hold": sql`
+    with open_lines as (
+      select l.* from orders o join order_lines l on l.order_id = o.id where o.current and o.settled_at is null
+    )
+    select id from (
+      select id, held from products where held <> 0
+      union all select product_id, -qty from open_lines
+      union all select (substitute->>'productId')::uuid, -(substitute->>'qty')::int from open_lines
+    ) holds group by id having sum(held) <> 0`,
 
   "Each order's status is its newest event": sql`
     select id from orders o

@@ -21,12 +21,13 @@ import { sendCharge } from './settle-charge';
 import { cardDeclined, checkFunds, payOrder, type StartedPayment, takePayment } from './take-payment';
 
 function requirePayable(order: StoredOrder): StoredOrder {
-  if (!awaitsQrPayment(order)) throw new Refusal('not_payable', 'This order is not waiting for a QR payment');
+  if (!awaitsQrPayment(order) || order.finalTotalCents === 0)
+    throw new Refusal('not_payable', 'This order is not waiting for a QR payment');
   return order;
 }
 
 function issueForOrder(tx: Db, order: StoredOrder, now: Date, funds?: Funds): Promise<QrCode> {
-  const { id: orderId, userId, storeId, totalCents: amountCents } = order;
+  const { id: orderId, userId, storeId, finalTotalCents: amountCents } = order;
   return issueQrCode(tx, { kind: funds ? 'pay_code' : 'request', orderId, userId, storeId, amountCents, funds }, now);
 }
 
@@ -46,7 +47,7 @@ async function payAtHandover(
 export function makePayCode(ctx: Context, userId: string, orderId: string, funds: Funds): Promise<QrCode> {
   return withShopperLock(ctx, userId, async (tx) => {
     const order = requirePayable(await findOrder(tx, orderId, userId));
-    await checkFunds(tx, ctx, userId, funds, order.totalCents);
+    await checkFunds(tx, ctx, userId, funds, order.finalTotalCents);
     await expirePayCodes(tx, userId, orderId, ctx.clock.now());
     return issueForOrder(tx, order, ctx.clock.now(), funds);
   });

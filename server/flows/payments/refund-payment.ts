@@ -14,7 +14,7 @@ export async function refundPayment(
   tx: Db,
   ctx: Context,
   { id: paymentId, method, userId, orderId, storeId }: PaymentRow,
-  details: Pick<RefundRow, 'cause' | 'amountCents'>,
+  details: Pick<RefundRow, 'cause' | 'amountCents'> & Partial<Pick<RefundRow, 'reason' | 'lines' | 'portions'>>,
 ): Promise<RefundRow> {
   const now = ctx.clock.now();
   const progress = method === 'card' ? { dueAt: now } : { paidAt: now };
@@ -32,9 +32,16 @@ export async function refundDownTo(
   order: StoredOrder,
   keptCents: number,
   cause: RefundRow['cause'],
+  portions: RefundRow['portions'] = null,
 ): Promise<RefundRow[]> {
   const paid = paymentThatPaid(order.payments);
   const amountCents = netPaidCents(order) - keptCents;
   if (!paid || amountCents <= 0) return order.refunds;
-  return [...order.refunds, await refundPayment(tx, ctx, paid, { cause, amountCents })];
+  return [...order.refunds, await refundPayment(tx, ctx, paid, { cause, amountCents, portions })];
+}
+
+/** For a charge that was in flight while its order ended, or was settled for less. */
+export async function refundExcess(tx: Db, ctx: Context, order: StoredOrder): Promise<RefundRow[]> {
+  if (!order.current) return refundDownTo(tx, ctx, order, 0, 'paid_too_late');
+  return order.settledAt ? refundDownTo(tx, ctx, order, order.finalTotalCents, 'picking') : order.refunds;
 }

@@ -1,11 +1,13 @@
 import type { Order, Payment } from '../../../core/contract/orders';
 import { outOfFailure } from '../../../core/rules/order-status';
 import type { Context } from '../../context';
+import { findStore } from '../../modules/catalogue/stores';
 import { findOrder } from '../../modules/orders/read-orders';
 import { toOrder } from '../../modules/orders/present-order';
 import type { KeyedRequest } from '../../modules/request-keys/request-keys';
-import { Refusal } from '../../refusal';
+import { found, Refusal } from '../../refusal';
 import { payOnce } from './keyed-payment';
+import { requireWithinLimits } from '../orders/order-limits';
 import { recordChange } from '../orders/record-order';
 import { payOrder } from './take-payment';
 
@@ -21,6 +23,8 @@ export async function retryPayment(
     if (!order.retryUntil) throw new Refusal('not_payable', 'Only an order whose payment failed can be paid again');
     if (!order.current || order.retryUntil <= now) throw new Refusal('retry_closed', 'The time to pay has run out');
     if (order.paymentState === 'pending') throw new Refusal('not_payable', 'A payment is already under way');
+    const store = found(await findStore(tx, order.storeId), 'store');
+    await requireWithinLimits(tx, ctx, store, { ...order, paymentMethod: chosen.method });
 
     const { payments, charge } = await payOrder(tx, ctx, order, id, chosen);
     // With a card, the order stays failed until the charge has succeeded.

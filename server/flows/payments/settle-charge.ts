@@ -13,7 +13,7 @@ import type { PaymentRow } from '../../modules/payments/schema';
 import { reopenRequest } from '../../modules/qr/qr-codes';
 import { appendEntry } from '../../modules/wallet/ledger';
 import { recordChange } from '../orders/record-order';
-import { refundDownTo, refundPayment } from './refund-payment';
+import { refundExcess, refundPayment } from './refund-payment';
 import { requireProcessor, type StartedPayment } from './take-payment';
 
 const LOOK_AGAIN_MS = 100;
@@ -30,10 +30,8 @@ async function bookSuccess(tx: Db, ctx: Context, charge: PaymentRow, shopperIsGo
   }
 
   const order = await findOrder(tx, charge.orderId);
-  const change = order.current
-    ? outOfFailure(order)
-    : { refunds: await refundDownTo(tx, ctx, order, 0, 'paid_too_late') };
-  await recordChange(tx, ctx, order, change);
+  const refunds = await refundExcess(tx, ctx, order);
+  await recordChange(tx, ctx, order, { refunds, ...(order.current && outOfFailure(order)) });
 }
 
 async function bookDecline(tx: Db, ctx: Context, charge: PaymentRow): Promise<void> {

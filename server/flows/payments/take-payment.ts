@@ -107,7 +107,7 @@ export async function payOrder(
   tender: Tender,
 ): Promise<Pick<StartedPayment, 'charge'> & Pick<StoredOrder, 'payments'>> {
   const { id: orderId, userId, storeId } = order;
-  const bill = { id: paymentId, userId, orderId, storeId, amountCents: dueCents(order, order.totalCents) };
+  const bill = { id: paymentId, userId, orderId, storeId, amountCents: dueCents(order) };
   const { payment, charge } = await takePayment(tx, ctx, { purpose: 'order', ...bill }, tender);
   return { payments: payment ? [...order.payments, payment] : order.payments, charge };
 }

@@ -17,6 +17,7 @@ import * as places from '../../modules/places/schema';
 import * as productMarks from '../../modules/product-marks/schema';
 import * as qr from '../../modules/qr/schema';
 import * as requestKeys from '../../modules/request-keys/schema';
+import * as sales from '../../modules/sales/schema';
 import * as signIns from '../../modules/sign-ins/schema';
 import * as staff from '../../modules/staff/schema';
 import * as support from '../../modules/support/schema';
@@ -38,6 +39,7 @@ export const DATA_RULES: DataRule[] = [
   productMarks,
   qr,
   requestKeys,
+  sales,
   signIns,
   staff,
   support,

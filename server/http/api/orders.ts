@@ -5,6 +5,7 @@ import { quoteBasket } from '../../flows/orders/price-basket';
 import { retryPayment } from '../../flows/payments/retry-payment';
 import { toOrder, toOrderPage } from '../../modules/orders/present-order';
 import { findOrder, listOrders } from '../../modules/orders/read-orders';
+import { toReceipt } from '../../modules/orders/receipt';
 import type { On } from './bind-route';
 
 export function orderRoutes(on: On, ctx: Context): void {
@@ -12,6 +13,7 @@ export function orderRoutes(on: On, ctx: Context): void {
   on('POST /orders', (call) => placeOrder(ctx, call, call.body));
   on('GET /orders', ({ userId, query }) => listOrders(ctx.db, { ...query, userId }).then(toOrderPage));
   on('GET /orders/:id', async ({ userId, params }) => toOrder(await findOrder(ctx.db, params.id, userId)));
+  on('GET /orders/:id/receipt', async ({ userId, params }) => toReceipt(await findOrder(ctx.db, params.id, userId)));
   on('POST /orders/:id/pay', (call) => retryPayment(ctx, call, call.params.id, call.body.payment));
   on('POST /orders/:id/cancel', ({ userId, params }) => cancelOrder(ctx, userId, params.id));
 }

@@ -41,7 +41,7 @@ function nearestOffers(db: Db): SQL<Offer[]> {
   const twin = alias(products, 'twin');
   const branch = alias(stores, 'branch');
   const offer = sql`json_build_object('productId', ${twin.id}, 'storeId', ${branch.id}, 'storeName', ${branch.name},
-    'lat', ${branch.lat}, 'lng', ${branch.lng}, 'priceCents', ${twin.priceCents}, 'stock', ${twin.stock})`;
+    'lat', ${branch.lat}, 'lng', ${branch.lng}, 'priceCents', ${twin.priceCents}, 'stock', greatest(${twin.stock} - ${twin.held}, 0))`;
   const origin = {
     lat: sql`coalesce(${sql.placeholder('lat')}, ${stores.lat})`,
     lng: sql`coalesce(${sql.placeholder('lng')}, ${stores.lng})`,

@@ -1,11 +1,11 @@
 // How a shopper narrows and sorts products, in a store's list and in a search alike.
 import { and, type SQL, sql } from 'drizzle-orm';
 import type { ProductFilters, ProductSort } from '../../../core/contract/catalogue';
-import { products } from './schema';
+import { availableStock, products } from './schema';
 
 const { placeholder } = sql;
 
-export const isInStock = sql<boolean>`${products.stock} > 0`;
+export const isInStock = sql<boolean>`${availableStock} > 0`;
 
 /** Its placeholders are filled by `filterValues`. */
 export const passesFilters = and(

@@ -8,7 +8,7 @@ import { PAGE_MAX_SIZE } from '../../../core/rules/limits';
 import { readScannedCode } from '../../../core/rules/scanned-code';
 import { readCursor, toPage } from '../../db/paging';
 import { perDatabase, type Prepared } from '../../db/prepared';
-import { products, stores } from './schema';
+import { availableStock, products, stores } from './schema';
 import type { Db } from '../../db/types';
 import { rowVersion, versionCache } from '../../db/version-cache';
 import { found, Refusal } from '../../refusal';
@@ -128,7 +128,7 @@ export async function readProducts(db: Db, ids: string[]): Promise<Product[]> {
 const byGtins = summaryQuery('products_by_gtins', sql`${products.gtins} && ${placeholder('gtins')}::text[]`, [
   desc(products.active),
   desc(sql`${products.storeId} is not distinct from ${placeholder('storeId')}`),
-  desc(gt(products.stock, 0)),
+  desc(gt(availableStock, 0)),
   sql`${stores.nameKey}, ${products.id}`,
 ]);
 
@@ -181,7 +181,7 @@ function fewOnShelf(where: SQL, order: SQL): SQL {
   const ids = new QueryBuilder({ casing: 'snake_case' })
     .select({ id: products.id })
     .from(products)
-    .where(and(inCategory, products.active, gt(products.stock, 0), where))
+    .where(and(inCategory, products.active, gt(availableStock, 0), where))
     .orderBy(order)
     .limit(SIMILAR_MAX);
   return sql`array${ids}`;

@@ -27,7 +27,7 @@ function blankProduct(id: string, storeId: string): StaffRow {
   // prettier-ignore
   return {
     id, storeId, position: 0, sku: '', category: 'Other', categoryId: '', name: '', brand: null, unit: '', description: '',
-    priceCents: 0, stock: 0, active: true, barcode: null, otherBarcodes: [], gtins: [], packPer: null, packMicros: null,
+    priceCents: 0, stock: 0, held: 0, active: true, barcode: null, otherBarcodes: [], gtins: [], packPer: null, packMicros: null,
     supplier: null, ingredients: null, allergens: null, mayContain: null, nutrition: null, origin: null, storage: null,
     imageUrls: [], searchTerms: '', searchOutline: '', twinKey: '',
     nameWordCount: 0, vatRate: null, depositCents: 0, soldByWeight: false, labels: [],

@@ -21,6 +21,8 @@ function toColumns(store: StaffStoreInput): typeof stores.$inferInsert {
     ...store,
     baseFeeCents: toCents(store.baseFee),
     perKmFeeCents: toCents(store.perKmFee),
+    unpaidLimitCents: store.unpaidLimit ? toCents(store.unpaidLimit) : undefined,
+    orderLimitCents: store.orderLimit ? toCents(store.orderLimit) : undefined,
     nameKey: foldText(store.name),
     cityKey: placeKey(store.city),
     postcodeKey: placeKey(store.postcode),

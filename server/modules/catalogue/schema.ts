@@ -44,6 +44,10 @@ export const stores = pgTable(
     perKmFeeCents: cents().notNull(),
     prepMinutes: integer().notNull().default(25),
     minutesPerKm: doublePrecision().notNull().default(4),
+    unpaidLimitCents: cents().notNull().default(50_000),
+    orderLimitCents: cents().notNull().default(250_000),
+    feeVatRate: doublePrecision(),
+    depositVatRate: doublePrecision(),
     nameKey: keyText().notNull(),
     cityKey: keyText().notNull(),
     postcodeKey: keyText().notNull(),
@@ -86,7 +90,10 @@ export const products = pgTable(
       .notNull()
       .references(() => categories.id),
     priceCents: cents().notNull(),
+    /** What is on the shelf, as staff count it. Shoppers see `availableStock`. */
     stock: integer().notNull(),
+    /** How much of it open orders hold. */
+    held: integer().notNull().default(0),
     /** Products are listed in the order in which the store first sent them. */
     position: integer().notNull(),
     nameWordCount: integer().notNull(),
@@ -134,6 +141,9 @@ export const products = pgTable(
     index('products_gtins_index').using('gin', table.gtins).with({ fastupdate: 'off' }),
   ],
 );
+
+/** What shoppers can buy. */
+export const availableStock = sql<number>`greatest(${products.stock} - ${products.held}, 0)`;
 
 export const priceChanges = pgTable(
   'price_changes',
@@ -193,6 +203,10 @@ export const dataRules = [
     'perKmFeeCents',
     'prepMinutes',
     'minutesPerKm',
+    'unpaidLimitCents',
+    'orderLimitCents',
+    'feeVatRate',
+    'depositVatRate',
     'nameKey',
     'cityKey',
     'postcodeKey',
@@ -205,6 +219,7 @@ export const dataRules = [
     'categoryId',
     'priceCents',
     'stock',
+    'held',
     'position',
     'nameWordCount',
     'active',

@@ -15,8 +15,8 @@ const categoryName = sql<string>`(select name from ${categories} where id = cate
 const staffColumns = { ...getTableColumns(products), category: categoryName };
 
 export function presentStaffProduct(row: StaffRow, storeName: string): StaffProduct {
-  const { sku, category, otherBarcodes } = row;
-  return Object.assign(presentProduct(row, storeName), factsOf(row), { sku, category, otherBarcodes });
+  const { sku, category, stock, held, otherBarcodes } = row;
+  return Object.assign(presentProduct(row, storeName), factsOf(row), { sku, category, stock, held, otherBarcodes });
 }
 
 export async function listStaffProducts(db: Db, storeId: string, query: PageQuery): Promise<Page<StaffProduct>> {

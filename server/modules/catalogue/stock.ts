@@ -4,9 +4,14 @@ import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types
 import { perDatabase } from '../../db/prepared';
 import type { Db } from '../../db/types';
 import { thumbnailOf } from './picture-address';
-import { products } from './schema';
+import { availableStock, products } from './schema';
 
-type Quantities = { productId: string; qty: number }[];
+/** What to add to a product's shelf count, and to what orders hold of it. */
+export interface StockChange {
+  productId: string;
+  shelf?: number;
+  held?: number;
+}
 
 const wantedIds = sql`${sql.placeholder('ids')}::uuid[]`;
 const isWanted = sql`${products.id} = any(${wantedIds})`;
@@ -23,9 +28,13 @@ function lockedInIdOrder(db: Db, where: SQL | undefined): SQL {
   return sql`${products.id} = any(array${locked})`;
 }
 
-function totalsFor(ids: string[], quantities: Quantities): number[] {
-  const totals = new Map(ids.map((id) => [id, 0]));
-  for (const { productId, qty } of quantities) totals.set(productId, totals.get(productId)! + qty);
+/** One total for each product, in the order of `idsIn`. */
+function totalsFor<Mention extends { productId: string }>(
+  mentions: Mention[],
+  countOf: (mention: Mention) => number,
+): number[] {
+  const totals = new Map<string, number>();
+  for (const each of mentions) totals.set(each.productId, (totals.get(each.productId) ?? 0) + countOf(each));
   return [...totals.values()];
 }
 
@@ -33,6 +42,7 @@ function idsIn(mentions: { productId: string }[]): string[] {
   return [...new Set(mentions.map(({ productId }) => productId))];
 }
 
+/** An order's line copies all of these but `active` and `available`. */
 const saleColumns = {
   productId: products.id,
   name: products.name,
@@ -40,7 +50,10 @@ const saleColumns = {
   thumbnailUrl: sql`${products.imageUrls}[1]`.mapWith((url): string | null => thumbnailOf(url)),
   unitPriceCents: products.priceCents,
   active: products.active,
-  available: products.stock,
+  available: availableStock,
+  depositCents: products.depositCents,
+  vatRate: products.vatRate,
+  packMilligrams: sql<number | null>`case when ${products.soldByWeight} then ${products.packMicros}::int end`,
 };
 export type ProductForSale = SelectResultFields<typeof saleColumns>;
 
@@ -50,15 +63,22 @@ const selectForSale = perDatabase((db) =>
 const holdAndSelect = perDatabase((db) =>
   db
     .update(products)
-    .set({ stock: sql`${products.stock} - ${entryOf('held')}` })
+    .set({ held: sql`${products.held} + ${entryOf('held')}` })
     .where(lockedInIdOrder(db, and(isWanted, isInStore)))
-    .returning({ ...saleColumns, available: sql<number>`${products.stock} + ${entryOf('held')}` })
+    .returning({
+      ...saleColumns,
+      available: sql<number>`greatest(${products.stock} - ${products.held} + ${entryOf('held')}, 0)`,
+    })
     .prepare('hold_products'),
 );
 const addToStock = perDatabase((db) =>
   db
     .update(products)
-    .set({ stock: sql`${products.stock} + ${entryOf('shelf')}` })
+    .set({
+      // A count may have been lowered below what a picker then finds.
+      stock: sql`greatest(${products.stock} + ${entryOf('shelf')}, 0)`,
+      held: sql`${products.held} + ${entryOf('held')}`,
+    })
     .where(lockedInIdOrder(db, isWanted))
     .prepare('change_stock'),
 );
@@ -69,12 +89,37 @@ export function readForSale(db: Db, storeId: string, wanted: { productId: string
 }
 
 /** Holds goods for a new order, and gives the products as they were before. If too few were available, roll back. */
-export function holdForSale(tx: Db, storeId: string, wanted: Quantities): Promise<ProductForSale[]> {
+export function holdForSale(
+  tx: Db,
+  storeId: string,
+  wanted: { productId: string; qty: number }[],
+): Promise<ProductForSale[]> {
   const ids = idsIn(wanted);
-  return holdAndSelect(tx).execute({ storeId, ids, held: totalsFor(ids, wanted) });
+  return holdAndSelect(tx).execute({ storeId, ids, held: totalsFor(wanted, ({ qty }) => qty) });
 }
 
-export async function returnStock(tx: Db, returned: Quantities): Promise<void> {
-  const ids = idsIn(returned);
-  await addToStock(tx).execute({ ids, shelf: totalsFor(ids, returned) });
+export async function changeStock(tx: Db, changes: StockChange[]): Promise<void> {
+  if (changes.length === 0) return;
+  const shelf = totalsFor(changes, (change) => change.shelf ?? 0);
+  const held = totalsFor(changes, (change) => change.held ?? 0);
+  await addToStock(tx).execute({ ids: idsIn(changes), shelf, held });
+}
+
+export async function setShelfCount(tx: Db, productId: string, stock: number): Promise<void> {
+  await tx.update(products).set({ stock }).where(eq(products.id, productId));
+}
+
+const substitutionColumns = { ...saleColumns, allergens: products.allergens, mayContain: products.mayContain };
+
+export async function readForSubstitution(
+  db: Db,
+  storeId: string,
+  ids: string[],
+): Promise<Map<string, SelectResultFields<typeof substitutionColumns>>> {
+  const rows = await db
+    .select(substitutionColumns)
+    .from(products)
+    .where(and(isWanted, isInStore))
+    .execute({ storeId, ids });
+  return new Map(rows.map((row) => [row.productId, row]));
 }

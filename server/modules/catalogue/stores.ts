@@ -15,12 +15,18 @@ import { rowVersion, versionCache } from '../../db/version-cache';
 import { found, invalid } from '../../refusal';
 
 type StoreRow = typeof stores.$inferSelect;
-export type StoreRecord = StoreRow & DeliveryTerms;
+export type StoreRecord = StoreRow & DeliveryTerms & Pick<Store, 'unpaidLimit' | 'orderLimit'>;
 
 const { placeholder } = sql;
 
 export function toStoreRecord(row: StoreRow): StoreRecord {
-  return { baseFee: formatCents(row.baseFeeCents), perKmFee: formatCents(row.perKmFeeCents), ...row };
+  return {
+    baseFee: formatCents(row.baseFeeCents),
+    perKmFee: formatCents(row.perKmFeeCents),
+    unpaidLimit: formatCents(row.unpaidLimitCents),
+    orderLimit: formatCents(row.orderLimitCents),
+    ...row,
+  };
 }
 
 export function presentStore(store: StoreRecord, now: Date, from?: Position): Store {

@@ -1,13 +1,48 @@
 import type { Page } from '../../../core/contract/common';
-import type { Order, OrderLine } from '../../../core/contract/orders';
+import type { Order, OrderLine, Refund } from '../../../core/contract/orders';
 import { formatCents } from '../../../core/rules/money';
-import { paymentThatPaid } from '../../../core/rules/payment-state';
+import { dueCents, netPaidCents, paymentThatPaid } from '../../../core/rules/payment-state';
+import { finalAmountCents, suppliedItems } from '../../../core/rules/picking';
+import type { RefundRow } from '../payments/schema';
 import type { StoredLine, StoredOrder } from './read-orders';
 
 // Each row is spread whole into its reply, which the contract then cuts down to the fields that it names.
 
-export function toOrderLine(line: StoredLine): OrderLine {
-  return { unitPrice: formatCents(line.unitPriceCents), ...line };
+function substituteOf(line: StoredLine): OrderLine['substitute'] {
+  const item = line.substitute && suppliedItems(line).find(({ replaces }) => replaces);
+  if (!item) return null;
+  const { unitPriceCents, depositCents, amountCents } = item;
+  return {
+    unitPrice: formatCents(unitPriceCents),
+    deposit: formatCents(depositCents),
+    amount: formatCents(amountCents),
+    ...item,
+  };
+}
+
+export function toOrderLine(line: StoredLine, order?: Pick<StoredOrder, 'settledAt'>): OrderLine {
+  return {
+    unitPrice: formatCents(line.unitPriceCents),
+    deposit: formatCents(line.depositCents),
+    packGrams: line.packMilligrams && line.packMilligrams / 1000,
+    finalAmount: formatCents(finalAmountCents(line)),
+    ...line,
+    pickedQty: line.pickedQty ?? (order?.settledAt ? line.qty : null),
+    substitute: substituteOf(line),
+  };
+}
+
+export function toRefund({ id, cause, reason, lines, amountCents, paidAt, createdAt }: RefundRow): Refund {
+  const state = paidAt ? 'refunded' : 'pending';
+  return {
+    id,
+    cause,
+    lines,
+    state,
+    reason: reason ?? cause,
+    amount: formatCents(amountCents),
+    at: createdAt.toISOString(),
+  };
 }
 
 /** A card that declined is named only while the order is still meant to be paid by card. */
@@ -22,12 +57,16 @@ export function toOrder(order: StoredOrder): Order {
     subtotal: formatCents(order.subtotalCents),
     deliveryFee: formatCents(order.deliveryFeeCents),
     total: formatCents(order.totalCents),
+    finalTotal: formatCents(order.finalTotalCents),
+    due: formatCents(dueCents(order)),
+    refundable: formatCents(netPaidCents(order)),
     paidWith: paid?.method ?? null,
     paymentRef: paid?.reference ?? null,
     card: cardOf(order),
     ...order,
     number: String(order.number),
-    lines: order.lines.map(toOrderLine),
+    lines: order.lines.map((line) => toOrderLine(line, order)),
+    refunds: order.refunds.map(toRefund),
     events: order.events.map((event) => ({ ...event, at: event.at.toISOString() })),
     retryUntil: order.retryUntil?.toISOString() ?? null,
     estimatedAt: order.estimatedAt.toISOString(),

@@ -99,10 +99,6 @@ export function countOrders(db: Db, userId: string): Promise<number> {
   return db.$count(orders, eq(orders.userId, userId));
 }
 
-export function countUnpaidOrders(db: Db, userId: string): Promise<number> {
-  return db.$count(orders, currentOrdersOf(userId, eq(orders.paymentState, 'unpaid')));
-}
-
 /** Failed orders whose time is up. One with a charge in flight waits until `retryUntil` is before `inFlightSince`. */
 export function listOverdueOrders(db: Db, now: Date, inFlightSince: Date, id?: string): Promise<StoredOrder[]> {
   const isOverdue = and(

@@ -1,12 +1,29 @@
 import { isNotNull, sql } from 'drizzle-orm';
-import { bigint, boolean, check, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { Order } from '../../../core/contract/orders';
-import { ORDER_MODES, ORDER_STATUSES } from '../../../core/rules/order-status';
+import type { StaffOrder } from '../../../core/contract/staff-orders';
+import { CLOSED_REASONS, ORDER_MODES, ORDER_STATUSES } from '../../../core/rules/order-status';
+import type { Goods } from '../../../core/rules/picking';
 import { cents, moment, primaryId } from '../../db/columns';
 import { profiles } from '../accounts/schema';
 import { shopperData } from '../../db/personal-data';
 
-/** Store and address are copies, so that later edits never change an order. */
+/** Spelled out, because a query can use a partial index only if its condition has no parameters. */
+export const awaitsPayment = sql`current and payment_state in ('unpaid', 'pending')`;
+
+/** Store, address and rates are copies, so that later edits never change an order. */
 export const orders = pgTable(
   'orders',
   {
@@ -19,13 +36,22 @@ export const orders = pgTable(
     store: jsonb().$type<Order['store']>().notNull(),
     mode: text({ enum: ORDER_MODES }).notNull(),
     addressId: uuid(),
-    address: jsonb().$type<Order['address'] & { lat: number; lng: number }>(),
+    address: jsonb().$type<StaffOrder['address']>(),
     distanceMetres: integer(),
     subtotalCents: cents().notNull(),
     deliveryFeeCents: cents().notNull(),
     totalCents: cents().notNull(),
+    finalTotalCents: cents().notNull(),
+    feeVatRate: doublePrecision(),
+    depositVatRate: doublePrecision(),
+    note: text(),
+    substitutes: boolean().notNull().default(false),
+    version: integer().notNull().default(1),
     status: text({ enum: ORDER_STATUSES }).notNull(),
     current: boolean().notNull(),
+    closedReason: text({ enum: CLOSED_REASONS }),
+    /** When the order became ready or went out, which made its pick final. */
+    settledAt: moment(),
     paymentMethod: text().$type<Order['paymentMethod']>().notNull(),
     paymentState: text().$type<Order['paymentState']>().notNull(),
     retryUntil: moment(),
@@ -43,14 +69,13 @@ export const orders = pgTable(
     index()
       .on(table.retryUntil)
       .where(sql`${table.current} and ${isNotNull(table.retryUntil)}`),
-    index('orders_unpaid_index')
-      .on(table.userId)
-      .where(sql`${table.current} and ${table.paymentState} = 'unpaid'`),
+    index('orders_unpaid_index').on(table.userId).where(awaitsPayment),
+    check('orders_never_cost_more', sql`${table.finalTotalCents} between 0 and ${table.totalCents}`),
     check('orders_total_adds_up', sql`${table.totalCents} = ${table.subtotalCents} + ${table.deliveryFeeCents}`),
   ],
 );
 
-/** What was ordered, copied from the product as it then was. */
+/** What was ordered, copied from the product as it then was, and what was picked. See core/rules/picking.ts. */
 export const orderLines = pgTable(
   'order_lines',
   {
@@ -64,6 +89,14 @@ export const orderLines = pgTable(
     thumbnailUrl: text(),
     qty: integer().notNull(),
     unitPriceCents: cents().notNull(),
+    depositCents: cents().notNull().default(0),
+    vatRate: doublePrecision(),
+    packMilligrams: integer(),
+    pickedQty: integer(),
+    grams: integer(),
+    substitute: jsonb().$type<Goods>(),
+    /** The order's version that last changed this line's pick. */
+    pickedInVersion: integer().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.orderId, table.productId] })],
 );
@@ -84,10 +117,24 @@ export const orderEvents = pgTable(
   (table) => [index().on(table.orderId), index().on(table.userId, table.position)],
 );
 
+/** Shoppers whom a store no longer lets order unpaid. */
+export const unpaidBars = pgTable(
+  'unpaid_bars',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => profiles.id),
+    storeId: uuid().notNull(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.storeId] })],
+);
+
 export const dataRules = [
+  shopperData(unpaidBars, { exportAs: 'barsOnUnpaidOrders', personal: ['storeId', 'createdAt'], other: ['userId'] }),
   shopperData(orders, {
     exportAs: 'orders',
-    personal: ['addressId', 'address', 'distanceMetres'],
+    personal: ['addressId', 'address', 'distanceMetres', 'note'],
     kept: [
       'id',
       'number',
@@ -97,6 +144,12 @@ export const dataRules = [
       'subtotalCents',
       'deliveryFeeCents',
       'totalCents',
+      'finalTotalCents',
+      'feeVatRate',
+      'depositVatRate',
+      'substitutes',
+      'closedReason',
+      'settledAt',
       'status',
       'paymentMethod',
       'paymentState',
@@ -104,13 +157,26 @@ export const dataRules = [
       'createdAt',
       'updatedAt',
     ],
-    other: ['userId', 'current', 'retryUntil', 'statusBeforeFailure'],
+    other: ['userId', 'version', 'current', 'retryUntil', 'statusBeforeFailure'],
   }),
   shopperData(orderLines, {
     exportAs: 'lines',
     partOf: { table: orders, by: 'orderId' },
-    kept: ['productId', 'name', 'unit', 'thumbnailUrl', 'qty', 'unitPriceCents'],
-    other: ['orderId', 'position'],
+    kept: [
+      'productId',
+      'name',
+      'unit',
+      'thumbnailUrl',
+      'qty',
+      'unitPriceCents',
+      'depositCents',
+      'vatRate',
+      'packMilligrams',
+      'pickedQty',
+      'grams',
+      'substitute',
+    ],
+    other: ['orderId', 'position', 'pickedInVersion'],
   }),
   shopperData(orderEvents, {
     exportAs: 'events',

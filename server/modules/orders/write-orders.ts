@@ -4,7 +4,7 @@ import { perDatabase } from '../../db/prepared';
 import type { Db } from '../../db/types';
 import { payments } from '../payments/schema';
 import { describeNews, ORDER_NEWS } from './order-news';
-import type { OrderRow, StoredEvent, StoredOrder } from './read-orders';
+import type { OrderRow, StoredEvent, StoredLine, StoredOrder } from './read-orders';
 import { orderEvents, orderLines, orders } from './schema';
 
 const insertWholeOrder = perDatabase((db) => {
@@ -19,12 +19,23 @@ const insertWholeOrder = perDatabase((db) => {
     .prepare('insert_order');
 });
 
+const insertLines = perDatabase((db) =>
+  db
+    .insert(orderLines)
+    .select(rowsFromJson(orderLines, sql.placeholder('lines')))
+    .prepare('insert_order_lines'),
+);
+
+function linesAsJson(orderId: string, lines: StoredLine[]): string {
+  return JSON.stringify(lines.map((line, position) => ({ orderId, position, ...line })));
+}
+
 /** Stores an order with its lines, events and payments, and wakes its shopper's streams, in one statement. */
 export async function insertOrder(tx: Db, order: Omit<StoredOrder, 'number'>): Promise<StoredOrder> {
   const { lines, events, payments, ...row } = order;
   const [placed] = await insertWholeOrder(tx).execute({
     order: JSON.stringify([row]),
-    lines: JSON.stringify(lines.map((line, position) => ({ orderId: order.id, position, ...line }))),
+    lines: linesAsJson(order.id, lines),
     events: JSON.stringify(events),
     payments: JSON.stringify(payments),
     news: describeNews({ userId: order.userId, orderId: order.id, kind: 'status' }),
@@ -46,6 +57,12 @@ export async function updateOrder(
     .set(columns)
     .where(eq(orders.id, orderId))
     .returning({ sent: sql`pg_notify(${ORDER_NEWS}, ${news})` });
+}
+
+/** Writes all of an order's lines anew, which takes two statements however many of them changed. */
+export async function updateLines(tx: Db, orderId: string, lines: StoredLine[]): Promise<void> {
+  await tx.delete(orderLines).where(eq(orderLines.orderId, orderId));
+  await insertLines(tx).execute({ lines: linesAsJson(orderId, lines) });
 }
 
 export async function purgeOrders(tx: Db, userId: string): Promise<void> {

@@ -1,11 +1,11 @@
 // A "charge" is a payment by card.
-import { and, desc, eq, gt, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, inArray, lt, notExists, type SQL, sql, sum } from 'drizzle-orm';
 import { IN_FLIGHT_STATUSES, type PaymentStatus, statusesBefore } from '../../../core/rules/payment-state';
 import { secondsAfter } from '../../adapters/clock';
 import { claimDue } from '../../db/due';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
-import { type PaymentRow, payments } from './schema';
+import { type PaymentRow, payments, refunds } from './schema';
 
 /** How long a charge in flight holds up a deletion, or the closing of its order. One that lands later is refunded. */
 export const IN_FLIGHT_SECONDS = 900;
@@ -22,18 +22,19 @@ function newestFirst(db: Db, ...conditions: (SQL | undefined)[]): Promise<Paymen
     .orderBy(desc(payments.position));
 }
 
+/** A charge in flight may yet be declined, so it counts too. Otherwise many at once would all pass. */
 export async function refuseAfterRepeatedDeclines(db: Db, userId: string, now: Date): Promise<void> {
   const since = secondsAfter(now, -DECLINE_WINDOW_SECONDS);
   const declines = await newestFirst(
     db,
     eq(payments.userId, userId),
-    eq(payments.status, 'declined'),
+    inArray(payments.status, ['declined', ...IN_FLIGHT_STATUSES]),
     gt(payments.createdAt, since),
   );
   const oldestCounted = declines[DECLINES_MAX - 1];
   if (!oldestCounted) return;
   const retryInSeconds = Math.ceil((oldestCounted.createdAt.getTime() - since.getTime()) / 1000);
-  throw new Refusal('too_many_requests', 'Too many card payments were declined', { retryInSeconds });
+  throw new Refusal('too_many_requests', 'Too many card payments were declined or are under way', { retryInSeconds });
 }
 
 export async function insertPayment(tx: Db, payment: PaymentRow): Promise<void> {
@@ -77,6 +78,29 @@ export function listTopUps(db: Db, userId: string, cents: number): Promise<Payme
     .where(and(eq(payments.userId, userId), eq(payments.status, 'succeeded'), eq(payments.purpose, 'topup')))
     .as('top_ups');
   return newestFirst(db, inArray(id, db.select({ id: topUps.id }).from(topUps).where(lt(topUps.newerCents, cents))));
+}
+
+/** What a store took, and kept, on requests for an amount alone. */
+export function sumPaymentsWithoutOrder(
+  db: Db,
+  storeId: string,
+  start: Date,
+  end: Date,
+): Promise<{ method: PaymentRow['method']; grossCents: number }[]> {
+  return db
+    .select({ method: payments.method, grossCents: sum(payments.amountCents).mapWith(Number) })
+    .from(payments)
+    .where(
+      and(
+        eq(payments.purpose, 'store_request'),
+        eq(payments.storeId, storeId),
+        gte(payments.createdAt, start),
+        lt(payments.createdAt, end),
+        eq(payments.status, 'succeeded'),
+        notExists(db.select().from(refunds).where(eq(refunds.paymentId, payments.id))),
+      ),
+    )
+    .groupBy(payments.method);
 }
 
 export function countCharges(db: Db, userId: string): Promise<number> {

@@ -1,7 +1,8 @@
 import { isNotNull, sql } from 'drizzle-orm';
 import { bigint, check, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import type { Order } from '../../../core/contract/orders';
-import { PAYMENT_METHODS, PAYMENT_STATUSES } from '../../../core/rules/payment-state';
+import type { Order, Refund } from '../../../core/contract/orders';
+import { PAYMENT_METHODS, PAYMENT_STATUSES, REFUND_CAUSES } from '../../../core/rules/payment-state';
+import type { Portion } from '../../../core/rules/vat';
 import { cents, dueColumns, moment, primaryId } from '../../db/columns';
 import { shopperData } from '../../db/personal-data';
 import { profiles } from '../accounts/schema';
@@ -33,6 +34,9 @@ export const payments = pgTable(
     index().on(table.userId, table.status, table.createdAt),
     index().on(table.orderId),
     index().on(table.dueAt).where(isNotNull(table.dueAt)),
+    index('payments_without_order_index')
+      .on(table.storeId, table.createdAt)
+      .where(sql`${table.purpose} = 'store_request'`),
     uniqueIndex('payments_once_per_order')
       .on(table.orderId)
       .where(sql`${table.status} not in ('declined', 'abandoned', 'succeeded_late')`),
@@ -56,8 +60,12 @@ export const refunds = pgTable(
       .notNull()
       .references(() => payments.id),
     orderId: uuid(),
-    /** A "payout" gives a deleted shopper's balance back to a top-up. */
-    cause: text({ enum: ['cancelled', 'paid_too_late', 'payout'] }).notNull(),
+    cause: text({ enum: REFUND_CAUSES }).notNull(),
+    /** A manager's own words. */
+    reason: text(),
+    lines: jsonb().$type<RefundedUnits[]>().notNull().default([]),
+    /** What it takes out of a sale. Null for money that never was part of one. */
+    portions: jsonb().$type<Portion[]>(),
     amountCents: cents().notNull(),
     createdAt: moment().notNull(),
     /** Null until the card processor has accepted it. */
@@ -74,6 +82,7 @@ export const refunds = pgTable(
 );
 
 export type PaymentRow = Omit<typeof payments.$inferSelect, 'position'>;
+export type RefundedUnits = Refund['lines'][number];
 export type RefundRow = typeof refunds.$inferSelect;
 
 export const dataRules = [
@@ -96,7 +105,8 @@ export const dataRules = [
   }),
   shopperData(refunds, {
     exportAs: 'refunds',
-    kept: ['id', 'paymentId', 'orderId', 'cause', 'amountCents', 'createdAt', 'paidAt'],
+    personal: ['reason'],
+    kept: ['id', 'paymentId', 'orderId', 'cause', 'lines', 'portions', 'amountCents', 'createdAt', 'paidAt'],
     other: ['userId', 'position', 'dueAt', 'tries'],
   }),
 ];

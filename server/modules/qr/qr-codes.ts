@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { and, between, eq, lt, type SQL } from 'drizzle-orm';
+import { and, between, eq, gt, lt, type SQL } from 'drizzle-orm';
 import type { QrCode } from '../../../core/contract/payments';
 import { QR_LIFETIME_SECONDS } from '../../../core/rules/limits';
 import { formatCents } from '../../../core/rules/money';
@@ -78,6 +78,24 @@ export async function expirePayCodes(tx: Db, userId: string, orderId: string, no
     .update(qrCodes)
     .set({ expiresAt: now })
     .where(and(eq(qrCodes.userId, userId), eq(qrCodes.orderId, orderId), eq(qrCodes.kind, 'pay_code')));
+}
+
+/** An order's codes follow its total down. One that was made for less than the new total expires. */
+export async function repriceQrCodes(
+  tx: Db,
+  order: { id: string; userId: string },
+  amountCents: number,
+  now: Date,
+): Promise<void> {
+  const isOfOrder = and(eq(qrCodes.userId, order.userId), eq(qrCodes.orderId, order.id));
+  await tx
+    .update(qrCodes)
+    .set({ expiresAt: now })
+    .where(and(isOfOrder, lt(qrCodes.amountCents, amountCents)));
+  await tx
+    .update(qrCodes)
+    .set({ amountCents })
+    .where(and(isOfOrder, gt(qrCodes.amountCents, amountCents)));
 }
 
 export async function dropOldQrCodes(db: Db, now: Date): Promise<void> {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context';
-import { requestKeys } from './schema';
+import { requestKeys, staffRequestKeys } from './schema';
 import { perDatabase, placeholders } from '../../db/prepared';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
@@ -8,6 +8,9 @@ import { keyedHash } from '../../config/secrets';
 
 type KeyRow = typeof requestKeys.$inferSelect;
 type FirstUse = Omit<KeyRow, 'userId' | 'key'>;
+
+type Use = Pick<KeyRow, 'fingerprint' | 'resultId'>;
+type Claim = { resultId: string; isRepeat: boolean };
 
 export interface KeyedRequest {
   userId: string;
@@ -46,10 +49,26 @@ export async function claimKey(
   ctx: Context,
   request: KeyedRequest,
   { kind, orderId = null, details }: Intent,
-): Promise<{ resultId: string; isRepeat: boolean }> {
+): Promise<Claim> {
   const fingerprint = keyedHash(ctx, 'request-key', JSON.stringify([kind, orderId, details]));
   const resultId = randomUUID();
   const first = await firstUseOf(tx, request, { kind, orderId, fingerprint, resultId });
+  return compareUses(first, { fingerprint, resultId });
+}
+
+/** As `claimKey`, for staff. `details` must say what is done and to which record. */
+export async function claimStaffKey(tx: Db, ctx: Context, key: string, details: unknown): Promise<Claim> {
+  const keyHash = keyedHash(ctx, 'staff-request-key', key);
+  const use = { fingerprint: keyedHash(ctx, 'request-key', JSON.stringify(details)), resultId: randomUUID() };
+  const [first] = await tx
+    .insert(staffRequestKeys)
+    .values({ keyHash, ...use })
+    .onConflictDoUpdate({ target: staffRequestKeys.keyHash, set: { keyHash } })
+    .returning();
+  return compareUses(first!, use);
+}
+
+function compareUses(first: Use, { fingerprint, resultId }: Use): Claim {
   if (first.fingerprint !== fingerprint) throw new Refusal('key_reused', 'This key was used for another request');
   return { resultId: first.resultId, isRepeat: first.resultId !== resultId };
 }

@@ -1,0 +1,130 @@
+import { z } from 'zod';
+import { lineOfText } from '../rules/fields';
+import { CART_MAX_LINES, PICK_MAX_GRAMS, REFUND_REASON_MAX_LENGTH, STOCK_MAX } from '../rules/limits';
+import { ORDER_STATUSES, STAFF_CLOSING_REASONS } from '../rules/order-status';
+import { PAYMENT_METHODS } from '../rules/payment-state';
+import { amount, field, id, idParams, listOf, money } from './common';
+import { order, orderAddress, orderListQuery, receipt, vatByRate } from './orders';
+import type { RouteTable } from './route';
+
+export const staffOrder = order.extend({
+  /** Null once the account is deleted. */
+  shopper: z.object({ name: z.string(), email: z.string(), phone: z.string().nullable() }).nullable(),
+  /** The shopper may not order unpaid from this store. */
+  shopperBarred: z.boolean(),
+  address: orderAddress.extend({ lat: z.number(), lng: z.number() }).nullable(),
+});
+export type StaffOrder = z.output<typeof staffOrder>;
+
+/** The order's version as the caller last saw it. */
+const version = z.int32().min(0);
+const units = z.object({ productId: id, qty: z.number().int().min(1).max(STOCK_MAX) });
+const pickedQty = z.number().int().min(0).max(STOCK_MAX);
+const pickedLine = z.object({
+  productId: id,
+  qty: pickedQty,
+  grams: z.number().int().min(1).max(PICK_MAX_GRAMS).nullish(),
+  substitute: units.nullish(),
+  /** For a short line: nothing is left on the shelf beyond what was picked. */
+  shelfEmpty: z.boolean().optional(),
+});
+/** A null `qty` takes the tick back. */
+const tickedLine = pickedLine.extend({ qty: pickedQty.nullable() });
+export type TickedLine = z.output<typeof tickedLine>;
+
+const day = z.iso.date().refine((date) => date >= '2000' && date < '3000');
+const report = z.object({
+  sales: money,
+  /** The next three are inside `sales`. `withoutOrder` was paid on requests for an amount alone. */
+  fees: money,
+  deposits: money,
+  withoutOrder: money,
+  refunds: money,
+  /** The next two are inside `refunds`. */
+  feesRefunded: money,
+  depositsRefunded: money,
+  /** Sales less refunds. `vat` and `byMethod` each add up to it. */
+  takings: money,
+  vat: vatByRate,
+  byMethod: z.record(z.enum(PAYMENT_METHODS), money),
+});
+export type Report = z.output<typeof report>;
+
+export const staffOrderRoutes = {
+  'GET /staff/orders': {
+    summary: 'Orders, newest first',
+    access: 'staff',
+    query: orderListQuery.extend({ storeId: id.optional(), number: z.coerce.number<number>().int().min(1).optional() }),
+    reply: listOf(staffOrder),
+  },
+  'GET /staff/orders/:id': { summary: 'One order', access: 'staff', params: idParams, reply: staffOrder },
+  'GET /staff/orders/:id/receipt': { summary: "An order's receipt", access: 'staff', params: idParams, reply: receipt },
+  'POST /staff/orders/:id/status': {
+    summary: 'Move or cancel an order. With `version`, only if it has not changed since',
+    access: 'staff',
+    params: idParams,
+    body: z.object({ status: z.enum(ORDER_STATUSES), version: version.optional() }),
+    reply: staffOrder,
+    refusals: ['illegal_move', 'order_changed'],
+  },
+  'POST /staff/orders/:id/pick': {
+    summary: 'Record the whole pick, and confirm the order. A line that is left out is picked in full',
+    access: 'staff',
+    params: idParams,
+    body: z.object({ version, lines: z.array(pickedLine).max(CART_MAX_LINES) }),
+    reply: staffOrder,
+    refusals: ['order_changed', 'illegal_move', 'substitute_refused'],
+  },
+  'POST /staff/orders/:id/ticks': {
+    summary:
+      'Record the pick of some lines and leave the rest. Refused only if one of these has changed since `version`',
+    access: 'staff',
+    params: idParams,
+    body: z.object({ version, lines: z.array(tickedLine).min(1).max(CART_MAX_LINES) }),
+    reply: staffOrder,
+    refusals: ['order_changed', 'illegal_move', 'substitute_refused'],
+  },
+  'POST /staff/orders/:id/till-payment': {
+    summary: "Record that a QR order was paid at the store's own till",
+    access: 'staff',
+    params: idParams,
+    reply: staffOrder,
+    refusals: ['not_payable'],
+  },
+  'POST /staff/orders/:id/refunds': {
+    summary: 'Refund either `amount` or `lines`, once the order has been ready or out for delivery',
+    access: 'staff',
+    keyed: true,
+    params: idParams,
+    body: z.object({
+      reason: field(lineOfText(REFUND_REASON_MAX_LENGTH)),
+      amount: amount.optional(),
+      lines: z.array(units).min(1).max(CART_MAX_LINES).optional(),
+    }),
+    status: 201,
+    reply: staffOrder,
+    refusals: ['refund_too_large', 'illegal_move'],
+  },
+  'POST /staff/orders/:id/close': {
+    summary: 'End an order that is past Processing and will never be handed over',
+    access: 'staff',
+    params: idParams,
+    body: z.object({ reason: z.enum(STAFF_CLOSING_REASONS), refund: z.boolean(), restock: z.boolean() }),
+    reply: staffOrder,
+    refusals: ['illegal_move'],
+  },
+  'POST /staff/orders/:id/bar-shopper': {
+    summary: "Bar this order's shopper from ordering unpaid at its store, or lift the bar",
+    access: 'staff',
+    params: idParams,
+    body: z.object({ barred: z.boolean() }),
+    reply: staffOrder,
+  },
+  'GET /staff/stores/:id/report': {
+    summary: "Sales and refunds from the first day to the last, both included, in the store's time zone",
+    access: 'staff',
+    params: idParams,
+    query: z.object({ from: day, to: day }),
+    reply: report,
+  },
+} as const satisfies RouteTable;
