@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { FailedReads } from '@/features/frame/FailedReads';
 import { TabBar, TABS } from '@/features/frame/TabBar';
-import { useWelcomeWhenSignedOut } from '@/features/auth/use-auth-boundary';
+import { useWelcomeWhenSignedOut } from '@/features/auth/auth-boundary';
 
 export default function TabsLayout(): ReactElement {
   useWelcomeWhenSignedOut();

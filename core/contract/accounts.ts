@@ -48,6 +48,7 @@ const signedInDevice = z.object({
 export type SignedInDevice = z.output<typeof signedInDevice>;
 
 export const codeProof = z.object({ attemptId: id, code: field(readCode) });
+export type CodeProof = z.input<typeof codeProof>;
 export const deviceSecretProof = z.object({ deviceSecret: token });
 /** Confirms a payment: the secret that biometrics or the PIN unlock or, on the web, the password. */
 export const paymentProof = z.union([deviceSecretProof, z.object({ password })]);

@@ -1,9 +1,30 @@
-import type { Reply, RequestOf } from '@core/contract';
-import type { Attempt, SignedIn } from '@core/contract/accounts';
+import type { RequestOf } from '@core/contract';
+import type { Attempt, CodeProof, SignedIn } from '@core/contract/accounts';
+import { PASS_LIFETIME_SECONDS } from '@core/rules/limits';
 import { callPublic } from '@/api/client';
+import { isRefusal } from '@/api/errors';
+import { deviceName } from '@/platform/device-name';
+import { amendCodeAttempt, currentRequestKey } from '@/state/code-attempts';
 
-export function signIn(body: RequestOf<'POST /auth/login'>['body']): Promise<SignedIn> {
-  return callPublic('POST /auth/login', { body });
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+export function signIn(credentials: Credentials): Promise<SignedIn> {
+  return callPublic('POST /auth/login', { body: { ...credentials, device: deviceName() } });
+}
+
+/** A code works once, so a step whose reply was lost is refused when repeated. The password that it set then works. */
+async function orSignInIfDone(step: Promise<SignedIn>, credentials: Credentials | undefined): Promise<SignedIn> {
+  try {
+    return await step;
+  } catch (refusal) {
+    if (!credentials || !isRefusal(refusal, 'code_expired')) throw refusal;
+    return signIn(credentials).catch((error: unknown) => {
+      throw isRefusal(error) ? refusal : error;
+    });
+  }
 }
 
 export function requestSignUp(body: RequestOf<'POST /auth/signup'>['body']): Promise<Attempt> {
@@ -14,8 +35,8 @@ export async function amendSignUp(body: RequestOf<'PATCH /auth/signup'>['body'])
   await callPublic('PATCH /auth/signup', { body });
 }
 
-export function verifySignUp(body: RequestOf<'POST /auth/verify'>['body']): Promise<SignedIn> {
-  return callPublic('POST /auth/verify', { body });
+export function verifySignUp(proof: CodeProof, credentials: Credentials | undefined): Promise<SignedIn> {
+  return orSignInIfDone(callPublic('POST /auth/verify', { body: { ...proof, device: deviceName() } }), credentials);
 }
 
 export function resendCode(attemptId: string): Promise<Attempt> {
@@ -26,12 +47,13 @@ export function requestReset(body: RequestOf<'POST /auth/reset'>['body']): Promi
   return callPublic('POST /auth/reset', { body });
 }
 
-export function verifyReset(
-  body: RequestOf<'POST /auth/reset/verify'>['body'],
-): Promise<Reply<'POST /auth/reset/verify'>> {
-  return callPublic('POST /auth/reset/verify', { body });
+export async function verifyReset(proof: CodeProof): Promise<void> {
+  const body = { ...proof, requestKey: await currentRequestKey() };
+  const { resetToken } = await callPublic('POST /auth/reset/verify', { body });
+  amendCodeAttempt('reset', { resetToken, expiresAt: Date.now() + PASS_LIFETIME_SECONDS * 1000 });
 }
 
-export function completeReset(body: RequestOf<'POST /auth/reset/complete'>['body']): Promise<SignedIn> {
-  return callPublic('POST /auth/reset/complete', { body });
+export function completeReset(resetToken: string, credentials: Credentials): Promise<SignedIn> {
+  const body = { resetToken, password: credentials.password, device: deviceName() };
+  return orSignInIfDone(callPublic('POST /auth/reset/complete', { body }), credentials);
 }

@@ -1,5 +1,5 @@
-import type { ServerConfig } from '@core/contract/server-info';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import type { DocumentBlock, DocumentName, ServerConfig } from '@core/contract/server-info';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callPublic } from '@/api/client';
 import { READABLE_OFFLINE } from './saved-cache';
 
@@ -13,4 +13,12 @@ export const configQuery = queryOptions({
 /** Empty until the server has answered once. */
 export function useServerConfig(): Partial<ServerConfig> {
   return useQuery(configQuery).data ?? {};
+}
+
+export function useOperatorDocument(name: DocumentName): UseQueryResult<DocumentBlock[]> {
+  return useQuery({
+    queryKey: ['document', name],
+    queryFn: async () => (await callPublic('GET /documents/:name', { params: { name } })).blocks,
+    meta: READABLE_OFFLINE,
+  });
 }

@@ -1,10 +1,13 @@
 import type { Reply, RequestOf } from '@core/contract';
-import type { Attempt } from '@core/contract/accounts';
 import type { DeletionPreview } from '@core/contract/deletion';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { callSignedIn } from '@/api/client';
+import { isRefusal, Unanswered } from '@/api/errors';
+import { amendCodeAttempt, askForCode, forgetCodeAttempt } from '@/state/code-attempts';
+import { amendSession, endSession, useSession } from '@/state/session';
 import { queryClient } from './client';
+import { forgetRefusedProof, proveByBiometrics } from './device-proof';
 import { refreshProfile } from './profile';
 import { shopperKey, useShopperScope } from './shopper-scope';
 
@@ -27,16 +30,48 @@ export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
   });
 }
 
-export function refreshDeletionPreview(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: shopperKey('deletion') });
+export async function askForDeletionCode(whenOrdersEnd: boolean): Promise<void> {
+  const email = useSession.getState().profile?.email ?? '';
+  await askForCode('deletion', email, (requestKey) =>
+    callSignedIn('POST /account/deletion/code', { body: { requestKey } }),
+  );
+  amendCodeAttempt('deletion', { whenOrdersEnd });
 }
 
-export function requestDeletionCode(requestKey: string): Promise<Attempt> {
-  return callSignedIn('POST /account/deletion/code', { body: { requestKey } });
+/** Ends the sign-in or, if the deletion waits for orders, shows the request in the profile. */
+export async function deleteAccount(body: RequestOf<'DELETE /account'>['body']): Promise<void> {
+  await amendSession({ isDeleting: true });
+  try {
+    const postponement = await callSignedIn('DELETE /account', { body });
+    if (!postponement) return endSession('deleted');
+    await amendSession({ isDeleting: false });
+    await refreshProfile();
+  } catch (error) {
+    // A request with no answer may have gone through. The server's next answer tells, now or once it can be reached.
+    const mayBeDeleted = error instanceof Unanswered && useSession.getState().isDeleting;
+    await amendSession({ isDeleting: false, ...(mayBeDeleted && { mayBeDeleted }) });
+    if (mayBeDeleted) await refreshProfile();
+    if (isRefusal(error, 'active_orders', 'payment_in_flight')) {
+      await queryClient.invalidateQueries({ queryKey: shopperKey('deletion') });
+    }
+    const wasPostponed = body.whenOrdersEnd && useSession.getState().profile?.deletionRequestedAt;
+    if (!wasPostponed) throw error;
+  }
+  forgetCodeAttempt('deletion');
 }
 
-export function requestDeletion(body: RequestOf<'DELETE /account'>['body']): Promise<Reply<'DELETE /account'>> {
-  return callSignedIn('DELETE /account', { body });
+/** "needsCode" when this device turns out to have no biometric secret that the server knows. */
+export async function deleteByBiometrics(whenOrdersEnd: boolean): Promise<'done' | 'cancelled' | 'needsCode'> {
+  const proof = await proveByBiometrics();
+  if (!proof) return useSession.getState().biometricSecretId ? 'cancelled' : 'needsCode';
+  try {
+    await deleteAccount({ ...proof, whenOrdersEnd });
+    return 'done';
+  } catch (error) {
+    if (!isRefusal(error, 'proof_refused')) throw error;
+    await forgetRefusedProof(proof);
+    return 'needsCode';
+  }
 }
 
 export async function withdrawDeletion(): Promise<void> {

@@ -68,11 +68,12 @@ export async function changePassword({
 }: RequestOf<'POST /account/password'>['body']): Promise<void> {
   const changeFrom = (old: string): Promise<boolean> =>
     callSignedIn('POST /account/password', { body: { currentPassword: old, password } }).then(() => true);
-  // Only the new password can show that it is already in place.
+  // Changing the new password to itself is always refused. The reason shows whether it is already in place.
   const findChanged = (): Promise<boolean | undefined> =>
     changeFrom(password).catch((error: unknown) => {
-      if (!isRefusal(error, 'password_wrong')) throw error;
-      return undefined;
+      if (!isRefusal(error, 'password_wrong', 'invalid')) throw error;
+      const isInPlace = error.details.fields?.password === 'password_unchanged';
+      return (isInPlace && password !== currentPassword) || undefined;
     });
   await sendOnce('password', () => changeFrom(currentPassword), findChanged);
 }

@@ -1,10 +1,13 @@
 import type { Attempt } from '@core/contract/accounts';
+import { CODE_LIFETIME_SECONDS } from '@core/rules/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { isRefusal } from '@/api/errors';
+import { i18n } from '@/i18n';
 import { onWipe } from './device-storage';
+import { showToast } from './toast';
 
 export type CodePurpose = 'signUp' | 'reset' | 'email' | 'deletion';
 
@@ -17,11 +20,18 @@ export interface CodeAttempt {
   resendAt: number;
   expiresAt: number;
   spent?: 'locked' | 'expired';
+  /** Earned by a reset's right code. The flow is then at its last step, the new password. */
+  resetToken?: string;
+  /** A deletion that the shopper chose to put off until their orders end. */
+  whenOrdersEnd?: boolean;
+  /** The shopper walked away from the code's screen, so a restart does not reopen it. */
+  abandoned?: boolean;
 }
 
 type CodeAttempts = Partial<Record<CodePurpose, CodeAttempt>>;
 
 const KEPT_AFTER_EXPIRY_MS = 30 * 60_000;
+const REQUEST_KEY = 'code-request-key';
 
 /** On disk, since a phone may kill the app while the shopper reads their mail. */
 export const useCodeAttempts = create<CodeAttempts>()(
@@ -40,22 +50,39 @@ function keepOnly(keeps: (attempt: CodeAttempt, purpose: string) => boolean): vo
 
 export async function restoreCodeAttempts(): Promise<void> {
   await useCodeAttempts.persist.rehydrate();
-  keepOnly(({ expiresAt }) => Date.now() < expiresAt + KEPT_AFTER_EXPIRY_MS);
+  // An expired code can be sent again from its screen. An expired reset token cannot.
+  keepOnly(({ expiresAt, resetToken }) => Date.now() < expiresAt + (resetToken ? 0 : KEPT_AFTER_EXPIRY_MS));
 }
 
-export function codeWasMailed(purpose: CodePurpose, reply: Attempt, to: Pick<CodeAttempt, 'email' | 'name'>): void {
+export function codeWasMailed(
+  purpose: CodePurpose,
+  reply: Attempt,
+  to: Pick<CodeAttempt, 'email' | 'name' | 'whenOrdersEnd'>,
+): void {
   const attempt: CodeAttempt = {
     attemptId: reply.attemptId,
     email: to.email,
     name: to.name,
+    whenOrdersEnd: to.whenOrdersEnd,
     resendAt: Date.now() + reply.resendInSeconds * 1000,
     expiresAt: Date.now() + reply.expiresInSeconds * 1000,
   };
   useCodeAttempts.setState({ [purpose]: attempt });
 }
 
-/** Kept until a code is known to be mailed, so that asking again after a lost reply mails no second one. */
-let requestKey: string | undefined;
+/**
+ * Given the same key and e-mail address, the server answers with the code that is still good. So the key is kept for
+ * a code's lifetime, through a lost reply, a restart or a detour to another address.
+ */
+export async function currentRequestKey(): Promise<string> {
+  const stored = JSON.parse((await AsyncStorage.getItem(REQUEST_KEY)) ?? 'null') as {
+    key: string;
+    until: number;
+  } | null;
+  const key = stored && Date.now() < stored.until ? stored.key : randomUUID();
+  await AsyncStorage.setItem(REQUEST_KEY, JSON.stringify({ key, until: Date.now() + CODE_LIFETIME_SECONDS * 1000 }));
+  return key;
+}
 
 /** Asks for a code. Within the minute's wait, carries on with the attempt that this device has, after `onReuse`. */
 export async function askForCode(
@@ -65,13 +92,14 @@ export async function askForCode(
   onReuse?: (attemptId: string) => Promise<unknown>,
 ): Promise<void> {
   try {
-    requestKey ??= randomUUID();
-    codeWasMailed(purpose, await request(requestKey), { email });
-    requestKey = undefined;
+    const reply = await request(await currentRequestKey());
+    codeWasMailed(purpose, reply, { email });
+    if (reply.expiresInSeconds < CODE_LIFETIME_SECONDS) showToast(i18n.t('auth.code.notSentAgain'), 'info');
   } catch (error) {
     const earlier = useCodeAttempts.getState()[purpose];
     if (!isRefusal(error, 'resend_too_soon') || earlier?.email !== email) throw error;
     await onReuse?.(earlier.attemptId);
+    amendCodeAttempt(purpose, { abandoned: false });
   }
 }
 
@@ -84,8 +112,10 @@ export function forgetCodeAttempt(forgotten: CodePurpose): void {
   keepOnly((_, purpose) => purpose !== forgotten);
 }
 
-function forgetCodeAttempts(): void {
-  keepOnly(() => false);
+/** Keeps what refills the form, but no token. */
+export function abandonCodeAttempt(purpose: CodePurpose): void {
+  if (useCodeAttempts.getState()[purpose]?.resetToken) forgetCodeAttempt(purpose);
+  else amendCodeAttempt(purpose, { abandoned: true });
 }
 
-onWipe(forgetCodeAttempts);
+onWipe(() => keepOnly(() => false));

@@ -158,3 +158,46 @@ describe('profile and addresses', () => {
     await expect(shopper.addAddress(1)).rejects.toThrow('limit_reached');
   });
 });
+
+test('devices are listed by name, and signed out one by one or all at once', async () => {
+  const [shopper, stranger] = [await server.signUp(), await server.signUp()];
+  const body = { email: shopper.email, password: shopper.password };
+  const headers = { 'user-agent': 'Mozilla/5.0 (Windows NT 10.0; Win64; x64; rv:128.0) Gecko/20100101 Firefox/128.0' };
+  const laptop = await ok(server.call('POST /auth/login', { body, headers }));
+  await server.advanceClock(1);
+  const phone = await ok(server.call('POST /auth/login', { body: { ...body, device: 'iPhone' } }));
+  const { items } = await ok(shopper.call('GET /account/sign-ins'));
+  expect(items).toMatchObject([
+    { current: true },
+    { device: 'iPhone', current: false },
+    { device: 'Firefox, Windows' },
+  ]);
+  const statuses = () =>
+    Promise.all(
+      [shopper, phone, laptop].map(
+        async ({ accessToken: token }) => (await server.call('GET /profile', { token })).status,
+      ),
+    );
+
+  expect((await stranger.call(`DELETE /account/sign-ins/${items[2].id}`)).status).toBe(404);
+  await ok(shopper.call(`DELETE /account/sign-ins/${items[1].id}`));
+  expect(await statuses()).toEqual([200, 401, 200]);
+  await ok(shopper.call('DELETE /account/sign-ins'));
+  expect(await statuses()).toEqual([200, 401, 401]);
+});
+
+test('the current password is refused as the new one, and nothing is mailed', async () => {
+  const { call, email, password } = await server.signUp();
+  const { body } = await call('POST /account/password', { body: { currentPassword: password, password } });
+  expect(body.error.fields).toEqual({ password: 'password_unchanged' });
+  expect(await server.mailTo(email)).toHaveLength(1);
+});
+
+test("only the sign-up code stands in its mail's subject", async () => {
+  const { email } = await server.signUp();
+  expect((await server.mailTo(email))[0].subject).toBe(
+    `${await server.lastCode(email)} · Your Test Grocers sign-up code`,
+  );
+  await ok(server.call('POST /auth/reset', { body: { email } }));
+  expect((await server.mailTo(email))[0].subject).toBe('Your code to reset your password');
+});

@@ -38,31 +38,39 @@ export function accountSteps(server) {
   };
 }
 
-/** A visitor of the request page, with a cookie jar and no scripts. */
-export function pageVisitor(server) {
-  const cookies = {};
-  let token;
+/** One tab on a public page, with no scripts. Tabs that are given the same `cookies` are in one browser. */
+export function pageVisitor(server, cookies = {}) {
+  let url = '/delete-account';
+  let hiddenFields = {};
 
   async function request(options) {
-    const reply = await server.app.inject({ url: '/delete-account', cookies, ...options });
+    const reply = await server.app.inject({ url, cookies, ...options });
     for (const { name, value } of reply.cookies) cookies[name] = value;
     if (reply.statusCode === 303) return request({ url: reply.headers.location });
-    token = /name="token" value="([^"]+)"/.exec(reply.body)?.[1];
-    return { status: reply.statusCode, text: reply.body, token };
+    const inputs = [...reply.body.matchAll(/type="hidden" name="(\w+)" value="([^"]*)"/g)];
+    if (inputs.length > 0) hiddenFields = Object.fromEntries(inputs.map(([, name, value]) => [name, value]));
+    url = options?.url ?? url;
+    return { status: reply.statusCode, text: reply.body, token: hiddenFields.token, url };
   }
 
-  const submit = (fields, headers = {}) =>
-    request({
+  /** Fills in a form. The function that it gives posts that same form each time. */
+  function fill(fields, headers = {}) {
+    const post = {
+      url,
       method: 'POST',
       headers: { 'content-type': 'application/x-www-form-urlencoded', ...headers },
-      payload: new URLSearchParams({ token, ...fields }).toString(),
-    });
+      payload: new URLSearchParams({ ...hiddenFields, ...fields }).toString(),
+    };
+    return () => request(post);
+  }
+
+  const submit = (fields, headers = {}) => fill(fields, headers)();
 
   async function reachSummary({ email }) {
-    await request();
+    await request({ url: '/delete-account' });
     await submit({ intent: 'sendCode', email });
     return submit({ intent: 'checkCode', code: await server.lastCode(email) });
   }
 
-  return { open: request, submit, reachSummary };
+  return { open: request, fill, submit, reachSummary };
 }

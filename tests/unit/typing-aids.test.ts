@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { likelyAddress } from '../../src/domains/identity/likely-address';
+import { likelyEmail } from '../../src/domains/identity/likely-email';
 import { codeAfterEdit } from '../../src/domains/identity/typed-code';
 
 test.each([
@@ -23,10 +23,10 @@ test.each([
   ['hotmail.co', 'hotmail.com'],
   ['outlok.com', 'outlook.com'],
 ])('%s is taken for a typo of %s', (typed, meant) => {
-  expect(likelyAddress(` Ann.B+shop@${typed}`)).toBe(`ann.b+shop@${meant}`);
+  expect(likelyEmail(` Ann.B+shop@${typed}`)).toBe(`ann.b+shop@${meant}`);
 });
 
 test.each(['gmail.com', 'hotmail.it', 'yahoo.co.in', 'gmx.net', 'libero.it', 'sapo.pt', 'abc.com', 'example.test'])(
   '%s is left alone',
-  (domain) => expect(likelyAddress(`ann@${domain}`)).toBeUndefined(),
+  (domain) => expect(likelyEmail(`ann@${domain}`)).toBeUndefined(),
 );

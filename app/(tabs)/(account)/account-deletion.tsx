@@ -9,7 +9,7 @@ export default function AccountDeletionScreen(): ReactElement {
   const scroller = useRef<ScrollView>(null);
   return (
     <ShopperScreen title={t('deletion.title')} scrollRef={scroller} testID="deletion-screen">
-      <AccountDeletion onLastStep={() => scroller.current?.scrollTo({ y: 0, animated: false })} />
+      <AccountDeletion onNextStep={() => scroller.current?.scrollTo({ y: 0, animated: false })} />
     </ShopperScreen>
   );
 }

@@ -5,13 +5,13 @@ import { spacing } from '@/theme';
 import mark from '../../../assets/images/mark.png';
 import { Text } from './Text';
 
-export function BrandMark({ size = 48 }: { size?: number }): ReactElement {
+export function BrandMark({ name, size = 48 }: { name?: string; size?: number }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.brand}>
       <Image aria-hidden source={mark} style={{ width: size, height: size }} />
       <Text variant="title" style={styles.name}>
-        {t('common.appName')}
+        {name ?? t('common.appName')}
       </Text>
     </View>
   );

@@ -10,8 +10,11 @@ interface Options<Name extends string> {
   /** The same rules that the server applies. */
   rules: Record<Name, FieldRule>;
   initial?: Partial<Values<Name>>;
-  /** Gets the values as the rules cleaned them. What it throws is shown, and what was typed stays. */
-  onSubmit: (values: Values<Name>) => Promise<unknown>;
+  /**
+   * Gets the values as the rules cleaned them. What it throws is shown, and what was typed stays.
+   * A form that edits a record sends only `changed`, so that it cannot undo what another device has saved.
+   */
+  onSubmit: (values: Values<Name>, changed: Partial<Values<Name>>) => Promise<unknown>;
   /** The field that shows the error when the server says the password is wrong. */
   passwordField?: NoInfer<Name>;
 }
@@ -61,12 +64,19 @@ export function useRuledForm<Name extends string>(options: Options<Name>): Ruled
     if (named.length === 0) form.setError('root.request', { message: errorText(error) });
   }
 
+  function onlyChanged(values: Values<Name>): Partial<Values<Name>> {
+    const typed = form.getValues();
+    const shownAtFirst = form.formState.defaultValues as Values<Name>;
+    const changed = names.filter((name) => typed[name] !== shownAtFirst[name]);
+    return Object.fromEntries(changed.map((name) => [name, values[name]])) as Partial<Values<Name>>;
+  }
+
   function submit(): void {
     // The return key can fire again while the button is busy.
     if (submitting.current) return;
     submitting.current = true;
     void form
-      .handleSubmit((values) => onSubmit(values).catch(showFailure))()
+      .handleSubmit((values) => onSubmit(values, onlyChanged(values)).catch(showFailure))()
       .finally(() => (submitting.current = false));
   }
 

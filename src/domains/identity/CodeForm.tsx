@@ -13,24 +13,17 @@ import { Text } from '@/components/content/Text';
 interface CodeFormProps extends CodeEntryOptions {
   submitLabel?: string;
   submitVariant?: ButtonProps['variant'];
-  /** The way out, such as changing the address. */
+  /** The way out, such as changing the e-mail address. */
   escape: Action;
-  hint?: string;
   /** Gives the form its own heading, on a screen that is named after something else. */
   titled?: boolean;
 }
 
-/** Takes a mailed code, for sign-up, password reset, change of address and deletion alike. */
-export function CodeForm({
-  submitLabel,
-  submitVariant,
-  escape,
-  hint,
-  titled,
-  ...options
-}: CodeFormProps): ReactElement {
+/** Takes a mailed code, for sign-up, password reset, change of e-mail address and deletion alike. */
+export function CodeForm({ submitLabel, submitVariant, escape, titled, ...options }: CodeFormProps): ReactElement {
   const { t } = useTranslation();
   const { code, setCode, submit, resend, busy, error, spent, secondsToResend } = useCodeEntry(options);
+  const mayBeTaken = options.purpose === 'signUp' || options.purpose === 'email';
   return (
     <View style={styles.form}>
       <View style={styles.words}>
@@ -41,7 +34,7 @@ export function CodeForm({
         )}
         <Text tone="muted" testID="code-sent-to">
           <Trans
-            i18nKey="auth.code.sentTo"
+            i18nKey={`auth.code.sent.${options.purpose}`}
             values={{ email: options.attempt.email }}
             components={{ b: <Span tone="text" /> }}
           />
@@ -92,7 +85,7 @@ export function CodeForm({
         <Button variant="text" testID="code-escape" {...escape} />
       </View>
       <Text variant="secondary" tone="muted" align="center">
-        {hint ?? t('auth.code.noMail')}
+        {t(mayBeTaken ? 'auth.code.noMailOrRegistered' : 'auth.code.noMail')}
       </Text>
     </View>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFieldState, type RuledForm } from '@/components/forms/use-ruled-form';
 import { spacing } from '@/theme';
-import { likelyAddress } from './likely-address';
+import { likelyEmail } from './likely-email';
 import { Button } from '@/components/controls/Button';
 import { FormField } from '@/components/forms/FormField';
 
@@ -22,7 +22,7 @@ export function EmailField<Name extends string>({ label, ...field }: EmailFieldP
   const typed = useFieldState(form, name).text;
   // Half an address looks like a typo too, so only one that the shopper has left is judged.
   const [finished, setFinished] = useState('');
-  const suggestion = finished === typed ? likelyAddress(typed) : undefined;
+  const suggestion = finished === typed ? likelyEmail(typed) : undefined;
   return (
     <View style={styles.field}>
       <FormField

@@ -1,7 +1,8 @@
 import { readEmail, readPassword } from '@core/rules/fields';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { goBack } from '@/components/layout/BackButton';
+import { useCodeFlow } from '@/domains/identity/code-flow';
 import { CodeForm } from '@/domains/identity/CodeForm';
 import { EmailField } from '@/domains/identity/EmailField';
 import { FormField } from '@/components/forms/FormField';
@@ -9,21 +10,19 @@ import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Text } from '@/components/content/Text';
 import { useRuledForm } from '@/components/forms/use-ruled-form';
 import { confirmNewEmail, requestNewEmail } from '@/queries/profile';
-import { askForCode, forgetCodeAttempt, useCodeAttempts } from '@/state/code-attempts';
+import { abandonCodeAttempt, askForCode, forgetCodeAttempt } from '@/state/code-attempts';
 import { useProfile } from '@/state/session';
 import { showToast } from '@/state/toast';
 
 export function EmailChange(): ReactElement {
   const { t } = useTranslation();
   const currentEmail = useProfile()?.email;
-  const attempt = useCodeAttempts((attempts) => attempts.email);
-  const [editing, setEditing] = useState(false);
+  const attempt = useCodeFlow('email');
   const form = useRuledForm({
     rules: { email: readEmail, password: readPassword },
     initial: { email: attempt?.email },
     async onSubmit(body) {
       await askForCode('email', body.email, (requestKey) => requestNewEmail({ ...body, requestKey }));
-      setEditing(false);
     },
   });
 
@@ -34,8 +33,8 @@ export function EmailChange(): ReactElement {
     forgetCodeAttempt('email');
   }
 
-  if (attempt && !editing) {
-    const escape = { label: t('account.email.other'), onPress: () => setEditing(true) };
+  if (attempt && !attempt.abandoned) {
+    const escape = { label: t('account.email.other'), onPress: () => abandonCodeAttempt('email') };
     return <CodeForm purpose="email" {...{ attempt, verify, escape }} titled />;
   }
   return (

@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/lists/RowGroup';
 import { AvoidedAllergensSheet } from '@/domains/catalogue/AvoidedAllergensSheet';
 import { joinFacts } from '@/domains/formats/join-facts';
 import { useAvoidedAllergens } from '@/state/avoided-allergens';
+import { useServerConfig } from '@/queries/config';
 import { usePreferences } from '@/state/preferences';
 
 /** The rows that a guest has too. */
@@ -15,6 +16,7 @@ export function GeneralRows(): ReactElement {
   const { language, theme } = usePreferences();
   const avoided = useAvoidedAllergens();
   const [choosingAllergens, setChoosingAllergens] = useState(false);
+  const { documents = [] } = useServerConfig();
   return (
     <>
       <RowGroup heading={t('account.groups.preferences')}>
@@ -54,6 +56,15 @@ export function GeneralRows(): ReactElement {
           onPress={() => router.push('/privacy-policy')}
           testID="account-privacy"
         />
+        {documents.map((name) => (
+          <Row
+            key={name}
+            icon="document-text-outline"
+            label={t(`account.documents.${name}`)}
+            onPress={() => router.push(`/document/${name}`)}
+            testID={`account-${name}`}
+          />
+        ))}
       </RowGroup>
     </>
   );

@@ -19,8 +19,8 @@ export function ProfileForm(): ReactElement {
     // The server judges the number, since the numbering plans are too large to ship in the app.
     rules: { name: readName, phone: (text) => accept(normaliseDigits(text)) },
     initial: { name: profile?.name, phone: profile?.phone ?? '' },
-    async onSubmit(changes) {
-      await changeProfile(changes);
+    async onSubmit(_, changed) {
+      await changeProfile(changed);
       showToast(t('account.profile.saved'));
       allowLeaving();
       goBack('/account');

@@ -38,6 +38,12 @@ export function SecurityRows(): ReactElement {
         onPress={() => router.push('/change-password')}
         testID="account-change-password"
       />
+      <Row
+        icon="phone-portrait-outline"
+        label={t('account.devices.title')}
+        onPress={() => router.push('/devices')}
+        testID="account-devices"
+      />
       {hasSecureStore && (
         <SwitchRow
           icon="finger-print"

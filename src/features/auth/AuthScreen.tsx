@@ -4,6 +4,7 @@ import { goBack } from '@/components/layout/BackButton';
 import { BrandMark } from '@/components/content/BrandMark';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/content/Text';
+import { useServerConfig } from '@/queries/config';
 import { spacing } from '@/theme';
 
 interface AuthScreenProps {
@@ -21,6 +22,7 @@ const COLUMN_WIDTH = 460;
 
 /** One column on the page: mark and name, title, lead, then the screen's own parts. */
 export function AuthScreen({ title, lead, hero, onBack, testID, children }: AuthScreenProps): ReactElement {
+  const { operatorName } = useServerConfig();
   return (
     <Screen
       header={onBack === null ? 'none' : 'bare'}
@@ -32,7 +34,7 @@ export function AuthScreen({ title, lead, hero, onBack, testID, children }: Auth
       {hero ?? (
         <>
           <View style={styles.brand}>
-            <BrandMark />
+            <BrandMark name={operatorName} />
           </View>
           <View style={styles.words}>
             <Text heading={1} variant="display">

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { goBack } from '@/components/layout/BackButton';
 import { CodeForm } from '@/domains/identity/CodeForm';
 import type { CodeEntryOptions } from '@/domains/identity/use-code-entry';
-import { useCodeAttempts } from '@/state/code-attempts';
+import type { CodeAttempt } from '@/state/code-attempts';
 import { useSession } from '@/state/session';
 import { spacing } from '@/theme';
 import { AuthScreen } from './AuthScreen';
@@ -14,16 +14,14 @@ const FORMS = { signUp: '/sign-up', reset: '/forgot-password' } as const;
 
 interface CodeScreenProps {
   purpose: keyof typeof FORMS;
+  attempt: CodeAttempt | undefined;
   verify: CodeEntryOptions['verify'];
-  hint?: string;
-  /** Follows the hint. */
   children?: ReactNode;
 }
 
 /** The code step of signing up or resetting a password. Without a code to wait for, it returns to the form. */
-export function CodeScreen({ purpose, verify, hint, children }: CodeScreenProps): ReactElement {
+export function CodeScreen({ purpose, attempt, verify, children }: CodeScreenProps): ReactElement {
   const { t } = useTranslation();
-  const attempt = useCodeAttempts((attempts) => attempts[purpose]);
   const signedIn = useSession((session) => session.status === 'signedIn');
   const backToForm = useCallback(() => goBack(FORMS[purpose]), [purpose]);
   const stranded = !attempt && !signedIn;
@@ -37,7 +35,7 @@ export function CodeScreen({ purpose, verify, hint, children }: CodeScreenProps)
       <View style={styles.underTitle}>
         {attempt && (
           <CodeForm
-            {...{ purpose, attempt, verify, hint }}
+            {...{ purpose, attempt, verify }}
             escape={{ label: t('auth.code.changeEmail'), onPress: backToForm }}
           />
         )}

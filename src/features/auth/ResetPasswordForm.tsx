@@ -9,10 +9,8 @@ import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useRuledForm } from '@/components/forms/use-ruled-form';
 import { beginSession } from '@/state/session';
 import { showToast } from '@/state/toast';
-import { orSignInIfDone } from './lost-reply';
-import type { VerifiedReset } from './use-reset-token';
 
-export function ResetPasswordForm({ email, resetToken }: VerifiedReset): ReactElement {
+export function ResetPasswordForm({ email, resetToken }: { email: string; resetToken: string }): ReactElement {
   const { t } = useTranslation();
 
   function startAgainIfExpired(error: unknown): void {
@@ -24,12 +22,10 @@ export function ResetPasswordForm({ email, resetToken }: VerifiedReset): ReactEl
   const form = useRuledForm({
     rules: { password: readNewPassword },
     onSubmit: ({ password }) =>
-      beginSession(() =>
-        orSignInIfDone(completeReset({ resetToken, password }), {
-          email,
-          password,
-        }),
-      ).then(() => showToast(t('auth.reset.done')), startAgainIfExpired),
+      beginSession(() => completeReset(resetToken, { email, password })).then(
+        () => showToast(t('auth.reset.done')),
+        startAgainIfExpired,
+      ),
   });
   return (
     <>

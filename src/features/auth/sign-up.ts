@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { amendSignUp, requestSignUp, verifySignUp } from '@/queries/auth';
+import { amendSignUp, type Credentials, requestSignUp, verifySignUp } from '@/queries/auth';
 import { i18n } from '@/i18n';
 import { canUseBiometrics } from '@/platform/biometrics';
 import { amendCodeAttempt, askForCode, useCodeAttempts } from '@/state/code-attempts';
@@ -8,7 +8,6 @@ import { confirm } from '@/state/dialog';
 import { usePreferences } from '@/state/preferences';
 import { beginSession } from '@/state/session';
 import { showToast } from '@/state/toast';
-import { type Credentials, orSignInIfDone } from './lost-reply';
 import { useTypedEmail } from './typed-email';
 
 /** What the waiting code was asked for with. In memory only, since it holds the password. */
@@ -52,7 +51,7 @@ async function offerBiometrics(password: string | undefined): Promise<void> {
 
 export async function finishSignUp(proof: { attemptId: string; code: string }): Promise<void> {
   const password = sent?.password;
-  const { name } = await beginSession(() => orSignInIfDone(verifySignUp(proof), sent), {
+  const { name } = await beginSession(() => verifySignUp(proof, sent), {
     isNewAccount: true,
   });
   showToast(i18n.t('auth.signUp.done', { name }));

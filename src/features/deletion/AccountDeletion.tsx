@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { goBack } from '@/components/layout/BackButton';
 import { Button } from '@/components/controls/Button';
+import { useCodeFlow } from '@/domains/identity/code-flow';
 import { CodeForm } from '@/domains/identity/CodeForm';
 import { Loaded } from '@/components/feedback/Loaded';
 import { Notice } from '@/components/feedback/Notice';
@@ -13,12 +14,11 @@ import { SkeletonGroup } from '@/components/feedback/SkeletonGroup';
 import { Text } from '@/components/content/Text';
 import { useLanguage } from '@/i18n/use-language';
 import { useServerConfig } from '@/queries/config';
-import { isBlocked, useDeletionPreview } from '@/queries/deletion';
-import { useCodeAttempts } from '@/state/code-attempts';
-import { useSession } from '@/state/session';
+import { deleteAccount, isBlocked, useDeletionPreview } from '@/queries/deletion';
+import type { CodeAttempt } from '@/state/code-attempts';
+import { useProfile, useSession } from '@/state/session';
 import { spacing } from '@/theme';
 import { ConfirmDeletion } from './ConfirmDeletion';
-import { deleteAccount } from './delete-account';
 import { DeletionBlockers } from './DeletionBlockers';
 import { DeletionFacts } from './DeletionFacts';
 import { DownloadButton } from './DownloadButton';
@@ -42,31 +42,51 @@ function RequestPageLink(): ReactElement | null {
 }
 
 interface AccountDeletionProps {
-  /** The last step opens with a warning, which must not be left scrolled out of sight. */
-  onLastStep: () => void;
+  /** Each later step opens with a notice, which must not be left scrolled out of sight. */
+  onNextStep: () => void;
 }
 
-function DeletionSteps({ preview, onLastStep }: AccountDeletionProps & { preview: DeletionPreview }): ReactElement {
+/** What a shopper with active orders can do besides finishing them. */
+function DeleteLater({ onNextStep }: AccountDeletionProps): ReactElement {
   const { t } = useTranslation();
-  const attempt = useCodeAttempts((attempts) => attempts.deletion);
-  const [codeSent, setCodeSent] = useState(false);
+  const [chosen, setChosen] = useState(false);
+  return (
+    <>
+      <Text tone="muted">{t('deletion.later.lead')}</Text>
+      {chosen ? (
+        <ConfirmDeletion whenOrdersEnd onNextStep={onNextStep} />
+      ) : (
+        <Button
+          variant="outlined"
+          label={t('deletion.later.submit')}
+          onPress={() => setChosen(true)}
+          testID="deletion-later"
+        />
+      )}
+    </>
+  );
+}
+
+function DeletionSteps({
+  preview,
+  attempt,
+  onNextStep,
+}: AccountDeletionProps & { preview: DeletionPreview; attempt?: CodeAttempt }): ReactElement {
+  const { t } = useTranslation();
+  const isRequested = Boolean(useProfile()?.deletionRequestedAt);
   const blocked = isBlocked(preview);
+  const whenOrdersEnd = attempt?.whenOrdersEnd;
 
-  function showLastStep(): void {
-    setCodeSent(true);
-    onLastStep();
-  }
-
-  if (codeSent && attempt && !blocked) {
+  if (attempt && !attempt.abandoned && (!blocked || whenOrdersEnd)) {
     return (
       <>
-        <Notice tone="caution" message={t('deletion.lastStep')} />
+        <Notice tone="caution" message={t(blocked ? 'deletion.later.lastStep' : 'deletion.lastStep')} />
         <CodeForm
           titled
           purpose="deletion"
           attempt={attempt}
-          verify={deleteAccount}
-          submitLabel={t('deletion.submit')}
+          verify={(proof) => deleteAccount({ ...proof, whenOrdersEnd })}
+          submitLabel={t(blocked ? 'deletion.later.submit' : 'deletion.submit')}
           submitVariant="danger"
           escape={{ label: t('deletion.keep'), onPress: () => goBack('/account') }}
         />
@@ -76,19 +96,21 @@ function DeletionSteps({ preview, onLastStep }: AccountDeletionProps & { preview
   return (
     <>
       <PendingDeletion />
-      <DeletionBlockers preview={preview} />
+      <DeletionBlockers preview={preview} isRequested={isRequested} />
+      {preview.activeOrders.length > 0 && !isRequested && <DeleteLater onNextStep={onNextStep} />}
       {!blocked && <Text tone="muted">{t('deletion.lead')}</Text>}
       <DeletionFacts preview={preview} />
       <DownloadButton />
-      {!blocked && <ConfirmDeletion onCodeSent={showLastStep} />}
+      {!blocked && <ConfirmDeletion whenOrdersEnd={false} onNextStep={onNextStep} />}
       <RequestPageLink />
     </>
   );
 }
 
-export function AccountDeletion({ onLastStep }: AccountDeletionProps): ReactElement {
+export function AccountDeletion({ onNextStep }: AccountDeletionProps): ReactElement {
   const { t } = useTranslation();
   const preview = useDeletionPreview();
+  const attempt = useCodeFlow('deletion');
   const mayBeDeleted = useSession((session) => session.mayBeDeleted);
   const skeleton = (
     <SkeletonGroup style={styles.skeleton}>
@@ -101,7 +123,7 @@ export function AccountDeletion({ onLastStep }: AccountDeletionProps): ReactElem
     <>
       {mayBeDeleted && <Notice tone="caution" message={t('deletion.unanswered')} testID="deletion-unanswered" />}
       <Loaded query={preview} skeleton={skeleton}>
-        {(data) => <DeletionSteps preview={data} onLastStep={onLastStep} />}
+        {(data) => <DeletionSteps preview={data} attempt={attempt} onNextStep={onNextStep} />}
       </Loaded>
     </>
   );

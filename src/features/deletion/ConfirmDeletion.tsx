@@ -10,19 +10,24 @@ import { Text } from '@/components/content/Text';
 import { useAction } from '@/components/feedback/use-action';
 import { useSession } from '@/state/session';
 import { spacing } from '@/theme';
-import { askForDeletionCode, deleteByBiometrics } from './delete-account';
+import { askForDeletionCode, deleteByBiometrics } from '@/queries/deletion';
+
+interface ConfirmDeletionProps {
+  whenOrdersEnd: boolean;
+  onNextStep: () => void;
+}
 
 /** The typed word, then biometrics or the request for a code. */
-export function ConfirmDeletion({ onCodeSent }: { onCodeSent: () => void }): ReactElement {
+export function ConfirmDeletion({ whenOrdersEnd, onNextStep }: ConfirmDeletionProps): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const hasBiometrics = useSession((session) => session.biometricSecretId !== null);
   const [typed, setTyped] = useState('');
   const { run, busy, failure } = useAction(
     async (way: 'biometrics' | 'code') => {
-      if (way === 'biometrics' && (await deleteByBiometrics()) !== 'needsCode') return;
-      await askForDeletionCode();
-      onCodeSent();
+      const outcome = way === 'biometrics' ? await deleteByBiometrics(whenOrdersEnd) : 'needsCode';
+      if (outcome === 'needsCode') await askForDeletionCode(whenOrdersEnd);
+      if (outcome !== 'cancelled') onNextStep();
     },
     { quiet: true },
   );
@@ -44,7 +49,7 @@ export function ConfirmDeletion({ onCodeSent }: { onCodeSent: () => void }): Rea
       {failure && <Notice tone="danger" message={failure} testID="deletion-failure" />}
       <Button
         variant="danger"
-        label={t('deletion.submit')}
+        label={t(whenOrdersEnd ? 'deletion.later.submit' : 'deletion.submit')}
         onPress={() => run(hasBiometrics ? 'biometrics' : 'code')}
         busy={busy}
         disabled={!ready}

@@ -6,7 +6,13 @@ import { Notice } from '@/components/feedback/Notice';
 import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 
-export function DeletionBlockers({ preview }: { preview: DeletionPreview }): ReactElement | null {
+export function DeletionBlockers({
+  preview,
+  isRequested,
+}: {
+  preview: DeletionPreview;
+  isRequested: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
   if (preview.activeOrders.length === 0) {
     return preview.paymentInFlight ? (
@@ -15,7 +21,7 @@ export function DeletionBlockers({ preview }: { preview: DeletionPreview }): Rea
   }
   return (
     <>
-      <Notice tone="caution" message={t('errors.refusal.active_orders')} testID="deletion-blocked" />
+      {!isRequested && <Notice tone="caution" message={t('errors.refusal.active_orders')} testID="deletion-blocked" />}
       <RowGroup>
         {preview.activeOrders.map(({ id, number, status }) => (
           <Row

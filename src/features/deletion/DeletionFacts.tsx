@@ -5,10 +5,45 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/layout/Card';
 import { useFormat } from '@/domains/formats/use-format';
 import { joinFacts } from '@/domains/formats/join-facts';
-import { Fact } from './Fact';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/components/content/Icon';
+import { Text } from '@/components/content/Text';
+import { spacing, type Tone } from '@/theme';
 
 const ERASED = ['addresses', 'cards', 'cartLines', 'tickets'] as const;
 const KEPT = ['orders', 'walletEntries'] as const;
+
+interface FactProps {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  /** Empty lines are left out. */
+  lines: string[];
+  testID: string;
+}
+
+function Fact({ icon, tone, title, lines, testID }: FactProps): ReactElement {
+  return (
+    <View style={styles.fact} testID={testID}>
+      <Icon name={icon} tone={tone} />
+      <View style={styles.words}>
+        <Text heading={2} weight="heavy">
+          {title}
+        </Text>
+        {lines.filter(Boolean).map((line, index) => (
+          <Text key={index} variant="secondary" tone="muted">
+            {line}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.xs },
+  words: { flex: 1 },
+});
 
 /** What goes, what stays and where the money goes, in this shopper's own numbers. */
 export function DeletionFacts({

@@ -13,7 +13,7 @@ function provider(domain: string): string | undefined {
 }
 
 /** The address that was probably meant, if the typed one is close to a well-known provider's. */
-export function likelyAddress(typed: string): string | undefined {
+export function likelyEmail(typed: string): string | undefined {
   const reading = readEmail(typed);
   if (!reading.ok) return undefined;
   const [mailbox, domain = ''] = reading.value.split('@');
