@@ -19,7 +19,10 @@ interface Fixtures {
 export const test = base.extend<Fixtures, { server: ServerProcess }>({
   server: [
     async ({}, use) => {
-      const server = await startServer({ WEB_DIR: process.env.WEB_DIR ?? 'dist/web' }, ['demo', '--in-memory']);
+      const server = await startServer(
+        { WEB_DIR: process.env.WEB_DIR ?? 'dist/web', TERMS_FILE: 'tests/fixtures/terms.md' },
+        ['demo', '--in-memory'],
+      );
       await use(server);
       await server.stop('SIGKILL');
     },

@@ -86,6 +86,7 @@ export function guestStops(shop: RemoteShop, email: string, language: string): S
       },
     },
     plain('privacy-policy'),
+    { name: 'terms', route: 'document/[name]', path: '/document/terms' },
     { name: 'not-found', route: '+not-found', path: '/no/such/screen' },
     { name: 'shop-guest', route: 'shop', path: '/shop' },
     { name: 'account-guest', route: 'account', path: '/account' },
@@ -117,7 +118,9 @@ export function shoppingStops({ store, product, order, unpaid, request }): Stop[
 
 export function accountStops({ address }): Stop[] {
   return [
-    ...['account', 'profile', 'change-email', 'change-password', 'language', 'theme', 'addresses'].map(plain),
+    ...['account', 'profile', 'change-email', 'change-password', 'devices', 'language', 'theme', 'addresses'].map(
+      plain,
+    ),
     { name: 'address', route: 'address/[id]', path: `/address/${address.id}` },
     plain('support'),
     { name: 'tickets', route: 'support', act: (page) => page.getByTestId('support-section-messages').click() },
