@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { setTimeout as pause } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import type { CardProcessor } from './adapters/card-processor';
 import { systemClock } from './adapters/clock';
@@ -6,12 +7,16 @@ import { loadCardProcessor } from './adapters/load-card-processor';
 import type { Mail, Mailer } from './adapters/mailer';
 import { buildApp } from './app';
 import type { Edges } from './context';
+import { requireCurrency } from './db/currency';
 import { openDatabase } from './db/open';
 import type { Database } from './db/types';
+import { ensureDeletionLog } from './flows/privacy/deletion-log';
 import { OperatorError } from './config/operator-error';
 import type { Settings } from './config/settings';
 
 const DRAIN_LIMIT_MS = 20_000;
+/** A job may be waiting for a frozen database. Its work is stored, so the next start takes it up. */
+const STOP_LIMIT_MS = DRAIN_LIMIT_MS + 2_000;
 
 interface RunningServer {
   port: number;
@@ -25,6 +30,9 @@ export async function startServer(settings: Settings, onDemoMail: (mail: Mail) =
   let app: FastifyInstance | undefined;
   const stop = (): Promise<void> => Promise.resolve(app && drain(app)).finally(() => database.close());
   try {
+    await requireCurrency(database.db, settings.currency);
+    if (settings.databaseUrl) await (await import('./db/postgres')).requireNotifications(database);
+    if (settings.deletionLog) await ensureDeletionLog(settings.deletionLog);
     const built = await buildApp(await chooseEdges(settings, database, processor, onDemoMail), settings);
     app = built.app;
     if (settings.mode === 'demo') await (await import('./demo/seed')).seedDemo(built.ctx);
@@ -73,7 +81,7 @@ async function drain(app: FastifyInstance): Promise<void> {
   const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
   const cutOff = setTimeout(() => app.server.closeAllConnections(), DRAIN_LIMIT_MS);
   try {
-    await app.close();
+    await Promise.race([app.close(), pause(STOP_LIMIT_MS, undefined, { ref: false })]);
   } finally {
     clearInterval(sweep);
     clearTimeout(cutOff);

@@ -30,10 +30,5 @@ export function registerBackup(program: Command): void {
   program
     .command('restore <file>')
     .description('load a backup of either database into an empty one, at DATABASE_URL or DATA_DIR')
-    .action(async (file: string) => {
-      const { checkBackup, restoreBackup } = await import('../db/backup/restore');
-      const header = await checkBackup(file);
-      const count = await withDatabase('unmigrated', (db) => db.transaction((tx) => restoreBackup(tx, file, header)));
-      console.log(`Restored ${count} rows from ${file}.`);
-    });
+    .action(async (file: string) => (await import('./restore')).restore(file));
 }

@@ -8,6 +8,7 @@ import { packagePath } from '../paths';
 import { readSettings, type Settings } from '../config/settings';
 import type { ServeOptions } from './serve';
 import { safe } from './terminal';
+import { deletionLogPath } from './with-database';
 
 const STARTED_BY_NPM = /^"?(node scripts\/cli\.mjs|store-delivery)\b[^&]*$/;
 const parentAtStart = process.ppid;
@@ -15,6 +16,7 @@ const parentAtStart = process.ppid;
 export async function runServer(mode: Mode, { web, inMemory }: ServeOptions): Promise<void> {
   const settings = readSettings(mode, process.env);
   if (!inMemory) settings.dataDir ??= DEFAULT_DATA_DIR;
+  if (settings.dataDir ?? settings.databaseUrl) settings.deletionLog = deletionLogPath();
   settings.webDir = web ? (settings.webDir ?? packagePath('dist/web')) : undefined;
   if (settings.webDir && !existsSync(join(settings.webDir, 'index.html'))) {
     throw new OperatorError(`There is no web app in ${settings.webDir}. Set WEB_DIR to a build, or add --no-web.`);

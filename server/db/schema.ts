@@ -4,6 +4,8 @@ import { noShopperData } from './personal-data';
 /** One row, written when the database is made, so that demo money and real money never meet. */
 export const installation = pgTable('installation', {
   mode: text({ enum: ['demo', 'production'] }).primaryKey(),
+  /** Set by the first start of a server. */
+  currency: text(),
 });
 
-export const dataRules = [noShopperData(installation, ['mode'])];
+export const dataRules = [noShopperData(installation, ['mode', 'currency'])];

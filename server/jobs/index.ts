@@ -1,5 +1,6 @@
 import type { Job } from '../context';
 import { finishRequestedDeletions, purgeAfterRetention } from '../flows/privacy/delete-account';
+import { logDeletions } from '../flows/privacy/deletion-log';
 import { dropUnusedPictures } from '../flows/catalogue/drop-pictures';
 import { mailStockAlerts } from '../flows/catalogue/product-marks';
 import { purgeExpired } from '../flows/accounts/purge-expired';
@@ -13,6 +14,7 @@ export const jobs: readonly Job[] = [
   purgeExpired,
   purgeStaffRecords,
   finishRequestedDeletions,
+  logDeletions,
   purgeAfterRetention,
   dropUnusedPictures,
   mailStockAlerts,

@@ -28,8 +28,9 @@ import { redeemCode } from '../accounts/one-time-codes';
 import { withShopperLock } from '../shopper-lock';
 import type { Caller } from '../accounts/proofs';
 import { DATA_RULES, personOf } from './data-rules';
+import { logDeletions } from './deletion-log';
 
-const JOBS_AFTER_DELETION = [SEND_REFUNDS, 'forget-cards', sendMail.name];
+const JOBS_AFTER_DELETION = [logDeletions.name, SEND_REFUNDS, 'forget-cards', sendMail.name];
 
 export async function previewDeletion(ctx: Context, { id, deletionRequestedAt }: Shopper): Promise<DeletionPreview> {
   const { db } = ctx;
@@ -51,7 +52,7 @@ async function obstacleTo(tx: Db, ctx: Context, userId: string): Promise<Refusal
 }
 
 /** Under the shopper's lock. What must happen outside the database is left as rows for jobs, so a crash loses none of it. */
-async function erase(tx: Db, ctx: Context, { id, email, language }: Shopper): Promise<void> {
+export async function erase(tx: Db, ctx: Context, { id, email, language }: Shopper): Promise<void> {
   const owed = await settleAccount(tx, ctx, id);
   await endAllSignIns(tx, id);
   await erasePersonalData(tx, DATA_RULES, personOf(ctx, { id, email }));

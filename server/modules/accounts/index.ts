@@ -127,6 +127,11 @@ export function deletedBefore(db: Db, moment: Date): AsyncGenerator<string> {
   return idsWhere(db, lte(profiles.deletedAt, moment));
 }
 
+export async function listDeletedIds(db: Db): Promise<string[]> {
+  const rows = await db.select({ id: profiles.id }).from(profiles).where(isNotNull(profiles.deletedAt));
+  return rows.map(({ id }) => id);
+}
+
 async function* idsWhere(db: Db, condition: SQL): AsyncGenerator<string> {
   let after: string | undefined;
   do {

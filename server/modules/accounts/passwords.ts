@@ -1,6 +1,4 @@
 import { availableParallelism } from 'node:os';
-import { performance } from 'node:perf_hooks';
-import { setTimeout as pause } from 'node:timers/promises';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 import { invalid, Refusal } from '../../refusal';
@@ -14,7 +12,6 @@ const NOBODYS_HASH = `$argon2id$v=19$m=${COSTS.memoryCost},t=${COSTS.timeCost},p
 const queue = pLimit(availableParallelism() > 4 ? 2 : 1);
 /** Some tens of seconds of work: a caller further back would give up first. */
 const LONGEST_QUEUE = 1000;
-const LONGEST_PAUSE_MS = 50;
 
 function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   if (queue.pendingCount >= LONGEST_QUEUE) throw new Refusal('unavailable', 'The server is busy. Try again shortly');
@@ -31,18 +28,9 @@ async function isCommon(password: string): Promise<boolean> {
   return /^(.)\1+$/u.test(password) || (await commonPasswords).has(password.toLowerCase());
 }
 
-/** In a burst, spaces sign-ups out as far as other requests keep the server busy: hardly at all when it is idle. */
-async function hashAndGiveWay(password: string): Promise<string> {
-  const before = performance.eventLoopUtilization();
-  const passwordHash = await hash(password, COSTS);
-  const { active, utilization } = performance.eventLoopUtilization(before);
-  if (queue.pendingCount > 0) await pause(Math.min(active * utilization, LONGEST_PAUSE_MS));
-  return passwordHash;
-}
-
 export async function hashNewPassword(password: string): Promise<string> {
   if (await isCommon(password)) throw invalid({ password: 'password_common' });
-  return inTurn(() => hashAndGiveWay(password));
+  return inTurn(() => hash(password, COSTS));
 }
 
 interface PasswordGuard {

@@ -123,3 +123,7 @@ export async function eraseLimits(tx: Db, ctx: Context, subjects: string[]): Pro
 export async function purgeLimits(db: Db, now: Date): Promise<void> {
   await db.delete(counters).where(lte(counters.endsAt, now));
 }
+
+export async function forgetAllLimits(tx: Db): Promise<void> {
+  await tx.delete(counters);
+}

@@ -124,3 +124,7 @@ export const sendMail: Job = {
     return true;
   },
 };
+
+export async function dropAllMail(tx: Db): Promise<void> {
+  await tx.delete(mailOutbox);
+}
