@@ -37,6 +37,12 @@ export function newestListedCopy(id: string): CachedProduct | undefined {
   return undefined;
 }
 
+/** The newest copy of each product in any list. */
+export function listedProducts(): Product[] {
+  const oldestFirst = cachedLists().sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt);
+  return [...new Map(oldestFirst.flatMap(productsIn).map((product) => [product.id, product])).values()];
+}
+
 /** Leaves out the bulky parts that only the product page shows. */
 export function asListed(detail: ProductDetail): Product {
   const { store, priceHistory, otherStores, similar, ingredients, nutrition, ...product } = detail;

@@ -1,9 +1,9 @@
 import type { Product, ProductDetail } from '@core/contract/catalogue';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import type { QueryState, UseInfiniteQueryResult, UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type { QueryState, UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import { callPublic } from '@/api/client';
 import type { Position } from '@core/rules/distance';
-import { nearestCopiesFirst } from './nearest-copies-first';
+import { type ProductList, useOrHeldProducts } from './held-products';
 import { queryClient } from './client';
 import { allItems, BY_CURSOR, type PagedQuery } from './paging';
 import { asListed, PRODUCT_LISTS, updateCopies } from './product-cache';
@@ -23,25 +23,10 @@ export function storeProductsQuery(id: string, categoryId: string | undefined): 
   };
 }
 
-export function useStoreProducts(id: string, categoryId: string | undefined): UseInfiniteQueryResult<Product[]> {
-  return useInfiniteQuery(storeProductsQuery(id, categoryId));
-}
-
-/** Each text has its own cache entry, so a slow reply to an old one cannot replace a newer one. */
-export function useProductSearch(
-  q: string,
-  storeId: string | undefined,
-  nearestStoreIds: string[],
-): UseInfiniteQueryResult<Product[]> {
-  return useInfiniteQuery({
-    ...BY_CURSOR,
-    queryKey: [...PRODUCT_LISTS, 'search', q, storeId ?? null],
-    queryFn: ({ pageParam: cursor }) => callPublic('GET /products', { query: { q, storeId, cursor } }),
-    // Page by page, so that cards on screen stay put when more arrive.
-    select: ({ pages }) => pages.flatMap(({ items }) => nearestCopiesFirst(items, nearestStoreIds)),
-    placeholderData: keepPreviousData,
-    meta: READABLE_OFFLINE,
-  });
+export function useStoreProducts(id: string, categoryId: string | undefined): ProductList {
+  return useOrHeldProducts(useInfiniteQuery(storeProductsQuery(id, categoryId)), ['store', id, categoryId], (held) =>
+    held.filter((product) => product.storeId === id && product.categoryId === (categoryId ?? product.categoryId)),
+  );
 }
 
 export function productQuery(id: string, near: Position | null = null): UseQueryOptions<ProductDetail> {

@@ -15,7 +15,7 @@ export function blurred({ lat, lng }: Position): Position {
   return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
 }
 
-function storesSeenLast(): Store[] | undefined {
+export function storesSeenLast(): Store[] | undefined {
   const lists = queryClient.getQueryCache().findAll({ queryKey: LISTS });
   const newest = lists.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)[0]?.state.data;
   return newest ? allItems(newest as InfiniteData<Page<Store>>) : undefined;

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { onServer } from '@/api/server-url';
+import { SoldAt } from './SoldAt';
 import { useAvailability } from './use-availability';
 import { useFormat } from '@/domains/formats/use-format';
 import { usePackText, usePriceText } from './use-pack-text';
@@ -37,11 +38,7 @@ export function ProductCard({ product, namesStore }: { product: Product; namesSt
           <Text weight="bold" numberOfLines={2} testID="product-card-name">
             {product.name}
           </Text>
-          {namesStore && (
-            <Text variant="caption" weight="bold" tone="accent" numberOfLines={1}>
-              {product.storeName}
-            </Text>
-          )}
+          {namesStore && <SoldAt product={product} />}
           <AllergenWarning product={product} />
           <Text variant="caption" tone="muted" numberOfLines={3} style={styles.pack} testID="product-card-pack">
             {pack.line}

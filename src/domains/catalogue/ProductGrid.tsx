@@ -1,6 +1,11 @@
 import type { Product } from '@core/contract/catalogue';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Notice } from '@/components/feedback/Notice';
+import { spacing } from '@/theme';
 import { Card } from '@/components/layout/Card';
 import { PagedGrid } from '@/components/lists/PagedGrid';
 import { ProductCard } from './ProductCard';
@@ -11,6 +16,10 @@ interface ProductGridProps {
   empty: ReactNode;
   /** For a list that mixes stores. */
   namesStores?: boolean;
+  /** Offline, the list is made from what the device holds, and says so. */
+  isFromDevice?: boolean;
+  /** Said above the products. */
+  notice?: string;
   testID?: string;
 }
 
@@ -21,7 +30,9 @@ function columnsFor(width: number): number {
   return width < TWO_COLUMNS_FROM ? 1 : Math.max(2, Math.floor(width / CARD_WIDTH));
 }
 
-export function ProductGrid({ namesStores, ...grid }: ProductGridProps): ReactElement {
+export function ProductGrid({ namesStores, isFromDevice, notice, empty, ...grid }: ProductGridProps): ReactElement {
+  const { t } = useTranslation();
+  const message = isFromDevice ? t('shop.onDevice.notice') : notice;
   return (
     <PagedGrid
       columnsFor={columnsFor}
@@ -35,7 +46,27 @@ export function ProductGrid({ namesStores, ...grid }: ProductGridProps): ReactEl
           <Skeleton width="40%" height={24} />
         </Card>
       }
+      header={
+        message && grid.query.data?.length ? (
+          <View style={styles.notice}>
+            <Notice message={message} announced testID="products-notice" />
+          </View>
+        ) : undefined
+      }
+      empty={
+        isFromDevice ? (
+          <EmptyState
+            icon="cloud-offline-outline"
+            title={t('shop.onDevice.none.title')}
+            message={t('shop.onDevice.none.message')}
+          />
+        ) : (
+          empty
+        )
+      }
       {...grid}
     />
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs } });

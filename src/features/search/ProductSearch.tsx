@@ -2,10 +2,9 @@ import { SEARCH_MAX_LENGTH, SEARCH_MIN_LENGTH } from '@core/rules/limits';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/controls/Chip';
 import { ChipRow } from '@/components/controls/ChipRow';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { IconButton } from '@/components/controls/IconButton';
 import { SearchField } from '@/components/forms/SearchField';
 import { useDebounced } from '@/components/forms/use-debounced';
@@ -13,6 +12,7 @@ import { useShopperPlace } from '@/domains/places/use-shopper-place';
 import { useStores } from '@/queries/stores';
 import { spacing } from '@/theme';
 import { SearchResults } from './SearchResults';
+import { SearchStart } from './SearchStart';
 
 export function ProductSearch(): ReactElement {
   const { t } = useTranslation();
@@ -55,20 +55,9 @@ export function ProductSearch(): ReactElement {
         )}
       </ChipRow>
       {text.length >= SEARCH_MIN_LENGTH ? (
-        <SearchResults
-          text={text}
-          storeId={storeId}
-          nearestStoreIds={stores.map(({ id }) => id)}
-          onSearchEverywhere={() => setStoreId(undefined)}
-        />
+        <SearchResults text={text} storeId={storeId} onSearchEverywhere={() => setStoreId(undefined)} />
       ) : (
-        <ScrollView tabIndex={0} contentContainerStyle={styles.start}>
-          <EmptyState
-            icon="search-outline"
-            title={t('shop.search.start.title')}
-            message={t('shop.search.start.message')}
-          />
-        </ScrollView>
+        <SearchStart onChoose={setTyped} />
       )}
     </>
   );
@@ -83,5 +72,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   field: { flex: 1 },
-  start: { flexGrow: 1 },
 });

@@ -1,25 +1,32 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ProductGrid } from '@/domains/catalogue/ProductGrid';
 import { useAnnouncement } from '@/components/feedback/use-announcement';
-import { useProductSearch } from '@/queries/products';
+import { useShopperPlace } from '@/domains/places/use-shopper-place';
+import { useProductSearch } from '@/queries/search';
+import { rememberSearch } from '@/state/recent-searches';
 
 interface SearchResultsProps {
   text: string;
   storeId: string | undefined;
-  nearestStoreIds: string[];
   onSearchEverywhere: () => void;
 }
 
-export function SearchResults({
-  text,
-  storeId,
-  nearestStoreIds,
-  onSearchEverywhere,
-}: SearchResultsProps): ReactElement {
+export function SearchResults({ text, storeId, onSearchEverywhere }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
-  const results = useProductSearch(text, storeId, nearestStoreIds);
+  const {
+    query: results,
+    isFromDevice,
+    correctedTo,
+    alsoSearched,
+  } = useProductSearch(text, storeId, useShopperPlace());
+  const foundText = results.data?.length && !results.isPlaceholderData ? (correctedTo ?? text) : undefined;
+  useEffect(() => {
+    if (foundText) rememberSearch(foundText);
+  }, [foundText]);
+  const correction = correctedTo ? t('shop.search.correctedTo', { text: correctedTo }) : undefined;
+  const addition = alsoSearched ? t('shop.search.alsoSearched', { text: alsoSearched }) : undefined;
   useAnnouncement(results.data?.length === 0 ? t('shop.search.none.title') : undefined);
 
   return (
@@ -27,6 +34,8 @@ export function SearchResults({
       // New results start at the top.
       key={results.data?.[0]?.id}
       query={results}
+      isFromDevice={isFromDevice}
+      notice={correction ?? addition}
       namesStores={!storeId}
       empty={
         <EmptyState

@@ -24,7 +24,7 @@ export function Shelves({ storeId }: { storeId: string }): ReactElement {
       </ChipRow>
       <ProductGrid
         key={categoryId}
-        query={products}
+        {...products}
         empty={
           <EmptyState icon="basket-outline" title={t('shop.store.none.title')} message={t('shop.store.none.message')} />
         }

@@ -1,0 +1,46 @@
+import type { Category, SearchPage } from '@core/contract/catalogue';
+import { distanceMetres, type Position } from '@core/rules/distance';
+import { infiniteQueryOptions, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { callPublic } from '@/api/client';
+import { queryClient } from './client';
+import { type ProductList, useOrHeldProducts } from './held-products';
+import { allItems, BY_CURSOR } from './paging';
+import { PRODUCT_LISTS } from './product-cache';
+import { READABLE_OFFLINE } from './saved-cache';
+import { searchOnDevice } from './search-on-device';
+import { blurred, storesSeenLast } from './stores';
+
+type ProductSearch = ProductList & Partial<Pick<SearchPage, 'correctedTo' | 'alsoSearched'>>;
+
+/** Each text has its own cache entry, so a slow reply to an old one cannot replace a newer one. */
+export function useProductSearch(q: string, storeId: string | undefined, near: Position | null): ProductSearch {
+  const position = near && !storeId ? blurred(near) : null;
+  const options = infiniteQueryOptions({
+    ...BY_CURSOR,
+    queryKey: [...PRODUCT_LISTS, 'search', q, storeId ?? position],
+    queryFn: ({ pageParam: cursor }): Promise<SearchPage> =>
+      callPublic('GET /products', { query: { q, storeId, cursor, ...position } }),
+    getNextPageParam: ({ nextCursor }: SearchPage) => nextCursor ?? undefined,
+    placeholderData: keepPreviousData,
+    meta: READABLE_OFFLINE,
+  });
+  const firstPage = useInfiniteQuery({ ...options, select: ({ pages }) => pages[0] }).data;
+  const fromServer = useInfiniteQuery({ ...options, select: allItems });
+  const list = useOrHeldProducts(fromServer, ['search', q, storeId ?? position], (held) => {
+    const categories = queryClient.getQueriesData<Category[]>({ queryKey: ['stores', 'categories'] });
+    const stores = (position && storesSeenLast()) ?? [];
+    const distances = new Map(stores.map((store) => [store.id, distanceMetres(position!, store) / 1000]));
+    const offers = held
+      .filter((product) => product.storeId === (storeId ?? product.storeId))
+      .map((product) => ({ ...product, distanceKm: distances.get(product.storeId) ?? null, otherStoreCount: 0 }))
+      .sort((a, b) => (a.distanceKm ?? 0) - (b.distanceKm ?? 0));
+    return searchOnDevice(
+      offers,
+      categories.flatMap(([, ofStore]) => ofStore ?? []),
+      q,
+    );
+  });
+  return list.isFromDevice
+    ? list
+    : { ...list, correctedTo: firstPage?.correctedTo, alsoSearched: firstPage?.alsoSearched };
+}
