@@ -166,6 +166,15 @@ export const receipt = order
   });
 export type Receipt = z.output<typeof receipt>;
 
+/** The details of the refusal `over_limit`. */
+export type OverLimit = {
+  reason: 'card' | 'unpaid' | 'barred';
+  limit: string;
+  /** The most that would be accepted now. */
+  left: string;
+  currency: string;
+};
+
 export const FUNDS_REFUSALS = ['wallet_too_low', 'card_expired', 'cards_unavailable', 'not_found'] as const;
 export const orderListQuery = pageQuery.extend({ segment: z.enum(['current', 'past']).optional() });
 

@@ -22,9 +22,9 @@ export function divideHalfUp(dividend: number, divisor: number): number {
 
 /** The VAT that is inside an amount, at a percentage with up to three decimals, rounded half-up. */
 export function vatInside(grossCents: number, rate: number): number {
-  const thousandths = BigInt(Math.round(rate * 1000));
-  const whole = 100_000n + thousandths;
-  return Number((2n * BigInt(grossCents) * thousandths + whole) / (2n * whole));
+  const thousandths = Math.round(rate * 1000);
+  const cents = shareOf(Math.abs(grossCents), thousandths, 100_000 + thousandths);
+  return grossCents < 0 ? -cents : cents;
 }
 
 /** `cents × part ÷ whole`, rounded half-up. It is exact even where the product is too large for a number. */

@@ -1,5 +1,5 @@
 // Prices are whole prices. These rules only say what is inside them.
-import { shareOf, sumOf } from './money';
+import { shareOf, sumOf, vatInside } from './money';
 import { isAllShort, type PickableLine, type SuppliedItem, suppliedItems } from './picking';
 
 /** A piece of a sale or a refund. A null rate means "not stated", which is not 0%. */
@@ -24,9 +24,6 @@ interface TaxedOrder {
   feeVatRate: number | null;
   depositVatRate: number | null;
 }
-
-/** Rates have up to three decimals. */
-const RATE_SCALE = 1000;
 
 export function centsIn(portions: Portion[], kind?: Portion['kind']): number {
   return sumOf(portions, (portion) => (!kind || portion.kind === kind ? portion.cents : 0));
@@ -69,12 +66,6 @@ export function spreadOver(portions: Portion[], cents: number): Portion[] {
   const open = portions.filter((portion) => portion.cents > 0);
   const upTo = (count: number): number => shareOf(cents, centsIn(open.slice(0, count)), centsIn(open));
   return mergePortions(open.map((portion, index) => ({ ...portion, cents: upTo(index + 1) - upTo(index) })));
-}
-
-function vatInside(grossCents: number, rate: number): number {
-  const scaled = Math.round(rate * RATE_SCALE);
-  const cents = shareOf(Math.abs(grossCents), scaled, 100 * RATE_SCALE + scaled);
-  return grossCents < 0 ? -cents : cents;
 }
 
 /** Adds up each rate's portions, and then rounds its VAT once. The lowest rate is first, and "not stated" last. */

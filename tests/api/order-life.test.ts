@@ -45,7 +45,8 @@ describe('staff moves', () => {
     await refuses('Completed', 'Cancelled');
 
     expect(timelineOf(completed)).toEqual(['Processing', 'Confirmed', 'ReadyForPickup', 'Completed']);
-    expect(await ok(ann.call(`GET /orders/${order.id}`))).toEqual({ ...completed, current: false });
+    const { shopper, shopperBarred, ...shoppersView } = completed;
+    expect(await ok(ann.call(`GET /orders/${order.id}`))).toEqual({ ...shoppersView, current: false });
   });
 });
 

@@ -51,6 +51,7 @@ function attempts(apples, mine, theirs) {
       ['', { ...basketOf(apples), expectedTotal: '4.00', payment }],
     ],
     'GET /orders/:id': [[theirs.order.id]],
+    'GET /orders/:id/receipt': [[theirs.order.id]],
     'GET /orders/:id/events': [[theirs.order.id]],
     'POST /orders/:id/cancel': [[theirs.order.id]],
     'POST /orders/:id/pay': [

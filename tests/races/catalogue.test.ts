@@ -19,12 +19,12 @@ test.runIf(hasPostgres)('saving a product does not wait for a cart that is being
   });
 });
 
-test.runIf(hasPostgres)('a price list saved during checkouts keeps the stock that they took', async () => {
+test.runIf(hasPostgres)('a price list saved during checkouts keeps what they hold', async () => {
   const store = await server.openStore(Array.from({ length: 20 }, () => ({ costPrice: '0.10' })));
   const lines = store.products.map(({ id }) => ({ productId: id, qty: 1, priceSnapshot: '0.10' }));
   const buy = (shopper) => ok(shopper.order(store.products[0], { lines, expectedTotal: '2.00' }));
   const describe = (description) => store.stock(store.products.map(({ sku }) => ({ sku, description })).reverse());
   const shoppers = await Promise.all([1, 2, 3].map(() => server.signUp({ balance: '20.00' })));
   await Promise.all([...shoppers, ...shoppers].flatMap((shopper, round) => [buy(shopper), describe(`Take ${round}`)]));
-  expect((await describe('Last')).map(({ stock }) => stock)).toEqual(Array(20).fill(44));
+  expect((await describe('Last')).map(({ stock, held }) => [stock, held])).toEqual(Array(20).fill([50, 6]));
 });

@@ -9,8 +9,6 @@ const NEXT = {
 
 const sum = (rows, amountOf = (row) => row.amount_cents) => rows.reduce((total, row) => total + amountOf(row), 0);
 
-const paidAtTill = (tables, { id }) => tables.payments.some((each) => each.order_id === id && each.method === 'till');
-
 function lookUpBy(rows, column) {
   const groups = new Map();
   for (const row of rows.toSorted((one, other) => one.position - other.position)) {
@@ -38,17 +36,35 @@ function* checkWallets(tables, world) {
   }
 }
 
+const wasPacked = (events) => events.some(({ status }) => NEXT.Confirmed.includes(status));
+
 function* checkStock(tables, world) {
-  const holding = tables.orders.filter((order) => order.current || order.status === 'Completed');
-  const linesOf = lookUpBy(tables.order_lines, 'order_id');
-  const heldOf = lookUpBy(
-    holding.flatMap((order) => linesOf(order.id)),
-    'product_id',
-  );
-  for (const { id, stock } of tables.products) {
-    if (stock < 0 || stock + sum(heldOf(id), (line) => line.qty) !== world.openingStock.get(id))
-      yield `stock of ${id} is not conserved`;
+  const [linesOf, eventsOf] = [tables.order_lines, tables.order_events].map((rows) => lookUpBy(rows, 'order_id'));
+  const [held, gone] = [[], []];
+  for (const { id, current, status } of tables.orders) {
+    const packed = wasPacked(eventsOf(id));
+    if (!current && status !== 'Completed' && !(packed && world.notRestocked.has(id))) continue;
+    for (const { product_id: productId, qty, picked_qty, substitute } of linesOf(id)) {
+      (packed ? gone : held).push(
+        { productId, qty: packed ? (picked_qty ?? qty) : qty },
+        ...(substitute ? [substitute] : []),
+      );
+    }
   }
+  const [heldOf, goneOf] = [held, gone].map((rows) => lookUpBy(rows, 'productId'));
+  const units = (rows) => sum(rows, (row) => row.qty);
+  for (const { id, stock, held } of tables.products) {
+    if (stock + units(goneOf(id)) !== world.openingStock.get(id)) yield `stock of ${id} is not conserved`;
+    if (held > stock || held !== units(heldOf(id))) yield `${id} has ${held} held, of ${stock}`;
+  }
+}
+
+/** Every pack is 1 kg. */
+function finalCents({ qty, picked_qty, grams, substitute, unit_price_cents: price }) {
+  const picked = picked_qty ?? qty;
+  const own = grams ? Math.floor((price * grams + 500) / 1000) : price * picked;
+  const other = substitute ? Math.min(substitute.unitPriceCents * substitute.qty, price * (qty - picked)) : 0;
+  return Math.min(own + other, price * qty);
 }
 
 function isLegalPath(statuses, mode) {
@@ -63,11 +79,12 @@ function isLegalPath(statuses, mode) {
 function* checkOrders(tables, world) {
   const eventsOf = lookUpBy(tables.order_events, 'order_id');
   const entriesOf = lookUpBy(tables.wallet_entries, 'order_id');
-  const chargesOf = lookUpBy(
-    tables.payments.filter(({ method, status }) => method === 'card' && status === 'succeeded'),
+  const paymentsOf = lookUpBy(
+    tables.payments.filter(({ status }) => status === 'succeeded'),
     'order_id',
   );
   const refundsOf = lookUpBy(tables.refunds, 'payment_id');
+  const salesOf = lookUpBy(tables.sales_entries, 'order_id');
   const linesOf = lookUpBy(tables.order_lines, 'order_id');
   const deleted = new Set(tables.profiles.filter((profile) => profile.deleted_at).map(({ id }) => id));
 
@@ -82,18 +99,21 @@ function* checkOrders(tables, world) {
       yield `order ${id} went ${statuses} and is ${status}`;
     if (order.current && (status === 'PaymentFailed' || deleted.has(order.user_id))) yield `order ${id} is still open`;
 
-    const amounts = (rows) => rows.map((row) => Math.abs(row.amount_cents));
-    const entries = (type) => entriesOf(id).filter((entry) => entry.type === type);
-    const payments = [
-      ...amounts([...entries('payment'), ...chargesOf(id)]),
-      ...(paidAtTill(tables, order) ? [total] : []),
-    ];
-    const refunds = amounts([...entries('refund'), ...chargesOf(id).flatMap((charge) => refundsOf(charge.id))]);
-    const isDead = !order.current && status !== 'Completed';
-    const mustBePaid = status === 'Completed' || order.payment_state !== 'unpaid';
-    if (String(payments) !== String(mustBePaid ? total : '')) yield `order ${id} of ${total} was paid [${payments}]`;
-    if (String(refunds) !== String(isDead ? payments : ''))
-      yield `order ${id} was paid [${payments}] and refunded [${refunds}]`;
+    const [paid, ...again] = paymentsOf(id);
+    const refunds = paid ? refundsOf(paid.id) : [];
+    const byStaff = refunds.filter(({ cause }) => cause === 'staff');
+    const kept = (paid?.amount_cents ?? 0) - sum(refunds);
+    const gotNothing = linesOf(id).every((line) => line.picked_qty === 0 && !line.substitute);
+    const finalTotal = gotNothing ? 0 : sum(linesOf(id), finalCents) + total - linesCents;
+    const isSettled = !order.current || wasPacked(eventsOf(id));
+    const keepsMoney = status === 'Completed' || (paid && (order.current || world.notRefunded.has(id)));
+    const rightful = !keepsMoney ? 0 : isSettled ? finalTotal - sum(byStaff) : paid.amount_cents;
+    if (again.length > 0 || paid?.amount_cents > total) yield `order ${id} was paid twice, or too much`;
+    if (kept < 0 || kept !== rightful) yield `order ${id} keeps ${kept} cents, and should keep ${rightful}`;
+    if (sum(entriesOf(id)) + (paid?.method === 'wallet' ? kept : 0) !== 0) yield `order ${id} and its wallet disagree`;
+    if (byStaff.length !== (world.refundsByOrder.get(id) ?? 0))
+      yield `order ${id} has other refunds than were acknowledged`;
+    if (!order.current && sum(salesOf(id), (entry) => entry.gross_cents) !== kept) yield `order ${id} is misreported`;
   }
 
   const stored = new Set(tables.orders.map(({ id }) => id));
@@ -127,10 +147,11 @@ function* checkProcessor(tables) {
     if (state !== 'succeeded' && state !== 'declined') yield `charge ${id} was never settled`;
 
   const givenBack = new Set(toCards.map((refund) => refund.payment_id));
+  const refundsOf = lookUpBy(tables.refunds, 'payment_id');
   const sold =
     sum(
-      tables.orders.filter((order) => order.payment_state === 'paid' && !paidAtTill(tables, order)),
-      (order) => order.total_cents,
+      tables.payments.filter(({ order_id, method, status }) => order_id && method !== 'till' && status === 'succeeded'),
+      (payment) => payment.amount_cents - sum(refundsOf(payment.id)),
     ) +
     sum(succeeded.filter(({ id, purpose }) => purpose === 'store_request' && !givenBack.has(id))) -
     sum(tables.wallet_entries.filter((entry) => entry.type === 'payment' && !entry.order_id));

@@ -43,6 +43,9 @@ test(
     expect.soft(await brokenRules(server)).toEqual([]);
     for (const reached of [
       'POST /orders 201',
+      'POST /staff/orders/:id/pick 200',
+      'POST /staff/orders/:id/refunds 201',
+      'POST /staff/orders/:id/close 200',
       'POST /orders/:id/cancel 200',
       'POST /wallet/topup 202',
       'POST /payment-requests/:id/pay 200',

@@ -50,8 +50,11 @@ export async function openStore({ world, random }) {
   const items = Array.from({ length: 5 }, () => ({
     costPrice: money(random.between(1, 900)),
     stock: random.between(1, 60),
+    soldByWeight: random.chance(0.4),
+    vatRate: random.pick([null, 0, 5.5, 21]),
   }));
-  const store = await world.shop.openStore(items);
+  // The last product is every line's substitute, and never runs out.
+  const store = await world.shop.openStore([...items, { costPrice: '3.00', stock: 1_000_000 }], { feeVatRate: 21 });
   for (const { id, stock } of store.products) world.openingStock.set(id, stock);
   keepNewest(world.stores, store, STORES);
 }
@@ -90,6 +93,7 @@ async function placeOrder(turn) {
     storeId: store.id,
     mode: random.pick(['pickup', 'delivery']),
     addressId: shopper.address?.id,
+    substitutes: random.chance(0.8),
     lines,
   };
   const quote = await send(shopper, 'POST /orders/quote', { body: basket });
@@ -134,6 +138,44 @@ async function showPayCode(turn) {
   if (code.status === 201) await world.shop.staff('POST /staff/pay-codes/redeem', { body: { code: code.body.qr } });
 }
 
+async function pickOrder({ world, random, order }) {
+  const { version, lines, storeId, mode } = (await world.shop.staff(`GET /staff/orders/${order}`)).body;
+  const standIn = world.stores.find(({ id }) => id === storeId)?.products.at(-1);
+  const picks = lines.map(({ productId, qty: ordered, packGrams }) => {
+    const qty = random.between(0, ordered);
+    const grams = packGrams && qty ? random.between(1, qty * 1200) : null;
+    const substitute =
+      standIn && qty < ordered && random.chance(0.4) ? { productId: standIn.id, qty: random.between(1, 2) } : null;
+    return { productId, qty, grams, substitute };
+  });
+  await world.shop.staff(`POST /staff/orders/${order}/${random.pick(['pick', 'ticks'])}`, {
+    body: { version, lines: picks },
+  });
+  if (random.chance(0.6))
+    await world.shop.moveOrder({ id: order }, mode === 'pickup' ? 'ReadyForPickup' : 'OutForDelivery');
+}
+
+async function refundOrder({ world, random, shopper, order }) {
+  const { productId } = random.pick(shopper.orders.find(({ id }) => id === order).lines);
+  const what = random.chance(0.5) ? { amount: money(random.between(1, 400)) } : { lines: [{ productId, qty: 1 }] };
+  const options = { key: randomUUID(), body: { reason: 'Bruised', ...what } };
+  const sendOnce = () => world.shop.staff(`POST /staff/orders/${order}/refunds`, options);
+  const replies = await Promise.all(Array.from({ length: random.between(1, 2) }, sendOnce));
+  if (replies.some(({ status }) => status === 201))
+    world.refundsByOrder.set(order, (world.refundsByOrder.get(order) ?? 0) + 1);
+}
+
+async function closeOrder({ world, random, order }) {
+  const body = {
+    reason: random.pick(['not_collected', 'undeliverable', 'cannot_supply']),
+    refund: random.chance(0.5),
+    restock: random.chance(0.5),
+  };
+  if ((await world.shop.staff(`POST /staff/orders/${order}/close`, { body })).status !== 200) return;
+  if (!body.refund && body.reason !== 'cannot_supply') world.notRefunded.add(order);
+  if (!body.restock) world.notRestocked.add(order);
+}
+
 async function deleteAccount(turn) {
   const { world, shopper } = turn;
   const tryToDelete = () => send(shopper, 'DELETE /account', { body: shopper.proof });
@@ -171,6 +213,9 @@ const WEIGHTED = [
   [24, topUp],
   [50, placeOrder],
   [6, payRequest],
+  [20, withOrder(pickOrder)],
+  [24, withOrder(refundOrder)],
+  [8, withOrder(closeOrder)],
   [8, withOrder(payRequest, isQr)],
   [12, withOrder(showPayCode, isQr)],
   [12, withOrder(({ shopper, order }) => send(shopper, `POST /orders/${order}/cancel`))],

@@ -36,6 +36,10 @@ export function createWorld(server) {
     /** By idempotency key: every order id given for it, and the cents of a top-up that was said to be credited. */
     ordersByKey: new Map(),
     creditedByKey: new Map(),
+    /** By order id: how many refunds were acknowledged, and the closings that kept the money or lost the goods. */
+    refundsByOrder: new Map(),
+    notRefunded: new Set(),
+    notRestocked: new Set(),
     serverErrors: [],
     /** How often each route gave each outcome. */
     seen: {},

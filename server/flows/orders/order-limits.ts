@@ -1,4 +1,5 @@
 // An order holds goods before it is paid, so one account may hold only so much. Callers hold the shopper's lock.
+import type { OverLimit } from '../../../core/contract/orders';
 import { UNPAID_ORDERS_MAX } from '../../../core/rules/limits';
 import { formatCents, sumOf } from '../../../core/rules/money';
 import type { Context } from '../../context';
@@ -24,21 +25,14 @@ export async function requireWithinLimits(
     });
   }
 
-  function requireAtMost(reason: 'card' | 'unpaid' | 'barred', limitCents: number, usedCents = 0): void {
+  function requireAtMost(reason: OverLimit['reason'], limitCents: number, usedCents = 0): void {
     const leftCents = Math.max(limitCents - usedCents, 0);
     if (order.finalTotalCents <= leftCents) return;
     const left = formatCents(leftCents);
     const advice = leftCents > 0 ? `Order for ${left} or less, or pay another way` : 'Pay another way';
-    throw new Refusal(
-      'over_limit',
-      `The store does not take this much ${reason === 'card' ? 'by card' : 'unpaid'}. ${advice}`,
-      {
-        reason,
-        limit: formatCents(limitCents),
-        left,
-        currency: ctx.deployment.currency,
-      },
-    );
+    const details: OverLimit = { reason, limit: formatCents(limitCents), left, currency: ctx.deployment.currency };
+    const how = reason === 'card' ? 'by card' : 'unpaid';
+    throw new Refusal('over_limit', `The store does not take this much ${how}. ${advice}`, details);
   }
 
   if (order.paymentMethod === 'card') return requireAtMost('card', store.orderLimitCents);

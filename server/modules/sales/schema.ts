@@ -1,7 +1,7 @@
 import { doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { PAYMENT_METHODS } from '../../../core/rules/payment-state';
 import { cents, moment, primaryId } from '../../db/columns';
-import { noShopperData } from '../../db/personal-data';
+import { shopperData } from '../../db/personal-data';
 import { orders } from '../orders/schema';
 
 /** The sales journal, which reports add up: a row for each VAT rate of a sale, or, negative, of a refund. Append-only. */
@@ -26,17 +26,10 @@ export const salesEntries = pgTable(
 );
 
 export const dataRules = [
-  noShopperData(salesEntries, [
-    'id',
-    'storeId',
-    'orderId',
-    'refundId',
-    'at',
-    'method',
-    'rate',
-    'grossCents',
-    'depositCents',
-    'feeCents',
-    'vatCents',
-  ]),
+  shopperData(salesEntries, {
+    exportAs: 'salesEntries',
+    partOf: { table: orders, by: 'orderId' },
+    kept: ['refundId', 'at', 'method', 'rate', 'grossCents', 'depositCents', 'feeCents', 'vatCents'],
+    other: ['id', 'storeId', 'orderId'],
+  }),
 ];
