@@ -58,6 +58,7 @@ export default defineConfig(
     },
   },
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
+  { files: ['assets/desk/*.js'], languageOptions: { globals: globals.browser } },
   {
     rules: {
       eqeqeq: ['error', 'smart'],

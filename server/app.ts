@@ -4,12 +4,13 @@ import type { Context, Edges } from './context';
 import { createRouteBinder } from './http/api/bind-route';
 import { registerCaching } from './http/api/caching';
 import { answerError } from './http/errors';
-import { answerOutageOrError, healthRoutes } from './http/api/health';
+import { healthRoutes } from './http/api/health';
 import { registerOpenapi } from './http/api/openapi';
 import { registerRoutes } from './http/api';
 import { useContractSchemas } from './http/api/schemas';
 import { registerSecurity, serverOptions } from './http/security';
 import type { HttpSettings } from './config/settings';
+import { registerDesk } from './http/desk';
 import { guardInput } from './http/input-guard';
 import { registerWebApp } from './http/web-app';
 import { jobs } from './jobs';
@@ -30,7 +31,7 @@ export async function buildApp(edges: Edges, settings: HttpSettings): Promise<{ 
   await finishSearchRebuilds(ctx.db, () => app.log.warn('Rebuilding the search index before serving'));
 
   useContractSchemas(app);
-  app.setErrorHandler(answerOutageOrError);
+  app.setErrorHandler(answerError);
   app.addHook('preValidation', guardInput);
   app.addHook('onClose', () => ctx.jobs.stop().then(() => ctx.mailer.close?.()));
   await registerSecurity(app, ctx);
@@ -39,6 +40,7 @@ export async function buildApp(edges: Edges, settings: HttpSettings): Promise<{ 
   await app.register(cookie);
   healthRoutes(createRouteBinder(app, ctx), ctx);
   await registerRoutes(app, ctx);
+  await registerDesk(app, ctx);
   await registerWebApp(app, settings.webDir);
   return { app, ctx };
 }

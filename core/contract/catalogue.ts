@@ -17,6 +17,8 @@ export const store = z.object({
   line1: z.string().nullable(),
   city: z.string(),
   postcode: z.string(),
+  /** An ISO 3166 code, or empty if none was given. */
+  country: z.string(),
   phone: z.string().nullable(),
   email: z.string().nullable(),
   lat: z.number(),

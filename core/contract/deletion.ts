@@ -72,6 +72,7 @@ export const deletionRoutes = {
       .refine(({ email, name }) => email ?? name, { path: ['email'], error: 'required' }),
     reply: listOf(foundShopper),
   },
+  'GET /staff/shoppers/:id': { summary: 'One shopper', access: 'staff', params: idParams, reply: foundShopper },
   'GET /staff/shoppers/:id/export': {
     summary: 'Everything held about a shopper',
     access: 'staff',

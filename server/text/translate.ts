@@ -1,4 +1,5 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { createInstance, type ResourceLanguage } from 'i18next';
 import type { Language } from '../../core/rules/languages';
 import type { Deployment } from '../context';
@@ -11,9 +12,18 @@ export type Values = Record<string, string | number | undefined>;
 /** Takes a key such as "mail:signUp.subject". The result is plain text, to be escaped by whoever puts it in markup. */
 export type Translate = (key: string, values?: Values) => string;
 
+function readFiles(folder: string, names: string[]): ResourceLanguage {
+  return Object.fromEntries(
+    names.map((name) => [name, JSON.parse(readFileSync(join(folder, `${name}.json`), 'utf8'))]),
+  );
+}
+
+/** The desk's words are a folder with a file for each subject: "desk:staff.title" is in desk/staff.json. */
 function readWords(language: Language): ResourceLanguage {
-  const read = (name: string): string => readFileSync(packagePath('core/locales', language, `${name}.json`), 'utf8');
-  return Object.fromEntries(NAMESPACES.map((name) => [name, JSON.parse(read(name))]));
+  const folder = packagePath('core/locales', language);
+  const desk = join(folder, 'desk');
+  const subjects = existsSync(desk) ? readdirSync(desk).flatMap((file) => /^(\w+)\.json$/.exec(file)?.[1] ?? []) : [];
+  return { ...readFiles(folder, NAMESPACES), desk: readFiles(desk, subjects) };
 }
 
 const english = readWords('en');
@@ -46,6 +56,10 @@ export function translator(deployment: Deployment, language: Language): Translat
     deletionPage: `${publicUrl}/delete-account`,
   };
   return (key, values) => t(key, { count: values?.count as number | undefined, replace: { ...always, ...values } });
+}
+
+export function hasWords(key: string): boolean {
+  return instanceFor('en').exists(key, { count: 1 });
 }
 
 /** The names of the entries in a list, such as the FAQ. English sets which there are, and their order. */

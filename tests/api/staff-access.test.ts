@@ -1,9 +1,13 @@
 import { beforeAll, expect, test } from 'vitest';
 import { contract } from '../../core/contract';
+import { DESK_PAGES } from '../../server/http/desk/pages';
+import { hasWords } from '../../server/text/translate';
+import { deskVisitor } from '../support/desk';
+import { DESK_SAMPLES } from '../support/desk-samples';
 import { useServer } from '../support/server';
 import { ok } from '../support/shop';
 import { addMember } from '../support/staff';
-import { setStaffScene, STAFF_SAMPLES } from '../support/staff-samples';
+import { fillRoute, setStaffScene, STAFF_SAMPLES } from '../support/staff-samples';
 
 const server = useServer();
 const RANKS = ['picker', 'manager', 'head'];
@@ -30,8 +34,8 @@ async function walk(route, sample, send) {
   for (const { id } of [members.picker, members.manager]) {
     await ok(server.staff(`PATCH /staff/members/${id}`, { body: { storeIds: [scene.store.id] } }));
   }
-  const { body, query, forAnyStore, ...params } = (await describeRequest?.(scene)) ?? {};
-  const filled = `${route.replace(/:(\w+)/g, (_, name) => params[name])}?${new URLSearchParams(query)}`;
+  const { body, forAnyStore, ...request } = (await describeRequest?.(scene)) ?? {};
+  const filled = fillRoute(route, request);
   const logBefore = await newestEntries();
 
   const fromOutside = await send(outsider, filled, body);
@@ -47,8 +51,9 @@ async function walk(route, sample, send) {
 
   const allowed = await send(members[least], filled, body);
   expect(allowed.status, JSON.stringify(allowed.body)).toBeLessThan(400);
-  if (route.startsWith('GET')) return;
   const entries = await newestEntries();
+  expect(`desk:log.actions.${entries[0].action}`).toSatisfy(hasWords);
+  if (route.startsWith('GET')) return;
   expect(entries).not.toEqual(logBefore);
   expect(entries[0]).toMatchObject({ memberId: members[least].id, finished: true });
 }
@@ -57,6 +62,22 @@ test.for(Object.keys(contract).filter((route) => contract[route].access === 'sta
   '%s keeps to its role and store, and logs a change',
   (route) => walk(route, STAFF_SAMPLES[route], (member, filled, body) => member.call(filled, { body })),
 );
+
+const deskRequests = DESK_PAGES.flatMap(({ path, forms = {} }) => [
+  `GET ${path}`,
+  ...Object.keys(forms).map((form) => `POST ${path}#${form}`),
+]);
+
+test.for(deskRequests)('%s keeps to its role and store, and logs a change', async (name) => {
+  const [route, form] = name.split('#');
+  function send(member, filled, body) {
+    const { open, submit } = deskVisitor(server, member);
+    const [, url] = filled.split(' ');
+    return form ? submit(url, form, body) : open(url);
+  }
+  expect((await send(undefined, route, {})).headers.location).toContain('/desk/sign-in');
+  await walk(route, DESK_SAMPLES[name], send);
+});
 
 test('only signing in and out is public under /staff', () => {
   const open = Object.keys(contract).filter(

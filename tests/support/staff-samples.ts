@@ -18,6 +18,9 @@ export async function setStaffScene(server) {
   return { server, store, shopper, product, order, unpaid, ticket, ready };
 }
 
+export const fillRoute = (route, { query = {}, ...params }) =>
+  `${route.replace(/:(\w+)/g, (_, name) => params[name])}?${new URLSearchParams(query)}`;
+
 /**
  * Each is `[who, request]`. `who` is the least member who may: 'picker', 'manager', or 'head' for a manager of all
  * stores. `request(scene)` gives the path's params, `query` and `body`. Another store's member must get 404, unless
@@ -87,6 +90,7 @@ export const STAFF_SAMPLES = {
   'GET /staff/payouts': ['head'],
 
   'GET /staff/shoppers': ['head', ({ shopper }) => ({ query: { email: shopper.email } })],
+  'GET /staff/shoppers/:id': ['head', ({ shopper }) => ({ id: shopper.id })],
   'GET /staff/shoppers/:id/export': ['head', ({ shopper }) => ({ id: shopper.id })],
   'GET /staff/shoppers/:id/deletion': ['head', ({ shopper }) => ({ id: shopper.id })],
   'DELETE /staff/shoppers/:id': ['head', async ({ server }) => ({ id: (await server.signUp()).id })],

@@ -12,8 +12,9 @@ function flatten(words, prefix) {
 
 function wordsOf(language): Map<string, string> {
   const folder = `core/locales/${language}`;
-  const files = readdirSync(folder).filter((file) => file.endsWith('.json'));
-  const read = (file) => flatten(JSON.parse(readFileSync(`${folder}/${file}`, 'utf8')), file.slice(0, -5));
+  const files = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((file) => file.endsWith('.json'));
+  const read = (file) =>
+    flatten(JSON.parse(readFileSync(`${folder}/${file}`, 'utf8')), file.slice(0, -5).replace(/[\\/]/, '.'));
   return new Map(files.flatMap(read).map(([key, text]) => [key.replace(/^app\./, ''), text]));
 }
 
@@ -62,7 +63,7 @@ test('every English key is used', () => {
     .filter((file) => /\.tsx?$/.test(file))
     .map((file) => readFileSync(file, 'utf8'))
     .join('\n')
-    .replace(/(['`](?:mail|pages|privacy|faq)):/g, '$1.');
+    .replace(/(['`](?:desk|mail|pages|privacy|faq)):/g, '$1.');
   // A key built at run time counts when it fits a template and the part filled in is named somewhere in the source.
   const templates = [...source.matchAll(/`([a-z]+\.[\w.]*\$\{[\w.]+\}[\w.]*)`/g)].map(
     ([, template]) => new RegExp(`^${template.replaceAll('.', '\\.').replace(/\$\{.*?\}/, '(.+)')}$`),

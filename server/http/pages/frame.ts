@@ -11,6 +11,8 @@ export interface PageContent {
   title: string;
   /** The name in the header. */
   brand?: string;
+  /** Replaces the mark and the name. */
+  header?: HtmlPart;
   body: HtmlPart;
   head?: HtmlPart;
   footer?: HtmlPart;
@@ -19,7 +21,7 @@ export interface PageContent {
 
 export function sendPage(
   reply: FastifyReply,
-  { language, title, brand = APP_NAME, body, head, footer, wide }: PageContent,
+  { language, title, brand = APP_NAME, header, body, head, footer, wide }: PageContent,
 ): FastifyReply {
   const page = html`<!doctype html>
     <html lang="${language}" dir="${isRightToLeft(language) ? 'rtl' : 'ltr'}">
@@ -32,7 +34,7 @@ export function sendPage(
         ${STYLE} ${head}
       </head>
       <body class="${wide && 'wide'}">
-        <header><img src="${MARK_URL}" alt="" width="40" height="40" />${brand}</header>
+        <header>${header ?? html`<img src="${MARK_URL}" alt="" width="40" height="40" />${brand}`}</header>
         <main>
           <h1>${title}</h1>
           ${body}

@@ -1,4 +1,5 @@
 // For a request about personal data that comes by letter or phone.
+import type { FoundShopper } from '../../../../core/contract/deletion';
 import type { Context } from '../../../context';
 import { wholeList } from '../../../db/paging';
 import { findShopper, findShopperByEmail, findShoppersByName, type Shopper } from '../../../modules/accounts';
@@ -17,6 +18,17 @@ async function shopperInPath({ db }: Context, { params }: WithId): Promise<Shopp
   return found(await findShopper(db, params.id), 'shopper');
 }
 
+function describe({ id, name, email, phone, createdAt, deletionRequestedAt }: Shopper): FoundShopper {
+  return {
+    id,
+    name,
+    email,
+    phone,
+    createdAt: createdAt.toISOString(),
+    deletionRequestedAt: deletionRequestedAt?.toISOString() ?? null,
+  };
+}
+
 export const shopperActions = {
   'GET /staff/shoppers': {
     ...HEAD_MANAGER,
@@ -24,18 +36,10 @@ export const shopperActions = {
       const shoppers = email
         ? [(await findShopperByEmail(db, email)) ?? []].flat()
         : await findShoppersByName(db, name);
-      return wholeList(
-        shoppers.map((shopper) => ({
-          id: shopper.id,
-          name: shopper.name,
-          email: shopper.email,
-          phone: shopper.phone,
-          createdAt: shopper.createdAt.toISOString(),
-          deletionRequestedAt: shopper.deletionRequestedAt?.toISOString() ?? null,
-        })),
-      );
+      return wholeList(shoppers.map(describe));
     },
   },
+  'GET /staff/shoppers/:id': { ...HEAD_MANAGER, run: async (ctx, call) => describe(await shopperInPath(ctx, call)) },
   'GET /staff/shoppers/:id/export': {
     ...HEAD_MANAGER,
     logAs: 'shopperExported',

@@ -1,0 +1,23 @@
+// Every page works without this script. It only spares staff some slips.
+const editedForms = new Set();
+
+document.querySelector('nav [aria-current]')?.scrollIntoView({ block: 'nearest', inline: 'center' });
+document.querySelector('[aria-invalid]')?.focus();
+
+document.addEventListener('input', ({ target }) => {
+  if (target.form?.method === 'post' && !target.closest('[data-may-leave]')) editedForms.add(target.form);
+});
+
+document.addEventListener('submit', ({ target, submitter, defaultPrevented }) => {
+  editedForms.delete(target);
+  if (!defaultPrevented && editedForms.size === 0) submitter?.setAttribute('aria-busy', 'true');
+});
+
+// The browser asks before it leaves a page with unsaved typing.
+window.addEventListener('beforeunload', (event) => {
+  if ([...editedForms].some((form) => form.isConnected)) event.preventDefault();
+});
+
+window.addEventListener('pageshow', () => {
+  for (const button of document.querySelectorAll('[aria-busy]')) button.removeAttribute('aria-busy');
+});

@@ -1,0 +1,17 @@
+import type { DeskPage } from '../page';
+import { logPage } from './log';
+import { shopperExportPage, shopperPage, shoppersPage } from './shoppers';
+import { memberPage, staffPage } from './staff';
+import { homePage, newStorePage, storeHomePage, storeSettingsPage, storesPage } from './stores';
+import { ticketPage, ticketsPage } from './tickets';
+
+/** Every page behind the sign-in. Their tabs appear in this order. */
+// prettier-ignore
+export const DESK_PAGES: DeskPage[] = [
+  homePage, storeHomePage,
+  ticketsPage, ticketPage,
+  storeSettingsPage, storesPage, newStorePage,
+  shoppersPage, shopperPage, shopperExportPage,
+  staffPage, memberPage,
+  logPage,
+];
