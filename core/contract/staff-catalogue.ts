@@ -6,8 +6,9 @@ import { amount, field, idParams, latitude, listOf, longitude, pageQuery, price 
 import type { RouteTable } from './route';
 
 const MEGABYTE = 1024 * 1024;
-const shortText = field(lineOfText(200));
-const longText = field(paragraphs(5000));
+export const PRODUCT_TEXT_LENGTHS = { sku: 100, name: 300, unit: 100, line: 200, paragraphs: 5000 };
+const shortText = field(lineOfText(PRODUCT_TEXT_LENGTHS.line));
+const longText = field(paragraphs(PRODUCT_TEXT_LENGTHS.paragraphs));
 /** A percentage with up to three decimals, such as 5.5 or 8.875. */
 const vatRate = z.number().min(0).max(100).multipleOf(0.001);
 
@@ -40,9 +41,9 @@ export type StaffStoreInput = z.output<typeof staffStoreInput>;
 /** A field that is left out keeps its value; null clears it. A new product needs `name` and `costPrice`. */
 export const staffProductInput = z
   .object({
-    name: field(lineOfText(300)),
+    name: field(lineOfText(PRODUCT_TEXT_LENGTHS.name)),
     category: shortText,
-    unit: z.string().trim().max(100),
+    unit: z.string().trim().max(PRODUCT_TEXT_LENGTHS.unit),
     costPrice: price,
     vatRate: vatRate.nullable(),
     deposit: price.nullable(),
@@ -56,7 +57,7 @@ export const staffProductInput = z
     otherBarcodes: z.array(z.string().max(50)).max(PRODUCT_MAX_BARCODES),
     brand: shortText.nullable(),
     supplier: shortText.nullable(),
-    description: z.string().trim().max(5000),
+    description: z.string().trim().max(PRODUCT_TEXT_LENGTHS.paragraphs),
     ingredients: longText.nullable(),
     allergens,
     mayContain: allergens,
@@ -66,7 +67,7 @@ export const staffProductInput = z
     imageUrls: z.array(z.string().max(500)).max(PRODUCT_MAX_PICTURES),
   })
   .partial()
-  .extend({ sku: field(lineOfText(100)) });
+  .extend({ sku: field(lineOfText(PRODUCT_TEXT_LENGTHS.sku)) });
 export type StaffProductInput = z.output<typeof staffProductInput>;
 
 const staffProduct = product.extend({

@@ -2,7 +2,7 @@ import { normaliseDigits } from './digits';
 import { divideHalfUp } from './money';
 import { PACK_UNITS, type PackMeasure, type PackUnit } from './pack-units';
 
-interface PackSize {
+export interface PackSize {
   per: PackMeasure;
   /** Millionths of a kilogram, litre or piece: a whole number. */
   micros: number;
@@ -21,14 +21,60 @@ const CONVERSION_TOLERANCE = 0.03;
 
 const AMOUNT = /^((?:\d+ ?x ?)*)(\d+(?:[.,]\d+)?|[.,]\d+) ?([^\d\s.,]+?)\.?(?: ?x ?(\d+))?$/;
 const COULD_BE_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const DRAINED =
+  /(?:net )?drained(?: net)?(?: weight| wt\.?)?|abtropfgewicht|abgetropft|\batg\b|(?:poids )?(?:net )?égoutté|(?:peso )?(?:net+o )?(?:escurrido|sgocciolato|drenado|escorrido)|uitlekgewicht|uitgelekt/;
+const NET_WEIGHT = /^(?:net(?: weight| wt\.?)?|netto(?:gewicht)?|füllmenge|poids net|peso net+o):? /;
+
+/** Anything in a name that looks like an amount with its unit. */
+const AMOUNT_IN_NAME =
+  /(^|[\s(,]|[^\d\s.,]\.)((?:\d+ ?x ?)*\d+(?:[.,]\d+)? ?([^\d\s.,()/+]+?)(?: ?x ?\d+)?)(?=$|[\s.,)])/g;
+/** In the rest of a name, these make the amount an estimate, a bound, one part of several or a nutrient. */
+const DOUBT_IN_NAME =
+  /(?:\b(?:ca|cca|approx|about|circa|env|min|max|to|bis|per|from|over|under)\.?|[~<>≈+/]|\d ?[-–]) ?#|# ?(?:[+/]|(?:each|protein)\b)|\d ?x\b|\bx ?\d|\d ?[+/] ?\d|\d ?er\b|\bof \d|(?:multi|twin|duo|six)[ -]?pa/;
+/** The litres of such things are what they hold. A name that starts with a count may give the litres of each. */
+const NOT_ITS_VOLUME = /^\d+ |\b(?:bags|liners?|sacks|bucket|cups|mug|jug|sacs|bolsas|sacchi)\b|beutel|zakken|vreć/;
 
 /**
- * Reads a pack size as a store wrote it: `400 g`, `1,5 L`, `6 x 330 ml`, `12 pcs`, `9.7 oz (276 g)`.
+ * Reads a pack size as a store wrote it: `400 g`, `1,5 L`, `6 x 330 ml`, `12 pcs`, `9.7 oz (276 g)`, `kg`.
+ * A drained weight counts where there is one.
  * A wrong unit price is worse than none, so ranges, estimates and lists of sizes give null.
  */
 export function parsePackSize(unit: string): PackSize | null {
   if (unit.length > MAX_TEXT_LENGTH) return null;
-  const statements = splitStatements(tidy(unit)).map(readStatement);
+  const text = tidy(unit)
+    .replace(/^(?:per |\/ ?)(?=\D)|^(?=(?:each|kg|kilo|kilogramm?|lb|l|litre|liter|кг)\.?$)/, '1 ')
+    .replace(/^per /, '')
+    .replace(/^pack of (\d+)$/, '$1 pcs');
+  const parts = splitStatements(text);
+  const drained = parts.find((part) => DRAINED.test(part));
+  const statements = (drained ? [drained.replace(DRAINED, '').replace(':', '').trim()] : parts).map(readStatement);
+  // Brackets give the weight of all the pieces: `4 pcs (300 g)`. A volume there is as often that of one bottle.
+  const isWeighedCount = text.includes('(') && statements.some((statement) => statement?.per === 'kg');
+  return agreedSize(isWeighedCount ? statements.filter((statement) => statement?.per !== 'each') : statements);
+}
+
+/** A product's pack size: that of its `unit`, or where that names no amount, the one in its name. */
+export function packSizeOf({ name, unit }: { name: string; unit: string }): PackSize | null {
+  const namesAmount = /\d/.test(unit) && /[^\d\s.,]/.test(unit);
+  return parsePackSize(unit) ?? (namesAmount ? null : packSizeInName(name));
+}
+
+function packSizeInName(name: string): PackSize | null {
+  const statements: (Statement | null)[] = [];
+  const text = tidy(name);
+  const rest = (splitStatements(text).find((part) => DRAINED.test(part)) ?? text).replace(
+    AMOUNT_IN_NAME,
+    (all, before: string, amount: string, word: string) => {
+      if (!PACK_UNITS.has(word)) return all;
+      statements.push(readStatement(amount));
+      return `${before}#`;
+    },
+  );
+  const size = agreedSize(statements);
+  return !size || DOUBT_IN_NAME.test(rest) || (size.per === 'l' && NOT_ITS_VOLUME.test(rest)) ? null : size;
+}
+
+function agreedSize(statements: (Statement | null)[]): PackSize | null {
   const chosen = statements.find((statement) => statement?.imperial === false) ?? statements[0];
   if (!chosen || !statements.every((statement) => statement && agree(statement, chosen))) return null;
   return { per: chosen.per, micros: chosen.micros };
@@ -48,17 +94,15 @@ function tidy(text: string): string {
     .replace(/\s+/g, ' ')
     .replace(/[×*х](?= ?\d)/g, 'x')
     .replace(/℮| e ?$/g, '')
-    .trim()
-    .replace(/^(?:per |\/ ?)(?=\D)|^(?=each$)/, '1 ')
-    .replace(/^pack of (\d+)$/, '$1 pcs');
+    .trim();
 }
 
 /** Some labels say one amount twice: `90 g (6 x 15 g)`, `250 g, 2 x 125 g`. */
 function splitStatements(text: string): string[] {
   return text
-    .replace(/([^\d\sx]) ?,/g, '$1(')
+    .replace(/([^\d\sx]) ?[,;/]/g, '$1(')
     .split(/[()]/)
-    .map((part) => part.trim())
+    .map((part) => part.trim().replace(NET_WEIGHT, ''))
     .filter(Boolean);
 }
 

@@ -6,6 +6,7 @@ import { registerPayments } from './payments';
 import { registerImport } from './import/command';
 import { registerPictures } from './pictures';
 import { registerPostcodes } from './postcodes';
+import { registerProducts } from './products';
 import { registerBackup } from './backup';
 import { registerReport } from './report';
 import { registerServe } from './serve';
@@ -21,6 +22,7 @@ export function registerCommands(program: Command): void {
   registerStaff(program);
   registerStores(program);
   registerImport(program);
+  registerProducts(program);
   registerPictures(program);
   registerPostcodes(program);
   registerOrders(program);

@@ -1,4 +1,5 @@
 import { dirname } from 'node:path';
+import Papa from 'papaparse';
 import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 import { runCommand } from '../support/command';
@@ -102,6 +103,116 @@ B1;Rye bread;;;2,5;;;;;;`;
     const list = ['sku,name,cost', ...Array.from({ length: 1100 }, (_, at) => `P${at},Product ${at},1.50`)].join('\n');
     expect((await store.load(list, '--json')).json).toMatchObject({ added: 1100 });
     expect((await store.load(list, '--json')).json).toMatchObject({ added: 0, unchanged: 1100 });
+  });
+
+  it('keys a list without codes by name and pack size', async () => {
+    const store = await newStore();
+    await store.load('sku,name,unit,cost\nL1,Leeks,1 kg,2.00');
+    const first = await store.load('Product,Unit,Price\nleeks,1000g,2.20\nEggs,6 pcs,1.80\nEggs,12 pcs,3.40', '--json');
+    expect(first.json).toMatchObject({ added: 2, changed: 1 });
+    expect((await store.products()).L1.costPrice).toBe('2.20');
+    const second = await store.load('Price;Product;Unit\n3,60;Eggs;12 pcs\n1,80;Eggs;6 pcs', '--json');
+    expect(second.json).toMatchObject({ added: 0, changed: 1, unchanged: 1 });
+
+    await store.load('sku,name,unit,cost\nL2,Leeks,1 kg,2.50');
+    expect((await store.load('Product,Unit,Price\nLeeks,kg,2.30')).text).toContain('several products of this name');
+  });
+
+  it('prices by the size in a name, less the deposit', async () => {
+    const store = await newStore();
+    await store.load('sku,name,net price,VAT %,plus deposit\nW,Tonic 4 x 500 ml,2.00,19,1.00');
+    expect((await store.products()).W).toMatchObject({
+      costPrice: '3.38',
+      vatRate: 19,
+      deposit: '1.00',
+      unitPrice: { amount: '1.19', per: 'l' },
+    });
+    const { json } = await store.load(
+      'sku,name,cost,sold by weight\nW,,0.90,\nC,Cheese,9,yes\nOLD,,4,',
+      '--json',
+      '--skip-bad-rows',
+    );
+    expect(json.refused.map(({ cause }) => cause)).toEqual([
+      expect.stringContaining('deposit'),
+      expect.stringContaining('weight'),
+    ]);
+  });
+
+  it('withdraws what is missing, spares a refused row, and brings back what is listed again', async () => {
+    const store = await newStore();
+    const onSale = async () => Object.values(await store.products()).flatMap(({ sku, active }) => (active ? sku : []));
+    await store.load('sku,name,cost\nT,Tea,1\nJ,Jam,2');
+    const flags = ['--withdraw-missing', '--skip-bad-rows'];
+    expect((await store.load('sku,cost\nT,1\nJ,tbc', ...flags, '--dry-run')).text).toContain('OLD: Apples');
+    expect(await onSale()).toEqual(['J', 'OLD', 'T']);
+    await store.load('sku,cost\nT,1\nJ,tbc', ...flags);
+    expect(await onSale()).toEqual(['J', 'T']);
+    expect((await store.load('sku,cost\nT,1\n"7,6E+12",2', ...flags)).error).toContain('none can be withdrawn');
+    await store.load('sku,cost\nOLD,4', ...flags);
+    expect(await onSale()).toEqual(['OLD']);
+  });
+
+  it('shows the largest price changes, and wants a yes for a hundredfold one', async () => {
+    const store = await newStore();
+    await store.load('sku,name,cost\nT,Tea,1.00');
+    const { text, error } = await store.load('sku,cost\nT,1.10\nOLD,395');
+    expect(text).toContain('OLD: Apples, 4.00 → 395.00\n  T: Tea, 1.00 → 1.10');
+    expect(error).toContain('--yes');
+    expect((await store.products()).T.costPrice).toBe('1.00');
+    await store.load('sku,cost\nOLD,395', '--yes');
+    expect((await store.products()).OLD.costPrice).toBe('395.00');
+  });
+
+  it('reads its own export back with no change, and no cell of it is a formula', async () => {
+    const store = await newStore();
+    const awkward = [
+      '=1+1',
+      "'=x",
+      '@home',
+      '-5',
+      '007',
+      '1E+5',
+      '#N/A',
+      'a &amp; b',
+      'Total',
+      'MAR1',
+      "it's'",
+      'x;=1',
+      '"Bio" é'.normalize('NFD'),
+    ];
+    const items = awkward.map((text) => ({
+      sku: text.normalize(),
+      name: text,
+      brand: text,
+      category: text,
+      unit: text,
+      description: `${text}\nMore`,
+      costPrice: '1.00',
+    }));
+    items.push(
+      {
+        ...{ sku: 'FULL', name: 'Cola 1 l', costPrice: '1.25', deposit: '0.25', vatRate: 0.5, active: false },
+        ...{ barcode: '050000463916', otherBarcodes: ['96385074'], labels: ['organic', 'vegan'] },
+        ...{ allergens: ['milk', 'gluten'], mayContain: [], nutrition: { per: '100g', salt: 1.234 } },
+      },
+      { sku: 'FREE', name: 'Bones', unit: 'kg', costPrice: '0.00', soldByWeight: true },
+    );
+    await ok(server.staff(`POST /staff/stores/${store.id}/products`, { body: { items } }));
+
+    let csv = '';
+    const stdout = vi.spyOn(process.stdout, 'write').mockImplementation((chunk) => Boolean((csv += chunk)));
+    await run('products', 'export', '--store', store.id).finally(() => stdout.mockRestore());
+    expect(
+      Papa.parse(csv)
+        .data.flat()
+        .filter((cell) => /^([=+\-@]|0\d|MAR1)/.test(cell)),
+    ).toEqual([]);
+    const { json } = await store.load(csv, '--json', '--dry-run', '--skip-bad-rows', '--withdraw-missing');
+    expect(json).toMatchObject({
+      refused: [],
+      preview: { added: [], changed: [], withdrawn: [] },
+      unchanged: items.length + 1,
+    });
   });
 
   it('says when the store does not exist', async () => {

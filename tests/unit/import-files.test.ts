@@ -1,27 +1,11 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { readNamedFile } from '../../server/cli/read-file';
-import { readMapping } from '../../server/formats/price-lists/map-columns';
-import { MAX_LINES } from '../../server/formats/tables/decode-text';
-import { readPriceList } from '../../server/formats/price-lists/read-price-list';
-import { describeProblem } from '../../server/formats/tables/table';
 import { OperatorError } from '../../server/config/operator-error';
-import { useScratchFiles } from '../support/scratch';
-
-const write = useScratchFiles();
-
-async function readFile(file, { map = [], ...options } = {}) {
-  const list = await readPriceList(await readNamedFile(file), {
-    encoding: 'utf-8',
-    currency: 'EUR',
-    mapping: readMapping(map),
-    ...options,
-  });
-  const products = [...list.products.values()].map(({ sku, barcodes, values }) => ({ sku, barcodes, ...values }));
-  return { products, refused: list.refused.map(describeProblem), warnings: list.warnings.map(describeProblem) };
-}
-const read = (content, options) => readFile(write(content), options);
+import { FIELDS } from '../../server/formats/price-lists/headings';
+import { MAX_LINES } from '../../server/formats/tables/decode-text';
+import { read, readFile } from '../support/price-lists';
 
 describe('a list as people save it', () => {
   const CLEAN = 'sku,name,costPrice,stock,barcode\n007,"Käse, mild",1234.50,1500,050000463916\nB2,Rye,0.69,0,\n';
@@ -45,7 +29,7 @@ describe('a list as people save it', () => {
       'UPC\tSTOCK\tCOST\tNAME\tSKU\n050000463916\t1500\t1234.5\tKäse, mild\t007\n\t0\t.69\tRye\tB2',
     ],
   ])('reads the same %s', async (_form, content) => {
-    expect(await read(content)).toEqual({ products, refused: [], warnings: [] });
+    expect(await read(content)).toMatchObject({ products, refused: [], warnings: [] });
   });
 
   it('asks for the encoding, and then uses it', async () => {
@@ -92,7 +76,7 @@ describe('bad rows', () => {
     ['A,Milk,1,29,', 'Row 3: the header has 4 cells, but this row has 5.'],
     ['A,2,', 'Row 3: the header has 4 cells, but this row has 3.'],
     ['A,"Milk,1,\nB,Pizza 12",2,', 'Row 3, column "name": a quote opens here'],
-    [',Total,3,', 'Row 3, column "sku": the row has neither'],
+    [',,3,n/a', 'Row 3, column "sku": the row has no SKU, barcode or name'],
     ['A,#N/A,3,', 'Row 3, column "name": "#N/A"'],
     [`A,${'x'.repeat(301)},3,`, 'Row 3, column "name": 301 characters'],
   ])('refuses case %#, and keeps its neighbours', async (row, message) => {
@@ -109,17 +93,17 @@ describe('bad rows', () => {
     expect(await read('sku,cost\nA,1.00\nA,2')).toMatchObject({
       products: [],
       refused: [
-        'Row 2, column "cost": SKU "A" has two prices: 1.00 here and 2.00 in row 3.',
-        'Row 3, column "cost": SKU "A" has two prices: 2.00 here and 1.00 in row 2.',
+        'Row 2, column "cost": "A" has two prices: 1.00 here and 2.00 in row 3.',
+        'Row 3, column "cost": "A" has two prices: 2.00 here and 1.00 in row 2.',
       ],
     });
   });
 
   it.each([
     ['', [], 'is empty'],
-    ['sku,name\n', [], 'no products'],
+    ['sku,name\n', [], 'no rows'],
     ['Šifra;Naziv\n1;Kruh', [], '#1 "Šifra", #2 "Naziv"'],
-    ['name,price\nTea,1', [], '--map sku=Heading'],
+    ['stock,price\n4,1', [], '--map sku=Heading'],
     ['sku,price,Price\nA,1,2', [], 'both headed'],
     ['sku,price\nA,1', ['name=Naziv'], 'heading "Naziv"'],
     ['sku,price\nA,1', ['colour=x'], 'must be field=Heading'],
@@ -155,8 +139,8 @@ describe('columns', () => {
   });
 
   it('reads a workbook with a title and a merged heading', async () => {
-    const readWorkbook = (sku) =>
-      readFile('tests/fixtures/price-list.xlsx', { map: ['name=Name + SKU', `sku=${sku}`] });
+    const readWorkbook = async (sku) =>
+      readFile(await readNamedFile('tests/fixtures/price-list.xlsx'), { map: ['name=Name + SKU', `sku=${sku}`] });
     await expect(readWorkbook('Name + SKU')).rejects.toThrow("--map 'sku=#2'");
     expect(await readWorkbook('#2')).toMatchObject({
       products: [
@@ -170,35 +154,132 @@ describe('columns', () => {
     });
   });
 
-  it("reads Shopify's variants, at cost", async () => {
-    const { products, refused } = await read(
-      `Handle,Title,Body (HTML),Vendor,Product Category,Type,Option1 Value,Variant SKU,Variant Inventory Qty,Variant Price,Image Src,Cost per item,Status
-tea,Green tea,<p>Mild &amp; fresh</p>,Leaf,Food > Tea,,100 g,'01,4,3.99,a.jpg,2.10,active
-tea,,,,,,250 g,'02,0,7.99,,4.80,
-tea,,,,,,,,,,b.jpg,,
-jam,Plum jam,,Orchard,,Spreads,Default Title,J,9,2.99,,1.50,draft`,
-    );
-    const tea = { brand: 'Leaf', category: 'Tea', description: 'Mild & fresh', active: true };
-    expect(refused).toEqual([]);
+  it.each([
+    ['no header', 'K1,Barley,1.15\nK2,Salt,0.80'],
+    ['no header, and known words in a row', 'K1,Barley,1.15,bag\nK2,Salt,0.80,unit'],
+    ['no header, below a title', 'Week 12\nK1;Barley;1,15\nK2;Salt;0,80'],
+    ['unknown headings, and a row that holds a position', 'Kod;Towar;Cena;Ile\nK1;Barley;1,15;2\nK2;Salt;0,80;1'],
+    ['tildes', 'K1~Barley~1,15\nK2~Salt~0,80'],
+  ])('reads every row by position, with %s', async (_form, content) => {
+    const { products } = await read(content, { map: ['sku=#1', 'name=#2', 'costPrice=#3'] });
     expect(products).toMatchObject([
-      { ...tea, sku: '01', name: 'Green tea, 100 g', costPrice: '2.10', stock: 4 },
-      { ...tea, sku: '02', name: 'Green tea, 250 g', costPrice: '4.80', stock: 0 },
-      { sku: 'J', name: 'Plum jam', category: 'Spreads', active: false },
+      { sku: 'K1', name: 'Barley', costPrice: '1.15' },
+      { sku: 'K2', name: 'Salt', costPrice: '0.80' },
     ]);
   });
 
-  it("reads WooCommerce's variations", async () => {
-    const { products, refused } = await read(
-      `ID,Type,SKU,Name,Published,In stock?,Stock,Sale price,Regular price,Categories,Parent
-1,variable,,Honey,1,1,,,,"Pantry > Sweet, Offers",
-2,variation,H1,Honey - 500 g,1,1,6,4,5.5,,id:1
-3,simple,S,Salt,'-1,1,,,0.8,Pantry,`,
-      { stock: 20 },
-    );
-    expect(refused).toEqual([]);
-    expect(products).toMatchObject([
-      { sku: 'H1', name: 'Honey - 500 g', category: 'Sweet', costPrice: '5.50', stock: 6, active: true },
-      { sku: 'S', category: 'Pantry', stock: 20, active: false },
-    ]);
+  it('never prefers an empty column, and says when a selling price is all there is', async () => {
+    const list = await read('SKU,Code,Name,EAN,UPC,Cost,Retail price,Shelf\n,A,Rye,,050000463916,0.00,2.10,B4');
+    expect(list).toMatchObject({
+      products: [{ sku: 'A', barcodes: ['050000463916'], costPrice: '2.10' }],
+      notes: ['"Cost" is empty, so the selling price in "Retail price" is used as the cost price.'],
+      unusedColumns: ['SKU', 'EAN', 'Cost', 'Shelf'],
+    });
   });
+
+  it('takes barcodes from every column, but does not mix costs with selling prices', async () => {
+    expect(await read('SKU,EAN,UPC,Cost,Price\nA,96385074,,1,2\nB,,050000463916,1,2\nC,,,,2')).toMatchObject({
+      products: [{ barcodes: ['96385074'] }, { barcodes: ['050000463916'] }],
+      refused: [expect.stringContaining('"Price" is a selling price')],
+    });
+  });
+
+  it.each([
+    ['quantity', '6 x 500 ml', { unit: '6 x 500 ml' }],
+    ['Quantity', '6', { stock: 6 }],
+    ['Net weight (g)', '200', { unit: '200 g' }],
+    ['Unit,Size', 'kg,2.5', { unit: '2.5 kg' }],
+    ['Unit,Size', 'jar,340 g', { unit: '340 g' }],
+    ['Quantity,Unit', '500,g', { unit: '500 g' }],
+    ['Quantity,Unit', '20,kg', { unit: 'kg', stock: 20 }],
+    ['Quantity,Unit,Stock', '2,kg,9', { unit: '2 kg', stock: 9 }],
+    ['In stock', '24', { stock: 24 }],
+    ['In stock?', 'no', { stock: 0 }],
+    ['Stock', '-3', { stock: 0 }],
+    ['Stock', '12.6', { stock: 12 }],
+    ['Status', 'Archived', { active: false }],
+    ['Discontinued', 'Y', { active: false }],
+    ['Labels', '"Gluten-free, en:organic, local"', { labels: ['organic', 'gluten_free'] }],
+    ['Vegan,Halal,Sold by weight', 'yes,no,x', { labels: ['vegan'], soldByWeight: true }],
+    ['Brand', 'Salt &amp; Co&#8217;s', { brand: 'Salt & Co’s' }],
+  ])('reads %s of %s', async (headings, cells, values) => {
+    const { products } = await read(`sku,name,${headings}\nA,Rye,${cells}`);
+    expect(products).toEqual([{ sku: 'A', name: 'Rye', barcodes: [], ...values }]);
+  });
+});
+
+describe('tax and deposits', () => {
+  const priced = (headings, cells, options) => read(`sku;${headings}\nA;${cells}`, options);
+
+  it.each([
+    ['Price;VAT %;Price incl. VAT', '2.00;7;2.14', {}, '2.14', 7],
+    ['Cost;VAT;Gross price', '2.00;7%;2.14', {}, '2.14', 7],
+    ['Cost ex VAT;VAT;Retail price inc VAT', '2.00;7%;3.49', {}, '2.14', 7],
+    ['Preis netto;MwSt', '0,50;19', {}, '0.60', 19],
+    ['Prix HT (EUR);Taux de TVA', '1,00;0,055', {}, '1.06', 5.5],
+    ['Price;VAT rate', '2.00;0', {}, '2.00', 0],
+    ['Price;VAT rate', '2.00;7', { tax: 'included' }, '2.00', 7],
+    ['Price;VAT rate', '2.00;7', { tax: 'excluded' }, '2.14', 7],
+    ['Net price', '2.00', { vatRate: 20 }, '2.40', 20],
+    ['costPrice;vatRate', '2.00;7', {}, '2.00', 7],
+    ['Net;VAT;Gross', '2.00;0.14;2.14', {}, '2.14', undefined],
+  ])('reads %s of %s with %j', async (headings, cells, options, costPrice, vatRate) => {
+    expect((await priced(headings, cells, options)).products).toEqual([{ sku: 'A', barcodes: [], costPrice, vatRate }]);
+  });
+
+  it.each([
+    ['Price;VAT %', '2.00;7', '--tax included, or --tax excluded'],
+    ['Price excl. VAT', '2.00', '--vat-rate'],
+    ['Net price;VAT', '2.00;0.14', 'amounts or codes'],
+    ['Price;VAT', '2.00;B', 'amounts or codes'],
+  ])('stops at %s of %s', (headings, cells, advice) => expect(priced(headings, cells)).rejects.toThrow(advice));
+
+  it.each([
+    ['Price;Deposit', {}, '1.00'],
+    ['Price;Deposit', { deposit: 'excluded' }, '1.25'],
+    ['Preis inkl. MwSt. zzgl. Pfand;Pfand', {}, '1.25'],
+  ])('reads %s with %j', async (headings, options, costPrice) => {
+    expect((await priced(headings, '1.00;0.25', options)).products).toMatchObject([{ costPrice, deposit: '0.25' }]);
+  });
+});
+
+describe('rows that are no products', () => {
+  it('skips titles, sections and totals with a reason, and files products under their section', async () => {
+    const { products, skipped } = await read(
+      'Farm list\nProduct,Unit,Price\n-- Roots --\nSwede,kg,1\n,Eggs:,\nDuck eggs,6 pcs,3\nTotal,,4',
+    );
+    expect(products).toMatchObject([
+      { name: 'Swede', category: 'Roots' },
+      { name: 'Duck eggs', category: 'Eggs' },
+    ]);
+    expect(skipped.join('\n')).toMatch(/^Row 1.*above.*\nRow 3.*title.*\nRow 5.*title.*\nRow 7.*total\.$/);
+  });
+
+  it('accounts for every row', async () => {
+    const line = fc.constantFrom(
+      ...'A,Rye,1 A,Rye,2 B,Tea,3 ,Jam,2 DAIRY ,Total,9 sku,name,cost C,Oil, D,Oil,1,2'.split(' '),
+    );
+    await fc.assert(
+      fc.asyncProperty(fc.array(line), async (lines) => {
+        const { products, repeats, skipped, refused } = await read(['sku,name,cost', 'Z,Figs,4', ...lines].join('\n'));
+        expect(products.length + repeats + skipped.length + refused.length).toBe(lines.length + 1);
+      }),
+      { seed: 9, numRuns: 100 },
+    );
+  });
+});
+
+it('normalises no text before it has checked its length', async () => {
+  const accents = `a${'\u0301'.repeat(32_000)}${'\u0316'.repeat(32_000)}`;
+  const headings = ['Handle', 'Option1 Value', ...FIELDS.filter((field) => field !== 'variant')];
+  const usual = { sku: 'A1', costPrice: '1' };
+  const rows = headings.map((long) => headings.map((heading) => (heading === long ? accents : usual[heading])));
+  const normalise = vi.spyOn(String.prototype, 'normalize');
+  onTestFinished(() => normalise.mockRestore());
+
+  const map = ['inStock=inStock', 'salePrice=salePrice'];
+  const { refused } = await read([headings, [accents], ...rows].join('\n'), { map });
+  expect(refused).toEqual(headings.map(() => expect.stringContaining('64001 characters are too many')));
+  await read(`sku,name,${accents}\nA,Rye,x`);
+  expect(normalise.mock.contexts.filter((text) => text.length > 5000)).toHaveLength(0);
 });

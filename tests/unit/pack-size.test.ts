@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { parsePackSize, unitPriceCents } from '../../core/rules/pack-size';
+import { packSizeOf, parsePackSize, unitPriceCents } from '../../core/rules/pack-size';
 
 const SEEDED = { seed: 4, numRuns: 500 };
 
@@ -22,6 +22,12 @@ describe('pack sizes', () => {
     ['Pack of 4', 'each', 4_000_000],
     ['each', 'each', 1_000_000],
     ['per kg', 'kg', 1_000_000],
+    ['kg', 'kg', 1_000_000],
+    ['per 100 g', 'kg', 100_000],
+    ['4 pcs (300 g)', 'kg', 300_000],
+    ['180 g, 120 g drained', 'kg', 120_000],
+    ['720 ml (Abtropfgewicht: 360 g)', 'kg', 360_000],
+    ['net 400 g / drained weight 240 g', 'kg', 240_000],
     ['16 oz', 'kg', 453_592],
     ['2 lb', 'kg', 907_185],
     ['9.7 oz (276g)', 'kg', 276_000],
@@ -42,7 +48,8 @@ describe('pack sizes', () => {
     ['an estimate', 'ca. 500g'],
     ['a range', '400-500 g'],
     ['a choice of sizes', '250g,300g'],
-    ['a drained weight too', '180 g, 120 g drained'],
+    ['a volume that may be per can', '6 pcs (330 ml)'],
+    ['grams alone', 'g'],
     ['an amount that may be per can', '330 ml, 6 pcs'],
     ['two amounts that disagree', '500 g (10 x 5 g)'],
     ['thousands or decimals', '2.250g'],
@@ -80,6 +87,28 @@ describe('pack sizes', () => {
       SEEDED,
     );
   });
+});
+
+it.each([
+  ['Passata 500g', '', 500_000],
+  ['Tonic 4 x 200 ml', 'pack', 800_000],
+  ['Milk 3.5% 1 l', '', 1_000_000],
+  ['Coffee, 250 g, Ground', '', 250_000],
+  ['Chickpeas 400 g (240 g drained)', '', 240_000],
+  ['Passata 500g', '680 g', 680_000],
+  ['Passata 500g', 'ca. 680 g', undefined],
+  ...[
+    '7 grain loaf',
+    'Nappies 4-9 kg',
+    'Nappies 4 - 9 kg',
+    'Chicken ca. 1.2 kg',
+    'Cola 330 ml 6 pack',
+    '6 cans of cola 330 ml',
+    'Crisps 25 g, box of 32',
+    'Bin bags 50 l',
+  ].map((name) => [name, '', undefined]),
+])('finds the size of %j with the unit %j', (name, unit, micros) => {
+  expect(packSizeOf({ name, unit })?.micros).toBe(micros);
 });
 
 describe('unit prices', () => {

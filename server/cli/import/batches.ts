@@ -1,19 +1,20 @@
 import { SingleBar } from 'cli-progress';
+import type { Store } from '../../../core/contract/catalogue';
 import type { StaffProduct } from '../../../core/contract/staff-catalogue';
 import { PRODUCT_BATCH_MAX_ITEMS } from '../../../core/rules/limits';
 import { OperatorError } from '../../config/operator-error';
-import { everyItem } from '../pages';
+import { everyPage } from '../pages';
 import { type StaffClient, StaffRefusal } from '../staff-client';
 
-export async function requireStore(client: StaffClient, id: string): Promise<void> {
-  await client.call('GET /stores/:id', { params: { id } }).catch((error: unknown) => {
+export async function requireStore(client: StaffClient, id: string): Promise<Store> {
+  return client.call('GET /stores/:id', { params: { id } }).catch((error: unknown) => {
     const isMissing = error instanceof StaffRefusal && error.code === 'not_found';
     throw isMissing ? new OperatorError(`No store has the id ${id}. \`stores list\` shows them all.`) : error;
   });
 }
 
-export function storedProducts(client: StaffClient, id: string): AsyncGenerator<StaffProduct> {
-  return everyItem((cursor) =>
+export function storedProducts(client: StaffClient, id: string): AsyncGenerator<StaffProduct[]> {
+  return everyPage((cursor) =>
     client.call('GET /staff/stores/:id/products', {
       params: { id },
       query: { cursor, limit: PRODUCT_BATCH_MAX_ITEMS },

@@ -5,9 +5,9 @@ import type { PostcodeOptions } from '../postcodes';
 import { readNamedFile } from '../read-file';
 import { createStaffClient, print } from '../staff-client';
 import { sendInBatches } from './batches';
-import { decodeText, misencodingCause } from '../../formats/tables/decode-text';
-import { describeRefusals, stopAtBadRows } from './report';
-import { describeProblem, type RowProblem } from '../../formats/tables/table';
+import { decodeText, wrongEncoding } from '../../formats/tables/decode-text';
+import { describeRefusals } from './report';
+import type { RowProblem } from '../../formats/tables/table';
 
 const BATCH_SIZE = 2000;
 // Country, postcode, place, three pairs of region name and code, latitude, longitude, accuracy.
@@ -31,7 +31,7 @@ export async function importPostcodes(file: string, options: PostcodeOptions): P
 
   const summary = `Rows loaded: ${toSave.length}. Refused rows: ${refused.length}.`;
   print(options, { written, loaded: toSave.length, refused }, [...describeRefusals(refused), summary].join('\n'));
-  if (!written) stopAtBadRows();
+  if (!written) throw new OperatorError('Nothing was written. Mend the refused rows, or pass --skip-bad-rows.');
 }
 
 async function readPostcodes(
@@ -42,7 +42,7 @@ async function readPostcodes(
   const lines = text.split('\n');
   if (misencoded) {
     const row = lines.findIndex((line) => line.includes('\ufffd')) + 1;
-    throw new OperatorError(describeProblem({ row, column: null, cause: misencodingCause(encoding) }));
+    throw wrongEncoding(encoding, row, 'name');
   }
 
   const postcodes: Postcode[] = [];

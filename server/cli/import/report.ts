@@ -1,55 +1,62 @@
 import type { StaffProductInput } from '../../../core/contract/staff-catalogue';
-import { OperatorError } from '../../config/operator-error';
-import type { Change, Plan } from '../../formats/price-lists/plan';
-import type { PriceList } from '../../formats/price-lists/read-price-list';
-import { describeProblem, quote, type RowProblem } from '../../formats/tables/table';
+import type { Change } from '../../formats/price-lists/compare-product';
+import type { Plan } from '../../formats/price-lists/plan';
+import type { Report } from '../../formats/price-lists/report';
+import { explain } from '../../formats/tables/reasons';
+import { describeProblem, inEnglish, quote, type RowProblem } from '../../formats/tables/table';
 
 const EXAMPLES_SHOWN = 20;
-const REFUSALS_SHOWN = 1000;
+const ROWS_SHOWN = 1000;
 
-interface Report {
+type RowLists = 'refused' | 'skipped' | 'warnings';
+
+/** The report as `--json` prints it. */
+interface PrintedReport extends Omit<Report, RowLists | 'notes' | 'columnLabels'>, Record<RowLists, RowProblem[]> {
   written: boolean;
-  columns: PriceList['columns'];
-  added: number;
-  changed: number;
-  unchanged: number;
-  repeats: number;
-  /** New products for which the file gave no stock. */
-  withoutStock: number;
-  refused: RowProblem[];
-  warnings: RowProblem[];
+  notes: string[];
   /** Only in a dry run. */
-  preview?: Pick<Plan, 'added' | 'changed'>;
+  preview?: Pick<Plan, 'added' | 'changed' | 'withdrawn'>;
 }
 
-export function buildReport(list: PriceList, plan: Plan, run: { written: boolean; dryRun: boolean }): Report {
-  const { added, changed, unchanged, refused } = plan;
+export function printedReport(report: Report, plan: Plan, run: { written: boolean; dryRun: boolean }): PrintedReport {
+  const { columnLabels: _forTheDesk, ...rest } = report;
+  const { added, changed, withdrawn } = plan;
   return {
     written: run.written,
-    columns: list.columns,
-    added: added.length,
-    changed: changed.length,
-    unchanged,
-    repeats: list.repeats,
-    withoutStock: added.filter(({ stock }) => stock === undefined).length,
-    refused,
-    warnings: list.warnings,
-    ...(run.dryRun && { preview: { added, changed } }),
+    ...rest,
+    notes: report.notes.map(explain),
+    refused: report.refused.map(inEnglish),
+    skipped: report.skipped.map(inEnglish),
+    warnings: report.warnings.map(inEnglish),
+    ...(run.dryRun && { preview: { added, changed, withdrawn } }),
   };
 }
 
-export function describeReport(report: Report): string {
-  const { written, added, changed, unchanged, repeats, withoutStock, refused, warnings, preview } = report;
+export function describeReport(report: PrintedReport): string {
+  const { written, added, changed, unchanged, withdrawn, repeats, withoutStock, refused, skipped, preview } = report;
   const columns = Object.entries(report.columns).map(([field, heading]) => `${field}=${quote(heading)}`);
   const counts = written ? `Added ${added}, changed ${changed}` : `Would add ${added}, change ${changed}`;
   return [
     `Columns: ${columns.join(' ')}`,
+    `Columns not used: ${report.unusedColumns.map(quote).join(', ') || 'none'}`,
+    ...(report.platform ? [`Read as an export of ${report.platform}.`] : []),
+    ...report.notes,
     ...section('To add', preview?.added ?? [], EXAMPLES_SHOWN, describeAddition),
     ...section('To change', preview?.changed ?? [], EXAMPLES_SHOWN, describeChange),
-    ...section('Warnings', warnings, EXAMPLES_SHOWN, describeProblem),
+    ...section('To withdraw', preview?.withdrawn ?? [], EXAMPLES_SHOWN, ({ sku, name }) => `${sku}: ${name}`),
+    ...section(
+      'Largest price changes',
+      report.largestPriceChanges,
+      EXAMPLES_SHOWN,
+      ({ sku, name, from, to }) => `${sku}: ${name}, ${from} → ${to}`,
+    ),
+    ...section('Warnings', report.warnings, EXAMPLES_SHOWN, describeProblem),
+    ...section('Skipped', skipped, EXAMPLES_SHOWN, describeProblem),
     ...describeRefusals(refused),
     '',
-    `${counts}. Unchanged: ${unchanged}. Repeated rows: ${repeats}. Refused rows: ${refused.length}.`,
+    `${counts}. Unchanged: ${unchanged}. Repeated rows: ${repeats}. Refused rows: ${refused.length}. Skipped rows: ${skipped.length}.`,
+    ...(withdrawn > 0 ? [`${written ? 'Withdrew' : 'Would withdraw'} ${withdrawn} that the file does not list.`] : []),
+    ...(report.backOnSale > 0 ? [`Withdrawn products that go back on sale: ${report.backOnSale}.`] : []),
     ...(withoutStock > 0
       ? [`New products with no stock figure: ${withoutStock}. They are sold out; see --stock.`]
       : []),
@@ -57,11 +64,7 @@ export function describeReport(report: Report): string {
 }
 
 export function describeRefusals(refused: RowProblem[]): string[] {
-  return section('Refused', refused, REFUSALS_SHOWN, describeProblem);
-}
-
-export function stopAtBadRows(): never {
-  throw new OperatorError('Nothing was written. Mend the refused rows, or pass --skip-bad-rows.');
+  return section('Refused', refused, ROWS_SHOWN, describeProblem);
 }
 
 function section<Item>(title: string, items: Item[], limit: number, describe: (item: Item) => string): string[] {

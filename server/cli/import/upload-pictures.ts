@@ -50,9 +50,12 @@ async function matchToProducts(
 ): Promise<{ galleries: Gallery[]; unmatched: string[] }> {
   const skus = new Set<string>();
   const skuByBarcode = new Map<string, string>();
-  for await (const { sku, barcode, otherBarcodes } of storedProducts(client, store)) {
-    skus.add(sku);
-    for (const code of barcode ? [barcode, ...otherBarcodes] : otherBarcodes) skuByBarcode.set(shortestForm(code), sku);
+  for await (const page of storedProducts(client, store)) {
+    for (const { sku, barcode, otherBarcodes } of page) {
+      skus.add(sku);
+      for (const code of barcode ? [barcode, ...otherBarcodes] : otherBarcodes)
+        skuByBarcode.set(shortestForm(code), sku);
+    }
   }
   if (chosenSku !== undefined) {
     if (!skus.has(chosenSku)) throw new OperatorError(`The store has no product with the SKU "${chosenSku}".`);

@@ -1,24 +1,60 @@
-/** The fields that a column can fill, each with its usual headings. Where a file has several, the first one wins. */
+import { isCurrency } from '../tables/read-number';
+
+export const COST_HEADINGS =
+  'cost price, cost, cost per item, unit cost, default unit cost, supplier cost, supplier price, cost of goods, ' +
+  "purchase price, buying price, wholesale price, trade price, Einkaufspreis, EK, prix d'achat, coste, costo, inkoopprijs";
+/** These do not say whether they are a cost or a selling price. */
+export const PRICE_HEADINGS = 'price, unit price, price each, Preis, prix, precio, prezzo, prijs, preço';
+export const SELLING_HEADINGS =
+  'variant price, regular price, retail price, selling price, sale price, Verkaufspreis, VK, prix de vente, ' +
+  'Regulärer Preis, Tarif régulier, Precio normal';
+
+/** These may be the stock or the pack size, so the column's values decide. */
+export const QUANTITY_HEADINGS = 'quantity, qty, units, amount, Menge, quantité, cantidad, quantità';
+/** These may be a count or a yes and no, so the column's values decide. */
+const IN_STOCK_HEADINGS =
+  'in stock, available, availability, stock status, Vorrätig, en stock, en inventario, existencias';
+
+/** The fields that a column can fill, each with its usual headings. Of several filled columns, the first named wins. */
 export const USUAL_HEADINGS = {
-  sku: 'sku, variant sku, product sku, item number, item no, item code, article number, article no, product code, code',
-  name: 'name, product name, item name, title, product title, product, item',
-  category: 'category, categories, category name, department, product type, type, product category',
-  unit: 'unit, pack size, package size, unit size, size, net quantity',
-  costPrice:
-    'cost price, cost, cost per item, unit cost, supplier cost, supplier price, cost of goods, purchase price, ' +
-    'buying price, wholesale price, price, variant price, regular price, retail price, selling price',
+  sku:
+    'sku, variant sku, product sku, item number, item no, item code, article number, article no, product code, code, ' +
+    'Artikelnummer, Art Nr, UGS, référence, código, codice',
+  name:
+    'name, product name, item name, title, product title, product, item, Bezeichnung, Artikelname, Produkt, Artikel, ' +
+    'nom, désignation, produit, nombre, producto, nome, prodotto, naam',
+  variant: 'variant, variant name, variation, variation name',
+  category:
+    'category, categories, category name, department, product type, type, product category, Kategorie, Kategorien, ' +
+    'Warengruppe, catégorie, categoría, categorías',
+  unit:
+    'unit, pack size, package size, unit size, size, net quantity, net weight, net content, net contents, contents, ' +
+    'volume, weight, unit of measure, uom, measure, unit type, Inhalt, Gewicht, Einheit, poids, unité, unidad, ' +
+    'formato, inhoud, eenheid',
+  costPrice: `${COST_HEADINGS}, ${PRICE_HEADINGS}, ${SELLING_HEADINGS}`,
+  salePrice: 'online sale price, offer price, special price, Angebotspreis, Tarif promo, Precio rebajado',
+  vatRate:
+    'vat rate, tax rate, vat percent, MwSt Satz, Steuersatz, taux de TVA, taux TVA, vat, tax, gst, MwSt, USt, TVA, IVA, btw',
+  deposit: 'deposit, bottle deposit, container deposit, plus deposit, Pfand, zzgl Pfand, consigne, statiegeld',
   stock:
     'stock, variant inventory qty, inventory quantity, stock quantity, stock level, quantity in stock, on hand, ' +
-    'inventory, quantity, qty',
-  barcode: 'barcode, barcodes, variant barcode, gtin, ean, ean 13, ean code, upc, gtin upc ean or isbn',
-  brand: 'brand, brands, vendor, manufacturer',
-  supplier: 'supplier',
-  active: 'active',
-  description: 'description, body html, short description',
-  ingredients: 'ingredients, ingredients text',
-  allergens: 'allergens tags, allergens, contains',
+    'inventory, Bestand, Lagerbestand, Lager, inventario, giacenza, voorraad',
+  inStock: IN_STOCK_HEADINGS,
+  barcode:
+    'barcode, barcodes, variant barcode, gtin, ean, ean 13, ean code, upc, upc code, gtin upc ean or isbn, ' +
+    'gtin upc ean oder isbn, gtin upc ean ou isbn, gtin upc ean o isbn, code barres, código de barras',
+  brand: 'brand, brands, vendor, manufacturer, Marke, Hersteller, marque, marca, marcas, merk',
+  supplier: 'supplier, producer, default vendor name, Lieferant, fournisseur, proveedor',
+  active: 'active, status, published, enabled, sellable, aktiv, Veröffentlicht, publié, publicado',
+  withdrawn: 'withdrawn, archived, discontinued',
+  soldByWeight: 'sold by weight, by weight, weighed, Wiegeartikel',
+  labels: 'labels tags, labels, dietary labels, dietary, diet, tags, Schlagwörter, étiquettes, etiquetas',
+  description:
+    'description, body html, Beschreibung, descripción, short description, Kurzbeschreibung, description courte, descripción corta',
+  ingredients: 'ingredients, ingredients text, Zutaten, ingredientes',
+  allergens: 'allergens tags, allergens, contains, Allergene, allergènes, alérgenos',
   mayContain: 'may contain, traces tags, traces',
-  origin: 'origin, origins, country of origin',
+  origin: 'origin, origins, country of origin, Herkunft',
   storage: 'storage, storage instructions',
   nutritionPer: 'nutrition per',
   energyKcal: 'energy kcal, kcal',
@@ -34,10 +70,31 @@ export const USUAL_HEADINGS = {
 export type Field = keyof typeof USUAL_HEADINGS;
 export const FIELDS = Object.keys(USUAL_HEADINGS) as Field[];
 
+/** Column positions by field. */
+export type Columns = Partial<Record<Field, number[]>>;
+
 /** A word without its case, accents, spaces and punctuation, for comparing. */
 export function fold(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+/** The folded entries of a list that is written with commas. */
+export function keysOf(list: string): string[] {
+  return list.split(',').map(fold).filter(Boolean);
+}
+
+/** A heading as it is compared. "Cost (EUR)" is "Cost", but "Price (per kg)" is not "Price". */
+export function headingKey(heading: string): string {
+  const [, words = '', last = ''] = /^(.{1,60})[ _([]([a-z]{3})[)\]]?$/i.exec(heading) ?? [];
+  return fold(isCurrency(last) ? words : heading);
+}
+
+/** Parts a heading such as "Net weight (g)" or "volume_ml" from the unit of its figures. */
+export function splitMeasure(heading: string): { words: string; measure: string } {
+  const [, words = heading, measure = ''] =
+    /^(.+?)(?: in)?[ _,([]+(k?g|grams|[mc]?l|litres|oz|lbs?)[)\]]?$/i.exec(heading) ?? [];
+  return { words, measure };
 }

@@ -1,99 +1,142 @@
-import { isDeepStrictEqual } from 'node:util';
-import type { Nutrition } from '../../../core/contract/catalogue';
-import type { StaffProduct, StaffProductInput } from '../../../core/contract/staff-catalogue';
-import { parsePackSize } from '../../../core/rules/pack-size';
-import { categoryKey, respellCategories } from './categories';
-import { missingColumn } from './map-columns';
-import { shortestForm } from './read-codes';
-import { NUTRIENTS } from './read-food-facts';
+import {
+  PRODUCT_TEXT_LENGTHS,
+  type StaffProduct,
+  type StaffProductInput,
+} from '../../../core/contract/staff-catalogue';
+import { toCents } from '../../../core/rules/money';
+import { packSizeOf } from '../../../core/rules/pack-size';
+import { FileError, type ReasonKey } from '../tables/reasons';
+import type { RowNote } from '../tables/table';
+import { respellCategories } from './categories';
+import { type Change, changeOf, toInput } from './compare-product';
+import { type Field, fold } from './headings';
+import { mayBeSame, nameKey } from './name-key';
 import type { PriceList } from './read-price-list';
 import type { Entry } from './read-rows';
-import type { RowProblem } from '../tables/table';
-
-type ProductField = keyof StaffProductInput & keyof StaffProduct;
-
-export interface Change {
-  /** The SKU, and only the fields that differ. */
-  to: StaffProductInput;
-  from: Partial<StaffProduct>;
-}
 
 export interface Plan {
   added: StaffProductInput[];
   changed: Change[];
   unchanged: number;
-  refused: RowProblem[];
+  /** Products on sale that the file does not list, if those are to be withdrawn. */
+  withdrawn: { sku: string; name: string }[];
+  refused: RowNote[];
+  skipped: RowNote[];
 }
 
-/** Works out the least that must be sent for the store to agree with the list. */
-export async function planImport(list: PriceList, stored: AsyncIterable<StaffProduct>): Promise<Plan> {
-  const plan: Plan = { added: [], changed: [], unchanged: 0, refused: [...list.refused] };
-  const unknown = new Map(list.products);
+export interface PlanOptions {
+  /** The file is the store's whole range: what it leaves out is withdrawn, and what it lists is on sale. */
+  withdrawMissing?: boolean;
+}
+
+/** Works out the least that must be sent for the store to agree with the list. `stored` gives pages of its products. */
+export async function planImport(
+  list: PriceList,
+  stored: AsyncIterable<StaffProduct[]>,
+  { withdrawMissing }: PlanOptions,
+): Promise<Plan> {
+  const plan: Plan = {
+    added: [],
+    changed: [],
+    unchanged: 0,
+    withdrawn: [],
+    refused: [...list.refused],
+    skipped: [...list.skipped],
+  };
+  const note = (kind: 'refused' | 'skipped', { row }: Entry, field: Field, key: ReasonKey): unknown =>
+    plan[kind].push({ row, column: list.reading.columns[field] ?? null, reason: { key } });
+  const isInRefusedRow = withdrawMissing ? refusedRowCheck(list) : null;
+  const unmatched = new Map(list.products);
+
+  function settle(entry: Entry, product?: StaffProduct): unknown {
+    unmatched.delete(entry.sku);
+    const input = toInput(entry, product);
+    const fault = faultOf(input, product);
+    if (fault) return note(fault[1] === 'unpricedDraft' ? 'skipped' : 'refused', entry, ...fault);
+    if (!product) return plan.added.push(input);
+    if (withdrawMissing) input.active ??= true;
+    const change = changeOf(product, input);
+    return change ? plan.changed.push(change) : plan.unchanged++;
+  }
+
+  const namesakes = new Map<string, { entries: Entry[]; products: StaffProduct[] }>();
+  for (const entry of list.products.values()) {
+    if (!entry.keyedByName) continue;
+    const key = nameKey(entry.values);
+    if (!namesakes.has(key)) namesakes.set(key, { entries: [], products: [] });
+    namesakes.get(key)!.entries.push(entry);
+  }
+
   const categories = new Set<string>();
-
-  for await (const product of stored) {
-    categories.add(product.category);
-    const entry = unknown.get(product.sku);
-    if (!entry) continue;
-    unknown.delete(product.sku);
-    const change = changeOf(product, toInput(entry, product));
-    if (change) plan.changed.push(change);
-    else plan.unchanged += 1;
+  const missing = new Map<string, string>();
+  for await (const page of stored) {
+    for (const product of page) {
+      categories.add(product.category);
+      const entry = unmatched.get(product.sku);
+      if (entry) settle(entry, product);
+      else {
+        if (namesakes.size > 0) namesakes.get(nameKey(product))?.products.push(product);
+        if (product.active && isInRefusedRow?.(product) === false) missing.set(product.sku, product.name);
+      }
+    }
   }
 
-  const isNewCatalogue = unknown.size > 0 && unknown.size === list.products.size;
-  if (isNewCatalogue && !list.columns.name) throw missingColumn(list.headings, 'name', "the new products' names");
-  if (isNewCatalogue && !list.columns.costPrice) throw missingColumn(list.headings, 'costPrice', 'the cost price');
-
-  for (const entry of unknown.values()) {
-    const lacking = (['name', 'costPrice'] as const).find((field) => !entry.values[field]);
-    if (lacking) {
-      const cause = `a new product needs a ${lacking === 'name' ? 'name' : 'price'}.`;
-      plan.refused.push({ row: entry.row, column: list.columns[lacking] ?? null, cause });
-    } else plan.added.push(toInput(entry));
+  // A row without a code updates the product of its name and pack size, whatever SKU that was given.
+  for (const { entries, products } of namesakes.values()) {
+    const open = entries.filter(({ sku }) => unmatched.has(sku));
+    for (const entry of open) {
+      const matches = products.filter((product) => mayBeSame(product, entry.values));
+      for (const { sku } of matches) missing.delete(sku);
+      const [match] = matches;
+      if (!match) continue;
+      if (matches.length === 1 && open.filter(({ values }) => mayBeSame(match, values)).length === 1)
+        settle(entry, match);
+      else if (unmatched.delete(entry.sku)) note('refused', entry, 'name', 'severalMatches');
+    }
   }
+
+  if (unmatched.size > 0 && unmatched.size === list.products.size) requireColumnsOfNewProducts(list);
+  for (const entry of unmatched.values()) settle(entry);
+
+  plan.withdrawn = [...missing].map(([sku, name]) => ({ sku, name }));
   respellCategories(inputsOf(plan), [...categories]);
-  plan.refused.sort((one, other) => one.row - other.row);
+  for (const notes of [plan.refused, plan.skipped]) notes.sort((one, other) => one.row - other.row);
   return plan;
 }
 
-export function inputsOf({ added, changed }: Plan): StaffProductInput[] {
-  return added.concat(changed.map(({ to }) => to));
+export function inputsOf({ added, changed, withdrawn }: Plan): StaffProductInput[] {
+  return added.concat(
+    changed.map(({ to }) => to),
+    withdrawn.map(({ sku }) => ({ sku, active: false })),
+  );
 }
 
-function toInput({ sku, barcodes, values }: Entry, stored?: StaffProduct): StaffProductInput {
-  const { nutritionPer, ...fields } = values;
-  const input: StaffProductInput & Entry['values'] = { sku, ...fields };
-  if (barcodes.length > 0 && !(stored && hasBarcodes(stored, barcodes))) {
-    [input.barcode, ...input.otherBarcodes] = barcodes;
-  }
-  for (const nutrient of NUTRIENTS.filter((name) => name in input)) {
-    const per = nutritionPer ?? stored?.nutrition?.per ?? usualBasis(input.unit ?? stored?.unit ?? '');
-    const kept = stored?.nutrition?.per === per ? stored.nutrition : null;
-    input.nutrition = { ...kept, ...input.nutrition, per, [nutrient]: input[nutrient] };
-    delete input[nutrient];
-  }
-  return input;
+function requireColumnsOfNewProducts({ reading: { columns, columnLabels } }: PriceList): void {
+  if (!columns.name) throw new FileError('noNameColumn', {}, { columns: columnLabels });
+  if (!columns.costPrice) throw new FileError('noPriceColumn', {}, { columns: columnLabels });
 }
 
-function usualBasis(unit: string): Nutrition['per'] {
-  return parsePackSize(unit)?.per === 'l' ? '100ml' : '100g';
+/** What is wrong with the product that would result. The server would refuse most of these, but only batch by batch. */
+function faultOf(input: StaffProductInput, stored?: StaffProduct): [Field, ReasonKey] | null {
+  const { name = stored?.name, unit = stored?.unit ?? '', costPrice = stored?.costPrice } = input;
+  const { deposit = stored?.deposit, soldByWeight = stored?.soldByWeight } = input;
+  if (!costPrice && input.active === false) return ['costPrice', 'unpricedDraft'];
+  if (!name) return ['name', 'needsName'];
+  if (!costPrice) return ['costPrice', 'needsPrice'];
+  if (costPrice === '0.00' && stored?.costPrice !== costPrice) return ['costPrice', 'priceZero'];
+  if (deposit && toCents(deposit) > toCents(costPrice)) return ['deposit', 'depositAbovePrice'];
+  return soldByWeight && packSizeOf({ name, unit })?.per !== 'kg' ? ['soldByWeight', 'needsWeight'] : null;
 }
 
-function hasBarcodes({ barcode, otherBarcodes }: StaffProduct, barcodes: string[]): boolean {
-  if (barcodes.length === 1 && otherBarcodes.length === 0 && barcode === barcodes[0]) return true;
-  const stored = barcode ? [barcode, ...otherBarcodes] : otherBarcodes;
-  return isDeepStrictEqual(new Set(stored.map(shortestForm)), new Set(barcodes.map(shortestForm)));
-}
-
-function changeOf(stored: StaffProduct, input: StaffProductInput): Change | null {
-  const differs = (field: ProductField): boolean =>
-    field === 'category'
-      ? categoryKey(stored.category) !== categoryKey(input.category!)
-      : !isDeepStrictEqual(stored[field], input[field]);
-  const fields = (Object.keys(input) as ProductField[]).filter(differs);
-  if (fields.length === 0) return null;
-  const pick = (from: StaffProduct | StaffProductInput): object =>
-    Object.fromEntries(fields.map((field) => [field, from[field]]));
-  return { to: { sku: stored.sku, ...pick(input) }, from: pick(stored) };
+/** A product whose row was refused is still listed. Its cells may have slipped, so each of them may be its code or name. */
+function refusedRowCheck({ refused, refusedTexts }: PriceList): (product: StaffProduct) => boolean {
+  const illegible = refused.find(({ reason }) =>
+    ['runawayQuote', 'codeLostDigits', 'tooLong', 'tooFewCells'].includes(reason.key),
+  );
+  if (illegible) throw new FileError('cannotTellMissing', { row: illegible.row });
+  const keyOf = (text: string): string => fold(text.slice(0, PRODUCT_TEXT_LENGTHS.name)).replace(/^0+/, '');
+  const mentioned = new Set(refusedTexts.map(keyOf).filter(Boolean));
+  // A variant's name is its product's, then a comma and its options.
+  return ({ sku, name }) =>
+    mentioned.size > 0 && [sku, name, name.split(', ')[0]!].some((text) => mentioned.has(keyOf(text)));
 }

@@ -1,88 +1,108 @@
 import { stripVTControlCharacters } from 'node:util';
-import { staffProductInput } from '../../../core/contract/staff-catalogue';
-import type { Money } from '../../../core/rules/money';
-import { type Field, fold } from './headings';
+import { PRODUCT_TEXT_LENGTHS } from '../../../core/contract/staff-catalogue';
+import { currencySignOf, type DecimalMark } from '../tables/read-number';
+import { Unreadable } from '../tables/reasons';
+import { type Cell, quote, textOf } from '../tables/table';
+import type { Field } from './headings';
+import { readCents, readStock, readVatRate } from './read-amounts';
 import { readBarcodes, readCode } from './read-codes';
-import { type Nutrient, NUTRIENTS, readAllergens, readNutrient, readNutritionBasis } from './read-food-facts';
-import { currencySignOf, type DecimalMark, readPrice, readStock } from '../tables/read-number';
-import { type Cell, quote, textOf, Unreadable } from '../tables/table';
+import {
+  type Nutrient,
+  NUTRIENTS,
+  readAllergens,
+  readLabels,
+  readNutrient,
+  readNutritionBasis,
+} from './read-food-facts';
+import { unmarkText } from './text-cells';
+import { yesOrNo } from './yes-or-no';
 
-type LineField = 'sku' | 'name' | 'category' | 'unit' | 'brand' | 'supplier' | 'origin';
-type ParagraphField = 'description' | 'ingredients' | 'storage';
-type Reader<Value> = (cell: Cell) => Value | Unreadable;
+type Reader<Value> = (cell: Cell, conventions: Conventions) => Value | Unreadable;
 
-/** What whole columns say about cells that could be read two ways. */
-export interface Habits {
+/** How a file as a whole writes things, which settles cells that could be read two ways. */
+export interface Conventions {
   priceMark: DecimalMark | null;
   stockMark: DecimalMark | null;
   padsShortCodes: boolean;
+  ratesAreFractions: boolean;
   currencySign: string | undefined;
+  decodeEntities(text: string): string;
 }
 
-/** What a row's cells say. A blank cell gives no value. */
+/** What a row's cells say, with money in cents. A blank cell gives no value. */
 export type CellValues = {
   [F in Field]?: Exclude<ReturnType<(typeof READERS)[F]>, Unreadable>;
 };
 
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NULL!|NUM!)$/;
-const YES = ['yes', 'y', 'true', '1', 'active'];
-const NO = ['no', 'n', 'false', '0', 'inactive', 'draft', 'archived', 'unlisted'];
+const SPACES_AND_CONTROLS = /[\s\p{Cc}]+/gu;
+const CONTROLS_BUT_LINE_BREAKS = /[^\P{Cc}\n\t]/gu;
+const { sku, name, unit, line, paragraphs } = PRODUCT_TEXT_LENGTHS;
 
-const readSkuText = text('sku');
 const nutrientReaders = Object.fromEntries(
   NUTRIENTS.map((nutrient) => [nutrient, (cell: Cell) => readNutrient(cell, nutrient)]),
-) as Record<Nutrient, Reader<number>>;
+) as Record<Nutrient, (cell: Cell) => number | Unreadable>;
 
 const READERS = {
   sku: (cell: Cell) => {
-    const code = readCode(cell);
-    return code instanceof Unreadable ? code : code && readSkuText(code);
+    const code = spreadsheetError(cell) ?? readCode(cell);
+    return code instanceof Unreadable ? code : code && tidyText(code, sku, SPACES_AND_CONTROLS);
   },
-  name: text('name'),
-  category: text('category'),
-  unit: text('unit'),
-  costPrice: readPriceInCurrency,
-  stock: (cell: Cell, habits: Habits) => readStock(cell, habits.stockMark),
-  barcode: (cell: Cell, habits: Habits) => readBarcodes(cell, habits.padsShortCodes),
-  brand: text('brand'),
-  supplier: text('supplier'),
+  name: text(name),
+  variant: text(name, CONTROLS_BUT_LINE_BREAKS),
+  category: text(line),
+  unit: text(unit),
+  costPrice: readMoney,
+  salePrice: readMoney,
+  vatRate: (cell: Cell, { ratesAreFractions }: Conventions) => readVatRate(cell, ratesAreFractions),
+  deposit: readMoney,
+  stock: (cell: Cell, { stockMark }: Conventions) => readStock(cell, stockMark),
+  inStock: readYesOrNo,
+  barcode: (cell: Cell, { padsShortCodes }: Conventions) => readBarcodes(cell, padsShortCodes),
+  brand: text(line),
+  supplier: text(line),
   active: readYesOrNo,
-  description: text('description', /[^\P{Cc}\n\t]/gu),
-  ingredients: text('ingredients', /[^\P{Cc}\n\t]/gu),
-  storage: text('storage', /[^\P{Cc}\n\t]/gu),
-  origin: text('origin'),
+  withdrawn: readYesOrNo,
+  soldByWeight: readYesOrNo,
+  labels: readLabels,
+  description: text(paragraphs, CONTROLS_BUT_LINE_BREAKS),
+  ingredients: text(paragraphs, CONTROLS_BUT_LINE_BREAKS),
+  storage: text(paragraphs, CONTROLS_BUT_LINE_BREAKS),
+  origin: text(line),
   allergens: readAllergens,
   mayContain: readAllergens,
   nutritionPer: readNutritionBasis,
   ...nutrientReaders,
 };
 
-export function readCell<F extends Field>(field: F, cell: Cell, habits: Habits): CellValues[F] | Unreadable {
-  return READERS[field](cell, habits) as CellValues[F] | Unreadable;
+export function readCell<F extends Field>(field: F, cell: Cell, conventions: Conventions): CellValues[F] | Unreadable {
+  return READERS[field](cell, conventions) as CellValues[F] | Unreadable;
 }
 
-/** Text is judged by the server's own rule, so that a batch is never refused halfway through an import. */
-function text(field: LineField | ParagraphField, toSpace = /[\s\p{Cc}]+/gu): Reader<string> {
-  return (cell) => {
-    const clean = stripVTControlCharacters(textOf(cell)).replace(toSpace, ' ').trim().normalize('NFC');
-    if (SPREADSHEET_ERROR.test(clean)) return new Unreadable(`${quote(clean)} is a spreadsheet's error.`);
-    const reading = staffProductInput.shape[field].safeParse(clean);
-    return reading.data ?? new Unreadable(clean ? `${clean.length} characters are too many.` : 'it holds no text.');
-  };
+function text(maxLength: number, toSpace = SPACES_AND_CONTROLS): Reader<string> {
+  return (cell, { decodeEntities }) =>
+    spreadsheetError(cell) ?? tidyText(decodeEntities(unmarkText(textOf(cell))), maxLength, toSpace);
+}
+
+function spreadsheetError(cell: Cell): Unreadable | null {
+  return SPREADSHEET_ERROR.test(textOf(cell)) ? new Unreadable('spreadsheetError', { value: quote(cell) }) : null;
+}
+
+/** Text is held to the server's own limits, so that a batch is never refused halfway through an import. */
+function tidyText(raw: string, maxLength: number, toSpace: RegExp): string | Unreadable {
+  const spaced = (raw.includes('\x1b') ? stripVTControlCharacters(raw) : raw).replace(toSpace, ' ').trim();
+  // Normalising a long run of accents takes quadratic time, so text that is too long already is left as it is.
+  const clean = spaced.length > maxLength ? spaced : spaced.normalize('NFC');
+  if (clean.length > maxLength) return new Unreadable('tooLong', { length: clean.length });
+  return clean || new Unreadable('noText');
 }
 
 /** Nothing is converted, so a list must keep to one currency. */
-function readPriceInCurrency(cell: Cell, { currencySign, priceMark }: Habits): Money | Unreadable {
-  const isForeign = (currencySignOf(cell) ?? currencySign) !== currencySign;
-  return isForeign
-    ? new Unreadable(`${quote(cell)} is not in ${currencySign}, as the first price is.`)
-    : readPrice(cell, priceMark);
+function readMoney(cell: Cell, { currencySign: sign, priceMark }: Conventions): number | Unreadable {
+  const isForeign = sign !== undefined && (currencySignOf(cell) ?? sign) !== sign;
+  return isForeign ? new Unreadable('secondCurrency', { value: quote(cell), sign }) : readCents(cell, priceMark);
 }
 
 function readYesOrNo(cell: Cell): boolean | Unreadable {
-  // WooCommerce marks a draft with -1, which it exports behind an apostrophe.
-  if (/^'?-1$/.test(textOf(cell))) return false;
-  const word = fold(textOf(cell));
-  if (YES.includes(word)) return true;
-  return NO.includes(word) ? false : new Unreadable(`${quote(cell)} must be yes or no.`);
+  return yesOrNo(cell) ?? new Unreadable('notYesOrNo', { value: quote(cell) });
 }

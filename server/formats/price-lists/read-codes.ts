@@ -1,7 +1,8 @@
 import { minify } from 'gtin';
 import { readGtin } from '../../../core/rules/barcode';
 import { normaliseDigits } from '../../../core/rules/digits';
-import { type Cell, quote, textOf, Unreadable } from '../tables/table';
+import { type Cell, quote, textOf } from '../tables/table';
+import { Unreadable } from '../tables/reasons';
 
 const EXPONENT = /^(\d)(?:[.,](\d+))?e\+(\d+)$/i;
 
@@ -16,17 +17,17 @@ interface Barcodes {
 
 /** Undoes what spreadsheets and exports do to a code: `'0123'`, `="0123"`, `1.234E+03`, invisible marks. */
 export function readCode(cell: Cell): string | Unreadable {
-  const code = textOf(cell)
+  const text = textOf(cell);
+  if (/^[\w-]*$/.test(text)) return text;
+  const code = text
     .replace(/\p{Cf}/gu, '')
     .replace(/^="(.*)"$/, '$1')
     .replace(/^['’`]|['’`]$/g, '')
     .trim();
   const [, first, rest = '', exponent] = EXPONENT.exec(code) ?? [];
-  if (first === undefined) return code;
+  if (first === undefined || text.startsWith("'")) return code;
   if (rest.length === Number(exponent)) return first + rest;
-  return new Unreadable(
-    `a spreadsheet turned this code into ${quote(code)} and lost its digits. Export it with the column as text.`,
-  );
+  return new Unreadable('codeLostDigits', { value: quote(code) });
 }
 
 /**
@@ -39,10 +40,11 @@ export function shortCodesAreBarcodes(cells: Cell[]): boolean {
 }
 
 export function readBarcodes(cell: Cell, padsShortCodes = true): Barcodes | Unreadable {
-  const text = readCode(cell);
-  if (text instanceof Unreadable) return text;
   const barcodes: Barcodes = { valid: [], others: [] };
-  for (const part of text.replace(/[.,]0{1,2}$/, '').split(/[,;|](?=\s*\d{7})/)) {
+  for (const listed of textOf(cell).split(/\n|[,;|](?=\s*\d{7})(?!\d+e\+)/i)) {
+    const code = readCode(listed);
+    if (code instanceof Unreadable) return code;
+    const part = code.replace(/[.,]0{1,2}$/, '');
     const typed = normaliseDigits(part);
     const digits = withLeadingZeros(typed.replace(GROUPED_IN_THOUSANDS.test(typed) ? /\D/g : /-/g, ''), padsShortCodes);
     if (/^0*$/.test(digits)) continue;

@@ -1,98 +1,133 @@
-import type { Field } from './headings';
-import type { Columns } from './map-columns';
-import { type CellValues, type Habits, readCell } from './read-cells';
-import { shortCodesAreBarcodes, shortestForm } from './read-codes';
+// Turns each row's cells into a product: its key, its full name, its whole price and its stock.
+import { PRODUCT_TEXT_LENGTHS } from '../../../core/contract/staff-catalogue';
+import { formatCents, type Money } from '../../../core/rules/money';
 import { currencySignOf, type DecimalMark, decimalMarkOf } from '../tables/read-number';
-import { shapeCheck } from '../tables/row-shape';
-import {
-  type Cell,
-  columnName,
-  isBlank,
-  quote,
-  type Row,
-  type RowProblem,
-  type Table,
-  textOf,
-  Unreadable,
-} from '../tables/table';
+import { type Reason, Unreadable } from '../tables/reasons';
+import { type Cell, columnName, isBlank, quote, type RowNote } from '../tables/table';
+import { decidingColumn, type Listing } from './gather-cells';
+import type { Columns, Field } from './headings';
+import type { HtmlReader } from './html-text';
+import { skuFromName } from './name-key';
+import { type Pricing, withTax } from './pricing';
+import { withinPriceLimit } from './read-amounts';
+import { type CellValues, type Conventions, readCell } from './read-cells';
+import { shortCodesAreBarcodes, shortestForm } from './read-codes';
+import type { RowNotes } from './screen-rows';
 
 /** What may serve as a SKU from the barcode column, though it is no barcode. Words such as "n/a" may not. */
 const STORE_CODE = /^(?=.*\d)[\w-]{1,50}$/;
+/** These cells are combined into other values. The rest are stored as they are read. */
+const COMBINED = ['sku', 'barcode', 'variant', 'costPrice', 'salePrice', 'deposit', 'inStock', 'withdrawn'] as const;
+const IS_COMBINED = new Set<Field>(COMBINED);
+
+type Parts = Pick<CellValues, (typeof COMBINED)[number]>;
+type Values = Omit<CellValues, keyof Parts> & { costPrice?: Money; deposit?: Money | null };
+type Remark = [field: Field, reason: Reason];
 
 /** One product as the file gives it. */
 export interface Entry {
   row: number;
   sku: string;
+  /** The file gave no code, so `sku` was made from the name and pack size. */
+  keyedByName: boolean;
   barcodes: string[];
-  values: Omit<CellValues, 'sku' | 'barcode'>;
+  values: Values;
 }
 
 export interface RowOptions {
   decimal?: DecimalMark;
+  /** The stock and the VAT rate of every row that gives none. */
   stock?: number;
+  vatRate?: number;
 }
 
-interface ReadRows {
-  entries: Entry[];
-  refused: RowProblem[];
-  /** Rows that load, but without something that the file gave. */
-  warnings: RowProblem[];
+interface Source {
+  headings: string[];
+  columns: Columns;
+  pricing: Pricing;
+  html: HtmlReader;
 }
 
-export function readRows(table: Table, columns: Columns, options: RowOptions): ReadRows {
-  const result: ReadRows = { entries: [], refused: [], warnings: [] };
-  const checkShape = shapeCheck(table);
-  const habits = habitsOf(table, columns, options.decimal);
-  const fields = Object.keys(columns) as Field[];
-  const problem = (row: Row, field: Field, cause: string): RowProblem => ({
+export function readRows(listings: Listing[], source: Source, options: RowOptions, notes: RowNotes): Entry[] {
+  const { headings, columns, pricing } = source;
+  const conventions = conventionsOf(listings, source, options.decimal);
+  const noteOf = ({ row }: Listing, [field, reason]: Remark): RowNote => ({
     row: row.number,
-    column: columnName(table.headings, columnsFor(row, field, columns)[0]!),
-    cause,
+    column: columns[field] ? columnName(headings, decidingColumn(row, field, columns[field])) : null,
+    reason,
   });
 
-  function readRow(row: Row): Entry | RowProblem {
-    const read: CellValues = options.stock === undefined ? {} : { stock: options.stock };
-    for (const field of fields) {
-      const cell = cellOf(row, field, columns);
-      if (isBlank(cell) && field === 'costPrice') return problem(row, field, 'the price is blank.');
-      if (isBlank(cell)) continue;
-      const value = readCell(field, cell, habits);
-      if (value instanceof Unreadable) return problem(row, field, value.cause);
-      (read as Record<Field, unknown>)[field] = value;
+  function readRow(listing: Listing): Entry | Remark {
+    const { cells } = listing;
+    const parts: Parts = {};
+    const values: Values = options.vatRate === undefined ? {} : { vatRate: options.vatRate };
+    for (const field of Object.keys(cells) as Field[]) {
+      const value = isBlank(cells[field]) ? undefined : readCell(field, cells[field]!, conventions);
+      if (value instanceof Unreadable) return [field, value];
+      if (value !== undefined) ((IS_COMBINED.has(field) ? parts : values) as Record<Field, unknown>)[field] = value;
     }
+    if (parts.withdrawn !== undefined) values.active = !parts.withdrawn && values.active !== false;
+    const fault = addVariant(values, parts) ?? setPrice(values, parts, pricing, 'costPrice' in columns);
+    if (fault) return fault;
 
-    const { sku: ownSku, barcode: { valid, others } = { valid: [], others: [] }, ...values } = read;
-    const sku = ownSku || (valid[0] ? shortestForm(valid[0]) : others.find((code) => STORE_CODE.test(code)));
-    if (!sku) return problem(row, columns.sku ? 'sku' : 'barcode', 'the row has neither a SKU nor a barcode.');
-    for (const code of others) {
-      const cause = `${quote(code)} is not a valid barcode (length or check digit), so a scan will not find it.`;
-      result.warnings.push(problem(row, 'barcode', cause));
+    const { valid = [], others = [] } = parts.barcode ?? {};
+    const code = parts.sku || (valid[0] ? shortestForm(valid[0]) : others.find((other) => STORE_CODE.test(other)));
+    if (!code && !values.name) return [columns.sku ? 'sku' : 'name', { key: 'noKey' }];
+
+    const warn = (...remark: Remark): unknown => notes.warnings.push(noteOf(listing, remark));
+    for (const other of others) warn('barcode', { key: 'invalidBarcode', values: { value: quote(other) } });
+    const count = parts.inStock === false ? 0 : (values.stock ?? options.stock);
+    if (count !== undefined) {
+      values.stock = Math.max(0, Math.floor(count));
+      if (values.stock !== count)
+        warn('stock', { key: 'stockRounded', values: { value: quote(cells.stock!), stock: values.stock } });
     }
-    return { row: row.number, sku, barcodes: valid, values };
+    return { row: listing.row.number, sku: code || skuFromName(values), keyedByName: !code, barcodes: valid, values };
   }
 
-  for (const row of table.rows) {
-    const reading = checkShape(row) ?? readRow(row);
-    if ('cause' in reading) result.refused.push(reading);
-    else result.entries.push(reading);
+  const entries: Entry[] = [];
+  for (const listing of listings) {
+    const reading = readRow(listing);
+    if (Array.isArray(reading)) notes.refused.push(noteOf(listing, reading));
+    else entries.push(reading);
   }
-  return result;
+  return entries;
 }
 
-function cellOf(row: Row, field: Field, columns: Columns): Cell {
-  const cells = columnsFor(row, field, columns).map((column) => row.cells[column] ?? '');
-  return cells.length === 1 ? cells[0]! : cells.join(' ');
+/** "Coffee" with the options "1 kg" and "Beans" is "Coffee, 1 kg, Beans". Options that the name has are not repeated. */
+function addVariant(values: Values, { variant }: Parts): Remark | null {
+  if (!variant || !values.name) return null;
+  const named = values.name.toLowerCase().split(/ [-–] |, /);
+  const options = variant.split('\n').filter((option) => option && !named.includes(option.toLowerCase()));
+  values.name = [values.name, ...options].join(', ');
+  const { length } = values.name;
+  return length > PRODUCT_TEXT_LENGTHS.name ? ['name', { key: 'tooLong', values: { length } }] : null;
 }
 
-/** Some lists move a price on offer to another column, and leave a blank or a zero in the usual one. */
-function columnsFor({ cells }: Row, field: Field, columns: Columns): number[] {
-  const all = columns[field] ?? [];
-  if (field !== 'costPrice' || all.length < 2) return all;
-  return [all.find((column) => !/^[0.,]*$/.test(textOf(cells[column]))) ?? all[0]!];
+function setPrice(values: Values, parts: Parts, pricing: Pricing, hasPriceColumn: boolean): Remark | null {
+  const { deposit } = parts;
+  if (deposit !== undefined) values.deposit = deposit > 0 ? formatCents(deposit) : null;
+  const listed = parts.salePrice || parts.costPrice;
+  // Our own export may hold a product that is free. The plan accepts that only where it is free already.
+  if (listed === undefined || (listed === 0 && !pricing.isOwnFormat)) {
+    if (!hasPriceColumn || values.active === false) return null;
+    if (listed === 0) return ['costPrice', { key: 'priceZero' }];
+    const { passedOver } = pricing;
+    return [
+      'costPrice',
+      passedOver ? { key: 'costBlank', values: { column: quote(passedOver) } } : { key: 'priceBlank' },
+    ];
+  }
+  if (pricing.addsTax && values.vatRate === undefined) return ['vatRate', { key: 'taxRateBlank' }];
+  const cents =
+    (pricing.addsTax ? withTax(listed, values.vatRate!) : listed) + (pricing.addsDeposit ? (deposit ?? 0) : 0);
+  values.costPrice = formatCents(cents);
+  const checked = withinPriceLimit(cents, values.costPrice);
+  return checked instanceof Unreadable ? ['costPrice', checked] : null;
 }
 
-function habitsOf({ rows }: Table, columns: Columns, givenMark: DecimalMark | undefined): Habits {
-  const cellsOf = (field: Field): Cell[] => (columns[field] ? rows.map((row) => cellOf(row, field, columns)) : []);
+function conventionsOf(listings: Listing[], { pricing, html }: Source, givenMark?: DecimalMark): Conventions {
+  const cellsOf = (field: Field): Cell[] => [...new Set(listings.map(({ cells }) => cells[field] ?? ''))];
   const prices = cellsOf('costPrice');
   const priceMark = givenMark ?? decimalMarkOf(prices);
   return {
@@ -101,5 +136,7 @@ function habitsOf({ rows }: Table, columns: Columns, givenMark: DecimalMark | un
     // Stock figures seldom show a decimal mark, so the prices beside them settle it.
     stockMark: givenMark ?? decimalMarkOf(cellsOf('stock')) ?? priceMark,
     padsShortCodes: shortCodesAreBarcodes(cellsOf('barcode')),
+    ratesAreFractions: pricing.ratesAreFractions,
+    decodeEntities: pricing.isOwnFormat ? (text) => text : html.decodeEntities,
   };
 }

@@ -1,5 +1,6 @@
 import { getBOMEncoding, normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
-import { OperatorError } from '../../config/operator-error';
+import { FileError } from './reasons';
+import { quote } from './table';
 
 export const MAX_LINES = 600_000;
 const MAX_TEXT_MEGABYTES = 200;
@@ -19,15 +20,14 @@ export interface NamedFile {
 }
 
 export function refuseLargeFile(name: string, bytes: number, maxMegabytes = MAX_TEXT_MEGABYTES): void {
-  if (bytes > maxMegabytes * 1024 * 1024)
-    throw new OperatorError(`${name} is larger than the limit of ${maxMegabytes} MB.`);
+  if (bytes > maxMegabytes * 1024 * 1024) throw new FileError('fileTooLarge', { file: name, limit: maxMegabytes });
 }
 
 /** A file's text, with every kind of line end as "\n". A byte-order mark overrules `encoding`. */
 export function decodeText({ name, bytes }: NamedFile, encoding: string): FileText {
   const label = normalizeEncoding(encoding);
   if (!label || label === 'replacement') {
-    throw new OperatorError(`--encoding "${encoding}" is not known. Examples: utf-8, windows-1252, shift_jis.`);
+    throw new FileError('unknownEncoding', { value: quote(encoding) });
   }
   const decode = (fatal: boolean): string =>
     new TextDecoder(getBOMEncoding(bytes) ?? label, { fatal }).decode(bytes).replace(/\r\n?/g, '\n');
@@ -39,22 +39,19 @@ export function decodeText({ name, bytes }: NamedFile, encoding: string): FileTe
     read = { text: decode(false), misencoded: true };
   }
   if (NUL_IN_FIRST_LINE.test(read.text)) {
-    throw new OperatorError(
-      `${name} is not ${encoding.toUpperCase()} text: it holds NUL bytes. For UTF-16, add --encoding utf-16le or utf-16be. ` +
-        'A workbook needs a name that ends in .xlsx, and an archive must be unpacked.',
-    );
+    throw new FileError('notText', { file: name, encoding: encoding.toUpperCase() });
   }
   refuseManyLines(countLines(read.text));
   return read;
 }
 
-export function misencodingCause(encoding: string): string {
-  return `the bytes are not ${encoding.toUpperCase()}. Name the file's encoding, as in --encoding windows-1252.`;
+export function wrongEncoding(encoding: string, row: number, column: string): FileError {
+  return new FileError('wrongEncoding', { row, column: quote(column), encoding: encoding.toUpperCase() });
 }
 
 export function refuseManyLines(lines: number): void {
   if (lines > MAX_LINES) {
-    throw new OperatorError(`The file has more than ${MAX_LINES.toLocaleString('en')} lines. Split it into parts.`);
+    throw new FileError('tooManyLines', { limit: MAX_LINES.toLocaleString('en') });
   }
 }
 

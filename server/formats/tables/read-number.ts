@@ -1,11 +1,9 @@
 import { normaliseDigits } from '../../../core/rules/digits';
-import { STOCK_MAX } from '../../../core/rules/limits';
-import { formatCents, type Money } from '../../../core/rules/money';
-import { type Cell, quote, Unreadable } from './table';
+import { Unreadable } from './reasons';
+import { type Cell, quote } from './table';
 
 export type DecimalMark = '.' | ',';
 
-const PRICE_MAX_CENTS = 9_999_999;
 const MAX_NUMBER_LENGTH = 40;
 const CURRENCY_WORDS = new Set([
   ...Intl.supportedValuesOf('currency').map((code) => code.toLowerCase()),
@@ -39,35 +37,23 @@ export function currencySignOf(cell: Cell): string | undefined {
   return /\p{Sc}/u.exec(String(cell))?.[0];
 }
 
-export function readPrice(cell: Cell, mark: DecimalMark | null): Money | Unreadable {
-  const amount = readNumber(cell, mark);
-  if (amount instanceof Unreadable) return amount;
-  const cents = Math.round(amount * 100);
-  if (cents > PRICE_MAX_CENTS) return new Unreadable(`${quote(cell)} is above ${formatCents(PRICE_MAX_CENTS)}.`);
-  if (Math.abs(amount * 100 - cents) > 1e-6) return new Unreadable(`${quote(cell)} has more than two decimals.`);
-  return cents === 0 ? new Unreadable('the price is zero.') : formatCents(cents);
-}
-
-export function readStock(cell: Cell, mark: DecimalMark | null): number | Unreadable {
-  const amount = readNumber(cell, mark);
-  if (amount instanceof Unreadable) return amount;
-  if (!Number.isInteger(amount)) return new Unreadable(`${quote(cell)} is not a whole number.`);
-  return amount > STOCK_MAX ? new Unreadable(`${quote(cell)} is above ${STOCK_MAX}.`) : amount;
+export function isFigure(text: string): boolean {
+  return text.length <= MAX_NUMBER_LENGTH && typeof readNumber(text, '.') === 'number';
 }
 
 /** Reads a number that is not negative. `mark` is used only where the figure alone could be read two ways. */
 export function readNumber(cell: Cell, mark: DecimalMark | null): number | Unreadable {
   const figure = typeof cell === 'number' ? String(cell) : figureOf(cell);
-  if (/^[-−][\d.,]/.test(figure)) return new Unreadable(`${quote(cell)} is below zero.`);
+  if (/^[-−][\d.,]/.test(figure)) return new Unreadable('belowZero', { value: quote(cell) });
   if (typeof cell === 'number') return cell;
   if (EXPONENT.test(figure)) return Number(figure.replace(',', '.'));
 
   if (AMBIGUOUS.test(figure) && !mark) {
-    const readings = `${figure.replace(/[.,]/, '')} or ${Number(figure.replace(',', '.'))}`;
-    return new Unreadable(`${quote(cell)} is ambiguous: it may be ${readings}. Give the decimal mark with --decimal.`);
+    const readings = { large: figure.replace(/[.,]/, ''), small: Number(figure.replace(',', '.')) };
+    return new Unreadable('ambiguousNumber', { value: quote(cell), ...readings });
   }
   const parts = (mark && FORMS[mark].exec(figure)) || FORMS['.'].exec(figure) || FORMS[','].exec(figure);
-  if (!parts) return new Unreadable(`${quote(cell)} is not a number.`);
+  if (!parts) return new Unreadable('notNumber', { value: quote(cell) });
   const [, whole = '', fraction = ''] = parts;
   return Number(`0${whole.replace(/\D/g, '')}.${fraction}0`);
 }

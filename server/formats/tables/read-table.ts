@@ -1,9 +1,10 @@
 import { extname } from 'node:path';
-import { OperatorError } from '../../config/operator-error';
-import { findHeader, type Header } from './find-header';
-import { misencodingCause, decodeText, type NamedFile, refuseLargeFile, refuseManyLines } from './decode-text';
+import { decodeText, type NamedFile, refuseLargeFile, refuseManyLines, wrongEncoding } from './decode-text';
+import { findHeader, type Header, MAX_COLUMNS, ROWS_SEARCHED } from './find-header';
+import { FileError, type ReasonKey } from './reasons';
+import { commonestWidth } from './row-shape';
 import { DELIMITERS, splitText } from './split-text';
-import { type Cell, columnName, describeProblem, isBlank, quote, type Table, textOf } from './table';
+import { type Cell, columnName, isBlank, quote, type Table, textOf } from './table';
 
 const MAX_WORKBOOK_MEGABYTES = 50;
 const OPENING_CHARACTERS = 100_000;
@@ -14,45 +15,62 @@ export interface TableOptions {
   sheet?: string;
   /** The header is the row with the most such headings, and at least two. */
   isKnownHeading: (heading: string) => boolean;
+  /** Also reads a file whose headings are unknown or missing, so that its columns can be named by position. */
+  anyHeader?: boolean;
+}
+
+interface Grid {
+  grid: Cell[][];
+  header: Header;
+  delimiter: string | null;
 }
 
 /** Reads a CSV, TSV or xlsx file from its header down, without its empty rows. */
 export async function readTable(file: NamedFile, options: TableOptions): Promise<Table> {
   const extension = extname(file.name).toLowerCase();
   if (OTHER_FORMATS.includes(extension)) {
-    throw new OperatorError(`A ${extension} file cannot be imported. Unpack or save it as CSV, TSV or xlsx.`);
+    throw new FileError('otherFormat', { extension });
   }
-  return extension === '.xlsx' ? readWorkbook(file, options) : readDelimited(file, options);
+  const read = extension === '.xlsx' ? await readWorkbook(file, options) : readDelimited(file, options);
+  if (read.header.headings.length > MAX_COLUMNS) throw new FileError('tooManyColumns', { limit: MAX_COLUMNS });
+  if (!read.header.found && !options.anyHeader) {
+    const index = Math.max(read.header.index, 0);
+    const headings = (read.grid[index] ?? []).slice(0, MAX_COLUMNS).map(quote).join(', ');
+    throw new FileError('noHeader', { limit: ROWS_SEARCHED, row: index + 1, headings });
+  }
+  return tableOf(read);
 }
 
-function readDelimited(file: NamedFile, { encoding, isKnownHeading }: TableOptions): Table {
+function readDelimited(file: NamedFile, { encoding, isKnownHeading }: TableOptions): Grid {
   const { text, misencoded } = decodeText(file, encoding);
-  if (text.trim() === '') throw new OperatorError(`${file.name} is empty.`);
+  if (text.trim() === '') throw new FileError('fileEmpty', { file: file.name });
 
   // The delimiter is the one that reveals the headings, which title rows and decimal commas cannot upset.
-  const [best] = DELIMITERS.map((delimiter) => ({
-    delimiter,
-    header: findHeader(splitText(text.slice(0, OPENING_CHARACTERS), delimiter), isKnownHeading),
-  })).sort((one, other) => other.header.known - one.header.known || other.header.width - one.header.width);
+  // Where none does, it is the one that cuts the most rows into the same number of cells.
+  const [best] = DELIMITERS.map((delimiter) => {
+    const opening = splitText(text.slice(0, OPENING_CHARACTERS), delimiter);
+    const header = findHeader(opening, isKnownHeading);
+    return { delimiter, header, known: header.found ? header.known : 0, evenRows: commonestWidth(opening).rows };
+  }).sort((one, other) => other.known - one.known || other.evenRows - one.evenRows);
   const { delimiter, header } = best!;
 
   const grid = splitText(text, delimiter);
   if (misencoded) throw misencodedCell(grid, header, encoding);
-  return tableBelow(header, grid, delimiter);
+  return { header, grid, delimiter };
 }
 
-function misencodedCell(grid: string[][], header: Header, encoding: string): OperatorError {
+function misencodedCell(grid: string[][], header: Header, encoding: string): FileError {
   const isDamaged = (cell: string): boolean => cell.includes('\ufffd');
   const index = grid.findIndex((cells) => cells.some(isDamaged));
   const column = columnName(header.headings, grid[index]?.findIndex(isDamaged) ?? 0);
-  return new OperatorError(describeProblem({ row: index + 1, column, cause: misencodingCause(encoding) }));
+  return wrongEncoding(encoding, index + 1, column);
 }
 
-async function readWorkbook(file: NamedFile, { sheet: wanted, isKnownHeading }: TableOptions): Promise<Table> {
+async function readWorkbook(file: NamedFile, { sheet: wanted, isKnownHeading }: TableOptions): Promise<Grid> {
   refuseLargeFile(file.name, file.bytes.length, MAX_WORKBOOK_MEGABYTES);
   const { default: readSheets } = await import('read-excel-file/node');
   const workbook = await readSheets(file.bytes).catch((error: Error) => {
-    throw new OperatorError(`${file.name} cannot be read as an xlsx workbook: ${error.message}`);
+    throw new FileError('brokenWorkbook', { file: file.name, detail: error.message });
   });
 
   const sheets = workbook
@@ -60,15 +78,16 @@ async function readWorkbook(file: NamedFile, { sheet: wanted, isKnownHeading }: 
     .map(({ sheet, data }) => {
       refuseManyLines(data.length);
       const grid = data.map((cells) => cells.map(workbookCell));
-      return { name: sheet, grid, header: findHeader(grid, isKnownHeading) };
+      return { grid, header: findHeader(grid, isKnownHeading) };
     });
-  const withHeader = sheets.filter(({ header }) => header.found);
-  const chosen = withHeader[0] ?? sheets[0];
-  if (!chosen || withHeader.length > 1) {
-    const names = workbook.map(({ sheet }) => quote(sheet)).join(', ');
-    throw new OperatorError(`Choose one of the workbook's sheets with --sheet: ${names}.`);
+  const recognised = sheets.filter(({ header }) => header.found);
+  const [chosen, rival] = recognised.length > 0 ? recognised : sheets.filter(({ grid }) => grid.length > 0);
+  if (!chosen && sheets.length > 0) throw new FileError('fileEmpty', { file: file.name });
+  if (!chosen || rival) {
+    const names = workbook.map(({ sheet }) => sheet);
+    throw new FileError('severalSheets', { sheets: names.map(quote).join(', ') }, { sheets: names });
   }
-  return tableBelow(chosen.header, chosen.grid, null);
+  return { ...chosen, delimiter: null };
 }
 
 function workbookCell(value: unknown): Cell {
@@ -77,17 +96,21 @@ function workbookCell(value: unknown): Cell {
   return value instanceof Date ? value.toJSON().slice(0, 10) : String(value ?? '');
 }
 
-function tableBelow(header: Header, grid: Cell[][], delimiter: string | null): Table {
-  if (!header.found)
-    throw new OperatorError(
-      `No row of known headings is among the first 50. Row ${header.index + 1} has: ${header.headings.map(quote).join(', ')}`,
-    );
-  const { headings, index } = header;
-  // Lists that were printed in pages, or joined together, repeat their header.
-  const repeatsHeader = (cells: Cell[]): boolean => headings.every((heading, at) => textOf(cells[at]) === heading);
-  const rows = grid
-    .map((cells, at) => ({ number: at + 1, cells }))
-    .filter(({ cells }, at) => at > index && !cells.every(isBlank) && !repeatsHeader(cells));
-  if (rows.length === 0) throw new OperatorError(`The file has no rows below its headings in row ${index + 1}.`);
-  return { headings, rows, delimiter };
+function tableOf({ header: { headings, index, found }, grid, delimiter }: Grid): Table {
+  const table: Table = { headings, rows: [], skipped: [], delimiter };
+  function whySkipped(cells: Cell[], at: number): ReasonKey | null {
+    if (at <= index) return at < index ? 'aboveHeader' : 'takenAsHeader';
+    // Lists that were printed in pages, or joined together, repeat their header.
+    return index >= 0 && headings.every((heading, column) => textOf(cells[column]) === heading)
+      ? 'repeatedHeader'
+      : null;
+  }
+  for (const [at, cells] of grid.entries()) {
+    if (cells.every(isBlank) || (found && at === index)) continue;
+    const key = whySkipped(cells, at);
+    if (key) table.skipped.push({ row: at + 1, column: null, reason: { key } });
+    else table.rows.push({ number: at + 1, cells });
+  }
+  if (table.rows.length === 0) throw new FileError('noRows', { row: index + 1 });
+  return table;
 }

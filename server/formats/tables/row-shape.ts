@@ -1,23 +1,22 @@
-import { type Cell, columnName, isBlank, type Row, type RowProblem, type Table } from './table';
+import { type Cell, columnName, isBlank, type Row, type RowNote, type Table } from './table';
 
 /** Makes a check for rows whose cells have slipped, where a price would be read from the wrong column. */
-export function shapeCheck({ headings, rows, delimiter }: Table): (row: Row) => RowProblem | null {
+export function shapeCheck({ headings, rows, delimiter }: Table): (row: Row) => RowNote | null {
   if (delimiter === null) return () => null;
-  const usualWidth = commonestWidth(rows);
+  // Some exports end every row, or only the header, with a delimiter.
+  const usualWidth = commonestWidth(rows.map(({ cells }) => cells)).width;
   const fewest = Math.min(usualWidth, headings.findLastIndex(Boolean) + 1);
   const most = Math.max(usualWidth, headings.length);
 
   return ({ number, cells }) => {
     const runaway = cells.findIndex((cell, column) => holdsRows(cell, column, cells.length, delimiter));
     if (runaway !== -1) {
-      const cause = 'a quote opens here and runs on over the rows below. Close or remove it.';
-      return { row: number, column: columnName(headings, runaway), cause };
+      return { row: number, column: columnName(headings, runaway), reason: { key: 'runawayQuote' } };
     }
     const tooMany = cells.length > most || !cells.slice(headings.length).every(isBlank);
     if (!tooMany && cells.length >= fewest) return null;
-    const advice = tooMany ? ` Put quotes round any value that holds ${JSON.stringify(delimiter)}.` : '';
-    const cause = `the header has ${headings.length} cells, but this row has ${cells.length}.${advice}`;
-    return { row: number, column: null, cause };
+    const values = { expected: headings.length, found: cells.length, delimiter: JSON.stringify(delimiter) };
+    return { row: number, column: null, reason: { key: tooMany ? 'tooManyCells' : 'tooFewCells', values } };
   };
 }
 
@@ -29,9 +28,10 @@ function holdsRows(cell: Cell, column: number, width: number, delimiter: string)
   return hasFigure && lines[0]!.length === width - column && lines.at(-1)!.length === column + 1;
 }
 
-/** Some exports end every row, or only the header, with a delimiter. */
-function commonestWidth(rows: Row[]): number {
+/** How many cells most rows have, and how many rows have them. A row of one cell is a title, and does not count. */
+export function commonestWidth(grid: Cell[][]): { width: number; rows: number } {
   const counts = new Map<number, number>();
-  for (const { cells } of rows) counts.set(cells.length, (counts.get(cells.length) ?? 0) + 1);
-  return [...counts].sort((one, other) => other[1] - one[1])[0]?.[0] ?? 0;
+  for (const { length } of grid) if (length > 1) counts.set(length, (counts.get(length) ?? 0) + 1);
+  const [width = 0, rows = 0] = [...counts].sort((one, other) => other[1] - one[1])[0] ?? [];
+  return { width, rows };
 }

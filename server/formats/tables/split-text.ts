@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
-export const DELIMITERS = [',', ';', '\t', '|'];
+/** Where several fit a file equally well, the first wins. The comma is last, as names and prices hold commas too. */
+export const DELIMITERS = ['\t', ';', '|', '~', ','];
 
 /** Splits delimited text into rows of cells. Empty lines are kept, so that a row's place is its number. */
 export function splitText(text: string, delimiter: string): string[][] {
@@ -12,6 +13,7 @@ export function splitText(text: string, delimiter: string): string[][] {
  * This quotes such cells properly, and drops the padding round those that are quoted.
  */
 function mendQuotes(text: string, delimiter: string): string {
+  if (!text.includes('"')) return text;
   const edge = `${delimiter}\\n`;
   // The bound keeps the pattern within its stack.
   const quoted = `("[^"]*(?:""[^"]*){0,100000}") *(?![^${edge}])`;

@@ -4,7 +4,7 @@ import { v5 as nameBasedUuid } from 'uuid';
 import type { StaffProduct, StaffProductInput } from '../../../core/contract/staff-catalogue';
 import { readGtin } from '../../../core/rules/barcode';
 import { toCents } from '../../../core/rules/money';
-import { parsePackSize } from '../../../core/rules/pack-size';
+import { packSizeOf } from '../../../core/rules/pack-size';
 import { insertRows, upsertRows } from '../../db/bulk';
 import { priceChanges, products } from './schema';
 import { analyseIfGrown } from '../../db/statistics';
@@ -56,7 +56,7 @@ interface Draft {
 
 /** Fills in what follows from the store's own fields. */
 function derive(row: StaffRow): Draft {
-  const pack = parsePackSize(row.unit);
+  const pack = packSizeOf(row);
   row.gtins = gtinsOf(row);
   const { words, ...searchColumns } = searchEntryOf(row);
   Object.assign(row, searchColumns, {
