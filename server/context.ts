@@ -18,6 +18,8 @@ export interface Deployment {
   /** The operator's Markdown. */
   documents?: Partial<Record<DocumentName, string>>;
   currency: string;
+  /** Takes top-ups by transfer. */
+  bankAccount?: { iban: string; holder: string };
   /** The file that lists deleted accounts for `restore`. A database in memory has none. */
   deletionLog?: string;
 }

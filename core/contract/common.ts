@@ -23,6 +23,10 @@ export const replyId = z.string().meta({ format: 'uuid' });
 export const money = z.string().meta({ examples: ['4.00'] });
 export const instant = z.string().meta({ format: 'date-time' });
 
+/** Present while the shopper's bank waits for them to confirm a card payment at `url` (3-D Secure). */
+export const paymentAction = z.object({ url: z.string() }).optional();
+export type PaymentAction = z.output<typeof paymentAction>;
+
 /** A typed field, judged by the same rule as in the app's form. The rule's problem becomes the issue's message. */
 export function field<Value>(rule: FieldRule<Value>): z.ZodPipe<z.ZodString, z.ZodTransform<Value, string>> {
   return z.string().transform((text, context) => {

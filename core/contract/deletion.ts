@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { readEmail, readName } from '../rules/fields';
 import { ORDER_STATUSES } from '../rules/order-status';
 import { CODE_REFUSALS, codeProof, deviceSecretProof, MAILS_A_CODE, profile, requestKey } from './accounts';
-import { field, idParams, instant, listOf, money, pageQuery, replyId } from './common';
+import { field, idParams, instant, listOf, money, replyId } from './common';
 import type { RouteTable } from './route';
+import { readIban } from '../rules/iban';
 
 const deletionPreview = z.object({
   /** The newest page of them. */
@@ -14,6 +15,10 @@ const deletionPreview = z.object({
   balance: money,
   /** The cards that the balance goes back to. */
   payouts: z.array(z.object({ brand: z.string(), last4: z.string(), amount: money })),
+  /** The bank accounts that it goes back to. */
+  bankPayouts: z.array(z.object({ last4: z.string(), amount: money })),
+  /** The part with no card or account to go back to. It goes to `payoutIban`, or is claimed at the till with a mailed code. */
+  tillPayout: money.nullable(),
   /** Set when the shopper asked to be deleted as soon as their orders end. */
   requestedAt: instant.nullable(),
 });
@@ -21,6 +26,7 @@ export type DeletionPreview = z.output<typeof deletionPreview>;
 
 /** Active orders then put the deletion off instead of refusing it. */
 const whenOrdersEnd = z.boolean().optional();
+const payoutIban = field(readIban).optional();
 const accountExport = z.record(z.string(), z.unknown());
 const foundShopper = profile.pick({
   id: true,
@@ -54,7 +60,10 @@ export const deletionRoutes = {
   'DELETE /account': {
     summary: 'Delete the account, with a code or the secret that biometrics unlock. 204 once deleted, 202 if it waits',
     access: 'shopper',
-    body: z.union([codeProof.extend({ whenOrdersEnd }), deviceSecretProof.extend({ whenOrdersEnd })]),
+    body: z.union([
+      codeProof.extend({ whenOrdersEnd, payoutIban }),
+      deviceSecretProof.extend({ whenOrdersEnd, payoutIban }),
+    ]),
     ...DELETES,
     refusals: [...DELETES.refusals, 'proof_refused', ...CODE_REFUSALS],
   },
@@ -89,21 +98,7 @@ export const deletionRoutes = {
     summary: 'Delete a shopper who asked by letter or phone. 204 once deleted, 202 if it waits',
     access: 'staff',
     params: idParams,
-    body: z.object({ whenOrdersEnd }).nullish(),
+    body: z.object({ whenOrdersEnd, payoutIban }).nullish(),
     ...DELETES,
-  },
-  'GET /staff/payouts': {
-    summary: 'Refunds and payouts that are still owed',
-    access: 'staff',
-    query: pageQuery,
-    reply: listOf(
-      z.object({
-        reference: z.string(),
-        kind: z.enum(['refund', 'payout']),
-        amount: money,
-        tries: z.number(),
-        createdAt: instant,
-      }),
-    ),
   },
 } as const satisfies RouteTable;

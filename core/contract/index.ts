@@ -12,6 +12,7 @@ import { staffRoutes } from './staff';
 import { staffCatalogueRoutes } from './staff-catalogue';
 import { staffOrderRoutes } from './staff-orders';
 import { supportRoutes } from './support';
+import { walletRoutes } from './wallet';
 
 export const contract = {
   ...serverInfoRoutes,
@@ -27,6 +28,7 @@ export const contract = {
   ...orderRoutes,
   ...staffOrderRoutes,
   ...paymentRoutes,
+  ...walletRoutes,
 };
 
 export type Contract = typeof contract;

@@ -3,7 +3,19 @@ import { mayBeEmpty, paragraphs } from '../rules/fields';
 import { CART_MAX_LINES, ORDER_NOTE_MAX_LENGTH, STOCK_MAX } from '../rules/limits';
 import { CLOSED_REASONS, ORDER_MODES, ORDER_STATUSES } from '../rules/order-status';
 import { PAYMENT_METHODS, PAYMENT_STATES, REFUND_CAUSES } from '../rules/payment-state';
-import { amount, field, id, idParams, instant, listOf, money, pageQuery, price, replyId } from './common';
+import {
+  amount,
+  field,
+  id,
+  idParams,
+  instant,
+  listOf,
+  money,
+  pageQuery,
+  paymentAction,
+  price,
+  replyId,
+} from './common';
 import type { RouteTable } from './route';
 
 const status = z.enum(ORDER_STATUSES);
@@ -136,6 +148,7 @@ export const order = z.object({
   paymentState: z.enum(PAYMENT_STATES),
   paidWith: z.enum(PAYMENT_METHODS).nullable(),
   card: z.object({ brand: z.string(), last4: z.string() }).nullable(),
+  paymentAction,
   paymentRef: z.string().nullable(),
   retryUntil: instant.nullable(),
   estimatedAt: instant,

@@ -1,8 +1,19 @@
 import { z } from 'zod';
 import { readCardNumber, readCvc } from '../rules/card';
-import { readTopUpAmount } from '../rules/fields';
 import { paymentProof } from './accounts';
-import { field, id, idParams, keyOfRequest, instant, listOf, money, pageQuery, price, replyId } from './common';
+import {
+  field,
+  id,
+  idParams,
+  keyOfRequest,
+  instant,
+  listOf,
+  money,
+  pageQuery,
+  paymentAction,
+  price,
+  replyId,
+} from './common';
 import { funds, FUNDS_REFUSALS, order } from './orders';
 import type { RouteTable } from './route';
 
@@ -16,19 +27,25 @@ const savedCard = z.object({
   expMonth: z.number(),
   expYear: z.number(),
   isDefault: z.boolean(),
+  /** Its latest payment was declined. */
+  declined: z.boolean(),
 });
 export type SavedCard = z.output<typeof savedCard>;
 
-const walletTxn = z.object({
+const cardPayment = z.object({
   id: replyId,
-  userId: replyId,
-  type: z.enum(['topup', 'payment', 'refund', 'payout']),
-  /** Negative for a payment or a payout, so that the balance is the sum. */
+  purpose: z.enum(['order', 'topup', 'store_request']),
+  /** "returned" was confirmed at the bank too late, and goes back to the card. */
+  outcome: z.enum(['pending', 'done', 'declined', 'returned']),
   amount: money,
+  card: savedCard.pick({ brand: true, last4: true }).nullable(),
+  storeName: z.string().nullable(),
   orderId: replyId.nullable(),
+  orderNumber: z.string().nullable(),
+  paymentAction,
   at: instant,
 });
-export type WalletTxn = z.output<typeof walletTxn>;
+export type CardPayment = z.output<typeof cardPayment>;
 
 /** `qr` is the text to draw as a QR code. It holds only the reference. */
 const qrCode = z.object({ reference: z.string(), qr: z.string(), amount: money, expiresAt: instant });
@@ -67,23 +84,11 @@ export const paymentRoutes = {
   },
   'POST /cards/:id/default': { summary: 'Make a card the default', access: 'shopper', params: idParams },
   'DELETE /cards/:id': { summary: 'Remove a card', access: 'shopper', params: idParams },
-  'GET /wallet': {
-    summary: 'The balance and its entries, newest first',
+  'GET /card-payments': {
+    summary: 'Every payment by card, newest first, with the declined ones',
     access: 'shopper',
     query: pageQuery,
-    reply: listOf(walletTxn).extend({
-      balance: money,
-      pendingTopUps: z.array(z.object({ id: replyId, amount: money, at: instant })),
-    }),
-  },
-  'POST /wallet/topup': {
-    summary: 'Top up by card. The status is 202, and `pending` true, while the outcome is unknown',
-    access: 'shopper',
-    keyed: true,
-    body: z.object({ amount: field(readTopUpAmount), cardId: id }),
-    status: 201,
-    reply: z.object({ balance: money, pending: z.boolean() }),
-    refusals: ['card_declined', 'card_expired', 'cards_unavailable', 'not_found'],
+    reply: listOf(cardPayment),
   },
   'POST /orders/:id/pay-code': {
     summary: "Make an unpaid order's pay-code, for staff to redeem. It replaces any earlier one",
@@ -93,6 +98,19 @@ export const paymentRoutes = {
     status: 201,
     reply: qrCode,
     refusals: ['not_payable', ...PROOF_REFUSALS, ...FUNDS_REFUSALS],
+  },
+  'GET /pay-codes/:reference': {
+    summary: "Whether the shopper's pay-code can still be redeemed. `failure` is the refusal that staff met with it",
+    access: 'shopper',
+    params: referenceParams,
+    reply: z.object({ state: z.enum(['open', 'used', 'expired']), failure: z.string().nullable() }),
+    refusals: ['qr_unknown'],
+  },
+  'DELETE /pay-codes/:reference': {
+    summary: 'Withdraw a pay-code',
+    access: 'shopper',
+    params: referenceParams,
+    refusals: ['qr_unknown'],
   },
   'GET /payment-requests/:reference': {
     summary: "What a store's scanned request asks for",
@@ -107,14 +125,18 @@ export const paymentRoutes = {
     keyed: true,
     params: referenceParams,
     body: confirmedFunds,
-    reply: z.object({ pending: z.boolean(), orderId: replyId.nullable() }),
+    reply: z.object({ pending: z.boolean(), orderId: replyId.nullable(), paymentAction }),
     refusals: ['card_declined', ...QR_REFUSALS, ...PROOF_REFUSALS, ...FUNDS_REFUSALS],
   },
   'POST /request-keys/:key/settle': {
     summary: 'Learn what became of a keyed request whose reply was lost. If it has not arrived, its key is withdrawn',
     access: 'shopper',
     params: z.object({ key: keyOfRequest }),
-    reply: z.object({ outcome: z.enum(['not_received', 'done', 'pending', 'declined']), orderId: replyId.nullable() }),
+    reply: z.object({
+      outcome: z.enum(['not_received', 'done', 'pending', 'declined']),
+      orderId: replyId.nullable(),
+      paymentAction,
+    }),
   },
   'POST /staff/payment-requests': {
     summary: 'Ask for payment of an order, or of an amount on its own',

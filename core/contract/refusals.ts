@@ -48,6 +48,9 @@ export const REFUSAL_STATUS = {
   qr_unknown: 404,
   qr_expired: 410,
   qr_used: 409,
+  other_account: 422,
+  statement_in_doubt: 409,
+  not_assignable: 409,
 } as const;
 
 export type RefusalCode = keyof typeof REFUSAL_STATUS;

@@ -23,6 +23,7 @@ export type FieldProblem =
   | 'password_unchanged'
   | 'code_incomplete'
   | 'phone_invalid'
+  | 'iban_invalid'
   | 'amount_invalid'
   | 'amount_out_of_range'
   | 'card_number_invalid'

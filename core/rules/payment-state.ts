@@ -40,6 +40,14 @@ export function outcomeOf(status: PaymentStatus): 'pending' | 'done' | 'declined
   return status === 'succeeded' ? 'done' : 'declined';
 }
 
+/** Where the shopper must confirm a payment, while their bank waits for that. */
+export function paymentActionOf(payment?: {
+  status: PaymentStatus;
+  actionUrl: string | null;
+}): { url: string } | undefined {
+  return payment?.status === 'needs_action' && payment.actionUrl ? { url: payment.actionUrl } : undefined;
+}
+
 /** Where an order's money stands, over all its payments and refunds. "pending" means that a payment is in flight. */
 export const PAYMENT_STATES = ['unpaid', 'pending', 'paid', 'refund_pending', 'refunded'] as const;
 export type PaymentState = (typeof PAYMENT_STATES)[number];

@@ -9,7 +9,7 @@ type ScannedCode =
   | { kind: 'unknown' };
 
 export const TYPED_REFERENCE_LENGTH = 16;
-const APP_SCHEME = 'storedelivery://';
+export const APP_SCHEME = 'storedelivery://';
 
 // Patterns rather than URL, whose parts React Native does not fully implement. A link is only read, never opened.
 const PAYMENT_LINK = /^storedelivery:\/\/pay\/([\w-]{10,64})$/i;

@@ -5,7 +5,11 @@ export interface CardEntry {
   cvc: string;
 }
 
-export type ChargeOutcome = { status: 'succeeded'; reference: string } | { status: 'declined' };
+export type ChargeOutcome =
+  | { status: 'succeeded'; reference: string }
+  | { status: 'declined' }
+  // The shopper must confirm at `url` (3-D Secure). `lookUp` answers the same until they have.
+  | { status: 'needs_action'; url: string };
 
 /**
  * What an operator's payment module implements. A method that throws, or takes too long, means "unknown": the server
@@ -14,7 +18,14 @@ export type ChargeOutcome = { status: 'succeeded'; reference: string } | { statu
 export interface CardProcessor {
   /** Null when the card is refused. */
   tokenise(card: CardEntry): Promise<{ tokenRef: string; brand: string } | null>;
-  charge(charge: { key: string; tokenRef: string; amountCents: number; currency: string }): Promise<ChargeOutcome>;
+  /** `returnUrl` is where the bank sends the shopper's browser after 3-D Secure. */
+  charge(charge: {
+    key: string;
+    tokenRef: string;
+    amountCents: number;
+    currency: string;
+    returnUrl: string;
+  }): Promise<ChargeOutcome>;
   /** Null when no charge with this key arrived. */
   lookUp(key: string): Promise<ChargeOutcome | null>;
   /** Resolves once the money is on its way. It must work after the card has been forgotten. */

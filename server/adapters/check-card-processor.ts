@@ -1,10 +1,13 @@
 import { deepStrictEqual, ok, rejects, strictEqual } from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import { type CardProcessor, type ChargeOutcome, inTime } from './card-processor';
+import { TEST_CARDS } from './test-processor/test-cards';
 
 export interface CheckSetting {
   payingCard: string;
   decliningCard: string;
+  /** Left out for a module with no 3-D Secure step. */
+  challengeCard?: string;
   currency: string;
 }
 
@@ -19,8 +22,9 @@ interface Probe {
 }
 
 const CHARGE_CENTS = 200;
+const RETURN_URL = 'https://shop.example/payment-return/check';
 
-const CHECKS: Record<string, (probe: Probe) => Promise<void>> = {
+const CHECKS: Record<string, (probe: Probe) => Promise<void | 'skipped'>> = {
   async 'A token does not hold the card number'({ tokenise, setting }) {
     ok(!(await tokenise(setting.payingCard)).includes(setting.payingCard), 'The number is in the token');
   },
@@ -45,6 +49,7 @@ const CHECKS: Record<string, (probe: Probe) => Promise<void>> = {
     strictEqual((await charge(await tokenise(setting.decliningCard), key)).status, 'declined');
     strictEqual((await inTime(processor.lookUp(key)))?.status, 'declined');
   },
+  'A charge that needs 3-D Secure gives a link, and waits for the shopper': checkChallenge,
   async 'One key refunds once, and a refund may be partial'({ pay, refund }) {
     const [{ reference }, key] = [await pay(), randomUUID()];
     await refund(reference, CHARGE_CENTS / 2, key);
@@ -63,6 +68,20 @@ const CHECKS: Record<string, (probe: Probe) => Promise<void>> = {
   },
 };
 
+async function checkChallenge({ tokenise, charge, processor, setting }: Probe): Promise<void | 'skipped'> {
+  const key = randomUUID();
+  const start = async (): Promise<{ tokenRef: string; status: string }> => {
+    const tokenRef = await tokenise(setting.challengeCard ?? TEST_CARDS.needsChallenge.number);
+    return { tokenRef, status: (await charge(tokenRef, key)).status };
+  };
+  // Unless the operator names a card, a module need not have this step, nor its sandbox know our number.
+  const first = await (setting.challengeCard ? start() : start().catch(() => null));
+  if (!setting.challengeCard && first?.status !== 'needs_action') return 'skipped';
+  ok(first?.status === 'needs_action', 'The card was not sent to 3-D Secure');
+  strictEqual((await inTime(processor.lookUp(key)))?.status, 'needs_action', 'lookUp does not say needs_action');
+  strictEqual((await charge(first.tokenRef, key)).status, 'needs_action', 'Sending the key again settled the charge');
+}
+
 function createProbe(processor: CardProcessor, setting: CheckSetting): Probe {
   const probe: Probe = {
     processor,
@@ -74,7 +93,15 @@ function createProbe(processor: CardProcessor, setting: CheckSetting): Probe {
       return token.tokenRef;
     },
     charge: (tokenRef, key = randomUUID()) =>
-      inTime(processor.charge({ key, tokenRef, amountCents: CHARGE_CENTS, currency: setting.currency })),
+      inTime(
+        processor.charge({
+          key,
+          tokenRef,
+          amountCents: CHARGE_CENTS,
+          currency: setting.currency,
+          returnUrl: RETURN_URL,
+        }),
+      ),
     async pay() {
       const tokenRef = await probe.tokenise(setting.payingCard);
       const outcome = await probe.charge(tokenRef);
@@ -90,15 +117,15 @@ function createProbe(processor: CardProcessor, setting: CheckSetting): Probe {
 export async function checkCardProcessor(
   processor: CardProcessor,
   setting: CheckSetting,
-): Promise<{ check: string; problem: string | null }[]> {
+): Promise<{ check: string; problem: string | null; skipped: boolean }[]> {
   const probe = createProbe(processor, setting);
   const results = [];
   for (const [check, run] of Object.entries(CHECKS)) {
-    const problem = await run(probe).then(
-      () => null,
-      (error: unknown) => (error instanceof Error ? error.message : String(error)),
+    const result = await run(probe).then(
+      (outcome) => ({ problem: null, skipped: outcome === 'skipped' }),
+      (error: unknown) => ({ problem: error instanceof Error ? error.message : String(error), skipped: false }),
     );
-    results.push({ check, problem });
+    results.push({ check, ...result });
   }
   return results;
 }

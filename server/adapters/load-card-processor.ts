@@ -10,6 +10,7 @@ const token = z.object({ tokenRef: z.string().min(1), brand: z.string().min(1) }
 const outcome = z.discriminatedUnion('status', [
   z.object({ status: z.literal('succeeded'), reference: z.string().min(1) }),
   z.object({ status: z.literal('declined') }),
+  z.object({ status: z.literal('needs_action'), url: z.url({ protocol: /^https?$/ }) }),
 ]);
 
 /** An answer such as "pending" must not be booked: as an error, it is asked for again. */

@@ -7,6 +7,7 @@ import { describeOrders, lookUpOrder, ORDER_ARGUMENT } from './orders';
 import { allItems } from './pages';
 import { createStaffClient, print, type StaffClient, staffCommand, type StaffOptions } from './staff-client';
 import { table } from './terminal';
+import { paymentCodeToType } from '../../core/rules/scanned-code';
 
 interface RequestOptions extends StaffOptions {
   order?: string;
@@ -35,8 +36,15 @@ export function registerPayments(program: Command): void {
     .argument('<order>', ORDER_ARGUMENT)
     .action(payAtTill);
   staffCommand(payments, 'owed')
-    .description('list the refunds and payouts that have not reached their card')
+    .description('list the refunds and payouts that have not reached the shopper')
     .action(listOwed);
+  staffCommand(payments, 'paid')
+    .description('record that you transferred a payout, or handed it over at the till')
+    .argument('<reference>', "the payout's reference")
+    .action(async (reference: string, options: StaffOptions) => {
+      await createStaffClient(options).call('POST /staff/payouts/:reference/paid', { params: { reference } });
+      print(options, { reference }, 'Marked as paid.');
+    });
 }
 
 async function readRequest(
@@ -52,7 +60,14 @@ async function requestPayment(options: RequestOptions): Promise<void> {
   const client = createStaffClient(options);
   const code = await client.call('POST /staff/payment-requests', { body: await readRequest(client, options) });
   const { renderUnicodeCompact } = await import('uqr');
-  const facts = table([{ amount: code.amount, reference: code.reference, expires: code.expiresAt }]);
+  const facts = table([
+    {
+      amount: code.amount,
+      reference: code.reference,
+      'code to type': paymentCodeToType(code.reference),
+      expires: code.expiresAt,
+    },
+  ]);
   print(options, code, [renderUnicodeCompact(code.qr, { border: 2 }), code.qr, facts].join('\n\n'));
 }
 

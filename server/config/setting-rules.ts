@@ -1,6 +1,7 @@
 // What each kind of setting accepts. A message continues a sentence that starts with the setting's name.
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
+import { readIban } from '../../core/rules/iban';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 const KEY_ADVICE = 'must be 32 or more random characters: make one with `openssl rand -hex 32`';
@@ -49,6 +50,12 @@ export const currency = z
       new Intl.NumberFormat('en', { style: 'currency', currency: code }).resolvedOptions().maximumFractionDigits === 2,
     'must be the code of a currency with two decimals, such as EUR',
   );
+
+export const iban = z
+  .string()
+  .transform(readIban)
+  .transform((reading) => (reading.ok ? reading.value : ''))
+  .refine(Boolean, 'must be an IBAN with the right check digits');
 
 const proxyAddress = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 

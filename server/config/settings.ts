@@ -29,6 +29,9 @@ export interface Settings extends Deployment, HttpSettings {
   cardProcessor?: string;
 }
 
+/** Its check digits are right, but its bank does not exist, so no real transfer can reach it. */
+const DEMO_IBAN = 'NL93DEMO0123456789';
+
 type Environment = Record<string, string | undefined>;
 
 const shared = z.object({
@@ -45,6 +48,8 @@ const shared = z.object({
   LEGAL_NOTICE_FILE: rules.textFile.optional(),
   RETENTION_YEARS: rules.wholeNumber(1, 100).default(10),
   CURRENCY: rules.currency.default('EUR'),
+  BANK_IBAN: rules.iban.optional(),
+  BANK_HOLDER: z.string().max(70, 'must have at most 70 characters').optional(),
   CARD_PROCESSOR: z.string().optional(),
   TRUST_PROXY: rules.trustProxy.optional(),
   LOG_LEVEL: rules.logLevel.optional(),
@@ -58,6 +63,7 @@ const SCHEMAS = {
     SMTP_URL: rules.smtpUrl.optional(),
     PUBLIC_URL: rules.origin(/^https?$/, 'http://192.168.1.20:8080').optional(),
     OPERATOR_NAME: z.string().default('Store Delivery demo'),
+    BANK_IBAN: rules.iban.default(DEMO_IBAN),
     OPERATOR_CONTACT: z.string().default('help@example.test'),
     IP_RATE_LIMIT: z.union([z.literal('off'), rules.rateLimit], 'must be "off" or requests a minute').default(3_000),
   }),
@@ -104,6 +110,7 @@ export function readSettings(mode: Mode, environment: Environment): Settings {
     documents: { terms: env.TERMS_FILE, legal: env.LEGAL_NOTICE_FILE },
     retentionYears: env.RETENTION_YEARS,
     currency: env.CURRENCY,
+    bankAccount: env.BANK_IBAN ? { iban: env.BANK_IBAN, holder: env.BANK_HOLDER ?? env.OPERATOR_NAME } : undefined,
     cardProcessor: env.CARD_PROCESSOR,
     trustProxy: env.TRUST_PROXY,
     ipRateLimit: env.IP_RATE_LIMIT,

@@ -1,5 +1,5 @@
 import type { Reply } from '@core/contract';
-import type { WalletTxn } from '@core/contract/payments';
+import type { WalletTxn } from '@core/contract/wallet';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { callSignedIn } from '@/api/client';

@@ -13,6 +13,7 @@ export const TEST_DEPLOYMENT = {
   operatorContact: 'help@example.test',
   retentionYears: 10,
   currency: 'EUR',
+  bankAccount: { iban: 'NL91ABNA0417164300', holder: 'Test Grocers' },
 };
 
 /**

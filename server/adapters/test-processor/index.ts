@@ -8,11 +8,14 @@ import { behaviourOf, type TestBehaviour } from './test-cards';
 
 type Movement = typeof testMovements.$inferSelect;
 
+export const CHALLENGE_PATH = '/demo/bank';
 const FIRST_REPLY_IS_LOST: readonly string[] = ['timesOut', 'paysLate', 'declinesLate'] satisfies TestBehaviour[];
 const DECLINES: readonly string[] = ['declines', 'declinesLate', 'refused'] satisfies TestBehaviour[];
 
 function outcomeOf(charge: Movement | undefined): ChargeOutcome | null {
   if (!charge || charge.status === 'lost') return null;
+  if (charge.status === 'challenged')
+    return { status: 'needs_action', url: new URL(`${CHALLENGE_PATH}/${charge.key}`, charge.returnUrl!).href };
   return charge.status === 'succeeded' ? { status: 'succeeded', reference: charge.reference } : { status: 'declined' };
 }
 
@@ -24,7 +27,7 @@ async function findMovement(db: Db, key: string): Promise<Movement | undefined> 
 /** Counts a try of `key`, and lets `judge` decide it unless an earlier try was decided. */
 async function attempt(
   tx: Db,
-  first: Omit<Movement, 'status' | 'tries'>,
+  first: Omit<typeof testMovements.$inferInsert, 'status' | 'tries'>,
   judge: (tries: number) => Movement['status'],
 ): Promise<Movement> {
   await tx
@@ -38,6 +41,15 @@ async function attempt(
   return { ...known!, tries, status };
 }
 
+/** Plays the shopper's answer at their bank. Only the first answer counts. Gives the address to return to. */
+export async function answerTestChallenge(db: Db, key: string, approved: boolean): Promise<string | null | undefined> {
+  await db
+    .update(testMovements)
+    .set({ status: approved ? 'succeeded' : 'declined' })
+    .where(and(eq(testMovements.key, key), eq(testMovements.status, 'challenged')));
+  return (await findMovement(db, key))?.returnUrl;
+}
+
 /** Moves no real money. It keeps its books in the database, and a "timeout" is an error thrown at once. */
 export function createTestCardProcessor(db: Db): CardProcessor {
   return {
@@ -49,14 +61,19 @@ export function createTestCardProcessor(db: Db): CardProcessor {
       return { tokenRef, brand: cardValidator.number(number).card?.niceType ?? 'Card' };
     },
 
-    async charge({ key, tokenRef, amountCents }) {
+    async charge({ key, tokenRef, amountCents, returnUrl }) {
       const [token] = await db.select().from(testTokens).where(eq(testTokens.tokenRef, tokenRef));
       const behaviour = token?.behaviour ?? 'refused';
       const charge = await db.transaction((tx) =>
-        attempt(tx, { key, kind: 'charge', reference: `ch_${randomUUID()}`, behaviour, amountCents }, (tries) => {
-          if (behaviour === 'timesOut' && tries === 1) return 'lost';
-          return DECLINES.includes(behaviour) ? 'declined' : 'succeeded';
-        }),
+        attempt(
+          tx,
+          { key, kind: 'charge', reference: `ch_${randomUUID()}`, behaviour, amountCents, returnUrl },
+          (tries) => {
+            if (behaviour === 'timesOut' && tries === 1) return 'lost';
+            if (behaviour === 'needsChallenge') return 'challenged';
+            return DECLINES.includes(behaviour) ? 'declined' : 'succeeded';
+          },
+        ),
       );
       if (charge.tries === 1 && FIRST_REPLY_IS_LOST.includes(behaviour)) throw new Error('The test charge timed out');
       return outcomeOf(charge)!;

@@ -17,13 +17,23 @@ export const testMovements = pgTable(
     reference: text().notNull(),
     behaviour: text().notNull(),
     amountCents: cents().notNull(),
-    status: text({ enum: ['lost', 'succeeded', 'declined'] }).notNull(),
+    status: text({ enum: ['lost', 'challenged', 'succeeded', 'declined'] }).notNull(),
     tries: integer().notNull(),
+    returnUrl: text(),
   },
   (table) => [index().on(table.reference)],
 );
 
 export const dataRules = [
   noShopperData(testTokens, ['tokenRef', 'behaviour']),
-  noShopperData(testMovements, ['key', 'kind', 'reference', 'behaviour', 'amountCents', 'status', 'tries']),
+  noShopperData(testMovements, [
+    'key',
+    'kind',
+    'reference',
+    'behaviour',
+    'amountCents',
+    'status',
+    'tries',
+    'returnUrl',
+  ]),
 ];

@@ -20,11 +20,24 @@ const RULES: Record<string, SQL> = {
       from wallet_entries window running as (partition by user_id order by position)
     ) entries where balance_cents <> summed or summed < 0 or position <> counted`,
 
-  'Each wallet entry is a payment or a refund of that amount': sql`
+  'Each wallet entry is a payment, a refund or a credit of that amount': sql`
     select e.id from wallet_entries e
     left join payments p on p.id = e.id and p.status = 'succeeded' left join refunds r on r.id = e.id
-    where e.type <> 'payout' and e.amount_cents is distinct from
-      case e.type when 'topup' then p.amount_cents when 'payment' then -p.amount_cents else r.amount_cents end`,
+    left join wallet_credits c on c.id = e.id and c.user_id = e.user_id
+    where e.type <> 'payout' and e.amount_cents is distinct from coalesce(c.amount_cents,
+      case e.type when 'topup' then p.amount_cents when 'payment' then -p.amount_cents else r.amount_cents end)`,
+
+  'Each credit from a till or the bank is in its wallet, and no more of it is undone than it gave': sql`
+    (select id from wallet_credits except select id from wallet_entries)
+    union select coalesce(undoes, id) from wallet_credits group by 1 having sum(amount_cents) < 0`,
+
+  'Each booked transfer was credited in full, and no transfer is in a wallet twice': sql`
+    select b.id from bank_entries b left join (
+      select c.bank_entry_id, c.amount_cents, c.amount_cents + coalesce(sum(u.amount_cents), 0) as left_cents
+      from wallet_credits c left join wallet_credits u on u.undoes = c.id group by c.id
+    ) c on c.bank_entry_id = b.id where b.amount_cents > 0 group by b.id
+    having coalesce(sum(c.left_cents), 0) > case when b.state = 'booked' then b.amount_cents else 0 end
+      or (b.state = 'booked' and max(c.amount_cents) is distinct from b.amount_cents)`,
 
   'Each payment from a wallet, and each refund to one, is in that wallet': sql`
     select id from payments where method = 'wallet'
@@ -75,11 +88,12 @@ const RULES: Record<string, SQL> = {
     select p.id from refunds r join payments p on p.id = r.payment_id group by p.id
     having p.status not in ('succeeded', 'succeeded_late') or sum(r.amount_cents) > p.amount_cents`,
 
-  "Each deleted shopper's balance is booked back to their cards": sql`
+  "Each deleted shopper's balance is booked back to them": sql`
     select id from profiles p where deleted_at is not null and (
       exists (select from orders where user_id = p.id and current)
       or (select coalesce(sum(amount_cents), 0) from wallet_entries where user_id = p.id and type <> 'payout')
-      <> (select coalesce(sum(amount_cents), 0) from refunds where user_id = p.id and cause = 'payout'))`,
+      <> (select coalesce(sum(amount_cents), 0) from refunds where user_id = p.id and cause = 'payout')
+       + (select coalesce(sum(amount_cents), 0) from manual_payouts where user_id = p.id))`,
 };
 
 export async function auditBooks(db: Db): Promise<Reply<'GET /staff/audit'>> {

@@ -7,10 +7,12 @@ import {
   type CardRow,
   discardToken,
   insertCard,
+  isSameCard,
   listSavedCards,
   markCardForgotten,
   markCardRemoved,
   releaseUnsavedCard,
+  renewCardToken,
   requireRoomForCard,
   setDefaultCard,
 } from '../../modules/cards/cards';
@@ -44,7 +46,8 @@ export async function addCard(
 ): Promise<SavedCard> {
   const processor = requireProcessor(ctx);
   refuseExpiredCard(entry, ctx.clock.now());
-  if (save) requireRoomForCard(await listSavedCards(ctx.db, userId));
+  const details = { last4: entry.number.slice(-4), expMonth: entry.expMonth, expYear: entry.expYear };
+  if (save) requireRoomForCard((await listSavedCards(ctx.db, userId)).filter((card) => !isSameCard(details, card)));
   await countNewCard(ctx, userId, ip);
 
   const token = await inTime(processor.tokenise(entry)).catch(() => {
@@ -55,16 +58,19 @@ export async function addCard(
   if (!token) throw cardDeclined();
 
   const { tokenRef, brand } = token;
-  const card = {
-    userId,
-    tokenRef,
-    brand,
-    last4: entry.number.slice(-4),
-    expMonth: entry.expMonth,
-    expYear: entry.expYear,
-  };
   try {
-    return await withShopperLock(ctx, userId, (tx) => insertCard(tx, card, save, ctx.clock.now()));
+    return await withShopperLock(ctx, userId, async (tx) => {
+      const now = ctx.clock.now();
+      const same =
+        save && (await listSavedCards(tx, userId)).find((card) => card.brand === brand && isSameCard(details, card));
+      if (!same) return insertCard(tx, { userId, tokenRef, brand, ...details }, save, now);
+      if (same.tokenRef === tokenRef) return same;
+      // A charge in flight may be sent again, and must then have the token that it began with.
+      const isCharging = (await listChargesInFlight(tx, userId)).some((charge) => charge.cardId === same.id);
+      if (!isCharging) return renewCardToken(tx, same, tokenRef, now);
+      await discardToken(tx, userId, tokenRef, now);
+      return same;
+    });
   } catch (error) {
     if (error instanceof Refusal) await discardToken(ctx.db, userId, tokenRef, ctx.clock.now());
     throw error;

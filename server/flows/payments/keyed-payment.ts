@@ -1,4 +1,3 @@
-import type { PaymentStatus } from '../../../core/rules/payment-state';
 import type { Context } from '../../context';
 import type { Db } from '../../db/types';
 import type { Shopper } from '../../modules/accounts';
@@ -6,13 +5,14 @@ import { claimKey, type Intent, type KeyedRequest } from '../../modules/request-
 import { withShopperLock } from '../shopper-lock';
 import { awaitCharge, sendCharge } from './settle-charge';
 import type { StartedPayment } from './take-payment';
+import type { PaymentRow } from '../../modules/payments/schema';
 
 interface Outcome<Started> {
   resultId: string;
   /** What `start` gave. Undefined for a repeat. */
   started?: Started;
-  /** Undefined when no card was charged. */
-  chargeState?: PaymentStatus;
+  /** The card payment as it now stands. For any other way of paying it may be undefined. */
+  charge?: PaymentRow;
 }
 
 /**
@@ -29,6 +29,6 @@ export async function payOnce<Started extends Pick<StartedPayment, 'charge'>>(
     const { resultId, isRepeat } = await claimKey(tx, ctx, request, intent);
     return { resultId, started: isRepeat ? undefined : await start(tx, resultId, shopper) };
   });
-  if (!started) return { resultId, chargeState: await awaitCharge(ctx, resultId) };
-  return { resultId, started, chargeState: started.charge && (await sendCharge(ctx, started.charge)) };
+  if (!started) return { resultId, charge: await awaitCharge(ctx, resultId) };
+  return { resultId, started, charge: started.charge && (await sendCharge(ctx, started.charge)) };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Received, Reply } from '../../../core/contract';
-import type { Funds, Order } from '../../../core/contract/orders';
+import { type Funds, FUNDS_REFUSALS, type Order } from '../../../core/contract/orders';
 import type { PaymentRequest, QrCode } from '../../../core/contract/payments';
 import { formatCents, toCents } from '../../../core/rules/money';
 import { awaitsQrPayment } from '../../../core/rules/order-status';
@@ -10,7 +10,14 @@ import type { Db } from '../../db/types';
 import { toOrder } from '../../modules/orders/present-order';
 import { findOrder, type StoredOrder } from '../../modules/orders/read-orders';
 import { findPayment } from '../../modules/payments/payments';
-import { expirePayCodes, findQrCode, issueQrCode, requireFresh, spendQrCode } from '../../modules/qr/qr-codes';
+import {
+  endPayCode,
+  expirePayCodes,
+  findQrCode,
+  issueQrCode,
+  requireFresh,
+  spendQrCode,
+} from '../../modules/qr/qr-codes';
 import type { KeyedRequest } from '../../modules/request-keys/request-keys';
 import { findStore } from '../../modules/catalogue/stores';
 import { found, invalid, Refusal } from '../../refusal';
@@ -19,6 +26,10 @@ import { recordChange, withOrderLocked } from '../orders/record-order';
 import { withShopperLock } from '../shopper-lock';
 import { sendCharge } from './settle-charge';
 import { cardDeclined, checkFunds, payOrder, type StartedPayment, takePayment } from './take-payment';
+import { outcomeOf, paymentActionOf } from '../../../core/rules/payment-state';
+
+/** What the shopper must mend before a new pay-code can work. "not_found" means that the card was removed. */
+const TOLD_TO_SHOPPER: readonly string[] = [...FUNDS_REFUSALS, 'not_found'];
 
 function requirePayable(order: StoredOrder): StoredOrder {
   if (!awaitsQrPayment(order) || order.finalTotalCents === 0)
@@ -65,9 +76,29 @@ export async function redeemPayCode(ctx: Context, text: string): Promise<Order> 
     const paymentId = randomUUID();
     await spendQrCode(tx, reference, { userId: order.userId, paymentId }, ctx.clock.now());
     return payAtHandover(tx, ctx, order, paymentId, funds!);
+  }).catch(async (error: unknown) => {
+    if (error instanceof Refusal && TOLD_TO_SHOPPER.includes(error.code))
+      await endPayCode(ctx.db, reference, ctx.clock.now(), error.code);
+    throw error;
   });
-  if (charge && (await sendCharge(ctx, charge)) === 'declined') throw cardDeclined();
+  if (charge && (await sendCharge(ctx, charge)).status === 'declined') throw cardDeclined();
   return toOrder(await findOrder(ctx.db, orderId!));
+}
+
+export async function checkPayCode(
+  ctx: Context,
+  userId: string,
+  reference: string,
+): Promise<Reply<'GET /pay-codes/:reference'>> {
+  const { paymentId, expiresAt, failure } = await findQrCode(ctx.db, 'pay_code', reference, userId);
+  if (!paymentId) return { state: expiresAt <= ctx.clock.now() ? 'expired' : 'open', failure };
+  const payment = await findPayment(ctx.db, paymentId);
+  return { state: 'used', failure: payment && outcomeOf(payment.status) === 'declined' ? 'card_declined' : null };
+}
+
+export async function withdrawPayCode(ctx: Context, userId: string, reference: string): Promise<void> {
+  const payCode = await findQrCode(ctx.db, 'pay_code', reference, userId);
+  await endPayCode(ctx.db, payCode.reference, ctx.clock.now());
 }
 
 export async function makePaymentRequest(
@@ -108,13 +139,17 @@ export async function payPaymentRequest(
   const { userId } = request;
   const { reference, orderId, storeId, amountCents } = await findQrCode(ctx.db, 'request', scanned, userId);
   const intent = { kind: 'store_request', orderId, details: [reference, funds] } as const;
-  const { chargeState } = await payOnce(ctx, request, intent, async (tx, id) => {
+  const { charge } = await payOnce(ctx, request, intent, async (tx, id) => {
     await spendQrCode(tx, reference, { userId, paymentId: id }, ctx.clock.now());
     if (orderId) return payAtHandover(tx, ctx, await findOrder(tx, orderId), id, funds);
     return takePayment(tx, ctx, { id, userId, purpose: 'store_request', storeId, amountCents }, funds);
   });
-  if (chargeState === 'declined') throw cardDeclined();
-  return { pending: chargeState === 'sending' || chargeState === 'unknown', orderId };
+  if (charge && outcomeOf(charge.status) === 'declined') throw cardDeclined();
+  return {
+    pending: charge !== undefined && outcomeOf(charge.status) === 'pending',
+    orderId,
+    paymentAction: paymentActionOf(charge),
+  };
 }
 
 /** How staff learn whether to hand the goods over. */

@@ -1,5 +1,5 @@
 import type { Reply } from '../../../core/contract';
-import { outcomeOf } from '../../../core/rules/payment-state';
+import { outcomeOf, paymentActionOf } from '../../../core/rules/payment-state';
 import type { Context } from '../../context';
 import { type KeyedRequest, withdrawUnlessClaimed } from '../../modules/request-keys/request-keys';
 import { withShopperLock } from '../shopper-lock';
@@ -12,8 +12,11 @@ export async function settleKey(ctx: Context, request: KeyedRequest): Promise<Re
   );
   if (kind === 'withdrawn') return { outcome: 'not_received', orderId: null };
 
-  const chargeState = await awaitCharge(ctx, resultId);
+  const charge = await awaitCharge(ctx, resultId);
+  const paymentAction = paymentActionOf(charge);
   // An order tells how its own payment went.
-  if (kind === 'order') return { outcome: 'done', orderId: resultId };
-  return { outcome: kind === 'retry' || !chargeState ? 'done' : outcomeOf(chargeState), orderId };
+  if (kind === 'order' || kind === 'retry') {
+    return { outcome: paymentAction ? 'pending' : 'done', orderId: orderId ?? resultId, paymentAction };
+  }
+  return { outcome: charge ? outcomeOf(charge.status) : 'done', orderId, paymentAction };
 }

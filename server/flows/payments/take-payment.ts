@@ -84,6 +84,7 @@ export async function startPayment(tx: Db, ctx: Context, bill: Bill, tender: Ten
     cardLabel: card && orderId ? { brand: card.brand, last4: card.last4 } : null,
     status: card ? 'sending' : 'succeeded',
     reference: method === 'wallet' ? id : null,
+    actionUrl: null,
     createdAt: now,
     dueAt: card && secondsAfter(now, LOOK_UP_AFTER_SECONDS),
     tries: 0,

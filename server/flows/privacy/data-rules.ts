@@ -5,6 +5,7 @@ import type { DataRule, Person } from '../../db/personal-data';
 import * as installation from '../../db/schema';
 import * as accounts from '../../modules/accounts/schema';
 import * as addresses from '../../modules/addresses/schema';
+import * as bank from '../../modules/bank/schema';
 import * as cards from '../../modules/cards/schema';
 import * as cart from '../../modules/cart/schema';
 import * as catalogue from '../../modules/catalogue/schema';
@@ -27,6 +28,7 @@ import * as wallet from '../../modules/wallet/schema';
 export const DATA_RULES: DataRule[] = [
   accounts,
   addresses,
+  bank,
   cards,
   cart,
   catalogue,

@@ -29,6 +29,7 @@ import { withShopperLock } from '../shopper-lock';
 import type { Caller } from '../accounts/proofs';
 import { DATA_RULES, personOf } from './data-rules';
 import { logDeletions } from './deletion-log';
+import { setPayoutIban } from '../../modules/wallet/references';
 
 const JOBS_AFTER_DELETION = [logDeletions.name, SEND_REFUNDS, 'forget-cards', sendMail.name];
 
@@ -63,6 +64,8 @@ export async function erase(tx: Db, ctx: Context, { id, email, language }: Shopp
 export interface DeletionChoices {
   /** Whatever blocks the deletion then only puts it off. */
   whenOrdersEnd?: boolean;
+  /** Takes the part of the balance that has no card or account to go back to. */
+  payoutIban?: string;
 }
 
 /** Undefined once the account is deleted. */
@@ -73,9 +76,10 @@ export async function deleteOrPostpone(
   tx: Db,
   ctx: Context,
   shopper: Shopper,
-  { whenOrdersEnd }: DeletionChoices,
+  { whenOrdersEnd, payoutIban }: DeletionChoices,
 ): Promise<Postponement> {
   const { id, email, name, language } = shopper;
+  if (payoutIban) await setPayoutIban(tx, id, payoutIban);
   const obstacle = await obstacleTo(tx, ctx, id);
   if (!obstacle) {
     await erase(tx, ctx, shopper);
@@ -95,6 +99,7 @@ export async function keepAccount(tx: Db, ctx: Context, shopper: Shopper): Promi
   const { id, email, name, language, deletionRequestedAt } = shopper;
   if (!deletionRequestedAt) return;
   await updateShopper(tx, id, { deletionRequestedAt: null });
+  await setPayoutIban(tx, id, null);
   await queueMail(tx, ctx, { kind: 'deletionWithdrawn', to: email, name, language });
 }
 

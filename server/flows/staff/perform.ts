@@ -11,6 +11,7 @@ import { orderActions } from './actions/orders';
 import { paymentActions } from './actions/payments';
 import { shopperActions } from './actions/shoppers';
 import { ticketActions } from './actions/tickets';
+import { walletActions } from './actions/wallets';
 
 const actions: { [R in StaffRoute]: StaffAction<R> } = {
   ...catalogueActions,
@@ -19,6 +20,7 @@ const actions: { [R in StaffRoute]: StaffAction<R> } = {
   ...paymentActions,
   ...shopperActions,
   ...ticketActions,
+  ...walletActions,
 };
 
 export const STAFF_ROUTES = Object.keys(actions) as StaffRoute[];

@@ -21,6 +21,8 @@ import { deletionPage } from '../pages/deletion';
 import { pageAssets } from '../pages/assets';
 import { demoRoutes } from './demo';
 import { serverInfoRoutes } from './server-info';
+import { paymentReturnPage } from '../pages/payment-return';
+import { testBankPage } from '../pages/test-bank';
 
 export async function registerRoutes(app: FastifyInstance, ctx: Context): Promise<void> {
   const on = createRouteBinder(app, ctx);
@@ -41,6 +43,8 @@ export async function registerRoutes(app: FastifyInstance, ctx: Context): Promis
   documentPages(app, ctx);
   await choosePasswordPage(app, ctx);
   await deletionPage(app, ctx);
+  paymentReturnPage(app, ctx);
+  await testBankPage(app, ctx);
   await pageAssets(app);
   demoRoutes(on, ctx);
   await registerDemoDesk(app, ctx);

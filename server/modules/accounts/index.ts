@@ -1,4 +1,4 @@
-import { and, asc, eq, gt, ilike, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, asc, eq, gt, ilike, inArray, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import { PAGE_MAX_SIZE } from '../../../core/rules/limits';
 import { perDatabase, placeholders, type Prepared } from '../../db/prepared';
 import { profiles } from './schema';
@@ -55,6 +55,12 @@ export async function lockShopperEvenIfDeleted(tx: Db, userId: string): Promise<
 /** The first step of every transaction that moves a shopper's money or stores their data, and of their deletion. */
 export async function lockShopper(tx: Db, userId: string): Promise<Shopper> {
   return live(await lockShopperEvenIfDeleted(tx, userId));
+}
+
+/** Locks those that are not deleted. It goes in order of id, so that two callers cannot deadlock. */
+export async function lockShoppers(tx: Db, userIds: string[]): Promise<Map<string, Shopper>> {
+  const rows = await tx.select().from(profiles).where(inArray(profiles.id, userIds)).orderBy(profiles.id).for('update');
+  return new Map(rows.filter(isLive).map((shopper) => [shopper.id, shopper]));
 }
 
 export async function lockShopperByEmail(tx: Db, email: string): Promise<Shopper | undefined> {

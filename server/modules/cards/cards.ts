@@ -8,13 +8,13 @@ import type { Db } from '../../db/types';
 import { found, Refusal } from '../../refusal';
 
 export type CardRow = typeof cards.$inferSelect;
-type NewCard = Omit<SavedCard, 'id' | 'isDefault'>;
+type NewCard = Omit<SavedCard, 'id' | 'isDefault' | 'declined'>;
 
 const ONE_OFF_LIFETIME_SECONDS = 1800;
 
 /** Only for a card that has not been removed, and so still has its token and details. */
-function toCard({ id, userId, tokenRef, details, isDefault }: CardRow): SavedCard {
-  return { id, userId, tokenRef: tokenRef!, ...details!, isDefault };
+function toCard({ id, userId, tokenRef, details, isDefault, declined }: CardRow): SavedCard {
+  return { id, userId, tokenRef: tokenRef!, ...details!, isDefault, declined };
 }
 
 export async function listSavedCards(db: Db, userId: string): Promise<SavedCard[]> {
@@ -22,7 +22,7 @@ export async function listSavedCards(db: Db, userId: string): Promise<SavedCard[
     .select()
     .from(cards)
     .where(and(eq(cards.userId, userId), eq(cards.state, 'saved')))
-    .orderBy(desc(cards.isDefault), desc(cards.createdAt));
+    .orderBy(desc(cards.isDefault), cards.declined, desc(cards.createdAt));
   return rows.map(toCard);
 }
 
@@ -55,7 +55,7 @@ export async function insertCard(tx: Db, card: NewCard, save: boolean, now: Date
   const saved = await listSavedCards(tx, userId);
   if (save) requireRoomForCard(saved);
   const keeping = save
-    ? { state: 'saved' as const, isDefault: saved.length === 0 }
+    ? { state: 'saved' as const, isDefault: !saved.some((each) => each.isDefault) }
     : { state: 'one_off' as const, dueAt: secondsAfter(now, ONE_OFF_LIFETIME_SECONDS) };
   const [row] = await tx
     .insert(cards)
@@ -84,8 +84,36 @@ export async function setDefaultCard(tx: Db, userId: string, id: string): Promis
 export async function markCardRemoved(tx: Db, userId: string, id: string, now: Date): Promise<void> {
   const { isDefault } = await findUsableCard(tx, userId, id);
   await tx.update(cards).set({ state: 'removed', isDefault: false, dueAt: now }).where(eq(cards.id, id));
-  const [newest] = isDefault ? await listSavedCards(tx, userId) : [];
-  if (newest) await setDefaultCard(tx, userId, newest.id);
+  if (isDefault) await ensureDefaultCard(tx, userId);
+}
+
+/** Where no card is the default, the newest that was not declined becomes it. */
+async function ensureDefaultCard(tx: Db, userId: string): Promise<void> {
+  const [first] = await listSavedCards(tx, userId);
+  if (first && !first.isDefault && !first.declined) await setDefaultCard(tx, userId, first.id);
+}
+
+/** A declined card stops being the default. */
+export async function noteCardOutcome(tx: Db, id: string, outcome: 'paid' | 'declined'): Promise<void> {
+  const [changed] = await tx
+    .update(cards)
+    .set(outcome === 'paid' ? { declined: false } : { declined: true, isDefault: false })
+    .where(and(eq(cards.id, id), eq(cards.state, 'saved'), outcome === 'paid' ? eq(cards.declined, true) : undefined))
+    .returning();
+  if (changed) await ensureDefaultCard(tx, changed.userId);
+}
+
+/** The number is never stored, so a card is known by what the shopper sees of it. */
+export function isSameCard(one: Omit<NewCard, 'userId' | 'tokenRef' | 'brand'>, other: SavedCard): boolean {
+  return one.last4 === other.last4 && one.expMonth === other.expMonth && one.expYear === other.expYear;
+}
+
+/** A saved card that is entered again takes the new token, since its security code may have been wrong before. */
+export async function renewCardToken(tx: Db, card: SavedCard, tokenRef: string, now: Date): Promise<SavedCard> {
+  await tx.update(cards).set({ tokenRef, declined: false }).where(eq(cards.id, card.id));
+  await discardToken(tx, card.userId, card.tokenRef, now);
+  await ensureDefaultCard(tx, card.userId);
+  return findUsableCard(tx, card.userId, card.id);
 }
 
 /** Removes a card that was for one payment only, and queues its token to be deleted at the processor. A saved card is left alone. */

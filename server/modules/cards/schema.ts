@@ -16,6 +16,8 @@ export const cards = pgTable(
     tokenRef: text(),
     details: jsonb().$type<{ brand: string; last4: string; expMonth: number; expYear: number }>(),
     isDefault: boolean().notNull().default(false),
+    /** Its latest payment was declined. */
+    declined: boolean().notNull().default(false),
     createdAt: moment().notNull(),
     ...dueColumns(),
   },
@@ -25,7 +27,7 @@ export const cards = pgTable(
 export const dataRules = [
   shopperData(cards, {
     exportAs: 'cards',
-    personal: ['details', 'isDefault'],
+    personal: ['details', 'isDefault', 'declined'],
     kept: ['id', 'state', 'tokenRef', 'createdAt'],
     other: ['userId', 'dueAt', 'tries'],
   }),

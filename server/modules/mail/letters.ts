@@ -1,6 +1,6 @@
 import { isRightToLeft, type Language } from '../../../core/rules/languages';
 import { CODE_LIFETIME_SECONDS, PASSWORD_LINK_HOURS } from '../../../core/rules/limits';
-import type { Money } from '../../../core/rules/money';
+import type { OwedItem } from '../../../core/contract/wallet';
 import type { Mail } from '../../adapters/mailer';
 import type { Deployment } from '../../context';
 import { type Html, html } from '../../text/html';
@@ -17,6 +17,8 @@ export interface Letter {
     | 'deletion'
     | 'staffSignIn'
     | 'backInStock'
+    | 'transferArrived'
+    | 'topUpUndone'
     | 'emailChanged'
     | 'passwordChanged'
     | 'deletionScheduled'
@@ -35,7 +37,7 @@ export interface Letter {
   values?: Values;
   /** The page that the mail is about. */
   url?: string;
-  owed?: { kind: 'payout' | 'refund'; reference: string; amount: Money }[];
+  owed?: OwedItem[];
 }
 
 const ENDS_WITH_DELETION_PAGE: Letter['kind'][] = ['deletion', 'deletionScheduled', 'deletionWithdrawn'];
@@ -43,6 +45,11 @@ const ENDS_WITH_DELETION_PAGE: Letter['kind'][] = ['deletion', 'deletionSchedule
 function paragraph(part: string | URL): Html {
   const content = part instanceof URL ? html`<a href="${part.href}" style="color:#943f2e">${part.href}</a>` : part;
   return html`<p style="margin:0 0 16px">${content}</p>`;
+}
+
+function owedWords({ kind, iban, claimCode }: OwedItem): string {
+  if (iban) return 'payoutToAccount';
+  return claimCode ? 'payoutAtTill' : kind;
 }
 
 export function writeMail(deployment: Deployment, letter: Letter): Mail {
@@ -56,8 +63,13 @@ export function writeMail(deployment: Deployment, letter: Letter): Mail {
     ...(url ? [new URL(url)] : []),
     ...(link ? [new URL(link, deployment.publicUrl), t('mail:linkRules', { hours: PASSWORD_LINK_HOURS })] : []),
     ...(code ? [t('mail:codeRules', { minutes: CODE_LIFETIME_SECONDS / 60 })] : []),
-    ...owed.map(({ kind: debt, reference, amount }) =>
-      t(`mail:${debt}`, { reference, amount: formatMoney(deployment, language, amount) }),
+    ...owed.map((item) =>
+      t(`mail:${owedWords(item)}`, {
+        reference: item.reference,
+        last4: item.iban?.slice(-4),
+        claimCode: item.claimCode ?? undefined,
+        amount: formatMoney(deployment, language, item.amount),
+      }),
     ),
     ...(owed.length > 0 ? [t('mail:payoutHelp')] : []),
     t(`mail:${kind}.note`),

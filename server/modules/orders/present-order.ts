@@ -1,7 +1,7 @@
 import type { Page } from '../../../core/contract/common';
 import type { Order, OrderLine, Refund } from '../../../core/contract/orders';
 import { formatCents } from '../../../core/rules/money';
-import { dueCents, netPaidCents, paymentThatPaid } from '../../../core/rules/payment-state';
+import { dueCents, netPaidCents, paymentActionOf, paymentThatPaid } from '../../../core/rules/payment-state';
 import { finalAmountCents, suppliedItems } from '../../../core/rules/picking';
 import type { RefundRow } from '../payments/schema';
 import type { StoredLine, StoredOrder } from './read-orders';
@@ -63,6 +63,7 @@ export function toOrder(order: StoredOrder): Order {
     paidWith: paid?.method ?? null,
     paymentRef: paid?.reference ?? null,
     card: cardOf(order),
+    paymentAction: paymentActionOf(order.payments.at(-1)),
     ...order,
     number: String(order.number),
     lines: order.lines.map((line) => toOrderLine(line, order)),

@@ -50,14 +50,22 @@ export async function movePayment(
   tx: Db,
   id: string,
   status: PaymentStatus,
-  changes: Partial<Pick<PaymentRow, 'reference' | 'dueAt'>> = {},
+  changes: Partial<Pick<PaymentRow, 'reference' | 'dueAt' | 'tries' | 'actionUrl'>> = {},
 ): Promise<PaymentRow | undefined> {
   const [moved] = await tx
     .update(payments)
-    .set({ status, dueAt: null, ...changes })
+    .set({ status, dueAt: null, actionUrl: null, ...changes })
     .where(and(eq(payments.id, id), inArray(payments.status, statusesBefore(status))))
     .returning();
   return moved;
+}
+
+/** Does nothing if the payment has left this status meanwhile. */
+export async function setNextLookUp(db: Db, { id, status }: PaymentRow, dueAt: Date | null): Promise<void> {
+  await db
+    .update(payments)
+    .set({ dueAt })
+    .where(and(eq(payments.id, id), eq(payments.status, status)));
 }
 
 export function claimUnknownCharges(db: Db, now: Date): Promise<PaymentRow[]> {

@@ -1,10 +1,7 @@
 import { and, eq, gt, isNotNull } from 'drizzle-orm';
-import { z } from 'zod';
-import type { Reply } from '../../../core/contract';
-import type { PageQuery } from '../../../core/contract/common';
+import type { OwedItem } from '../../../core/contract/wallet';
 import { formatCents } from '../../../core/rules/money';
 import { claimDue } from '../../db/due';
-import { readCursor, toPage } from '../../db/paging';
 import type { Db } from '../../db/types';
 import { payments, type RefundRow, refunds } from './schema';
 
@@ -37,21 +34,20 @@ export async function cardsAwaitingRefund(db: Db, userId: string): Promise<(stri
   return rows.map((row) => row.cardId);
 }
 
-export function describeRefund(refund: RefundRow): Reply<'GET /staff/payouts'>['items'][number] {
+export function describeRefund(refund: RefundRow): OwedItem {
   const { id, cause, amountCents, tries, createdAt } = refund;
   const kind = cause === 'payout' ? 'payout' : 'refund';
-  return { reference: id, kind, amount: formatCents(amountCents), tries, createdAt: createdAt.toISOString() };
+  const payee = { to: 'card', iban: null, holder: null, claimCode: null } as const;
+  return { ...payee, reference: id, kind, amount: formatCents(amountCents), tries, createdAt: createdAt.toISOString() };
 }
 
-export async function listUnsentRefunds(db: Db, query: PageQuery): Promise<Reply<'GET /staff/payouts'>> {
-  const rows = await db
+export function listUnsentRefunds(db: Db, afterPosition: number, limit: number): Promise<RefundRow[]> {
+  return db
     .select()
     .from(refunds)
-    .where(and(isUnsent, gt(refunds.position, readCursor(query.cursor, z.int()) ?? 0)))
+    .where(and(isUnsent, gt(refunds.position, afterPosition)))
     .orderBy(refunds.position)
-    .limit(query.limit + 1);
-  const { items, nextCursor } = toPage(rows, query.limit, (last) => last.position);
-  return { items: items.map(describeRefund), nextCursor };
+    .limit(limit);
 }
 
 export function listRefunds(db: Db, userId: string): Promise<RefundRow[]> {

@@ -27,6 +27,8 @@ export const payments = pgTable(
     cardLabel: jsonb().$type<Order['card']>(),
     status: text({ enum: PAYMENT_STATUSES }).notNull(),
     reference: text(),
+    /** Where the shopper confirms the payment to their bank. */
+    actionUrl: text(),
     createdAt: moment().notNull(),
     ...dueColumns(),
   },
@@ -89,6 +91,7 @@ export const dataRules = [
   shopperData(payments, {
     exportAs: 'payments',
     personal: ['cardLabel'],
+    secret: ['actionUrl'],
     kept: [
       'id',
       'purpose',

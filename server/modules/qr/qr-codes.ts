@@ -98,6 +98,10 @@ export async function repriceQrCodes(
     .where(and(isOfOrder, gt(qrCodes.amountCents, amountCents)));
 }
 
+export async function endPayCode(db: Db, reference: string, now: Date, failure?: string): Promise<void> {
+  await db.update(qrCodes).set({ expiresAt: now, failure }).where(eq(qrCodes.reference, reference));
+}
+
 export async function dropOldQrCodes(db: Db, now: Date): Promise<void> {
   await db.delete(qrCodes).where(lt(qrCodes.expiresAt, secondsAfter(now, -KEPT_SECONDS)));
 }

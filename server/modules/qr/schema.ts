@@ -19,6 +19,8 @@ export const qrCodes = pgTable(
     expiresAt: moment().notNull(),
     /** The payment that used the code. */
     paymentId: uuid().unique(),
+    /** The refusal that ended a pay-code when staff tried it. */
+    failure: text(),
   },
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
@@ -26,7 +28,7 @@ export const qrCodes = pgTable(
 export const dataRules = [
   shopperData(qrCodes, {
     exportAs: 'qrCodes',
-    personal: ['kind', 'storeId', 'orderId', 'amountCents', 'funds', 'expiresAt', 'paymentId'],
+    personal: ['kind', 'storeId', 'orderId', 'amountCents', 'funds', 'expiresAt', 'paymentId', 'failure'],
     secret: ['reference'],
     other: ['userId'],
   }),

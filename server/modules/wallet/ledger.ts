@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, lt, type SQL, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import type { Page, PageQuery } from '../../../core/contract/common';
-import type { WalletTxn } from '../../../core/contract/payments';
+import { desc, eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { WalletTxn } from '../../../core/contract/wallet';
 import { formatCents } from '../../../core/rules/money';
-import { readCursor, toPage } from '../../db/paging';
+import { insertRows } from '../../db/bulk';
+import { profiles } from '../accounts/schema';
 import { walletEntries } from './schema';
 import { perDatabase } from '../../db/prepared';
 import type { Db } from '../../db/types';
@@ -21,16 +20,21 @@ interface NewEntry {
   at: Date;
 }
 
-/** Adds the entry that follows the wallet's last one, unless that would overdraw it. */
-const append = perDatabase((db) => {
-  const given = (name: keyof NewEntry): SQL.Aliased => sql`${sql.placeholder(name)}`.as(name);
-  const last = db
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- A subquery's type cannot be written out by hand.
+function lastEntryOf(db: Db, userId: SQLWrapper) {
+  return db
     .select({ position: walletEntries.position, balanceCents: walletEntries.balanceCents })
     .from(walletEntries)
-    .where(eq(walletEntries.userId, sql.placeholder('userId')))
+    .where(eq(walletEntries.userId, userId))
     .orderBy(desc(walletEntries.position))
     .limit(1)
     .as('last');
+}
+
+/** Adds the entry that follows the wallet's last one, unless that would overdraw it. */
+const append = perDatabase((db) => {
+  const given = (name: keyof NewEntry): SQL.Aliased => sql`${sql.placeholder(name)}`.as(name);
+  const last = lastEntryOf(db, sql.placeholder('userId'));
   const balanceCents = sql`coalesce(max(${last.balanceCents}), 0) + ${sql.placeholder('amountCents')}::bigint`;
   const next = db
     .select({
@@ -53,10 +57,28 @@ export function walletTooLow(balanceCents: number): Refusal {
   return new Refusal('wallet_too_low', 'The wallet holds too little', { balance: formatCents(balanceCents) });
 }
 
-/** The only way to change a balance. The caller holds the shopper's lock. */
+/** The caller holds the shopper's lock. */
 export async function appendEntry(tx: Db, entry: NewEntry): Promise<void> {
   const written = await append(tx).execute({ id: randomUUID(), orderId: null, storeId: null, ...entry });
   if (written.length === 0) throw walletTooLow((await readWallet(tx, entry.userId)).balanceCents);
+}
+
+/** Many top-ups in two statements, for a bank statement. The caller holds each shopper's lock. */
+export async function appendTopUps(tx: Db, topUps: (Omit<NewEntry, 'type'> & { id: string })[]): Promise<void> {
+  const last = lastEntryOf(tx, profiles.id);
+  const rows = await tx
+    .select({ userId: profiles.id, position: last.position, balanceCents: last.balanceCents })
+    .from(profiles)
+    .crossJoinLateral(last)
+    .where(inArray(profiles.id, [...new Set(topUps.map(({ userId }) => userId))]));
+  const ends = new Map(rows.map(({ userId, ...end }) => [userId, end]));
+  const entries = topUps.map((topUp) => {
+    const { position = 0, balanceCents = 0 } = ends.get(topUp.userId) ?? {};
+    const end = { position: position + 1, balanceCents: balanceCents + topUp.amountCents };
+    ends.set(topUp.userId, end);
+    return { ...topUp, ...end, type: 'topup' as const };
+  });
+  await tx.execute(insertRows(walletEntries, entries));
 }
 
 export async function readWallet(db: Db, userId: string): Promise<{ balanceCents: number; entries: number }> {
@@ -72,28 +94,6 @@ export async function readWallet(db: Db, userId: string): Promise<{ balanceCents
 export async function balanceAfterEntry(db: Db, id: string): Promise<number | undefined> {
   const [entry] = await db.select().from(walletEntries).where(eq(walletEntries.id, id));
   return entry?.balanceCents;
-}
-
-function toWalletTxn({ id, userId, type, amountCents, orderId, at }: typeof walletEntries.$inferSelect): WalletTxn {
-  return { id, userId, type, amount: formatCents(amountCents), orderId, at: at.toISOString() };
-}
-
-/** The first page and its balance come from one read, so they always agree. */
-export async function listEntries(
-  db: Db,
-  userId: string,
-  query: PageQuery,
-): Promise<Page<WalletTxn> & { balance: string }> {
-  const before = readCursor(query.cursor, z.int32());
-  const rows = await db
-    .select()
-    .from(walletEntries)
-    .where(and(eq(walletEntries.userId, userId), before === undefined ? undefined : lt(walletEntries.position, before)))
-    .orderBy(desc(walletEntries.position))
-    .limit(query.limit + 1);
-  const { items, nextCursor } = toPage(rows, query.limit, (last) => last.position);
-  const newest = before === undefined ? rows[0] : await readWallet(db, userId);
-  return { items: items.map(toWalletTxn), nextCursor, balance: formatCents(newest?.balanceCents ?? 0) };
 }
 
 export async function purgeEntries(tx: Db, userId: string): Promise<void> {

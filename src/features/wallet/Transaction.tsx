@@ -1,4 +1,4 @@
-import type { WalletTxn } from '@core/contract/payments';
+import type { WalletTxn } from '@core/contract/wallet';
 import { toCents } from '@core/rules/money';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -14,6 +14,7 @@ const ICONS = {
   topup: 'arrow-down-circle-outline',
   payment: 'basket-outline',
   refund: 'refresh-circle-outline',
+  correction: 'arrow-undo-outline',
   payout: 'card-outline',
 } as const;
 

@@ -1,4 +1,3 @@
-import { listUnsentRefunds } from '../../../modules/payments/refunds';
 import { findQrCode } from '../../../modules/qr/qr-codes';
 import { auditBooks } from '../../payments/audit';
 import { checkPaymentRequest, findPayCode, makePaymentRequest, redeemPayCode } from '../../payments/pay-by-qr';
@@ -27,9 +26,4 @@ export const paymentActions = {
     run: (ctx, { body }) => redeemPayCode(ctx, body.code),
   },
   'GET /staff/audit': { role: 'manager', scope: 'allStores', run: ({ db }) => auditBooks(db) },
-  'GET /staff/payouts': {
-    role: 'manager',
-    scope: 'allStores',
-    run: ({ db }, { query }) => listUnsentRefunds(db, query),
-  },
 } satisfies StaffActions;

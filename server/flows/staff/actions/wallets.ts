@@ -1,0 +1,77 @@
+import { listBankEntries } from '../../../modules/bank/entries';
+import { findCredit, listCredits } from '../../../modules/wallet/credits';
+import { markPayoutPaid } from '../../../modules/wallet/payouts';
+import {
+  assignBankEntry,
+  creditAtTill,
+  setBankEntryAside,
+  showWalletOwner,
+  undoCredit,
+} from '../../wallet/credit-wallet';
+import { importStatements } from '../../wallet/import-statement';
+import { listOwed } from '../../wallet/pay-back';
+import { findStore } from '../../../modules/catalogue/stores';
+import { found } from '../../../refusal';
+import type { StaffActions } from '../action';
+
+const AT_THE_TILL = { role: 'manager', scope: 'ownStores' } as const;
+const FOR_ALL_STORES = { role: 'manager', scope: 'allStores' } as const;
+
+export const walletActions = {
+  'GET /staff/wallets/:reference': { ...AT_THE_TILL, run: (ctx, { params }) => showWalletOwner(ctx, params.reference) },
+  'POST /staff/wallet-credits': {
+    ...AT_THE_TILL,
+    logAs: 'walletCredited',
+    logDetail: ({ body }) => body.amount,
+    async run(ctx, { body, idempotencyKey, storeIds }) {
+      const { storeId = storeIds?.[0] } = body;
+      if (storeId) found((storeIds?.includes(storeId) ?? true) ? await findStore(ctx.db, storeId) : null, 'store');
+      return creditAtTill(ctx, idempotencyKey, { ...body, storeId });
+    },
+  },
+  'GET /staff/wallet-credits': {
+    ...AT_THE_TILL,
+    run: ({ db }, { query, storeIds }) => listCredits(db, { ...query, storeIds }),
+  },
+  'POST /staff/wallet-credits/:id/undo': {
+    role: 'manager',
+    scope: async (db, { params }) => ({
+      kind: 'top-up',
+      storeId: (await findCredit(db, params.id)).storeId,
+      label: params.id,
+    }),
+    logAs: 'creditUndone',
+    run: (ctx, { params }) => undoCredit(ctx, params.id),
+  },
+  'POST /staff/bank-statements': {
+    ...FOR_ALL_STORES,
+    logAs: 'statementImported',
+    logDetail: ({ body }) => body.format,
+    run: (ctx, { body }) => importStatements(ctx, body),
+  },
+  'POST /staff/bank-statements/preview': {
+    ...FOR_ALL_STORES,
+    logAs: 'statementPreviewed',
+    run: (ctx, { body }) => importStatements(ctx, { ...body, dryRun: true }),
+  },
+  'GET /staff/bank-entries': { ...FOR_ALL_STORES, run: ({ db }, { query }) => listBankEntries(db, query) },
+  'POST /staff/bank-entries/:id/assign': {
+    ...FOR_ALL_STORES,
+    logAs: 'bankEntryAssigned',
+    logDetail: ({ params }) => params.id,
+    run: (ctx, { params, body }) => assignBankEntry(ctx, params.id, body.reference),
+  },
+  'POST /staff/bank-entries/:id/set-aside': {
+    ...FOR_ALL_STORES,
+    logAs: 'bankEntrySetAside',
+    logDetail: ({ params }) => params.id,
+    run: (ctx, { params }) => setBankEntryAside(ctx, params.id),
+  },
+  'GET /staff/payouts': { ...FOR_ALL_STORES, run: ({ db }, { query }) => listOwed(db, query) },
+  'POST /staff/payouts/:reference/paid': {
+    ...FOR_ALL_STORES,
+    logAs: 'payoutPaid',
+    logDetail: ({ params }) => params.reference,
+    run: ({ db, clock }, { params }) => markPayoutPaid(db, params.reference, clock.now()),
+  },
+} satisfies StaffActions;

@@ -1,0 +1,155 @@
+// A bank's CSV or xlsx export.
+import type { Statement, StatementFile } from '../../../core/contract/bank-statements';
+import { findWalletReferences } from '../../../core/rules/wallet-reference';
+import { type DecimalMark, decimalMarkOf } from '../tables/read-number';
+import { type Cell, columnName, isBlank, quote, type Row, type Table, textOf, Unreadable } from '../tables/table';
+import { type Booking, damaged, type StatementHead, toStatement } from './statement';
+import { type DateOrder, dateOrderOf, readCents, readDate, splitSign } from './table-cells';
+import { type Column, currencyNamedIn, findColumns } from './table-columns';
+
+const INCOMING = /^(c|cr|crdt|credit|crédit|h|haben|bij|in|eingang|\+)$/i;
+const OUTGOING = /^(d|dr|db|dbit|debit|débit|debet|s|soll|af|out|ausgang|-)$/i;
+const NOT_BOOKED =
+  /pending|pdng|declined|failed|rejected|reverted|cancel|scheduled|vorgemerkt|ausstehend|offen|geweigerd|attente|refus|pendiente|attesa/i;
+const REVERSAL = /revers|return|stor+n|retour|r.{1,2}ck(.{1,2}berweisung|lastschrift|buchung|gabe)|terugboeking/i;
+const SUMMARY =
+  /^((opening|closing) balance|(grand |sub)?totals?|summe|totaal|(anfangs|end|begin|eind)saldo|(alter |neuer )?kontostand):?$/i;
+const IBAN_SHAPE = /\b[A-Z]{2}\d\d(?: ?[A-Z\d]{4}){2,7}(?: ?\d{1,3})?\b/;
+
+interface Layout {
+  headings: string[];
+  columns: Record<Column, number[]>;
+  mark: DecimalMark | null;
+  order: DateOrder;
+}
+
+type TableBooking = Booking & { account: string; balanceCents: number | undefined };
+
+function cellOf({ cells }: Row, places: number[]): Cell {
+  return cells[places[0] ?? -1] ?? '';
+}
+
+function required<Value>(value: Value | Unreadable, row: Row, { headings, columns }: Layout, column: Column): Value {
+  if (!(value instanceof Unreadable)) return value;
+  throw damaged(`Row ${row.number}, column ${quote(columnName(headings, columns[column][0] ?? 0))}`, value.cause);
+}
+
+function readAmount(row: Row, layout: Layout): number {
+  const cell = (column: Column): Cell => cellOf(row, layout.columns[column]);
+  const centsIn = (column: Column): number => required(readCents(cell(column), layout.mark), row, layout, column);
+  if (layout.columns.amount.length === 0) {
+    if (isBlank(cell('moneyOut'))) return centsIn('moneyIn');
+    return (isBlank(cell('moneyIn')) ? 0 : centsIn('moneyIn')) - Math.abs(centsIn('moneyOut'));
+  }
+  const cents = centsIn('amount');
+  const direction = textOf(cell('direction'));
+  if (OUTGOING.test(direction || textOf(cell('type')))) return -Math.abs(cents);
+  if (cents <= 0 || layout.columns.direction.length === 0 || INCOMING.test(direction)) return cents;
+  return required<number>(
+    new Unreadable(`${quote(direction)} says neither credit nor debit.`),
+    row,
+    layout,
+    'direction',
+  );
+}
+
+/** Notes, totals and balances stand among the entries of some exports, and so do entries that are not booked. */
+function isBookedEntry(row: Row, { columns }: Layout): boolean {
+  const date = textOf(cellOf(row, columns.bookedOn));
+  if (NOT_BOOKED.test(`${date} ${cellOf(row, columns.status)}`)) return false;
+  if (findWalletReferences(row.cells.join(' ')).length > 0) return true;
+  const hasAmount = [columns.amount, columns.moneyIn, columns.moneyOut].some((places) => !isBlank(cellOf(row, places)));
+  return (hasAmount || /^\d+[-/.]\d/.test(date)) && !row.cells.some((cell) => SUMMARY.test(textOf(cell)));
+}
+
+function readRow(row: Row, layout: Layout): TableBooking {
+  const { columns, headings, order, mark } = layout;
+  if (!row.cells.slice(headings.length).every(isBlank))
+    throw damaged(`Row ${row.number}`, 'it has more cells than there are headings.');
+  const text = (column: Column): string => textOf(cellOf(row, columns[column]));
+  const bookedOn = required(readDate(text('bookedOn'), order), row, layout, 'bookedOn');
+  const valuedOn = readDate(text('valuedOn'), order);
+  const balanceCents = readCents(cellOf(row, columns.balance), mark);
+  const amountPlace = columns.amount[0] ?? columns.moneyIn[0]!;
+  // A reference counts in any column, since not every bank's heading for the message is known.
+  const isText = (cell: Cell, at: number): boolean =>
+    columns.text.includes(at) || findWalletReferences(textOf(cell)).length > 0;
+  return {
+    bookedOn,
+    valuedOn: valuedOn instanceof Unreadable ? bookedOn : valuedOn,
+    cents: readAmount(row, layout),
+    currency: currencyNamedIn(`${headings[amountPlace]} ${row.cells[amountPlace]} ${text('currency')}`) ?? '',
+    reversal: REVERSAL.test(text('type')) || text('returnReason') !== '',
+    text: row.cells.filter(isText).join(' '),
+    senderName: text('senderName'),
+    senderAccount: text('senderAccount'),
+    bankId: text('bankId'),
+    account: text('ownAccount'),
+    balanceCents: balanceCents instanceof Unreadable ? undefined : balanceCents,
+  };
+}
+
+/** From a running balance. The rows may run from old to new or from new to old. */
+function balancesOf(bookings: TableBooking[]): Pick<StatementHead, 'openingCents' | 'closingCents'> {
+  const [top, bottom] = [bookings[0]!, bookings.at(-1)!];
+  if (top.balanceCents === undefined || bottom.balanceCents === undefined) return {};
+  const downward = { openingCents: top.balanceCents - top.cents, closingCents: bottom.balanceCents };
+  const upward = { openingCents: bottom.balanceCents - bottom.cents, closingCents: top.balanceCents };
+  const moved = bookings.reduce((sum, { cents }) => sum + cents, 0);
+  const fitting = [downward, upward].find(({ openingCents, closingCents }) => openingCents + moved === closingCents);
+  return fitting ?? (top.bookedOn <= bottom.bookedOn ? downward : upward);
+}
+
+function statementsByAccount(bookings: TableBooking[], titleAccount: string): Statement[] {
+  if (bookings.length === 0) return [toStatement({ account: titleAccount, currency: '' }, [])];
+  const byAccount = new Map<string, TableBooking[]>(bookings.map(({ account }) => [account, []]));
+  for (const booking of bookings) byAccount.get(booking.account)!.push(booking);
+  return [...byAccount].map(([account, own]) => {
+    const currency = own.every((booking) => booking.currency === own[0]!.currency) ? own[0]!.currency : '';
+    return toStatement({ account: account || titleAccount, currency, ...balancesOf(own) }, own);
+  });
+}
+
+function requireColumns({ headings, rows }: Table): Layout['columns'] {
+  const columns = findColumns(headings);
+  columns.bookedOn.push(...columns.valuedOn);
+  const missing =
+    (columns.bookedOn.length === 0 && 'date') || (columns.amount.length + columns.moneyIn.length === 0 && 'amount');
+  if (missing) throw damaged('The headings', `none names the ${missing}. They are ${headings.map(quote).join(', ')}.`);
+  // Some banks mark debit and credit in a column without a heading, after the amount.
+  const next = columns.amount
+    .slice(0, 1)
+    .map((at) => at + 1)
+    .filter((at) => headings[at] === '');
+  if (rows.some((row) => OUTGOING.test(textOf(cellOf(row, next))))) columns.direction.push(...next);
+  return columns;
+}
+
+/** `title` is the text above the headings, where some banks name the account. */
+export function readBankTable(table: Table, title: string, dates: DateOrder | undefined): StatementFile {
+  const { headings, rows } = table;
+  const columns = requireColumns(table);
+  const cellsIn = (...kinds: Column[]): Cell[] =>
+    kinds.flatMap((kind) => rows.map((row) => cellOf(row, columns[kind])));
+  const mark = decimalMarkOf(cellsIn('amount', 'moneyIn', 'moneyOut', 'balance').map((cell) => splitSign(cell).figure));
+  const { order, ambiguous = null } = dates
+    ? { order: dates }
+    : dateOrderOf(cellsIn('bookedOn', 'valuedOn').map(textOf));
+  const layout = { headings, columns, mark, order };
+
+  const entries = rows.filter((row) => isBookedEntry(row, layout));
+  const last = entries.at(-1);
+  if (
+    last &&
+    last.cells.length < headings.length &&
+    entries.every((row) => row === last || row.cells.length > last.cells.length) &&
+    entries.length > 1
+  ) {
+    throw damaged(`Row ${last.number}`, 'it has fewer cells than the rows above it, so the file may be cut off.');
+  }
+  const statements = statementsByAccount(
+    entries.map((row) => readRow(row, layout)),
+    IBAN_SHAPE.exec(title)?.[0] ?? '',
+  );
+  return { format: 'table', statements, ambiguousDate: ambiguous };
+}
