@@ -14,6 +14,7 @@ import { registerStaff } from './staff';
 import { registerShoppers } from './shoppers';
 import { registerStores } from './stores';
 import { registerTickets } from './tickets';
+import { registerBank } from './bank';
 
 /** Each command imports its libraries inside its action, so that the others start quickly. */
 export function registerCommands(program: Command): void {
@@ -28,6 +29,7 @@ export function registerCommands(program: Command): void {
   registerOrders(program);
   registerPayments(program);
   registerReport(program);
+  registerBank(program);
   registerAudit(program);
   registerCheckProcessor(program);
   registerTickets(program);
