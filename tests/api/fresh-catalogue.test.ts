@@ -27,3 +27,10 @@ test('a page and a product show every change at once, whoever made it', async ()
   await server.db.update(products).set({ active: false }).where(eq(products.id, pears.id));
   expect(await page()).toMatchObject({ items: [{ name: 'apples' }, { name: 'plums' }], nextCursor: null });
 });
+
+test('products that are asked for together each get their own answer', async () => {
+  const [apples, pears] = (await server.openStore([{ name: 'apples' }, { name: 'pears' }])).products;
+  const ids = [pears.id, crypto.randomUUID(), apples.id.toUpperCase(), pears.id];
+  const replies = await Promise.all(ids.map((id) => server.call(`GET /products/${id}`)));
+  expect(replies.map(({ status, body }) => body.name ?? status)).toEqual(['pears', 404, 'apples', 'pears']);
+});

@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { and, desc, eq, getTableColumns, lte, max, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { ProductDetail } from '../../../core/contract/catalogue';
@@ -22,12 +23,23 @@ const NEARBY_METRES = 50_000;
 const OTHER_STORES_CONSIDERED = 20;
 const OTHER_STORES_SHOWN = 5;
 
+interface Question extends Partial<Position> {
+  id: string;
+  /** Where the price history starts. */
+  since: string;
+}
+
+// The subqueries hide the number of questions from the planner, so that one plan serves every batch.
+const questions = sql`unnest((select ${sql.placeholder('ids')}::uuid[]), (select ${sql.placeholder('sinces')}::timestamptz[]),
+  (select ${sql.placeholder('lats')}::float8[]), (select ${sql.placeholder('lngs')}::float8[]))
+  with ordinality as asked(id, since, lat, lng, number)`;
+
 function recentPrices(db: Db): SQL<{ priceCents: number; at: string }[]> {
   const ofProduct = eq(priceChanges.productId, products.id);
   const inForceAtStart = db
     .select({ serial: max(priceChanges.serial) })
     .from(priceChanges)
-    .where(and(ofProduct, lte(priceChanges.at, sql`${sql.placeholder('since')}`)));
+    .where(and(ofProduct, lte(priceChanges.at, sql`asked.since`)));
   const newestFirst = db
     .select({ change: sql`json_build_object('priceCents', ${priceChanges.priceCents}, 'at', ${priceChanges.at})` })
     .from(priceChanges)
@@ -43,8 +55,8 @@ function nearestOffers(db: Db): SQL<Offer[]> {
   const offer = sql`json_build_object('productId', ${twin.id}, 'storeId', ${branch.id}, 'storeName', ${branch.name},
     'lat', ${branch.lat}, 'lng', ${branch.lng}, 'priceCents', ${twin.priceCents}, 'stock', greatest(${twin.stock} - ${twin.held}, 0))`;
   const origin = {
-    lat: sql`coalesce(${sql.placeholder('lat')}, ${stores.lat})`,
-    lng: sql`coalesce(${sql.placeholder('lng')}, ${stores.lng})`,
+    lat: sql`coalesce(asked.lat, ${stores.lat})`,
+    lng: sql`coalesce(asked.lng, ${stores.lng})`,
   };
   const nearestFirst = db
     .select({ offer })
@@ -61,16 +73,33 @@ const { searchTerms, sku, gtins, otherBarcodes, nameWordCount, ...shownColumns }
 const productPage = perDatabase((db) =>
   db
     .select({
+      number: sql<number>`asked.number::int`,
       product: shownColumns,
       storeVersion: rowVersion(stores),
       prices: recentPrices(db),
       offers: nearestOffers(db),
     })
-    .from(products)
+    .from(questions)
+    .innerJoin(products, eq(products.id, sql`asked.id`))
     .innerJoin(stores, eq(stores.id, products.storeId))
-    .where(eq(products.id, sql.placeholder('id')))
     .prepare('product_page'),
 );
+
+type ProductPageRow = Awaited<ReturnType<ReturnType<typeof productPage>['execute']>>[number];
+
+/** Requests that arrive together share one trip to the database. Nothing is kept, so nothing can be stale. */
+const productPageLoader = perDatabase((db) => {
+  async function load(batch: readonly Question[]): Promise<(ProductPageRow | undefined)[]> {
+    const rows = await productPage(db).execute({
+      ids: batch.map(({ id }) => id),
+      sinces: batch.map(({ since }) => since),
+      lats: batch.map(({ lat }) => lat),
+      lngs: batch.map(({ lng }) => lng),
+    });
+    return batch.map((_question, index) => rows.find(({ number }) => number === index + 1));
+  }
+  return new DataLoader(load, { cache: false, maxBatchSize: 20, batchScheduleFn: setImmediate });
+});
 
 function presentOffers(offers: Offer[], from: Position): ProductDetail['otherStores'] {
   return offers
@@ -93,7 +122,7 @@ export async function readProductDetail(
 ): Promise<ProductDetail> {
   const since = new Date(now.getTime() - HISTORY_DAYS * DAY_MS).toISOString();
   const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
-  const [row] = await productPage(db).execute({ id, since, lat: null, lng: null, ...near });
+  const row = await productPageLoader(db).load({ id, since, ...near });
   const { product, storeVersion, prices, offers } = found(row, 'product');
   const store = await storeAtVersion(db, product.storeId, storeVersion);
   const priceHistory = prices

@@ -21,16 +21,15 @@ const SIMILAR_MAX = 6;
 
 const SHELF_ORDER = [asc(products.position)];
 const ofItsStore = eq(stores.id, products.storeId);
-const version = sql<string>`${rowVersion(products)} || ${rowVersion(stores)}`;
 
 function summaryQuery(
   name: string,
   where: SQL | undefined,
   order = SHELF_ORDER,
-): Prepared<SummaryRow & { version: string }> {
+): Prepared<SummaryRow & { version: string; storeVersion: string }> {
   return perDatabase((db) => {
     const rows = db
-      .select({ ...summaryColumns, version })
+      .select({ ...summaryColumns, version: rowVersion(products), storeVersion: rowVersion(stores) })
       .from(products)
       .innerJoin(stores, ofItsStore);
     return rows
@@ -43,22 +42,24 @@ function summaryQuery(
 
 interface PageQueries {
   rows: ReturnType<typeof summaryQuery>;
-  /** The same rows' versions as one text, which is far quicker to fetch than the rows. */
+  /** The versions of the store and of the same rows as one text, which is far quicker to fetch than the rows. */
   versions: Prepared<{ joined: string }>;
 }
 
 function pageQueries(name: string, where: SQL | undefined, order = SHELF_ORDER): PageQueries {
   const versions = perDatabase((db) => {
-    const page = db
-      .select({ version: version.as('version') })
+    const inOrder = db
+      .select({ version: rowVersion(products) })
       .from(products)
-      .innerJoin(stores, ofItsStore)
       .where(where)
-      .orderBy(...order)
-      .limit(placeholder('limit'))
-      .as('page');
-    const joined = sql<string>`coalesce(string_agg(${page.version}, ','), '')`;
-    return db.select({ joined }).from(page).prepare(`${name}_versions`);
+      .orderBy(...order);
+    // A limit that the planner can see makes it plan anew for each request, which takes longer than the query.
+    const page = sql`array(${inOrder.getSQL()} limit (select ${placeholder('limit')}::int))`;
+    return db
+      .select({ joined: sql<string>`${rowVersion(stores)} || array_to_string(${page}, ',')` })
+      .from(stores)
+      .where(eq(stores.id, placeholder('storeId')))
+      .prepare(`${name}_versions`);
   });
   return { rows: summaryQuery(name, where, order), versions };
 }
@@ -103,13 +104,12 @@ export async function listProducts(
     filters.sort ?? (filters.inStock || filters.label ? 'filtered' : 'all')
   ];
   const values = { storeId, categoryId, after, limit: limit + 1, ...filterValues(filters) };
-  const { joined } = (await queries.versions(db).execute(values))[0]!;
-  if (joined === '') found(await findStore(db, storeId), 'store');
+  const { joined } = found((await queries.versions(db).execute(values))[0], 'store');
   return keptPages(db, `${limit} ${joined}`, async () => {
     const rows = await queries.rows(db).execute(values);
     const { items, nextCursor } = toPage(rows, limit, ({ position }) => position);
     return {
-      version: `${limit} ${rows.map((row) => row.version).join()}`,
+      version: `${limit} ${rows[0]?.storeVersion}${rows.map((row) => row.version).join()}`,
       value: { items: items.map(presentSummary), nextCursor },
     };
   });
