@@ -5,6 +5,7 @@ import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
 import { perDatabase, placeholders } from '../../db/prepared';
 import { signIns } from './schema';
+import { notify } from '../../db/signals';
 import type { Db } from '../../db/types';
 import { found, Refusal } from '../../refusal';
 import { isSameHash, keyedHash } from '../../config/secrets';
@@ -78,7 +79,7 @@ export async function refreshSignIn(ctx: Context, refreshToken: string): Promise
 
 async function endWhere(db: Db, condition: SQL | undefined): Promise<void> {
   const [ended] = await db.delete(signIns).where(condition).returning({ userId: signIns.userId });
-  if (ended) await db.execute(sql`select pg_notify(${SIGN_INS_ENDED}, ${ended.userId})`);
+  if (ended) await notify(db, SIGN_INS_ENDED, ended.userId);
 }
 
 export function endSignIn(db: Db, signInId: string): Promise<void> {
