@@ -1,10 +1,8 @@
 import cookie from '@fastify/cookie';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Context, Edges } from './context';
-import { createRouteBinder } from './http/api/bind-route';
 import { registerCaching } from './http/api/caching';
 import { answerError } from './http/errors';
-import { healthRoutes } from './http/api/health';
 import { registerOpenapi } from './http/api/openapi';
 import { registerRoutes } from './http/api';
 import { useContractSchemas } from './http/api/schemas';
@@ -38,7 +36,6 @@ export async function buildApp(edges: Edges, settings: HttpSettings): Promise<{ 
   await registerCaching(app);
   await registerOpenapi(app);
   await app.register(cookie);
-  healthRoutes(createRouteBinder(app, ctx), ctx);
   await registerRoutes(app, ctx);
   await registerDesk(app, ctx);
   await registerWebApp(app, settings.webDir);

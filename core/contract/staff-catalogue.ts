@@ -20,7 +20,7 @@ export const staffStoreInput = z.object({
   phone: field(readStorePhone).nullish(),
   email: field(readEmail).nullish(),
   /** ISO 3166 code, shown in the place search. */
-  country: z.string().length(2).toUpperCase().optional(),
+  country: z.string().length(2).toUpperCase().or(z.literal('')).optional(),
   lat: latitude,
   lng: longitude,
   timeZone: z.string().max(60),

@@ -32,6 +32,8 @@ function withStoreOptions(command: Command, isNew: boolean): Command {
     .option('--line1 <text>', 'street and number')
     .addOption(needed('--city <text>', 'city'))
     .addOption(needed('--postcode <text>', 'postcode'))
+    .option('--phone <number>', 'the phone number that shoppers can call')
+    .option('--email <email>', "the store's e-mail address")
     .option('--country <code>', 'two letters, such as DE')
     .addOption(needed('--lat <degrees>', 'latitude').argParser(decimal))
     .addOption(needed('--lng <degrees>', 'longitude').argParser(decimal))

@@ -15,7 +15,7 @@ export function wholeNumber(
 }
 
 export function origin(protocol: RegExp, example: string): z.ZodType<string, string> {
-  const error = `must be an address with no path, such as ${example}`;
+  const error = `must be a URL with no path, such as ${example}`;
   return z
     .url({ protocol, error, abort: true })
     .transform((text) => new URL(text))
@@ -27,11 +27,11 @@ export const strongKey = z.string(KEY_ADVICE).refine((key) => key.length >= 32 &
 
 export const databaseUrl = z
   .string()
-  .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user:password@host/database');
+  .regex(/^postgres(ql)?:\/\//, 'must be a URL such as postgres://user:password@host/database');
 
 export const smtpUrl = z.url({
   protocol: /^smtps?$/,
-  error: 'must be an address such as smtps://user:password@mail.example',
+  error: 'must be a URL such as smtps://user:password@mail.example',
 });
 
 export const rateLimit = wholeNumber(1, 1e9, 'must be a number of requests a minute ("off" is for the demo only)');
@@ -57,7 +57,7 @@ export const iban = z
   .transform((reading) => (reading.ok ? reading.value : ''))
   .refine(Boolean, 'must be an IBAN with the right check digits');
 
-const proxyAddress = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const proxyIp = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 export const trustProxy = z
   .string()
@@ -67,8 +67,8 @@ export const trustProxy = z
     return /^\d$/.test(text) ? Number(text) : text.split(/\s*,\s*/);
   })
   .refine(
-    (proxies) => typeof proxies === 'number' || proxies.every((proxy) => proxyAddress.safeParse(proxy).success),
-    'must be the number of proxies in front of the server, or their addresses',
+    (proxies) => typeof proxies === 'number' || proxies.every((proxy) => proxyIp.safeParse(proxy).success),
+    'must be the number of proxies in front of the server, or their IPs',
   );
 
 /** Takes a path, and gives the file's text. */

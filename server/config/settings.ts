@@ -11,9 +11,9 @@ export interface HttpSettings {
   logLevel: string;
   /** Standard output, unless given. */
   logStream?: { write(line: string): void };
-  /** How many proxies stand in front of the server, or their addresses. */
+  /** How many proxies stand in front of the server, or their IPs. By default, any on this computer. */
   trustProxy?: number | string[];
-  /** Requests a minute from one address. */
+  /** Requests a minute from one signed-in shopper, or from the guests at one IP. */
   ipRateLimit: number | 'off';
   webDir?: string;
 }
@@ -114,7 +114,7 @@ export function readSettings(mode: Mode, environment: Environment): Settings {
     cardProcessor: env.CARD_PROCESSOR,
     trustProxy: env.TRUST_PROXY,
     ipRateLimit: env.IP_RATE_LIMIT,
-    // The demo's terminal is for its addresses and codes.
+    // Request lines would bury the links and codes that the demo prints.
     logLevel: env.LOG_LEVEL ?? (mode === 'demo' ? 'warn' : 'info'),
     webDir: env.WEB_DIR,
   };

@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Caller } from '../flows/accounts/proofs';
 import type { SignIn } from '../modules/sign-ins/access-tokens';
 
-/** The address that limits count against. One IPv6 subscriber holds a whole /64, which counts as one. */
+/** The IP that limits count against. One IPv6 subscriber holds a whole /64, which counts as one. */
 export function ipOf(request: FastifyRequest): string {
   return normalizeIP(request.ip);
 }

@@ -1,9 +1,9 @@
 import { DrizzleQueryError } from 'drizzle-orm/errors';
 import { LogController, type FastifyReply, type FastifyRequest, type FastifyServerOptions } from 'fastify';
 
-const EMAIL_ADDRESS = /[^\s<>"']{1,64}@[^\s<>"']+/g;
+const EMAIL = /[^\s<>"']{1,64}@[^\s<>"']+/g;
 
-/** The route's pattern stands for the address, which may hold a search, a position or a payment reference. */
+/** Logs the route's pattern in place of the URL, which may hold a search, a position or a payment reference. */
 function describeRequest({ method, routeOptions }: FastifyRequest): { method: string; route?: string } {
   return { method, route: routeOptions.url };
 }
@@ -23,7 +23,7 @@ function describeError(error: unknown): { type: string; message: string; stack: 
     };
   }
   const { code, message } = error as NodeJS.ErrnoException;
-  return { type, code, message: message.replace(EMAIL_ADDRESS, '[address]'), stack };
+  return { type, code, message: message.replace(EMAIL, '[e-mail]'), stack };
 }
 
 /** One line for each request, written when it ends. */

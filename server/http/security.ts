@@ -17,7 +17,7 @@ export function serverOptions({ logLevel, logStream, trustProxy = LOCAL_PROXIES 
   return {
     ...loggingOptions(logLevel, logStream),
     genReqId: () => randomUUID(),
-    trustProxy: typeof trustProxy === 'number' ? (_address, hop) => hop < trustProxy : trustProxy,
+    trustProxy: typeof trustProxy === 'number' ? (_ip, hop) => hop < trustProxy : trustProxy,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 120_000,
     // A request that arrives on an open connection during a drain is served, and the connection is then closed.

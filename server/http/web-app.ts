@@ -7,7 +7,7 @@ const SERVER_PATH = /^\/(api|pictures|demo|_expo|assets)([/?]|$)/;
 const FILE_PATH = /^[^?]*\.\w+(\?|$)/;
 const HASHED_FILE = /^\/(_expo|assets)\/[^?]*[.-][0-9a-f]{32}[.@]/;
 
-/** Serves the web build, whose router takes every address that the server has no use for. */
+/** Serves the web build, whose router takes every path that the server has no use for. */
 export async function registerWebApp(app: FastifyInstance, webDir: string | undefined): Promise<void> {
   if (webDir) {
     await app.register(staticFiles, {
@@ -28,6 +28,6 @@ export async function registerWebApp(app: FastifyInstance, webDir: string | unde
     const isScreen =
       ['GET', 'HEAD'].includes(request.method) && !SERVER_PATH.test(request.url) && !FILE_PATH.test(request.url);
     if (webDir && isScreen) return reply.sendFile('index.html');
-    throw new Refusal('not_found', 'There is nothing at this address.');
+    throw new Refusal('not_found', 'There is nothing at this URL.');
   });
 }

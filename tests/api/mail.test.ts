@@ -18,6 +18,7 @@ const smtp = new SMTPServer({
   authOptional: true,
   disableReverseLookup: true,
   disabledCommands: ['STARTTLS'],
+  onMailFrom: (_sender, _session, done) => done(isUp ? null : Object.assign(new Error('Down'), { responseCode: 421 })),
   async onData(stream, { envelope }, done) {
     received.push({ ...(await simpleParser(stream)), recipients: envelope.rcptTo.map(({ address }) => address) });
     done();
@@ -25,7 +26,7 @@ const smtp = new SMTPServer({
 });
 
 beforeAll(async () => {
-  // The port stays ours throughout: while it is down, the mail server drops every connection.
+  // The port stays ours throughout: while it is down, the mail server drops new and pooled connections.
   smtp.server.prependListener('connection', (socket) => isUp || socket.destroy());
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   const url = `smtp://127.0.0.1:${smtp.server.address().port}`;

@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { otherThan, outcome } from '../support/accounts';
+import { runCommand } from '../support/command';
 import { useServer } from '../support/server';
 import { newEmail, ok } from '../support/shop';
 import { addMember } from '../support/staff';
@@ -88,4 +89,18 @@ test('a ticket with no order is for managers of all stores', async () => {
   const ofOneStore = await addMember(server, 'manager', [await server.openStore()]);
   expect((await ofOneStore.call(`GET /staff/tickets/${id}`)).status).toBe(404);
   expect((await ok(server.staff(`GET /staff/tickets/${id}`))).shopper.email).toBe(shopper.email);
+});
+
+test('the staff commands add, list and remove a member', async () => {
+  vi.stubEnv('STAFF_KEY', server.ctx.deployment.staffKey);
+  onTestFinished(() => void vi.unstubAllEnvs());
+  const staff = (...args) => runCommand('staff', ...args, '--url', server.url);
+  const storeIds = [(await server.openStore()).id, (await server.openStore()).id];
+  const stores = storeIds.flatMap((id) => ['--store', id]);
+
+  const { json } = await staff('add', 'Dee@example.test', '--name', 'Dee', '--role', 'picker', ...stores, '--json');
+  expect(json).toMatchObject({ email: 'dee@example.test', role: 'picker', storeIds });
+  expect((await staff('list')).text).toContain('dee@example.test');
+  expect((await staff('remove', 'DEE@example.test')).text).toBe('Removed Dee.');
+  expect((await staff('remove', 'dee@example.test')).error).toContain('no such member');
 });

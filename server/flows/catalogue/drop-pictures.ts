@@ -1,5 +1,5 @@
 import type { Job } from '../../context';
-import { pictureAddress } from '../../modules/catalogue/picture-address';
+import { pictureAddress } from '../../modules/catalogue/picture-url';
 import { keepPictures, lockUnusedPictures, removeUnusedPictures } from '../../modules/catalogue/unused-pictures';
 import { thumbnailsInOrders } from '../../modules/orders/read-orders';
 

@@ -4,7 +4,6 @@ import { createRouteBinder } from './bind-route';
 import { registerDemoDesk } from '../demo/routes';
 import { catalogueRoutes } from './catalogue';
 import { productMarkRoutes } from './product-marks';
-import { cartRoutes } from './cart';
 import { pictureRoutes } from './pictures';
 import { staffRoutes } from './staff';
 import { authRoutes } from './auth';
@@ -30,7 +29,6 @@ export async function registerRoutes(app: FastifyInstance, ctx: Context): Promis
   catalogueRoutes(on, ctx);
   staffRoutes(on, ctx);
   productMarkRoutes(on, ctx);
-  cartRoutes(on, ctx);
   pictureRoutes(app, ctx);
   authRoutes(on, ctx);
   accountRoutes(on, ctx);

@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import { showCart, syncCart } from '../../flows/orders/sync-cart';
 import { cancelOrder } from '../../flows/orders/end-order';
 import { placeOrder } from '../../flows/orders/place-order';
 import { quoteBasket } from '../../flows/orders/price-basket';
@@ -9,6 +10,9 @@ import { toReceipt } from '../../modules/orders/receipt';
 import type { On } from './bind-route';
 
 export function orderRoutes(on: On, ctx: Context): void {
+  on('GET /cart', async ({ userId }) => ({ items: await showCart(ctx.db, userId) }));
+  on('POST /cart/edits', ({ userId, body }) => syncCart(ctx, userId, body.deviceId, body.edits));
+
   on('POST /orders/quote', ({ userId, body }) => quoteBasket(ctx, userId, body));
   on('POST /orders', (call) => placeOrder(ctx, call, call.body));
   on('GET /orders', ({ userId, query }) => listOrders(ctx.db, { ...query, userId }).then(toOrderPage));

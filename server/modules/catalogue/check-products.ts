@@ -3,7 +3,7 @@ import { readGtin } from '../../../core/rules/barcode';
 import type { FieldProblem } from '../../../core/rules/fields';
 import type { Db } from '../../db/types';
 import { invalid } from '../../refusal';
-import { readPictureAddress } from './picture-address';
+import { readPictureUrl } from './picture-url';
 import { storedHashes } from './pictures';
 import type { StaffRow } from './staff-products';
 
@@ -22,7 +22,7 @@ function* barcodeFaults(field: 'barcode' | 'otherBarcodes', barcodes: string[]):
 
 function* pictureFaults(addresses: string[], stored: Set<string>): Generator<Fault> {
   for (const address of addresses) {
-    const own = readPictureAddress(address);
+    const own = readPictureUrl(address);
     if (own ? stored.has(own.hash) : /^https:\/\/\S+$/.test(address) && URL.canParse(address)) continue;
     yield ['imageUrls', 'invalid', `${JSON.stringify(address)} is neither an uploaded picture nor an https address`];
   }
@@ -35,7 +35,7 @@ export async function checkProducts(
   rows: StaffRow[],
   knownSkus: Set<string>,
 ): Promise<void> {
-  const hashes = items.flatMap(({ imageUrls = [] }) => imageUrls.flatMap((url) => readPictureAddress(url)?.hash ?? []));
+  const hashes = items.flatMap(({ imageUrls = [] }) => imageUrls.flatMap((url) => readPictureUrl(url)?.hash ?? []));
   const storedPictures = await storedHashes(db, [...new Set(hashes)]);
   const seenSkus = new Set<string>();
 

@@ -4,7 +4,7 @@ import { PICTURE_MAX_MEGABYTES } from '../../../core/rules/limits';
 import { pictures } from './schema';
 import type { Db } from '../../db/types';
 import { invalid, Refusal } from '../../refusal';
-import { pictureAddress, type PictureRef } from './picture-address';
+import { pictureAddress, type PictureRef } from './picture-url';
 
 export type Picture = Pick<typeof pictures.$inferSelect, 'large' | 'small'>;
 
@@ -50,7 +50,7 @@ function hashOf(picture: Picture): string {
 }
 
 /** Where a picture is served once it is stored. */
-export function addressOf(picture: Picture): string {
+export function pictureUrl(picture: Picture): string {
   return pictureAddress({ hash: hashOf(picture), small: false });
 }
 

@@ -2,7 +2,7 @@ import type { Product, ProductFacts } from '../../../core/contract/catalogue';
 import { formatCents } from '../../../core/rules/money';
 import { unitPriceCents } from '../../../core/rules/pack-size';
 import { products, stores } from './schema';
-import { thumbnailOf } from './picture-address';
+import { thumbnailOf } from './picture-url';
 
 export type ProductRow = typeof products.$inferSelect;
 

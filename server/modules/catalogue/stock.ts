@@ -3,7 +3,7 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { perDatabase } from '../../db/prepared';
 import type { Db } from '../../db/types';
-import { thumbnailOf } from './picture-address';
+import { thumbnailOf } from './picture-url';
 import { availableStock, products } from './schema';
 
 /** What to add to a product's shelf count, and to what orders hold of it. */

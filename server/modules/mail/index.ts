@@ -21,7 +21,7 @@ const SLOW_DELIVERY_MS = 1000;
 
 type OutboxRow = typeof mailOutbox.$inferSelect;
 
-/** A letter with no `kind` is saved and never sent, so that a request for an unknown address does the same work. */
+/** A letter with no `kind` is saved and never sent, so that a request for an unknown recipient takes as long as any other. */
 export type OutboxLetter = Letter | (Omit<Letter, 'kind'> & { kind: null });
 
 const insertLetter = perDatabase((db) => {

@@ -28,7 +28,7 @@ export interface Letter {
     | 'deleted';
   to: string;
   language: Language;
-  /** Only from an account, to its own address: a stranger must not get words of their choice into someone's inbox. */
+  /** Given only in mail to the name's owner, so that a stranger cannot put their own words in someone's inbox. */
   name?: string;
   code?: string;
   /** The path of a password link, sent in place of a code. */

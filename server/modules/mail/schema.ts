@@ -9,7 +9,7 @@ export const mailOutbox = pgTable(
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     recipientHash: text().notNull(),
-    /** Encrypted, since it holds the address and perhaps a code. */
+    /** Encrypted, since it holds the recipient and perhaps a code. */
     sealedLetter: text().notNull(),
     attemptId: uuid().references(() => codeAttempts.id, { onDelete: 'cascade' }),
     expiresAt: moment().notNull(),

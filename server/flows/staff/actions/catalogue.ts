@@ -1,7 +1,7 @@
 import { secondsAfter } from '../../../adapters/clock';
 import { wholeList } from '../../../db/paging';
-import { thumbnailOf } from '../../../modules/catalogue/picture-address';
-import { addressOf, resizePicture, storePictures } from '../../../modules/catalogue/pictures';
+import { thumbnailOf } from '../../../modules/catalogue/picture-url';
+import { pictureUrl, resizePicture, storePictures } from '../../../modules/catalogue/pictures';
 import { saveProducts } from '../../../modules/catalogue/save-products';
 import { changeStore, createStore } from '../../../modules/catalogue/save-store';
 import { listStaffProducts } from '../../../modules/catalogue/staff-products';
@@ -65,7 +65,7 @@ export const catalogueActions = {
     async run({ db, clock }, { body }) {
       const picture = await resizePicture(Buffer.from(body.base64, 'base64'));
       await storePictures(db, [picture], secondsAfter(clock.now(), UPLOAD_KEPT_SECONDS));
-      const url = addressOf(picture);
+      const url = pictureUrl(picture);
       return { url, thumbnailUrl: thumbnailOf(url) };
     },
   },
