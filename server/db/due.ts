@@ -32,8 +32,8 @@ function prepareClaim(queue: Queue): Prepared<Queue['$inferSelect']> {
 }
 
 /**
- * Takes the rows that are due and moves each one's deadline out, further with every try. So no other server takes
- * the same row, and work that fails or dies with its server comes due again. Finish a row by clearing `dueAt`.
+ * Takes the rows that are due and postpones each one, for longer with every try. No other server then takes the same
+ * row, and work that fails, or dies with its server, is tried again later. Clear a row's `dueAt` when it is done.
  */
 export function claimDue<Table extends Queue>(db: Db, table: Table, now: Date): Promise<Table['$inferSelect'][]> {
   const claim = claims.get(table) ?? prepareClaim(table);

@@ -10,7 +10,7 @@ const NOBODYS_HASH = `$argon2id$v=19$m=${COSTS.memoryCost},t=${COSTS.timeCost},p
 
 // Hashing shares Node's four worker threads with compression, files and token checks, and must leave them some.
 const queue = pLimit(availableParallelism() > 4 ? 2 : 1);
-/** Some tens of seconds of work: a caller further back would give up first. */
+/** This many hashes take tens of seconds. Callers behind them would time out, so they are refused at once. */
 const LONGEST_QUEUE = 1000;
 
 function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {

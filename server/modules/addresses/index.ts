@@ -54,7 +54,7 @@ export async function addAddress(tx: Db, userId: string, input: AddressInput, no
   return address!;
 }
 
-/** An address stops being the default only when another becomes it. */
+/** The default cannot be turned off. It moves when another address is made the default. */
 export async function changeAddress(
   tx: Db,
   userId: string,

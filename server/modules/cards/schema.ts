@@ -4,7 +4,7 @@ import { dueColumns, moment, primaryId } from '../../db/columns';
 import { profiles } from '../accounts/schema';
 import { shopperData } from '../../db/personal-data';
 
-/** A card that is no longer saved comes due, to be forgotten by the processor. */
+/** `dueAt` is set on a card that is no longer saved, so that a job deletes its token at the processor. */
 export const cards = pgTable(
   'cards',
   {

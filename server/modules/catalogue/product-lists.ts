@@ -14,7 +14,6 @@ import { rowVersion, versionCache } from '../../db/version-cache';
 import { found, Refusal } from '../../refusal';
 import { filterValues, passesFilters, SORT_KEYS } from './product-filters';
 import { summaryColumns, type SummaryRow, presentSummary } from './product-summary';
-import { findStore } from './stores';
 
 const { placeholder } = sql;
 const SIMILAR_MAX = 6;

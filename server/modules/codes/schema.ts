@@ -27,7 +27,7 @@ export const codeAttempts = pgTable(
   (table) => [index().on(table.email), index().on(table.userId), index().on(table.expiresAt)],
 );
 
-/** What a right code earns when one more step follows it. */
+/** Proof that a one-time code was right, for a later step such as choosing a new password. */
 export const codePasses = pgTable(
   'code_passes',
   {

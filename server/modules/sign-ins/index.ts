@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lte, ne, type SQL } from 'drizzle-orm';
 import type { SignedInDevice } from '../../../core/contract/accounts';
 import { PAGE_MAX_SIZE } from '../../../core/rules/limits';
 import { secondsAfter } from '../../adapters/clock';
