@@ -4,6 +4,7 @@ import { buildApp } from '../../server/app';
 import { demoEdges } from '../../server/demo/edges';
 import { openTestDatabase } from './database';
 import { createShop } from './shop';
+import { SHOP_IBAN } from './statement-files';
 
 export const TEST_DEPLOYMENT = {
   secret: 'a-secret-for-tests-0123456789abcdef',
@@ -13,7 +14,7 @@ export const TEST_DEPLOYMENT = {
   operatorContact: 'help@example.test',
   retentionYears: 10,
   currency: 'EUR',
-  bankAccount: { iban: 'NL91ABNA0417164300', holder: 'Test Grocers' },
+  bankAccount: { iban: SHOP_IBAN, holder: 'Test Grocers' },
 };
 
 /**

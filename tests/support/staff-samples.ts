@@ -2,6 +2,9 @@
 import { askForPayment, QR } from './money';
 import { newEmail, ok, STORE_POSITION } from './shop';
 import { addMember } from './staff';
+import { accountSteps } from './accounts';
+import { creditAtTill, importStatement, readStatement, referenceOf, waitingEntries } from './bank';
+import { camt } from './statement-files';
 
 const ONE_PIXEL = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
@@ -20,6 +23,26 @@ export async function setStaffScene(server) {
 
 export const fillRoute = (route, { query = {}, ...params }) =>
   `${route.replace(/:(\w+)/g, (_, name) => params[name])}?${new URLSearchParams(query)}`;
+
+export const strayTransfer = () => camt([{ day: '2027-01-04', amount: '5.00', text: 'For groceries', id: newEmail() }]);
+const statementRequest = async () => ({ body: await readStatement(strayTransfer()) });
+const creditRequest = async ({ shopper, store }) => ({
+  body: { reference: await referenceOf(shopper), amount: '5.00', storeId: store.id },
+});
+export const tillCredit = async (scene) =>
+  ok(scene.server.staff('POST /staff/wallet-credits', await creditRequest(scene)));
+
+export async function waitingEntry({ server }) {
+  await ok(importStatement(server, strayTransfer()));
+  return (await waitingEntries(server))[0];
+}
+
+export async function owedPayout({ server }) {
+  const leaver = await server.signUp();
+  await ok(creditAtTill(server, await referenceOf(leaver), '5.00'));
+  await ok(accountSteps(server).deleteAccount(leaver));
+  return (await ok(server.staff('GET /staff/payouts'))).items[0];
+}
 
 /**
  * Each is `[who, request]`. `who` is the least member who may: 'picker', 'manager', or 'head' for a manager of all
@@ -88,6 +111,23 @@ export const STAFF_SAMPLES = {
   ],
   'GET /staff/audit': ['head'],
   'GET /staff/payouts': ['head'],
+  'POST /staff/payouts/:reference/paid': ['head', owedPayout],
+
+  'GET /staff/wallets/:reference': [
+    'manager',
+    async ({ server }) => ({ forAnyStore: true, reference: await referenceOf(await server.signUp()) }),
+  ],
+  'POST /staff/wallet-credits': ['manager', creditRequest],
+  'GET /staff/wallet-credits': ['manager', (scene) => tillCredit(scene).then(() => ({ forAnyStore: true }))],
+  'POST /staff/wallet-credits/:id/undo': ['manager', tillCredit],
+  'POST /staff/bank-statements': ['head', statementRequest],
+  'POST /staff/bank-statements/preview': ['head', statementRequest],
+  'GET /staff/bank-entries': ['head'],
+  'POST /staff/bank-entries/:id/assign': [
+    'head',
+    async (scene) => ({ id: (await waitingEntry(scene)).id, body: { reference: scene.shopper.email } }),
+  ],
+  'POST /staff/bank-entries/:id/set-aside': ['head', waitingEntry],
 
   'GET /staff/shoppers': ['head', ({ shopper }) => ({ query: { email: shopper.email } })],
   'GET /staff/shoppers/:id': ['head', ({ shopper }) => ({ id: shopper.id })],

@@ -1,5 +1,5 @@
 // Writes the same entries as banks do in each format. An entry is { day, amount, text }, and may have `id` and `reversal`.
-export const SHOP_IBAN = 'NL91ABNA0417164300';
+export const SHOP_IBAN = 'NL93DEMO0123456789';
 export const SENDER = { name: 'Zoë Sender', iban: 'DE89370400440532013000' };
 
 const total = (entries) => entries.reduce((sum, { amount, pending }) => sum + (pending ? 0 : Number(amount)), 0);

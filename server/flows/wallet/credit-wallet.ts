@@ -10,18 +10,12 @@ import { findShopperByEmail, lockShopperEvenIfDeleted, lockShoppers, type Shoppe
 import { lockBankEntry, updateBankEntry } from '../../modules/bank/entries';
 import type { BankEntryRow } from '../../modules/bank/schema';
 import { queueMail, sendMail } from '../../modules/mail';
-import {
-  addCredits,
-  findCredit,
-  findCreditByKey,
-  listCreditsOf,
-  takeBack,
-  toWalletCredit,
-} from '../../modules/wallet/credits';
+import { addCredits, takeBack } from '../../modules/wallet/credits';
 import { readWallet, walletTooLow } from '../../modules/wallet/ledger';
 import { ensureReference, findReferenceOwners } from '../../modules/wallet/references';
 import { found, Refusal } from '../../refusal';
 import { formatMoney } from '../../text/translate';
+import { findCredit, findCreditByKey, listCreditsOf, toWalletCredit } from './read-credits';
 
 function tellShopper(
   tx: Db,

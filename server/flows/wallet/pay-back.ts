@@ -12,7 +12,7 @@ import { listEveryCard } from '../../modules/cards/cards';
 import { listTopUps } from '../../modules/payments/payments';
 import { describeRefund, listUnsentRefunds } from '../../modules/payments/refunds';
 import type { PaymentRow } from '../../modules/payments/schema';
-import { listCreditsOf } from '../../modules/wallet/credits';
+import { listCreditsOf } from './read-credits';
 import { appendEntry, readWallet } from '../../modules/wallet/ledger';
 import { describePayout, insertPayout, listUnpaidPayouts } from '../../modules/wallet/payouts';
 import { findWalletDetails } from '../../modules/wallet/references';

@@ -6,7 +6,7 @@ import { paymentActionOf } from '../../../core/rules/payment-state';
 import type { Context } from '../../context';
 import { transferQrText } from '../../formats/transfer-qr';
 import { listChargesInFlight } from '../../modules/payments/payments';
-import { listEntries } from '../../modules/wallet/history';
+import { listEntries } from './history';
 import { ensureReference } from '../../modules/wallet/references';
 import { withShopperLock } from '../shopper-lock';
 

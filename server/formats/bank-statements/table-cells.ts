@@ -1,6 +1,6 @@
 import { foldText } from '../../text/fold-text';
 import { type DecimalMark, readNumber } from '../tables/read-number';
-import { type Cell, quote, textOf, Unreadable } from '../tables/table';
+import { type Cell, textOf } from '../tables/table';
 import { calendarDay } from './statement';
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
@@ -24,13 +24,13 @@ export function splitSign(cell: Cell): { sign: number; figure: Cell } {
   return figure === text ? { sign: 1, figure: text.replace(PLUS, '$1') } : { sign: -1, figure };
 }
 
-export function readCents(cell: Cell, mark: DecimalMark | null): number | Unreadable {
+export function readCents(cell: Cell, mark: DecimalMark | null): number | undefined {
   const { sign, figure } = splitSign(cell);
   // No amount has three decimals, so "1.000" is a thousand unless the file proves that the point is its decimal mark.
   const amount = readNumber(figure, mark ?? (/\.\d{3}/.test(String(figure)) ? ',' : '.'));
-  const cents = amount instanceof Unreadable ? NaN : amount * 100;
+  const cents = typeof amount === 'number' ? amount * 100 : NaN;
   const isWhole = cents < MAX_CENTS && Math.abs(cents - Math.round(cents)) < 0.01;
-  return isWhole ? sign * Math.round(cents) : new Unreadable(`${quote(cell)} is not an amount.`);
+  return isWhole ? sign * Math.round(cents) : undefined;
 }
 
 /** The order that a file's dates prove. Without proof it is day first, and `ambiguous` is a date that this may misread. */
@@ -55,7 +55,7 @@ function yearMonthDay(text: string, order: DateOrder): (string | number | undefi
   return named ? [named[5], MONTHS.indexOf((named[2] ?? named[3]!).slice(0, 3)) + 1, named[1] ?? named[4]] : [];
 }
 
-export function readDate(text: string, order: DateOrder): string | Unreadable {
+export function readDate(text: string, order: DateOrder): string | undefined {
   const [year, month, day] = yearMonthDay(text, order);
-  return calendarDay(Number(year), Number(month), Number(day)) ?? new Unreadable(`${quote(text)} is not a date.`);
+  return calendarDay(Number(year), Number(month), Number(day));
 }

@@ -2,7 +2,7 @@
 import type { Statement, StatementFile } from '../../../core/contract/bank-statements';
 import { findWalletReferences } from '../../../core/rules/wallet-reference';
 import { type DecimalMark, decimalMarkOf } from '../tables/read-number';
-import { type Cell, columnName, isBlank, quote, type Row, type Table, textOf, Unreadable } from '../tables/table';
+import { type Cell, columnName, isBlank, quote, type Row, type Table, textOf } from '../tables/table';
 import { type Booking, damaged, type StatementHead, toStatement } from './statement';
 import { type DateOrder, dateOrderOf, readCents, readDate, splitSign } from './table-cells';
 import { type Column, currencyNamedIn, findColumns } from './table-columns';
@@ -29,14 +29,15 @@ function cellOf({ cells }: Row, places: number[]): Cell {
   return cells[places[0] ?? -1] ?? '';
 }
 
-function required<Value>(value: Value | Unreadable, row: Row, { headings, columns }: Layout, column: Column): Value {
-  if (!(value instanceof Unreadable)) return value;
-  throw damaged(`Row ${row.number}, column ${quote(columnName(headings, columns[column][0] ?? 0))}`, value.cause);
+function refuseCell(row: Row, { headings, columns }: Layout, column: Column, expected: string): never {
+  const place = `Row ${row.number}, column ${quote(columnName(headings, columns[column][0] ?? 0))}`;
+  throw damaged(place, `${quote(cellOf(row, columns[column]))} is not ${expected}.`);
 }
 
 function readAmount(row: Row, layout: Layout): number {
   const cell = (column: Column): Cell => cellOf(row, layout.columns[column]);
-  const centsIn = (column: Column): number => required(readCents(cell(column), layout.mark), row, layout, column);
+  const centsIn = (column: Column): number =>
+    readCents(cell(column), layout.mark) ?? refuseCell(row, layout, column, 'an amount');
   if (layout.columns.amount.length === 0) {
     if (isBlank(cell('moneyOut'))) return centsIn('moneyIn');
     return (isBlank(cell('moneyIn')) ? 0 : centsIn('moneyIn')) - Math.abs(centsIn('moneyOut'));
@@ -45,12 +46,7 @@ function readAmount(row: Row, layout: Layout): number {
   const direction = textOf(cell('direction'));
   if (OUTGOING.test(direction || textOf(cell('type')))) return -Math.abs(cents);
   if (cents <= 0 || layout.columns.direction.length === 0 || INCOMING.test(direction)) return cents;
-  return required<number>(
-    new Unreadable(`${quote(direction)} says neither credit nor debit.`),
-    row,
-    layout,
-    'direction',
-  );
+  return refuseCell(row, layout, 'direction', 'a word for credit or debit');
 }
 
 /** Notes, totals and balances stand among the entries of some exports, and so do entries that are not booked. */
@@ -67,7 +63,7 @@ function readRow(row: Row, layout: Layout): TableBooking {
   if (!row.cells.slice(headings.length).every(isBlank))
     throw damaged(`Row ${row.number}`, 'it has more cells than there are headings.');
   const text = (column: Column): string => textOf(cellOf(row, columns[column]));
-  const bookedOn = required(readDate(text('bookedOn'), order), row, layout, 'bookedOn');
+  const bookedOn = readDate(text('bookedOn'), order) ?? refuseCell(row, layout, 'bookedOn', 'a date');
   const valuedOn = readDate(text('valuedOn'), order);
   const balanceCents = readCents(cellOf(row, columns.balance), mark);
   const amountPlace = columns.amount[0] ?? columns.moneyIn[0]!;
@@ -76,7 +72,7 @@ function readRow(row: Row, layout: Layout): TableBooking {
     columns.text.includes(at) || findWalletReferences(textOf(cell)).length > 0;
   return {
     bookedOn,
-    valuedOn: valuedOn instanceof Unreadable ? bookedOn : valuedOn,
+    valuedOn: valuedOn ?? bookedOn,
     cents: readAmount(row, layout),
     currency: currencyNamedIn(`${headings[amountPlace]} ${row.cells[amountPlace]} ${text('currency')}`) ?? '',
     reversal: REVERSAL.test(text('type')) || text('returnReason') !== '',
@@ -85,7 +81,7 @@ function readRow(row: Row, layout: Layout): TableBooking {
     senderAccount: text('senderAccount'),
     bankId: text('bankId'),
     account: text('ownAccount'),
-    balanceCents: balanceCents instanceof Unreadable ? undefined : balanceCents,
+    balanceCents,
   };
 }
 

@@ -15,7 +15,7 @@ import { listSavedCards } from '../../modules/cards/cards';
 import type { On } from './bind-route';
 import { ipOf } from '../caller';
 import { showFunding, showWallet } from '../../flows/wallet/show-wallet';
-import { listCardPayments } from '../../modules/payments/card-history';
+import { listCardPayments } from '../../flows/payments/card-history';
 
 export function paymentRoutes(on: On, ctx: Context): void {
   on('GET /cards', async ({ userId }) => wholeList(await listSavedCards(ctx.db, userId)));

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { desc, eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { WalletTxn } from '../../../core/contract/wallet';
 import { formatCents } from '../../../core/rules/money';
 import { insertRows } from '../../db/bulk';
-import { profiles } from '../accounts/schema';
 import { walletEntries } from './schema';
 import { perDatabase } from '../../db/prepared';
 import type { Db } from '../../db/types';
@@ -65,12 +64,12 @@ export async function appendEntry(tx: Db, entry: NewEntry): Promise<void> {
 
 /** Many top-ups in two statements, for a bank statement. The caller holds each shopper's lock. */
 export async function appendTopUps(tx: Db, topUps: (Omit<NewEntry, 'type'> & { id: string })[]): Promise<void> {
-  const last = lastEntryOf(tx, profiles.id);
+  const userIds = sql.param([...new Set(topUps.map(({ userId }) => userId))]);
+  const last = lastEntryOf(tx, sql`owner`);
   const rows = await tx
-    .select({ userId: profiles.id, position: last.position, balanceCents: last.balanceCents })
-    .from(profiles)
-    .crossJoinLateral(last)
-    .where(inArray(profiles.id, [...new Set(topUps.map(({ userId }) => userId))]));
+    .select({ userId: sql<string>`owner`, position: last.position, balanceCents: last.balanceCents })
+    .from(sql`unnest(${userIds}::uuid[]) as owner`)
+    .crossJoinLateral(last);
   const ends = new Map(rows.map(({ userId, ...end }) => [userId, end]));
   const entries = topUps.map((topUp) => {
     const { position = 0, balanceCents = 0 } = ends.get(topUp.userId) ?? {};

@@ -1,5 +1,5 @@
 import { listBankEntries } from '../../../modules/bank/entries';
-import { findCredit, listCredits } from '../../../modules/wallet/credits';
+import { findCredit, listCredits } from '../../wallet/read-credits';
 import { markPayoutPaid } from '../../../modules/wallet/payouts';
 import {
   assignBankEntry,

@@ -6,10 +6,10 @@ import { formatCents } from '../../../core/rules/money';
 import { outcomeOf, paymentActionOf } from '../../../core/rules/payment-state';
 import { readCursor, toPage } from '../../db/paging';
 import type { Db } from '../../db/types';
-import { cards } from '../cards/schema';
-import { stores } from '../catalogue/schema';
-import { orders } from '../orders/schema';
-import { payments } from './schema';
+import { cards } from '../../modules/cards/schema';
+import { stores } from '../../modules/catalogue/schema';
+import { orders } from '../../modules/orders/schema';
+import { payments } from '../../modules/payments/schema';
 
 export async function listCardPayments(
   db: Db,

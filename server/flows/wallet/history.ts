@@ -5,10 +5,10 @@ import type { WalletTotals, WalletTxn } from '../../../core/contract/wallet';
 import { formatCents } from '../../../core/rules/money';
 import { readCursor, toPage } from '../../db/paging';
 import type { Db } from '../../db/types';
-import { stores } from '../catalogue/schema';
-import { orders } from '../orders/schema';
-import { readWallet } from './ledger';
-import { walletCredits, walletEntries } from './schema';
+import { stores } from '../../modules/catalogue/schema';
+import { orders } from '../../modules/orders/schema';
+import { readWallet } from '../../modules/wallet/ledger';
+import { walletCredits, walletEntries } from '../../modules/wallet/schema';
 
 /** The first page and its balance come from one read, so they always agree. */
 export async function listEntries(
