@@ -59,12 +59,12 @@ test('an unknown address sees the same pages as a registered one', async () => {
 test("nothing changes by a GET, another site's form, a skipped step or a wrong word", async () => {
   const shopper = await server.signUp();
   const [visitor, skipper] = [pageVisitor(server), pageVisitor(server)];
-  await visitor.reachSummary(shopper);
+  const { url } = await visitor.reachSummary(shopper);
   const { token: anotherToken } = await skipper.open();
   const before = await dumpDatabase(server.db);
   const confirm = { intent: 'deleteNow', word: 'DELETE' };
 
-  expect((await visitor.open({ url: '/delete-account?intent=deleteNow&word=DELETE' })).status).toBe(200);
+  expect((await visitor.open({ url: `${url}&intent=deleteNow&word=DELETE` })).status).toBe(200);
   expect((await visitor.submit(confirm, { origin: 'https://elsewhere.example' })).status).toBe(403);
   expect((await visitor.submit({ ...confirm, token: anotherToken })).status).toBe(403);
   expect((await skipper.submit(confirm)).text).toContain('Send me a code');

@@ -29,6 +29,7 @@ async function shopperWithEverything(apples) {
     card: await shopper.addCard(),
     address: await shopper.addAddress(1),
     ticket: await ok(shopper.call('POST /support/tickets', { body: { subject: 'Late', message: 'Where is it?' } })),
+    signIn: (await ok(shopper.call('GET /account/sign-ins'))).items[0],
     secret: await accountSteps(server).deviceSecret(shopper, 'pin'),
     payCode: await ok(makePayCode(shopper, order)),
     request: await askForPayment(server, { orderId: order.id }),
@@ -43,6 +44,7 @@ function attempts(apples, mine, theirs) {
   return {
     'PATCH /addresses/:id': [[theirs.address.id, { label: 'Mine' }]],
     'DELETE /addresses/:id': [[theirs.address.id]],
+    'DELETE /account/sign-ins/:id': [[theirs.signIn.id]],
     'DELETE /account/device-secrets/:id': [[theirs.secret.id]],
     'POST /support/tickets': [['', { subject: 'Late', message: 'Where is it?', orderId: theirs.order.id }]],
     'POST /orders/quote': [['', delivery]],

@@ -78,7 +78,7 @@ for (const language of LANGUAGES.split(',')) {
       await act?.(page);
       await page.getByRole('main').first().waitFor();
       await settle();
-      if (route !== '+not-found') await expect(page).toHaveURL(new RegExp(`/${route.replace('[id]', '.+')}(\\?|$)`));
+      if (route !== '+not-found') await expect(page).toHaveURL(new RegExp(`/${route.replace(/\[\w+\]/, '.+')}(\\?|$)`));
       await expect(page.locator('html')).toHaveAttribute('lang', new RegExp(`^${language}`));
       for (const viewName of views) {
         const view = ALL_VIEWS[viewName];
