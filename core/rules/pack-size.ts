@@ -16,7 +16,7 @@ const MILLION = 1_000_000;
 const MAX_TEXT_LENGTH = 100;
 // In real price lists, anything larger is grams or millilitres typed under the wrong unit.
 const MAX_MICROS: Record<PackMeasure, number> = { kg: 100 * MILLION, l: 100 * MILLION, each: 10_000 * MILLION };
-// Labels round when they give both ounces and grams.
+// A label that gives both ounces and grams rounds one of them, so the two may differ a little.
 const CONVERSION_TOLERANCE = 0.03;
 
 const AMOUNT = /^((?:\d+ ?x ?)*)(\d+(?:[.,]\d+)?|[.,]\d+) ?([^\d\s.,]+?)\.?(?: ?x ?(\d+))?$/;

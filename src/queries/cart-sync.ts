@@ -42,6 +42,7 @@ async function chooseCart(saved: CartItem | undefined): Promise<'both' | 'saved'
     message: i18n.t('cart.twoCarts.question', stores),
     confirmLabel: i18n.t('cart.twoCarts.keep', { store: stores.next }),
     cancelLabel: i18n.t('cart.twoCarts.keep', { store: stores.current }),
+    cancelDestroys: true,
   });
   return ({ confirmed: 'here', declined: 'saved', dismissed: 'later' } as const)[answer];
 }

@@ -6,6 +6,8 @@ interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** The second button discards something too, so it is also guarded against a stray tap. */
+  cancelDestroys?: boolean;
 }
 
 type Answer = 'confirmed' | 'declined' | 'dismissed';

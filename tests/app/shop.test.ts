@@ -133,3 +133,17 @@ test('with the camera declined, a barcode can be typed', async () => {
   await user.press(screen.getByTestId('scanner-find'));
   expect(await screen.findAllByText(/Typed tea/)).not.toHaveLength(0);
 });
+
+test('a favourite and an avoided allergen are still there after a restart', async () => {
+  const [hummus] = (await shop.openStore([{ name: 'Hummus', allergens: ['sesame'], mayContain: [] }])).products;
+  await signIn(await shop.signUp());
+  const { screen, user, fireEvent } = await launchApp(`/product/${hummus.id}`);
+  await user.press(await screen.findByTestId('product-favourite'));
+  await screen.findByText('Saved to your favourites');
+  await user.press(screen.getByTestId('product-avoid'));
+  fireEvent(await screen.findByLabelText('Sesame'), 'valueChange', true);
+  await user.press(screen.getByTestId('sheet-close'));
+
+  const again = await launchApp('/favourites');
+  expect(await again.screen.findByTestId('product-card')).toHaveTextContent(/Hummus.*Contains: Sesame/);
+});

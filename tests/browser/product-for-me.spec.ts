@@ -32,7 +32,11 @@ test('avoided allergens warn on the page, the shelf and the cart, and never leav
   await expect(see('cart-line')).toContainText('Contains what you avoid: Sesame');
 
   await page.goto(`/store/${store.id}`);
-  await expect(see('allergen-warning')).toHaveText([/Contains what/, /May contain what/, /information is missing/]);
+  await expect(see('allergen-warning')).toHaveText([
+    /Contains: Sesame/,
+    /May contain: Sesame/,
+    /information is missing/,
+  ]);
   expect(sent.join()).not.toMatch(/sesame/i);
   await signOut(page);
   await see('welcome-screen').waitFor();

@@ -44,6 +44,7 @@ export function DialogHost(): ReactElement | null {
             variant="quiet"
             label={question.cancelLabel ?? t('common.cancel')}
             onPress={() => answerDialog('declined')}
+            guarded={question.cancelDestroys}
             testID="dialog-cancel"
           />
           <Button

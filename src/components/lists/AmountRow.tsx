@@ -28,7 +28,7 @@ export function AmountRow({ label, value, strong, tone, testID }: AmountRowProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   label: { flex: 1 },
-  value: { maxWidth: '60%' },
+  value: { maxWidth: '60%', marginStart: 'auto' },
 });

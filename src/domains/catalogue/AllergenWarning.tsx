@@ -10,7 +10,13 @@ import { useAvoidedAllergens } from '@/state/avoided-allergens';
 import { radius, spacing } from '@/theme';
 
 /** Warns of allergens that the shopper avoids, or that the facts are missing. It never calls a product safe. */
-export function AllergenWarning({ product }: { product: DeclaredAllergens }): ReactElement | null {
+export function AllergenWarning({
+  product,
+  brief,
+}: {
+  product: DeclaredAllergens;
+  brief?: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { tags } = useTheme();
   const { contains, mayContain, incomplete } = findAvoided(product, useAvoidedAllergens());
@@ -19,8 +25,10 @@ export function AllergenWarning({ product }: { product: DeclaredAllergens }): Re
 
   const named = (allergens: Allergen[]): string => joinFacts(...allergens.map((each) => t(`product.allergen.${each}`)));
   const sentences = [
-    contains.length > 0 && t('product.avoid.contains', { allergens: named(contains) }),
-    mayContain.length > 0 && t('product.avoid.mayContain', { allergens: named(mayContain) }),
+    contains.length > 0 &&
+      t(brief ? 'product.avoid.containsBrief' : 'product.avoid.contains', { allergens: named(contains) }),
+    mayContain.length > 0 &&
+      t(brief ? 'product.avoid.mayContainBrief' : 'product.avoid.mayContain', { allergens: named(mayContain) }),
     incomplete && t('product.avoid.incomplete'),
   ];
   const { text: color, fill } = tags[contains.length > 0 ? 'failed' : found ? 'pending' : 'neutral'];

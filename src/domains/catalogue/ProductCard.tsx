@@ -39,7 +39,7 @@ export function ProductCard({ product, namesStore }: { product: Product; namesSt
             {product.name}
           </Text>
           {namesStore && <SoldAt product={product} />}
-          <AllergenWarning product={product} />
+          <AllergenWarning brief product={product} />
           <Text variant="caption" tone="muted" numberOfLines={3} style={styles.pack} testID="product-card-pack">
             {pack.line}
           </Text>

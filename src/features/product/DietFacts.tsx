@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/controls/Chip';
 import { Tag } from '@/components/content/Tag';
 import { Text } from '@/components/content/Text';
-import { AllergenWarning } from '@/domains/catalogue/AllergenWarning';
 import { AvoidedAllergensSheet } from '@/domains/catalogue/AvoidedAllergensSheet';
 import { spacing } from '@/theme';
 
@@ -47,7 +46,6 @@ export function DietFacts({ product }: { product: Product }): ReactElement {
   const { allergens = null, mayContain = null, labels = [] } = product;
   return (
     <View style={styles.facts} testID="product-diet">
-      <AllergenWarning product={product} />
       <AllergenLine label={t('product.facts.allergensLine')} allergens={allergens} testID="product-contains" />
       <AllergenLine label={t('product.facts.mayContainLine')} allergens={mayContain} testID="product-may-contain" />
       <View style={styles.line}>

@@ -14,7 +14,6 @@ import { useQtyInCart } from '@/state/cart';
 import { showToast } from '@/state/toast';
 import { sizes, spacing } from '@/theme';
 import { usePriceText } from '@/domains/catalogue/use-pack-text';
-import { useProfile } from '@/state/session';
 import { useMark } from './use-mark';
 
 /** The width that is not available for the button's words: the stepper, the gaps and the padding. */
@@ -29,20 +28,16 @@ function widthOf(words: string): number {
 
 function StockAlert({ productId }: { productId: string }): ReactElement {
   const { t } = useTranslation();
-  const email = useProfile()?.email;
   const { marked, toggle, busy } = useMark('stockAlert', productId);
   return marked ? (
-    // The way to cancel stands above the words, so that the second tap of a double tap misses it.
-    <>
-      <Button
-        variant="text"
-        size="small"
-        label={t('product.stockAlert.cancel')}
-        onPress={toggle}
-        testID="product-alert-cancel"
-      />
-      <Notice tone="good" icon="mail" message={t('product.stockAlert.waiting', { email })} testID="product-alert-on" />
-    </>
+    <Button
+      guarded
+      variant="outlined"
+      label={t('product.stockAlert.cancel')}
+      onPress={toggle}
+      busy={busy}
+      testID="product-alert-cancel"
+    />
   ) : (
     <Button
       icon="mail-outline"

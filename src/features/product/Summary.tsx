@@ -10,6 +10,10 @@ import { usePackText, usePriceText } from '@/domains/catalogue/use-pack-text';
 import { useQtyInCart } from '@/state/cart';
 import { spacing } from '@/theme';
 import { joinFacts } from '@/domains/formats/join-facts';
+import { Notice } from '@/components/feedback/Notice';
+import { AllergenWarning } from '@/domains/catalogue/AllergenWarning';
+import { useIsMarked } from '@/queries/product-marks';
+import { useProfile } from '@/state/session';
 
 /** A name beyond this is set smaller and may be cut short, so that the price stays in view. */
 export const LONG_NAME = 50;
@@ -26,6 +30,8 @@ export function Summary({ product, staleSince }: SummaryProps): ReactElement {
   const { unitPrice } = usePackText(product);
   const availability = useAvailability(product);
   const inCart = useQtyInCart(product.id);
+  const email = useProfile()?.email;
+  const awaited = useIsMarked('stockAlert', product.id) && product.stock === 0;
   const pack = joinFacts(product.brand, product.unit);
   const long = product.name.length > LONG_NAME;
   const priceText = usePriceText(product);
@@ -40,6 +46,7 @@ export function Summary({ product, staleSince }: SummaryProps): ReactElement {
       <Text heading={1} variant={long ? 'heading' : 'title'} numberOfLines={long ? 3 : undefined} testID="product-name">
         {product.name}
       </Text>
+      <AllergenWarning product={product} />
       {pack ? (
         <Text tone="muted" numberOfLines={2} testID="product-pack">
           {pack}
@@ -70,6 +77,14 @@ export function Summary({ product, staleSince }: SummaryProps): ReactElement {
         tone={availability.tone}
         testID="product-availability"
       />
+      {awaited && (
+        <Notice
+          tone="good"
+          icon="mail"
+          message={t('product.stockAlert.waiting', { email })}
+          testID="product-alert-on"
+        />
+      )}
       {!product.active && (
         <Text variant="secondary" tone="muted">
           {t('product.withdrawnDetail', { store: product.storeName })}
