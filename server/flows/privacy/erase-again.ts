@@ -6,6 +6,7 @@ import { dropAllMail } from '../../modules/mail';
 import { findOrder, listActiveOrders } from '../../modules/orders/read-orders';
 import { giveUpCharges, markRefundsPaidExcept } from '../../modules/payments/after-restore';
 import { listRefunds } from '../../modules/payments/refunds';
+import { listPayoutsTo, markPayoutPaid } from '../../modules/wallet/payouts';
 import { cancelLockedOrder } from '../orders/end-order';
 import { erase } from './delete-account';
 import { moneyFacts } from './settle-account';
@@ -48,5 +49,6 @@ async function eraseWithoutPaying(tx: Db, ctx: Context, shopper: Shopper): Promi
 
   await erase(tx, ctx, shopper);
   await markRefundsPaidExcept(tx, id, earlierRefundIds, ctx.clock.now());
+  for (const payout of await listPayoutsTo(tx, id)) await markPayoutPaid(tx, payout.id, ctx.clock.now());
   return { id, balance, openOrderNumbers };
 }

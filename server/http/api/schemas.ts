@@ -18,4 +18,8 @@ export function useContractSchemas(app: FastifyInstance): void {
       return text;
     };
   });
+  // Left as text, a reply would be encoded three times: for its ETag, for its length and for the socket.
+  app.addHook('onSend', (_request, _reply, payload, done) => {
+    done(null, typeof payload === 'string' ? Buffer.from(payload) : payload);
+  });
 }

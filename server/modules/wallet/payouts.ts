@@ -46,6 +46,10 @@ export function countUnpaidPayouts(db: Db, userId: string): Promise<number> {
   return db.$count(manualPayouts, and(isUnpaid, eq(manualPayouts.userId, userId)));
 }
 
+export function listPayoutsTo(db: Db, userId: string): Promise<PayoutRow[]> {
+  return db.select().from(manualPayouts).where(eq(manualPayouts.userId, userId));
+}
+
 /** A repeat changes nothing. */
 export async function markPayoutPaid(db: Db, id: string, now: Date): Promise<void> {
   const [paid] = await db
