@@ -2,7 +2,7 @@ import type { RequestOf } from '@core/contract';
 import type { SavedCard } from '@core/contract/payments';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callSignedIn } from '@/api/client';
-import { ignoreMissing, sendOnce } from '@/api/send-once';
+import { ignoreMissing } from '@/api/send-once';
 import { queryClient } from './client';
 import { READABLE_OFFLINE } from './saved-cache';
 import { shopperKey, useShopperScope } from './shopper-scope';
@@ -25,14 +25,10 @@ function reloadCards(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: shopperKey('cards') });
 }
 
-/** The number and code go straight to the server, and never into a cache or a store. */
+/** The number and security code go straight to the server, and never into a cache or a store. */
 export async function tokeniseCard(body: RequestOf<'POST /cards'>['body']): Promise<SavedCard> {
-  const send = (): Promise<SavedCard> => callSignedIn('POST /cards', { body });
-  if (!body.save) return send();
-  const isIt = ({ last4, expMonth, expYear }: SavedCard): boolean =>
-    body.number.endsWith(last4) && body.expMonth === expMonth && body.expYear === expYear;
-  const card = await sendOnce('card', send, async () => (await fetchCards()).find(isIt));
-  await reloadCards();
+  const card = await callSignedIn('POST /cards', { body });
+  if (body.save) await reloadCards();
   return card;
 }
 

@@ -17,7 +17,7 @@ export type Purpose =
   | { kind: 'storeRequest' };
 
 export type Settlement = Reply<'POST /request-keys/:key/settle'>;
-export type Settled = Settlement & { purpose: Purpose };
+export type Settled = Settlement & OpenRequest;
 
 interface OpenRequest {
   key: string;
@@ -52,10 +52,15 @@ async function askUntilAnswered(key: string): Promise<Settlement> {
   throw new Refused({ code: 'not_signed_in', message: 'The shopper signed out' });
 }
 
-async function seeThrough(request: OpenRequest, answer: () => Promise<Settlement>, finish: Finish): Promise<Settled> {
+/** Keeps the request open, on the device too, until `answer` gives its outcome. */
+async function settleRequest(
+  request: OpenRequest,
+  answer: () => Promise<Settlement>,
+  finish: Finish,
+): Promise<Settled> {
   useMoneyRequest.setState({ openKey: request.key });
   try {
-    const settled = { ...(await answer()), purpose: request.purpose };
+    const settled = { ...(await answer()), key: request.key, purpose: request.purpose };
     if (isOpen(request.key)) await finish(settled);
     return settled;
   } finally {
@@ -83,7 +88,7 @@ export async function sendMoneyRequest(
       return askUntilAnswered(request.key);
     });
   };
-  return seeThrough(request, answer, finish);
+  return settleRequest(request, answer, finish);
 }
 
 /** Settles the request that an earlier run of the app left open, if there is one. */
@@ -91,5 +96,5 @@ export async function resumeMoneyRequest(finish: Finish): Promise<Settled | unde
   const json = await AsyncStorage.getItem(STORAGE_KEY);
   if (!json || useMoneyRequest.getState().openKey) return undefined;
   const request = JSON.parse(json) as OpenRequest;
-  return seeThrough(request, () => askUntilAnswered(request.key), finish);
+  return settleRequest(request, () => askUntilAnswered(request.key), finish);
 }

@@ -1,4 +1,4 @@
-import type { RequestOf } from '@core/contract';
+import type { Reply, RequestOf } from '@core/contract';
 import type { PaymentProof } from '@core/contract/accounts';
 import type { Funds, Order, Payment } from '@core/contract/orders';
 import type { PaymentRequest, QrCode } from '@core/contract/payments';
@@ -11,6 +11,10 @@ import { type Purpose, resumeMoneyRequest, sendMoneyRequest, type Settled, type 
 import { queryClient } from './client';
 import { reloadOrdersAndWallet, rememberOrder } from './orders';
 import { useShopperScope } from './shopper-scope';
+import { openInBrowser } from '@/platform/browser';
+import { followPayment } from './pending-payments';
+
+const PAY_CODE_POLL_MS = 2000;
 
 async function takeBoughtLines({ purpose, outcome }: Settled): Promise<void> {
   if (purpose.kind !== 'order' || outcome === 'not_received') return;
@@ -20,19 +24,26 @@ async function takeBoughtLines({ purpose, outcome }: Settled): Promise<void> {
   void queryClient.invalidateQueries({ queryKey: ['products'], refetchType: 'none' });
 }
 
+async function finishPayment(settled: Settled): Promise<void> {
+  await takeBoughtLines(settled);
+  if (settled.outcome === 'pending') followPayment(settled);
+  if (settled.paymentAction) openInBrowser(settled.paymentAction.url);
+}
+
 function moveMoney(purpose: Purpose, send: (idempotencyKey: string) => Promise<Settlement>): Promise<Settled> {
-  return sendMoneyRequest(purpose, send, takeBoughtLines).finally(() => void reloadOrdersAndWallet());
+  return sendMoneyRequest(purpose, send, finishPayment).finally(() => void reloadOrdersAndWallet());
 }
 
 export async function resumePayment(): Promise<Settled | undefined> {
-  const settled = await resumeMoneyRequest(takeBoughtLines);
+  const settled = await resumeMoneyRequest(finishPayment);
   if (settled) void reloadOrdersAndWallet();
   return settled;
 }
 
 function settledBy(order: Order): Settlement {
   rememberOrder(order);
-  return { outcome: 'done', orderId: order.id };
+  const { id: orderId, paymentAction } = order;
+  return { outcome: paymentAction ? 'pending' : 'done', orderId, paymentAction };
 }
 
 export function placeOrder(body: RequestOf<'POST /orders'>['body']): Promise<Settled> {
@@ -51,8 +62,11 @@ export function payOrderAgain(id: string, payment: Payment): Promise<Settled> {
 
 export function topUp(amount: string, cardId: string): Promise<Settled> {
   return moveMoney({ kind: 'topUp', amount }, async (idempotencyKey) => {
-    const { pending } = await callSignedIn('POST /wallet/topup', { body: { amount, cardId }, idempotencyKey });
-    return { outcome: pending ? 'pending' : 'done', orderId: null };
+    const { pending, paymentAction } = await callSignedIn('POST /wallet/topup', {
+      body: { amount, cardId },
+      idempotencyKey,
+    });
+    return { outcome: pending ? 'pending' : 'done', orderId: null, paymentAction };
   });
 }
 
@@ -74,12 +88,30 @@ function withProof<Result>(proof: PaymentProof, request: Promise<Result>): Promi
 export function payStoreRequest(reference: string, payment: Funds, proof: PaymentProof): Promise<Settled> {
   return moveMoney({ kind: 'storeRequest' }, async (idempotencyKey) => {
     const request = { params: { reference }, body: { payment, proof }, idempotencyKey };
-    const { pending, orderId } = await withProof(proof, callSignedIn('POST /payment-requests/:reference/pay', request));
-    return { outcome: pending ? 'pending' : 'done', orderId };
+    const { pending, ...rest } = await withProof(proof, callSignedIn('POST /payment-requests/:reference/pay', request));
+    return { outcome: pending ? 'pending' : 'done', ...rest };
   });
 }
 
 /** Moves no money: that happens when staff redeem the code. */
 export function makePayCode(id: string, payment: Funds, proof: PaymentProof): Promise<QrCode> {
   return withProof(proof, callSignedIn('POST /orders/:id/pay-code', { params: { id }, body: { payment, proof } }));
+}
+
+/** Asked again and again, because a pay-code that fails at the counter changes nothing on its order. */
+export function usePayCodeState(reference: string): UseQueryResult<Reply<'GET /pay-codes/:reference'>> {
+  return useQuery({
+    ...useShopperScope('pay-code', reference),
+    async queryFn() {
+      const payCode = await callSignedIn('GET /pay-codes/:reference', { params: { reference } });
+      if (payCode.failure) void reloadOrdersAndWallet();
+      return payCode;
+    },
+    refetchInterval: PAY_CODE_POLL_MS,
+    gcTime: 0,
+  });
+}
+
+export function withdrawPayCode(reference: string): Promise<void> {
+  return callSignedIn('DELETE /pay-codes/:reference', { params: { reference } });
 }

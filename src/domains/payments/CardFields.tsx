@@ -2,15 +2,38 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { CardForm } from './use-card-form';
+import type { SavedCard } from '@core/contract/payments';
+import { readCardNumber, readCvc } from '@core/rules/card';
+import { tokeniseCard } from '@/queries/cards';
+import { type RuledForm, useRuledForm } from '@/components/forms/use-ruled-form';
 import { spacing } from '@/theme';
-import { brandOf, checkTypedExpiry, checkTypedNumber, digitsOf, formatCardNumber, formatExpiry } from './typed-card';
+import {
+  brandOf,
+  checkTypedExpiry,
+  checkTypedNumber,
+  digitsOf,
+  formatCardNumber,
+  formatExpiry,
+  readExpiry,
+  splitExpiry,
+} from './typed-card';
 import { FieldPair } from '@/components/forms/FieldPair';
 import { FormField } from '@/components/forms/FormField';
 import { Text } from '@/components/content/Text';
 
 // Marked left-to-right and kept on one line, so that its groups stay in order inside any sentence.
 const DEMO_CARD = '\u20664242\u00a04242\u00a04242\u00a04242\u2069';
+
+export type CardForm = RuledForm<'number' | 'expiry' | 'cvc'>;
+
+/** Submitting it exchanges what was typed for a token. */
+export function useCardForm(save: boolean, onCard: (card: SavedCard) => unknown): CardForm {
+  return useRuledForm({
+    rules: { number: readCardNumber, expiry: readExpiry, cvc: readCvc },
+    onSubmit: async ({ number, expiry, cvc }) =>
+      onCard(await tokeniseCard({ number, cvc, save, ...splitExpiry(expiry) })),
+  });
+}
 
 interface CardFieldsProps {
   form: CardForm;

@@ -5,7 +5,12 @@ import type { PayerState } from './use-payer';
 import { useMoneyRequest } from '@/queries/money-request';
 import { Button, type ButtonProps } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
-import { Shortfall } from './Shortfall';
+import type { Money } from '@core/rules/money';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/components/feedback/use-announcement';
+import { useFormat } from '@/domains/formats/use-format';
+import { spacing } from '@/theme';
 import { Text } from '@/components/content/Text';
 
 interface PayButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'onPress' | 'disabled' | 'testID'> {
@@ -15,7 +20,30 @@ interface PayButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'onPress' 
   offlineHint?: string;
 }
 
-/** A footer's paying button, under whatever stands in its way. */
+/** What the wallet lacks for a payment, and the way to add it. */
+function Shortfall({ amount }: { amount: Money }): ReactElement {
+  const { t } = useTranslation();
+  const message = t('wallet.pay.short', { amount: useFormat().money(amount) });
+  useAnnouncement(message);
+  return (
+    <View style={styles.row} testID="payment-short">
+      <Text role="alert" weight="bold" tone="caution" style={styles.message}>
+        {message}
+      </Text>
+
+      <Button
+        variant="outlined"
+        size="small"
+        icon="add"
+        label={t('wallet.topUp.action')}
+        onPress={() => router.push({ pathname: '/top-up', params: { amount } })}
+        testID="payment-top-up"
+      />
+    </View>
+  );
+}
+
+/** The button that pays. Above it stands the reason why it is disabled, or why the last try failed. */
 export function PayButton({ payer, hint, offlineHint, disabled, ...button }: PayButtonProps): ReactElement {
   const { t } = useTranslation();
   const replyLost = useMoneyRequest((request) => request.replyLost);
@@ -24,15 +52,19 @@ export function PayButton({ payer, hint, offlineHint, disabled, ...button }: Pay
     <>
       {replyLost && <Notice announced icon="time" message={t('wallet.pay.checking')} testID="payment-checking" />}
       {!replyLost && payer.failure && <Notice tone="danger" message={payer.failure} testID="payment-failure" />}
+      {payer.choiceLost && <Notice tone="caution" message={t('wallet.pay.choiceLost')} testID="payment-choice-lost" />}
       {!payer.busy && reason && (
         <Text variant="secondary" tone="muted" align="center">
           {reason}
         </Text>
       )}
-      {!payer.busy && !reason && payer.shortfall && (
-        <Shortfall amount={payer.shortfall} canTopUp={payer.methods.includes('card')} />
-      )}
+      {!payer.busy && !reason && payer.shortfall && <Shortfall amount={payer.shortfall} />}
       <Button guarded busy={payer.busy} disabled={disabled || !payer.ready} {...button} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

@@ -10,8 +10,10 @@ import { ChoiceRow } from '@/components/lists/ChoiceRow';
 import { Loaded } from '@/components/feedback/Loaded';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { SwitchRow } from '@/components/lists/SwitchRow';
+import type { Order } from '@core/contract/orders';
 
-export function PaymentPicker({ payer }: { payer: PayerState }): ReactElement {
+/** `mode` says whether paying at handover means the counter or the door. */
+export function PaymentPicker({ payer, mode = 'pickup' }: { payer: PayerState; mode?: Order['mode'] }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
   const cardText = useCardText();
@@ -41,7 +43,7 @@ export function PaymentPicker({ payer }: { payer: PayerState }): ReactElement {
                 key={card.id}
                 icon="card-outline"
                 label={cardText.name(card)}
-                detail={cardText.expiry(card)}
+                detail={cardText.state(card)}
                 testID="payment-card"
                 {...option(card.id, !hasExpired(card))}
               />
@@ -56,9 +58,9 @@ export function PaymentPicker({ payer }: { payer: PayerState }): ReactElement {
             )}
             {methods.includes('qr') && (
               <ChoiceRow
-                icon="qr-code-outline"
-                label={t('wallet.pay.qr')}
-                detail={t('wallet.pay.qrDetail')}
+                icon="cash-outline"
+                label={t(`wallet.pay.atHandover.${mode}`)}
+                detail={t('wallet.pay.atHandover.detail')}
                 testID="payment-qr"
                 {...option('qr')}
               />

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 interface CardText {
   /** "Visa ending 4242" */
   name: (card: Pick<SavedCard, 'brand' | 'last4'>) => string;
-  /** "Expires 04/29", or "Expired". */
-  expiry: (card: SavedCard) => string;
+  /** "Expires 04/29", "Expired" or "Declined last time". */
+  state: (card: SavedCard) => string;
 }
 
 export function hasExpired(card: SavedCard): boolean {
@@ -17,9 +17,10 @@ export function useCardText(): CardText {
   const { t } = useTranslation();
   return {
     name: ({ brand, last4 }) => t('wallet.cards.name', { brand, last4 }),
-    expiry: (card) => {
+    state: (card) => {
+      if (hasExpired(card)) return t('wallet.cards.expired');
       const date = `${String(card.expMonth).padStart(2, '0')}/${String(card.expYear).slice(2)}`;
-      return hasExpired(card) ? t('wallet.cards.expired') : t('wallet.cards.expires', { date });
+      return card.declined ? t('wallet.cards.declined') : t('wallet.cards.expires', { date });
     },
   };
 }

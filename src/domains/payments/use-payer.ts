@@ -3,7 +3,7 @@ import type { Money } from '@core/rules/money';
 import { useRef, useState } from 'react';
 import { useOnline } from '@/api/connectivity';
 import { type Settled, useMoneyRequest } from '@/queries/money-request';
-import { type CardForm, useCardForm } from './use-card-form';
+import { type CardForm, useCardForm } from './CardFields';
 import { useErrorText } from '@/components/feedback/use-error-text';
 import { type Method, type PaymentOptions, usePaymentOptions } from './use-payment-options';
 import { useSettledText } from './use-settled-text';
@@ -64,15 +64,13 @@ export function usePayer<M extends Method>(methods: readonly M[], total: Money |
     cardForm,
     saveCard,
     setSaveCard,
-    ready: online && options.query.data !== undefined && options.shortfall === undefined,
+    ready: online && choice !== undefined && options.shortfall === undefined,
     busy: spending || cardForm.busy || moneyIsMoving,
     failure: failure ?? (choice === 'new' ? cardForm.failure : undefined),
     pay(spend) {
-      if (attempt.current.running) return;
+      if (attempt.current.running || !choice) return;
       attempt.current.spend = spend;
       setFailure(undefined);
-      // From here on, a new total or balance must not change how the shopper pays.
-      options.choose(choice);
       if (choice === 'new') cardForm.submit();
       else void run(choice === 'wallet' || choice === 'qr' ? { method: choice } : { method: 'card', cardId: choice });
     },

@@ -14,34 +14,55 @@ export interface PaymentOptions {
   methods: readonly Method[];
   cards: SavedCard[];
   demo: boolean;
-  /** "wallet", "qr", "new" for a new card, or a saved card's id. */
-  choice: string;
+  /** "wallet", "qr", "new" for a new card, or a saved card's id. Undefined while there is none. */
+  choice: string | undefined;
+  /** What was chosen can no longer be used, as when the card was removed on another device. */
+  choiceLost: boolean;
   hasChosen: boolean;
   choose: (choice: string) => void;
   /** What the wallet lacks, while it is the choice. */
   shortfall: Money | undefined;
 }
 
-/** The ways to pay that are open to the shopper. Until they choose one, the first that would work is chosen. */
+/**
+ * The ways to pay that are open to the shopper. Once the total and the balance are known, the first that would work is
+ * chosen. After that only the shopper changes the choice.
+ */
 export function usePaymentOptions(allowed: readonly Method[], total: Money | undefined): PaymentOptions {
   const { cardsEnabled, demo = false } = useServerConfig();
   const wallet = useWallet();
   const saved = useCards();
   const [chosen, choose] = useState<string>();
 
-  const methods = allowed.filter((method) => method !== 'card' || cardsEnabled);
+  const [suggested, suggest] = useState<string>();
+  const wanted = chosen ?? suggested;
+
+  const balanceCents = toCents(wallet.data?.balance ?? '0');
+  // Without cards an empty wallet cannot be filled on the spot, so it is offered only where nothing else is.
+  const walletIsUseless = balanceCents === 0 && !cardsEnabled && allowed.includes('qr') && wanted !== 'wallet';
+  const methods = allowed.filter((method) =>
+    method === 'card' ? cardsEnabled : method !== 'wallet' || !walletIsUseless,
+  );
   const cards = (cardsEnabled && saved.data) || [];
   const open = methods.flatMap((method) =>
     method === 'card' ? [...cards.filter((card) => !hasExpired(card)).map((card) => card.id), 'new'] : method,
   );
-  const lackingCents = toCents(total ?? '0') - toCents(wallet.data?.balance ?? '0');
-  const walletFails = lackingCents > 0 || toCents(wallet.data?.balance ?? '0') === 0;
-  const suggested = open.find((option) => option !== 'wallet' || !walletFails) ?? 'wallet';
-  const choice = chosen && open.includes(chosen) ? chosen : suggested;
+  const lackingCents = toCents(total ?? '0') - balanceCents;
+  const choice = wanted && open.includes(wanted) ? wanted : undefined;
+
+  const data = saved.data && cardsEnabled !== undefined ? wallet.data : undefined;
+  const isFresh = wallet.isFetchedAfterMount && saved.isFetchedAfterMount;
+  if (!wanted && data && isFresh && (total !== undefined || !methods.includes('wallet'))) {
+    const wouldFail = (option: string): boolean =>
+      option === 'wallet'
+        ? lackingCents > 0
+        : cards.some((card) => card.id === option && card.declined && !card.isDefault);
+    suggest(open.find((option) => !wouldFail(option)) ?? 'wallet');
+  }
 
   return {
     query: {
-      data: saved.data && cardsEnabled !== undefined ? wallet.data : undefined,
+      data,
       error: wallet.error ?? saved.error,
       isFetching: wallet.isFetching || saved.isFetching,
       refetch: () => Promise.all([wallet.refetch(), saved.refetch()]),
@@ -50,7 +71,8 @@ export function usePaymentOptions(allowed: readonly Method[], total: Money | und
     cards,
     demo,
     choice,
-    hasChosen: choice === chosen,
+    choiceLost: wanted !== choice,
+    hasChosen: chosen !== undefined,
     choose,
     shortfall: choice === 'wallet' && wallet.data && lackingCents > 0 ? formatCents(lackingCents) : undefined,
   };

@@ -11,9 +11,17 @@ interface SettledText {
 export function useSettledText(): (settled: Settled) => SettledText {
   const { t } = useTranslation();
   const { money } = useFormat();
-  return ({ outcome, purpose }) => {
+  return ({ outcome, purpose, paymentAction }) => {
     if (outcome === 'not_received') return { tone: 'danger', text: t('wallet.pay.notReceived') };
-    if (outcome === 'declined') return { tone: 'danger', text: t('errors.refusal.card_declined') };
+    if (outcome === 'declined')
+      return {
+        tone: 'danger',
+        text:
+          purpose.kind === 'topUp'
+            ? t('wallet.topUp.failed', { amount: money(purpose.amount) })
+            : t('wallet.pay.failed'),
+      };
+    if (paymentAction) return { tone: 'info', text: t('wallet.pay.confirmLead') };
     if (outcome === 'pending') return { tone: 'info', text: t('wallet.pay.pending') };
     if (purpose.kind !== 'topUp') return { tone: 'good', text: t('wallet.pay.done') };
     return { tone: 'good', text: t('wallet.topUp.done', { amount: money(purpose.amount) }) };

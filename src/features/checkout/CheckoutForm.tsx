@@ -76,7 +76,7 @@ export function CheckoutForm({ items, store, addresses }: CheckoutFormProps): Re
       {quote && hasChanges && <Changes quote={quote} oldFee={oldFee} onAccept={acceptChanges} />}
       <DestinationPicker {...{ store, addresses, destination, quote }} disabled={payer.busy} />
       <QuoteNotice query={query} store={store} address={destination.address} />
-      <PaymentPicker payer={payer} />
+      <PaymentPicker payer={payer} mode={destination.mode} />
       {basket && (quote || !query.error) && <Summary quote={quote} mode={destination.mode} />}
     </Screen>
   );

@@ -13,6 +13,7 @@ import { OrderFacts } from './OrderFacts';
 import { OrderLines } from './OrderLines';
 import { RetryPayment } from './RetryPayment';
 import { Timeline } from './Timeline';
+import { PendingPayment } from '@/domains/payments/PendingPayment';
 
 export function OrderDetail({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ export function OrderDetail({ order }: { order: Order }): ReactElement {
   const stillComing = current && !failed && status !== 'ReadyForPickup';
   return (
     <>
-      {paymentState === 'pending' && <Notice tone="caution" icon="time" message={t('wallet.pay.pending')} />}
+      {paymentState === 'pending' && <PendingPayment paymentAction={order.paymentAction} />}
       {failed && current && retryUntil && <RetryPayment order={order} until={retryUntil} />}
       {failed && !current && <Notice icon="lock-closed" message={t('errors.refusal.retry_closed')} />}
       <Card>

@@ -20,7 +20,7 @@ const PAYMENT_TONES: Record<Order['paymentState'], TagTone> = {
 const PAYMENT_ICONS = {
   wallet: 'wallet-outline',
   card: 'card-outline',
-  qr: 'qr-code-outline',
+  qr: 'cash-outline',
   till: 'cash-outline',
 } as const;
 
@@ -33,8 +33,8 @@ export function OrderFacts({ order }: { order: Order }): ReactElement {
   const sourceNames = {
     wallet: t('wallet.title'),
     card: order.card ? cardText.name(order.card) : t('wallet.pay.card'),
-    qr: t('wallet.pay.qr'),
-    till: t('orders.till'),
+    qr: t(`wallet.pay.atHandover.${order.mode}`),
+    till: t(`wallet.pay.atHandover.${order.mode}`),
   };
   return (
     <>
@@ -42,7 +42,7 @@ export function OrderFacts({ order }: { order: Order }): ReactElement {
         <Row
           icon={PAYMENT_ICONS[source]}
           label={sourceNames[source]}
-          detail={order.paymentMethod === 'qr' && source !== 'qr' ? t('wallet.pay.qr') : undefined}
+          detail={order.paymentMethod === 'qr' && source !== 'qr' && source !== 'till' ? sourceNames.qr : undefined}
           trailing={
             <Tag
               label={t(`orders.paymentState.${paymentState}`)}

@@ -41,7 +41,7 @@ export function RetryPayment({ order, until }: { order: Order; until: string }):
   return (
     <>
       {!pending && <TimeLeft until={until} declined={order.paymentMethod === 'card' && !payer.failure} />}
-      <PaymentPicker payer={payer} />
+      <PaymentPicker payer={payer} mode={order.mode} />
       <PayButton
         payer={payer}
         label={t('orders.retry.action', { amount: money(order.total) })}

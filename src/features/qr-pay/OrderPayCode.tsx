@@ -13,11 +13,12 @@ import { PaymentPicker } from '@/domains/payments/PaymentPicker';
 import { usePayer } from '@/domains/payments/use-payer';
 import { usePaymentProof } from '@/domains/payments/use-payment-proof';
 import { useOrder } from '@/queries/orders';
-import { makePayCode } from '@/queries/payments';
+import { makePayCode, withdrawPayCode } from '@/queries/payments';
 import { Bill } from './Bill';
 import { Outcome, type OutcomeProps } from './Outcome';
-import { PayCode } from './PayCode';
+import { PayCode, type ShownPayCode } from './PayCode';
 import { QrScreen } from './QrScreen';
+import { useAction } from '@/components/feedback/use-action';
 
 function outcomeOf({ paymentState, status }: Order): OutcomeProps['outcome'] {
   if (paymentState === 'paid') return 'done';
@@ -33,57 +34,62 @@ export function OrderPayCode({ orderId }: { orderId: string }): ReactElement {
   const order = query.data;
   const payer = usePayer(['wallet', 'card'], order?.total);
   const { askProof, proofSheet } = usePaymentProof();
-  const [code, setCode] = useState<{ text: string; expiresAtMs: number }>();
+  const [payCode, setPayCode] = useState<ShownPayCode>();
+  const withdrawal = useAction((reference: string) => withdrawPayCode(reference).then(() => setPayCode(undefined)));
 
-  async function showCode(funds: Funds): Promise<void> {
+  async function showPayCode(funds: Funds): Promise<void> {
     const proof = await askProof();
     if (!proof) return;
     // Timed from the request, not by the server's date, since the device's clock may be wrong.
     const expiresAtMs = Date.now() + QR_LIFETIME_SECONDS * 1000;
-    setCode({ text: (await makePayCode(orderId, funds, proof)).qr, expiresAtMs });
+    setPayCode({ ...(await makePayCode(orderId, funds, proof)), expiresAtMs });
   }
 
-  function withdraw(reason: string): void {
-    setCode(undefined);
+  function showWhyEnded(reason: string): void {
+    setPayCode(undefined);
     payer.fail(reason);
   }
 
-  // A declined card uses the code up. It shows as a change that leaves the order unpaid, with no new status.
-  const [before, setBefore] = useState(order);
-  if (order !== before) {
-    setBefore(order);
-    const sameStatus = order?.events.length === before?.events.length;
-    if (code && order && awaitsQrPayment(order) && sameStatus && order.updatedAt !== before?.updatedAt) {
-      withdraw(t('errors.refusal.card_declined'));
-    }
-  }
-
   if (order && !awaitsQrPayment(order)) {
-    return <Outcome outcome={outcomeOf(order)} amount={order.total} storeName={order.store.name} orderId={orderId} />;
+    return (
+      <Outcome
+        outcome={outcomeOf(order)}
+        amount={order.total}
+        storeName={order.store.name}
+        orderId={orderId}
+        paymentAction={order.paymentAction}
+      />
+    );
   }
 
-  const footer = code ? (
-    <Button variant="quiet" label={t('wallet.qr.another')} onPress={() => setCode(undefined)} testID="qr-another" />
+  const footer = payCode ? (
+    <Button
+      variant="quiet"
+      label={t('wallet.qr.another')}
+      busy={withdrawal.busy}
+      onPress={() => withdrawal.run(payCode.reference)}
+      testID="qr-another"
+    />
   ) : (
     <PayButton
       payer={payer}
       icon="qr-code-outline"
       label={t('wallet.qr.show')}
-      onPress={() => payer.pay(showCode)}
+      onPress={() => payer.pay(showPayCode)}
       testID="qr-show"
     />
   );
 
   return (
-    // A new code starts at the top, however far the ways to pay were scrolled.
-    <QrScreen key={code?.text} footer={order && footer}>
+    // A new pay-code starts at the top, however far the ways to pay were scrolled.
+    <QrScreen key={payCode?.reference} footer={order && footer}>
       <Loaded query={query} skeleton={<CardsSkeleton heights={[124, 200]} />}>
         {({ store, total, number }) => (
           <>
             <Bill storeName={store.name} amount={total} orderNumber={number}>
-              {code && <PayCode {...code} onExpired={() => withdraw(t('wallet.qr.expired'))} />}
+              {payCode && <PayCode {...payCode} onEnded={showWhyEnded} />}
             </Bill>
-            {!code && <PaymentPicker payer={payer} />}
+            {!payCode && <PaymentPicker payer={payer} />}
             <Button
               variant="text"
               icon="scan-outline"

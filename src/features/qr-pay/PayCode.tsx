@@ -1,35 +1,39 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { paymentCodeToType } from '@core/rules/scanned-code';
+import { QrPicture } from '@/components/content/QrPicture';
+import { usePayCodeState } from '@/queries/payments';
 import { Tag } from '@/components/content/Tag';
 import { Text } from '@/components/content/Text';
 import { useSecondsUntil } from '@/components/feedback/use-seconds-until';
-import { radius, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { asClock } from '@/domains/formats/as-clock';
 
-// Scanners expect dark on light, so the code ignores the theme.
-const INK = '#000000';
-const PAPER = '#ffffff';
-
-interface PayCodeProps {
-  text: string;
+export interface ShownPayCode {
+  reference: string;
+  qr: string;
   expiresAtMs: number;
-  onExpired: () => void;
 }
 
-export function PayCode({ text, expiresAtMs, onExpired }: PayCodeProps): ReactElement {
+/** `onEnded` is told why the pay-code can no longer be used. */
+export function PayCode({
+  reference,
+  qr,
+  expiresAtMs,
+  onEnded,
+}: ShownPayCode & { onEnded: (reason: string) => void }): ReactElement {
   const { t } = useTranslation();
   const seconds = useSecondsUntil(expiresAtMs);
+  const { state, failure } = usePayCodeState(reference).data ?? {};
   useEffect(() => {
-    if (seconds === 0) onExpired();
-  }, [seconds, onExpired]);
+    if (failure) onEnded(t('wallet.qr.failed', { reason: t(`errors.refusal.${failure}`, { defaultValue: '' }) }));
+    else if (seconds === 0 || state === 'expired') onEnded(t('wallet.qr.expired'));
+  }, [seconds, state, failure, onEnded, t]);
 
   return (
     <View style={styles.column}>
-      <View accessible role="img" aria-label={t('wallet.qr.code')} style={styles.paper} testID="pay-code">
-        <QRCode value={text} size={200} color={INK} backgroundColor={PAPER} />
-      </View>
+      <QrPicture text={qr} caption={paymentCodeToType(reference)} label={t('wallet.qr.code')} testID="pay-code" />
       <Tag tone="pending" label={t('wallet.qr.timeLeft', { time: asClock(seconds) })} style={styles.tag} />
       <Text tone="muted" align="center">
         {t('wallet.qr.lead')}
@@ -40,6 +44,5 @@ export function PayCode({ text, expiresAtMs, onExpired }: PayCodeProps): ReactEl
 
 const styles = StyleSheet.create({
   column: { alignItems: 'center', gap: spacing.md, marginTop: spacing.lg },
-  paper: { padding: spacing.xl, borderRadius: radius.input, backgroundColor: PAPER },
   tag: { alignSelf: 'center' },
 });

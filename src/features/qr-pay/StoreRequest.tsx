@@ -14,8 +14,11 @@ import { usePayer } from '@/domains/payments/use-payer';
 import { usePaymentProof } from '@/domains/payments/use-payment-proof';
 import { payStoreRequest, usePaymentRequest } from '@/queries/payments';
 import { Bill } from './Bill';
-import { Outcome, type OutcomeProps } from './Outcome';
+import { Outcome } from './Outcome';
 import { QrScreen } from './QrScreen';
+import type { PaymentRequest } from '@core/contract/payments';
+import type { Settled } from '@/queries/money-request';
+import { useLatestOf } from '@/queries/pending-payments';
 
 /** Pays what a store's scanned code asks for. The amount and the store come from the server, never from the code. */
 export function StoreRequest({ reference }: { reference: string }): ReactElement {
@@ -26,16 +29,28 @@ export function StoreRequest({ reference }: { reference: string }): ReactElement
   const request = query.data;
   const payer = usePayer(['wallet', 'card'], request?.amount);
   const { askProof, proofSheet } = usePaymentProof();
-  const [paid, setPaid] = useState<OutcomeProps>();
+  // The request is kept, since the server no longer shows one that is paid.
+  const [sent, setSent] = useState<{ request: PaymentRequest; payment: Settled }>();
+  const payment = useLatestOf(sent?.payment);
 
   async function pay(funds: Funds): Promise<void> {
     const proof = await askProof();
     if (!proof || !request) return;
     const settled = await payStoreRequest(reference, funds, proof);
-    if (payer.wentThrough(settled)) setPaid({ ...request, outcome: settled.outcome === 'done' ? 'done' : 'pending' });
+    if (payer.wentThrough(settled)) setSent({ request, payment: settled });
   }
 
-  if (paid) return <Outcome {...paid} />;
+  if (sent && payment) {
+    // After a late decline the same request can be paid another way.
+    if (!payer.wentThrough(payment)) setSent(undefined);
+    return (
+      <Outcome
+        {...sent.request}
+        outcome={payment.outcome === 'done' ? 'done' : 'pending'}
+        paymentAction={payment.paymentAction}
+      />
+    );
+  }
   if (
     !request &&
     isRefusal(query.error, 'qr_unknown', 'qr_expired', 'qr_used', 'not_payable', 'invalid', 'not_found')

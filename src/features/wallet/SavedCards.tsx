@@ -56,7 +56,7 @@ function CardRow({ card }: { card: SavedCard }): ReactElement {
       icon={expired ? 'alert-circle-outline' : 'card-outline'}
       danger={expired}
       label={name}
-      detail={joinFacts(cardText.expiry(card), card.isDefault && t('wallet.cards.default'))}
+      detail={joinFacts(cardText.state(card), card.isDefault && t('wallet.cards.default'))}
       trailing={actions}
       testID="wallet-card"
     />

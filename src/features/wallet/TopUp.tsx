@@ -1,93 +1,78 @@
-import { readTopUpAmount } from '@core/rules/fields';
-import { TOP_UP_MAX_CENTS, TOP_UP_MIN_CENTS } from '@core/rules/limits';
-import { formatCents, type Money, readTypedAmount } from '@core/rules/money';
-import { useNavigation } from 'expo-router';
+import { formatCents, toCents } from '@core/rules/money';
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { goBack } from '@/components/layout/BackButton';
-import { Chip } from '@/components/controls/Chip';
-import { ChipRow } from '@/components/controls/ChipRow';
-import { FormField } from '@/components/forms/FormField';
-import { PayButton } from '@/domains/payments/PayButton';
-import { PaymentPicker } from '@/domains/payments/PaymentPicker';
+import { Segments } from '@/components/controls/Segments';
+import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
+import { Loaded } from '@/components/feedback/Loaded';
+import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { useFormat } from '@/domains/formats/use-format';
-import { usePayer } from '@/domains/payments/use-payer';
-import { useRuledForm } from '@/components/forms/use-ruled-form';
-import { useSettledText } from '@/domains/payments/use-settled-text';
-import { topUp } from '@/queries/payments';
-import { showToast } from '@/state/toast';
+import { SignInFirst } from '@/domains/identity/SignInFirst';
+import { useServerConfig } from '@/queries/config';
+import { useFunding, useWallet } from '@/queries/wallet';
+import { useProfile } from '@/state/session';
+import { AtTheTill, ByTransfer } from './TopUpByReference';
+import { TopUpByCard } from './TopUpByCard';
 
-const SUGGESTIONS = ['10.00', '20.00', '50.00'];
-
-function startingAmount(wanted: string | undefined): string {
-  const cents = readTypedAmount(wanted ?? '');
-  return cents === null ? '' : formatCents(Math.min(Math.max(cents, TOP_UP_MIN_CENTS), TOP_UP_MAX_CENTS));
+interface TopUpProps {
+  /** The amount to start with, such as what a payment lacks. */
+  wanted: string | undefined;
+  firstSource: string | undefined;
 }
 
-export function TopUp({ wanted }: { wanted: string | undefined }): ReactElement {
+/** Shows money that arrives while the shopper watches, as they do at the till. */
+function Arrival({ balance }: { balance: string }): ReactElement | null {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const settledText = useSettledText();
-  const navigation = useNavigation();
-  const payer = usePayer(['card'], undefined);
-  const [leaving, setLeaving] = useState(false);
-
-  async function add(amount: Money, cardId: string): Promise<void> {
-    const settled = await topUp(amount, cardId);
-    if (!payer.wentThrough(settled)) return;
-    const { text, tone } = settledText(settled);
-    showToast(text, tone);
-    if (!navigation.isFocused()) return;
-    setLeaving(true);
-    goBack('/wallet');
-  }
-
-  const form = useRuledForm({
-    rules: { amount: readTopUpAmount },
-    initial: { amount: startingAmount(wanted) },
-    onSubmit: async ({ amount }) => payer.pay(({ cardId }) => add(amount, cardId)),
-  });
-  const typed = readTopUpAmount(useWatch({ control: form.control, name: 'amount' }));
-  const amount = typed.ok ? typed.value : undefined;
-  const range = { min: money(formatCents(TOP_UP_MIN_CENTS)), max: money(formatCents(TOP_UP_MAX_CENTS)) };
-
-  const footer = (
-    <PayButton
-      payer={payer}
-      label={amount ? t('wallet.topUp.actionFor', { amount: money(amount) }) : t('wallet.topUp.action')}
-      offlineHint={t('wallet.topUp.offline')}
-      disabled={leaving}
-      onPress={form.submit}
-      testID="top-up-submit"
+  const [before] = useState(balance);
+  const cents = toCents(balance) - toCents(before);
+  if (cents <= 0) return null;
+  return (
+    <Notice
+      tone="good"
+      message={t('wallet.topUp.done', { amount: money(formatCents(cents)) })}
+      testID="top-up-arrived"
     />
   );
-  const balance = payer.query.data && t('wallet.pay.balance', { amount: money(payer.query.data.balance) });
+}
 
+export function TopUp({ wanted, firstSource }: TopUpProps): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { cardsEnabled } = useServerConfig();
+  const signedIn = useProfile() !== null;
+  const funding = useFunding();
+  const [chosen, choose] = useState(firstSource);
+  const offered = { card: cardsEnabled, bank: funding.data?.iban, till: true };
+  const sources = (['card', 'bank', 'till'] as const).filter((each) => offered[each]);
+  const source = sources.find((each) => each === chosen) ?? sources[0]!;
+  const wallet = useWallet(useIsFocused() && source !== 'card');
+  const balance = wallet.data?.balance;
+
+  const choices = sources.length > 1 && (
+    <Segments
+      label={t('wallet.topUp.sources')}
+      options={sources.map((value) => ({ value, label: t(`wallet.source.${value}`) }))}
+      value={source}
+      onChange={choose}
+      testID="top-up-source"
+    />
+  );
+  if (signedIn && source === 'card') return <TopUpByCard wanted={wanted}>{choices}</TopUpByCard>;
   return (
-    <Screen title={t('wallet.topUp.action')} subtitle={balance} footer={footer} testID="top-up-screen">
-      <FormField
-        form={form}
-        name="amount"
-        label={t('wallet.topUp.amount')}
-        hint={t('wallet.topUp.range', range)}
-        inputMode="decimal"
-        leftToRight
-        onSubmitEditing={undefined}
-        testID="top-up-amount"
-      />
-      <ChipRow wrap label={t('wallet.topUp.suggestions')}>
-        {SUGGESTIONS.map((suggestion) => (
-          <Chip
-            key={suggestion}
-            label={money(suggestion)}
-            selected={suggestion === amount}
-            onPress={() => form.setValue('amount', suggestion, { shouldValidate: true })}
-          />
-        ))}
-      </ChipRow>
-      <PaymentPicker payer={payer} />
+    <Screen
+      title={t('wallet.topUp.action')}
+      subtitle={balance && t('wallet.pay.balance', { amount: money(balance) })}
+      testID="top-up-screen"
+    >
+      <SignInFirst reason={t('wallet.signInReason')}>
+        {choices}
+        {balance && wallet.isFetchedAfterMount ? <Arrival balance={balance} /> : null}
+        <Loaded query={funding} skeleton={<CardsSkeleton heights={[320]} />}>
+          {(details) => (source === 'bank' ? <ByTransfer {...details} /> : <AtTheTill reference={details.reference} />)}
+        </Loaded>
+      </SignInFirst>
     </Screen>
   );
 }

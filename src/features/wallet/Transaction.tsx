@@ -8,7 +8,11 @@ import { Card } from '@/components/layout/Card';
 import { Row } from '@/components/lists/Row';
 import { Text } from '@/components/content/Text';
 import { useFormat } from '@/domains/formats/use-format';
-import { spacing } from '@/theme';
+import { spacing, type Tone } from '@/theme';
+import { joinFacts } from '@/domains/formats/join-facts';
+import type { CardPayment } from '@core/contract/payments';
+import type { RowContentProps } from '@/components/lists/RowContent';
+import { useCardText } from '@/domains/payments/use-card-text';
 
 const ICONS = {
   topup: 'arrow-down-circle-outline',
@@ -18,25 +22,64 @@ const ICONS = {
   payout: 'card-outline',
 } as const;
 
-/** One that belongs to an order opens it. */
-export function Transaction({ entry }: { entry: WalletTxn }): ReactElement {
+interface LineProps extends Pick<RowContentProps, 'icon' | 'label'> {
+  entry: WalletTxn | CardPayment;
+  /** How it was paid, or how that went. */
+  how: string | null;
+  tone: Tone;
+}
+
+/** A line that belongs to an order opens it. */
+function Line({ entry: { amount, at, orderId, orderNumber, storeName }, how, tone, ...row }: LineProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { type, amount, at, orderId } = entry;
+  const facts = joinFacts(storeName, orderNumber && t('orders.number', { number: orderNumber }), how);
   return (
     <Card style={styles.card} testID="wallet-transaction">
       <Row
-        icon={ICONS[type]}
-        label={t(`wallet.transaction.${type}`)}
-        detail={format.dateTime(at)}
+        {...row}
+        detail={`${facts}\n${format.dateTime(at)}`.trim()}
         onPress={orderId ? () => router.push(`/order/${orderId}`) : undefined}
         trailing={
-          <Text weight="heavy" tone={toCents(amount) > 0 ? 'good' : 'text'}>
+          <Text weight="heavy" tone={tone}>
             {format.money(amount)}
           </Text>
         }
       />
     </Card>
+  );
+}
+
+export function WalletTransaction({ entry }: { entry: WalletTxn }): ReactElement {
+  const { t } = useTranslation();
+  const { type, source, amount } = entry;
+  return (
+    <Line
+      entry={entry}
+      icon={ICONS[type]}
+      label={t(`wallet.transaction.${type}`)}
+      how={source && t(`wallet.source.${source}`)}
+      tone={toCents(amount) > 0 ? 'good' : 'text'}
+    />
+  );
+}
+
+export function CardTransaction({ entry }: { entry: CardPayment }): ReactElement {
+  const { t } = useTranslation();
+  const cardText = useCardText();
+  const { purpose, outcome, card } = entry;
+  const label = joinFacts(
+    t(`wallet.transaction.${purpose === 'topup' ? 'topup' : 'payment'}`),
+    outcome !== 'done' && t(`wallet.cardOutcome.${outcome}`),
+  );
+  return (
+    <Line
+      entry={entry}
+      icon={outcome === 'declined' ? 'close-circle-outline' : 'card-outline'}
+      label={label}
+      how={card && cardText.name(card)}
+      tone={outcome === 'done' ? 'text' : 'muted'}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
@@ -9,11 +9,14 @@ import { Skeleton } from '@/components/feedback/Skeleton';
 import { Text } from '@/components/content/Text';
 import { useCards } from '@/queries/cards';
 import { useServerConfig } from '@/queries/config';
-import { useWallet, useWalletTransactions } from '@/queries/wallet';
+import { useCardPayments, useWallet, useWalletTransactions } from '@/queries/wallet';
 import { spacing } from '@/theme';
 import { BalanceCard } from './BalanceCard';
 import { SavedCards } from './SavedCards';
-import { Transaction } from './Transaction';
+import { CardTransaction, WalletTransaction } from './Transaction';
+import type { CardPayment } from '@core/contract/payments';
+import type { WalletTxn } from '@core/contract/wallet';
+import { Segments } from '@/components/controls/Segments';
 
 export function WalletOverview(): ReactElement {
   const { t } = useTranslation();
@@ -21,10 +24,12 @@ export function WalletOverview(): ReactElement {
   const wallet = useWallet();
   const cards = useCards();
   const transactions = useWalletTransactions();
+  const cardPayments = useCardPayments(cardsEnabled);
+  const [list, setList] = useState<'wallet' | 'cards'>('wallet');
 
   const header = wallet.data && (
     <View style={styles.header}>
-      <BalanceCard wallet={wallet.data} canTopUp={cardsEnabled} />
+      <BalanceCard wallet={wallet.data} cardPayments={cardPayments.data ?? []} />
       {cardsEnabled && (
         <Loaded query={cards} skeleton={<CardsSkeleton heights={[150]} />}>
           {(saved) => <SavedCards cards={saved} />}
@@ -33,6 +38,18 @@ export function WalletOverview(): ReactElement {
       <View style={styles.heading}>
         <SectionHeading title={t('wallet.transactions')} />
       </View>
+      {cardsEnabled && (
+        <Segments
+          label={t('wallet.transactions')}
+          options={[
+            { value: 'wallet', label: t('wallet.title') },
+            { value: 'cards', label: t('wallet.cards.heading') },
+          ]}
+          value={list}
+          onChange={setList}
+          testID="wallet-list"
+        />
+      )}
     </View>
   );
 
@@ -44,12 +61,14 @@ export function WalletOverview(): ReactElement {
   return (
     <Loaded query={wallet} skeleton={skeleton}>
       {() => (
-        <PagedGrid
-          query={transactions}
+        <PagedGrid<WalletTxn | CardPayment>
+          query={list === 'wallet' ? transactions : cardPayments}
           header={header}
           columnsFor={() => 1}
-          renderItem={(entry) => <Transaction entry={entry} />}
-          rowHeight={78}
+          renderItem={(entry) =>
+            'type' in entry ? <WalletTransaction entry={entry} /> : <CardTransaction entry={entry} />
+          }
+          rowHeight={98}
           skeleton={<Skeleton height={66} corner="card" />}
           empty={
             <Text tone="muted" style={styles.empty}>
