@@ -37,8 +37,11 @@ test('a lost reply doubles nothing and strands nobody, from sign-up to a deletio
   loseReplies('POST /account/password');
   await app.tap('change-password-submit');
   await app.screen.findByText('Your password has been changed.');
+  expect(await shop.mailTo(email)).toHaveLength(2);
   const { accessToken: token } = await ok(shop.call('POST /auth/login', { body: { email, password } }));
   const elsewhere = (route, body = undefined) => ok(shop.call(route, { token, body }));
+
+  expect((await elsewhere('GET /account/sign-ins')).items[1].device).toMatch(/^iPhone, |, Android$/);
 
   // Here the look for the address is lost too, so the shopper saves again.
   await app.open('/address/new');

@@ -24,6 +24,7 @@ test('profile, e-mail address and password are changed from Account', async ({ p
   await page.getByTestId('change-email-password').fill(shopper.password);
   await page.getByTestId('change-email-submit').click();
   await expect(page.getByTestId('code-sent-to')).toContainText(email);
+  await page.goto('/');
   await page.getByTestId('code-input').fill(await shop.lastCode(email));
   await expect(page.getByTestId('account-email')).toHaveText(email);
 
@@ -95,4 +96,33 @@ test('the FAQ is searched despite typos and read offline, and a ticket keeps its
   await page.getByTestId('support-section-questions').click();
   await page.getByTestId('support-section-messages').click();
   await expect(page.getByTestId('ticket')).toContainText('Sorry. Two more are on us.');
+});
+
+test('saving a name keeps the phone number that another device has just saved', async ({ page, shop, signIn }) => {
+  const shopper = await shop.signUp();
+  await signIn(shopper);
+  await page.goto('/profile');
+  await page.getByTestId('profile-name').fill('Ann de Vries');
+  await ok(shopper.call('PATCH /profile', { body: { phone: '+31612345678' } }));
+  await page.getByTestId('profile-submit').click();
+  await expect(page).toHaveURL('/account');
+  expect(await ok(shopper.call('GET /profile'))).toMatchObject({ name: 'Ann de Vries', phone: '+31612345678' });
+});
+
+test('other devices are seen, and signed out one by one or all at once', async ({ page, shop, signIn }) => {
+  const shopper = await shop.signUp();
+  const { email, password } = shopper;
+  await ok(shop.call('POST /auth/login', { body: { email, password, device: 'Pixel 8' } }));
+  await signIn(shopper);
+  await page.goto('/account');
+  await page.getByTestId('account-devices').click();
+  const devices = page.getByTestId('device');
+  await devices.filter({ hasText: 'Pixel 8' }).getByRole('button', { name: 'Sign out' }).click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(devices).toHaveCount(2);
+  await ok(shopper.call('GET /profile'));
+  await page.getByTestId('devices-sign-out-others').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(devices).toHaveText([/This device/]);
+  expect((await shopper.call('GET /profile')).status).toBe(401);
 });

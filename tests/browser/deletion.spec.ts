@@ -113,3 +113,28 @@ test('a request made on the web page shows in Account, and can be withdrawn', as
   await expect(page.getByTestId('deletion-pending')).toHaveCount(0);
   expect((await ok(shopper.call('GET /profile'))).deletionRequestedAt).toBeNull();
 });
+
+test('with an active order the app can wait for it, and the code step survives a restart', async ({
+  page,
+  shop,
+  signIn,
+}) => {
+  const shopper = await shop.signUp({ balance: '20.00' });
+  const order = await ok(shopper.order((await shop.openStore()).products[0]));
+  await signIn(shopper);
+  await page.goto('/account-deletion');
+  await page.getByTestId('deletion-later').click();
+  await askForCode(page, shop, shopper);
+  await page.getByRole('button', { name: 'Keep my account' }).click();
+  await page.getByTestId('account-delete').click();
+  await page.getByTestId('deletion-later').click();
+  const code = await askForCode(page, shop, shopper);
+
+  await page.goto('/');
+  await expect(page.getByText('deleted as soon as your orders end')).toBeVisible();
+  await page.getByTestId('code-input').fill(code);
+  await expect(page.getByTestId('deletion-screen').getByTestId('deletion-pending')).toBeVisible();
+  await ok(shopper.call(`POST /orders/${order.id}/cancel`));
+  await shop.advanceClock(15);
+  await expect(page.getByTestId('welcome-notice')).toContainText('Your account has been deleted.');
+});

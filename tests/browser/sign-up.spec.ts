@@ -231,3 +231,79 @@ test('a second tab follows a sign-in and a sign-out made in the first', async ({
   await signOut(page);
   await expect(otherTab.getByTestId('welcome-screen')).toBeVisible();
 });
+
+test("a guest sees the operator's name and terms, and whether a store delivers", async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Store Delivery demo' })).toBeVisible();
+  await page.getByTestId('welcome-delivery').click();
+  for (const [place, answer] of [
+    ['Madrid', /Madrid is outside our delivery area.*pick up for free/],
+    ['1012', /Yes, we deliver to 1012.*about €/],
+  ] as const) {
+    await page.getByTestId('place-search').fill(place);
+    await page.getByTestId('place-result').filter({ hasText: place }).first().click();
+    await expect(page.getByTestId('delivery-answer')).toContainText(answer);
+  }
+  await expectAccessibleInLightAndDark(page);
+  await page.getByTestId('sheet-close').click();
+
+  await page.getByTestId('welcome-sign-up').click();
+  await expect(page.getByTestId('sign-up-screen')).toContainText('Store Delivery demo');
+  await expect(page.getByTestId('sign-up-legal')).toHaveCount(0);
+  await page.getByTestId('sign-up-terms').click();
+  for (const path of [undefined, '/terms']) {
+    if (path) await page.goto(path);
+    await expect(page.getByRole('heading', { name: 'Ordering' })).toBeVisible();
+    await expect(page.getByText('<script>alert(1)</script>')).toBeVisible();
+    await expect(page.getByRole('link', { name: 'our rules' })).toBeVisible();
+  }
+});
+
+test("going from one address to another and back still takes the first one's code", async ({ page, shop }) => {
+  const first = await reachVerify(page);
+  const code = await shop.lastCode(first);
+  await reachVerify(page);
+  await reachVerify(page, first);
+  await page.getByTestId('code-input').fill(code);
+  await expect(page.getByTestId('shop-screen')).toBeVisible();
+});
+
+test('a reset reopens at its step after a restart, unless it was abandoned', async ({ page, shop }) => {
+  const { email } = await shop.signUp();
+  async function askForCode() {
+    await page.goto('/');
+    await page.getByTestId('welcome-forgot').click();
+    await page.getByTestId('forgot-email').fill(email);
+    await page.getByTestId('forgot-submit').click();
+    await expect(page.getByTestId('code-sent-to')).toContainText(`If ${email} has an account`);
+  }
+  for (const leave of [() => page.goBack(), () => page.getByTestId('code-escape').click()]) {
+    await askForCode();
+    await leave();
+    await expect(page.getByTestId('forgot-email')).toBeVisible();
+  }
+  await askForCode();
+  await page.goto('/');
+  await page.getByTestId('header-back').click();
+  await expect(page.getByTestId('forgot-email')).toBeVisible();
+
+  await askForCode();
+  await page.getByTestId('code-input').fill(await shop.lastCode(email));
+  await expect(page.getByTestId('reset-password')).toBeVisible();
+  await page.goto('/');
+  await page.getByTestId('reset-password').fill(PASSWORD);
+  await page.getByTestId('reset-submit').click();
+  await expect(page.getByTestId('reset-password-error')).toContainText('your current password');
+  await page.getByTestId('reset-password').fill('figs and dates 77');
+  await page.getByTestId('reset-submit').click();
+  await expect(page.getByTestId('shop-screen')).toBeVisible();
+  expect(await storedInPage(page)).not.toContain('resetToken');
+});
+
+test('a refusal to go on says how long to wait', async ({ page, shop }) => {
+  const guess = { email: newEmail(), password: 'not the password' };
+  for (let tries = 0; tries < 10; tries++) await shop.call('POST /auth/login', { body: guess });
+  await page.goto('/');
+  await submitSignIn(page, guess);
+  await expect(page.getByTestId('welcome-submit-failure')).toContainText('Try again in 15 minutes.');
+});

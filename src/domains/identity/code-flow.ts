@@ -1,6 +1,6 @@
 // A phone may kill the app while the shopper reads their mail. Each flow's step follows from its stored attempt, and
 // the app reopens on the flow's screen unless the shopper left it themselves.
-import { type Href, useNavigation } from 'expo-router';
+import { type Href, useNavigationContainerRef } from 'expo-router';
 import { useEffect } from 'react';
 import { abandonCodeAttempt, type CodeAttempt, type CodePurpose, useCodeAttempts } from '@/state/code-attempts';
 
@@ -22,7 +22,13 @@ export function screenToResume(signedIn: boolean): Href | undefined {
 
 /** For the screen that takes a flow's code: gives the attempt, and abandons it when the shopper leaves. */
 export function useCodeFlow(purpose: CodePurpose): CodeAttempt | undefined {
-  const navigation = useNavigation();
-  useEffect(() => navigation.addListener('beforeRemove', () => abandonCodeAttempt(purpose)), [navigation, purpose]);
+  const navigator = useNavigationContainerRef();
+  useEffect(
+    () => () => {
+      // When the system tears down the whole app, the navigator has gone too, and the shopper has left nothing.
+      if (navigator.isReady()) abandonCodeAttempt(purpose);
+    },
+    [navigator, purpose],
+  );
   return useCodeAttempts((attempts) => attempts[purpose]);
 }
