@@ -1,7 +1,7 @@
 // The first check of every route and page, before any rule or schema works on the input.
 import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify';
 import type { FieldProblem } from '../../core/rules/fields';
-import { invalid } from '../refusal';
+import { invalid, type Refusal } from '../refusal';
 
 const MAX_DEPTH = 8;
 /** Twice the longest field. */
@@ -31,9 +31,13 @@ function faultIn(value: unknown, depth = 0): Fault | undefined {
   return undefined;
 }
 
-export function guardInput(request: FastifyRequest, _: FastifyReply, done: HookHandlerDoneFunction): void {
+export function inputRefusal(request: FastifyRequest): Refusal | undefined {
   const fault = faultIn(request.params) ?? faultIn(request.query) ?? faultIn(request.body);
-  if (!fault) return done();
+  if (!fault) return undefined;
   const name = fault.path.join('.') || 'body';
-  done(invalid({ [name]: fault.problem }, `${name} ${fault.reason}`));
+  return invalid({ [name]: fault.problem }, `${name} ${fault.reason}`);
+}
+
+export function guardInput(request: FastifyRequest, _: FastifyReply, done: HookHandlerDoneFunction): void {
+  done(inputRefusal(request));
 }

@@ -30,6 +30,8 @@ export interface Fields {
   input(name: string, label: string, options?: FieldOptions & { kind?: keyof typeof INPUT_KINDS }): Html;
   textArea(name: string, label: string, options?: FieldOptions): Html;
   select(name: string, label: string, choices: Choices, options?: FieldOptions): Html;
+  /** One to a form that has `hasFile`, on a page with `uploadMegabytes`. It arrives as `base64` and `fileName`. */
+  file(label: string, options?: FieldOptions): Html;
   checkbox(name: string, label: string): Html;
   /** Several checkboxes or radio buttons under one name. */
   group(type: 'checkbox' | 'radio', name: string, label: string, choices: Choices, options?: FieldOptions): Html;
@@ -44,6 +46,7 @@ interface FormOptions {
   hidden?: Record<string, string>;
   /** The page that takes the form, if it is not this one. */
   action?: string;
+  hasFile?: boolean;
   class?: string;
 }
 
@@ -126,6 +129,7 @@ function createFields(t: Translate, valuesOf: (name: string) => string[], proble
           </select>`,
       );
     },
+    file: (label, options) => labelled('base64', label, options, (ties) => html`<input type="file" ${ties} />`),
     checkbox: (name, label) => tick('checkbox', name, 'on', label),
     group(type, name, label, choices, options) {
       const { ties, notes } = describe(name, options);
@@ -154,7 +158,13 @@ export function form(visitor: Guest, options: FormOptions, content: (fields: Fie
         .map(([name, value]) => fingerprint(name, asPosted(value)))
         .join(' '),
   };
-  return html`<form method="post" ${action && html`action="${action}"`} class="${options.class}" novalidate>
+  return html`<form
+    method="post"
+    ${action && html`action="${action}"`}
+    ${options.hasFile && html`enctype="multipart/form-data"`}
+    class="${options.class}"
+    novalidate
+  >
     ${[...identity, ...Object.entries(guards)].map(([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`)}
     ${content(fields)}
   </form>`;

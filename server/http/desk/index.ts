@@ -1,5 +1,6 @@
 // The store's desk: pages that the server renders over the same actions as the staff API.
 import formBody from '@fastify/formbody';
+import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../context';
@@ -19,6 +20,7 @@ export async function registerDesk(app: FastifyInstance, ctx: Context): Promise<
   // In a scope of its own, so that the API goes on refusing the form posts that any site can make.
   await app.register(async (desk) => {
     await desk.register(formBody);
+    await desk.register(multipart, { throwFileSizeLimit: false });
     servePage(desk, ctx, signInPage, async (guest) => guest);
     for (const page of DESK_PAGES) {
       servePage(desk, ctx, page, async (guest, reply) => {

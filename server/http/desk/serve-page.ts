@@ -10,6 +10,7 @@ import { setDeskCookie } from './cookies';
 import { problemView, sendDeskPage } from './frame';
 import { type Download, type Guest, type Outcome, type Page, SIGN_IN_PATH, type View } from './page';
 import { readTyped } from './typed';
+import { readUpload } from './upload';
 import { meetGuest } from './visit';
 
 const REPEAT_WINDOW_MS = 60_000;
@@ -70,6 +71,8 @@ export function servePage<Visitor extends Guest>(
 
   app.post(page.path, options, async (request, reply) => {
     const visitor = await admit(meetGuest(ctx, request, reply), reply);
+    // Only after the visitor is admitted, so that a stranger cannot make the server hold a file.
+    if (page.uploadMegabytes && request.isMultipart()) await readUpload(request, page.uploadMegabytes);
     const typed = readTyped(request.body);
     const act = forms.get(typed.text('_form'));
     if (!act || !isOurForm(ctx, request, typed.text('_token'))) {

@@ -66,9 +66,8 @@ export async function admitMember(guest: Guest, reply: FastifyReply): Promise<Vi
   const { ctx, request, language } = guest;
   const member = await findMemberByToken(ctx, deskCookie(request, 'token') ?? '');
   if (!member) throw new Refusal('not_signed_in', 'Nobody is signed in to the desk');
-  const formKey = readTyped(request.body).text('_key');
   const call: Visit['call'] = async (route, sent) =>
-    perform(ctx, member, route, checkRequest(route, sent ?? {}, formKey));
+    perform(ctx, member, route, checkRequest(route, sent ?? {}, readTyped(request.body).text('_key')));
 
   const [inPath, lastOpened] = [guest.param('storeId'), deskCookie(request, 'store')];
   const store = inPath
