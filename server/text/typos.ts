@@ -1,4 +1,5 @@
 const CORRECTABLE = /^[\p{L}\p{M}]{4,}$/u;
+const SOUND_ALIKES = ['bv', 'fv', 'ckq', 'csz', 'gj', 'iy'];
 const VOWEL = /[aeiouyаеиоуі]/;
 
 /** The shortest typed word in which each slip is forgiven. In a shorter one it too often makes another real word. */
@@ -19,10 +20,12 @@ function slipBetween(typed: string, word: string): keyof typeof MIN_LENGTH | und
   const restsAgree = (inTyped: number, inWord: number): boolean =>
     typed.slice(at + inTyped) === word.slice(at + inWord);
   if (typed[at] === word[at + 1] && typed[at + 1] === word[at] && restsAgree(2, 2)) return 'swapped';
-  if (restsAgree(0, 1)) return at === 0 ? 'firstLetter' : 'missing';
+  // A first "h" is often silent.
+  if (restsAgree(0, 1)) return at === 0 && word[0] !== 'h' ? 'firstLetter' : 'missing';
   if (restsAgree(1, 0)) return at === 0 ? 'firstLetter' : 'extra';
   if (!restsAgree(1, 1)) return undefined;
-  if (at === 0) return 'firstLetter';
+  const soundsAlike = SOUND_ALIKES.some((letters) => letters.includes(typed[at]!) && letters.includes(word[at]!));
+  if (at === 0 && !soundsAlike) return 'firstLetter';
   // A vowel of a later syllable is hard to hear: "suger", "lemen".
   const isWeak = at > 2 && at < typed.length - 1 && !VOWEL.test(typed[at - 1]!);
   return isWeak && VOWEL.test(typed[at]!) && VOWEL.test(word[at]!) ? 'weakVowel' : 'wrong';

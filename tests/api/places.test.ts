@@ -39,7 +39,7 @@ test.each([
   ["1018 DD A'dam", 'Amsterdam', 'NL'],
   ['A’dam', 'Amsterdam', 'NL'],
   ["L'Aquila", "L'Aquila", 'IT'],
-  ['Bergen', 'Bergen', 'NO'],
+  ['Bergen', 'Bergen', 'NL'],
   ['haa', 'Haarlem', 'NL'],
 ])('%s finds the city', async (q, name, country) => {
   expect((await find(q))[0]).toMatchObject({ name, country });

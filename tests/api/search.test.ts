@@ -1,7 +1,9 @@
+import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { isValid } from 'gtin';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { useServer } from '../support/server';
+import { products, searchRebuilds } from '../../server/modules/catalogue/schema';
+import { startServer, useServer } from '../support/server';
 import { kmFromStore, ok, STORE_POSITION } from '../support/shop';
 
 const server = useServer();
@@ -185,6 +187,27 @@ test('more matches than are ranked still put the best first, and are paged witho
   }
 });
 
+test("one store's product is found among more copies of others than are read", async () => {
+  const names = Array.from({ length: 60 }, (_, index) => `Sloes ${index}`);
+  for (let stores = 0; stores < 9; stores++) await storeWith(names);
+  const position = kmFromStore(-300);
+  await server.openStore([{ name: 'Wild sloes' }], position);
+  expect(await everyPage('/products', { q: 'sloes' })).toHaveLength(61);
+  expect((await ok(search({ q: 'sloes', ...position }))).items[0].name).toBe('Wild sloes');
+});
+
+test('a server that starts after a migration rebuilds what search needs', async () => {
+  const store = await storeWith(['Damsons', 'Damson jam']);
+  await server.db
+    .update(products)
+    .set({ searchTerms: '', searchOutline: '', twinKey: '' })
+    .where(eq(products.storeId, store.id));
+  await server.db.insert(searchRebuilds).values({ storeId: store.id });
+  expect(await namesFor('damson', store)).toEqual([]);
+  await (await startServer({ database: server.ctx.database })).close();
+  expect(await namesFor('damson', store)).toEqual(['Damsons', 'Damson jam']);
+});
+
 test.each([
   [{ sort: 'price' }, 'edbac'],
   [{ sort: 'unitPrice' }, 'cabde'],
@@ -193,7 +216,10 @@ test.each([
   [{ label: 'vegan,organic' }, 'b'],
   [{ label: 'vegan', inStock: 'true' }, 'a'],
 ])('%j works alike in a list and in a search', async (filters, expected) => {
-  const { id, products } = await storeWith([
+  const {
+    id,
+    products: [{ categoryId }],
+  } = await storeWith([
     { name: 'Kale a', costPrice: '3.00', unit: '500 g', labels: ['vegan'] },
     { name: 'Kale b', costPrice: '2.00', unit: '1 l', labels: ['organic', 'vegan'], stock: 0 },
     { name: 'Kale c', costPrice: '3.00', unit: '2 kg' },
@@ -202,7 +228,7 @@ test.each([
   ]);
   const lists = [
     await everyPage(`/stores/${id}/products`, { ...filters, limit: 2 }),
-    await everyPage(`/stores/${id}/products`, { ...filters, limit: 2, categoryId: products[0].categoryId }),
+    await everyPage(`/stores/${id}/products`, { ...filters, limit: 2, categoryId }),
     await everyPage('/products', { ...filters, limit: 2, q: 'kale', storeId: id }),
   ];
   for (const list of lists) expect(list.map(({ name }) => name.at(-1)).join('')).toBe(expected);

@@ -105,10 +105,11 @@ async function likeliestFirst(db: Db, matches: Match[], folded: string): Promise
   if (matches.length < 2) return matches;
   const stores = await findStoresNextTo(db, matches);
   const key = placeKey(folded.split(',', 1)[0]!);
+  const isSpelledOut = key.length >= FINISHED_NAME_MIN_LENGTH && !folded.includes("'");
   const merit = (match: Match): number =>
     8 * Number(namesCountry(folded, match.country)) +
     2 * Number(stores.some((store) => distanceMetres(store, match) <= NEAR_A_STORE_METRES)) +
-    (key.length >= FINISHED_NAME_MIN_LENGTH ? 4 : 1) * Number(match.key === key);
+    (isSpelledOut ? 4 : 1) * Number(match.key === key);
   return matches
     .map((match) => ({ match, merit: merit(match) }))
     .sort((a, b) => b.merit - a.merit)

@@ -1,48 +1,39 @@
-// The SQL of search.
-import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
-import type { ProductFilters, ProductSort } from '../../../../core/contract/catalogue';
-import { distanceMetres, type Position } from '../../../../core/rules/distance';
+// Reads the few matches that are worth ranking.
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import type { ProductFilters } from '../../../../core/contract/catalogue';
+import type { Position } from '../../../../core/rules/distance';
 import { perDatabase, type Prepared } from '../../../db/prepared';
 import type { Db } from '../../../db/types';
-import { filterValues, isInStock, passesFilters, SORT_KEYS } from '../product-filters';
+import { filterValues, isInStock, passesFilters } from '../product-filters';
 import { products, stores } from '../schema';
-import { remoteness } from '../stores';
 import { storeTerm } from './entry';
-import { shopperPosition } from './lexicon';
+import type { Catalogues } from './lexicon';
 import type { Candidate } from './rank';
 
 /** Of each tier's matches this many are read, and of those the shortest names are ranked. */
-const READ_MAX = 800;
-export const RANKED_MAX = 150;
-export const RESULTS_MAX = 10_000;
-const EARTH_DIAMETER_KM = 12_742;
+const READ_MAX = 500;
+export const RANKED_MAX = 120;
 
 export type Scope = ProductFilters & Partial<Position> & { storeId?: string };
 
 const { placeholder } = sql;
 
-function valuesOf(scope: Scope): Record<string, unknown> {
-  return { ...filterValues(scope), lat: scope.lat ?? null, lng: scope.lng ?? null, mergesTwins: !scope.storeId };
-}
-
-function within(storeId: string | undefined, query: string): string {
+export function within(storeId: string | undefined, query: string): string {
   return storeId ? `${query}&${storeTerm(storeId)}` : query;
 }
 
 /** In a search of all stores, a product that several sell is one result. */
-const resultKey = sql<string>`case when ${placeholder('mergesTwins')}::boolean
-  then ${products.twinKey} else ${products.position}::text end`;
-
-function distanceKm(db: Db): SQL<number | null> {
-  const ofStore = db
-    .select({ km: sql`${EARTH_DIAMETER_KM} * asin(sqrt(least(${remoteness(shopperPosition, stores)}, 1)))` })
-    .from(stores)
-    .where(eq(stores.id, products.storeId));
-  return sql`case when ${shopperPosition.lat} is not null then ${ofStore} end`;
+export function resultKeyOf({ twinKey, position }: Candidate, { storeId }: Scope): string {
+  return storeId ? String(position) : twinKey;
 }
 
 /** Looks for candidates `where`, for each row of `source` in turn until there are enough. Later rows then cost nothing. */
-function candidateQuery(name: string, source: SQL, where: SQL): Prepared<Candidate> {
+function candidateQuery(
+  name: string,
+  source: SQL,
+  where: SQL,
+  { mergesTwins = false } = {},
+): Prepared<{ lines: string | null; mostRead: number | null }> {
   return perDatabase((db) => {
     const read = db
       .select({
@@ -52,187 +43,104 @@ function candidateQuery(name: string, source: SQL, where: SQL): Prepared<Candida
         outline: products.searchOutline,
         wordCount: products.nameWordCount,
         position: products.position,
-        resultKey: resultKey.as('result_key'),
         inStock: isInStock.as('in_stock'),
-        distanceKm: distanceKm(db).as('distance_km'),
+        storeRank: sql`array_position(${placeholder('nearestIds')}::uuid[], ${products.storeId})`.as('store_rank'),
       })
       .from(products)
       .where(and(where, passesFilters))
       .limit(READ_MAX)
       .as('read');
-    const merged = db
-      .selectDistinctOn([read.resultKey])
+    const { id, storeId, twinKey, outline, position, inStock, storeRank } = read;
+    const readCount = (mergesTwins ? sql`count(*) over ()` : sql`0`).as('read_count');
+    const columns = { id, storeId, twinKey, outline, position, inStock, storeRank, readCount };
+    const rows = (mergesTwins ? db.selectDistinctOn([read.wordCount, twinKey], columns) : db.select(columns))
       .from(read)
-      .orderBy(read.resultKey, desc(read.inStock), read.distanceKm, read.position)
-      .as('merged');
-    const rows = db
-      .select()
-      .from(merged)
-      .orderBy(merged.wordCount, merged.distanceKm, merged.position, merged.twinKey)
-      .limit(placeholder('limit'))
+      .orderBy(read.wordCount, read.twinKey, desc(read.inStock), read.storeRank, read.position)
+      .limit(RANKED_MAX)
       .as('shortest');
-    const language = db.select({ language: stores.catalogueLanguage }).from(stores).where(eq(stores.id, rows.storeId));
-    const { id, twinKey, outline, position, inStock } = rows;
-    return db
-      .select({
-        id,
-        twinKey,
-        outline,
-        position,
-        inStock,
-        distanceKm: rows.distanceKm,
-        language: sql<string | null>`${language}`,
-      })
+    const ofStore = db.select({ language: stores.catalogueLanguage }).from(stores).where(eq(stores.id, rows.storeId));
+    const language = sql`coalesce(${placeholder('onlyLanguage')}::text, ${ofStore}, '')`;
+    // One text is read many times more quickly than a thousand separate values.
+    const line = sql`concat_ws(';', ${rows.id}, ${rows.twinKey}, ${rows.position}, ${rows.inStock}, ${language},
+      coalesce(${rows.storeRank}, 0), ${rows.outline})`;
+    const found = db
+      .select({ line: line.as('line'), readCount: rows.readCount })
       .from(source)
       .crossJoinLateral(rows)
       .limit(placeholder('limit'))
+      .as('found');
+    return db
+      .select({
+        lines: sql<string | null>`string_agg(${found.line}, chr(10))`,
+        mostRead: sql<number | null>`max(${found.readCount})::int`,
+      })
+      .from(found)
       .prepare(name);
   });
 }
 
-const byTiers = candidateQuery(
-  'search_candidates',
-  sql`unnest((select ${placeholder('tiers')}::tsquery[])) tier`,
-  sql`${products.searchTerms} @@ tier`,
-);
+// Hidden in a subquery, the words cannot tempt the planner to read the whole table.
+const eachTier = sql`unnest((select ${placeholder('tiers')}::tsquery[])) tier`;
+const isInTier = sql`${products.searchTerms} @@ tier`;
+const inOneStore = candidateQuery('candidates_in_store', eachTier, isInTier);
+const inAllStores = candidateQuery('candidates_in_all_stores', eachTier, isInTier, { mergesTwins: true });
 const byIds = candidateQuery(
   'candidates_by_ids',
   sql`unnest(${placeholder('ids')}::uuid[]) wanted`,
   sql`${products.id} = wanted`,
 );
 
+interface Found {
+  candidates: Candidate[];
+  /** More products may match. */
+  isPartial: boolean;
+}
+
+async function run(
+  db: Db,
+  query: typeof byIds,
+  values: object,
+  scope: Scope,
+  { languages, nearestStores }: Catalogues,
+): Promise<Found> {
+  const [found] = await query(db).execute({
+    ...values,
+    ...filterValues(scope),
+    nearestIds: nearestStores.map(({ id }) => id),
+    onlyLanguage: languages.length === 1 ? languages[0] : null,
+  });
+  const candidates = (found?.lines?.split('\n') ?? []).map((line) => {
+    const [id = '', twinKey = '', position, inStock, language = '', storeRank, outline = ''] = line.split(';');
+    // A store that is not among the nearest counts as the last of them.
+    const distanceKm = nearestStores.at(Number(storeRank) - 1)?.distanceKm ?? null;
+    return { id, twinKey, position: Number(position), inStock: inStock === 't', language, distanceKm, outline };
+  });
+  return { candidates, isPartial: candidates.length === RANKED_MAX || found?.mostRead === READ_MAX };
+}
+
 /** Up to `RANKED_MAX` products, from the first tier on. A product may come from more than one. */
-export function findCandidates(
-  db: Db,
-  tiers: string[],
-  scope: Scope,
-  nearestStoreId: string | null,
-): Promise<Candidate[]> {
-  // Among many stores' matches, those of the shopper's own might not be read.
-  const nearest = nearestStoreId && !scope.storeId ? [within(nearestStoreId, tiers[0]!)] : [];
-  const queries = [...nearest, ...tiers.map((tier) => within(scope.storeId, tier))];
-  return byTiers(db).execute({ ...valuesOf(scope), tiers: queries, limit: RANKED_MAX });
+export async function findCandidates(db: Db, tiers: string[], scope: Scope, catalogues: Catalogues): Promise<Found> {
+  const inStore = (storeId: string, queries: string[]): Promise<Found> =>
+    run(
+      db,
+      inOneStore,
+      { tiers: queries.map((query) => within(storeId, query)), limit: RANKED_MAX },
+      scope,
+      catalogues,
+    );
+  if (scope.storeId) return inStore(scope.storeId, tiers);
+
+  const found = await run(db, inAllStores, { tiers, limit: RANKED_MAX }, scope, catalogues);
+  const [nearest] = catalogues.nearestStores;
+  // Among many stores' matches, those of the shopper's own may not have been read.
+  if (nearest && found.isPartial && !found.candidates.some(({ distanceKm }) => distanceKm === nearest.distanceKm)) {
+    found.candidates.unshift(...(await inStore(nearest.id, tiers.slice(0, 1))).candidates);
+  }
+  return found;
 }
 
+/** In the order of `ids`, without those that the scope's filters leave out. */
 export async function readCandidates(db: Db, ids: string[], scope: Scope): Promise<Candidate[]> {
-  return ids.length === 0 ? [] : byIds(db).execute({ ...valuesOf(scope), ids, limit: ids.length });
-}
-
-function sortedQuery(name: string, { group, amount }: (typeof SORT_KEYS)[ProductSort]): Prepared<Result> {
-  return perDatabase((db) => {
-    // Hidden in a subquery, the words cannot tempt the planner to read the whole table.
-    const matches = sql`${products.searchTerms} @@ (select ${placeholder('query')}::tsquery)`;
-    const read = db
-      .select({
-        id: products.id,
-        twinKey: products.twinKey,
-        position: products.position,
-        resultKey: resultKey.as('result_key'),
-        inStock: isInStock.as('in_stock'),
-        distanceKm: distanceKm(db).as('distance_km'),
-        group: group.as('sort_group'),
-        amount: amount.as('sort_amount'),
-      })
-      .from(products)
-      .where(and(matches, passesFilters, sql`${resultKey} not in (select unnest(${placeholder('skipped')}::text[]))`))
-      .limit(placeholder('readMax'))
-      .as('read');
-    const merged = db
-      .selectDistinctOn([read.resultKey])
-      .from(read)
-      .orderBy(read.resultKey, desc(read.inStock), read.distanceKm, read.group, read.amount, read.id)
-      .as('merged');
-    return db
-      .select({ id: merged.id, twinKey: merged.twinKey })
-      .from(merged)
-      .orderBy(merged.group, merged.amount, merged.distanceKm, merged.position, merged.twinKey)
-      .limit(placeholder('limit'))
-      .offset(placeholder('offset'))
-      .prepare(name);
-  });
-}
-
-const SORTED = {
-  price: sortedQuery('matches_by_price', SORT_KEYS.price),
-  unitPrice: sortedQuery('matches_by_unit_price', SORT_KEYS.unitPrice),
-  length: sortedQuery('matches_by_length', {
-    group: sql`(not ${isInStock})::int`,
-    amount: sql`${products.nameWordCount}`,
-  }),
-};
-
-export type Result = Pick<Candidate, 'id' | 'twinKey'>;
-
-export function resultKeyOf({ twinKey, position }: Candidate, { storeId }: Scope): string {
-  return storeId ? String(position) : twinKey;
-}
-
-/** A stretch of the matches that are not `skipped`: in the scope's sort, or else the shortest name first. */
-export function listMatches(
-  db: Db,
-  query: string,
-  scope: Scope,
-  { skipped, ...stretch }: { skipped: Candidate[]; offset: number; limit: number },
-): Promise<Result[]> {
-  return SORTED[scope.sort ?? 'length'](db).execute({
-    ...valuesOf(scope),
-    ...stretch,
-    query: within(scope.storeId, query),
-    skipped: skipped.map((candidate) => resultKeyOf(candidate, scope)),
-    // The cheapest can only be told by reading all.
-    readMax: scope.sort ? null : RESULTS_MAX,
-  });
-}
-
-const nearestTwins = perDatabase((db) => {
-  const isAmongIds = sql`${products.id} = any(${placeholder('ids')}::uuid[])`;
-  const inEachStore = db
-    .selectDistinctOn([products.twinKey, products.storeId], {
-      id: products.id,
-      storeId: products.storeId,
-      twinKey: products.twinKey,
-      inStock: isInStock.as('in_stock'),
-      distanceKm: distanceKm(db).as('distance_km'),
-      wasFound: isAmongIds.as('was_found'),
-    })
-    .from(products)
-    .where(and(sql`${products.twinKey} = any(${placeholder('twinKeys')}::text[])`, passesFilters))
-    .orderBy(products.twinKey, products.storeId, desc(isInStock), desc(isAmongIds), products.position)
-    .as('twin');
-  const { id, twinKey, inStock } = inEachStore;
-  const position = db
-    .select({ position: sql`json_build_object('lat', ${stores.lat}, 'lng', ${stores.lng})` })
-    .from(stores)
-    .where(eq(stores.id, inEachStore.storeId));
-  return db
-    .selectDistinctOn([twinKey], {
-      id,
-      twinKey,
-      position: sql<Position | null>`case when ${shopperPosition.lat} is not null then ${position} end`,
-      storesWithStock: sql`${count()} filter (where ${inStock}) over (partition by ${twinKey})`.mapWith(Number),
-    })
-    .from(inEachStore)
-    .orderBy(twinKey, desc(inStock), inEachStore.distanceKm, desc(inEachStore.wasFound), id)
-    .prepare('nearest_twins');
-});
-
-export interface Offer {
-  id: string;
-  distanceKm: number | null;
-  otherStoreCount: number;
-}
-
-/** Each result as the nearest store that has it in stock sells it. */
-export async function findOffers(db: Db, results: Result[], scope: Scope): Promise<Offer[]> {
-  const { storeId, lat = 0, lng = 0 } = scope;
-  if (storeId || results.length === 0) return results.map(({ id }) => ({ id, distanceKm: null, otherStoreCount: 0 }));
-  const wanted = { ids: results.map(({ id }) => id), twinKeys: results.map(({ twinKey }) => twinKey) };
-  const twins = await nearestTwins(db).execute({ ...valuesOf(scope), ...wanted });
-  return wanted.twinKeys
-    .flatMap((twinKey) => twins.find((twin) => twin.twinKey === twinKey) ?? [])
-    .map(({ id, position, storesWithStock }) => ({
-      id,
-      distanceKm: position && distanceMetres({ lat, lng }, position) / 1000,
-      otherStoreCount: Math.max(0, storesWithStock - 1),
-    }));
+  if (ids.length === 0) return [];
+  return (await run(db, byIds, { ids, limit: ids.length }, scope, { languages: [], nearestStores: [] })).candidates;
 }

@@ -75,7 +75,9 @@ const GRAMMARS: Record<string, Grammar> = {
 /** The ways to write "&". Shoppers use their own language's in any catalogue. */
 const CONJUNCTIONS = new Set(listOf('and n und y et e en i ve і та و और'));
 const PREPOSITIONS = new Set(Object.values(GRAMMARS).flatMap(({ prepositions }) => [...prepositions]));
-const STEM_MIN_LENGTH = 2;
+/** German "Eis" is no plural of "Ei". */
+const shortestStem = (endings: string[]): number => (endings.includes('s') ? 3 : 1);
+const FORM_MIN_LENGTH = 2;
 
 export function grammarOf(language: string | null): Grammar {
   return GRAMMARS[language ?? ''] ?? ENGLISH;
@@ -98,10 +100,10 @@ export function numberFormsOf(word: string, grammars: Grammar[]): string[] {
     .flatMap(({ endings }) => endings)
     .flatMap((group) =>
       group
-        .filter((ending) => word.endsWith(ending))
+        .filter((ending) => word.endsWith(ending) && word.length - ending.length >= shortestStem(group))
         .flatMap((ending) => group.map((other) => word.slice(0, word.length - ending.length) + other)),
     )
-    .filter((form) => form.length >= STEM_MIN_LENGTH);
+    .filter((form) => form.length >= FORM_MIN_LENGTH);
 }
 
 /** Letter patterns say little about a few names. Other hints then weigh as much as this many characters of them. */

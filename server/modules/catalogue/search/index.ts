@@ -6,15 +6,8 @@ import { readCursor, toPage } from '../../../db/paging';
 import type { Db } from '../../../db/types';
 import { lookUpProducts, readProducts } from '../product-lists';
 import { positionIn } from '../stores';
-import {
-  findOffers,
-  listMatches,
-  readCandidates,
-  type Result,
-  resultKeyOf,
-  RESULTS_MAX,
-  type Scope,
-} from './candidates';
+import { readCandidates, resultKeyOf, type Scope } from './candidates';
+import { findOffers, listMatches, type Result, RESULTS_MAX } from './results';
 import { findMatches, loosen, openSearcher, type Outcome } from './matches';
 import { matchQuery } from './readings';
 import { typedWordsOf } from './words';

@@ -1,16 +1,17 @@
 // The catalogues' words and languages: written when products are saved, and read before each search.
 import { and, eq, gt, inArray, isNotNull, max, type SQL, sql } from 'drizzle-orm';
-import type { Position } from '../../../../core/rules/distance';
+import { distanceMetres, type Position } from '../../../../core/rules/distance';
 import { perDatabase, type Prepared } from '../../../db/prepared';
 import type { Db } from '../../../db/types';
 import { catalogueWords, products, stores } from '../schema';
-import { remoteness } from '../stores';
+import { positionIn, remoteness } from '../stores';
 import { detectLanguage, grammarOf } from './grammar';
 import type { Lexicon } from './readings';
 import { Vocabulary } from './vocabulary';
 import { isNumber } from './words';
 
 const { placeholder } = sql;
+const NEAREST_STORES = 30;
 const NAMES_TO_TELL_LANGUAGE = 64;
 
 async function learnLanguage(tx: Db, storeId: string): Promise<void> {
@@ -52,24 +53,16 @@ interface News {
   words: string | null;
   batch: number | null;
   languages: (string | null)[];
-  nearestStoreId: string | null;
 }
 
 function newsQuery(name: string, isSearched: SQL): Prepared<News> {
   return perDatabase((db) => {
     const languages = db.selectDistinct({ language: stores.catalogueLanguage }).from(stores).where(isSearched);
-    const nearest = db
-      .select({ id: stores.id })
-      .from(stores)
-      .where(and(isSearched, isNotNull(shopperPosition.lat)))
-      .orderBy(remoteness(shopperPosition, stores), stores.id)
-      .limit(1);
     return db
       .select({
         words: sql<string | null>`string_agg(${catalogueWords.word}, ' ')`,
         batch: max(catalogueWords.batch),
         languages: sql<(string | null)[]>`array${languages}`,
-        nearestStoreId: sql<string | null>`${nearest}`,
       })
       .from(catalogueWords)
       .where(gt(catalogueWords.batch, placeholder('batch')))
@@ -83,15 +76,45 @@ const newsOfAllStores = newsQuery('whole_lexicon', isNotNull(stores.catalogueLan
 /** Words are only ever added, so each server keeps those that it has read and asks only for newer ones. */
 const wordsRead = perDatabase(() => ({ vocabulary: new Vocabulary(), batch: 0 }));
 
+const nearestWithProducts = perDatabase((db) =>
+  db
+    .select({ id: stores.id, lat: stores.lat, lng: stores.lng })
+    .from(stores)
+    .where(isNotNull(stores.catalogueLanguage))
+    .orderBy(remoteness(shopperPosition, stores), stores.id)
+    .limit(NEAREST_STORES)
+    .prepare('nearest_stores_with_products'),
+);
+
+/** What a search must know of the stores that it covers. */
+export interface Catalogues {
+  languages: (string | null)[];
+  /** Empty unless all stores are searched from a position. */
+  nearestStores: { id: string; distanceKm: number }[];
+}
+
+async function findNearestStores(db: Db, from: Position): Promise<Catalogues['nearestStores']> {
+  const nearest = await nearestWithProducts(db).execute({ ...from });
+  return nearest.map((store) => ({ id: store.id, distanceKm: distanceMetres(from, store) / 1000 }));
+}
+
 export async function readLexicon(
   db: Db,
-  { storeId, lat, lng }: { storeId?: string } & Partial<Position>,
-): Promise<Lexicon & { nearestStoreId: string | null }> {
+  { storeId, ...query }: { storeId?: string } & Partial<Position>,
+): Promise<Lexicon & Catalogues> {
+  const from = positionIn(query);
   const read = wordsRead(db);
-  const values = { storeId, lat: lat ?? null, lng: lng ?? null, batch: read.batch };
-  const [news] = await (storeId ? newsOfStore : newsOfAllStores)(db).execute(values);
-  const { words, batch, languages, nearestStoreId } = news!;
+  const [[news], nearestStores] = await Promise.all([
+    (storeId ? newsOfStore : newsOfAllStores)(db).execute({ storeId, batch: read.batch }),
+    from && !storeId ? findNearestStores(db, from) : [],
+  ]);
+  const { words, batch, languages } = news!;
   for (const word of words?.split(' ') ?? []) read.vocabulary.add(word);
   read.batch = Math.max(read.batch, batch ?? 0);
-  return { vocabulary: read.vocabulary, grammars: [...new Set(languages.sort().map(grammarOf))], nearestStoreId };
+  return {
+    vocabulary: read.vocabulary,
+    grammars: [...new Set(languages.sort().map(grammarOf))],
+    languages,
+    nearestStores,
+  };
 }

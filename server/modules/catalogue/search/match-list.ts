@@ -15,7 +15,9 @@ const SEARCHES_AT_ONCE = 3;
 
 /** Having bought milk chocolate does not make it the best match for "milk". */
 function boughtMatches({ matches, readings }: Outcome, bought: Candidate[]): string[] {
-  const fitting = rank(bought, readings).filter(({ isNamed }) => isNamed || !matches[0]?.isNamed);
+  const fitting = rank(bought, readings).filter(
+    ({ isNamed, isGuess }) => !isGuess && (isNamed || !matches[0]?.isNamed),
+  );
   const ids = new Set(fitting.map(({ candidate }) => candidate.id));
   return bought.map(({ id }) => id).filter((id) => ids.has(id));
 }
@@ -37,14 +39,13 @@ export async function matchEntries(
   boughtIds: string[],
 ): Promise<ListMatch[]> {
   const searcher = await openSearcher(db, { storeId });
-  const onSale = new Map((await readCandidates(db, boughtIds, { storeId, inStock: true })).map((row) => [row.id, row]));
-  const bought = boughtIds.flatMap((id) => onSale.get(id) ?? []);
+  const bought = await readCandidates(db, boughtIds, { storeId, inStock: true });
   const inTurn = pLimit(SEARCHES_AT_ONCE);
 
   async function choose(entry: ListEntry): Promise<{ entry: ListEntry; outcome: Outcome; ids: string[] }> {
     const scanned = (await findByBarcode(db, entry.text, { storeId })).map(({ id }) => id);
     const outcome = await findMatches(searcher, entry.text);
-    const best = outcome.matches.slice(0, PRODUCTS_PER_ENTRY);
+    const best = outcome.matches.filter(({ isGuess }) => !isGuess).slice(0, PRODUCTS_PER_ENTRY);
     // What cannot be bought gives way to the same thing in stock.
     const ready = best.filter(({ candidate, isNamed }) => candidate.inStock && isNamed === best[0]?.isNamed);
     const ids = [

@@ -1,6 +1,6 @@
 // Finds what a text means: as typed, else with its spelling corrected, else without one of its words.
 import type { Db } from '../../../db/types';
-import { findCandidates, RANKED_MAX, resultKeyOf, type Scope } from './candidates';
+import { findCandidates, resultKeyOf, type Scope } from './candidates';
 import { withoutCapital } from './entry';
 import { readLexicon } from './lexicon';
 import { type Candidate, type Match, rank } from './rank';
@@ -30,17 +30,17 @@ export interface Outcome {
 }
 
 export async function openSearcher(db: Db, scope: Scope): Promise<Searcher> {
-  const { nearestStoreId, ...lexicon } = await readLexicon(db, scope);
+  const lexicon = await readLexicon(db, scope);
   return {
     lexicon,
     async run(readings) {
-      const rows = await findCandidates(db, tierQueries(readings), scope, nearestStoreId);
+      const { candidates, isPartial } = await findCandidates(db, tierQueries(readings), scope, lexicon);
       const distinct = new Map<string, Candidate>();
-      for (const row of rows) {
+      for (const row of candidates) {
         const key = resultKeyOf(row, scope);
         if (!distinct.get(key)?.inStock) distinct.set(key, row);
       }
-      return { readings, matches: rank([...distinct.values()], readings), isPartial: rows.length === RANKED_MAX };
+      return { readings, matches: rank([...distinct.values()], readings), isPartial };
     },
   };
 }

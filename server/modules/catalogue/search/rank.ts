@@ -18,6 +18,8 @@ export interface Match {
   score: number;
   /** The search names the product itself, and not something that it contains or tastes of. */
   isNamed: boolean;
+  /** A word is only in a category of several things, as "eggs" is for milk in "Dairy and eggs". */
+  isGuess: boolean;
 }
 
 /** How well a word of a product matches a typed one. */
@@ -104,6 +106,7 @@ function scoreOf(qualities: number[], name: Fit, category: Fit): number {
 
 interface Category {
   fits: Fit[];
+  isMixed: boolean;
   matches: Match[];
   /** Scores by name, so that one product in five sizes votes once. */
   voters: Map<string, number>;
@@ -117,9 +120,10 @@ function scoreByCategory(candidates: Candidate[], readings: Reading[]): Category
     if (!categories.has(categoryOutline)) {
       const words = findNouns(categoryOutline, grammar, { isList: true });
       const fits = readings.map((reading) => fit(words, reading, grammar));
-      categories.set(categoryOutline, { fits, matches: [], voters: new Map() });
+      const isMixed = words.filter(({ nounChance }) => nounChance === NOUN_CHANCE.sure).length > 1;
+      categories.set(categoryOutline, { fits, isMixed, matches: [], voters: new Map() });
     }
-    const { fits, matches, voters } = categories.get(categoryOutline)!;
+    const { fits, isMixed, matches, voters } = categories.get(categoryOutline)!;
     const words = findNouns(nameOutline, grammar);
     let best: Match | undefined;
     for (const [index, reading] of readings.entries()) {
@@ -131,7 +135,9 @@ function scoreByCategory(candidates: Candidate[], readings: Reading[]): Category
       );
       if (qualities.includes(0)) continue;
       const score = scoreOf(qualities, name, category) + (index > 0 ? WEIGHT.rewritten : 0);
-      if (!best || score > best.score) best = { candidate, score, isNamed: name.nounChance > 0.5 };
+      if (best && best.score >= score) continue;
+      const isGuess = isMixed && category.qualities.some((quality, at) => quality > 0 && name.qualities[at] === 0);
+      best = { candidate, score, isGuess, isNamed: name.nounChance > NOUN_CHANCE.sure / 2 };
     }
     if (!best) continue;
     matches.push(best);

@@ -1,0 +1,148 @@
+// Reads a search's results beyond ranking: in order of price, past the ranked ones, and from the nearest store.
+import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
+import type { ProductSort } from '../../../../core/contract/catalogue';
+import { distanceMetres, type Position } from '../../../../core/rules/distance';
+import { perDatabase, type Prepared } from '../../../db/prepared';
+import type { Db } from '../../../db/types';
+import { filterValues, isInStock, passesFilters, SORT_KEYS } from '../product-filters';
+import { products, stores } from '../schema';
+import { remoteness } from '../stores';
+import { resultKeyOf, type Scope, within } from './candidates';
+import { shopperPosition } from './lexicon';
+import type { Candidate } from './rank';
+
+export const RESULTS_MAX = 10_000;
+const EARTH_DIAMETER_KM = 12_742;
+
+const { placeholder } = sql;
+
+function valuesOf(scope: Scope): Record<string, unknown> {
+  return { ...filterValues(scope), lat: scope.lat ?? null, lng: scope.lng ?? null, mergesTwins: !scope.storeId };
+}
+
+/** In a search of all stores, a product that several sell is one result. */
+const resultKey = sql<string>`case when ${placeholder('mergesTwins')}::boolean
+  then ${products.twinKey} else ${products.position}::text end`;
+
+function distanceKm(db: Db): SQL<number | null> {
+  const ofStore = db
+    .select({ km: sql`${EARTH_DIAMETER_KM} * asin(sqrt(least(${remoteness(shopperPosition, stores)}, 1)))` })
+    .from(stores)
+    .where(eq(stores.id, products.storeId));
+  return sql`case when ${shopperPosition.lat} is not null then ${ofStore} end`;
+}
+
+function sortedQuery(name: string, { group, amount }: (typeof SORT_KEYS)[ProductSort]): Prepared<Result> {
+  return perDatabase((db) => {
+    // Hidden in a subquery, the words cannot tempt the planner to read the whole table.
+    const matches = sql`${products.searchTerms} @@ (select ${placeholder('query')}::tsquery)`;
+    const read = db
+      .select({
+        id: products.id,
+        twinKey: products.twinKey,
+        position: products.position,
+        resultKey: resultKey.as('result_key'),
+        inStock: isInStock.as('in_stock'),
+        distanceKm: distanceKm(db).as('distance_km'),
+        group: group.as('sort_group'),
+        amount: amount.as('sort_amount'),
+      })
+      .from(products)
+      .where(and(matches, passesFilters, sql`${resultKey} not in (select unnest(${placeholder('skipped')}::text[]))`))
+      .limit(placeholder('readMax'))
+      .as('read');
+    const merged = db
+      .selectDistinctOn([read.resultKey])
+      .from(read)
+      .orderBy(read.resultKey, desc(read.inStock), read.distanceKm, read.group, read.amount, read.id)
+      .as('merged');
+    return db
+      .select({ id: merged.id, twinKey: merged.twinKey })
+      .from(merged)
+      .orderBy(merged.group, merged.amount, merged.distanceKm, merged.position, merged.twinKey)
+      .limit(placeholder('limit'))
+      .offset(placeholder('offset'))
+      .prepare(name);
+  });
+}
+
+const SORTED = {
+  price: sortedQuery('matches_by_price', SORT_KEYS.price),
+  unitPrice: sortedQuery('matches_by_unit_price', SORT_KEYS.unitPrice),
+  length: sortedQuery('matches_by_length', {
+    group: sql`(not ${isInStock})::int`,
+    amount: sql`${products.nameWordCount}`,
+  }),
+};
+
+export type Result = Pick<Candidate, 'id' | 'twinKey'>;
+
+/** A stretch of the matches that are not `skipped`: in the scope's sort, or else the shortest name first. */
+export function listMatches(
+  db: Db,
+  query: string,
+  scope: Scope,
+  { skipped, ...stretch }: { skipped: Candidate[]; offset: number; limit: number },
+): Promise<Result[]> {
+  return SORTED[scope.sort ?? 'length'](db).execute({
+    ...valuesOf(scope),
+    ...stretch,
+    query: within(scope.storeId, query),
+    skipped: skipped.map((candidate) => resultKeyOf(candidate, scope)),
+    // The cheapest can only be told by reading all.
+    readMax: scope.sort ? null : RESULTS_MAX,
+  });
+}
+
+const nearestTwins = perDatabase((db) => {
+  const isAmongIds = sql`${products.id} = any(${placeholder('ids')}::uuid[])`;
+  const inEachStore = db
+    .selectDistinctOn([products.twinKey, products.storeId], {
+      id: products.id,
+      storeId: products.storeId,
+      twinKey: products.twinKey,
+      inStock: isInStock.as('in_stock'),
+      distanceKm: distanceKm(db).as('distance_km'),
+      wasFound: isAmongIds.as('was_found'),
+    })
+    .from(products)
+    .where(and(sql`${products.twinKey} = any(${placeholder('twinKeys')}::text[])`, passesFilters))
+    .orderBy(products.twinKey, products.storeId, desc(isInStock), desc(isAmongIds), products.position)
+    .as('twin');
+  const { id, twinKey, inStock } = inEachStore;
+  const position = db
+    .select({ position: sql`json_build_object('lat', ${stores.lat}, 'lng', ${stores.lng})` })
+    .from(stores)
+    .where(eq(stores.id, inEachStore.storeId));
+  return db
+    .selectDistinctOn([twinKey], {
+      id,
+      twinKey,
+      position: sql<Position | null>`case when ${shopperPosition.lat} is not null then ${position} end`,
+      storesWithStock: sql`${count()} filter (where ${inStock}) over (partition by ${twinKey})`.mapWith(Number),
+    })
+    .from(inEachStore)
+    .orderBy(twinKey, desc(inStock), inEachStore.distanceKm, desc(inEachStore.wasFound), id)
+    .prepare('nearest_twins');
+});
+
+export interface Offer {
+  id: string;
+  distanceKm: number | null;
+  otherStoreCount: number;
+}
+
+/** Each result as the nearest store that has it in stock sells it. */
+export async function findOffers(db: Db, results: Result[], scope: Scope): Promise<Offer[]> {
+  const { storeId, lat = 0, lng = 0 } = scope;
+  if (storeId || results.length === 0) return results.map(({ id }) => ({ id, distanceKm: null, otherStoreCount: 0 }));
+  const wanted = { ids: results.map(({ id }) => id), twinKeys: results.map(({ twinKey }) => twinKey) };
+  const twins = await nearestTwins(db).execute({ ...valuesOf(scope), ...wanted });
+  return wanted.twinKeys
+    .flatMap((twinKey) => twins.find((twin) => twin.twinKey === twinKey) ?? [])
+    .map(({ id, position, storesWithStock }) => ({
+      id,
+      distanceKm: position && distanceMetres({ lat, lng }, position) / 1000,
+      otherStoreCount: Math.max(0, storesWithStock - 1),
+    }));
+}
