@@ -30,12 +30,14 @@ export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
   });
 }
 
-export async function askForDeletionCode(whenOrdersEnd: boolean): Promise<void> {
+type DeletionChoices = Pick<RequestOf<'DELETE /account'>['body'], 'whenOrdersEnd' | 'payoutIban'>;
+
+export async function askForDeletionCode(choices: DeletionChoices): Promise<void> {
   const email = useSession.getState().profile?.email ?? '';
   await askForCode('deletion', email, (requestKey) =>
     callSignedIn('POST /account/deletion/code', { body: { requestKey } }),
   );
-  amendCodeAttempt('deletion', { whenOrdersEnd });
+  amendCodeAttempt('deletion', choices);
 }
 
 /** Ends the sign-in or, if the deletion waits for orders, shows the request in the profile. */
@@ -61,11 +63,11 @@ export async function deleteAccount(body: RequestOf<'DELETE /account'>['body']):
 }
 
 /** "needsCode" when this device turns out to have no biometric secret that the server knows. */
-export async function deleteByBiometrics(whenOrdersEnd: boolean): Promise<'done' | 'cancelled' | 'needsCode'> {
+export async function deleteByBiometrics(choices: DeletionChoices): Promise<'done' | 'cancelled' | 'needsCode'> {
   const proof = await proveByBiometrics();
   if (!proof) return useSession.getState().biometricSecretId ? 'cancelled' : 'needsCode';
   try {
-    await deleteAccount({ ...proof, whenOrdersEnd });
+    await deleteAccount({ ...proof, ...choices });
     return 'done';
   } catch (error) {
     if (!isRefusal(error, 'proof_refused')) throw error;

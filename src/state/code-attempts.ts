@@ -24,6 +24,8 @@ export interface CodeAttempt {
   resetToken?: string;
   /** A deletion that the shopper chose to put off until their orders end. */
   whenOrdersEnd?: boolean;
+  /** Where a deletion sends the money that was paid in at a till. */
+  payoutIban?: string;
   /** The shopper walked away from the code's screen, so a restart does not reopen it. */
   abandoned?: boolean;
 }
@@ -57,13 +59,14 @@ export async function restoreCodeAttempts(): Promise<void> {
 export function codeWasMailed(
   purpose: CodePurpose,
   reply: Attempt,
-  to: Pick<CodeAttempt, 'email' | 'name' | 'whenOrdersEnd'>,
+  to: Pick<CodeAttempt, 'email' | 'name' | 'whenOrdersEnd' | 'payoutIban'>,
 ): void {
   const attempt: CodeAttempt = {
     attemptId: reply.attemptId,
     email: to.email,
     name: to.name,
     whenOrdersEnd: to.whenOrdersEnd,
+    payoutIban: to.payoutIban,
     resendAt: Date.now() + reply.resendInSeconds * 1000,
     expiresAt: Date.now() + reply.expiresInSeconds * 1000,
   };

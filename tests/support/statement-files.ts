@@ -1,22 +1,39 @@
-// Writes the same entries as banks do in each format. An entry is { day, amount, text }, and may have `id` and `reversal`.
+// Writes the same entries as banks do in each format.
+
+interface Part {
+  amount: string;
+  text: string;
+}
+
+interface Entry extends Part {
+  day: string;
+  valued?: string;
+  id?: string;
+  reversal?: boolean;
+  pending?: boolean;
+  parts?: Part[];
+}
+
 export const SHOP_IBAN = 'NL93DEMO0123456789';
 export const SENDER = { name: 'Zoë Sender', iban: 'DE89370400440532013000' };
 
-const total = (entries) => entries.reduce((sum, { amount, pending }) => sum + (pending ? 0 : Number(amount)), 0);
-const unsigned = (amount) => amount.replace('-', '');
-const withComma = (amount) => amount.replace('.', ',');
+const total = (entries: Entry[]) =>
+  entries.reduce((sum, { amount, pending }) => sum + (pending ? 0 : Number(amount)), 0);
+const unsigned = (amount: string) => amount.replace('-', '');
+const withComma = (amount: string) => amount.replace('.', ',');
 const OPENING = 9000;
 
 export function camt(
-  entries,
+  entries: Entry[],
   { iban = SHOP_IBAN, currency = 'EUR', closing = (OPENING + total(entries)).toFixed(2) } = {},
 ) {
-  const money = (amount) =>
+  const money = (amount: string) =>
     `<Amt Ccy="${currency}">${unsigned(amount)}</Amt><CdtDbtInd>${amount.startsWith('-') ? 'DBIT' : 'CRDT'}</CdtDbtInd>`;
-  const balance = (code, amount) => `<Bal><Tp><CdOrPrtry><Cd>${code}</Cd></CdOrPrtry></Tp>${money(amount)}</Bal>`;
-  const part = ({ amount, text }) =>
+  const balance = (code: string, amount: string) =>
+    `<Bal><Tp><CdOrPrtry><Cd>${code}</Cd></CdOrPrtry></Tp>${money(amount)}</Bal>`;
+  const part = ({ amount, text }: Part) =>
     `<TxDtls>${money(amount)}<RltdPties><Dbtr><Pty><Nm>${SENDER.name}</Nm></Pty></Dbtr><DbtrAcct><Id><IBAN>${SENDER.iban}</IBAN></Id></DbtrAcct></RltdPties><RmtInf><Ustrd>${text}</Ustrd></RmtInf></TxDtls>`;
-  const entry = (each) =>
+  const entry = (each: Entry) =>
     `<Ntry>${money(each.amount)}<RvslInd>${each.reversal ?? false}</RvslInd><Sts><Cd>${each.pending ? 'PDNG' : 'BOOK'}</Cd></Sts><BookgDt><Dt>${each.day}</Dt></BookgDt><ValDt><Dt>${each.valued ?? each.day}</Dt></ValDt><AcctSvcrRef>${each.id ?? ''}</AcctSvcrRef><NtryDtls>${(each.parts ?? [each]).map(part).join('')}</NtryDtls></Ntry>`;
   return `<?xml version="1.0" encoding="UTF-8"?>
 <Document xmlns="urn:iso:std:iso:20022:tech:xsd:camt.053.001.08"><BkToCstmrStmt><Stmt>
@@ -25,15 +42,15 @@ ${entries.map(entry).join('\n')}
 </Stmt></BkToCstmrStmt></Document>`;
 }
 
-export function mt940(entries) {
-  const entry = ({ day, amount, text, id = undefined, reversal = false }) => {
+export function mt940(entries: Entry[]) {
+  const entry = ({ day, amount, text, id, reversal = false }: Entry) => {
     const date = day.slice(2).replaceAll('-', '');
     const mark = amount.startsWith('-') === reversal ? 'C' : 'D';
-    const subfields = text.match(/.{1,27}/g).map((piece, at) => `?2${at}${piece}`);
+    const subfields = text.match(/.{1,27}/g)!.map((piece, at) => `?2${at}${piece}`);
     const details = `:86:166?00GUTSCHRIFT${subfields.join('')}?31${SENDER.iban}?32${SENDER.name}`;
     return [
       `:61:${date}${date.slice(2)}${reversal ? 'R' : ''}${mark}R${withComma(unsigned(amount))}NTRFNONREF${id ? `//${id}` : ''}`,
-      ...details.match(/.{1,65}/g),
+      ...details.match(/.{1,65}/g)!,
     ];
   };
   const closing = withComma((OPENING + total(entries)).toFixed(2));
@@ -48,8 +65,8 @@ export function mt940(entries) {
   ].join('\r\n');
 }
 
-export function csv(entries) {
-  const row = ({ day, amount, text, pending = false }) =>
+export function csv(entries: Entry[]) {
+  const row = ({ day, amount, text, pending }: Entry) =>
     [
       day.split('-').reverse().join('.'),
       pending ? 'Vorgemerkt' : 'Gebucht',

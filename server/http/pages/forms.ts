@@ -31,16 +31,17 @@ interface TextField {
   label: string;
   attributes: Html;
   value?: string;
+  optional?: boolean;
   error?: string | false;
 }
 
-export function textField({ name, label, attributes, value, error }: TextField): Html {
+export function textField({ name, label, attributes, value, optional, error }: TextField): Html {
   return html`<label for="${name}">${label}</label>
     <input
       id="${name}"
       name="${name}"
       value="${value}"
-      required
+      ${!optional && 'required'}
       spellcheck="false"
       ${attributes}
       ${error && html`aria-invalid="true" aria-describedby="problem" autofocus`}

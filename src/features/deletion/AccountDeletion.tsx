@@ -47,14 +47,14 @@ interface AccountDeletionProps {
 }
 
 /** What a shopper with active orders can do besides finishing them. */
-function DeleteLater({ onNextStep }: AccountDeletionProps): ReactElement {
+function DeleteLater({ preview, onNextStep }: AccountDeletionProps & { preview: DeletionPreview }): ReactElement {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(false);
   return (
     <>
       <Text tone="muted">{t('deletion.later.lead')}</Text>
       {chosen ? (
-        <ConfirmDeletion whenOrdersEnd onNextStep={onNextStep} />
+        <ConfirmDeletion tillPayout={preview.tillPayout} whenOrdersEnd onNextStep={onNextStep} />
       ) : (
         <Button
           variant="outlined"
@@ -85,7 +85,7 @@ function DeletionSteps({
           titled
           purpose="deletion"
           attempt={attempt}
-          verify={(proof) => deleteAccount({ ...proof, whenOrdersEnd })}
+          verify={(proof) => deleteAccount({ ...proof, whenOrdersEnd, payoutIban: attempt.payoutIban })}
           submitLabel={t(blocked ? 'deletion.later.submit' : 'deletion.submit')}
           submitVariant="danger"
           escape={{ label: t('deletion.keep'), onPress: () => goBack('/account') }}
@@ -97,11 +97,11 @@ function DeletionSteps({
     <>
       <PendingDeletion />
       <DeletionBlockers preview={preview} isRequested={isRequested} />
-      {preview.activeOrders.length > 0 && !isRequested && <DeleteLater onNextStep={onNextStep} />}
+      {preview.activeOrders.length > 0 && !isRequested && <DeleteLater preview={preview} onNextStep={onNextStep} />}
       {!blocked && <Text tone="muted">{t('deletion.lead')}</Text>}
       <DeletionFacts preview={preview} />
       <DownloadButton />
-      {!blocked && <ConfirmDeletion whenOrdersEnd={false} onNextStep={onNextStep} />}
+      {!blocked && <ConfirmDeletion tillPayout={preview.tillPayout} whenOrdersEnd={false} onNextStep={onNextStep} />}
       <RequestPageLink />
     </>
   );

@@ -11,31 +11,55 @@ import { useAction } from '@/components/feedback/use-action';
 import { useSession } from '@/state/session';
 import { spacing } from '@/theme';
 import { askForDeletionCode, deleteByBiometrics } from '@/queries/deletion';
+import { readIban } from '@core/rules/iban';
+import type { Money } from '@core/rules/money';
+import { useFormat } from '@/domains/formats/use-format';
 
 interface ConfirmDeletionProps {
+  /** The part of the balance that has no card or bank account to go back to. */
+  tillPayout: Money | null;
   whenOrdersEnd: boolean;
   onNextStep: () => void;
 }
 
 /** The typed word, then biometrics or the request for a code. */
-export function ConfirmDeletion({ whenOrdersEnd, onNextStep }: ConfirmDeletionProps): ReactElement {
+export function ConfirmDeletion({ tillPayout, whenOrdersEnd, onNextStep }: ConfirmDeletionProps): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const hasBiometrics = useSession((session) => session.biometricSecretId !== null);
   const [typed, setTyped] = useState('');
+  const { money } = useFormat();
+  const [typedIban, setTypedIban] = useState('');
+  const iban = typedIban.trim() ? readIban(typedIban) : undefined;
+  const choices = { whenOrdersEnd, payoutIban: iban?.ok ? iban.value : undefined };
   const { run, busy, failure } = useAction(
     async (way: 'biometrics' | 'code') => {
-      const outcome = way === 'biometrics' ? await deleteByBiometrics(whenOrdersEnd) : 'needsCode';
-      if (outcome === 'needsCode') await askForDeletionCode(whenOrdersEnd);
+      const outcome = way === 'biometrics' ? await deleteByBiometrics(choices) : 'needsCode';
+      if (outcome === 'needsCode') await askForDeletionCode(choices);
       if (outcome !== 'cancelled') onNextStep();
     },
     { quiet: true },
   );
   const word = t('deletion.word');
-  const ready = online && isDeleteWord(typed, word);
+  const ready = online && isDeleteWord(typed, word) && iban?.ok !== false;
   const nextStep = hasBiometrics ? t('deletion.nextBiometrics') : t('deletion.nextCode');
   return (
     <View style={styles.step}>
+      {tillPayout ? (
+        <Field
+          label={t('deletion.balance.iban', { amount: money(tillPayout) })}
+          hint={t('deletion.balance.ibanHint')}
+          // A half-typed IBAN is not yet a mistake.
+          error={typed && iban?.ok === false ? t('errors.field.iban_invalid') : undefined}
+          value={typedIban}
+          onChangeText={setTypedIban}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          autoComplete="off"
+          leftToRight
+          testID="deletion-iban"
+        />
+      ) : null}
       <Field
         label={t('deletion.typeWord', { word })}
         value={typed}

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
 
 /** What goes, what stays and where the money goes, in this shopper's own numbers. */
 export function DeletionFacts({
-  preview: { erased, kept, balance, payouts },
+  preview: { erased, kept, balance, payouts, bankPayouts, tillPayout },
 }: {
   preview: DeletionPreview;
 }): ReactElement {
@@ -61,9 +61,13 @@ export function DeletionFacts({
   );
   const keepsRecords = keptCounts.length > 0 || kept.cardCharges > 0;
   const hasBalance = toCents(balance) > 0;
-  const payoutLines = payouts.map(({ amount, ...card }) =>
-    t('deletion.balance.toCard', { amount: format.money(amount), card: t('wallet.cards.name', card) }),
-  );
+  const payoutLines = [
+    ...payouts.map(({ amount, ...card }) =>
+      t('deletion.balance.toCard', { amount: format.money(amount), card: t('wallet.cards.name', card) }),
+    ),
+    ...bankPayouts.map(({ amount, last4 }) => t('deletion.balance.toAccount', { amount: format.money(amount), last4 })),
+    ...(tillPayout ? [t('deletion.balance.atTill', { amount: format.money(tillPayout) })] : []),
+  ];
   return (
     <Card>
       <Fact

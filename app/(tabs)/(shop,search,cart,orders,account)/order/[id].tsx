@@ -19,7 +19,7 @@ export default function OrderScreen(): ReactElement {
     <Screen
       title={order ? t('orders.number', { number: order.number }) : t('orders.order')}
       subtitle={order?.store.name}
-      footer={order && awaitsQrPayment(order) && <PayByQrButton orderId={id} />}
+      footer={order && awaitsQrPayment(order) && <PayByQrButton order={order} />}
       onRefresh={query.refetch}
       testID="order-screen"
     >

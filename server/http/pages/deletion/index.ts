@@ -22,6 +22,7 @@ import { type Fields, fieldsOf, registerFormPage } from '../forms';
 import { DELETION_PATH, readerOf, sendPublicPage } from '../public-page';
 import { messageFor, type Note, noteOfRefusal } from './notes';
 import { codeStep, doneStep, emailStep, summaryStep, type View } from './views';
+import { readIban } from '../../../../core/rules/iban';
 
 const VISIT_ID_LENGTH = 16;
 
@@ -65,7 +66,9 @@ async function act(ctx: Context, request: FastifyRequest, visitKey: string, emai
     if (intent === 'keep') return decideVisit(ctx, visitKey, 'keep');
     if (intent !== 'deleteNow' && intent !== 'deleteLater') return;
     if (!isDeleteWord(form.word ?? '', t('pages:deletion.word'))) return { note: 'word' };
-    return decideVisit(ctx, visitKey, { whenOrdersEnd: intent === 'deleteLater' });
+    const iban = form.payoutIban?.trim() ? readIban(form.payoutIban) : undefined;
+    if (iban && !iban.ok) return { note: 'payoutIban' };
+    return decideVisit(ctx, visitKey, { whenOrdersEnd: intent === 'deleteLater', payoutIban: iban?.value });
   }
   if (email) return mailVisitCode(ctx, visitKey, { email, language }, ip);
   if (state.step !== 'code') return;

@@ -6,7 +6,8 @@ import type { Translate } from '../../../text/translate';
 import { type Fields, waitText } from '../forms';
 
 export interface Note {
-  note: 'resent' | 'codeIncomplete' | 'word' | 'tooSoon' | 'tooMany' | 'activeOrders' | 'paymentInFlight';
+  note:
+    'resent' | 'codeIncomplete' | 'word' | 'payoutIban' | 'tooSoon' | 'tooMany' | 'activeOrders' | 'paymentInFlight';
   /** When a wait ends, in milliseconds since 1970. */
   until?: number;
 }
@@ -58,7 +59,7 @@ export function messageFor(
     if (note === 'resent') return { text: t('pages:deletion.resent'), isError: false };
   }
   if (state.step === 'summary') {
-    if (note === 'word') return problem(note, 'word');
+    if (note === 'word' || note === 'payoutIban') return problem(note, note);
     if (note === 'activeOrders' || note === 'paymentInFlight') return problem(note);
   }
   return undefined;

@@ -22,7 +22,14 @@ function form({ action, token }: View, intent: string, label: string, look: stri
 }
 
 function field({ message, typedEmail }: View, name: string, label: string, attributes: Html): Html {
-  return textField({ name, label, attributes, value: typedEmail, error: message?.field === name && message.text });
+  return textField({
+    name,
+    label,
+    attributes,
+    value: typedEmail,
+    optional: name === 'payoutIban',
+    error: message?.field === name && message.text,
+  });
 }
 
 function notice({ message }: View): HtmlPart {
@@ -75,12 +82,26 @@ export function codeStep(view: View, { email, wrongTries }: CodeAttempt): Html {
 export function summaryStep(
   view: View,
   email: string,
-  { activeOrders, erased, kept, balance, payouts, requestedAt }: DeletionPreview,
+  { activeOrders, erased, kept, balance, payouts, bankPayouts, tillPayout, requestedAt }: DeletionPreview,
 ): Html {
   const { say, money } = view;
   const counts = (group: Record<string, number>): [string, number][] =>
     Object.entries(group).map(([name, count]) => [say(name), count]);
   const toCards = payouts.map(({ amount, ...card }): [string, string] => [say('payoutCard', card), money(amount)]);
+  const toAccounts = bankPayouts.map(({ amount, last4 }): [string, string] => [
+    say('payoutAccount', { last4 }),
+    money(amount),
+  ]);
+  const atTill: [string, string][] = tillPayout ? [[say('payoutTill'), money(tillPayout)]] : [];
+  const iban = tillPayout && [
+    field(
+      view,
+      'payoutIban',
+      say('payoutIban', { amount: money(tillPayout) }),
+      html`autocomplete="off" autocapitalize="characters" dir="ltr"`,
+    ),
+    html`<p class="muted">${say('payoutIbanHint')}</p>`,
+  ];
   const word = field(
     view,
     'word',
@@ -93,7 +114,7 @@ export function summaryStep(
     ${activeOrders.length > 0 && html`<p class="notice">${say('activeLead')}</p>`}
     ${form(view, 'download', say('download'), 'quiet')}
     <div class="decision">
-      ${form(view, intent, say(intent), 'danger', word)} ${form(view, 'keep', say('keep'), 'quiet')}
+      ${form(view, intent, say(intent), 'danger', [iban, word])} ${form(view, 'keep', say('keep'), 'quiet')}
     </div>
     <div class="card">
       ${
@@ -106,7 +127,7 @@ export function summaryStep(
       }
       ${fact(view, 'erased', counts(erased))}
       ${fact(view, 'kept', counts({ orders: kept.orders, walletEntries: kept.walletEntries }))}
-      ${fact(view, 'wallet', [[say('balance'), money(balance)], ...toCards])}
+      ${fact(view, 'wallet', [[say('balance'), money(balance)], ...toCards, ...toAccounts, ...atTill])}
     </div>`;
 }
 
