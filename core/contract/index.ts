@@ -11,6 +11,7 @@ import { serverInfoRoutes } from './server-info';
 import { staffRoutes } from './staff';
 import { staffCatalogueRoutes } from './staff-catalogue';
 import { staffOrderRoutes } from './staff-orders';
+import { staffPriceListRoutes } from './staff-price-lists';
 import { supportRoutes } from './support';
 import { walletRoutes } from './wallet';
 
@@ -23,6 +24,7 @@ export const contract = {
   ...catalogueRoutes,
   ...staffRoutes,
   ...staffCatalogueRoutes,
+  ...staffPriceListRoutes,
   ...productMarkRoutes,
   ...cartRoutes,
   ...orderRoutes,

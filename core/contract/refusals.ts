@@ -26,6 +26,7 @@ export const REFUSAL_STATUS = {
 
   barcode_check_digit: 422,
   code_unknown: 422,
+  preview_outdated: 409,
 
   key_reused: 422,
   outside_delivery_area: 422,

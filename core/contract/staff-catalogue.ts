@@ -1,11 +1,18 @@
 import { z } from 'zod';
 import { lineOfText, paragraphs, readEmail, readStorePhone } from '../rules/fields';
-import { PRODUCT_BATCH_MAX_ITEMS, PRODUCT_MAX_BARCODES, PRODUCT_MAX_PICTURES, STOCK_MAX } from '../rules/limits';
+import {
+  PRODUCT_BATCH_MAX_ITEMS,
+  PRODUCT_MAX_BARCODES,
+  PRODUCT_MAX_PICTURES,
+  SEARCH_MAX_LENGTH,
+  STOCK_MAX,
+} from '../rules/limits';
 import { allergens, dietaryLabels, nutrition, openHours, product, productFacts, store } from './catalogue';
-import { amount, field, idParams, latitude, listOf, longitude, pageQuery, price } from './common';
+import { amount, field, id, idParams, latitude, listOf, longitude, pageQuery, price } from './common';
 import type { RouteTable } from './route';
 
 const MEGABYTE = 1024 * 1024;
+export const PRODUCTS_FOUND_MAX = 50;
 export const PRODUCT_TEXT_LENGTHS = { sku: 100, name: 300, unit: 100, line: 200, paragraphs: 5000 };
 const shortText = field(lineOfText(PRODUCT_TEXT_LENGTHS.line));
 const longText = field(paragraphs(PRODUCT_TEXT_LENGTHS.paragraphs));
@@ -90,13 +97,20 @@ export const staffCatalogueRoutes = {
     reply: store,
   },
   'GET /staff/stores/:id/products': {
-    summary: "All of a store's products, by SKU",
+    summary: "All of a store's products, by SKU. With `q`, at most 50 with that SKU or barcode, or else those words",
     access: 'staff',
     params: idParams,
     query: pageQuery.extend({
+      q: field(lineOfText(SEARCH_MAX_LENGTH)).optional(),
       limit: z.coerce.number<number>().int().min(1).max(PRODUCT_BATCH_MAX_ITEMS).default(100),
     }),
     reply: listOf(staffProduct),
+  },
+  'GET /staff/stores/:id/products/:productId': {
+    summary: "One of a store's products",
+    access: 'staff',
+    params: idParams.extend({ productId: id }),
+    reply: staffProduct,
   },
   'POST /staff/stores/:id/products': {
     summary: 'Create or update products by SKU, all or none. With `quiet` the reply lists none of them',
@@ -105,6 +119,8 @@ export const staffCatalogueRoutes = {
     body: z.object({
       items: z.array(staffProductInput).min(1).max(PRODUCT_BATCH_MAX_ITEMS),
       quiet: z.boolean().optional(),
+      /** Refuses a SKU that the store already has. */
+      onlyNew: z.boolean().optional(),
     }),
     bodyLimit: 20 * MEGABYTE,
     reply: listOf(staffProduct),

@@ -15,12 +15,18 @@ const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|wasm|ico)$/;
 
 export const serverBundle = join(root, 'dist/cli.cjs');
 
+export async function buildServer() {
+  const sources = fingerprint(SERVER_SOURCES);
+  await bundle('server/formats/price-lists/worker.ts', join(root, 'dist/price-list-worker.cjs'), sources);
+  await bundle('server/cli/main.ts', serverBundle, sources);
+}
+
 /** One CommonJS file: each command then loads only the libraries that it uses. */
-export function buildServer() {
-  return whenChanged(serverBundle, fingerprint(SERVER_SOURCES), async (draft) => {
+function bundle(entry, target, sources) {
+  return whenChanged(target, sources, async (draft) => {
     const esbuild = await import('esbuild');
     await esbuild.build({
-      entryPoints: [join(root, 'server/cli/main.ts')],
+      entryPoints: [join(root, entry)],
       outfile: draft,
       bundle: true,
       packages: 'external',

@@ -2,6 +2,7 @@ import type { Job } from '../context';
 import { finishRequestedDeletions, purgeAfterRetention } from '../flows/privacy/delete-account';
 import { logDeletions } from '../flows/privacy/deletion-log';
 import { dropUnusedPictures } from '../flows/catalogue/drop-pictures';
+import { applyPriceLists, purgePriceLists } from '../flows/catalogue/price-lists';
 import { mailStockAlerts } from '../flows/catalogue/product-marks';
 import { purgeExpired } from '../flows/accounts/purge-expired';
 import { purgeStaffRecords } from '../flows/staff/perform';
@@ -17,6 +18,8 @@ export const jobs: readonly Job[] = [
   logDeletions,
   purgeAfterRetention,
   dropUnusedPictures,
+  applyPriceLists,
+  purgePriceLists,
   mailStockAlerts,
   sendMail,
 ];

@@ -1,6 +1,7 @@
 // One working request for every page of the desk ("GET path") and every form ("POST path#form"), as in staff-samples.ts.
 import { newEmail } from './shop';
 import { addMember } from './staff';
+import { ONE_PIXEL, priceListFile, uploadedList } from './staff-samples';
 
 // prettier-ignore
 export const STORE_FORM = {
@@ -11,6 +12,8 @@ export const STORE_FORM = {
 
 const anyStore = () => ({ forAnyStore: true });
 const itsStore = ({ store }) => ({ storeId: store.id });
+const inStore = (body) => (scene) => ({ ...itsStore(scene), body });
+const onProduct = (body?) => (scene) => ({ ...itsStore(scene), id: scene.product.id, body });
 const aMember = ({ server }) => addMember(server, 'picker');
 
 export const DESK_SAMPLES = {
@@ -21,6 +24,31 @@ export const DESK_SAMPLES = {
   'POST /desk/stores/new#save': ['head', () => ({ body: STORE_FORM })],
   'GET /desk/stores/:storeId/settings': ['manager', itsStore],
   'POST /desk/stores/:storeId/settings#save': ['manager', ({ store }) => ({ storeId: store.id, body: STORE_FORM })],
+
+  'GET /desk/stores/:storeId/products': ['picker', itsStore],
+  'POST /desk/stores/:storeId/products#count': ['picker', inStore({ sku: 'SKU-0', stock: '9' })],
+  'GET /desk/stores/:storeId/products/export': ['picker', itsStore],
+  'GET /desk/stores/:storeId/products/new': ['manager', itsStore],
+  'POST /desk/stores/:storeId/products/new#save': [
+    'manager',
+    (scene) => inStore({ name: newEmail(), costPrice: '2' })(scene),
+  ],
+  'GET /desk/stores/:storeId/products/:id': ['picker', onProduct()],
+  'POST /desk/stores/:storeId/products/:id#count': ['picker', onProduct({ sku: 'SKU-0', stock: '9' })],
+  'POST /desk/stores/:storeId/products/:id#save': ['manager', onProduct({ name: 'Pears', costPrice: '2' })],
+  'POST /desk/stores/:storeId/products/:id#addPicture': ['manager', onProduct({ base64: ONE_PIXEL })],
+  'POST /desk/stores/:storeId/products/:id#removePicture': ['manager', onProduct({ url: '/gone' })],
+  'POST /desk/stores/:storeId/products/:id#withdraw': ['manager', onProduct()],
+  'POST /desk/stores/:storeId/products/:id#putOnSale': ['manager', onProduct()],
+  'GET /desk/stores/:storeId/products/upload': ['manager', itsStore],
+  'POST /desk/stores/:storeId/products/upload#upload': ['manager', inStore(priceListFile())],
+  'GET /desk/stores/:storeId/products/upload/:id': ['manager', uploadedList],
+  'POST /desk/stores/:storeId/products/upload/:id#preview': ['manager', uploadedList],
+  'POST /desk/stores/:storeId/products/upload/:id#apply': [
+    'manager',
+    (scene) =>
+      uploadedList(scene).then((list) => ({ ...list, body: { previewId: list.previewId, skipBadRows: 'on' } })),
+  ],
 
   'GET /desk/tickets': ['manager', anyStore],
   'GET /desk/tickets/:id': ['manager', ({ ticket }) => ticket],

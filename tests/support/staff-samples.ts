@@ -6,7 +6,8 @@ import { accountSteps } from './accounts';
 import { creditAtTill, importStatement, readStatement, referenceOf, waitingEntries } from './bank';
 import { camt } from './statement-files';
 
-const ONE_PIXEL = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+export const ONE_PIXEL =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
 /** A store with a paid order, an unpaid one and a ticket. Nothing of it may reach another store's staff. */
 export async function setStaffScene(server) {
@@ -23,6 +24,13 @@ export async function setStaffScene(server) {
 
 export const fillRoute = (route, { query = {}, ...params }) =>
   `${route.replace(/:(\w+)/g, (_, name) => params[name])}?${new URLSearchParams(query)}`;
+
+export const priceListFile = (content = 'sku,name,cost,shelf\nSKU-0,Pears,2.10,A\nT,Tea,1.50,B\nJ,Jam,,C') => ({
+  fileName: 'prices.csv',
+  base64: Buffer.from(content).toString('base64'),
+});
+export const uploadedList = ({ server, store }, content = undefined) =>
+  ok(server.staff(`POST /staff/stores/${store.id}/price-lists`, { body: priceListFile(content) }));
 
 export const strayTransfer = () => camt([{ day: '2027-01-04', amount: '5.00', text: 'For groceries', id: newEmail() }]);
 const statementRequest = async () => ({ body: await readStatement(strayTransfer()) });
@@ -66,6 +74,17 @@ export const STAFF_SAMPLES = {
   'POST /staff/stores/:id/products': [
     'picker',
     ({ store }) => ({ id: store.id, body: { items: [{ sku: 'SKU-0', stock: 9 }] } }),
+  ],
+  'GET /staff/stores/:id/products/:productId': [
+    'picker',
+    ({ store, product }) => ({ id: store.id, productId: product.id }),
+  ],
+  'POST /staff/stores/:id/price-lists': ['manager', ({ store }) => ({ id: store.id, body: priceListFile() })],
+  'GET /staff/price-lists/:id': ['manager', uploadedList],
+  'POST /staff/price-lists/:id/preview': ['manager', async (scene) => ({ ...(await uploadedList(scene)), body: {} })],
+  'POST /staff/price-lists/:id/apply': [
+    'manager',
+    (scene) => uploadedList(scene).then(({ id, previewId }) => ({ id, body: { previewId, skipBadRows: true } })),
   ],
   'POST /staff/pictures': ['manager', () => ({ forAnyStore: true, body: { base64: ONE_PIXEL } })],
   'POST /staff/postcodes': [

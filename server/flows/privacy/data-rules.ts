@@ -15,6 +15,7 @@ import * as mail from '../../modules/mail/schema';
 import * as orders from '../../modules/orders/schema';
 import * as payments from '../../modules/payments/schema';
 import * as places from '../../modules/places/schema';
+import * as priceLists from '../../modules/price-lists/schema';
 import * as productMarks from '../../modules/product-marks/schema';
 import * as qr from '../../modules/qr/schema';
 import * as requestKeys from '../../modules/request-keys/schema';
@@ -38,6 +39,7 @@ export const DATA_RULES: DataRule[] = [
   orders,
   payments,
   places,
+  priceLists,
   productMarks,
   qr,
   requestKeys,

@@ -9,6 +9,7 @@ import { catalogueActions } from './actions/catalogue';
 import { memberActions } from './actions/members';
 import { orderActions } from './actions/orders';
 import { paymentActions } from './actions/payments';
+import { priceListActions } from './actions/price-lists';
 import { shopperActions } from './actions/shoppers';
 import { ticketActions } from './actions/tickets';
 import { walletActions } from './actions/wallets';
@@ -18,6 +19,7 @@ const actions: { [R in StaffRoute]: StaffAction<R> } = {
   ...memberActions,
   ...orderActions,
   ...paymentActions,
+  ...priceListActions,
   ...shopperActions,
   ...ticketActions,
   ...walletActions,

@@ -41,7 +41,10 @@ export interface Consent {
 export type Obstacle = 'noProducts' | 'badRows' | 'hundredfold';
 
 /** Why an import may not be written, if it may not. */
-export function obstacleTo(report: Report, { skipBadRows, yes }: Consent): Obstacle | null {
+export function obstacleTo(
+  report: Pick<Report, 'added' | 'changed' | 'unchanged' | 'hundredfold'> & { refused: unknown[] },
+  { skipBadRows, yes }: Consent,
+): Obstacle | null {
   if (report.added + report.changed + report.unchanged === 0) return 'noProducts';
   if (report.refused.length > 0 && !skipBadRows) return 'badRows';
   return report.hundredfold > 0 && !yes ? 'hundredfold' : null;

@@ -1,4 +1,4 @@
-import english from '../../../core/locales/en/products.json';
+import english from '../../../core/locales/en/desk/priceLists.json';
 import { OperatorError } from '../../config/operator-error';
 
 export type ReasonKey = keyof typeof english.reasons;

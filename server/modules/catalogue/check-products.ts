@@ -33,7 +33,7 @@ export async function checkProducts(
   db: Db,
   items: StaffProductInput[],
   rows: StaffRow[],
-  knownSkus: Set<string>,
+  { knownSkus, onlyNew }: { knownSkus: Set<string>; onlyNew?: boolean },
 ): Promise<void> {
   const hashes = items.flatMap(({ imageUrls = [] }) => imageUrls.flatMap((url) => readPictureUrl(url)?.hash ?? []));
   const storedPictures = await storedHashes(db, [...new Set(hashes)]);
@@ -41,6 +41,7 @@ export async function checkProducts(
 
   function* faultsOf(item: StaffProductInput, row: StaffRow): Generator<Fault> {
     if (seenSkus.has(item.sku)) yield ['sku', 'invalid', 'is in this batch twice'];
+    if (onlyNew && knownSkus.has(item.sku)) yield ['sku', 'invalid', 'is taken'];
     seenSkus.add(item.sku);
     for (const field of ['name', 'costPrice'] as const) {
       if (item[field] === undefined && !knownSkus.has(item.sku)) yield [field, 'required', 'a new product needs one'];

@@ -76,20 +76,27 @@ async function lastPosition(tx: Db, storeId: string): Promise<number> {
   return last?.position ?? 0;
 }
 
-/** Says what to record for a product whose price is new: usually that price, now. */
-type HistoryOf = (product: { sku: string; priceCents: number }) => PriceChange[];
+interface SaveOptions {
+  now: Date;
+  /** Refuses a SKU that the store already has. */
+  onlyNew?: boolean;
+  /** The history to record for a new price, in place of that price as of now. */
+  historyOf?(sku: string): PriceChange[];
+}
 
 async function writeProducts(
   tx: Db,
   rows: StaffRow[],
   before: Map<string, StaffRow>,
-  historyOf: HistoryOf,
+  { now, historyOf }: SaveOptions,
 ): Promise<void> {
   const added = rows.filter(({ sku }) => !before.has(sku));
   const updated = rows.filter(({ sku }) => before.has(sku));
   const prices = rows
     .filter((row) => row.priceCents !== before.get(row.sku)?.priceCents)
-    .flatMap((row) => historyOf(row).map((change) => ({ productId: row.id, ...change })));
+    .flatMap(({ id, sku, priceCents }) =>
+      (historyOf?.(sku) ?? [{ priceCents, at: now }]).map((change) => ({ productId: id, ...change })),
+    );
   if (added.length > 0) await tx.execute(insertRows(products, added));
   if (updated.length > 0)
     await tx.execute(upsertRows(products, { key: [products.id], kept: [products.storeId, products.sku] }, updated));
@@ -101,7 +108,7 @@ export async function saveProducts(
   db: Db,
   storeId: string,
   items: StaffProductInput[],
-  historyOf: HistoryOf,
+  options: SaveOptions,
 ): Promise<StaffProduct[]> {
   await analyseIfGrown(db, products.id, products.storeId, products.categoryId, products.position, products.active);
   // The id follows from the store and the SKU, so a batch is found by primary key however large the store is.
@@ -120,7 +127,7 @@ export async function saveProducts(
       if (!isDeepStrictEqual(row, known)) changed.push(known ? derive(row) : ifNew[index]!);
       return row;
     });
-    await checkProducts(tx, items, rows, new Set(before.keys()));
+    await checkProducts(tx, items, rows, { knownSkus: new Set(before.keys()), onlyNew: options.onlyNew });
     if (changed.length > 0) {
       const changedRows = changed.map(({ row }) => row);
       const categoryIds = await ensureCategories(
@@ -129,7 +136,7 @@ export async function saveProducts(
         changedRows.map(({ category }) => category),
       );
       for (const row of changedRows) row.categoryId = found(categoryIds.get(row.category), 'category');
-      await writeProducts(tx, changedRows, before, historyOf);
+      await writeProducts(tx, changedRows, before, options);
       await learnWords(
         tx,
         storeId,

@@ -1,15 +1,24 @@
-import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { and, arrayOverlaps, desc, eq, getTableColumns, gt, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Page, PageQuery } from '../../../core/contract/common';
-import type { StaffProduct } from '../../../core/contract/staff-catalogue';
+import { PRODUCTS_FOUND_MAX, type StaffProduct } from '../../../core/contract/staff-catalogue';
+import { readGtin } from '../../../core/rules/barcode';
 import { readCursor, toPage } from '../../db/paging';
 import { categories, products } from './schema';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
 import { factsOf, presentProduct, type ProductRow } from './product-summary';
+import { leadingTerm, otherTerm, storeTerm } from './search/entry';
+import { wordsOf } from './search/words';
 import { findStore } from './stores';
 
 export type StaffRow = ProductRow & { category: string };
+
+const PAGE_OF_WALK = 500;
+const MATCHES_SORTED = 500;
+/** A shorter word would be the start of thousands. */
+const MIN_PREFIX_LENGTH = 3;
 
 const categoryName = sql<string>`(select name from ${categories} where id = category_id)`;
 const staffColumns = { ...getTableColumns(products), category: categoryName };
@@ -29,6 +38,53 @@ export async function listStaffProducts(db: Db, storeId: string, query: PageQuer
     .limit(query.limit + 1);
   const items = rows.map((row) => presentStaffProduct(row, store.name));
   return toPage(items, query.limit, ({ sku }) => sku);
+}
+
+/** All of a store's products. The embedded database never waits, so other requests get a turn after each page. */
+export async function* pagesOfStaffProducts(db: Db, storeId: string): AsyncGenerator<StaffProduct[], void> {
+  let cursor: string | undefined;
+  do {
+    const page = await listStaffProducts(db, storeId, { cursor, limit: PAGE_OF_WALK });
+    yield page.items;
+    cursor = page.nextCursor ?? undefined;
+    await letRequestsIn();
+  } while (cursor);
+}
+
+async function readWhere(db: Db, storeId: string, where: SQL | undefined): Promise<StaffProduct[]> {
+  const store = found(await findStore(db, storeId), 'store');
+  const rows = await db
+    .select(staffColumns)
+    .from(products)
+    .where(and(eq(products.storeId, storeId), where))
+    .orderBy(desc(products.active), products.nameWordCount, products.name)
+    .limit(PRODUCTS_FOUND_MAX);
+  return rows.map((row) => presentStaffProduct(row, store.name));
+}
+
+export async function readStaffProduct(db: Db, storeId: string, id: string): Promise<StaffProduct> {
+  return found((await readWhere(db, storeId, eq(products.id, id)))[0], 'product');
+}
+
+/** Unlike the shoppers' search, this finds SKUs and withdrawn products, and never guesses at a spelling. */
+export async function findStaffProducts(db: Db, storeId: string, text: string): Promise<StaffProduct[]> {
+  const barcode = readGtin(text);
+  const hasBarcode = 'gtins' in barcode ? arrayOverlaps(products.gtins, barcode.gtins) : undefined;
+  const byCode = await readWhere(db, storeId, or(inArray(products.sku, [text, text.toUpperCase()]), hasBarcode));
+  const terms = wordsOf(text).map((word) => {
+    const prefix = word.length >= MIN_PREFIX_LENGTH ? ':*' : '';
+    return `(${leadingTerm(word)}${prefix}|${otherTerm(word)}${prefix})`;
+  });
+  if (byCode.length > 0 || terms.length === 0) return byCode;
+
+  // Behind a subquery the planner cannot see the words, so it always takes the index, however common they are.
+  const query = sql`(select ${[storeTerm(storeId), ...terms].join('&')}::tsquery)`;
+  const matches = db
+    .select({ id: products.id })
+    .from(products)
+    .where(sql`${products.searchTerms} @@ ${query}`)
+    .limit(MATCHES_SORTED);
+  return readWhere(db, storeId, sql`${products.id} = any(array${matches})`);
 }
 
 /** Locks in id order, as checkout does. */

@@ -4,7 +4,7 @@ import { thumbnailOf } from '../../../modules/catalogue/picture-url';
 import { pictureUrl, resizePicture, storePictures } from '../../../modules/catalogue/pictures';
 import { saveProducts } from '../../../modules/catalogue/save-products';
 import { changeStore, createStore } from '../../../modules/catalogue/save-store';
-import { listStaffProducts } from '../../../modules/catalogue/staff-products';
+import { findStaffProducts, listStaffProducts, readStaffProduct } from '../../../modules/catalogue/staff-products';
 import { findStores, listStores, presentStore } from '../../../modules/catalogue/stores';
 import { savePostcodes } from '../../../modules/places/postcodes';
 import { type StaffActions, storeInPath } from '../action';
@@ -40,7 +40,13 @@ export const catalogueActions = {
   'GET /staff/stores/:id/products': {
     role: 'picker',
     scope: storeInPath,
-    run: ({ db }, { params, query }) => listStaffProducts(db, params.id, query),
+    run: async ({ db }, { params, query }) =>
+      query.q ? wholeList(await findStaffProducts(db, params.id, query.q)) : listStaffProducts(db, params.id, query),
+  },
+  'GET /staff/stores/:id/products/:productId': {
+    role: 'picker',
+    scope: storeInPath,
+    run: ({ db }, { params }) => readStaffProduct(db, params.id, params.productId),
   },
   'POST /staff/stores/:id/products': {
     role: 'picker',
@@ -52,9 +58,7 @@ export const catalogueActions = {
       return skus.join(', ') + (items.length > skus.length ? ` +${items.length - skus.length}` : '');
     },
     async run({ db, clock }, { params, body }) {
-      const saved = await saveProducts(db, params.id, body.items, ({ priceCents }) => [
-        { priceCents, at: clock.now() },
-      ]);
+      const saved = await saveProducts(db, params.id, body.items, { now: clock.now(), onlyNew: body.onlyNew });
       return wholeList(body.quiet ? [] : saved);
     },
   },

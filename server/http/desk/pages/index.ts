@@ -1,5 +1,8 @@
 import type { DeskPage } from '../page';
 import { logPage } from './log';
+import { priceListPage, uploadPage } from './price-lists';
+import { newProductPage, productPage } from './product';
+import { catalogueDownloadPage, productsPage } from './products';
 import { shopperExportPage, shopperPage, shoppersPage } from './shoppers';
 import { memberPage, staffPage } from './staff';
 import { homePage, newStorePage, storeHomePage, storeSettingsPage, storesPage } from './stores';
@@ -9,6 +12,7 @@ import { ticketPage, ticketsPage } from './tickets';
 // prettier-ignore
 export const DESK_PAGES: DeskPage[] = [
   homePage, storeHomePage,
+  productsPage, productPage, newProductPage, catalogueDownloadPage, uploadPage, priceListPage,
   ticketsPage, ticketPage,
   storeSettingsPage, storesPage, newStorePage,
   shoppersPage, shopperPage, shopperExportPage,
