@@ -1,0 +1,83 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { openDatabase } from '../../server/db/open';
+import { accountSteps, outcome } from '../support/accounts';
+import { creditAtTill, referenceOf } from '../support/bank';
+import { dumpDatabase } from '../support/dump';
+import { brokenRules, byCard, cancel, testCard, topUp } from '../support/money';
+import { hasPostgres } from '../support/postgres';
+import { startServer } from '../support/server';
+import { launchCli } from '../support/server-process';
+import { ok } from '../support/shop';
+import { newDatabase, serverForTest, tempFolder } from './support';
+
+test(
+  'a backup of a running embedded server restores without the accounts deleted since, and pays nobody twice',
+  { timeout: 180_000 },
+  async () => {
+    const folder = tempFolder();
+    const backup = join(folder, 'shop.gz');
+    const source = { DATA_DIR: join(folder, 'data'), CURRENCY: 'GBP' };
+    const { shop, stop } = await serverForTest(source);
+    const [apples] = (await shop.openStore()).products;
+    const [ann, ben] = [
+      await shop.signUp({ balance: '20.00', name: 'Annunziata' }),
+      await shop.signUp({ balance: '5.00' }),
+    ];
+    const orders = [
+      await ok(ann.order(apples)),
+      await ok(ann.order(apples, { payment: byCard(await ann.addCard('5555555555554444')) })),
+    ];
+    await ok(creditAtTill(shop, await referenceOf(ann), '3.00'));
+    await ok(topUp(ann, await testCard(ann, 'declinesLate'), '7.00'));
+    expect(await launchCli(['backup', backup], source).exit).toMatchObject({
+      code: 0,
+      output: expect.stringMatching(/Wrote \d+ rows/),
+    });
+
+    for (const order of orders) await ok(cancel(ann, order));
+    await shop.advanceClock(60);
+    await ok(accountSteps(shop).deleteAccount(ann));
+    await expect.poll(() => readFileSync(join(folder, 'deletions.log'), 'utf8')).toBe(`${ann.id}\n`);
+    await stop();
+
+    const target = { DATA_DIR: join(folder, 'restored'), ...(hasPostgres && (await newDatabase('PostgreSQL'))) };
+    const { output } = await launchCli(['restore', backup], target).exit;
+    expect(output).toContain(
+      `${ann.id}  balance 19.00  open orders, now cancelled: ${orders[1].number}, ${orders[0].number}`,
+    );
+    expect(await launchCli(['demo', '--no-web'], { ...target, PORT: '0' }).exit).toMatchObject({
+      code: 1,
+      output: expect.stringContaining('are in GBP, but CURRENCY is EUR'),
+    });
+
+    const database = await openDatabase({ url: target.DATABASE_URL, dataDir: target.DATA_DIR, mode: 'demo' });
+    const server = await startServer({ database });
+    onTestFinished(() => server.close().then(database.close));
+    const restored = await dumpDatabase(server.db);
+    for (const detail of [ann.email, ann.name]) expect(JSON.stringify(restored).includes(detail), detail).toBe(false);
+
+    await server.advanceClock(3600);
+    expect((await dumpDatabase(server.db)).test_processor_movements).toEqual([...restored.test_processor_movements]);
+    expect((await ok(server.staff('GET /staff/payouts'))).items).toEqual([]);
+    expect(await server.mailTo(ann.email)).toEqual([]);
+    expect(await brokenRules(server)).toEqual([]);
+    const { logIn } = accountSteps(server);
+    expect([outcome(await logIn(ann.email)), outcome(await logIn(ben.email))]).toEqual(['401 bad_credentials', '200']);
+  },
+);
+
+test.skipIf(!hasPostgres)(
+  'an older backup restores into a database that a newer server has only started on',
+  async () => {
+    const target = await newDatabase('PostgreSQL');
+    await (await openDatabase({ url: target.DATABASE_URL, mode: 'demo' })).close();
+    const backup = 'tests/fixtures/releases/1.0.0-every-order-state/backup.gz';
+    const { code, output } = await launchCli(['restore', backup], {
+      ...target,
+      DELETION_LOG: join(tempFolder(), 'none'),
+    }).exit;
+    expect([code, output]).toEqual([0, expect.stringContaining('There is no deletion log')]);
+  },
+);
