@@ -12,7 +12,7 @@ import { ok } from '../support/shop';
 
 const KEPT = DATA_RULES.filter(({ kept }) => kept).map(({ table }) => getTableName(table));
 
-const TEXTS = ['name', 'label', 'street', 'city', 'postcode', 'subject', 'message', 'answer', 'key'] as const;
+const TEXTS = 'name label street flat door city postcode note reason device subject message answer key'.split(' ');
 const typed = {
   ...Object.fromEntries(TEXTS.map((name) => [name, `marker-${name}`])),
   email: 'marker-email@example.test',
@@ -45,15 +45,31 @@ async function useEveryFeature() {
   await ok(askToMove(typed.nextEmail));
   await send('PATCH /profile', { phone: typed.phone });
   const { label, street: line1, city, postcode, lat, lng } = typed;
-  const address = await shopper.addAddress(0, { label, line1, city, postcode, lat, lng });
+  const address = await shopper.addAddress(0, {
+    label,
+    line1,
+    city,
+    postcode,
+    lat,
+    lng,
+    line2: typed.flat,
+    note: typed.door,
+  });
+  await ok(post('/auth/login', { email: typed.email, password: PASSWORD, device: typed.device }));
+  await send(`PUT /favourites/${product.id}`);
   await send(`GET /stores?lat=${lat}&lng=${lng}`);
   const [line] = basketOf(product).lines;
   await send('POST /cart/edits', { deviceId: randomUUID(), edits: [{ seq: 1, type: 'set', ...line }] });
 
   const delivery = { mode: 'delivery', addressId: address.id };
   const { total } = await send('POST /orders/quote', basketOf(product, delivery));
-  const delivered = await ok(shopper.order(product, { ...delivery, expectedTotal: total, key: typed.key }));
+  const delivered = await ok(
+    shopper.order(product, { ...delivery, expectedTotal: total, key: typed.key, note: typed.note }),
+  );
   for (const status of ['OutForDelivery', 'Completed']) await ok(server.moveOrder(delivered, status));
+  await ok(
+    server.staff(`POST /staff/orders/${delivered.id}/refunds`, { body: { amount: '1.00', reason: typed.reason } }),
+  );
 
   const card = await shopper.addCard(TEST_CARDS.refundFailsOnce.number);
   await send(`POST /orders/${(await ok(shopper.order(product, { payment: byCard(card) }))).id}/cancel`);
@@ -90,6 +106,7 @@ beforeAll(async () => {
 test('the export holds all that the shopper typed, in a readable form, but no secret', () => {
   expect(exported).toMatchObject({
     profile: { id: shopper.id, name: typed.name },
+    productMarks: [{ kind: 'favourite', name: 'Gala apples' }],
     cart: [{ name: expect.any(String), priceSnapshot: '4.00' }],
   });
   expect(exported.wallet.entries[0]).toMatchObject({ type: 'topup', amount: '30.00' });

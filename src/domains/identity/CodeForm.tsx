@@ -5,7 +5,7 @@ import { useCodeEntry, type CodeEntryOptions } from './use-code-entry';
 import { sizes, spacing } from '@/theme';
 import { asClock } from '@/domains/formats/as-clock';
 import { Button, type Action, type ButtonProps } from '@/components/controls/Button';
-import { CodeInput } from './CodeInput';
+import { DigitBoxes } from './DigitBoxes';
 import { Notice } from '@/components/feedback/Notice';
 import { Span } from '@/components/content/Span';
 import { Text } from '@/components/content/Text';
@@ -40,7 +40,7 @@ export function CodeForm({ submitLabel, submitVariant, escape, titled, ...option
           />
         </Text>
       </View>
-      <CodeInput
+      <DigitBoxes
         label={t('auth.code.label')}
         value={code}
         onChange={setCode}

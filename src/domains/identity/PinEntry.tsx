@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { playHaptic } from '@/platform/haptics';
 import { proveByPin } from '@/queries/device-proof';
 import { Button } from '@/components/controls/Button';
-import { CodeInput } from './CodeInput';
+import { DigitBoxes } from './DigitBoxes';
 import { Notice } from '@/components/feedback/Notice';
 import { PinSetup } from './PinSetup';
 import { Text } from '@/components/content/Text';
@@ -34,7 +34,7 @@ export function PinEntry({ onProof }: { onProof: (proof: { deviceSecret: string 
   return (
     <>
       <Text weight="bold">{t('auth.proof.enterPin')}</Text>
-      <CodeInput
+      <DigitBoxes
         secret
         label={t('auth.proof.pin')}
         value={typed}

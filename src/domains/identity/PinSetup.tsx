@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '@/components/feedback/use-announcement';
 import { playHaptic } from '@/platform/haptics';
 import { requestDeviceSecret, savePin, type DeviceSecret } from '@/queries/device-proof';
-import { CodeInput } from './CodeInput';
+import { DigitBoxes } from './DigitBoxes';
 import { PasswordForm } from './PasswordForm';
 import { Text } from '@/components/content/Text';
 
@@ -53,7 +53,7 @@ export function PinSetup({ onSet }: { onSet: (proof: { deviceSecret: string }) =
   return (
     <>
       <Text weight="bold">{instruction}</Text>
-      <CodeInput
+      <DigitBoxes
         secret
         label={instruction}
         value={typed}

@@ -9,7 +9,7 @@ import { useAutoFocus } from '@/components/forms/use-auto-focus';
 import { FieldError } from '@/components/forms/FieldError';
 import { Text } from '@/components/content/Text';
 
-interface CodeInputProps {
+interface DigitBoxesProps {
   label: string;
   value: string;
   onChange: (digits: string) => void;
@@ -26,7 +26,7 @@ const BOXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);
 const DOT = '•';
 
 /** One real input lies unseen over six boxes, so that paste, autofill and screen readers meet a single field. */
-export function CodeInput(props: CodeInputProps): ReactElement {
+export function DigitBoxes(props: DigitBoxesProps): ReactElement {
   const { label, value, onChange, onComplete, error, secret = false, disabled = false, testID } = props;
   const styles = useStyles();
   const errorId = useId();
