@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 import { buildServer } from './lib/build.mjs';
 import { startCluster } from './lib/cluster.mjs';
 import { install } from './lib/install.mjs';
-import { findChromium, findNginx, findPostgres } from './lib/programs.cjs';
+import { findChromium, findNginx, findPgBouncer, findPostgres } from './lib/programs.cjs';
 import { runSuite } from './lib/run-suite.mjs';
 import { say } from './lib/run.mjs';
 import { SUITES, WEB_BUILD } from './lib/suites.mjs';
@@ -39,7 +39,12 @@ if (!process.env.TEST_DATABASE_URL && postgres && chosen.some((part) => ['postgr
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
 }
 
-const found = { PostgreSQL: process.env.TEST_DATABASE_URL, Chromium: findChromium(), nginx: findNginx() };
+const found = {
+  PostgreSQL: process.env.TEST_DATABASE_URL,
+  Chromium: findChromium(),
+  nginx: findNginx(),
+  PgBouncer: findPgBouncer(),
+};
 const waiting = [];
 for (const suite of SUITES.filter(({ part }) => chosen.includes(part))) {
   if (suite.needs && !found[suite.needs]) skip(suite.name, [suite.needs]);

@@ -90,7 +90,7 @@ export const SUITES = [
   {
     part: 'system',
     name: 'system tests, on real processes',
-    wants: ['PostgreSQL', 'nginx'],
+    wants: ['PostgreSQL', 'nginx', 'PgBouncer'],
     ...vitest('tests/system/'),
   },
   {
