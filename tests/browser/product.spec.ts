@@ -2,8 +2,9 @@ import { expect, expectAccessible, test } from './support';
 
 const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 const demoProduct = async (shop, words) => {
-  const { items } = (await shop.call(`GET /products?q=${encodeURIComponent(words)}`)).body;
-  return items.find((product) => product.storeName === 'Canal Street Market');
+  const stores = (await shop.call('GET /stores?limit=100')).body.items;
+  const { id } = stores.find(({ name }) => name === 'Canal Street Market');
+  return (await shop.call(`GET /products?storeId=${id}&q=${encodeURIComponent(words)}`)).body.items[0];
 };
 
 test('acceptance 4: cart from another store', async ({ page, shop }) => {
