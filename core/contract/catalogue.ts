@@ -4,12 +4,28 @@ import { DIETARY_LABELS } from '../rules/dietary-labels';
 import { lineOfText } from '../rules/fields';
 import { CART_MAX_LINES, SEARCH_MAX_LENGTH, SEARCH_MIN_LENGTH } from '../rules/limits';
 import { WEEKDAYS } from '../rules/opening-hours';
+import { ORDER_MODES } from '../rules/order-status';
 import { LIST_MAX_ENTRIES, LIST_MAX_LENGTH } from '../rules/shopping-list';
+import { SLOT_DAYS, SLOT_MINUTES } from '../rules/slots';
 import { field, id, idParams, instant, latitude, listOf, longitude, money, pageQuery, replyId } from './common';
 import type { RouteTable } from './route';
 
 const clockTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
 export const openHours = z.partialRecord(z.enum(WEEKDAYS), z.array(z.tuple([clockTime, clockTime])).max(6));
+
+const slotPlan = z.object({
+  minutes: z.number().int().min(SLOT_MINUTES.min).max(SLOT_MINUTES.max),
+  capacity: z.number().int().min(1).max(100_000),
+  hours: openHours.nullish(),
+});
+/** A mode that is left out has no slots. */
+export const slotPlans = z.strictObject({ pickup: slotPlan.optional(), delivery: slotPlan.optional() });
+
+export const slot = z.object({ start: instant, end: instant });
+export type Slot = z.output<typeof slot>;
+/** `left` is how many more orders it takes. */
+const offeredSlot = slot.extend({ left: z.number() });
+export type OfferedSlot = z.output<typeof offeredSlot>;
 
 export const store = z.object({
   id: replyId,
@@ -26,6 +42,10 @@ export const store = z.object({
   timeZone: z.string(),
   /** Null when the store is always open. */
   openHours: openHours.nullable(),
+  closedDates: z.array(z.string()),
+  slots: slotPlans,
+  /** A paused store can be browsed, and takes no orders. */
+  paused: z.boolean(),
   pickupEnabled: z.boolean(),
   deliveryRadiusKm: z.number(),
   baseFee: money,
@@ -201,6 +221,13 @@ export const catalogueRoutes = {
     reply: listOf(store),
   },
   'GET /stores/:id': { summary: 'One store', access: 'public', params: idParams, reply: store },
+  'GET /stores/:id/slots': {
+    summary: `A store's time slots for the next ${SLOT_DAYS} days, full ones included`,
+    access: 'public',
+    params: idParams,
+    query: z.object({ mode: z.enum(ORDER_MODES) }),
+    reply: listOf(offeredSlot),
+  },
   'GET /stores/:id/categories': {
     summary: "A store's categories",
     access: 'public',

@@ -22,6 +22,8 @@ export const amount = z.string().regex(/^\d{1,13}(\.\d{1,2})?$/);
 export const replyId = z.string().meta({ format: 'uuid' });
 export const money = z.string().meta({ examples: ['4.00'] });
 export const instant = z.string().meta({ format: 'date-time' });
+/** An instant in a request. */
+export const givenInstant = z.iso.datetime({ offset: true });
 
 /** Present while the shopper's bank waits for them to confirm a card payment at `url` (3-D Secure). */
 export const paymentAction = z.object({ url: z.string() }).optional();

@@ -3,9 +3,11 @@ import { mayBeEmpty, paragraphs } from '../rules/fields';
 import { CART_MAX_LINES, ORDER_NOTE_MAX_LENGTH, STOCK_MAX } from '../rules/limits';
 import { CLOSED_REASONS, ORDER_MODES, ORDER_STATUSES } from '../rules/order-status';
 import { PAYMENT_METHODS, PAYMENT_STATES, REFUND_CAUSES } from '../rules/payment-state';
+import { slot } from './catalogue';
 import {
   amount,
   field,
+  givenInstant,
   id,
   idParams,
   instant,
@@ -32,6 +34,8 @@ const basket = z.object({
   note: field(mayBeEmpty(paragraphs(ORDER_NOTE_MAX_LENGTH))).nullish(),
   /** Whether the store may replace what is short. Left out, it may not. */
   substitutes: z.boolean().optional(),
+  /** Left out at a store with slots, the first free one is taken. */
+  slotStart: givenInstant.nullish(),
 });
 export type Basket = z.output<typeof basket>;
 
@@ -93,7 +97,8 @@ const quote = z.object({
   total: money,
   distanceKm: z.number().nullable(),
   estimatedAt: instant,
-  /** Set when the store is closed: the estimate starts then. */
+  slot: slot.nullable(),
+  /** Set when the store is closed, or closes before the order could be packed: the estimate starts then. */
   opensAt: instant.nullable(),
   changes: z.array(
     z.discriminatedUnion('type', [
@@ -151,6 +156,8 @@ export const order = z.object({
   paymentAction,
   paymentRef: z.string().nullable(),
   retryUntil: instant.nullable(),
+  slot: slot.nullable(),
+  /** With a slot, its start. */
   estimatedAt: instant,
   createdAt: instant,
   updatedAt: instant,
@@ -197,19 +204,26 @@ export const orderRoutes = {
     access: 'shopper',
     body: basket,
     reply: quote,
-    refusals: ['outside_delivery_area', 'pickup_unavailable', 'not_found'],
+    refusals: ['outside_delivery_area', 'pickup_unavailable', 'slot_full', 'store_paused', 'not_found'],
   },
   'POST /orders': {
     summary: 'Place an order. A declined card gives one in PaymentFailed',
     access: 'shopper',
     keyed: true,
-    body: basket.extend({ expectedTotal: amount, payment }),
+    body: basket.extend({
+      expectedTotal: amount,
+      /** The `estimatedAt` that the shopper saw. */
+      expectedAt: givenInstant.optional(),
+      payment,
+    }),
     status: 201,
     reply: order,
     refusals: [
       'quote_changed',
       'outside_delivery_area',
       'pickup_unavailable',
+      'slot_full',
+      'store_paused',
       'too_many_unpaid',
       'over_limit',
       'deletion_requested',

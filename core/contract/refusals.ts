@@ -32,6 +32,8 @@ export const REFUSAL_STATUS = {
   outside_delivery_area: 422,
   pickup_unavailable: 422,
   quote_changed: 409,
+  slot_full: 409,
+  store_paused: 409,
   too_many_unpaid: 409,
   not_cancellable: 409,
   retry_closed: 409,

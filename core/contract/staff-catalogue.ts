@@ -7,7 +7,7 @@ import {
   SEARCH_MAX_LENGTH,
   STOCK_MAX,
 } from '../rules/limits';
-import { allergens, dietaryLabels, nutrition, openHours, product, productFacts, store } from './catalogue';
+import { allergens, dietaryLabels, nutrition, openHours, product, productFacts, slotPlans, store } from './catalogue';
 import { amount, field, id, idParams, latitude, listOf, longitude, pageQuery, price } from './common';
 import type { RouteTable } from './route';
 
@@ -32,6 +32,10 @@ export const staffStoreInput = z.object({
   lng: longitude,
   timeZone: z.string().max(60),
   openHours: openHours.nullish(),
+  closedDates: z.array(z.iso.date()).max(366).optional(),
+  /** Replaces the slots of both modes. Null, like `{}`, removes them. */
+  slots: slotPlans.nullish(),
+  paused: z.boolean().optional(),
   pickupEnabled: z.boolean(),
   deliveryRadiusKm: z.number().min(0).max(500),
   baseFee: price,

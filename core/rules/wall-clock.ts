@@ -1,5 +1,7 @@
 // A "wall time" is what the clocks of a time zone show, counted in milliseconds as if that were UTC.
 
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 3_600_000;
 export const DAY_MS = 86_400_000;
 
 /** An older phone knows these zones only by the name that they had before. */
@@ -15,6 +17,11 @@ const formatters = new Map<string, Intl.DateTimeFormat>();
 
 export function toWallTime(instant: number, timeZone: string): number {
   return instant + offsetAt(instant, timeZone);
+}
+
+/** The date in a time zone, as days since 1970. */
+export function dayAt(instant: number, timeZone: string): number {
+  return Math.floor(toWallTime(instant, timeZone) / DAY_MS);
 }
 
 /** A time that the clocks show twice is its first occurrence; one that they skip moves forward with them. */

@@ -2,7 +2,8 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { openingAt, WEEKDAYS, type OpenHours } from '../../core/rules/opening-hours';
 
-const inBerlin = (hours: OpenHours | null, time: string) => openingAt(hours, 'Europe/Berlin', new Date(time));
+const inBerlin = (hours: OpenHours | null, time: string) =>
+  openingAt({ openHours: hours, timeZone: 'Europe/Berlin' }, new Date(time));
 const openUntil = (time: string) => ({ openNow: true, closesAt: new Date(time), opensAt: null });
 const closedUntil = (time: string) => ({ openNow: false, closesAt: null, opensAt: new Date(time) });
 const ALWAYS_OPEN = { openNow: true, closesAt: null, opensAt: null };
@@ -22,8 +23,12 @@ describe('opening hours', () => {
     });
     onTestFinished(() => engine.mockRestore());
     const fridayEvening = new Date('2027-01-08T22:00Z');
-    expect(openingAt(fridayNight, 'Europe/Kyiv', fridayEvening)).toEqual(openUntil('2027-01-09T00:00Z'));
-    expect(openingAt(fridayNight, 'America/Coyhaique', fridayEvening)).toEqual(openUntil('2027-01-09T05:00Z'));
+    expect(openingAt({ openHours: fridayNight, timeZone: 'Europe/Kyiv' }, fridayEvening)).toEqual(
+      openUntil('2027-01-09T00:00Z'),
+    );
+    expect(openingAt({ openHours: fridayNight, timeZone: 'America/Coyhaique' }, fridayEvening)).toEqual(
+      openUntil('2027-01-09T05:00Z'),
+    );
   });
 
   it('is open at the opening minute and closed at the closing minute', () => {
@@ -69,7 +74,10 @@ describe('opening hours', () => {
   });
 
   it('handles zones that are not a whole hour from UTC', () => {
-    const opening = openingAt({ sat: [['00:00', '09:00']] }, 'Asia/Kolkata', new Date('2027-01-08T18:45Z'));
+    const opening = openingAt(
+      { openHours: { sat: [['00:00', '09:00']] }, timeZone: 'Asia/Kolkata' },
+      new Date('2027-01-08T18:45Z'),
+    );
     expect(opening).toEqual(openUntil('2027-01-09T03:30Z'));
   });
 });

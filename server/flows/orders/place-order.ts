@@ -2,9 +2,11 @@ import type { Received } from '../../../core/contract';
 import type { Address } from '../../../core/contract/addresses';
 import type { Order } from '../../../core/contract/orders';
 import { toCents } from '../../../core/rules/money';
+import { hasTimeMoved } from '../../../core/rules/slots';
 import type { Context } from '../../context';
 import { findOrder, type OrderRow } from '../../modules/orders/read-orders';
-import { toOrder } from '../../modules/orders/present-order';
+import { toOrder, toSlot } from '../../modules/orders/present-order';
+import { lockSlots } from '../../modules/orders/slot-places';
 import { holdForSale } from '../../modules/catalogue/stock';
 import { findStore } from '../../modules/catalogue/stores';
 import type { KeyedRequest } from '../../modules/request-keys/request-keys';
@@ -14,6 +16,7 @@ import { requireWithinLimits } from './order-limits';
 import { planHandover, priceBasket, toQuote } from './price-basket';
 import { startPayment } from '../payments/take-payment';
 import { recordNewOrder } from './record-order';
+import { scheduleOrder } from './schedule-order';
 
 export async function placeOrder(
   ctx: Context,
@@ -28,12 +31,18 @@ export async function placeOrder(
     const handover = await planHandover(tx, userId, basket, store);
 
     const products = await holdForSale(tx, store.id, basket.lines);
+    if (store.slots[basket.mode]) await lockSlots(tx, store.id, basket.mode);
     const now = ctx.clock.now();
-    const priced = priceBasket(basket, handover, products, now);
-    const { changes, opensAt, ...accepted } = priced;
-    if (changes.length > 0 || accepted.totalCents !== toCents(basket.expectedTotal)) {
-      const quote = toQuote(priced);
-      throw new Refusal('quote_changed', 'A price, the stock or the fee is not as the shopper saw it', { quote });
+    const schedule = await scheduleOrder(tx, basket, handover, now);
+    const promised = { estimatedAt: schedule.estimatedAt.toISOString(), slot: toSlot(schedule) };
+    const timeMoved = basket.expectedAt && hasTimeMoved(basket.expectedAt, promised, store.timeZone);
+    const priced = priceBasket(basket, handover, products);
+    const { changes, ...accepted } = priced;
+    if (timeMoved || changes.length > 0 || accepted.totalCents !== toCents(basket.expectedTotal)) {
+      const quote = toQuote(priced, schedule);
+      throw new Refusal('quote_changed', 'A price, the stock, the fee or the time is not as the shopper saw it', {
+        quote,
+      });
     }
     const paymentMethod = basket.payment.method;
     await requireWithinLimits(tx, ctx, store, { id, userId, paymentMethod, finalTotalCents: accepted.totalCents });
@@ -55,6 +64,9 @@ export async function placeOrder(
       paymentMethod,
       payments: payment ? [payment] : [],
       createdAt: now,
+      estimatedAt: schedule.estimatedAt,
+      slotStart: schedule.slotStart,
+      slotEnd: schedule.slotEnd,
       ...accepted,
     });
     return { order, charge };

@@ -2,16 +2,15 @@ import type { Address } from '../../../core/contract/addresses';
 import { type Basket, type Quote, quotedLine } from '../../../core/contract/orders';
 import { type Delivery, planDelivery } from '../../../core/rules/delivery';
 import { formatCents, toCents } from '../../../core/rules/money';
-import { openingAt } from '../../../core/rules/opening-hours';
-import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
 import type { Db } from '../../db/types';
 import { findAddress } from '../../modules/addresses';
 import { type ProductForSale, readForSale } from '../../modules/catalogue/stock';
 import { findStore, type StoreRecord } from '../../modules/catalogue/stores';
 import { found, invalid, Refusal } from '../../refusal';
-import { toOrderLine } from '../../modules/orders/present-order';
+import { toOrderLine, toSlot } from '../../modules/orders/present-order';
 import type { StoredLine } from '../../modules/orders/read-orders';
+import { type Schedule, scheduleOrder } from './schedule-order';
 
 /** Who hands the basket over, and where. */
 interface Handover {
@@ -21,6 +20,7 @@ interface Handover {
 }
 
 export async function planHandover(db: Db, userId: string, basket: Basket, store: StoreRecord): Promise<Handover> {
+  if (store.paused) throw new Refusal('store_paused', 'This store is not taking orders at the moment');
   if (basket.mode === 'pickup') {
     if (!store.pickupEnabled) throw new Refusal('pickup_unavailable', 'This store does not offer pickup');
     return { store, address: null, delivery: null };
@@ -39,8 +39,6 @@ interface PricedBasket {
   deliveryFeeCents: number;
   totalCents: number;
   distanceMetres: number | null;
-  opensAt: Date | null;
-  estimatedAt: Date;
 }
 
 function repriceLines(basket: Basket, products: ProductForSale[]): Pick<PricedBasket, 'lines' | 'changes'> {
@@ -65,16 +63,10 @@ function repriceLines(basket: Basket, products: ProductForSale[]): Pick<PricedBa
   return { lines, changes };
 }
 
-export function priceBasket(
-  basket: Basket,
-  { store, delivery }: Handover,
-  products: ProductForSale[],
-  now: Date,
-): PricedBasket {
+export function priceBasket(basket: Basket, { delivery }: Handover, products: ProductForSale[]): PricedBasket {
   const { lines, changes } = repriceLines(basket, products);
   const subtotalCents = lines.reduce((sum, line) => sum + line.unitPriceCents * line.qty, 0);
   const deliveryFeeCents = delivery?.feeCents ?? 0;
-  const { opensAt } = openingAt(store.openHours, store.timeZone, now);
   return {
     lines,
     changes,
@@ -82,12 +74,10 @@ export function priceBasket(
     deliveryFeeCents,
     totalCents: subtotalCents + deliveryFeeCents,
     distanceMetres: delivery?.metres ?? null,
-    opensAt,
-    estimatedAt: secondsAfter(opensAt ?? now, (delivery?.minutes ?? store.prepMinutes) * 60),
   };
 }
 
-export function toQuote(priced: PricedBasket): Quote {
+export function toQuote(priced: PricedBasket, schedule: Schedule): Quote {
   return {
     // A quote also travels inside a refusal, which no contract cuts down to its fields.
     lines: priced.lines.map((line) => quotedLine.parse(toOrderLine(line))),
@@ -96,8 +86,9 @@ export function toQuote(priced: PricedBasket): Quote {
     deliveryFee: formatCents(priced.deliveryFeeCents),
     total: formatCents(priced.totalCents),
     distanceKm: priced.distanceMetres === null ? null : priced.distanceMetres / 1000,
-    opensAt: priced.opensAt?.toISOString() ?? null,
-    estimatedAt: priced.estimatedAt.toISOString(),
+    slot: toSlot(schedule),
+    opensAt: schedule.opensAt?.toISOString() ?? null,
+    estimatedAt: schedule.estimatedAt.toISOString(),
   };
 }
 
@@ -105,5 +96,6 @@ export async function quoteBasket(ctx: Context, userId: string, basket: Basket):
   const store = found(await findStore(ctx.db, basket.storeId), 'store');
   const handover = await planHandover(ctx.db, userId, basket, store);
   const products = await readForSale(ctx.db, store.id, basket.lines);
-  return toQuote(priceBasket(basket, handover, products, ctx.clock.now()));
+  const schedule = await scheduleOrder(ctx.db, basket, handover, ctx.clock.now());
+  return toQuote(priceBasket(basket, handover, products), schedule);
 }

@@ -19,6 +19,8 @@ function toColumns(store: StaffStoreInput): typeof stores.$inferInsert {
   checkTimeZone(store.timeZone);
   return {
     ...store,
+    slots: store.slots ?? {},
+    closedDates: [...new Set(store.closedDates)].sort(),
     baseFeeCents: toCents(store.baseFee),
     perKmFeeCents: toCents(store.perKmFee),
     unpaidLimitCents: store.unpaidLimit ? toCents(store.unpaidLimit) : undefined,

@@ -17,6 +17,7 @@ import type { Nutrition } from '../../../core/contract/catalogue';
 import { ALLERGENS } from '../../../core/rules/allergens';
 import { DIETARY_LABELS } from '../../../core/rules/dietary-labels';
 import type { OpenHours } from '../../../core/rules/opening-hours';
+import type { SlotPlans } from '../../../core/rules/slots';
 import { cents, keyText, moment, primaryId } from '../../db/columns';
 import { noShopperData } from '../../db/personal-data';
 
@@ -38,6 +39,9 @@ export const stores = pgTable(
     country: text().notNull().default(''),
     timeZone: text().notNull(),
     openHours: jsonb().$type<OpenHours>(),
+    closedDates: jsonb().$type<string[]>().notNull().default([]),
+    slots: jsonb().$type<SlotPlans>().notNull().default({}),
+    paused: boolean().notNull().default(false),
     pickupEnabled: boolean().notNull(),
     deliveryRadiusKm: doublePrecision().notNull(),
     baseFeeCents: cents().notNull(),
@@ -197,6 +201,9 @@ export const dataRules = [
     'country',
     'timeZone',
     'openHours',
+    'closedDates',
+    'slots',
+    'paused',
     'pickupEnabled',
     'deliveryRadiusKm',
     'baseFeeCents',

@@ -30,7 +30,7 @@ export function toStoreRecord(row: StoreRow): StoreRecord {
 }
 
 export function presentStore(store: StoreRecord, now: Date, from?: Position): Store {
-  const { openNow, closesAt, opensAt } = openingAt(store.openHours, store.timeZone, now);
+  const { openNow, closesAt, opensAt } = openingAt(store, now);
   return {
     openNow,
     closesAt: closesAt?.toISOString() ?? null,

@@ -51,6 +51,10 @@ function cardOf({ payments, paymentMethod }: StoredOrder): Order['card'] {
   return latest && (latest.status !== 'declined' || paymentMethod === 'card') ? latest.cardLabel : null;
 }
 
+export function toSlot({ slotStart, slotEnd }: Pick<StoredOrder, 'slotStart' | 'slotEnd'>): Order['slot'] {
+  return slotStart && slotEnd && { start: slotStart.toISOString(), end: slotEnd.toISOString() };
+}
+
 export function toOrder(order: StoredOrder): Order {
   const paid = paymentThatPaid(order.payments);
   return {
@@ -70,6 +74,7 @@ export function toOrder(order: StoredOrder): Order {
     refunds: order.refunds.map(toRefund),
     events: order.events.map((event) => ({ ...event, at: event.at.toISOString() })),
     retryUntil: order.retryUntil?.toISOString() ?? null,
+    slot: toSlot(order),
     estimatedAt: order.estimatedAt.toISOString(),
     createdAt: order.createdAt.toISOString(),
     updatedAt: order.updatedAt.toISOString(),

@@ -57,6 +57,8 @@ export const orders = pgTable(
     retryUntil: moment(),
     statusBeforeFailure: text({ enum: ORDER_STATUSES }),
     estimatedAt: moment().notNull(),
+    slotStart: moment(),
+    slotEnd: moment(),
     createdAt: moment().notNull(),
     updatedAt: moment().notNull(),
   },
@@ -69,6 +71,7 @@ export const orders = pgTable(
     index()
       .on(table.retryUntil)
       .where(sql`${table.current} and ${isNotNull(table.retryUntil)}`),
+    index('orders_slot_index').on(table.storeId, table.mode, table.slotStart).where(isNotNull(table.slotStart)),
     index('orders_unpaid_index').on(table.userId).where(awaitsPayment),
     check('orders_never_cost_more', sql`${table.finalTotalCents} between 0 and ${table.totalCents}`),
     check('orders_total_adds_up', sql`${table.totalCents} = ${table.subtotalCents} + ${table.deliveryFeeCents}`),
@@ -154,6 +157,8 @@ export const dataRules = [
       'paymentMethod',
       'paymentState',
       'estimatedAt',
+      'slotStart',
+      'slotEnd',
       'createdAt',
       'updatedAt',
     ],
