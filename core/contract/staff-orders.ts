@@ -1,10 +1,16 @@
 import { z } from 'zod';
 import { lineOfText } from '../rules/fields';
-import { CART_MAX_LINES, PICK_MAX_GRAMS, REFUND_REASON_MAX_LENGTH, STOCK_MAX } from '../rules/limits';
+import {
+  CART_MAX_LINES,
+  PICK_MAX_GRAMS,
+  REFUND_REASON_MAX_LENGTH,
+  SEARCH_MAX_LENGTH,
+  STOCK_MAX,
+} from '../rules/limits';
 import { ORDER_STATUSES, STAFF_CLOSING_REASONS } from '../rules/order-status';
 import { PAYMENT_METHODS } from '../rules/payment-state';
-import { amount, field, id, idParams, listOf, money } from './common';
-import { order, orderAddress, orderListQuery, receipt, vatByRate } from './orders';
+import { amount, field, id, idParams, instant, listOf, money } from './common';
+import { order, orderAddress, orderListQuery, quotedLine, receipt, vatByRate } from './orders';
 import type { RouteTable } from './route';
 
 export const staffOrder = order.extend({
@@ -15,6 +21,37 @@ export const staffOrder = order.extend({
   address: orderAddress.extend({ lat: z.number(), lng: z.number() }).nullable(),
 });
 export type StaffOrder = z.output<typeof staffOrder>;
+
+const boardOrder = order
+  .pick({
+    id: true,
+    number: true,
+    mode: true,
+    status: true,
+    current: true,
+    closedReason: true,
+    paymentMethod: true,
+    paymentState: true,
+    finalTotal: true,
+    estimatedAt: true,
+  })
+  .extend({
+    slot: z.object({ start: instant, end: instant }).nullable(),
+    /** Empty once the account is deleted. */
+    shopperName: z.string(),
+  });
+export type BoardOrder = z.output<typeof boardOrder>;
+
+/** A product as the store has it now. `stock` is its shelf count. */
+const shelfPlace = z.object({ category: z.string(), brand: z.string().nullable(), sku: z.string(), stock: z.number() });
+export type ShelfPlace = z.output<typeof shelfPlace>;
+
+const pickList = staffOrder.extend({ lines: z.array(order.shape.lines.element.extend(shelfPlace.shape)) });
+export type PickList = z.output<typeof pickList>;
+
+const pickTotal = quotedLine
+  .pick({ productId: true, name: true, unit: true, qty: true })
+  .extend({ orders: z.number(), ...shelfPlace.shape });
 
 /** The order's version as the caller last saw it. */
 const version = z.int32().min(0);
@@ -58,6 +95,26 @@ export const staffOrderRoutes = {
     reply: listOf(staffOrder),
   },
   'GET /staff/orders/:id': { summary: 'One order', access: 'staff', params: idParams, reply: staffOrder },
+  'GET /staff/stores/:id/board': {
+    summary: "A store's open orders in brief, by due time. With `q`, those with that number or name, then 30 past ones",
+    access: 'staff',
+    params: idParams,
+    query: z.object({ q: field(lineOfText(SEARCH_MAX_LENGTH)).optional() }),
+    reply: listOf(boardOrder),
+  },
+  'GET /staff/stores/:id/pick-totals': {
+    summary: 'Each product in the orders that are due on a day, or in one of its slots, and are not yet ready or out',
+    access: 'staff',
+    params: idParams,
+    query: z.object({ day, slotStart: z.iso.datetime().optional() }),
+    reply: listOf(pickTotal),
+  },
+  'GET /staff/orders/:id/pick-list': {
+    summary: 'One order, with its lines by category',
+    access: 'staff',
+    params: idParams,
+    reply: pickList,
+  },
   'GET /staff/orders/:id/receipt': { summary: "An order's receipt", access: 'staff', params: idParams, reply: receipt },
   'POST /staff/orders/:id/status': {
     summary: 'Move or cancel an order. With `version`, only if it has not changed since',

@@ -1,5 +1,7 @@
+import { inShelfOrder } from '../../../modules/catalogue/shelf-places';
 import { findOrder, listOrders } from '../../../modules/orders/read-orders';
 import { toReceipt } from '../../../modules/orders/receipt';
+import { readBoard, readPickTotals } from '../../orders/board';
 import { closeOrder } from '../../orders/end-order';
 import { moveOrder, recordTillPayment } from '../../orders/move-order';
 import { barShopper } from '../../orders/order-limits';
@@ -22,6 +24,24 @@ export const orderActions = {
     role: 'picker',
     scope: orderInPath,
     run: async ({ db }, { params }) => toStaffOrder(db, await findOrder(db, params.id)),
+  },
+  'GET /staff/stores/:id/board': {
+    role: 'picker',
+    scope: storeInPath,
+    run: ({ db }, { params, query }) => readBoard(db, params.id, query.q),
+  },
+  'GET /staff/stores/:id/pick-totals': {
+    role: 'picker',
+    scope: storeInPath,
+    run: ({ db }, { params, query }) => readPickTotals(db, params.id, query),
+  },
+  'GET /staff/orders/:id/pick-list': {
+    role: 'picker',
+    scope: orderInPath,
+    async run({ db }, { params }) {
+      const order = await toStaffOrder(db, await findOrder(db, params.id));
+      return { ...order, lines: await inShelfOrder(db, order.lines) };
+    },
   },
   'GET /staff/orders/:id/receipt': {
     role: 'picker',

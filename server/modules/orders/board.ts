@@ -1,0 +1,103 @@
+// What staff see of many orders at once. These queries leave out the lines, payments and events of each order.
+import { and, count, desc, eq, gte, ilike, inArray, lt, max, ne, type SQL, sql, sum } from 'drizzle-orm';
+import { perDatabase } from '../../db/prepared';
+import type { Db } from '../../db/types';
+import { profiles } from '../accounts/schema';
+import type { OrderRow } from './read-orders';
+import { orderLines, orders } from './schema';
+
+const PAST_ORDERS_FOUND = 30;
+
+const headline = {
+  id: orders.id,
+  number: orders.number,
+  mode: orders.mode,
+  status: orders.status,
+  current: orders.current,
+  closedReason: orders.closedReason,
+  paymentMethod: orders.paymentMethod,
+  paymentState: orders.paymentState,
+  finalTotalCents: orders.finalTotalCents,
+  estimatedAt: orders.estimatedAt,
+};
+export type Headline = Pick<OrderRow, keyof typeof headline> & { shopperName: string };
+
+const withShopper = { ...headline, shopperName: profiles.name };
+const isItsShopper = eq(profiles.id, orders.userId);
+const isOpenInStore = and(eq(orders.storeId, sql.placeholder('storeId')), sql`${orders.current}`);
+
+const openOrders = perDatabase((db) =>
+  db
+    .select(withShopper)
+    .from(orders)
+    .innerJoin(profiles, isItsShopper)
+    .where(isOpenInStore)
+    .orderBy(orders.estimatedAt, orders.number)
+    .prepare('open_orders'),
+);
+
+export function listOpenOrders(db: Db, storeId: string): Promise<Headline[]> {
+  return openOrders(db).execute({ storeId });
+}
+
+const openOrderSums = perDatabase((db) =>
+  db
+    .select({ orders: count(), versions: sum(orders.version), numbers: sum(orders.number) })
+    .from(orders)
+    .where(isOpenInStore)
+    .prepare('open_order_sums'),
+);
+
+/** A short text that changes whenever one of the store's open orders arrives, changes or ends. */
+export async function stampOfOpenOrders(db: Db, storeId: string): Promise<string> {
+  const [sums] = await openOrderSums(db).execute({ storeId });
+  return Object.values(sums!).join('-');
+}
+
+/** The newest of a store's past orders that have this number, or all these words in their shopper's name. */
+export function findPastOrders(db: Db, storeId: string, sought: number | string[]): Promise<Headline[]> {
+  const matches: SQL[] = Array.isArray(sought)
+    ? sought.map((word) => ilike(profiles.name, `%${word}%`))
+    : [eq(orders.number, sought)];
+  return db
+    .select(withShopper)
+    .from(orders)
+    .innerJoin(profiles, isItsShopper)
+    .where(and(eq(orders.storeId, storeId), eq(orders.current, false), ...matches))
+    .orderBy(desc(orders.number))
+    .limit(PAST_ORDERS_FOUND);
+}
+
+export interface ProductTotal {
+  productId: string;
+  name: string;
+  unit: string;
+  qty: number;
+  orders: number;
+}
+
+/** How much of each product is in the orders that are due in a period and are not yet ready or out. */
+export function sumLinesToPick(db: Db, storeId: string, start: Date, end: Date): Promise<ProductTotal[]> {
+  const { productId, unit } = orderLines;
+  return db
+    .select({
+      productId,
+      unit,
+      name: max(orderLines.name).mapWith(String),
+      qty: sum(orderLines.qty).mapWith(Number),
+      orders: count(),
+    })
+    .from(orders)
+    .innerJoin(orderLines, eq(orderLines.orderId, orders.id))
+    .where(
+      and(
+        isOpenInStore,
+        inArray(orders.status, ['Processing', 'Confirmed']),
+        sql`(${ne(orders.paymentState, 'pending')} or ${eq(orders.paymentMethod, 'qr')})`,
+        gte(orders.estimatedAt, start),
+        lt(orders.estimatedAt, end),
+      ),
+    )
+    .groupBy(productId, unit)
+    .execute({ storeId });
+}
