@@ -211,6 +211,9 @@ const listMatch = z.object({
 });
 export type ListMatch = z.output<typeof listMatch>;
 
+const usual = product.extend({ usualQty: z.number() });
+export type Usual = z.output<typeof usual>;
+
 const searchText = field(lineOfText(SEARCH_MAX_LENGTH)).pipe(z.string().min(SEARCH_MIN_LENGTH));
 
 export const catalogueRoutes = {
@@ -255,6 +258,12 @@ export const catalogueRoutes = {
     reply: listOf(listMatch),
     refusals: ['not_signed_in'],
   },
+  'GET /usuals': {
+    summary: "What is in the shopper's latest orders and still sold, most often bought first, all on one page",
+    access: 'shopper',
+    query: z.object({ storeId: id.optional() }),
+    reply: listOf(usual),
+  },
   'GET /products/lookup': {
     summary: 'The products with a barcode or QR content. Only the one at `storeId`, if that store sells it',
     access: 'public',
@@ -279,6 +288,12 @@ export const catalogueRoutes = {
     params: idParams,
     query: z.object(positionQuery),
     reply: productDetail,
+  },
+  'GET /products/:id/similar': {
+    summary: 'A few products in stock from the same category, those of the same kind first',
+    access: 'public',
+    params: idParams,
+    reply: listOf(product),
   },
   'GET /geo/search': {
     summary: 'Cities and postcodes',

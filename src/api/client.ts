@@ -3,7 +3,8 @@ import { type AnyRequest, send } from './send';
 import { heldAccessToken, withAccessToken } from './tokens';
 
 type RoutesFor<Access> = { [R in Route]: Contract[R]['access'] extends Access ? R : never }[Route];
-type ShopperRoute = RoutesFor<'shopper'>;
+/** A public route may give a shopper a better answer than a guest. */
+type ShopperRoute = RoutesFor<'shopper' | 'public'>;
 type Arguments<R extends Route> = object extends RequestOf<R> ? [request?: RequestOf<R>] : [request: RequestOf<R>];
 
 export function callPublic<R extends RoutesFor<'public'>>(route: R, ...[request]: Arguments<R>): Promise<Reply<R>> {

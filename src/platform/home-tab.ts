@@ -1,6 +1,8 @@
 const HOME_TABS: Partial<Record<string, string>> = {
   store: 'shop',
   product: 'shop',
+  'shopping-list': 'shop',
+  'order-again': 'orders',
   scanner: 'search',
   order: 'orders',
   'qr-pay': 'orders',

@@ -24,6 +24,19 @@ export function useOrders(segment?: OrderSegment): UseInfiniteQueryResult<Order[
   });
 }
 
+const LATEST_ORDERS = 4;
+
+/** The newest few, which are far lighter to load than a whole page. */
+export function useLatestOrders(): UseInfiniteQueryResult<Order[]> {
+  return useInfiniteQuery({
+    ...BY_CURSOR,
+    ...useShopperScope('orders', 'list', 'latest'),
+    queryFn: () => callSignedIn('GET /orders', { query: { limit: LATEST_ORDERS } }),
+    select: allItems,
+    meta: READABLE_OFFLINE,
+  });
+}
+
 function listedOrder(id: string): Order | undefined {
   return queryClient
     .getQueryCache()

@@ -58,6 +58,13 @@ export function addToCartLine(product: Product, qty: number): void {
   edit({ type: 'add', line: lineOf(product, qty, product.costPrice) });
 }
 
+/** As one change, so that the cart is drawn, saved and sent once. */
+export function addToCartLines(lines: { product: Product; qty: number }[]): void {
+  edit(
+    ...lines.map(({ product, qty }): LineChange => ({ type: 'add', line: lineOf(product, qty, product.costPrice) })),
+  );
+}
+
 /** A quantity of 0 removes the line. `priceSnapshot` is the price that the shopper has seen and accepted. */
 export function setCartLine(product: Product, qty: number, priceSnapshot: string = product.costPrice): void {
   edit({ type: 'set', line: lineOf(product, qty, priceSnapshot) });

@@ -3,7 +3,7 @@ import { LIST_MAX_ENTRIES, readShoppingList } from '../../../core/rules/shopping
 import type { Db } from '../../db/types';
 import { matchEntries } from '../../modules/catalogue/search/match-list';
 import { findStore } from '../../modules/catalogue/stores';
-import { listBoughtProductIds } from '../../modules/orders/bought-products';
+import { readUsualQuantities } from '../../modules/orders/bought-products';
 import { found, invalid } from '../../refusal';
 
 /** Turns a pasted shopping list into a store's products. `userId` is missing for a guest. */
@@ -13,5 +13,6 @@ export async function matchList(db: Db, storeId: string, text: string, userId?: 
     throw invalid({ text: 'too_long' }, `text: a list has at most ${LIST_MAX_ENTRIES} entries`);
   }
   found(await findStore(db, storeId), 'store');
-  return matchEntries(db, storeId, entries, userId ? await listBoughtProductIds(db, userId, storeId) : []);
+  const boughtIds = userId ? [...(await readUsualQuantities(db, userId, storeId)).keys()] : [];
+  return matchEntries(db, storeId, entries, boughtIds);
 }

@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 import { and, desc, eq, getTableColumns, lte, max, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import type { ProductDetail } from '../../../core/contract/catalogue';
+import type { Product, ProductDetail } from '../../../core/contract/catalogue';
 import { distanceMetres, type Position } from '../../../core/rules/distance';
 import { formatCents } from '../../../core/rules/money';
 import { DAY_MS } from '../../../core/rules/wall-clock';
@@ -128,7 +128,7 @@ export async function readProductDetail(
   const priceHistory = prices
     .map(({ priceCents, at }) => ({ costPrice: formatCents(priceCents), at: new Date(at).toISOString() }))
     .reverse();
-  const canBeBought = product.active && product.stock > 0;
+  const canBeBought = product.active && product.stock > product.held;
   return {
     store: presentStore(store, now),
     priceSetAt: found(priceHistory.at(-1), 'price').at,
@@ -140,4 +140,16 @@ export async function readProductDetail(
     ...presentProduct(product, store.name),
     ...factsOf(product),
   };
+}
+
+export async function listSimilarTo(db: Db, id: string): Promise<Product[]> {
+  const { name, categoryId, position } = products;
+  const [row] = await db
+    .select({ name, categoryId, position, language: stores.catalogueLanguage })
+    .from(products)
+    .innerJoin(stores, eq(stores.id, products.storeId))
+    .where(eq(products.id, id));
+  const product = found(row, 'product');
+  const similar = await listSimilar(db, { ...product, sameKind: sameKindQuery(product.name, product.language) });
+  return similar.filter((other) => other.id !== id);
 }

@@ -1,19 +1,22 @@
-import { and, count, desc, eq, max, notInArray } from 'drizzle-orm';
+import { and, count, desc, eq, max, notInArray, sql } from 'drizzle-orm';
 import type { Db } from '../../db/types';
 import { orderLines, orders } from './schema';
 
 const ORDERS_CONSIDERED = 50;
 const PRODUCTS_MAX = 400;
 
-/** What is in a shopper's latest orders at a store: the most often bought first, then the most recently. */
-export async function listBoughtProductIds(db: Db, userId: string, storeId: string): Promise<string[]> {
+/**
+ * The products of a shopper's latest orders, by id, each with the quantity that was ordered most often.
+ * The most often bought come first, then the most recently.
+ */
+export async function readUsualQuantities(db: Db, userId: string, storeId?: string): Promise<Map<string, number>> {
   const latest = db
     .select({ id: orders.id, number: orders.number })
     .from(orders)
     .where(
       and(
         eq(orders.userId, userId),
-        eq(orders.storeId, storeId),
+        storeId ? eq(orders.storeId, storeId) : undefined,
         notInArray(orders.status, ['Cancelled', 'PaymentFailed']),
       ),
     )
@@ -21,11 +24,11 @@ export async function listBoughtProductIds(db: Db, userId: string, storeId: stri
     .limit(ORDERS_CONSIDERED)
     .as('latest');
   const rows = await db
-    .select({ id: orderLines.productId })
+    .select({ id: orderLines.productId, qty: sql<number>`mode() within group (order by ${orderLines.qty})` })
     .from(latest)
     .innerJoin(orderLines, eq(orderLines.orderId, latest.id))
     .groupBy(orderLines.productId)
     .orderBy(desc(count()), desc(max(latest.number)), orderLines.productId)
     .limit(PRODUCTS_MAX);
-  return rows.map(({ id }) => id);
+  return new Map(rows.map(({ id, qty }) => [id, qty]));
 }
