@@ -75,6 +75,17 @@ describe('3-D Secure', () => {
     expect((await ok(server.staff('GET /staff/payouts'))).items).toEqual([]);
   });
 
+  test('a late refusal leaves alone an order that another card has paid', async () => {
+    const { ann, apples } = await shopperAndApples(server);
+    const order = await ok(ann.order(apples, { payment: byCard(await testCard(ann, 'needsChallenge')) }));
+    await server.advanceClock(901);
+    await ann.refresh();
+    await ok(retry(ann, order, byCard(await ann.addCard())));
+    await answerBank(server, order.paymentAction, 'fail');
+    await server.advanceClock(60);
+    expect(await reload(server, order)).toMatchObject({ status: 'Processing', paymentState: 'paid' });
+  });
+
   test("a store's request is pending for staff until the shopper has confirmed", async () => {
     const { ann, apples } = await shopperAndApples(server);
     const request = await askForPayment(server, { storeId: apples.storeId, amount: '6.50' });

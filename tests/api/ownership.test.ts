@@ -64,6 +64,8 @@ function attempts(apples, mine, theirs) {
       [theirs.order.id, { payment: WALLET, proof }],
       [mine.order.id, { payment, proof }],
     ],
+    'GET /pay-codes/:reference': [[theirs.payCode.reference]],
+    'DELETE /pay-codes/:reference': [[theirs.payCode.reference]],
     'POST /cards/:id/default': [[theirs.card.id]],
     'DELETE /cards/:id': [[theirs.card.id]],
     'POST /wallet/topup': [['', { amount: '5.00', cardId: theirs.card.id }]],

@@ -139,11 +139,11 @@ describe('cards', () => {
 
   test('a card past the limit is refused, and forgotten if the processor already has it', async () => {
     const ann = await server.signUp();
-    for (let count = 0; count < 19; count += 1) await ann.addCard();
+    for (let count = 0; count < 19; count += 1) await ok(enterCard(ann, { expYear: 2060 + count }));
     const { tokenise } = server.ctx.cardProcessor;
     let token;
     vi.spyOn(server.ctx.cardProcessor, 'tokenise').mockImplementationOnce(async (card) => {
-      await ann.addCard();
+      await ok(enterCard(ann, { expYear: 2080 }));
       return (token = await tokenise(card));
     });
     expect(outcome(await enterCard(ann))).toBe('422 limit_reached');

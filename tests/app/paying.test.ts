@@ -1,5 +1,5 @@
 import { fillCart } from '../support/fill-cart';
-import { askForPayment, QR, shopperAndApples } from '../support/money';
+import { askForPayment, QR, shopperAndApples, testCard } from '../support/money';
 import { CARD_THAT_PAYS, ok } from '../support/shop';
 import { device, shop, signIn } from './support';
 import { launch, launchWithBiometrics, storedOnDevice, timesSent } from './support/accounts';
@@ -111,4 +111,22 @@ test("a store's scanned request is confirmed by biometrics, and a pay-code by th
   await ok(shop.staff('POST /staff/pay-codes/redeem', { body: { code: value } }));
   await app.screen.findByText('View order');
   expect(await ann.balance()).toBe('9.50');
+});
+
+test("3-D Secure opens in the phone's browser, and a top-up that is approved after a restart is announced", async () => {
+  const ann = await shop.signUp();
+  await testCard(ann, 'needsChallenge');
+  await signIn(ann);
+  let app = await launch('/top-up?amount=10');
+  const openURL = jest.spyOn(require('react-native').Linking, 'openURL').mockResolvedValue(true);
+  await app.tap('top-up-submit');
+  await app.see('payment-confirm');
+
+  app = await launch();
+  await fetch(openURL.mock.calls[0][0] as string, {
+    method: 'POST',
+    headers: { 'content-type': 'application/x-www-form-urlencoded' },
+    body: 'outcome=approve',
+  });
+  await app.screen.findByText('€10.00 added to your wallet');
 });

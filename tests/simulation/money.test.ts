@@ -48,6 +48,8 @@ test(
       'POST /staff/orders/:id/close 200',
       'POST /orders/:id/cancel 200',
       'POST /wallet/topup 202',
+      'POST /staff/bank-statements 200',
+      'POST /staff/wallet-credits/:id/undo 200',
       'POST /payment-requests/:id/pay 200',
     ]) {
       expect(world.seen[reached], reached).toBeGreaterThan(0);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { byCard, QR, WALLET } from '../support/money';
 import { CARD_NUMBERS } from './world';
+import { BANK_OPERATIONS } from './bank-operations';
 
 // Few enough of each that operations collide.
 const SHOPPERS = 8;
@@ -42,8 +43,9 @@ export async function signUp({ world }) {
     body: { password: shopper.password, kind: 'biometric' },
   });
   const address = await shopper.addAddress(2.345).catch(() => undefined);
+  const { reference } = (await send(shopper, 'GET /wallet/funding')).body;
   const proof = { deviceSecret: secret.body.deviceSecret };
-  keepNewest(world.shoppers, Object.assign(shopper, { proof, address, cards: [], orders: [] }), SHOPPERS);
+  keepNewest(world.shoppers, Object.assign(shopper, { proof, address, reference, cards: [], orders: [] }), SHOPPERS);
 }
 
 export async function openStore({ world, random }) {
@@ -204,6 +206,7 @@ function withOrder(operation, suits = (_order) => true) {
 }
 
 const WEIGHTED = [
+  ...BANK_OPERATIONS,
   [1, signUp],
   [2, deleteAccount],
   [2, openStore],

@@ -40,6 +40,11 @@ export function createWorld(server) {
     refundsByOrder: new Map(),
     notRefunded: new Set(),
     notRestocked: new Set(),
+    /** Transfers to the shop's account, acknowledged till credits, and 3-D Secure links that nobody has opened. */
+    transfers: [],
+    tillCredits: [],
+    challenges: [],
+    server,
     serverErrors: [],
     /** How often each route gave each outcome. */
     seen: {},
@@ -49,11 +54,14 @@ export function createWorld(server) {
     const name = `${route.replace(/[\da-f-]{32,36}/, ':id').replace(/\?.*/, '')} ${reply.body?.error?.code ?? reply.status}`;
     world.seen[name] = (world.seen[name] ?? 0) + 1;
     if (reply.status >= 500) world.serverErrors.push(name);
+    if (reply.body?.paymentAction && !route.includes('/staff/orders')) world.challenges.push(reply.body.paymentAction);
     return reply;
   }
   return Object.assign(world, { shop: createShop(call, TEST_DEPLOYMENT.staffKey) });
 }
 
-export const CARD_NUMBERS = [...Array(4).fill(TEST_CARDS.pays), ...Object.values(TEST_CARDS)].map(
-  ({ number }) => number,
-);
+export const CARD_NUMBERS = [
+  ...Array(4).fill(TEST_CARDS.pays),
+  ...Array(3).fill(TEST_CARDS.needsChallenge),
+  ...Object.values(TEST_CARDS),
+].map(({ number }) => number);

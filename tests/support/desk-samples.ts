@@ -2,6 +2,8 @@
 import { newEmail } from './shop';
 import { addMember } from './staff';
 import { ONE_PIXEL, priceListFile, uploadedList } from './staff-samples';
+import { readStatement, referenceOf } from './bank';
+import { owedPayout, strayTransfer, tillCredit, waitingEntry } from './staff-samples';
 
 // prettier-ignore
 export const STORE_FORM = {
@@ -54,6 +56,38 @@ export const DESK_SAMPLES = {
   'GET /desk/tickets/:id': ['manager', ({ ticket }) => ticket],
   'POST /desk/tickets/:id#answer': ['manager', ({ ticket }) => ({ id: ticket.id, body: { answer: 'Sorry' } })],
   'POST /desk/tickets/:id#close': ['manager', ({ ticket }) => ticket],
+
+  'GET /desk/top-ups': [
+    'manager',
+    async (scene) => ({
+      ...(await tillCredit(scene)),
+      forAnyStore: true,
+      query: { q: await referenceOf(await scene.server.signUp()) },
+    }),
+  ],
+  'POST /desk/top-ups#credit': [
+    'manager',
+    async ({ shopper, store }) => ({ body: { reference: await referenceOf(shopper), amount: '5', storeId: store.id } }),
+  ],
+  'POST /desk/top-ups#undo': ['manager', async (scene) => ({ body: { id: (await tillCredit(scene)).id } })],
+  'GET /desk/bank': ['head', waitingEntry],
+  'POST /desk/bank#preview': [
+    'head',
+    () => ({ body: { base64: Buffer.from(strayTransfer()).toString('base64'), fileName: 'statement.xml' } }),
+  ],
+  'POST /desk/bank#import': [
+    'head',
+    async () => ({
+      body: { base64: Buffer.from(JSON.stringify(await readStatement(strayTransfer()))).toString('base64') },
+    }),
+  ],
+  'POST /desk/bank#assign': [
+    'head',
+    async (scene) => ({ body: { id: (await waitingEntry(scene)).id, reference: scene.shopper.email } }),
+  ],
+  'POST /desk/bank#setAside': ['head', async (scene) => ({ body: { id: (await waitingEntry(scene)).id } })],
+  'GET /desk/owed': ['head', owedPayout],
+  'POST /desk/owed#paid': ['head', async (scene) => ({ body: { reference: (await owedPayout(scene)).reference } })],
 
   'GET /desk/shoppers': ['head', ({ shopper }) => ({ query: { q: shopper.email } })],
   'GET /desk/shoppers/:id': ['head', ({ shopper }) => shopper],

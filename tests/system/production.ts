@@ -1,52 +1,10 @@
-import { once } from 'node:events';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished } from 'vitest';
-import { remoteShop } from '../support/remote-shop';
-import { SECRET, STAFF_KEY } from '../support/server-process';
-import { createShop } from '../support/shop';
+import { onTestFinished } from 'vitest';
+import { startProductionEdges } from '../support/production';
 
 export const SERVE = ['serve', '--no-web'];
 
-/** Settings that `serve` accepts, with a real mail server on loopback. */
 export async function productionSetUp() {
-  const mails: { to: string; subject: string; text: string }[] = [];
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    async onData(stream, { envelope }, done) {
-      const { subject, text } = await simpleParser(stream);
-      mails.unshift({ to: envelope.rcptTo[0].address, subject, text });
-      done();
-    },
-  });
-  // A killed server resets its connection.
-  smtp.on('error', () => {});
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
-
-  const mailTo = (address: string) => mails.filter(({ to }) => to === address);
-
-  /** The usual scene-setting, reading codes from the mail server since production has no demo inbox. */
-  function shopAt(url: string) {
-    const { call } = remoteShop(url);
-    return createShop(async (route: string, options) => {
-      if (!route.startsWith('GET /demo/mail?to=')) return call(route, options);
-      const address = decodeURIComponent(route.split('=')[1]);
-      await expect.poll(() => mailTo(address)).not.toEqual([]);
-      return { status: 200, body: { items: mailTo(address) } };
-    }, STAFF_KEY);
-  }
-
-  const settings = {
-    SECRET,
-    STAFF_KEY,
-    SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
-    PUBLIC_URL: 'https://shop.example',
-    OPERATOR_NAME: 'Corner Grocers',
-    IP_RATE_LIMIT: '100000',
-  };
-  return { settings, mailTo, shopAt };
+  const edges = await startProductionEdges();
+  onTestFinished(edges.close);
+  return edges;
 }

@@ -74,14 +74,14 @@ function bookOutcome(
       if (charge) return bookSuccess(tx, ctx, charge, shopper?.deletedAt !== null);
       const late = await movePayment(tx, id, 'succeeded_late', { reference });
       if (late) await bookLateSuccess(tx, ctx, late);
-    } else {
-      const charge = await movePayment(
-        tx,
-        id,
-        outcome.status,
-        outcome.status === 'abandoned' ? { dueAt, tries: 0 } : {},
-      );
+    } else if (outcome.status === 'abandoned') {
+      const charge = await movePayment(tx, id, 'abandoned', { dueAt, tries: 0 });
       if (charge) await bookDecline(tx, ctx, charge);
+    } else {
+      // An abandoned charge has failed already, and its order may have been paid another way since.
+      const wasAbandoned = (await findPayment(tx, id))?.status === 'abandoned';
+      const charge = await movePayment(tx, id, 'declined');
+      if (charge && !wasAbandoned) await bookDecline(tx, ctx, charge);
     }
   });
 }

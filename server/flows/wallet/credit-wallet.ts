@@ -11,9 +11,9 @@ import { lockBankEntry, updateBankEntry } from '../../modules/bank/entries';
 import type { BankEntryRow } from '../../modules/bank/schema';
 import { queueMail, sendMail } from '../../modules/mail';
 import { addCredits, takeBack } from '../../modules/wallet/credits';
-import { readWallet, walletTooLow } from '../../modules/wallet/ledger';
+import { readWallet } from '../../modules/wallet/ledger';
 import { ensureReference, findReferenceOwners } from '../../modules/wallet/references';
-import { found, Refusal } from '../../refusal';
+import { Refusal } from '../../refusal';
 import { formatMoney } from '../../text/translate';
 import { findCredit, findCreditByKey, listCreditsOf, toWalletCredit } from './read-credits';
 
@@ -33,13 +33,19 @@ function tellShopper(
   });
 }
 
+function alreadySpent(): Refusal {
+  return new Refusal('wallet_too_low', 'The wallet holds too little to take this back', { reason: 'empty_wallet' });
+}
+
 async function ownerOf(db: Db, typed: string): Promise<string | undefined> {
   const references = findWalletReferences(typed);
   return references.length === 1 ? (await findReferenceOwners(db, references)).get(references[0]!) : undefined;
 }
 
 async function lockOwner(tx: Db, userId: string | undefined): Promise<Shopper> {
-  return found(userId ? (await lockShoppers(tx, [userId])).get(userId) : undefined, 'wallet');
+  const owner = userId && (await lockShoppers(tx, [userId])).get(userId);
+  if (!owner) throw new Refusal('not_found', 'No such wallet', { reason: 'no_wallet' });
+  return owner;
 }
 
 export function showWalletOwner({ db }: Context, typed: string): Promise<Reply<'GET /staff/wallets/:reference'>> {
@@ -99,7 +105,7 @@ export async function undoCredit(ctx: Context, id: string): Promise<WalletCredit
     const leftCents = credit.amountCents - credit.undoneCents;
     if (leftCents === 0) return;
     const cents = Math.min(leftCents, (await readWallet(tx, userId)).balanceCents);
-    if (cents === 0) throw walletTooLow(0);
+    if (cents === 0) throw alreadySpent();
     await takeBack(tx, credit, cents, ctx.clock.now());
     if (credit.bankEntryId && cents === leftCents)
       await updateBankEntry(tx, credit.bankEntryId, { state: 'waiting', reason: 'undone' });
@@ -115,7 +121,11 @@ async function bookReversal(tx: Db, ctx: Context, shopper: Shopper, cents: numbe
     ({ source, amountCents, undoneCents }) => source === 'bank' && amountCents - undoneCents >= cents,
   );
   const transfer = transfers.find(({ amountCents }) => amountCents === cents) ?? transfers[0];
-  if (!transfer) throw new Refusal('not_assignable', 'This wallet got no transfer that could be taken back');
+  if (!transfer)
+    throw new Refusal('not_assignable', 'This wallet got no transfer that could be taken back', {
+      reason: 'no_transfer',
+    });
+  if ((await readWallet(tx, shopper.id)).balanceCents < cents) throw alreadySpent();
   await takeBack(tx, transfer, cents, ctx.clock.now());
   await tellShopper(tx, ctx, shopper, 'topUpUndone', cents);
 }

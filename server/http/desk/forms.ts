@@ -188,11 +188,20 @@ export function askFirst(label: string, question: string, confirmation: Html): H
 }
 
 /** Loads this page again with the text as `q` in its query. */
-export function searchForm({ t, query }: Guest, label: string): Html {
+export function searchForm({ t, query }: Guest, label: string, { autofocus = false } = {}): Html {
   return html`<form role="search" class="card">
     <label for="q">${label}</label>
     <div class="search">
-      <input id="q" name="q" type="search" value="${query.q}" dir="auto" autocomplete="off" autocapitalize="none" />
+      <input
+        id="q"
+        name="q"
+        type="search"
+        value="${query.q}"
+        dir="auto"
+        autocomplete="off"
+        autocapitalize="none"
+        ${autofocus && 'autofocus'}
+      />
       ${button(t('desk:frame.search'), { look: 'quiet' })}
     </div>
   </form>`;

@@ -57,6 +57,8 @@ export interface Download {
 export interface Outcome {
   /** The page to show next. Without it, the form's own. */
   goTo?: string;
+  /** Shown at once, in place of a redirect. It is for a form that changes nothing, such as the preview of an upload. */
+  view?: View;
   /** The key of a sentence to show there, once. */
   notice?: string;
   /** A member's token to keep in the browser, or null to forget it. */

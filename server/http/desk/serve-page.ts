@@ -79,7 +79,11 @@ export function servePage<Visitor extends Guest>(
       throw new Refusal('forbidden', 'The form is not ours', { reason: 'stale_form' });
     }
     const post = keyedHash(ctx, 'desk-post', request.url, JSON.stringify(request.body));
-    const { goTo = request.url, notice, token } = await onlyOnce(post, () => act(visitor, typed));
+    const { goTo = request.url, notice, token, view } = await onlyOnce(post, () => act(visitor, typed));
+    if (view) {
+      recentPosts.delete(post);
+      return send(reply, visitor, view);
+    }
     if (notice) setDeskCookie(ctx, reply, 'notice', notice);
     if (token !== undefined) setDeskCookie(ctx, reply, 'token', token);
     return reply.redirect(goTo, 303);

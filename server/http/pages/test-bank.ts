@@ -3,15 +3,43 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { answerTestChallenge, CHALLENGE_PATH } from '../../adapters/test-processor';
 import type { Context } from '../../context';
-import { found } from '../../refusal';
+import { found, invalid } from '../../refusal';
 import { html } from '../../text/html';
 import { sendPage } from './frame';
+import { randomUUID } from 'node:crypto';
+import Papa from 'papaparse';
+import { formatCents, readTypedAmount } from '../../../core/rules/money';
 
 const answer = z.object({ outcome: z.enum(['approve', 'fail']) });
 
-/** The demo's stand-in for the page on which a bank asks for 3-D Secure. */
+const transfer = z.object({ message: z.string().max(140), amount: z.string().max(20) });
+
+/** Today's statement: the given transfer, one with no reference and one that goes out. */
+function statementWith({ message, amount }: z.output<typeof transfer>, now: Date): string {
+  const cents = readTypedAmount(amount);
+  if (!cents) throw invalid({ amount: 'amount_invalid' }, 'Type an amount such as 25.00');
+  const day = now.toISOString().slice(0, 10);
+  const rows = [
+    ['Date', 'Transaction ID', 'Name', 'IBAN', 'Description', 'Paid in', 'Paid out'],
+    [day, randomUUID(), 'Demo Shopper', 'DE89370400440532013000', message, formatCents(cents), ''],
+    [day, `${day}-1`, 'Forgetful Shopper', 'GB82WEST12345698765432', 'For my groceries', '15.00', ''],
+    [day, `${day}-2`, 'Demo Dairy', '', 'Invoice 1042', '', '212.40'],
+  ];
+  return Papa.unparse(rows, { escapeFormulae: true });
+}
+
+/** The demo's stand-in for a bank: its 3-D Secure page and its statements. */
 export async function testBankPage(app: FastifyInstance, ctx: Context): Promise<void> {
   if (!ctx.demo) return;
+  app.get<{ Querystring: z.output<typeof transfer> }>(
+    '/demo/statement',
+    { schema: { hide: true, querystring: transfer } },
+    ({ query }, reply) =>
+      reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="statement.csv"')
+        .send(statementWith(query, ctx.clock.now())),
+  );
   await app.register(async (scope) => {
     await scope.register(formbody);
     const path = `${CHALLENGE_PATH}/:key`;

@@ -111,6 +111,7 @@ export function shoppingStops({ store, product, order, unpaid, request }): Stop[
     { name: 'order', route: 'order/[id]', path: `/order/${order.id}` },
     { name: 'pay-code', route: 'qr-pay', path: `/qr-pay?order=${unpaid.id}` },
     { name: 'pay-code-shown', route: 'qr-pay', act: showPayCode },
+    ...['bank', 'till'].map((by) => ({ name: `top-up-${by}`, route: 'top-up', path: `/top-up?by=${by}` })),
     { name: 'pay-request', route: 'qr-pay', path: `/qr-pay?request=${request.reference}` },
     ...['wallet', 'top-up', 'new-card'].map(plain),
   ];

@@ -7,6 +7,9 @@ import { shopperExportPage, shopperPage, shoppersPage } from './shoppers';
 import { memberPage, staffPage } from './staff';
 import { homePage, newStorePage, storeHomePage, storeSettingsPage, storesPage } from './stores';
 import { ticketPage, ticketsPage } from './tickets';
+import { bankPage } from './bank';
+import { owedPage } from './owed';
+import { tillPage } from './till';
 
 /** Every page behind the sign-in. Their tabs appear in this order. */
 // prettier-ignore
@@ -14,6 +17,7 @@ export const DESK_PAGES: DeskPage[] = [
   homePage, storeHomePage,
   productsPage, productPage, newProductPage, catalogueDownloadPage, uploadPage, priceListPage,
   ticketsPage, ticketPage,
+  tillPage, bankPage, owedPage,
   storeSettingsPage, storesPage, newStorePage,
   shoppersPage, shopperPage, shopperExportPage,
   staffPage, memberPage,
