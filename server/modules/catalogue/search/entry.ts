@@ -1,6 +1,6 @@
 // What is stored with each product for search. Changing it needs a migration that fills `search_rebuilds`.
 import { hash } from 'node:crypto';
-import { LruMap } from 'toad-cache';
+import { FifoMap } from 'toad-cache';
 import { isShopsOwnGtin } from '../../../../core/rules/barcode';
 import { grammarOf, isPrepositionAnywhere } from './grammar';
 import { isNumber, tidyNumbers, variantsOf, wordsOf } from './words';
@@ -20,7 +20,7 @@ interface Piece {
 }
 
 /** A catalogue repeats a few thousand words, and cutting one costs far more than looking it up. */
-const knownPieces = new LruMap<Piece>(30_000);
+const knownPieces = new FifoMap<Piece>(30_000);
 
 function readPiece(text: string): Piece {
   if (PAUSES.test(text)) return { outline: [PAUSE], variants: [] };
@@ -38,6 +38,18 @@ function readText(text: string): Piece {
     whole.variants.push(...piece.variants);
   }
   return whole;
+}
+
+/** Brands, pack sizes and categories repeat as a whole. */
+const knownTexts = new FifoMap<{ outline: string; words: string[]; variants: string[] }>(5_000);
+
+function readRepeatedText(text: string): { outline: string; words: string[]; variants: string[] } {
+  let known = knownTexts.get(text);
+  if (!known) {
+    const { outline, variants } = readText(text);
+    knownTexts.set(text, (known = { outline: outline.join(' '), words: wordsIn(outline), variants }));
+  }
+  return known;
 }
 
 export function withoutCapital(token: string): string {
@@ -60,6 +72,9 @@ function leadingWords(outline: string[]): string[] {
 
 export const storeTerm = (storeId: string): string => `'@${storeId}'`;
 export const leadingTerm = (word: string): string => `'^${word}'`;
+/** Two typed letters start a great many words. Short names, which rank first, are filed under those letters too. */
+export const initialsTerm = (word: string): string => `'<${[...word].slice(0, 2).join('')}'`;
+const SHORT_NAME_MAX_WORDS = 2;
 export const otherTerm = (word: string): string => `'${word}'`;
 
 interface Described {
@@ -82,19 +97,20 @@ export interface SearchEntry {
 
 export function searchEntryOf(product: Described): SearchEntry {
   const name = readText(product.name);
-  const label = readText(`${product.brand ?? ''} ${product.unit}`);
-  const category = readText(product.category);
-  const [nameWords, labelWords] = [wordsIn(name.outline), wordsIn(label.outline)];
+  const label = readRepeatedText(`${product.brand ?? ''} ${product.unit}`);
+  const category = readRepeatedText(product.category);
+  const [nameWords, labelWords] = [wordsIn(name.outline), label.words];
   const extraWords = [...labelWords, ...label.variants, ...name.variants];
-  const words = [...new Set([...nameWords, ...extraWords, ...wordsIn(category.outline)])];
+  const words = [...new Set([...nameWords, ...extraWords, ...category.words])];
   const leading = leadingWords(name.outline);
   const terms = words.map((word) => (leading.includes(word) ? leadingTerm(word) : otherTerm(word)));
+  if (nameWords.length <= SHORT_NAME_MAX_WORDS) terms.push(...leading.map(initialsTerm));
   const identity =
     product.gtins.find((gtin) => !isShopsOwnGtin(gtin)) ??
     `${nameWords.join(' ') || product.name}|${labelWords.join(' ')}`;
   return {
     searchTerms: `${storeTerm(product.storeId)} ${terms.join(' ')}`,
-    searchOutline: `${name.outline.join(' ')}|${extraWords.join(' ')}|${category.outline.join(' ')}`,
+    searchOutline: `${name.outline.join(' ')}|${extraWords.join(' ')}|${category.outline}`,
     nameWordCount: nameWords.length,
     twinKey: hash('sha256', identity, 'base64url').slice(0, 15),
     words,

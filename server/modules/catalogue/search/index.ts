@@ -8,8 +8,8 @@ import { lookUpProducts, readProducts } from '../product-lists';
 import { positionIn } from '../stores';
 import { readCandidates, resultKeyOf, type Scope } from './candidates';
 import { findOffers, listMatches, type Result, RESULTS_MAX } from './results';
-import { findMatches, loosen, openSearcher, type Outcome } from './matches';
-import { matchQuery } from './readings';
+import { findMatches, loosen, openSearcher, type Outcome, type Searcher } from './matches';
+import { matchQuery } from './index-queries';
 import { typedWordsOf } from './words';
 
 const offsetCursor = z.int().min(0).max(RESULTS_MAX);
@@ -36,13 +36,19 @@ export async function findByBarcode(db: Db, code: string, scope: Scope): Promise
 }
 
 /** The ranked matches, and after them any that were too many to rank. A sort by price takes the place of both. */
-async function stretchOf(db: Db, outcome: Outcome, scope: Scope, offset: number, limit: number): Promise<Result[]> {
+async function stretchOf(
+  db: Db,
+  { lexicon }: Searcher,
+  outcome: Outcome,
+  scope: Scope,
+  { offset, limit }: { offset: number; limit: number },
+): Promise<Result[]> {
   if (outcome.matches.length === 0) return [];
   const ranked = scope.sort ? [] : outcome.matches.map(({ candidate }) => candidate);
   const first = ranked.slice(offset, offset + limit);
   if (first.length === limit || !(scope.sort || outcome.isPartial)) return first;
   const rest = { skipped: ranked, offset: Math.max(0, offset - ranked.length), limit: limit - first.length };
-  return [...first, ...(await listMatches(db, matchQuery(outcome.readings), scope, rest))];
+  return [...first, ...(await listMatches(db, matchQuery(outcome.readings, lexicon.vocabulary), scope, rest))];
 }
 
 async function present(db: Db, results: Result[], scope: Scope): Promise<FoundProduct[]> {
@@ -66,7 +72,7 @@ export async function searchProducts(
     const searcher = await openSearcher(db, scope);
     outcome = await findMatches(searcher, q);
     if (outcome.matches.length === 0) outcome = (await loosen(searcher, q)) ?? outcome;
-    results = await stretchOf(db, outcome, scope, offset, wanted);
+    results = await stretchOf(db, searcher, outcome, scope, { offset, limit: wanted });
   }
 
   const page = toPage(results, limit, () => offset + limit);

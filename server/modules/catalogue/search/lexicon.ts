@@ -1,5 +1,6 @@
 // The catalogues' words and languages: written when products are saved, and read before each search.
 import { and, eq, gt, inArray, isNotNull, max, type SQL, sql } from 'drizzle-orm';
+import { LruMap } from 'toad-cache';
 import { distanceMetres, type Position } from '../../../../core/rules/distance';
 import { perDatabase, type Prepared } from '../../../db/prepared';
 import type { Db } from '../../../db/types';
@@ -11,15 +12,25 @@ import { Vocabulary } from './vocabulary';
 import { isNumber } from './words';
 
 const { placeholder } = sql;
+const LANGUAGE_SETTLED_PRODUCTS = 5_000;
+/** How long another server's new words may take to be known here. Meanwhile they are found only when typed in full. */
+const FRESH_MS = 1_000;
 const NEAREST_STORES = 30;
 const NAMES_TO_TELL_LANGUAGE = 64;
+
+/** Lets this server's own saves show at once. */
+let savesHere = 0;
 
 async function learnLanguage(tx: Db, storeId: string): Promise<void> {
   const inStore = eq(products.storeId, storeId);
   const [last] = await tx
-    .select({ position: max(products.position) })
+    .select({
+      position: max(products.position),
+      language: sql`${tx.select({ language: stores.catalogueLanguage }).from(stores).where(eq(stores.id, storeId))}`,
+    })
     .from(products)
     .where(inStore);
+  if ((last?.position ?? 0) > LANGUAGE_SETTLED_PRODUCTS && last?.language) return;
   const step = Math.max(1, (last?.position ?? 0) / NAMES_TO_TELL_LANGUAGE);
   const positions = Array.from({ length: NAMES_TO_TELL_LANGUAGE }, (_, index) => 1 + Math.floor(index * step));
   const sample = await tx
@@ -45,6 +56,7 @@ export async function learnWords(tx: Db, storeId: string, words: string[]): Prom
     .insert(catalogueWords)
     .select(sql`select unnest(${sql.param(kept)}::text[]), coalesce(${lastBatch}, 0) + 1`)
     .onConflictDoNothing();
+  savesHere++;
 }
 
 export const shopperPosition = { lat: sql`${placeholder('lat')}::float8`, lng: sql`${placeholder('lng')}::float8` };
@@ -74,7 +86,11 @@ const newsOfStore = newsQuery('store_lexicon', eq(stores.id, placeholder('storeI
 const newsOfAllStores = newsQuery('whole_lexicon', isNotNull(stores.catalogueLanguage));
 
 /** Words are only ever added, so each server keeps those that it has read and asks only for newer ones. */
-const wordsRead = perDatabase(() => ({ vocabulary: new Vocabulary(), batch: 0 }));
+const wordsRead = perDatabase(() => ({
+  vocabulary: new Vocabulary(),
+  batch: 0,
+  languages: new LruMap<News['languages']>(1_000, FRESH_MS),
+}));
 
 const nearestWithProducts = perDatabase((db) =>
   db
@@ -98,23 +114,29 @@ async function findNearestStores(db: Db, from: Position): Promise<Catalogues['ne
   return nearest.map((store) => ({ id: store.id, distanceKm: distanceMetres(from, store) / 1000 }));
 }
 
+/** Brings the vocabulary up to date, and gives the languages of one store or of all. */
+async function catchUp(db: Db, storeId: string | undefined): Promise<News['languages']> {
+  const read = wordsRead(db);
+  const key = `${savesHere} ${storeId}`;
+  const fresh = read.languages.get(key);
+  if (fresh) return fresh;
+  const [news] = await (storeId ? newsOfStore : newsOfAllStores)(db).execute({ storeId, batch: read.batch });
+  const { words, batch, languages } = news!;
+  for (const word of words?.split(' ') ?? []) read.vocabulary.add(word);
+  read.batch = Math.max(read.batch, batch ?? 0);
+  read.languages.set(key, languages.sort());
+  return languages;
+}
+
 export async function readLexicon(
   db: Db,
   { storeId, ...query }: { storeId?: string } & Partial<Position>,
 ): Promise<Lexicon & Catalogues> {
   const from = positionIn(query);
-  const read = wordsRead(db);
-  const [[news], nearestStores] = await Promise.all([
-    (storeId ? newsOfStore : newsOfAllStores)(db).execute({ storeId, batch: read.batch }),
+  const [languages, nearestStores] = await Promise.all([
+    catchUp(db, storeId),
     from && !storeId ? findNearestStores(db, from) : [],
   ]);
-  const { words, batch, languages } = news!;
-  for (const word of words?.split(' ') ?? []) read.vocabulary.add(word);
-  read.batch = Math.max(read.batch, batch ?? 0);
-  return {
-    vocabulary: read.vocabulary,
-    grammars: [...new Set(languages.sort().map(grammarOf))],
-    languages,
-    nearestStores,
-  };
+  const grammars = [...new Set(languages.map(grammarOf))];
+  return { vocabulary: wordsRead(db).vocabulary, grammars, languages, nearestStores };
 }

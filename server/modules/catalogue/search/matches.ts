@@ -2,9 +2,10 @@
 import type { Db } from '../../../db/types';
 import { findCandidates, resultKeyOf, type Scope } from './candidates';
 import { withoutCapital } from './entry';
+import { tierQueries } from './index-queries';
 import { readLexicon } from './lexicon';
 import { type Candidate, type Match, rank } from './rank';
-import { correctionsOf, type Lexicon, type Reading, readingsOf, requiredWords, tierQueries } from './readings';
+import { correctionsOf, type Lexicon, type Reading, readingsOf, requiredWords } from './readings';
 import { withoutDoubles } from '../../../text/typos';
 import { isNumber } from './words';
 
@@ -34,7 +35,12 @@ export async function openSearcher(db: Db, scope: Scope): Promise<Searcher> {
   return {
     lexicon,
     async run(readings) {
-      const { candidates, isPartial } = await findCandidates(db, tierQueries(readings), scope, lexicon);
+      const { candidates, isPartial } = await findCandidates(
+        db,
+        tierQueries(readings, lexicon.vocabulary),
+        scope,
+        lexicon,
+      );
       const distinct = new Map<string, Candidate>();
       for (const row of candidates) {
         const key = resultKeyOf(row, scope);

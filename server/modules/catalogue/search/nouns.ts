@@ -1,6 +1,7 @@
 // Tells the words that say what a product is from those that describe it.
+import { FifoMap } from 'toad-cache';
 import { AMPERSAND, PAUSE, withoutCapital } from './entry';
-import { type Grammar, isConjunction } from './grammar';
+import { type Grammar, grammarOf, isConjunction } from './grammar';
 import { isNumber } from './words';
 
 export interface NameWord {
@@ -83,4 +84,29 @@ export function findNouns(outline: string, grammar: Grammar, { isList = false } 
   }
   endPhrase(ceiling);
   return words;
+}
+
+export interface Description {
+  name: NameWord[];
+  /** The same for all sizes of a product. */
+  nameWithoutAmounts: string;
+  /** The words of the brand and pack size. */
+  label: string[];
+  categoryOutline: string;
+}
+
+/** Each letter that a shopper types brings up many of the same products. */
+const descriptions = new FifoMap<Description>(15_000);
+
+export function readOutline(outline: string, language: string): Description {
+  const key = `${language}|${outline}`;
+  const known = descriptions.get(key);
+  if (known) return known;
+  // Cut from the key, because a piece of `outline` would keep the database's whole reply in memory.
+  const [, nameOutline = '', label = '', categoryOutline = ''] = key.split('|');
+  const name = findNouns(nameOutline, grammarOf(language));
+  const nameWithoutAmounts = name.map(({ word, isFiller }) => (isFiller ? '' : word)).join('');
+  const description = { name, nameWithoutAmounts, label: label.split(' '), categoryOutline };
+  descriptions.set(key, description);
+  return description;
 }

@@ -1,13 +1,13 @@
 // Orders the candidates of one search. docs/search.md says what each part of the score is for.
 import { type Grammar, grammarOf } from './grammar';
-import { findNouns, type NameWord, NOUN_CHANCE } from './nouns';
+import { findNouns, type NameWord, NOUN_CHANCE, readOutline } from './nouns';
 import type { Reading, Sought } from './readings';
 
 export interface Candidate {
   id: string;
   twinKey: string;
   outline: string;
-  language: string | null;
+  language: string;
   inStock: boolean;
   position: number;
   distanceKm: number | null;
@@ -112,26 +112,36 @@ interface Category {
   voters: Map<string, number>;
 }
 
+function readCategory(outline: string, readings: Reading[], grammar: Grammar): Category {
+  const words = findNouns(outline, grammar, { isList: true });
+  return {
+    fits: readings.map((reading) => fit(words, reading, grammar)),
+    isMixed: words.filter(({ nounChance }) => nounChance === NOUN_CHANCE.sure).length > 1,
+    matches: [],
+    voters: new Map(),
+  };
+}
+
 function scoreByCategory(candidates: Candidate[], readings: Reading[]): Category[] {
   const categories = new Map<string, Category>();
   for (const candidate of candidates) {
     const grammar = grammarOf(candidate.language);
-    const [nameOutline = '', label = '', categoryOutline = ''] = candidate.outline.split('|');
-    if (!categories.has(categoryOutline)) {
-      const words = findNouns(categoryOutline, grammar, { isList: true });
-      const fits = readings.map((reading) => fit(words, reading, grammar));
-      const isMixed = words.filter(({ nounChance }) => nounChance === NOUN_CHANCE.sure).length > 1;
-      categories.set(categoryOutline, { fits, isMixed, matches: [], voters: new Map() });
-    }
+    const {
+      name: words,
+      nameWithoutAmounts,
+      label,
+      categoryOutline,
+    } = readOutline(candidate.outline, candidate.language);
+    if (!categories.has(categoryOutline))
+      categories.set(categoryOutline, readCategory(categoryOutline, readings, grammar));
     const { fits, isMixed, matches, voters } = categories.get(categoryOutline)!;
-    const words = findNouns(nameOutline, grammar);
     let best: Match | undefined;
     for (const [index, reading] of readings.entries()) {
       const [name, category] = [fit(words, reading, grammar), fits[index]!];
       const qualities = reading.map(
         (sought, at) =>
           Math.max(name.qualities[at]!, OUTSIDE_NAME.category * category.qualities[at]!) ||
-          OUTSIDE_NAME.label * Math.max(...label.split(' ').map((word) => qualityOf(word, sought, grammar))),
+          OUTSIDE_NAME.label * Math.max(...label.map((word) => qualityOf(word, sought, grammar))),
       );
       if (qualities.includes(0)) continue;
       const score = scoreOf(qualities, name, category) + (index > 0 ? WEIGHT.rewritten : 0);
@@ -141,7 +151,7 @@ function scoreByCategory(candidates: Candidate[], readings: Reading[]): Category
     }
     if (!best) continue;
     matches.push(best);
-    voters.set(words.map(({ word, isFiller }) => (isFiller ? '' : word)).join(''), best.score);
+    voters.set(nameWithoutAmounts, best.score);
   }
   return [...categories.values()];
 }

@@ -1,5 +1,4 @@
 // Turns typed words into the catalogue's words that they may stand for.
-import { leadingTerm, otherTerm } from './entry';
 import { type Grammar, isConjunction, numberFormsOf } from './grammar';
 import { isCorrectable } from '../../../text/typos';
 import type { Vocabulary } from './vocabulary';
@@ -140,35 +139,4 @@ export function readingsOf(words: string[], lexicon: Lexicon): Reading[] {
 export function correctionsOf({ word, forms }: Sought, { vocabulary }: Lexicon): string[] {
   const corrections = isCorrectable(word) ? vocabulary.correctionsOf(word) : [];
   return corrections.filter((correction) => !forms.includes(correction)).slice(0, CORRECTIONS_MAX);
-}
-
-const anyOf = (terms: string[]): string => `(${terms.join('|')})`;
-type Term = (word: string) => string;
-const wholeTerms = ({ forms, kinds }: Sought, term: Term): string[] => [...forms, ...kinds].map(term);
-const partTerms = ({ holders, starts }: Sought, term: Term): string[] => [
-  ...[...holders].map(term),
-  ...starts.map((start) => `${term(start)}:*`),
-];
-const allTerms = (sought: Sought, term: Term): string[] => [...wholeTerms(sought, term), ...partTerms(sought, term)];
-
-/** A tsquery for every product that matches. */
-export function matchQuery(readings: Reading[]): string {
-  const anywhere = (sought: Sought): string =>
-    anyOf([...allTerms(sought, leadingTerm), ...allTerms(sought, otherTerm)]);
-  return anyOf(readings.map((reading) => reading.map(anywhere).join('&')));
-}
-
-/**
- * The same products as several tsqueries, the most promising first. One word can match a tenth of a catalogue, so its
- * matches are taken by where it stands in the name. Several words narrow the search enough by themselves.
- */
-export function tierQueries(readings: Reading[]): string[] {
-  const [[sought, ...moreWords] = [], ...others] = readings;
-  if (!sought || moreWords.length > 0) return [matchQuery(readings)];
-  return [
-    anyOf([...wholeTerms(sought, leadingTerm), ...(others.length > 0 ? [matchQuery(others)] : [])]),
-    anyOf(wholeTerms(sought, otherTerm)),
-    anyOf(partTerms(sought, leadingTerm)),
-    anyOf(partTerms(sought, otherTerm)),
-  ];
 }

@@ -31,17 +31,25 @@ const shortestFirst = (a: string, b: string): number => a.length - b.length || (
 export class Vocabulary {
   private readonly words = new Set<string>();
   private readonly byTypoKey = new Map<string, string[]>();
+  private readonly byStart = new Map<string, string[]>();
   private readonly byFragment = new Map<string, string[]>();
 
   add(word: string): void {
     if (this.words.has(word)) return;
     this.words.add(word);
     file(this.byTypoKey, typoKeysOf(word), word);
+    file(this.byStart, [word.slice(0, FRAGMENT_LENGTH)], word);
     file(this.byFragment, fragmentsOf(word), word);
   }
 
   has(word: string): boolean {
     return this.words.has(word);
+  }
+
+  /** Undefined when `start` is too short to look up. */
+  startingWith(start: string): string[] | undefined {
+    if (start.length < FRAGMENT_LENGTH) return undefined;
+    return (this.byStart.get(start.slice(0, FRAGMENT_LENGTH)) ?? []).filter((word) => word.startsWith(start));
   }
 
   /** Words that have `part` after their start. A part of two letters must be their end. */
