@@ -53,3 +53,15 @@ test('signed-in shoppers behind one IP are each counted on their own, and a forg
   expect(await statuses('GET /profile', () => first.accessToken)).toEqual([200, 200, 429]);
   expect(await statuses('GET /stores', () => second.accessToken)).toEqual([200, 200, 429]);
 });
+
+test("guests who use up an IP's requests do not stop a shopper there from staying signed in", async () => {
+  const { refreshToken } = await server.signUp();
+  const limited = await startServer({ database: server.ctx.database, ipRateLimit: 2 });
+  onTestFinished(limited.close);
+  const refresh = async (request) => (await limited.call('POST /auth/refresh', request)).status;
+  await times(2, () => ok(limited.call('GET /config')));
+  expect(await refresh({ body: { refreshToken: `${refreshToken}x` } })).toBe(429);
+  expect(await refresh({ body: { refreshToken } })).toBe(200);
+  expect(await refresh({ headers: { cookie: `refresh_token=${refreshToken}` } })).toBe(200);
+  expect(await refresh({ body: { refreshToken } })).toBe(429);
+});
