@@ -49,6 +49,7 @@ const report = z.object({
   repeats: z.number(),
   withoutStock: z.number(),
   hundredfold: z.number(),
+  otherCurrency: z.boolean(),
   largestPriceChanges: z.array(named.extend({ from: money, to: money })),
   firstAdded: z.array(named.extend({ unit: z.string(), costPrice: money, stock: z.number(), active: z.boolean() })),
   firstChanged: z.array(named.extend({ fields: z.array(z.string()) })),

@@ -163,6 +163,14 @@ B1;Rye bread;;;2,5;;;;;;`;
     expect((await store.products()).OLD.costPrice).toBe('395.00');
   });
 
+  it('wants a yes for prices in another currency', async () => {
+    const store = await newStore();
+    expect((await store.load('sku,cost\nOLD,£3.00')).error).toMatch(/another currency.*--yes/);
+    expect((await store.products()).OLD.costPrice).toBe('4.00');
+    await store.load('sku,cost\nOLD,£3.00', '--yes');
+    expect((await store.products()).OLD.costPrice).toBe('3.00');
+  });
+
   it('reads its own export back with no change, and no cell of it is a formula', async () => {
     const store = await newStore();
     const awkward = [

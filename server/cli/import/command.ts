@@ -41,7 +41,7 @@ export function registerImport(program: Command): void {
       ),
     )
     .option('--withdraw-missing', 'withdraw what the file does not list, and put what it lists on sale')
-    .option('--yes', 'accept prices that change about a hundredfold')
+    .option('--yes', 'accept prices that change about a hundredfold, or are marked with another currency')
     .option('--dry-run', 'show what would be added, changed and refused, and write nothing')
     .option('--skip-bad-rows', 'load the good rows and report the rest')
     .action(async (file: string, options: ImportOptions) => (await import('./run')).runImport(file, options));

@@ -16,6 +16,7 @@ const BATCHES = { size: 400, atOnce: 2 };
 const ADVICE: Record<Obstacle, string> = {
   noProducts: 'No row could be read.',
   badRows: 'Mend the refused rows, or pass --skip-bad-rows.',
+  otherCurrency: 'The prices are marked with another currency. If the figures are right as they stand, pass --yes.',
   hundredfold:
     'Some prices would change about a hundredfold, as when a decimal mark is lost. If they are right, pass --yes.',
 };

@@ -113,6 +113,7 @@ export async function applyPriceList(
     const obstacle = report ? obstacleTo({ ...report, refused: report.refused.first }, consent) : 'noProducts';
     if (obstacle === 'noProducts') throw invalid({ previewId: 'invalid' }, 'No row of the file could be read');
     if (obstacle === 'badRows') throw invalid({ skipBadRows: 'invalid' }, 'Some rows are refused');
+    if (obstacle === 'otherCurrency') throw invalid({ yes: 'invalid' }, 'The prices are marked with another currency');
     if (obstacle === 'hundredfold') throw invalid({ yes: 'invalid' }, 'Some prices change about a hundredfold');
     await changeUpload(db, upload, { state: 'applying', changedAt: clock.now() });
     // A short list is then done by the time of the reply.

@@ -29,24 +29,27 @@ export interface Report extends Reading, RowNotes {
   largestPriceChanges: PriceChange[];
   /** How many prices change about a hundredfold. These need a yes. */
   hundredfold: number;
+  /** The prices are marked with another currency than the server's. That needs a yes too. */
+  otherCurrency: boolean;
 }
 
 /** What the operator has agreed to, having seen a report. */
 export interface Consent {
   skipBadRows?: boolean;
-  /** To prices that change about a hundredfold. */
+  /** To prices that change about a hundredfold, or are marked with another currency. */
   yes?: boolean;
 }
 
-export type Obstacle = 'noProducts' | 'badRows' | 'hundredfold';
+export type Obstacle = 'noProducts' | 'badRows' | 'otherCurrency' | 'hundredfold';
 
 /** Why an import may not be written, if it may not. */
 export function obstacleTo(
-  report: Pick<Report, 'added' | 'changed' | 'unchanged' | 'hundredfold'> & { refused: unknown[] },
+  report: Pick<Report, 'added' | 'changed' | 'unchanged' | 'otherCurrency' | 'hundredfold'> & { refused: unknown[] },
   { skipBadRows, yes }: Consent,
 ): Obstacle | null {
   if (report.added + report.changed + report.unchanged === 0) return 'noProducts';
   if (report.refused.length > 0 && !skipBadRows) return 'badRows';
+  if (report.otherCurrency && !yes) return 'otherCurrency';
   return report.hundredfold > 0 && !yes ? 'hundredfold' : null;
 }
 
@@ -78,6 +81,7 @@ export function buildReport(list: PriceList, plan: Plan): Report {
     withoutStock: plan.added.filter(({ stock, active }) => stock === undefined && active !== false).length,
     largestPriceChanges: priceChanges.slice(0, PRICE_CHANGES_SHOWN),
     hundredfold: priceChanges.filter(isHundredfold).length,
+    otherCurrency: list.warnings.some(({ reason }) => reason.key === 'otherCurrency'),
     refused: plan.refused,
     skipped: plan.skipped,
     warnings: list.warnings.toSorted((one, other) => one.row - other.row),

@@ -43,12 +43,16 @@ export const uploadPage: DeskPage = {
 function applyForm(
   visit: Visit,
   previewId: string,
-  { added, changed, unchanged, refused, hundredfold }: PriceListReport,
+  { added, changed, unchanged, refused, hundredfold, otherCurrency }: PriceListReport,
 ): HtmlPart {
   const { t } = visit;
   if (added + changed + unchanged === 0) return html`<p class="notice error">${t('desk:priceLists.noProducts')}</p>`;
   const whenInvalid = t('desk:priceLists.tickFirst');
-  const asksFirst = refused.count + hundredfold > 0;
+  const doubts = [
+    otherCurrency && t('desk:priceLists.otherCurrency'),
+    hundredfold > 0 && t('desk:priceLists.hundredfold', { count: hundredfold }),
+  ].filter(Boolean);
+  const asksFirst = refused.count + doubts.length > 0;
   return form(visit, { name: 'apply', hidden: { previewId }, class: asksFirst ? 'card' : 'pinned' }, ({ group }) => [
     refused.count > 0 &&
       group(
@@ -58,14 +62,8 @@ function applyForm(
         [['on', t('desk:priceLists.skipBadRows')]],
         { whenInvalid },
       ),
-    hundredfold > 0 &&
-      group(
-        'checkbox',
-        'yes',
-        t('desk:priceLists.hundredfold', { count: hundredfold }),
-        [['on', t('desk:priceLists.pricesAreRight')]],
-        { whenInvalid },
-      ),
+    doubts.length > 0 &&
+      group('checkbox', 'yes', doubts.join(' '), [['on', t('desk:priceLists.pricesAreRight')]], { whenInvalid }),
     button(t('desk:priceLists.apply')),
   ]);
 }
