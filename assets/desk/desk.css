@@ -210,6 +210,26 @@ textarea {
 .search input {
   margin: 0;
 }
+.one-line {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: end;
+  gap: 8px;
+}
+.one-line .field {
+  flex: 1 1 9rem;
+  margin: 0;
+}
+.change {
+  display: block;
+  color: var(--caution);
+  font-size: 0.875rem;
+  font-weight: 700;
+}
+.ask-first[open] > .button {
+  background: var(--well);
+  color: var(--text);
+}
 .ask-first p {
   margin-top: 12px;
   font-weight: 700;
@@ -305,13 +325,13 @@ textarea {
   }
   header,
   footer,
-  button,
+  button:not(.pick),
   .button,
   .chips,
   .notice,
   .pinned,
   .no-print {
-    display: none;
+    display: none !important;
   }
   .card {
     padding: 0;

@@ -13,6 +13,20 @@ document.addEventListener('submit', ({ target, submitter, defaultPrevented }) =>
   if (!defaultPrevented && editedForms.size === 0) submitter?.setAttribute('aria-busy', 'true');
 });
 
+document.addEventListener('click', ({ target }) => {
+  if (target.closest('[data-prints]')) window.print();
+});
+
+// A scanner types like a keyboard, and each scan must replace the last. A touch screen would open its own keyboard if
+// the field had the focus, so the field takes it only at the first key.
+document.addEventListener('keydown', ({ key, target, ctrlKey, metaKey, altKey }) => {
+  const isTyping = target.matches('input:not([type=checkbox], [type=radio]), select, textarea');
+  if (isTyping || !/^\S$/u.test(key) || ctrlKey || metaKey || altKey) return;
+  const field = document.querySelector('[data-scanner], [role=search] input');
+  field?.focus();
+  field?.select();
+});
+
 // The browser asks before it leaves a page with unsaved typing.
 window.addEventListener('beforeunload', (event) => {
   if ([...editedForms].some((form) => form.isConnected)) event.preventDefault();

@@ -9,7 +9,7 @@ import {
 } from '../rules/limits';
 import { ORDER_STATUSES, STAFF_CLOSING_REASONS } from '../rules/order-status';
 import { PAYMENT_METHODS } from '../rules/payment-state';
-import { amount, field, id, idParams, instant, listOf, money } from './common';
+import { amount, field, givenInstant, id, idParams, listOf, money } from './common';
 import { order, orderAddress, orderListQuery, quotedLine, receipt, vatByRate } from './orders';
 import type { RouteTable } from './route';
 
@@ -34,9 +34,9 @@ const boardOrder = order
     paymentState: true,
     finalTotal: true,
     estimatedAt: true,
+    slot: true,
   })
   .extend({
-    slot: z.object({ start: instant, end: instant }).nullable(),
     /** Empty once the account is deleted. */
     shopperName: z.string(),
   });
@@ -106,7 +106,7 @@ export const staffOrderRoutes = {
     summary: 'Each product in the orders that are due on a day, or in one of its slots, and are not yet ready or out',
     access: 'staff',
     params: idParams,
-    query: z.object({ day, slotStart: z.iso.datetime().optional() }),
+    query: z.object({ day, slotStart: givenInstant.optional() }),
     reply: listOf(pickTotal),
   },
   'GET /staff/orders/:id/pick-list': {

@@ -53,7 +53,7 @@ export function finalAmountCents(line: PickableLine): number {
   return sumOf(suppliedItems(line), (item) => item.amountCents);
 }
 
-export function isAllShort(lines: LinePick[]): boolean {
+export function isAllShort(lines: { pickedQty: number | null; substitute: object | null }[]): boolean {
   return lines.every((line) => line.pickedQty === 0 && !line.substitute);
 }
 

@@ -39,7 +39,9 @@ class RequestLog extends LogController {
       ms: Math.round(reply.elapsedTime),
       err: error ?? undefined,
     };
-    request.log.info(line, 'request');
+    // Each open desk page asks every second whether anything has changed.
+    const isIdleCheck = reply.statusCode === 204 && method === 'GET' && route?.startsWith('/desk');
+    request.log[isIdleCheck ? 'debug' : 'info'](line, 'request');
   }
 }
 

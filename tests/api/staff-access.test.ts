@@ -75,7 +75,9 @@ test.for(deskRequests)('%s keeps to its role and store, and logs a change', asyn
     const [, url] = filled.split(' ');
     return form ? submit(url, form, body) : open(url);
   }
-  expect((await send(undefined, route, {})).headers.location).toContain('/desk/sign-in');
+  const signedOut = await send(undefined, route, {});
+  if (form) expect(signedOut.status).toBe(401);
+  else expect(signedOut.headers.location).toContain('/desk/sign-in');
   await walk(route, DESK_SAMPLES[name], send);
 });
 

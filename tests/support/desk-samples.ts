@@ -1,5 +1,6 @@
 // One working request for every page of the desk ("GET path") and every form ("POST path#form"), as in staff-samples.ts.
-import { newEmail } from './shop';
+import { askForPayment, makePayCode } from './money';
+import { newEmail, ok } from './shop';
 import { addMember } from './staff';
 import { ONE_PIXEL, priceListFile, uploadedList } from './staff-samples';
 import { readStatement, referenceOf } from './bank';
@@ -17,6 +18,14 @@ const itsStore = ({ store }) => ({ storeId: store.id });
 const inStore = (body) => (scene) => ({ ...itsStore(scene), body });
 const onProduct = (body?) => (scene) => ({ ...itsStore(scene), id: scene.product.id, body });
 const aMember = ({ server }) => addMember(server, 'picker');
+const itsOrder = ({ order }) => ({ orderId: order.id });
+const itsLine = ({ order, product }) => ({ orderId: order.id, productId: product.id });
+const packed =
+  (body) =>
+  async ({ order, ready }) => ({ orderId: (await ready(order)).id, body });
+async function withPayCode({ store, shopper, unpaid }) {
+  return { storeId: store.id, orderId: unpaid.id, body: { code: (await ok(makePayCode(shopper, unpaid))).qr } };
+}
 
 export const DESK_SAMPLES = {
   'GET /desk': ['picker', anyStore],
@@ -51,6 +60,43 @@ export const DESK_SAMPLES = {
     (scene) =>
       uploadedList(scene).then((list) => ({ ...list, body: { previewId: list.previewId, skipBadRows: 'on' } })),
   ],
+
+  'GET /desk/stores/:storeId/totals': ['picker', itsStore],
+  'GET /desk/orders/:orderId': ['picker', itsOrder],
+  'POST /desk/orders/:orderId#tick': [
+    'picker',
+    ({ order, product }) => ({ orderId: order.id, body: { version: order.version, line: `${product.id}:1` } }),
+  ],
+  'POST /desk/orders/:orderId#scan': ['picker', (scene) => ({ ...itsOrder(scene), body: { code: 'SKU-0' } })],
+  'POST /desk/orders/:orderId#move': ['picker', packed({ status: 'Completed' })],
+  'POST /desk/orders/:orderId#redeem': ['picker', withPayCode],
+  'POST /desk/orders/:orderId#request': ['picker', ({ unpaid }) => ({ orderId: unpaid.id })],
+  'POST /desk/orders/:orderId#till': ['picker', async ({ unpaid, ready }) => ({ orderId: (await ready(unpaid)).id })],
+  'POST /desk/orders/:orderId#cancel': ['manager', itsOrder],
+  'POST /desk/orders/:orderId#bar': ['manager', packed({ barred: 'on' })],
+  'GET /desk/orders/:orderId/lines/:productId': ['picker', itsLine],
+  'POST /desk/orders/:orderId/lines/:productId#save': [
+    'picker',
+    (scene) => ({ ...itsLine(scene), body: { version: 1, 'lines.0.qty': 0 } }),
+  ],
+  'POST /desk/orders/:orderId/lines/:productId#untick': [
+    'picker',
+    (scene) => ({ ...itsLine(scene), body: { version: 1 } }),
+  ],
+  'GET /desk/orders/:orderId/refund': ['manager', packed({})],
+  'POST /desk/orders/:orderId/refund#refund': ['manager', packed({ amount: '1,50', reason: 'Bruised' })],
+  'GET /desk/orders/:orderId/close': ['manager', itsOrder],
+  'POST /desk/orders/:orderId/close#close': ['manager', packed({ reason: 'not_collected' })],
+  'GET /desk/orders/:orderId/receipt': ['picker', itsOrder],
+  'GET /desk/stores/:storeId/pay': ['picker', itsStore],
+  'POST /desk/stores/:storeId/pay#redeem': ['picker', withPayCode],
+  'POST /desk/stores/:storeId/pay#request': [
+    'picker',
+    ({ store }) => ({ storeId: store.id, body: { amount: '2,50' } }),
+  ],
+  'GET /desk/requests/:reference': ['picker', ({ server, unpaid }) => askForPayment(server, { orderId: unpaid.id })],
+  'GET /desk/stores/:storeId/report': ['manager', itsStore],
+  'GET /desk/stores/:storeId/report.csv': ['manager', itsStore],
 
   'GET /desk/tickets': ['manager', anyStore],
   'GET /desk/tickets/:id': ['manager', ({ ticket }) => ticket],

@@ -8,6 +8,7 @@ import type { Db } from '../../db/types';
 import { inShelfOrder } from '../../modules/catalogue/shelf-places';
 import { findStore } from '../../modules/catalogue/stores';
 import { findPastOrders, type Headline, listOpenOrders, sumLinesToPick } from '../../modules/orders/board';
+import { toSlot } from '../../modules/orders/present-order';
 import { found } from '../../refusal';
 import { foldText } from '../../text/fold-text';
 
@@ -16,7 +17,7 @@ function toBoardOrder({ number, finalTotalCents, estimatedAt, ...order }: Headli
     number: String(number),
     finalTotal: formatCents(finalTotalCents),
     estimatedAt: estimatedAt.toISOString(),
-    slot: null,
+    slot: toSlot(order),
     ...order,
   };
 }
@@ -41,9 +42,10 @@ export async function readBoard(db: Db, storeId: string, text?: string): Promise
 export async function readPickTotals(
   db: Db,
   storeId: string,
-  { day }: Received<'GET /staff/stores/:id/pick-totals', 'query'>,
+  { day, slotStart }: Received<'GET /staff/stores/:id/pick-totals', 'query'>,
 ): Promise<Reply<'GET /staff/stores/:id/pick-totals'>> {
   const { timeZone } = found(await findStore(db, storeId), 'store');
   const midnight = (daysLater: number): Date => new Date(toInstant(Date.parse(day) + daysLater * DAY_MS, timeZone));
-  return wholeList(await inShelfOrder(db, await sumLinesToPick(db, storeId, midnight(0), midnight(1))));
+  const period = { start: midnight(0), end: midnight(1), slotStart };
+  return wholeList(await inShelfOrder(db, await sumLinesToPick(db, storeId, period)));
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Statement, StatementEntry, StatementFile } from '../../../core/contract/bank-statements';
 import type { ImportReport, WaitingReason } from '../../../core/contract/wallet';
+import { groupBy } from '../../../core/rules/group-by';
 import { TOP_UP_MAX_CENTS, TOP_UP_MIN_CENTS } from '../../../core/rules/limits';
 import { formatCents, toCents } from '../../../core/rules/money';
 import { findWalletReferences } from '../../../core/rules/wallet-reference';
@@ -9,7 +10,7 @@ import type { Db } from '../../db/types';
 import { namesAccount } from '../../formats/bank-statements/statement';
 import { lockShoppers } from '../../modules/accounts';
 import { insertBankEntries, listSimilarEntries, lockImports, toBankEntry } from '../../modules/bank/entries';
-import { findRepeats, fingerprintOf, groupBy } from '../../modules/bank/repeats';
+import { findRepeats, fingerprintOf } from '../../modules/bank/repeats';
 import type { BankEntryRow } from '../../modules/bank/schema';
 import { sendMail } from '../../modules/mail';
 import { findReferenceOwners } from '../../modules/wallet/references';

@@ -57,6 +57,9 @@ export function refusalText(t: Translate, { code, details }: Refusal): string {
   return t(key ?? 'desk:refusals.other', { count: details.triesLeft as number | undefined });
 }
 
+const problemsIn = (refusal?: Refusal): Record<string, string> =>
+  (refusal?.details.fields ?? {}) as Record<string, string>;
+
 function createFields(t: Translate, valuesOf: (name: string) => string[], problems: Record<string, string>): Fields {
   /** A field's id, the attributes that tie its notes to it, and those notes. */
   function describe(
@@ -146,8 +149,7 @@ export function form(visitor: Guest, options: FormOptions, content: (fields: Fie
   const identity = Object.entries({ ...options.hidden, _form: options.name });
   const isRefused = identity.every(([name, value]) => visitor.refused?.typed?.text(name) === value);
   const { typed, refusal } = (isRefused && visitor.refused) || {};
-  const problems = (refusal?.details.fields ?? {}) as Record<string, string>;
-  const fields = createFields(visitor.t, (name) => typed?.list(name) ?? asPosted(values[name]), problems);
+  const fields = createFields(visitor.t, (name) => typed?.list(name) ?? asPosted(values[name]), problemsIn(refusal));
   const guards = {
     _token: visitor.formToken,
     // After a failure of ours the first try may have counted, so the second carries the same idempotency key.
@@ -179,12 +181,25 @@ export function button(
 }
 
 /** Asks once before a grave step. The second tap of a double tap only folds the question away again. */
-export function askFirst(label: string, question: string, confirmation: Html): Html {
+export function askFirst(label: string, question: string, confirmation: Html, { isNext = false } = {}): Html {
   return html`<details class="ask-first">
-    <summary class="button quiet">${label}</summary>
-    <p>${question}</p>
-    ${confirmation}
+    <summary class="button ${!isNext && 'quiet'}">${label}</summary>
+    <div>
+      <p>${question}</p>
+      ${confirmation}
+    </div>
   </details>`;
+}
+
+/** Loads this page again with its fields as the query. */
+export function queryForm(
+  { t }: Guest,
+  values: Record<string, FieldValue>,
+  refusal: Refusal | undefined,
+  content: (fields: Fields) => HtmlPart,
+): Html {
+  const fields = createFields(t, (name) => asPosted(values[name]), problemsIn(refusal));
+  return html`<form class="card one-line no-print" novalidate>${content(fields)}</form>`;
 }
 
 /** Loads this page again with the text as `q` in its query. */

@@ -6,8 +6,10 @@ import { MARK_URL } from '../pages/assets';
 import { sendPage } from '../pages/frame';
 import { deskCookie, setDeskCookie } from './cookies';
 import { button, form, refusalText } from './forms';
+import { stampShown } from './live';
 import { DESK_PATH, type Guest, SIGN_IN_PATH, type View, type Visit } from './page';
 import { DESK_PAGES } from './pages';
+import { ORDER_PAGES } from './pages/orders';
 import { withQuery } from './parts';
 
 export const ASSETS_PATH = '/page-assets/desk/';
@@ -18,7 +20,8 @@ function tabs({ t, may, store, request }: Visit): Html {
   const listed = DESK_PAGES.filter(
     ({ tab, needs, path }) => tab && may(needs) && (store || !path.includes(':storeId')),
   );
-  const here = request.routeOptions.url ?? '';
+  const route = request.routeOptions.url ?? '';
+  const here = ORDER_PAGES.some(({ path }) => path === route) ? DESK_PATH : route;
   const [current] = listed
     .filter(({ path }) => here === path || (path !== DESK_PATH && here.startsWith(`${path}/`)))
     .sort((one, other) => other.path.length - one.path.length);
@@ -83,7 +86,7 @@ export function problemView({ t }: Guest): View {
 
 export function sendDeskPage(reply: FastifyReply, visitor: Guest, { title, body, assets = [] }: View): FastifyReply {
   const { ctx, request, t, language, refused } = visitor;
-  const notice = deskCookie(request, 'notice');
+  const notice = !stampShown(request) && deskCookie(request, 'notice');
   if (notice) setDeskCookie(ctx, reply, 'notice', null);
   const message = refused
     ? html`<p class="notice error" role="alert">${refusalText(t, refused.refusal)}</p>`

@@ -1,4 +1,6 @@
 // The store's desk: pages that the server renders over the same actions as the staff API.
+import { createRequire } from 'node:module';
+import { dirname } from 'node:path';
 import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
@@ -16,6 +18,8 @@ import { admitMember } from './visit';
 
 export async function registerDesk(app: FastifyInstance, ctx: Context): Promise<void> {
   await app.register(staticFiles, { prefix: ASSETS_PATH, root: packagePath('assets/desk'), decorateReply: false });
+  const idiomorph = dirname(createRequire(import.meta.url).resolve('idiomorph/dist/idiomorph.esm.js'));
+  await app.register(staticFiles, { prefix: '/page-assets/idiomorph/', root: idiomorph, decorateReply: false });
 
   // In a scope of its own, so that the API goes on refusing the form posts that any site can make.
   await app.register(async (desk) => {

@@ -66,11 +66,13 @@ export interface Outcome {
 }
 
 export interface Page<Visitor extends Guest> {
-  /** A part named ":storeId" chooses the visit's store, and is "not found" unless the member works there. */
+  /** A part named ":storeId" or ":orderId" chooses the visit's store, and is "not found" unless the member works there. */
   path: string;
   /** The largest file that a form of this page may send. Without it, the page takes none. */
   uploadMegabytes?: number;
   show(visitor: Visitor): View | Promise<View | Download>;
+  /** For a live page: a short text that changes whenever what it shows does. See live.ts. */
+  stamp?(visitor: Visitor): Promise<string>;
   /** By the name given to `form`. When one throws, the page is shown again with the problem and all that was typed. */
   forms?: Record<string, (visitor: Visitor, typed: Typed) => Promise<Outcome>>;
 }

@@ -34,6 +34,10 @@ export function tag(text: string, tone?: 'good' | 'caution'): Html {
   return html`<span class="tag ${tone}">${text}</span>`;
 }
 
+export function printButton(label: string, look?: 'quiet'): Html {
+  return html`<button type="button" class="${look}" data-prints>${label}</button>`;
+}
+
 /** Labels with their values. A row with no value is left out. */
 export function facts(rows: [label: HtmlPart, value: HtmlPart][]): Html {
   const given = rows.filter(([, value]) => value || value === 0);

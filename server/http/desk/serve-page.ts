@@ -8,7 +8,9 @@ import { refusalFor } from '../errors';
 import { isOurForm } from '../pages/form-guard';
 import { setDeskCookie } from './cookies';
 import { problemView, sendDeskPage } from './frame';
+import { stampShown } from './live';
 import { type Download, type Guest, type Outcome, type Page, SIGN_IN_PATH, type View } from './page';
+import { sendAgainView } from './send-again';
 import { readTyped } from './typed';
 import { readUpload } from './upload';
 import { meetGuest } from './visit';
@@ -47,14 +49,16 @@ export function servePage<Visitor extends Guest>(
     reply: FastifyReply,
   ): Promise<FastifyReply> {
     const refusal = refusalFor(error, request);
-    if (refusal.code === 'not_signed_in') {
-      return reply.redirect(`${SIGN_IN_PATH}?${new URLSearchParams({ next: request.url })}`, 303);
-    }
     // The rate limit refuses before cookies are read. Such a visitor is answered as a guest, without the database.
     const isRateLimited = !request.cookies;
     request.cookies ??= {};
     const typed = readTyped(request.body);
     const refused = { refusal, typed: isOurForm(ctx, request, typed.text('_token')) ? typed : undefined };
+    if (refusal.code === 'not_signed_in') {
+      if (!refused.typed) return reply.redirect(`${SIGN_IN_PATH}?${new URLSearchParams({ next: request.url })}`, 303);
+      const signedOut = meetGuest(ctx, request, reply);
+      return send(reply.code(refusal.status), signedOut, sendAgainView(signedOut, typed));
+    }
     const guest = { ...meetGuest(ctx, request, reply), refused };
     const visitor = isRateLimited ? undefined : await admit(guest, reply).catch(() => undefined);
     const showAgain = async (): Promise<View | Download | undefined> =>
@@ -66,6 +70,9 @@ export function servePage<Visitor extends Guest>(
 
   app.get(page.path, options, async (request, reply) => {
     const visitor = await admit(meetGuest(ctx, request, reply), reply);
+    const stamp = stampShown(request);
+    if (stamp && stamp === (await page.stamp?.(visitor)))
+      return reply.code(204).header('cache-control', 'no-store').send();
     return send(reply, visitor, await page.show(visitor));
   });
 

@@ -9,6 +9,7 @@ import type { Context } from '../../context';
 import type { StaffRequest, StaffRoute } from '../../flows/staff/action';
 import { mayPerform, perform, worksAt } from '../../flows/staff/perform';
 import { findStore, presentStore } from '../../modules/catalogue/stores';
+import { findOrderHeader } from '../../modules/orders/read-orders';
 import { findMemberByToken } from '../../modules/staff/members';
 import { found, Refusal } from '../../refusal';
 import { translator } from '../../text/translate';
@@ -16,6 +17,7 @@ import { parseOrRefuse } from '../errors';
 import { formToken } from '../pages/form-guard';
 import { readerOf } from '../pages/public-page';
 import { deskCookie, setDeskCookie } from './cookies';
+import { stampShown } from './live';
 import { DESK_PATH, type Guest, type Visit } from './page';
 import { readTyped } from './typed';
 
@@ -51,6 +53,11 @@ async function findOwnStore({ db, clock }: Context, member: Member, given?: stri
   return store && presentStore(store, clock.now());
 }
 
+async function storeInPath({ ctx, param }: Guest): Promise<string> {
+  if (!param('orderId')) return param('storeId');
+  return (await findOrderHeader(ctx.db, found(id.safeParse(param('orderId')).data, 'order'))).storeId;
+}
+
 function checkRequest<R extends StaffRoute>(route: R, sent: Record<string, unknown>, formKey: string): StaffRequest<R> {
   const { params, query, body, keyed }: RouteSpec = contract[route];
   const check = (schema: z.ZodType | undefined, value: unknown): unknown => schema && parseOrRefuse(schema, value);
@@ -69,12 +76,12 @@ export async function admitMember(guest: Guest, reply: FastifyReply): Promise<Vi
   const call: Visit['call'] = async (route, sent) =>
     perform(ctx, member, route, checkRequest(route, sent ?? {}, readTyped(request.body).text('_key')));
 
-  const [inPath, lastOpened] = [guest.param('storeId'), deskCookie(request, 'store')];
+  const [inPath, lastOpened] = [await storeInPath(guest), deskCookie(request, 'store')];
   const store = inPath
     ? found(await findOwnStore(ctx, member, inPath), 'store')
     : ((await findOwnStore(ctx, member, lastOpened)) ??
       (await call('GET /staff/stores', { query: { limit: 1 } })).items[0]);
-  if (inPath && inPath !== lastOpened) setDeskCookie(ctx, reply, 'store', inPath);
+  if (inPath && inPath !== lastOpened && !stampShown(request)) setDeskCookie(ctx, reply, 'store', inPath);
 
   // Making a formatter costs far more than using it, and one page may show hundreds of rows.
   const moneyFormat = new Intl.NumberFormat(language, { style: 'currency', currency: ctx.deployment.currency });

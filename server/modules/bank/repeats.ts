@@ -2,6 +2,7 @@
 // formats have none, and some banks give two entries the same one. So equal entries of one day are counted: each
 // stored one accounts for one in the file, and those that are left over are new.
 import { createHash } from 'node:crypto';
+import { groupBy } from '../../../core/rules/group-by';
 import type { BankEntryRow } from './schema';
 
 export type Repeat = 'certain' | 'possible';
@@ -12,15 +13,6 @@ export function fingerprintOf(amountCents: number, currency: string, references:
   return createHash('sha256')
     .update([amountCents, currency, ...references.toSorted()].join())
     .digest('base64url');
-}
-
-export function groupBy<Item>(items: Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
 }
 
 function differ(one: string | null, other: string | null): boolean {

@@ -1,5 +1,5 @@
 // What staff see of many orders at once. These queries leave out the lines, payments and events of each order.
-import { and, count, desc, eq, gte, ilike, inArray, lt, max, ne, type SQL, sql, sum } from 'drizzle-orm';
+import { and, count, desc, eq, gte, ilike, inArray, lt, max, ne, or, type SQL, sql, sum } from 'drizzle-orm';
 import { perDatabase } from '../../db/prepared';
 import type { Db } from '../../db/types';
 import { profiles } from '../accounts/schema';
@@ -19,6 +19,8 @@ const headline = {
   paymentState: orders.paymentState,
   finalTotalCents: orders.finalTotalCents,
   estimatedAt: orders.estimatedAt,
+  slotStart: orders.slotStart,
+  slotEnd: orders.slotEnd,
 };
 export type Headline = Pick<OrderRow, keyof typeof headline> & { shopperName: string };
 
@@ -77,7 +79,11 @@ export interface ProductTotal {
 }
 
 /** How much of each product is in the orders that are due in a period and are not yet ready or out. */
-export function sumLinesToPick(db: Db, storeId: string, start: Date, end: Date): Promise<ProductTotal[]> {
+export function sumLinesToPick(
+  db: Db,
+  storeId: string,
+  { start, end, slotStart }: { start: Date; end: Date; slotStart?: string },
+): Promise<ProductTotal[]> {
   const { productId, unit } = orderLines;
   return db
     .select({
@@ -93,9 +99,10 @@ export function sumLinesToPick(db: Db, storeId: string, start: Date, end: Date):
       and(
         isOpenInStore,
         inArray(orders.status, ['Processing', 'Confirmed']),
-        sql`(${ne(orders.paymentState, 'pending')} or ${eq(orders.paymentMethod, 'qr')})`,
+        or(ne(orders.paymentState, 'pending'), eq(orders.paymentMethod, 'qr')),
         gte(orders.estimatedAt, start),
         lt(orders.estimatedAt, end),
+        slotStart ? eq(orders.slotStart, new Date(slotStart)) : undefined,
       ),
     )
     .groupBy(productId, unit)

@@ -1,7 +1,7 @@
 import type { Store } from '../../../../core/contract/catalogue';
 import { type Html, type HtmlPart, html } from '../../../text/html';
 import type { DeskPage, Visit } from '../page';
-import { emailLink, facts, link, nextPage, phoneLink, table, tag } from '../parts';
+import { link, nextPage, table, tag } from '../parts';
 import { changesIn, readStoreForm, storeForm } from './store-form';
 
 const postalAddress = ({ line1, postcode, city }: Store): Html =>
@@ -9,35 +9,9 @@ const postalAddress = ({ line1, postcode, city }: Store): Html =>
 const openTag = ({ t }: Visit, { openNow }: Store): Html =>
   openNow ? tag(t('desk:store.open'), 'good') : tag(t('desk:store.closed'));
 
-function newStoreButton({ t, may }: Visit): HtmlPart {
+export function newStoreButton({ t, may }: Visit): HtmlPart {
   return may('POST /staff/stores') && html`<a class="button" href="/desk/stores/new">${t('desk:store.new')}</a>`;
 }
-
-export const homePage: DeskPage = {
-  path: '/desk',
-  needs: 'GET /staff/stores',
-  tab: 'desk:store.today',
-  show(visit) {
-    const { t, time, store } = visit;
-    if (!store)
-      return {
-        title: t('desk:store.welcome'),
-        body: [html`<p class="card">${t('desk:store.none')}</p>`, newStoreButton(visit)],
-      };
-    const overview = facts([
-      [t('desk:store.now'), openTag(visit, store)],
-      [t('desk:store.closesAt'), store.closesAt && time(store.closesAt)],
-      [t('desk:store.opensAt'), store.opensAt && time(store.opensAt)],
-      [t('desk:store.address'), postalAddress(store)],
-      [t('desk:store.fields.phone'), store.phone && phoneLink(store.phone)],
-      [t('desk:store.fields.email'), store.email && emailLink(store.email)],
-    ]);
-    return { title: store.name, body: html`<div class="card">${overview}</div>` };
-  },
-};
-
-/** Where the store switch leads. */
-export const storeHomePage: DeskPage = { ...homePage, path: '/desk/stores/:storeId', tab: undefined };
 
 export const storesPage: DeskPage = {
   path: '/desk/stores',

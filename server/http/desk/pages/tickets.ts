@@ -1,8 +1,9 @@
 import type { SupportTicket } from '../../../../core/contract/support';
-import { type Html, type HtmlPart, html } from '../../../text/html';
+import { type Html, html } from '../../../text/html';
 import { button, form } from '../forms';
 import type { DeskPage, Visit } from '../page';
 import { card, emailLink, facts, filters, link, nextPage, phoneLink, table, tag } from '../parts';
+import { billedLines, orderSums, orderTags, orderUrl } from './orders/order-parts';
 
 const TICKETS_PATH = '/desk/tickets';
 const STATUSES: SupportTicket['status'][] = ['open', 'answered', 'closed'];
@@ -43,35 +44,15 @@ export const ticketsPage: DeskPage = {
   },
 };
 
-async function orderCard({ t, call, money, time }: Visit, id: string): Promise<Html> {
+async function orderCard(visit: Visit, id: string): Promise<Html> {
+  const { t, call, time } = visit;
   const order = await call('GET /staff/orders/:id', { params: { id } });
-  const lines = order.lines.map(({ qty, name, pickedQty, grams, substitute, finalAmount }): [HtmlPart, HtmlPart] => {
-    const changes = [
-      pickedQty !== null && pickedQty !== qty && t('desk:orders.picked', { qty: pickedQty }),
-      grams && t('desk:orders.weighed', { grams }),
-      substitute && t('desk:orders.substitute', { qty: substitute.qty, name: substitute.name }),
-    ].filter(Boolean);
-    return [
-      html`${qty} × <bdi>${name}</bdi>${changes.map((change) => html`<div class="hint">${change}</div>`)}`,
-      money(finalAmount),
-    ];
-  });
   return card(t('desk:orders.number', { number: order.number }), [
-    html`<p class="actions">
-        ${tag(t(`desk:orders.status.${order.status}`))} ${tag(t(`desk:orders.mode.${order.mode}`))}
-        ${tag(t(`desk:orders.payment.${order.paymentState}`))}
-      </p>
+    html`<p class="actions">${orderTags(visit, order)}</p>
       <p class="muted"><bdi>${order.store.name}</bdi> · ${time(order.createdAt)}</p>`,
-    facts([
-      ...lines,
-      [t('desk:orders.deliveryFee'), order.mode === 'delivery' && money(order.deliveryFee)],
-      [html`<strong>${t('desk:orders.total')}</strong>`, money(order.finalTotal)],
-      [t('desk:orders.accepted'), order.total !== order.finalTotal && money(order.total)],
-      ...order.refunds.map(({ at, amount }): [string, string] => [
-        t('desk:orders.refund', { date: time(at, 'date') }),
-        money(amount),
-      ]),
-    ]),
+    facts(billedLines(visit, order.lines)),
+    orderSums(visit, order),
+    link(orderUrl(id), t('desk:orders.open')),
   ]);
 }
 
