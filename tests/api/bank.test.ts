@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { accountSteps, outcome } from '../support/accounts';
+import { accountSteps, outcome, pageVisitor } from '../support/accounts';
 import { creditAtTill, importStatement, referenceOf, waitingEntries } from '../support/bank';
 import { runCommand } from '../support/command';
 import { dumpDatabase } from '../support/dump';
@@ -208,6 +208,17 @@ describe('deletion', () => {
     );
     await markAllPaid();
     expect(await dump()).not.toMatch(new RegExp([sender, given, reference].join('|')));
+  });
+
+  test('the request page names the till money, and takes an IBAN for it', async () => {
+    await ok(creditAtTill(server, reference, '5.00'));
+    const visitor = pageVisitor(server);
+    expect((await visitor.reachSummary(ann)).text).toContain('IBAN for €5.00');
+    const decide = (payoutIban) => visitor.submit({ intent: 'deleteNow', word: 'DELETE', payoutIban });
+    expect((await decide('DE00 1234')).text).toContain('not a valid IBAN');
+    await decide(SENDER.iban);
+    expect(await owed()).toMatchObject([{ iban: SENDER.iban, amount: '5.00' }]);
+    await markAllPaid();
   });
 
   test('without an IBAN, till money is claimed with a mailed code', async () => {

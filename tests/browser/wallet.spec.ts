@@ -4,6 +4,7 @@ import { ok } from '../support/shop';
 import { expect, expectAccessible } from './support';
 import { expectAccessibleInLightAndDark } from './support/accounts';
 import { cancelOrder, givePassword, openCheckout, scanScreen, typeCard, test } from './support/paying';
+import { referenceOf } from '../support/bank';
 
 test('cards are added, made the default and removed; top-ups are bounded, and can be pending', async ({
   page,
@@ -119,4 +120,41 @@ test("a store's request is paid once, and a used or forged one says why not", as
   await page.goto('/qr-pay?request=made-up-reference');
   await expect(see('qr-unusable')).toContainText('not valid');
   expect(await ann.balance()).toBe('13.50');
+});
+
+test("the demo's test bank writes a statement that the desk reads, and the desk's camera finds the wallet", async ({
+  page,
+  shop,
+}) => {
+  const ann = await shop.signUp();
+  const reference = await referenceOf(ann);
+  await page.goto('/demo');
+  await page.getByLabel('The reference that the app shows').fill(reference);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByText('Download the statement').click(),
+  ]);
+  await page.goto('/demo/desk');
+  await page.goto('/desk/bank');
+  await page.getByLabel('The file from your bank').setInputFiles(await download.path());
+  for (const name of ['Preview', 'Import']) await page.getByRole('button', { name, exact: true }).click();
+  const stray = page.locator('section', { hasText: 'Forgetful Shopper' });
+  await stray.getByRole('textbox').fill(ann.email);
+  await stray.getByRole('button', { name: 'Add to their wallet' }).click();
+  await expect.poll(ann.balance).toBe('40.00');
+
+  // Desktop Chromium has no barcode reader of its own, so the reader and the camera are stand-ins.
+  await page.addInitScript((rawValue) => {
+    (window as any).BarcodeDetector = function () {
+      return { detect: async () => [{ rawValue }] };
+    };
+    navigator.mediaDevices.getUserMedia = async () => {
+      const canvas = document.createElement('canvas');
+      setInterval(() => canvas.getContext('2d').fillRect(0, 0, 9, 9), 50);
+      return canvas.captureStream();
+    };
+  }, reference);
+  await page.goto('/desk/top-ups');
+  await page.getByRole('button', { name: 'Scan with the camera' }).click();
+  await expect(page.getByRole('heading', { name: 'Ann' })).toBeVisible();
 });

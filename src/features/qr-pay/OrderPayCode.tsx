@@ -32,7 +32,7 @@ export function OrderPayCode({ orderId }: { orderId: string }): ReactElement {
   const online = useOnline();
   const query = useOrder(orderId);
   const order = query.data;
-  const payer = usePayer(['wallet', 'card'], order?.total);
+  const payer = usePayer(['wallet', 'card'], order?.finalTotal ?? order?.total);
   const { askProof, proofSheet } = usePaymentProof();
   const [payCode, setPayCode] = useState<ShownPayCode>();
   const withdrawal = useAction((reference: string) => withdrawPayCode(reference).then(() => setPayCode(undefined)));
@@ -54,7 +54,7 @@ export function OrderPayCode({ orderId }: { orderId: string }): ReactElement {
     return (
       <Outcome
         outcome={outcomeOf(order)}
-        amount={order.total}
+        amount={order.finalTotal ?? order.total}
         storeName={order.store.name}
         orderId={orderId}
         paymentAction={order.paymentAction}
@@ -84,9 +84,9 @@ export function OrderPayCode({ orderId }: { orderId: string }): ReactElement {
     // A new pay-code starts at the top, however far the ways to pay were scrolled.
     <QrScreen key={payCode?.reference} footer={order && footer}>
       <Loaded query={query} skeleton={<CardsSkeleton heights={[124, 200]} />}>
-        {({ store, total, number }) => (
+        {({ store, total, finalTotal = total, number }) => (
           <>
-            <Bill storeName={store.name} amount={total} orderNumber={number}>
+            <Bill storeName={store.name} amount={finalTotal} orderNumber={number}>
               {payCode && <PayCode {...payCode} onEnded={showWhyEnded} />}
             </Bill>
             {!payCode && <PaymentPicker payer={payer} />}

@@ -103,7 +103,9 @@ function previewView(visit: Visit, file: StatementFile, report: ImportReport): V
       visit,
       { name: 'import', hasFile: true, hidden: { base64: Buffer.from(JSON.stringify(file)).toString('base64') } },
       (fields) => [
-        hasNews && report.doubts.length > 0 && fields.checkbox('confirmed', t('desk:bank.confirmDoubts')),
+        hasNews &&
+          report.doubts.length > 0 &&
+          html`<div class="field">${fields.checkbox('confirmed', t('desk:bank.confirmDoubts'))}</div>`,
         html`<div class="actions">
           ${hasNews && button(t('desk:bank.import'))}
           <a class="button quiet" href="${BANK_PATH}">${t('desk:bank.back')}</a>
