@@ -21,6 +21,8 @@ export const profile = z.object({
   phone: z.string().nullable(),
   language,
   theme,
+  /** Whether mail says that an order is received, ready or on its way. */
+  progressMail: z.boolean(),
   biometricEnabled: z.boolean(),
   createdAt: instant,
   deletionRequestedAt: instant.nullable(),
@@ -131,7 +133,15 @@ export const accountRoutes = {
   'PATCH /profile': {
     summary: 'Change the profile. An empty or null phone removes it',
     access: 'shopper',
-    body: z.strictObject({ name: field(readName), phone: z.string().max(50).nullable(), language, theme }).partial(),
+    body: z
+      .strictObject({
+        name: field(readName),
+        phone: z.string().max(50).nullable(),
+        language,
+        theme,
+        progressMail: z.boolean(),
+      })
+      .partial(),
     reply: profile,
   },
   'POST /account/email': {

@@ -7,7 +7,19 @@ import { WEEKDAYS } from '../rules/opening-hours';
 import { ORDER_MODES } from '../rules/order-status';
 import { LIST_MAX_ENTRIES, LIST_MAX_LENGTH } from '../rules/shopping-list';
 import { SLOT_DAYS, SLOT_MINUTES } from '../rules/slots';
-import { field, id, idParams, instant, latitude, listOf, longitude, money, pageQuery, replyId } from './common';
+import {
+  field,
+  id,
+  idParams,
+  instant,
+  language,
+  latitude,
+  listOf,
+  longitude,
+  money,
+  pageQuery,
+  replyId,
+} from './common';
 import type { RouteTable } from './route';
 
 const clockTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
@@ -37,6 +49,8 @@ export const store = z.object({
   country: z.string(),
   phone: z.string().nullable(),
   email: z.string().nullable(),
+  /** The language of the mail that the store's address gets. */
+  mailLanguage: language,
   lat: z.number(),
   lng: z.number(),
   timeZone: z.string(),

@@ -67,6 +67,23 @@ export function entriesOf(namespace: string, list: string): string[] {
   return Object.keys(instanceFor('en').getResource('en', namespace, list));
 }
 
+/** Making a formatter costs a hundred times more than using one. */
+function reused<Format>(make: (language: Language, option: string) => Format): typeof make {
+  const formats = new Map<string, Format>();
+  return (language, option) => {
+    const key = `${language} ${option}`;
+    if (!formats.has(key)) formats.set(key, make(language, option));
+    return formats.get(key)!;
+  };
+}
+
+const moneyFormat = reused((language, currency) => new Intl.NumberFormat(language, { style: 'currency', currency }));
+
+/** Gives the weekday, the date and the time. */
+export const timeFormat = reused(
+  (language, timeZone) => new Intl.DateTimeFormat(language, { timeZone, dateStyle: 'full', timeStyle: 'short' }),
+);
+
 export function formatMoney({ currency }: Deployment, language: Language, amount: string): string {
-  return new Intl.NumberFormat(language, { style: 'currency', currency }).format(amount as `${number}`);
+  return moneyFormat(language, currency).format(amount as `${number}`);
 }

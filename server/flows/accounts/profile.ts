@@ -9,7 +9,7 @@ import { invalid } from '../../refusal';
 import { listDeviceSecrets } from '../../modules/sign-ins/device-secrets';
 
 export async function profileOf(db: Db, shopper: Shopper): Promise<Profile> {
-  const { id, email, name, phone, language, theme, createdAt, deletionRequestedAt } = shopper;
+  const { id, email, name, phone, language, theme, progressMail, createdAt, deletionRequestedAt } = shopper;
   const secrets = await listDeviceSecrets(db, id);
   return {
     id,
@@ -18,6 +18,7 @@ export async function profileOf(db: Db, shopper: Shopper): Promise<Profile> {
     phone,
     language,
     theme,
+    progressMail,
     biometricEnabled: secrets.some(({ kind }) => kind === 'biometric'),
     createdAt: createdAt.toISOString(),
     deletionRequestedAt: deletionRequestedAt?.toISOString() ?? null,

@@ -15,7 +15,7 @@ import { payOnce } from '../payments/keyed-payment';
 import { requireWithinLimits } from './order-limits';
 import { planHandover, priceBasket, toQuote } from './price-basket';
 import { startPayment } from '../payments/take-payment';
-import { recordNewOrder } from './record-order';
+import { afterCommit, recordNewOrder } from './record-order';
 import { scheduleOrder } from './schedule-order';
 
 export async function placeOrder(
@@ -49,7 +49,8 @@ export async function placeOrder(
 
     const bill = { id, userId, orderId: id, storeId: store.id, amountCents: accepted.totalCents };
     const { payment, charge } = await startPayment(tx, ctx, { purpose: 'order', ...bill }, basket.payment);
-    const order = await recordNewOrder(tx, {
+    const parties = { shopper, store };
+    const order = await recordNewOrder(tx, ctx, parties, {
       id,
       userId,
       storeId: store.id,
@@ -71,7 +72,7 @@ export async function placeOrder(
     });
     return { order, charge };
   });
-  return toOrder(started && !started.charge ? started.order : await findOrder(ctx.db, resultId));
+  return toOrder(afterCommit(ctx, started && !started.charge ? started.order : await findOrder(ctx.db, resultId)));
 }
 
 function copyOf({ label, line1, line2, city, postcode, note, lat, lng }: Address): OrderRow['address'] {

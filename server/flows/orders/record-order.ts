@@ -7,6 +7,7 @@ import { finalTotalCents } from '../../../core/rules/picking';
 import type { Context } from '../../context';
 import type { Db } from '../../db/types';
 import { isLive, lockShopperEvenIfDeleted, type Shopper } from '../../modules/accounts';
+import { sendMail } from '../../modules/mail';
 import {
   findOrder,
   findOrderHeader,
@@ -17,6 +18,7 @@ import {
 import { insertOrder, updateOrder } from '../../modules/orders/write-orders';
 import { Refusal } from '../../refusal';
 import { SEND_REFUNDS } from '../payments/refund-payment';
+import { mailChange, mailNewOrder, type Parties } from './order-mail';
 import { bookSales } from './sales';
 
 const JUST_PLACED = {
@@ -51,10 +53,12 @@ function eventsFor({ id: orderId, userId }: NewOrder, steps: OrderStatus[], at: 
   return steps.map((status) => ({ id: randomUUID(), orderId, userId, status, at }));
 }
 
-export function recordNewOrder(tx: Db, placed: NewOrder): Promise<StoredOrder> {
+export async function recordNewOrder(tx: Db, ctx: Context, parties: Parties, placed: NewOrder): Promise<StoredOrder> {
   const events = eventsFor(placed, [JUST_PLACED.status], placed.createdAt);
   const order = { events, refunds: [], updatedAt: placed.createdAt, ...JUST_PLACED, ...placed };
-  return insertOrder(tx, Object.assign(order, derive(order)));
+  const stored = await insertOrder(tx, Object.assign(order, derive(order)));
+  await mailNewOrder(tx, ctx, stored, parties);
+  return stored;
 }
 
 /** A change that names `lines`, `payments` or `refunds` gives the whole new list, which the caller has already stored. */
@@ -78,6 +82,7 @@ export async function recordChange(
   await updateOrder(tx, before, columns, events);
   const after = { ...changed, ...columns, events: [...before.events, ...events] };
   await bookSales(tx, before, after);
+  await mailChange(tx, ctx, before, after);
   return after;
 }
 
@@ -101,5 +106,6 @@ export async function withOrderLocked<Result>(
 /** Starts the background work that a committed change has left. */
 export function afterCommit(ctx: Context, order: StoredOrder): StoredOrder {
   if (order.refunds.some(({ paidAt }) => !paidAt)) ctx.jobs.wake(SEND_REFUNDS);
+  ctx.jobs.wake(sendMail.name);
   return order;
 }

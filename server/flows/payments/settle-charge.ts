@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/types';
 import { lockShopperEvenIfDeleted } from '../../modules/accounts';
 import { noteCardOutcome, readCard, releaseUnsavedCard } from '../../modules/cards/cards';
+import { sendMail } from '../../modules/mail';
 import { findOrder } from '../../modules/orders/read-orders';
 import { findPayment, movePayment, setNextLookUp } from '../../modules/payments/payments';
 import type { PaymentRow } from '../../modules/payments/schema';
@@ -42,8 +43,9 @@ async function bookSuccess(tx: Db, ctx: Context, charge: PaymentRow, shopperIsGo
 }
 
 async function bookLateSuccess(tx: Db, ctx: Context, charge: PaymentRow): Promise<void> {
-  await refundPayment(tx, ctx, charge, { cause: 'paid_too_late', amountCents: charge.amountCents });
-  if (charge.orderId) await recordChange(tx, ctx, await findOrder(tx, charge.orderId), {});
+  const order = charge.orderId ? await findOrder(tx, charge.orderId) : null;
+  const refund = await refundPayment(tx, ctx, charge, { cause: 'paid_too_late', amountCents: charge.amountCents });
+  if (order) await recordChange(tx, ctx, order, { refunds: [...order.refunds, refund] });
 }
 
 async function bookDecline(tx: Db, ctx: Context, charge: PaymentRow): Promise<void> {
@@ -58,12 +60,12 @@ async function bookDecline(tx: Db, ctx: Context, charge: PaymentRow): Promise<vo
 }
 
 /** Makes one move of a charge, with all that follows from it. A move that is no longer open does nothing. */
-function bookOutcome(
+async function bookOutcome(
   ctx: Context,
   { id, userId }: PaymentRow,
   outcome: ChargeOutcome | { status: 'abandoned' },
 ): Promise<void> {
-  return ctx.db.transaction(async (tx) => {
+  await ctx.db.transaction(async (tx) => {
     const shopper = await lockShopperEvenIfDeleted(tx, userId);
     const dueAt = secondsAfter(ctx.clock.now(), ASK_AGAIN_AFTER_SECONDS);
     if (outcome.status === 'needs_action') {
@@ -84,6 +86,7 @@ function bookOutcome(
       if (charge && !wasAbandoned) await bookDecline(tx, ctx, charge);
     }
   });
+  ctx.jobs.wake(sendMail.name);
 }
 
 async function askProcessor(ctx: Context, charge: PaymentRow, tokenRef: string): Promise<ChargeOutcome> {

@@ -1,6 +1,6 @@
 import type { Context } from '../../context';
 import { wholeList } from '../../db/paging';
-import { openTicket } from '../../flows/orders/open-ticket';
+import { openTicket } from '../../flows/orders/tickets';
 import { faqIn, privacyPolicyIn } from '../../modules/support/texts';
 import { listTickets } from '../../modules/support/tickets';
 import type { On } from './bind-route';

@@ -1,5 +1,5 @@
 import { eq, isNotNull } from 'drizzle-orm';
-import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text } from 'drizzle-orm/pg-core';
 import { LANGUAGES } from '../../../core/rules/languages';
 import { moment, primaryId } from '../../db/columns';
 import { shopperData } from '../../db/personal-data';
@@ -17,6 +17,7 @@ export const profiles = pgTable(
     theme: text({ enum: ['system', 'light', 'dark'] })
       .notNull()
       .default('system'),
+    progressMail: boolean().notNull().default(true),
     createdAt: moment().notNull(),
     deletionRequestedAt: moment(),
     deletedAt: moment(),
@@ -32,7 +33,7 @@ export const dataRules = [
     exportAs: 'profile',
     rowsOf: ({ id }) => eq(profiles.id, id),
     blank: { name: '', language: 'en' },
-    personal: ['email', 'name', 'phone', 'language', 'theme', 'deletionRequestedAt'],
+    personal: ['email', 'name', 'phone', 'language', 'theme', 'progressMail', 'deletionRequestedAt'],
     secret: ['passwordHash'],
     kept: ['id', 'createdAt', 'deletedAt'],
   }),

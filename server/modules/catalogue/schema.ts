@@ -16,6 +16,7 @@ import {
 import type { Nutrition } from '../../../core/contract/catalogue';
 import { ALLERGENS } from '../../../core/rules/allergens';
 import { DIETARY_LABELS } from '../../../core/rules/dietary-labels';
+import { LANGUAGES } from '../../../core/rules/languages';
 import type { OpenHours } from '../../../core/rules/opening-hours';
 import type { SlotPlans } from '../../../core/rules/slots';
 import { cents, keyText, moment, primaryId } from '../../db/columns';
@@ -36,6 +37,7 @@ export const stores = pgTable(
     postcode: text().notNull(),
     phone: text(),
     email: text(),
+    mailLanguage: text({ enum: LANGUAGES }).notNull().default('en'),
     country: text().notNull().default(''),
     timeZone: text().notNull(),
     openHours: jsonb().$type<OpenHours>(),
@@ -198,6 +200,7 @@ export const dataRules = [
     'postcode',
     'phone',
     'email',
+    'mailLanguage',
     'country',
     'timeZone',
     'openHours',

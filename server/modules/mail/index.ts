@@ -25,7 +25,7 @@ type OutboxRow = typeof mailOutbox.$inferSelect;
 export type OutboxLetter = Letter | (Omit<Letter, 'kind'> & { kind: null });
 
 const insertLetter = perDatabase((db) => {
-  const letter = placeholders('recipientHash', 'sealedLetter', 'attemptId', 'expiresAt', 'dueAt');
+  const letter = placeholders('recipientHash', 'userId', 'sealedLetter', 'attemptId', 'expiresAt', 'dueAt');
   const replaced = db.$with('replaced').as(db.delete(mailOutbox).where(eq(mailOutbox.attemptId, letter.attemptId)));
   return db.with(replaced).insert(mailOutbox).values(letter).prepare('queue_mail');
 });
@@ -55,6 +55,7 @@ export async function queueMail(
   const now = ctx.clock.now();
   await insertLetter(tx).execute({
     recipientHash: keyedHash(ctx, 'recipient', letter.to),
+    userId: letter.userId ?? null,
     sealedLetter: await seal(ctx, letter),
     attemptId: attempt?.id ?? null,
     expiresAt: attempt?.expiresAt ?? secondsAfter(now, NOTICE_LIFETIME_SECONDS),

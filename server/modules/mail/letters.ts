@@ -4,7 +4,16 @@ import type { OwedItem } from '../../../core/contract/wallet';
 import type { Mail } from '../../adapters/mailer';
 import type { Deployment } from '../../context';
 import { type Html, html } from '../../text/html';
-import { formatMoney, translator, type Values } from '../../text/translate';
+import { formatMoney, hasWords, translator, type Values } from '../../text/translate';
+
+export interface AmountRow {
+  label: string;
+  amount: string;
+  isTotal?: boolean;
+}
+
+/** A paragraph of plain text, or a table. */
+export type Detail = string | AmountRow[];
 
 /** A mail before it has words. `kind` names its entry in mail.json. */
 export interface Letter {
@@ -25,9 +34,24 @@ export interface Letter {
     | 'deletionWithdrawn'
     | 'signUpLink'
     | 'resetLink'
-    | 'deleted';
+    | 'deleted'
+    | 'orderReceived'
+    | 'orderReady'
+    | 'orderOnItsWay'
+    | 'orderReceipt'
+    | 'orderCancelled'
+    | 'orderClosed'
+    | 'orderRefunded'
+    | 'answer'
+    | 'answerOnOrder'
+    | 'storeNewOrder'
+    | 'storeCancellation'
+    | 'storeTicket'
+    | 'storeTicketOnOrder';
   to: string;
   language: Language;
+  /** The shopper whose order or words it holds. Deleting them erases it, whatever its address. */
+  userId?: string;
   /** Given only in mail to the name's owner, so that a stranger cannot put their own words in someone's inbox. */
   name?: string;
   code?: string;
@@ -35,6 +59,8 @@ export interface Letter {
   link?: string;
   /** They fill the placeholders of the subject and the lead. */
   values?: Values;
+  /** They follow the lead, and are already in the letter's language. */
+  details?: Detail[];
   /** The page that the mail is about. */
   url?: string;
   owed?: OwedItem[];
@@ -42,8 +68,27 @@ export interface Letter {
 
 const ENDS_WITH_DELETION_PAGE: Letter['kind'][] = ['deletion', 'deletionScheduled', 'deletionWithdrawn'];
 
-function paragraph(part: string | URL): Html {
-  const content = part instanceof URL ? html`<a href="${part.href}" style="color:#943f2e">${part.href}</a>` : part;
+function tableRow({ label, amount, isTotal }: AmountRow): Html {
+  return html`<tr style="vertical-align:top;${isTotal && 'font-weight:700;border-top:1px solid #84452b'}">
+    <td style="padding:4px">${label}</td>
+    <td style="padding:4px;text-align:end;white-space:nowrap">${amount}</td>
+  </tr>`;
+}
+
+function asText(part: Detail | URL): string {
+  return Array.isArray(part) ? part.map(({ label, amount }) => `${label}: ${amount}`).join('\n') : String(part);
+}
+
+function asHtml(part: Detail | URL): Html {
+  if (Array.isArray(part)) {
+    return html`<table style="width:100%;margin:0 0 16px;border-collapse:collapse">
+      ${part.map(tableRow)}
+    </table>`;
+  }
+  const content =
+    part instanceof URL
+      ? html`<a href="${part.href}" style="color:#943f2e">${part.href}</a>`
+      : part.split('\n').map((line, index) => [index > 0 && html`<br />`, line]);
   return html`<p style="margin:0 0 16px">${content}</p>`;
 }
 
@@ -53,12 +98,16 @@ function owedWords({ kind, iban, claimCode }: OwedItem): string {
 }
 
 export function writeMail(deployment: Deployment, letter: Letter): Mail {
-  const { kind, to, language, name, code, link, values, url, owed = [] } = letter;
+  const { kind, to, language, name, code, link, values, details = [], url, owed = [] } = letter;
   const t = translator(deployment, language);
   const heading = t(`mail:${kind}.subject`, values);
   // A subject shows on a locked screen, so it holds only the code that opens no existing account.
   const subject = kind === 'signUp' ? t('mail:subjectWithCode', { code, subject: heading }) : heading;
-  const opening = [name ? t('mail:greetingByName', { name }) : t('mail:greeting'), t(`mail:${kind}.lead`, values)];
+  const opening = [
+    name ? t('mail:greetingByName', { name }) : t('mail:greeting'),
+    t(`mail:${kind}.lead`, values),
+    ...details,
+  ];
   const closing = [
     ...(url ? [new URL(url)] : []),
     ...(link ? [new URL(link, deployment.publicUrl), t('mail:linkRules', { hours: PASSWORD_LINK_HOURS })] : []),
@@ -72,7 +121,7 @@ export function writeMail(deployment: Deployment, letter: Letter): Mail {
       }),
     ),
     ...(owed.length > 0 ? [t('mail:payoutHelp')] : []),
-    t(`mail:${kind}.note`),
+    ...(hasWords(`mail:${kind}.note`) ? [t(`mail:${kind}.note`)] : []),
     ...(ENDS_WITH_DELETION_PAGE.includes(kind)
       ? [new URL(`/delete-account?lang=${language}`, deployment.publicUrl)]
       : []),
@@ -95,13 +144,13 @@ export function writeMail(deployment: Deployment, letter: Letter): Mail {
         >
           <p style="margin:0 0 8px;font-weight:800;color:#943f2e">${deployment.operatorName}</p>
           <h1 style="margin:0 0 16px;font-size:22px;line-height:1.3">${heading}</h1>
-          ${opening.map(paragraph)}
+          ${opening.map(asHtml)}
           ${code && html`<p dir="ltr" style="margin:0 0 16px;padding:16px;border-radius:16px;background:#f9e6d2;font:700 32px/1 monospace;letter-spacing:6px;text-align:center;user-select:all">${code}</p>`}
-          ${closing.map(paragraph)}
+          ${closing.map(asHtml)}
           <p style="margin:24px 0 0;font-size:14px;color:#84452b">${footer}</p>
         </div>
       </body>
     </html>`;
-  const text = [...opening, ...(code ? [code] : []), ...closing, footer].join('\n\n');
+  const text = [...opening, ...(code ? [code] : []), ...closing, footer].map(asText).join('\n\n');
   return { to, subject, text, html: page.markup };
 }

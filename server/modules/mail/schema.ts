@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, or } from 'drizzle-orm';
 import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { dueColumns, moment } from '../../db/columns';
 import { codeAttempts } from '../codes/schema';
@@ -9,21 +9,24 @@ export const mailOutbox = pgTable(
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     recipientHash: text().notNull(),
+    /** The shopper whose details it holds, whoever it is addressed to. */
+    userId: uuid(),
     /** Encrypted, since it holds the recipient and perhaps a code. */
     sealedLetter: text().notNull(),
     attemptId: uuid().references(() => codeAttempts.id, { onDelete: 'cascade' }),
     expiresAt: moment().notNull(),
     ...dueColumns(),
   },
-  (table) => [index().on(table.dueAt), index().on(table.attemptId)],
+  (table) => [index().on(table.dueAt), index().on(table.attemptId), index().on(table.recipientHash, table.id)],
 );
 
 export const dataRules = [
   shopperData(mailOutbox, {
     exportAs: 'unsentMail',
-    rowsOf: ({ email, hash }) => eq(mailOutbox.recipientHash, hash('recipient', email)),
+    rowsOf: ({ id, email, hash }) =>
+      or(eq(mailOutbox.userId, id), eq(mailOutbox.recipientHash, hash('recipient', email))),
     personal: ['dueAt', 'expiresAt'],
     secret: ['recipientHash', 'sealedLetter'],
-    other: ['id', 'attemptId', 'tries'],
+    other: ['id', 'userId', 'attemptId', 'tries'],
   }),
 ];

@@ -9,11 +9,14 @@ import { joinFacts } from '@/domains/formats/join-facts';
 import { useAvoidedAllergens } from '@/state/avoided-allergens';
 import { useServerConfig } from '@/queries/config';
 import { usePreferences } from '@/state/preferences';
+import { useProfile } from '@/state/session';
+import { ProgressMailRow } from './ProgressMailRow';
 
-/** The rows that a guest has too. */
+/** The groups that a guest has too. */
 export function GeneralRows(): ReactElement {
   const { t } = useTranslation();
   const { language, theme } = usePreferences();
+  const signedIn = useProfile() !== null;
   const avoided = useAvoidedAllergens();
   const [choosingAllergens, setChoosingAllergens] = useState(false);
   const { documents = [] } = useServerConfig();
@@ -41,6 +44,7 @@ export function GeneralRows(): ReactElement {
           onPress={() => setChoosingAllergens(true)}
           testID="account-allergens"
         />
+        {signedIn && <ProgressMailRow />}
       </RowGroup>
       {choosingAllergens && <AvoidedAllergensSheet onClose={() => setChoosingAllergens(false)} />}
       <RowGroup heading={t('account.groups.help')}>

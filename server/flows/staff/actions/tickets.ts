@@ -1,6 +1,7 @@
 import type { Db } from '../../../db/types';
 import { readShopper } from '../../../modules/accounts';
 import { changeTicket, listTickets, readTicket } from '../../../modules/support/tickets';
+import { answerTicket } from '../../orders/tickets';
 import { orderTarget, type StaffActions, type Target } from '../action';
 
 /** A ticket belongs to the store of its order. One with no order is for managers of all stores. */
@@ -28,7 +29,7 @@ export const ticketActions = {
     role: 'manager',
     scope: ticketInPath,
     logAs: 'ticketAnswered',
-    run: ({ db }, { params, body }) => changeTicket(db, params.id, { ...body, status: 'answered' }),
+    run: (ctx, { params, body }) => answerTicket(ctx, params.id, body.answer),
   },
   'POST /staff/tickets/:id/close': {
     role: 'manager',
