@@ -54,7 +54,7 @@ async function printWelcome({ host, webDir, databaseUrl, dataDir }: Settings, po
   const origin = `http://localhost:${port}`;
   const lines = [
     webDir ? `App        ${origin}` : `API        ${origin}/api`,
-    `Demo desk  ${origin}/demo  (sent mail, and orders to move on)`,
+    `Demo desk  ${origin}/demo  (sent mail, and a link to the store's desk)`,
     `Sign in    ${DEMO_SHOPPER.email}  ${DEMO_SHOPPER.password}`,
     'Test card  4242 4242 4242 4242',
     `Data       ${databaseUrl ? 'in PostgreSQL' : (dataDir ?? 'in memory, gone when the server stops')}`,
