@@ -6,6 +6,8 @@ import { invalid, type Refusal } from '../refusal';
 const MAX_DEPTH = 8;
 /** Twice the longest field. */
 const MAX_TEXT_LENGTH = 10_000;
+/** No script piles up this many accents, and normalising a run of them takes time that grows with its square. */
+const PILED_ACCENTS = /(?<![\p{M}\p{Grapheme_Extend}])[\p{M}\p{Grapheme_Extend}]{200}/u;
 /** A field of this name holds a file, which only its route's `bodyLimit` bounds. */
 const FILE_FIELD = 'base64';
 
@@ -19,7 +21,7 @@ function faultIn(value: unknown, depth = 0): Fault | undefined {
   if (typeof value === 'string') {
     if (value.length > MAX_TEXT_LENGTH) return { path: [], problem: 'too_long', reason: 'is too long' };
     // PostgreSQL can store neither NUL nor half of a surrogate pair.
-    const isBroken = value.includes('\0') || !value.isWellFormed();
+    const isBroken = value.includes('\0') || !value.isWellFormed() || PILED_ACCENTS.test(value);
     return isBroken ? { path: [], problem: 'invalid', reason: 'holds broken text' } : undefined;
   }
   if (typeof value !== 'object' || value === null) return undefined;

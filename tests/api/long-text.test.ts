@@ -9,7 +9,7 @@ const server = useServer();
 /** Normalising this takes time that grows with the square of its length. */
 const unorderedAccents = (count) => 'a' + '\u0301'.repeat(count / 2) + '\u0316'.repeat(count / 2);
 
-test.for([9_000, 20_000])('a text of %i accents is refused before it is normalised', async (count) => {
+test.for([1_900, 9_000, 20_000])('a text of %i accents is refused before it is normalised', async (count) => {
   const text = unorderedAccents(count);
   const normalise = vi.spyOn(String.prototype, 'normalize');
   onTestFinished(() => normalise.mockRestore());
@@ -18,6 +18,10 @@ test.for([9_000, 20_000])('a text of %i accents is refused before it is normalis
   const logIn = async (body) => (await server.call('POST /auth/login', { body })).body.error.fields;
   expect(await logIn({ email: text, password: PASSWORD })).toHaveProperty('email');
   expect(await logIn({ email: 'ann@example.test', password: text })).toHaveProperty('password');
+  const store = await server.openStore();
+  expect((await server.call(`POST /stores/${store.id}/match-list`, { body: { text } })).status).toBe(400);
+  const items = [{ sku: 'SKU-0', description: text }];
+  expect((await server.staff(`POST /staff/stores/${store.id}/products`, { body: { items } })).status).toBe(400);
   const visitor = pageVisitor(server);
   await visitor.open();
   expect((await visitor.submit({ intent: 'sendCode', email: text })).status).toBe(400);
