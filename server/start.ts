@@ -10,7 +10,7 @@ import type { Edges } from './context';
 import { requireCurrency } from './db/currency';
 import { openDatabase } from './db/open';
 import type { Database } from './db/types';
-import { ensureDeletionLog } from './flows/privacy/deletion-log';
+import { startDeletionLog } from './flows/privacy/deletion-log';
 import { OperatorError } from './config/operator-error';
 import type { Settings } from './config/settings';
 
@@ -32,7 +32,7 @@ export async function startServer(settings: Settings, onDemoMail: (mail: Mail) =
   try {
     await requireCurrency(database.db, settings.currency);
     if (settings.databaseUrl) await (await import('./db/postgres')).requireNotifications(database);
-    if (settings.deletionLog) await ensureDeletionLog(settings.deletionLog);
+    if (settings.deletionLog) await startDeletionLog(database.db, settings.deletionLog);
     const built = await buildApp(await chooseEdges(settings, database, processor, onDemoMail), settings);
     app = built.app;
     if (settings.mode === 'demo') await (await import('./demo/seed')).seedDemo(built.ctx);

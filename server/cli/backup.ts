@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import type { Writable } from 'node:stream';
 import type { Command } from 'commander';
 import { OperatorError } from '../config/operator-error';
+import type { RestoreOptions } from './restore';
 import { databaseLocation, withDatabase } from './with-database';
 
 /** Gives the count of rows. */
@@ -30,5 +31,6 @@ export function registerBackup(program: Command): void {
   program
     .command('restore <file>')
     .description('load a backup of either database into an empty one, at DATABASE_URL or DATA_DIR')
-    .action(async (file: string) => (await import('./restore')).restore(file));
+    .option('--without-deletion-log', 'go on if that log is lost, which brings back accounts deleted since the backup')
+    .action(async (file: string, options: RestoreOptions) => (await import('./restore')).restore(file, options));
 }

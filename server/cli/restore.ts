@@ -1,38 +1,56 @@
 import { existsSync } from 'node:fs';
 import Fastify from 'fastify';
+import { OperatorError } from '../config/operator-error';
 import { randomToken } from '../config/secrets';
 import { readSettings } from '../config/settings';
 import type { Context } from '../context';
 import { checkBackup, restoreBackup } from '../db/backup/restore';
 import { openDatabase } from '../db/open';
-import type { Database } from '../db/types';
+import type { Database, Db } from '../db/types';
 import { demoEdges } from '../demo/edges';
-import { readDeletionLog } from '../flows/privacy/deletion-log';
+import { readDeletionLog, recordedDeletionLog } from '../flows/privacy/deletion-log';
 import { eraseAgain, type ErasedAgain } from '../flows/privacy/erase-again';
 import { jobs } from '../jobs';
 import { createJobRunner } from '../jobs/runner';
 import { databaseLocation, deletionLogPath } from './with-database';
 
+export interface RestoreOptions {
+  withoutDeletionLog?: boolean;
+}
+
 /** Loads a backup and applies the deletion log in one transaction, so a deleted account is never back for a moment. */
-export async function restore(file: string): Promise<void> {
+export async function restore(file: string, options: RestoreOptions): Promise<void> {
   const header = await checkBackup(file);
-  const log = deletionLogPath();
-  const deletedIds = existsSync(log) ? await readDeletionLog(log) : undefined;
   const database = await openDatabase({ ...databaseLocation(), mode: 'unmigrated' });
-  const { rows, erased } = await database.db
-    .transaction(async (tx) => ({
-      rows: await restoreBackup(tx, file, header),
-      erased: await eraseAgain(tx, await offlineContext(database), deletedIds ?? []),
-    }))
+  const { rows, logs, erased } = await database.db
+    .transaction(async (tx) => {
+      const rows = await restoreBackup(tx, file, header);
+      const logs = await findDeletionLogs(tx, options);
+      const deletedIds = new Set(logs.flatMap(({ ids }) => [...ids]));
+      return { rows, logs, erased: await eraseAgain(tx, await offlineContext(database), deletedIds) };
+    })
     .finally(database.close);
 
   console.log(`Restored ${rows} rows from ${file}.`);
+  for (const { path, ids } of logs) console.log(`Deleted accounts listed in ${path}: ${ids.size}.`);
+  if (logs.length === 0)
+    console.log(`There is no deletion log at ${deletionLogPath()}, so no account was erased again.`);
   if (erased.length > 0) printErased(erased);
-  if (!deletedIds) {
-    console.error(
-      `There is no deletion log at ${log}. If any account was deleted after this backup, it is back: set DELETION_LOG to the server's log and restore into a new database.`,
+}
+
+/** Looks where the settings say, and where the server that was backed up kept its log. */
+async function findDeletionLogs(
+  tx: Db,
+  { withoutDeletionLog }: RestoreOptions,
+): Promise<{ path: string; ids: Set<string> }[]> {
+  const [configured, recorded] = [deletionLogPath(), await recordedDeletionLog(tx)];
+  const paths = [...new Set([configured, recorded ?? configured])].filter(existsSync);
+  if (recorded && paths.length === 0 && !withoutDeletionLog) {
+    throw new OperatorError(
+      `Nothing was restored, because the deletion log ${recorded} is missing. Set DELETION_LOG to its newest copy. If it is lost, pass --without-deletion-log, which brings back the accounts deleted since the backup.`,
     );
   }
+  return Promise.all(paths.map(async (path) => ({ path, ids: await readDeletionLog(path) })));
 }
 
 /** Lets flows run with nothing that reaches the outside: no real mail, no real card processor and no jobs. */

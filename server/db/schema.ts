@@ -6,6 +6,8 @@ export const installation = pgTable('installation', {
   mode: text({ enum: ['demo', 'production'] }).primaryKey(),
   /** Set by the first start of a server. */
   currency: text(),
+  /** Where the server that started last keeps its deletion log, so that a restore can look there. */
+  deletionLog: text(),
 });
 
-export const dataRules = [noShopperData(installation, ['mode', 'currency'])];
+export const dataRules = [noShopperData(installation, ['mode', 'currency', 'deletionLog'])];

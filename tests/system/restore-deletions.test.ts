@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../../server/db/open';
@@ -42,7 +42,21 @@ test(
     await expect.poll(() => readFileSync(join(folder, 'deletions.log'), 'utf8')).toBe(`${ann.id}\n`);
     await stop();
 
-    const target = { DATA_DIR: join(folder, 'restored'), ...(hasPostgres && (await newDatabase('PostgreSQL'))) };
+    // No log lies beside this folder, so only the backup can say where it is.
+    const target = { DATA_DIR: join(tempFolder(), 'restored'), ...(hasPostgres && (await newDatabase('PostgreSQL'))) };
+    const log = join(folder, 'deletions.log');
+    renameSync(log, `${log}.away`);
+    expect(await launchCli(['restore', backup], target).exit).toMatchObject({
+      code: 1,
+      output: expect.stringContaining(`${log} is missing`),
+    });
+    const elsewhere = {
+      ...target,
+      ...(hasPostgres ? await newDatabase('PostgreSQL') : { DATA_DIR: `${target.DATA_DIR}-2` }),
+    };
+    expect(await launchCli(['restore', backup, '--without-deletion-log'], elsewhere).exit).toMatchObject({ code: 0 });
+    renameSync(`${log}.away`, log);
+
     const { output } = await launchCli(['restore', backup], target).exit;
     expect(output).toContain(
       `${ann.id}  balance 19.00  open orders, now cancelled: ${orders[1].number}, ${orders[0].number}`,

@@ -3,13 +3,25 @@
 import { appendFile, readFile } from 'node:fs/promises';
 import { OperatorError } from '../../config/operator-error';
 import type { Job } from '../../context';
+import { installation } from '../../db/schema';
+import type { Db } from '../../db/types';
 import { listDeletedIds } from '../../modules/accounts';
 
-/** Creates the file if need be, so that a path that cannot be written stops the server at its start. */
-export async function ensureDeletionLog(file: string): Promise<void> {
+async function ensureDeletionLog(file: string): Promise<void> {
   await appendFile(file, '', { mode: 0o600 }).catch(({ code }: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot write ${file} (${code}). Set DELETION_LOG to a file that this user may write.`);
   });
+}
+
+/** A path that cannot be written stops the server at its start. */
+export async function startDeletionLog(db: Db, file: string): Promise<void> {
+  await ensureDeletionLog(file);
+  await db.update(installation).set({ deletionLog: file });
+}
+
+/** Null if no server of this database has kept one. */
+export async function recordedDeletionLog(db: Db): Promise<string | null> {
+  return (await db.select().from(installation))[0]!.deletionLog;
 }
 
 export async function readDeletionLog(file: string): Promise<Set<string>> {

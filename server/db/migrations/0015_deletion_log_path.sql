@@ -1,0 +1,1 @@
+ALTER TABLE "installation" ADD COLUMN "deletion_log" text;
