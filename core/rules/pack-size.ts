@@ -41,6 +41,8 @@ const NOT_ITS_VOLUME = /^\d+ |\b(?:bags|liners?|sacks|bucket|cups|mug|jug|sacs|b
  */
 export function parsePackSize(unit: string): PackSize | null {
   if (unit.length > MAX_TEXT_LENGTH) return null;
+  // Nearly every size is as plain as this, and needs none of the tidying below.
+  if (/^\d+ ?(k?g|[mc]?l)$/.test(unit)) return agreedSize([readStatement(unit)]);
   const text = tidy(unit)
     .replace(/^(?:per |\/ ?)(?=\D)|^(?=(?:each|kg|kilo|kilogramm?|lb|l|litre|liter|кг)\.?$)/, '1 ')
     .replace(/^per /, '')

@@ -2,14 +2,16 @@ import type { Page } from '../../core/contract/common';
 
 type FetchPage<Item> = (cursor: string | undefined) => Promise<Page<Item>>;
 
-/** Walks a list of any length, holding one page at a time. */
+/** Walks a list of any length, fetching the next page while the caller works on this one. */
 export async function* everyPage<Item>(fetchPage: FetchPage<Item>): AsyncGenerator<Item[]> {
-  let cursor: string | undefined;
-  do {
-    const page = await fetchPage(cursor);
+  let next: Promise<Page<Item>> | null = fetchPage(undefined);
+  while (next) {
+    const page: Page<Item> = await next;
+    next = page.nextCursor ? fetchPage(page.nextCursor) : null;
+    // A failure is thrown when its page's turn comes, and is of no interest if the caller stops before that.
+    next?.catch(() => {});
     yield page.items;
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+  }
 }
 
 export async function allItems<Item>(fetchPage: FetchPage<Item>): Promise<Item[]> {

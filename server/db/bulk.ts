@@ -16,9 +16,27 @@ function nameOf(column: PgColumn): string {
  */
 export function insertRows<Table extends PgTable>(table: Table, rows: Table['$inferInsert'][]): SQL {
   const columns = writableColumns(table);
-  const shape = columns.map((column) => `"${column.name}" ${column.getSQLType()}`);
+  const records = rows as Record<string, unknown>[];
+  const [first = {}] = records;
+  // Most columns of a batch hold one value throughout. That is sent, and parsed, once.
+  const varying = columns.filter(({ name }) => records.some((row) => row[name] !== first[name]));
+  const constant = columns.filter((column) => !varying.includes(column));
+  const keyOf = (column: PgColumn): string => `c${columns.indexOf(column)}`;
+
+  function recordsOf(some: PgColumn[], from: typeof records, alias: string): SQL {
+    const keys = some.map(keyOf);
+    const json = from.map((row) => {
+      const record: Record<string, unknown> = {};
+      some.forEach(({ name }, index) => (record[keys[index]!] = row[name]));
+      return record;
+    });
+    const shape = some.map((column) => `${keyOf(column)} ${column.getSQLType()}`).join() || 'nothing int';
+    return sql`json_to_recordset(${JSON.stringify(json)}::text::json) as ${sql.raw(`${alias}(${shape})`)}`;
+  }
+
   return sql`insert into ${table} (${sql.raw(columns.map(nameOf).join())})
-    select * from json_to_recordset(${JSON.stringify(rows)}::text::json) as given(${sql.raw(shape.join())})`;
+    select ${sql.raw(columns.map(keyOf).join())}
+    from ${recordsOf(constant, [first], 'shared')}, ${recordsOf(varying, records, 'own')}`;
 }
 
 /**

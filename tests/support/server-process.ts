@@ -42,9 +42,16 @@ export function launch(command: string, args: string[], env: Env = {}, cwd?: str
   };
 }
 
+let nodeFlags = [SHORT_LIVED];
+
+/** For benchmarks: commands and servers then optimise their code as they do in production. */
+export function launchAsInProduction() {
+  nodeFlags = [];
+}
+
 /** The `store-delivery` command, built from the sources as they stand. */
 export const launchCli = (args: string[], env: Env = {}) =>
-  launch(process.execPath, [SHORT_LIVED, resolve('scripts/cli.mjs'), ...args], env);
+  launch(process.execPath, [...nodeFlags, resolve('scripts/cli.mjs'), ...args], env);
 
 /** A real server process. By default, the in-memory demo on a free port. */
 export async function startServer(env: Env = {}, args = ['demo', '--in-memory', '--no-web']) {

@@ -1,3 +1,4 @@
+import { PRODUCT_BATCH_MAX_ITEMS } from '../../../core/rules/limits';
 import { OperatorError } from '../../config/operator-error';
 import { readMapping } from '../../formats/price-lists/mapping';
 import { inputsOf, planImport } from '../../formats/price-lists/plan';
@@ -9,9 +10,10 @@ import { requireStore, sendInBatches, storedProducts } from './batches';
 import type { ImportOptions } from './command';
 import { describeReport, printedReport } from './report';
 
-// Small enough that a batch with the longest descriptions fits a request, and holds its row locks only briefly.
 // With two under way, the server unpacks one while the database writes the other.
-const BATCHES = { size: 400, atOnce: 2 };
+const BATCHES_AT_ONCE = 2;
+/** So many products fit one request even with the longest texts. */
+const BATCH_OF_LONG_TEXTS = 300;
 
 const ADVICE: Record<Obstacle, string> = {
   noProducts: 'No row could be read.',
@@ -41,7 +43,9 @@ export async function runImport(file: string, options: ImportOptions): Promise<v
   const obstacle = obstacleTo(report, options);
   const written = !dryRun && !obstacle;
   if (written) {
-    await sendInBatches(inputsOf(plan), BATCHES, (items) =>
+    const { description, ingredients, storage } = report.columns;
+    const size = description || ingredients || storage ? BATCH_OF_LONG_TEXTS : PRODUCT_BATCH_MAX_ITEMS;
+    await sendInBatches(inputsOf(plan), { size, atOnce: BATCHES_AT_ONCE }, (items) =>
       client.call('POST /staff/stores/:id/products', { params: { id }, body: { items, quiet: true } }),
     );
   }

@@ -16,5 +16,9 @@ export async function loadHtmlReader(): Promise<HtmlReader> {
       { selector: 'a', options: { ignoreHref: true } },
     ],
   });
-  return { toText, decodeEntities: (text) => text.replace(/&#?\w{2,8};/g, (entity) => toText(entity) || ' ') };
+  return {
+    toText,
+    decodeEntities: (text) =>
+      !text.includes('&') ? text : text.replace(/&#?\w{2,8};/g, (entity) => toText(entity) || ' '),
+  };
 }

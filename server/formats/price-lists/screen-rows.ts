@@ -35,7 +35,7 @@ const TOTAL = /^((sub|grand)[ -]?)?(totals?|totale|totaal|sum|summe|gesamt|gesam
 export function screenRows(table: Table, columns: Columns, platform: Platform | null, notes: RowNotes): ProductRow[] {
   const checkShape = shapeCheck(table);
   const checkLengths = lengthCheck(table, { ...columns, ...platform?.roles });
-  const keyColumns = [columns.sku, columns.barcode, columns.name].flatMap((found) => found ?? []);
+  const keyColumns = [columns.sku, columns.barcode, columns.name, columns.unit].flatMap((found) => found ?? []);
   // A lone cell further down is as likely a note, or a product that lacks its price.
   const hasSections =
     titleOf(table.rows[0]!, columns) !== null && table.rows.filter((row) => titleOf(row, columns)).length > 1;
@@ -71,7 +71,10 @@ function titleOf(row: Row, columns: Columns): string | null {
 
 function isTotal(cells: Cell[], keyColumns: number[]): boolean {
   const saysTotal = (cell: Cell | undefined): boolean => TOTAL.test(textOf(cell));
-  return keyColumns.every((column) => isBlank(cells[column]) || saysTotal(cells[column])) && cells.some(saysTotal);
+  return (
+    keyColumns.every((column) => isBlank(cells[column]) || saysTotal(cells[column])) &&
+    cells.filter(saysTotal).length === 1
+  );
 }
 
 function lengthCheck({ headings }: Table, used: Record<string, number[]>): (row: Row) => RowNote | null {

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { desc, eq } from 'drizzle-orm';
-import { v5 as nameBasedUuid } from 'uuid';
+import { parse as uuidBytes, v5 as nameBasedUuid } from 'uuid';
 import type { StaffProduct, StaffProductInput } from '../../../core/contract/staff-catalogue';
 import { readGtin } from '../../../core/rules/barcode';
 import { toCents } from '../../../core/rules/money';
@@ -23,16 +23,15 @@ export interface PriceChange {
   at: Date;
 }
 
-function blankProduct(id: string, storeId: string): StaffRow {
-  // prettier-ignore
-  return {
-    id, storeId, position: 0, sku: '', category: 'Other', categoryId: '', name: '', brand: null, unit: '', description: '',
-    priceCents: 0, stock: 0, held: 0, active: true, barcode: null, otherBarcodes: [], gtins: [], packPer: null, packMicros: null,
-    supplier: null, ingredients: null, allergens: null, mayContain: null, nutrition: null, origin: null, storage: null,
-    imageUrls: [], searchTerms: '', searchOutline: '', twinKey: '',
-    nameWordCount: 0, vatRate: null, depositCents: 0, soldByWeight: false, labels: [],
-  };
-}
+/** What a new product has until its input says otherwise. Its lists are shared, so replace them rather than add to them. */
+// prettier-ignore
+const BLANK_PRODUCT: StaffRow = {
+  id: '', storeId: '', position: 0, sku: '', category: 'Other', categoryId: '', name: '', brand: null, unit: '', description: '',
+  priceCents: 0, stock: 0, held: 0, active: true, barcode: null, otherBarcodes: [], gtins: [], packPer: null, packMicros: null,
+  supplier: null, ingredients: null, allergens: null, mayContain: null, nutrition: null, origin: null, storage: null,
+  imageUrls: [], searchTerms: '', searchOutline: '', twinKey: '',
+  nameWordCount: 0, vatRate: null, depositCents: 0, soldByWeight: false, labels: [],
+};
 
 function withInput(row: StaffRow, { costPrice, deposit, labels, ...fields }: StaffProductInput): StaffRow {
   const merged = Object.assign({ ...row }, fields);
@@ -48,14 +47,14 @@ function gtinsOf({ barcode, otherBarcodes }: StaffRow): string[] {
   return [...new Set(readings.flatMap((reading) => ('gtins' in reading ? reading.gtins.slice(0, 1) : [])))];
 }
 
-interface Draft {
+interface ChangedProduct {
   row: StaffRow;
   /** What the product is found by. */
   words: string[];
 }
 
 /** Fills in what follows from the store's own fields. */
-function derive(row: StaffRow): Draft {
+function fillDerivedColumns(row: StaffRow): ChangedProduct {
   const pack = packSizeOf(row);
   row.gtins = gtinsOf(row);
   const { words, ...searchColumns } = searchEntryOf(row);
@@ -112,19 +111,20 @@ export async function saveProducts(
 ): Promise<StaffProduct[]> {
   await analyseIfGrown(db, products.id, products.storeId, products.categoryId, products.position, products.active);
   // The id follows from the store and the SKU, so a batch is found by primary key however large the store is.
-  const ids = items.map(({ sku }) => nameBasedUuid(sku, storeId));
-  // Worked out before the store is locked, and so while an import's previous batch is being written.
-  const ifNew = items.map((item, index) => derive(withInput(blankProduct(ids[index]!, storeId), item)));
+  const namespace = uuidBytes(storeId);
+  const ids = items.map(({ sku }) => nameBasedUuid(Buffer.from(sku), namespace));
   return db.transaction(async (tx) => {
     const store = await lockStore(tx, storeId);
     const before = new Map((await lockProducts(tx, ids)).map((row) => [row.sku, row]));
 
     let position = await lastPosition(tx, storeId);
-    const changed: Draft[] = [];
+    const changed: ChangedProduct[] = [];
     const rows = items.map((item, index) => {
       const known = before.get(item.sku);
-      const row = known ? withInput(known, item) : Object.assign(ifNew[index]!.row, { position: ++position });
-      if (!isDeepStrictEqual(row, known)) changed.push(known ? derive(row) : ifNew[index]!);
+      const row = known
+        ? withInput(known, item)
+        : Object.assign(withInput(BLANK_PRODUCT, item), { id: ids[index]!, storeId, position: ++position });
+      if (!known || !isDeepStrictEqual(row, known)) changed.push(fillDerivedColumns(row));
       return row;
     });
     await checkProducts(tx, items, rows, { knownSkus: new Set(before.keys()), onlyNew: options.onlyNew });

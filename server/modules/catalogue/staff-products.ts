@@ -22,8 +22,15 @@ const MIN_PREFIX_LENGTH = 3;
 
 const categoryName = sql<string>`(select name from ${categories} where id = category_id)`;
 const staffColumns = { ...getTableColumns(products), category: categoryName };
+const {
+  searchTerms: _terms,
+  searchOutline: _outline,
+  twinKey: _twinKey,
+  gtins: _gtins,
+  ...shownColumns
+} = staffColumns;
 
-export function presentStaffProduct(row: StaffRow, storeName: string): StaffProduct {
+export function presentStaffProduct(row: Pick<StaffRow, keyof typeof shownColumns>, storeName: string): StaffProduct {
   const { sku, category, stock, held, otherBarcodes } = row;
   return Object.assign(presentProduct(row, storeName), factsOf(row), { sku, category, stock, held, otherBarcodes });
 }
@@ -31,7 +38,7 @@ export function presentStaffProduct(row: StaffRow, storeName: string): StaffProd
 export async function listStaffProducts(db: Db, storeId: string, query: PageQuery): Promise<Page<StaffProduct>> {
   const store = found(await findStore(db, storeId), 'store');
   const rows = await db
-    .select(staffColumns)
+    .select(shownColumns)
     .from(products)
     .where(and(eq(products.storeId, storeId), gt(products.sku, readCursor(query.cursor, z.string()) ?? '')))
     .orderBy(products.sku)
@@ -54,7 +61,7 @@ export async function* pagesOfStaffProducts(db: Db, storeId: string): AsyncGener
 async function readWhere(db: Db, storeId: string, where: SQL | undefined): Promise<StaffProduct[]> {
   const store = found(await findStore(db, storeId), 'store');
   const rows = await db
-    .select(staffColumns)
+    .select(shownColumns)
     .from(products)
     .where(and(eq(products.storeId, storeId), where))
     .orderBy(desc(products.active), products.nameWordCount, products.name)
