@@ -12,6 +12,7 @@ import { PAYMENT_METHODS } from '../rules/payment-state';
 import { amount, field, givenInstant, id, idParams, listOf, money } from './common';
 import { order, orderAddress, orderListQuery, quotedLine, receipt, vatByRate } from './orders';
 import type { RouteTable } from './route';
+import { walletTotals } from './wallet';
 
 export const staffOrder = order.extend({
   /** Null once the account is deleted. */
@@ -84,6 +85,10 @@ const report = z.object({
   takings: money,
   vat: vatByRate,
   byMethod: z.record(z.enum(PAYMENT_METHODS), money),
+  /** Paid into wallets at this store's till. It is in the till, but is no sale. */
+  tillTopUps: money,
+  // Only for a manager of all stores.
+  ...walletTotals.partial().shape,
 });
 export type Report = z.output<typeof report>;
 

@@ -15,7 +15,7 @@ export function registerReport(program: Command): void {
         params: { id },
         query: { from, to },
       });
-      const { sales, fees, deposits, refunds, takings, vat, byMethod } = report;
+      const { sales, fees, deposits, refunds, takings, vat, byMethod, tillTopUps, topUps, wallets } = report;
       const rates = vat.map((row) => ({
         rate: row.rate === null ? 'not stated' : `${row.rate}%`,
         gross: row.gross,
@@ -25,6 +25,8 @@ export function registerReport(program: Command): void {
         table([{ sales, fees, deposits, refunds, takings }]),
         table([byMethod]),
         table(rates, 'No sales.'),
+        `Top-ups at this store's till: ${tillTopUps}`,
+        ...(topUps ? [`Top-ups in all stores:\n${table([topUps])}`, `In all wallets now: ${wallets}`] : []),
       ];
       print(options, report, parts.join('\n\n'));
     });

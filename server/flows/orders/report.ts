@@ -8,6 +8,8 @@ import { toVatRow } from '../../modules/orders/receipt';
 import { sumPaymentsWithoutOrder } from '../../modules/payments/payments';
 import { type JournalTotal, sumJournal } from '../../modules/sales/journal';
 import { found, invalid } from '../../refusal';
+import { sumTillCredits } from '../../modules/wallet/credits';
+import { sumWallets } from '../wallet/history';
 
 type Figure = 'grossCents' | 'feeCents' | 'depositCents' | 'vatCents';
 
@@ -20,6 +22,7 @@ export async function reportSales(
   db: Db,
   storeId: string,
   { from, to }: { from: string; to: string },
+  withAllWallets: boolean,
 ): Promise<Report> {
   if (to < from) throw invalid({ to: 'invalid' }, 'The last day is before the first');
   const { timeZone } = found(await findStore(db, storeId), 'store');
@@ -54,5 +57,7 @@ export async function reportSales(
       return toVatRow({ rate, grossCents: cents(atRate, 'grossCents'), vatCents: cents(atRate, 'vatCents') });
     }),
     byMethod: { wallet: takenBy('wallet'), card: takenBy('card'), till: takenBy('till') },
+    tillTopUps: formatCents(await sumTillCredits(db, storeId, start, end)),
+    ...(withAllWallets && (await sumWallets(db, start, end))),
   };
 }

@@ -1,5 +1,6 @@
 // A "credit" is a top-up that staff record: money paid at a till or into the operator's bank account.
 import { randomUUID } from 'node:crypto';
+import { and, eq, gte, lt, sum } from 'drizzle-orm';
 import { insertRows } from '../../db/bulk';
 import type { Db } from '../../db/types';
 import { appendEntry, appendTopUps } from './ledger';
@@ -25,4 +26,19 @@ export async function takeBack(
   const correction = { id: randomUUID(), userId, storeId, amountCents: -cents, at };
   await appendEntry(tx, { ...correction, type: 'correction' });
   await tx.insert(walletCredits).values({ ...correction, source, undoes: id });
+}
+
+export async function sumTillCredits(db: Db, storeId: string, from: Date, to: Date): Promise<number> {
+  const [total] = await db
+    .select({ cents: sum(walletCredits.amountCents) })
+    .from(walletCredits)
+    .where(
+      and(
+        eq(walletCredits.source, 'till'),
+        eq(walletCredits.storeId, storeId),
+        gte(walletCredits.at, from),
+        lt(walletCredits.at, to),
+      ),
+    );
+  return Number(total?.cents ?? 0);
 }

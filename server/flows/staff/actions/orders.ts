@@ -101,6 +101,6 @@ export const orderActions = {
   'GET /staff/stores/:id/report': {
     role: 'manager',
     scope: storeInPath,
-    run: ({ db }, { params, query }) => reportSales(db, params.id, query),
+    run: ({ db }, { params, query, storeIds }) => reportSales(db, params.id, query, !storeIds),
   },
 } satisfies StaffActions;
