@@ -22,12 +22,12 @@ export interface RestoreOptions {
 export async function restore(file: string, options: RestoreOptions): Promise<void> {
   const header = await checkBackup(file);
   const database = await openDatabase({ ...databaseLocation(), mode: 'unmigrated' });
-  const { rows, logs, erased } = await database.db
+  const { rows, logs, erased, droppedMails } = await database.db
     .transaction(async (tx) => {
       const rows = await restoreBackup(tx, file, header);
       const logs = await findDeletionLogs(tx, options);
       const deletedIds = new Set(logs.flatMap(({ ids }) => [...ids]));
-      return { rows, logs, erased: await eraseAgain(tx, await offlineContext(database), deletedIds) };
+      return { rows, logs, ...(await eraseAgain(tx, await offlineContext(database), deletedIds)) };
     })
     .finally(database.close);
 
@@ -36,6 +36,11 @@ export async function restore(file: string, options: RestoreOptions): Promise<vo
   if (logs.length === 0)
     console.log(`There is no deletion log at ${deletionLogPath()}, so no account was erased again.`);
   if (erased.length > 0) printErased(erased);
+  if (droppedMails > 0) {
+    console.log(
+      `Unsent mails left out: ${droppedMails}. To keep other shoppers' mail, restore with the server's SECRET set.`,
+    );
+  }
 }
 
 /** Looks where the settings say, and where the server that was backed up kept its log. */
@@ -55,7 +60,8 @@ async function findDeletionLogs(
 
 /** Lets flows run with nothing that reaches the outside: no real mail, no real card processor and no jobs. */
 async function offlineContext(database: Database): Promise<Context> {
-  const edges = demoEdges(database, readSettings('demo', { SECRET: randomToken(), STAFF_KEY: randomToken() }));
+  const SECRET = process.env.SECRET?.trim() || randomToken();
+  const edges = demoEdges(database, readSettings('demo', { SECRET, STAFF_KEY: randomToken() }));
   const ctx: Context = {
     ...edges,
     db: database.db,

@@ -1,7 +1,10 @@
-import { readFileSync, renameSync } from 'node:fs';
+import { readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../../server/db/open';
+import { streamBackup, writeWhole } from '../../server/db/backup/write';
+import { queueMail } from '../../server/modules/mail';
+import { mailOutbox } from '../../server/modules/mail/schema';
 import { accountSteps, outcome } from '../support/accounts';
 import { creditAtTill, referenceOf } from '../support/bank';
 import { dumpDatabase } from '../support/dump';
@@ -93,5 +96,37 @@ test.skipIf(!hasPostgres)(
       DELETION_LOG: join(tempFolder(), 'none'),
     }).exit;
     expect([code, output]).toEqual([0, expect.stringContaining('There is no deletion log')]);
+  },
+);
+
+test.skipIf(!hasPostgres)(
+  "a deleted shopper's unsent mail never comes back, and with SECRET everyone else's does",
+  async () => {
+    async function open({ DATABASE_URL }) {
+      const database = await openDatabase({ url: DATABASE_URL, mode: 'demo' });
+      onTestFinished(database.close);
+      return database;
+    }
+    const server = await startServer({ database: await open(await newDatabase('PostgreSQL')) });
+    const { db, ctx } = server;
+    const [ann, ben] = [await server.signUp(), await server.signUp()];
+    await ctx.jobs.idle();
+    await server.close();
+    for (const { email } of [ann, ben])
+      await queueMail(db, ctx, { kind: 'passwordChanged', to: email, language: 'en' });
+    const [, mailToBen] = await db.select().from(mailOutbox).orderBy(mailOutbox.id);
+    const [backup, DELETION_LOG] = ['shop.gz', 'deletions.log'].map((name) => join(tempFolder(), name));
+    await writeWhole(backup, (output) => streamBackup(db, output, () => {}));
+    writeFileSync(DELETION_LOG, `${ann.id}\r\n`);
+
+    for (const [SECRET, kept] of [
+      [ctx.deployment.secret, [mailToBen]],
+      [undefined, []],
+    ]) {
+      const target = await newDatabase('PostgreSQL');
+      const { output } = await launchCli(['restore', backup], { ...target, DELETION_LOG, SECRET }).exit;
+      expect(output.includes('Unsent mails left out: 2'), output).toBe(!SECRET);
+      expect(await (await open(target)).db.select().from(mailOutbox)).toEqual(kept);
+    }
   },
 );

@@ -2,7 +2,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/types';
 import { isLive, lockShopperEvenIfDeleted, type Shopper } from '../../modules/accounts';
 import { forgetAllLimits } from '../../modules/limits';
-import { dropAllMail } from '../../modules/mail';
+import { dropUnreadableMail, eraseMailTo } from '../../modules/mail';
 import { findOrder, listActiveOrders } from '../../modules/orders/read-orders';
 import { giveUpCharges, markRefundsPaidExcept } from '../../modules/payments/after-restore';
 import { listRefunds } from '../../modules/payments/refunds';
@@ -19,18 +19,20 @@ export interface ErasedAgain {
 }
 
 /** Deletes the accounts that a restore brought back. Their money went back the first time, so none moves now. */
-export async function eraseAgain(tx: Db, ctx: Context, deletedIds: Iterable<string>): Promise<ErasedAgain[]> {
+export async function eraseAgain(
+  tx: Db,
+  ctx: Context,
+  deletedIds: Iterable<string>,
+): Promise<{ erased: ErasedAgain[]; droppedMails: number }> {
   const erased = [];
   for (const id of deletedIds) {
     const shopper = await lockShopperEvenIfDeleted(tx, id);
     if (isLive(shopper)) erased.push(await eraseWithoutPaying(tx, ctx, shopper));
   }
-  if (erased.length > 0) {
-    // Only SECRET could tell whose these rows are, and a restore runs without it. They are out of date by now anyway.
-    await dropAllMail(tx);
-    await forgetAllLimits(tx);
-  }
-  return erased;
+  if (erased.length === 0) return { erased, droppedMails: 0 };
+  // Only the server's SECRET tells whose these rows are, and a restore may run without it.
+  await forgetAllLimits(tx);
+  return { erased, droppedMails: await dropUnreadableMail(tx, ctx) };
 }
 
 async function eraseWithoutPaying(tx: Db, ctx: Context, shopper: Shopper): Promise<ErasedAgain> {
@@ -48,6 +50,8 @@ async function eraseWithoutPaying(tx: Db, ctx: Context, shopper: Shopper): Promi
   }
 
   await erase(tx, ctx, shopper);
+  // The shopper had the confirmation the first time.
+  await eraseMailTo(tx, ctx, shopper.email);
   await markRefundsPaidExcept(tx, id, earlierRefundIds, ctx.clock.now());
   for (const payout of await listPayoutsTo(tx, id)) await markPayoutPaid(tx, payout.id, ctx.clock.now());
   return { id, balance, openOrderNumbers };

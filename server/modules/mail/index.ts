@@ -126,6 +126,13 @@ export const sendMail: Job = {
   },
 };
 
-export async function dropAllMail(tx: Db): Promise<void> {
-  await tx.delete(mailOutbox);
+/** Drops the letters that were sealed under another SECRET, and gives their count. */
+export async function dropUnreadableMail(tx: Db, ctx: Context): Promise<number> {
+  let dropped = 0;
+  for (const { id, sealedLetter } of await tx.select().from(mailOutbox)) {
+    if (await unseal(ctx, sealedLetter).catch(() => null)) continue;
+    await tx.delete(mailOutbox).where(eq(mailOutbox.id, id));
+    dropped += 1;
+  }
+  return dropped;
 }
