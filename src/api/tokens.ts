@@ -51,6 +51,10 @@ export async function openKeyring(
   if (tokens) await keep(keyring, tokens);
 }
 
+export function hasKeyring(): boolean {
+  return keyring !== null;
+}
+
 /** It may have expired. */
 export function heldAccessToken(): string | undefined {
   return keyring?.access?.token;

@@ -1,4 +1,5 @@
 import { fillCart } from '../support/fill-cart';
+import { STORE_POSITION } from '../support/shop';
 import { expect } from './support';
 import { openCheckout, ordersOf, test } from './support/paying';
 
@@ -48,4 +49,19 @@ test('a second tap on a screen that closes onto Checkout does not pay', async ({
   await doubleTapOntoPlaceOrder(page, see('top-up-submit'), 300);
   expect(await ordersOf(ann)).toEqual([]);
   expect(await ann.balance()).toBe('4.00');
+});
+
+test('a second tap after saving an address does not pay', async ({ page, context, see, signedInAtStore }) => {
+  const { ann, products } = await signedInAtStore({ balance: '20.00' });
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: STORE_POSITION.lat, longitude: STORE_POSITION.lng });
+  await openCheckout(page, ann, products);
+  await see('checkout-mode-delivery').click();
+  await see('checkout-add-address').click();
+  await see('address-line1').fill('Dam 1');
+  await see('address-city').fill('Amsterdam');
+  await see('address-use-location').click();
+  await expect(see('address-position')).toContainText('Your current location');
+  await doubleTapOntoPlaceOrder(page, see('address-save'), 200);
+  expect(await ordersOf(ann)).toEqual([]);
 });

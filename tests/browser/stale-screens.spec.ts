@@ -1,3 +1,5 @@
+import { QR } from '../support/money';
+import { line, makeReady, orderLines, pick } from '../support/picking';
 import { ok } from '../support/shop';
 import { expect } from './support';
 import { openCheckout, ordersOf, test } from './support/paying';
@@ -62,4 +64,49 @@ test('a read that met a fault at the server can be tried again', async ({ page, 
   await expect(page.getByRole('radio', { name: 'Fruit' })).toBeVisible();
   await expect(see('load-again')).toHaveCount(0);
   consoleErrors.length = 0;
+});
+
+test('a typed quantity above the stock, or 0, shows the total of what will be added', async ({ page, see, shop }) => {
+  const { products } = await shop.openStore([{ stock: 7 }]);
+  await page.goto(`/product/${products[0].id}`);
+  for (const [typed, qty, total] of [
+    ['99', '7', '€28.00'],
+    ['0', '1', '€4.00'],
+  ]) {
+    await see('product-qty').fill(typed);
+    await expect(see('product-qty')).toHaveValue(qty);
+    await expect(see('product-add')).toContainText(total);
+  }
+});
+
+test('paying again asks for what was picked, not what was ordered', async ({ page, see, shop, signedInAtStore }) => {
+  const { ann, products } = await signedInAtStore({ balance: '5.00' });
+  const order = await orderLines(ann, [[products[0], 2]], { payment: QR });
+  await ok(pick(shop, order, [line(products[0], 1)]));
+  await makeReady(shop, order);
+  await ok(shop.moveOrder(order, 'PaymentFailed'));
+  await page.goto(`/order/${order.id}`);
+  await expect(see('order-pay-again')).toContainText('€4.00');
+  await see('order-pay-again').click();
+  await expect.poll(ann.balance).toBe('1.00');
+});
+
+test("a shopper reads the catalogue although guests have used up their IP's requests", async ({
+  page,
+  see,
+  signedInAtStore,
+}) => {
+  const { products } = await signedInAtStore();
+  let refused = 0;
+  await page.route('**/api/**', async (route) => {
+    const request = route.request();
+    // The refresh waits, so that the product is first asked for without a token.
+    if (request.url().endsWith('/auth/refresh')) await expect.poll(() => refused).toBeGreaterThan(0);
+    if (request.method() !== 'GET' || request.headers().authorization) return route.continue();
+    if (request.url().includes('/products/')) refused += 1;
+    return route.fulfill({ status: 429, json: { error: { code: 'too_many_requests', retryInSeconds: 60 } } });
+  });
+  await page.goto(`/product/${products[0].id}`);
+  // Sooner than the page's own reload, which would hide the refusal.
+  await expect(see('product-price')).toHaveText('€4.00', { timeout: 8000 });
 });

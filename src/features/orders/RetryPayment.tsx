@@ -30,7 +30,8 @@ function TimeLeft({ until, declined }: { until: string; declined: boolean }): Re
 export function RetryPayment({ order, until }: { order: Order; until: string }): ReactElement | null {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const payer = usePayer(['wallet', 'card', 'qr'], order.total);
+  const due = order.finalTotal ?? order.total;
+  const payer = usePayer(['wallet', 'card', 'qr'], due);
 
   async function payAgain(payment: Payment): Promise<void> {
     if (payer.wentThrough(await payOrderAgain(order.id, payment))) playHaptic('good');
@@ -44,7 +45,7 @@ export function RetryPayment({ order, until }: { order: Order; until: string }):
       <PaymentPicker payer={payer} mode={order.mode} />
       <PayButton
         payer={payer}
-        label={t('orders.retry.action', { amount: money(order.total) })}
+        label={t('orders.retry.action', { amount: money(due) })}
         onPress={() => payer.pay(payAgain)}
         testID="order-pay-again"
       />
