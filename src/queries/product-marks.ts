@@ -1,21 +1,25 @@
-import type { Product } from '@core/contract/catalogue';
+import type { Product, ProductFilters } from '@core/contract/catalogue';
 import type { MarkKind, ProductMarks } from '@core/contract/product-marks';
 import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery } from '@tanstack/react-query';
 import { callSignedIn } from '@/api/client';
 import { queryClient } from './client';
 import { allItems, BY_CURSOR } from './paging';
+import { applyFilters, NO_FILTERS } from './product-filters';
 import { READABLE_OFFLINE } from './saved-cache';
 import { shopperKey, useShopperScope } from './shopper-scope';
 
 const PATHS = { favourite: '/favourites/:productId', stockAlert: '/stock-alerts/:productId' } as const;
 
 /** Newest first. Without a store, those of every store. */
-export function useFavourites(storeId?: string): UseInfiniteQueryResult<Product[]> {
+export function useFavourites(
+  storeId?: string,
+  filters: ProductFilters = NO_FILTERS,
+): UseInfiniteQueryResult<Product[]> {
   return useInfiniteQuery({
     ...BY_CURSOR,
     ...useShopperScope('products', 'favourites', storeId ?? null),
     queryFn: () => callSignedIn('GET /favourites', { query: { storeId } }),
-    select: allItems,
+    select: (data) => applyFilters(allItems(data), filters),
     meta: READABLE_OFFLINE,
   });
 }

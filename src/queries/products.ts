@@ -1,4 +1,5 @@
-import type { Product, ProductDetail } from '@core/contract/catalogue';
+import type { Product, ProductDetail, ProductFilters } from '@core/contract/catalogue';
+import type { Order } from '@core/contract/orders';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { QueryState, UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import { callPublic } from '@/api/client';
@@ -6,27 +7,62 @@ import type { Position } from '@core/rules/distance';
 import { type ProductList, useOrHeldProducts } from './held-products';
 import { queryClient } from './client';
 import { allItems, BY_CURSOR, type PagedQuery } from './paging';
-import { asListed, PRODUCT_LISTS, updateCopies } from './product-cache';
+import { asListed, PRODUCT_LISTS, refreshProducts, updateCopies } from './product-cache';
+import { applyFilters, filterQuery, hidesProducts, NO_FILTERS } from './product-filters';
 import { READABLE_OFFLINE } from './saved-cache';
 import { blurred } from './stores';
 
 const WATCH_EVERY_MS = 10_000;
 
-export function storeProductsQuery(id: string, categoryId: string | undefined): PagedQuery<Product> {
+export function storeProductsQuery(
+  id: string,
+  categoryId: string | undefined,
+  filters: ProductFilters = NO_FILTERS,
+): PagedQuery<Product> {
+  const narrowed = filters.sort || hidesProducts(filters) ? [filterQuery(filters)] : [];
   return {
     ...BY_CURSOR,
-    queryKey: [...PRODUCT_LISTS, 'store', id, categoryId ?? null],
+    queryKey: [...PRODUCT_LISTS, 'store', id, categoryId ?? null, ...narrowed],
     queryFn: ({ pageParam: cursor }) =>
-      callPublic('GET /stores/:id/products', { params: { id }, query: { categoryId, cursor } }),
+      callPublic('GET /stores/:id/products', {
+        params: { id },
+        query: { categoryId, cursor, ...filterQuery(filters) },
+      }),
     select: allItems,
     meta: READABLE_OFFLINE,
   };
 }
 
-export function useStoreProducts(id: string, categoryId: string | undefined): ProductList {
-  return useOrHeldProducts(useInfiniteQuery(storeProductsQuery(id, categoryId)), ['store', id, categoryId], (held) =>
-    held.filter((product) => product.storeId === id && product.categoryId === (categoryId ?? product.categoryId)),
+export function useStoreProducts(id: string, categoryId: string | undefined, filters: ProductFilters): ProductList {
+  const fromServer = useInfiniteQuery(storeProductsQuery(id, categoryId, filters));
+  return useOrHeldProducts(fromServer, ['store', id, categoryId, filters], (held) =>
+    applyFilters(held, filters).filter(
+      (product) => product.storeId === id && product.categoryId === (categoryId ?? product.categoryId),
+    ),
   );
+}
+
+function orderedProductsQuery({ id, lines }: Order): UseQueryOptions<Product[]> {
+  return {
+    queryKey: [...PRODUCT_LISTS, 'ordered', id],
+    queryFn: () => refreshProducts(lines.map(({ productId }) => productId)),
+  };
+}
+
+/** An order's products as they are today. */
+export function useOrderedProducts(order: Order): UseQueryResult<Product[]> {
+  return useQuery(orderedProductsQuery(order));
+}
+
+export function fetchOrderedProducts(order: Order): Promise<Product[]> {
+  return queryClient.fetchQuery({ ...orderedProductsQuery(order), staleTime: 0 });
+}
+
+export function useSimilarProducts(id: string): UseQueryResult<Product[]> {
+  return useQuery({
+    queryKey: [...PRODUCT_LISTS, 'similar', id],
+    queryFn: async () => (await callPublic('GET /products/:id/similar', { params: { id } })).items,
+  });
 }
 
 export function productQuery(id: string, near: Position | null = null): UseQueryOptions<ProductDetail> {

@@ -24,11 +24,12 @@ test('the demo has each store once, with pictures, price history and other store
   expect((await get('/geo/search?q=1012+ab')).items).toMatchObject([{ name: 'Amsterdam', postcode: '1012' }]);
 });
 
-test('the demo shopper can sign in, and has an address nearby, a card and one top-up', async () => {
+test('the demo shopper can sign in, and has an address nearby, a card, one top-up and a past order', async () => {
   const { accessToken: token } = await ok(server.call('POST /auth/login', { body: DEMO_SHOPPER }));
   const own = (path) => ok(server.call(`GET ${path}`, { token }));
   const distances = (await own('/addresses')).items.map((address) => distanceMetres(address, demoStores()[0].store));
   expect(distances).toEqual([expect.closeTo(1200, -2)]);
   expect((await own('/cards')).items[0].last4).toBe('4242');
   expect(await own('/wallet')).toMatchObject({ balance: '50.00', items: [{ type: 'topup' }] });
+  expect((await own('/orders')).items.map(({ status, lines }) => [status, lines.length])).toEqual([['Completed', 25]]);
 });

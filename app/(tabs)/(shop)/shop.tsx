@@ -1,19 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsFocused } from 'expo-router';
 import { Screen } from '@/components/layout/Screen';
+import { useHasBeenShown } from '@/components/layout/use-has-been-shown';
 import { StoreFinder } from '@/features/shop/StoreFinder';
-
-/** False until the screen has had focus. A link to another screen mounts this one hidden beneath it. */
-function useHasBeenShown(): boolean {
-  const focused = useIsFocused();
-  const [shown, setShown] = useState(focused);
-  if (focused && !shown) setShown(true);
-  return shown;
-}
 
 export default function ShopScreen(): ReactElement {
   const { t } = useTranslation();
+  // A link to another screen mounts this one hidden beneath it.
   const shown = useHasBeenShown();
   return (
     <Screen

@@ -8,15 +8,19 @@ import {
   type ScrollViewProps,
   type ViewProps,
 } from 'react-native';
+import { useHasBeenShown } from '@/components/layout/use-has-been-shown';
 
 const SCREENS_MOUNTED = 5;
+/** A covered list goes on filling its screens. Tall blanks fill them at once, and cost the screen on top nothing. */
+const BLANK_ROW = <View style={{ height: 300 }} />;
 
 /** A browser reports a covered screen's size as zero. Passing that on would reset the list's scroll position. */
 function Cell({ onLayout, onFocusCapture, style, children }: CellRendererProps<unknown>): ReactElement {
+  const shown = useHasBeenShown();
   const keepSize: ViewProps['onLayout'] = (event) => event.nativeEvent.layout.width > 0 && onLayout?.(event);
   return (
     <View style={style} onLayout={keepSize} {...{ onFocusCapture }}>
-      {children}
+      {shown ? children : BLANK_ROW}
     </View>
   );
 }

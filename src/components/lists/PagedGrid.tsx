@@ -19,6 +19,8 @@ interface PagedGridProps<Item> {
   renderItem: (item: Item) => ReactNode;
   /** About how tall a row is, so that the first frame draws one screenful and no more. */
   rowHeight: number;
+  /** Sets the rows closer together. */
+  dense?: boolean;
   /** The shape of one item while the first page loads. */
   skeleton: ReactNode;
   empty: ReactNode;
@@ -62,7 +64,7 @@ function useNextPage(
 
 /** A grid that loads pages as it scrolls. Each list item is a whole row, so that columns mirror in right-to-left text. */
 export function PagedGrid<Item extends { id: string }>(props: PagedGridProps<Item>): ReactElement {
-  const { query, columnsFor, renderItem, rowHeight, skeleton, empty, header, testID } = props;
+  const { query, columnsFor, renderItem, rowHeight, dense, skeleton, empty, header, testID } = props;
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { colors } = useTheme();
@@ -72,7 +74,7 @@ export function PagedGrid<Item extends { id: string }>(props: PagedGridProps<Ite
   const { loadMore, onEndReached } = useNextPage(query, screenful * columns);
 
   const row = (cell: (column: number) => ReactNode, key?: number): ReactElement => (
-    <View key={key} style={styles.row}>
+    <View key={key} style={[styles.row, dense && styles.dense]}>
       {Array.from({ length: columns }, (_, column) => (
         <View key={column} style={styles.cell}>
           {cell(column)}
@@ -118,6 +120,7 @@ export function PagedGrid<Item extends { id: string }>(props: PagedGridProps<Ite
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md / 2, paddingHorizontal: spacing.lg },
+  dense: { paddingVertical: spacing.xs / 2 },
   cell: { flex: 1 },
   skeleton: { gap: 0 },
   footer: { paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },

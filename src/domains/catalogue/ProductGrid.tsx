@@ -1,4 +1,5 @@
 import type { Product } from '@core/contract/catalogue';
+import { PAGE_SIZE } from '@core/rules/limits';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { spacing } from '@/theme';
 import { Card } from '@/components/layout/Card';
 import { PagedGrid } from '@/components/lists/PagedGrid';
 import { ProductCard } from './ProductCard';
+import { ProductRow } from './ProductRow';
 import { Skeleton } from '@/components/feedback/Skeleton';
 
 interface ProductGridProps {
@@ -23,21 +25,37 @@ interface ProductGridProps {
   testID?: string;
 }
 
-const TWO_COLUMNS_FROM = 280;
+/** Narrower than this, half the width cannot hold a stepper. */
+const TWO_COLUMNS_FROM = 320;
 const CARD_WIDTH = 190;
+const ROW_WIDTH = 360;
 
-function columnsFor(width: number): number {
-  return width < TWO_COLUMNS_FROM ? 1 : Math.max(2, Math.floor(width / CARD_WIDTH));
+const CARDS = {
+  Item: ProductCard,
+  rowHeight: 290,
+  columnsFor: (width: number) => (width < TWO_COLUMNS_FROM ? 1 : Math.max(2, Math.floor(width / CARD_WIDTH))),
+};
+const ROWS = {
+  Item: ProductRow,
+  rowHeight: 110,
+  dense: true,
+  columnsFor: (width: number) => Math.floor(width / ROW_WIDTH),
+};
+
+/** Only the first page decides, so that the layout never changes while the shopper scrolls. */
+function mostLackPictures(products: Product[] = []): boolean {
+  const firstPage = products.slice(0, PAGE_SIZE);
+  return firstPage.filter(({ thumbnailUrl }) => !thumbnailUrl).length > firstPage.length / 2;
 }
 
 export function ProductGrid({ namesStores, isFromDevice, notice, empty, ...grid }: ProductGridProps): ReactElement {
   const { t } = useTranslation();
   const message = isFromDevice ? t('shop.onDevice.notice') : notice;
+  const { Item, ...layout } = mostLackPictures(grid.query.data) ? ROWS : CARDS;
   return (
     <PagedGrid
-      columnsFor={columnsFor}
-      renderItem={(product) => <ProductCard product={product} namesStore={namesStores} />}
-      rowHeight={290}
+      {...layout}
+      renderItem={(product) => <Item product={product} namesStore={namesStores} />}
       skeleton={
         <Card>
           <Skeleton height={136} corner="input" />

@@ -1,10 +1,10 @@
 import type { Product } from '@core/contract/catalogue';
 import { stockForSale } from '@core/rules/availability';
-import { CART_MAX_LINES } from '@core/rules/limits';
+import { applyCartEdit, type CartLine, obstacleTo } from '@core/rules/cart';
 import { isOnline } from '@/api/connectivity';
 import { i18n } from '@/i18n';
 import { refreshProducts } from '@/queries/product-cache';
-import { addToCartLine, clearCart, qtyOf, setCartLine, useCart } from '@/state/cart';
+import { addToCartLine, addToCartLines, clearCart, qtyOf, setCartLine, useCart } from '@/state/cart';
 import { confirm } from '@/state/dialog';
 import { showToast } from '@/state/toast';
 
@@ -39,29 +39,68 @@ async function announceAdded({ id, name }: Product, qty: number): Promise<void> 
   if (!(await Promise.race([takeBackIfShort(id, qty), timeUp]))) showToast(i18n.t('cart.added', { qty, name }));
 }
 
+/** Empties a cart from another store, if the shopper agrees. Resolves to whether they did. */
+async function replaceCart(current: string, next: string): Promise<boolean> {
+  const { t } = i18n;
+  const agreed = await confirm({
+    title: t('cart.replace.title'),
+    message: t('cart.replace.onAdd', { current, next }),
+    confirmLabel: t('cart.replace.confirm'),
+    cancelLabel: t('cart.replace.keep'),
+  });
+  if (agreed) clearCart();
+  return agreed;
+}
+
+function otherStoreInCart({ storeId }: Product): string | undefined {
+  return useCart.getState().items.find((item) => item.storeId !== storeId)?.product.storeName;
+}
+
 /** Adds at once, without waiting for the server, or says why not. Resolves to whether the cart changed. */
 export async function addToCart(product: Product, qty: number): Promise<boolean> {
-  const { t } = i18n;
   const { items } = useCart.getState();
-  const inCart = qtyOf(items, product.id);
-  const lack = lackOfStock(product, inCart, qty);
+  const lack = lackOfStock(product, qtyOf(items, product.id), qty);
   if (lack) return refuse(lack);
 
-  const otherStore = items.find((item) => item.storeId !== product.storeId)?.product.storeName;
+  const otherStore = otherStoreInCart(product);
   if (otherStore !== undefined) {
-    const replace = await confirm({
-      title: t('cart.replace.title'),
-      message: t('cart.replace.onAdd', { current: otherStore, next: product.storeName }),
-      confirmLabel: t('cart.replace.confirm'),
-      cancelLabel: t('cart.replace.keep'),
-    });
-    if (!replace) return false;
-    clearCart();
-  } else if (inCart === 0 && items.length >= CART_MAX_LINES) {
-    return refuse(t('cart.notAdded.full'));
+    if (!(await replaceCart(otherStore, product.storeName))) return false;
+  } else if (obstacleTo({ productId: product.id, storeId: product.storeId, qty }, items)) {
+    return refuse(i18n.t('cart.notAdded.full'));
   }
 
   addToCartLine(product, qty);
   void announceAdded(product, qty);
   return true;
+}
+
+/**
+ * Adds freshly loaded products of one store, as far as their stock and the cart's size allow.
+ * Resolves to the quantities that were left out, or to null if the shopper keeps another store's cart.
+ */
+export async function addAllToCart<Wanted extends { product: Product; qty: number }>(
+  wanted: Wanted[],
+): Promise<Wanted[] | null> {
+  const first = wanted.find(({ product }) => stockForSale(product) > 0)?.product;
+  if (!first) return wanted;
+  const otherStore = otherStoreInCart(first);
+  if (otherStore !== undefined && !(await replaceCart(otherStore, first.storeName))) return null;
+
+  let cart: CartLine[] = useCart.getState().items;
+  const added: Wanted[] = [];
+  const leftOut: Wanted[] = [];
+  let isFull = false;
+  for (const each of wanted) {
+    const line = { productId: each.product.id, storeId: each.product.storeId, qty: each.qty };
+    const fits = !obstacleTo(line, cart);
+    const inCart = cart.find(({ productId }) => productId === line.productId)?.qty ?? 0;
+    const qty = fits ? Math.max(0, Math.min(each.qty, stockForSale(each.product) - inCart)) : 0;
+    cart = applyCartEdit(cart, { type: 'add', line: { ...line, qty } });
+    isFull ||= !fits;
+    if (qty > 0) added.push({ ...each, qty });
+    if (qty < each.qty) leftOut.push({ ...each, qty: each.qty - qty });
+  }
+  addToCartLines(added);
+  if (isFull) refuse(i18n.t('cart.notAdded.someFull'));
+  return leftOut;
 }

@@ -8,18 +8,26 @@ import { ChipRow } from '@/components/controls/ChipRow';
 import { IconButton } from '@/components/controls/IconButton';
 import { SearchField } from '@/components/forms/SearchField';
 import { useDebounced } from '@/components/forms/use-debounced';
+import { SearchResults } from '@/domains/catalogue/SearchResults';
+import { useShopperStore } from '@/domains/catalogue/use-shopper-store';
 import { useShopperPlace } from '@/domains/places/use-shopper-place';
-import { useStores } from '@/queries/stores';
+import { useStore, useStores } from '@/queries/stores';
 import { spacing } from '@/theme';
-import { SearchResults } from './SearchResults';
 import { SearchStart } from './SearchStart';
 
 export function ProductSearch(): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const [storeId, setStoreId] = useState<string>();
+  const ownStore = useShopperStore();
+  const [startId, setStartId] = useState(ownStore?.id);
+  // Adding a result to the cart may change the shopper's store, which must not change the search under their finger.
+  if (typed === '' && startId !== ownStore?.id) setStartId(ownStore?.id);
+  const [chosen, setChosen] = useState<{ storeId?: string }>();
+  const storeId = chosen ? chosen.storeId : startId;
   const text = useDebounced(typed.trim());
-  const { data: stores = [], hasNextPage, fetchNextPage } = useStores(useShopperPlace());
+  const { data: nearby = [], hasNextPage, fetchNextPage } = useStores(useShopperPlace());
+  const first = useStore(startId).data;
+  const stores = first ? [first, ...nearby.filter(({ id }) => id !== first.id)] : nearby;
 
   return (
     <>
@@ -42,9 +50,9 @@ export function ProductSearch(): ReactElement {
         />
       </View>
       <ChipRow label={t('shop.search.filter')}>
-        <Chip label={t('shop.search.allStores')} selected={!storeId} onPress={() => setStoreId(undefined)} />
+        <Chip label={t('shop.search.allStores')} selected={!storeId} onPress={() => setChosen({})} />
         {stores.map(({ id, name }) => (
-          <Chip key={id} label={name} selected={id === storeId} onPress={() => setStoreId(id)} />
+          <Chip key={id} label={name} selected={id === storeId} onPress={() => setChosen({ storeId: id })} />
         ))}
         {hasNextPage && (
           <Chip
@@ -55,7 +63,7 @@ export function ProductSearch(): ReactElement {
         )}
       </ChipRow>
       {text.length >= SEARCH_MIN_LENGTH ? (
-        <SearchResults text={text} storeId={storeId} onSearchEverywhere={() => setStoreId(undefined)} />
+        <SearchResults text={text} storeId={storeId} onSearchEverywhere={() => setChosen({})} />
       ) : (
         <SearchStart onChoose={setTyped} />
       )}

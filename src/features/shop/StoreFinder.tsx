@@ -6,12 +6,15 @@ import { Chip } from '@/components/controls/Chip';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { PagedGrid } from '@/components/lists/PagedGrid';
 import { Skeleton } from '@/components/feedback/Skeleton';
+import { SectionHeading } from '@/components/content/SectionHeading';
+import { useShopperStore } from '@/domains/catalogue/use-shopper-store';
 import { useShopperPlace } from '@/domains/places/use-shopper-place';
 import { hasMap } from '@/platform/map-view';
+import { useAddresses } from '@/queries/addresses';
 import { useStores } from '@/queries/stores';
-import { usePlace } from '@/state/place';
 import { spacing } from '@/theme';
 import { PlaceCard } from './PlaceCard';
+import { ShopperHome } from './ShopperHome';
 import { StoreCard } from './StoreCard';
 import { StoreMap } from './StoreMap';
 import { useLocator } from '@/domains/places/use-locator';
@@ -22,19 +25,29 @@ export function StoreFinder(): ReactElement {
   const { t } = useTranslation();
   const locator = useLocator();
   const place = useShopperPlace();
-  const hasChosen = usePlace((state) => state.place !== null);
+  const ownStore = useShopperStore();
+  const mayYetKnowPlace = useAddresses().isLoading || locator.status === 'checking';
   const stores = useStores(place);
   const [opened, setOpened] = useState<boolean>();
-  const asking = opened ?? (!hasChosen && locator.status !== 'checking');
+  const asking = opened ?? (!place && !ownStore && !mayYetKnowPlace);
+  const nearText = place?.name ? t('shop.nearPlace', { place: place.name }) : t('shop.nearYou');
 
   const header = (
     <View style={styles.header}>
+      {ownStore && (
+        <>
+          <ShopperHome store={ownStore} />
+          <View style={styles.heading}>
+            <SectionHeading title={t('shop.home.allStores')} />
+          </View>
+        </>
+      )}
       {asking && <PlaceCard locator={locator} onChosen={() => setOpened(undefined)} />}
-      {place && (
+      {(place || ownStore) && (
         <View style={styles.place}>
           <Chip
-            icon={place.name ? 'location' : 'navigate'}
-            label={place.name ? t('shop.nearPlace', { place: place.name }) : t('shop.nearYou')}
+            icon={place?.name ? 'location' : 'navigate'}
+            label={place ? nearText : t('shop.location.title')}
             onPress={() => setOpened(!asking)}
             testID="shop-place"
           />
@@ -67,5 +80,6 @@ export function StoreFinder(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md / 2 },
+  heading: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
   place: { flexDirection: 'row' },
 });

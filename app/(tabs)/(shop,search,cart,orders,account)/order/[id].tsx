@@ -6,6 +6,7 @@ import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
 import { Loaded } from '@/components/feedback/Loaded';
 import { Screen } from '@/components/layout/Screen';
 import { SignInFirst } from '@/domains/identity/SignInFirst';
+import { OrderAgainButton } from '@/domains/orders/OrderAgainButton';
 import { OrderDetail } from '@/features/orders/OrderDetail';
 import { PayByQrButton } from '@/features/orders/PayByQrButton';
 import { useOrder } from '@/queries/orders';
@@ -19,7 +20,10 @@ export default function OrderScreen(): ReactElement {
     <Screen
       title={order ? t('orders.number', { number: order.number }) : t('orders.order')}
       subtitle={order?.store.name}
-      footer={order && awaitsQrPayment(order) && <PayByQrButton order={order} />}
+      footer={
+        order &&
+        (order.current ? awaitsQrPayment(order) && <PayByQrButton order={order} /> : <OrderAgainButton order={order} />)
+      }
       onRefresh={query.refetch}
       testID="order-screen"
     >

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
+import { PasteListButton } from '@/features/shop/PasteListButton';
 import { Shelves } from '@/features/shop/Shelves';
 import { useFormat } from '@/domains/formats/use-format';
 import { useOpening } from '@/domains/catalogue/use-opening';
@@ -23,6 +24,7 @@ export default function StoreScreen(): ReactElement {
     <Screen
       title={store?.name ?? t('shop.store.title')}
       subtitle={joinFacts(distance, opening.text)}
+      trailing={<PasteListButton storeId={id} />}
       scroll={false}
       wide
       testID="store-screen"

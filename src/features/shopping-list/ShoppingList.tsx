@@ -1,0 +1,27 @@
+import type { ListMatch } from '@core/contract/catalogue';
+import { type ReactElement, useState } from 'react';
+import { leaveForCart } from '@/domains/catalogue/GoToCartButton';
+import { useStore } from '@/queries/stores';
+import { setShoppingList } from '@/state/shopping-list';
+import { ListEditor } from './ListEditor';
+import { ListMatches } from './ListMatches';
+
+/** From text to matches to the cart. What could not be added becomes the text again. */
+export function ShoppingList({ storeId }: { storeId: string }): ReactElement {
+  const storeName = useStore(storeId).data?.name;
+  const [matches, setMatches] = useState<ListMatch[]>();
+  const [leftOver, setLeftOver] = useState<string>();
+
+  function finish(rest: string): void {
+    setShoppingList(rest);
+    if (rest === '') return leaveForCart();
+    setLeftOver(rest);
+    setMatches(undefined);
+  }
+
+  return matches ? (
+    <ListMatches storeName={storeName} matches={matches} onEdit={() => setMatches(undefined)} onAdded={finish} />
+  ) : (
+    <ListEditor storeId={storeId} storeName={storeName} leftOver={leftOver} onMatched={setMatches} />
+  );
+}
