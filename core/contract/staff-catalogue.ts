@@ -7,6 +7,7 @@ import {
   SEARCH_MAX_LENGTH,
   STOCK_MAX,
 } from '../rules/limits';
+import { CLOSED_DATES_MAX } from '../rules/opening-hours';
 import { allergens, dietaryLabels, nutrition, openHours, product, productFacts, slotPlans, store } from './catalogue';
 import { amount, field, id, idParams, latitude, listOf, longitude, pageQuery, price } from './common';
 import type { RouteTable } from './route';
@@ -32,7 +33,7 @@ export const staffStoreInput = z.object({
   lng: longitude,
   timeZone: z.string().max(60),
   openHours: openHours.nullish(),
-  closedDates: z.array(z.iso.date()).max(366).optional(),
+  closedDates: z.array(z.iso.date()).max(CLOSED_DATES_MAX).optional(),
   /** Replaces the slots of both modes. Null, like `{}`, removes them. */
   slots: slotPlans.nullish(),
   paused: z.boolean().optional(),

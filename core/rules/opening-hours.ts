@@ -6,6 +6,8 @@ export type Weekday = (typeof WEEKDAYS)[number];
 /** `HH:MM` pairs in the store's time zone. A span that does not end after it starts runs past midnight. */
 export type OpenHours = Partial<Record<Weekday, [string, string][]>>;
 
+export const CLOSED_DATES_MAX = 366;
+
 export interface Timetable {
   /** Null for a store that is open round the clock. */
   openHours: OpenHours | null;

@@ -1,6 +1,7 @@
 import { InvalidArgumentError } from 'commander';
 import { formatCents, type Money, readTypedAmount } from '../../core/rules/money';
 import { type OpenHours, type Weekday, WEEKDAYS } from '../../core/rules/opening-hours';
+import type { SlotPlan } from '../../core/rules/slots';
 
 export function storeId(text: string): string {
   if (/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i.test(text.trim())) return text.trim();
@@ -52,6 +53,21 @@ export function weeklyHours(text: string): OpenHours | 'always' {
     for (const day of fromFirst.slice(0, fromFirst.indexOf(last as Weekday) + 1)) hours[day] = times;
   }
   return hours;
+}
+
+export const SLOTS_HELP = 'minutes/orders and any hours, as in "60/4" or "30/2 sat 09:00-13:00", or "off"';
+
+export function slotPlan(text: string): SlotPlan | 'off' {
+  if (text.trim().toLowerCase() === 'off') return 'off';
+  const [, minutes, capacity, week] = /^(\d+)\s*\/\s*(\d+)(?:\s+(.+))?$/.exec(text.trim()) ?? [];
+  const hours = week ? weeklyHours(week) : undefined;
+  if (!minutes || hours === 'always') throw new InvalidArgumentError(`Write ${SLOTS_HELP}.`);
+  return { minutes: Number(minutes), capacity: Number(capacity), hours };
+}
+
+/** The server checks that each is a date. */
+export function dateList(text: string): string[] {
+  return text.trim().toLowerCase() === 'none' ? [] : text.split(',').map((date) => date.trim());
 }
 
 function readSpan(text: string): [string, string] {

@@ -3,8 +3,19 @@ import type { Store } from '../../core/contract/catalogue';
 import type { StaffStoreInput } from '../../core/contract/staff-catalogue';
 import { PAGE_MAX_SIZE } from '../../core/rules/limits';
 import type { OpenHours } from '../../core/rules/opening-hours';
+import type { SlotPlan, SlotPlans } from '../../core/rules/slots';
 import { OperatorError } from '../config/operator-error';
-import { decimal, fee, HOURS_EXAMPLE, storeId, timeZone, weeklyHours } from './option-values';
+import {
+  dateList,
+  decimal,
+  fee,
+  HOURS_EXAMPLE,
+  slotPlan,
+  SLOTS_HELP,
+  storeId,
+  timeZone,
+  weeklyHours,
+} from './option-values';
 import { allItems } from './pages';
 import { createStaffClient, print, staffCommand, type StaffOptions } from './staff-client';
 import { table } from './terminal';
@@ -12,6 +23,8 @@ import { table } from './terminal';
 interface StoreOptions extends StaffOptions, Omit<StaffStoreInput, 'openHours' | 'pickupEnabled'> {
   hours?: OpenHours | 'always';
   pickup?: boolean;
+  pickupSlots?: SlotPlan | 'off';
+  deliverySlots?: SlotPlan | 'off';
 }
 
 export function registerStores(program: Command): void {
@@ -44,6 +57,11 @@ function withStoreOptions(command: Command, isNew: boolean): Command {
     .option('--hours <week>', `such as "${HOURS_EXAMPLE}", or "always", as in a new store`, weeklyHours)
     .option('--pickup', 'offer pickup, as a new store does')
     .option('--no-pickup', 'offer delivery only')
+    .option('--pickup-slots <slots>', SLOTS_HELP, slotPlan)
+    .option('--delivery-slots <slots>', 'the same for deliveries', slotPlan)
+    .option('--closed-dates <dates>', 'all of them, as in 2027-12-25,2027-12-26, or "none"', dateList)
+    .option('--paused', 'take no new orders')
+    .option('--no-paused', 'take orders again')
     .option('--prep-minutes <n>', 'the time to pack an order', decimal)
     .option('--minutes-per-km <n>', 'the time to drive a kilometre', decimal)
     .option(
@@ -57,17 +75,20 @@ function withStoreOptions(command: Command, isNew: boolean): Command {
 }
 
 async function createStore(options: StoreOptions): Promise<void> {
-  const body = { ...storeFields(options), pickupEnabled: options.pickup ?? true };
+  const body = { ...storeFields(options), pickupEnabled: options.pickup ?? true, slots: slotsAfter(options, {}) };
   const store = await createStaffClient(options).call('POST /staff/stores', { body });
   print(options, store, describeStores([store]));
 }
 
 async function editStore(id: string, options: StoreOptions): Promise<void> {
-  const body = { ...storeFields(options), pickupEnabled: options.pickup };
+  const client = createStaffClient(options);
+  const changesSlots = options.pickupSlots ?? options.deliverySlots;
+  const slots = changesSlots && slotsAfter(options, (await client.call('GET /stores/:id', { params: { id } })).slots);
+  const body = { ...storeFields(options), pickupEnabled: options.pickup, slots };
   if (Object.values(body).every((value) => value === undefined)) {
     throw new OperatorError('Name a setting to change. --help lists them.');
   }
-  const store = await createStaffClient(options).call('PATCH /staff/stores/:id', { params: { id }, body });
+  const store = await client.call('PATCH /staff/stores/:id', { params: { id }, body });
   print(options, store, describeStores([store]));
 }
 
@@ -78,8 +99,15 @@ async function listStores(options: StaffOptions): Promise<void> {
 }
 
 function storeFields(options: StoreOptions): Omit<StaffStoreInput, 'pickupEnabled'> {
-  const { url, json, pickup, hours, ...fields } = options;
+  const { url, json, pickup, hours, pickupSlots, deliverySlots, ...fields } = options;
   return { ...fields, openHours: hours === 'always' ? null : hours };
+}
+
+function slotsAfter({ pickupSlots, deliverySlots }: StoreOptions, before: SlotPlans): SlotPlans {
+  return {
+    pickup: pickupSlots === 'off' ? undefined : (pickupSlots ?? before.pickup),
+    delivery: deliverySlots === 'off' ? undefined : (deliverySlots ?? before.delivery),
+  };
 }
 
 function describeStores(stores: Store[]): string {
@@ -89,7 +117,7 @@ function describeStores(stores: Store[]): string {
     place: `${store.postcode} ${store.city}`,
     delivery: `${store.baseFee} + ${store.perKmFee}/km, up to ${store.deliveryRadiusKm} km`,
     pickup: store.pickupEnabled ? 'yes' : 'no',
-    now: store.openNow ? 'open' : 'closed',
+    now: `${store.openNow ? 'open' : 'closed'}${store.paused ? ', paused' : ''}`,
   }));
   return table(rows, 'No stores yet. Open one with `stores create`.');
 }

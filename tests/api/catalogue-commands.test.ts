@@ -243,6 +243,14 @@ it('creates, edits and lists a store', async () => {
 
   const edit = async (...flags) => (await run('stores', 'edit', store.id, ...flags, '--json')).json;
   expect(await edit('--no-pickup')).toMatchObject({ pickupEnabled: false, openHours: { fri: [['18:00', '02:00']] } });
+  await edit('--pickup-slots', '30/2 sat 9:00-13:00', '--closed-dates', '2099-12-26, 2099-12-25', '--paused');
+  expect(await edit('--delivery-slots', '60/4')).toMatchObject({
+    slots: { pickup: { minutes: 30, capacity: 2, hours: { sat: [['09:00', '13:00']] } }, delivery: { capacity: 4 } },
+    closedDates: ['2099-12-25', '2099-12-26'],
+    paused: true,
+  });
+  const { slots, closedDates, paused } = await edit('--pickup-slots', 'off', '--closed-dates', 'none', '--no-paused');
+  expect([slots, closedDates, paused]).toEqual([{ delivery: { minutes: 60, capacity: 4 } }, [], false]);
   expect(await edit('--hours', 'always')).toMatchObject({ pickupEnabled: false, openHours: null, baseFee: '2.00' });
   expect((await run('stores', 'list')).text).toMatch(new RegExp(`${store.id} +Harbour`));
 });

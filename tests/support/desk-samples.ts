@@ -17,6 +17,13 @@ const anyStore = () => ({ forAnyStore: true });
 const itsStore = ({ store }) => ({ storeId: store.id });
 const inStore = (body) => (scene) => ({ ...itsStore(scene), body });
 const onProduct = (body?) => (scene) => ({ ...itsStore(scene), id: scene.product.id, body });
+const aDate = ({ store }) => ({ storeId: store.id, body: { firstDay: '2099-12-25' } });
+const hourlySlots =
+  (mode) =>
+  ({ store }) => ({
+    storeId: store.id,
+    body: { offered: 'on', [`slots.${mode}.minutes`]: '60', [`slots.${mode}.capacity`]: '5' },
+  });
 const aMember = ({ server }) => addMember(server, 'picker');
 const itsOrder = ({ order }) => ({ orderId: order.id });
 const itsLine = ({ order, product }) => ({ orderId: order.id, productId: product.id });
@@ -97,6 +104,18 @@ export const DESK_SAMPLES = {
   'GET /desk/requests/:reference': ['picker', ({ server, unpaid }) => askForPayment(server, { orderId: unpaid.id })],
   'GET /desk/stores/:storeId/report': ['manager', itsStore],
   'GET /desk/stores/:storeId/report.csv': ['manager', itsStore],
+
+  'GET /desk/stores/:storeId/times': ['manager', itsStore],
+  'POST /desk/stores/:storeId/times#pause': ['manager', itsStore],
+  'POST /desk/stores/:storeId/times#resume': ['manager', itsStore],
+  'POST /desk/stores/:storeId/times#close': ['manager', aDate],
+  'POST /desk/stores/:storeId/times#reopen': ['manager', aDate],
+  'POST /desk/stores/:storeId/times#pickup': ['manager', hourlySlots('pickup')],
+  'POST /desk/stores/:storeId/times#delivery': ['manager', hourlySlots('delivery')],
+  'POST /desk/stores/:storeId/times#stop': [
+    'manager',
+    ({ store }) => ({ storeId: store.id, body: { mode: 'pickup' } }),
+  ],
 
   'GET /desk/tickets': ['manager', anyStore],
   'GET /desk/tickets/:id': ['manager', ({ ticket }) => ticket],

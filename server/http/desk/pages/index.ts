@@ -9,6 +9,7 @@ import { shopperExportPage, shopperPage, shoppersPage } from './shoppers';
 import { memberPage, staffPage } from './staff';
 import { newStorePage, storeSettingsPage, storesPage } from './stores';
 import { ticketPage, ticketsPage } from './tickets';
+import { timesPage } from './times';
 import { bankPage } from './bank';
 import { owedPage } from './owed';
 import { tillPage } from './till';
@@ -21,6 +22,7 @@ export const DESK_PAGES: DeskPage[] = [
   ticketsPage, ticketPage,
   reportPage, reportDownloadPage,
   tillPage, bankPage, owedPage,
+  timesPage,
   storeSettingsPage, storesPage, newStorePage,
   shoppersPage, shopperPage, shopperExportPage,
   staffPage, memberPage,
