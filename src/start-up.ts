@@ -4,6 +4,7 @@ import { loadFonts } from '@/platform/fonts';
 import { openingPath } from '@/platform/opening-link';
 import { restoreSavedCache, saveCacheFromNowOn } from '@/queries/client';
 import { fetchAhead } from '@/queries/fetch-ahead';
+import { useCheckoutChoices } from '@/state/checkout-choices';
 import { usePreferences } from '@/state/preferences';
 import { restoreSession } from '@/state/session';
 
@@ -21,6 +22,7 @@ export const whenStarted = Promise.allSettled([
   loadPreferences(),
   restoreSession(),
   restoreSavedCache(),
+  useCheckoutChoices.persist.rehydrate(),
 ]).then(() => {
   saveCacheFromNowOn();
   useHasStarted.setState(true);

@@ -17,6 +17,8 @@ export interface Format {
   number(value: number, maximumFractionDigits?: number): string;
   date(moment: Moment): string;
   dayMonth(moment: Moment): string;
+  /** "Sat 9 Jan" */
+  weekdayAndDate(moment: Moment): string;
   time(moment: Moment): string;
   dateTime(moment: Moment): string;
   /** "3 hours ago" */
@@ -58,6 +60,8 @@ export function createFormat(
   const clock = language === 'hi' ? HINDI_CLOCK : USUAL_CLOCK;
   const number = (value: number, maximumFractionDigits = 2): string =>
     formatNumber(locale, value, { maximumFractionDigits });
+  const dayMonth = (moment: Moment, weekday?: 'short'): string =>
+    westernise(local(moment).toDate().toLocaleDateString(locale, { weekday, day: 'numeric', month: 'short' }));
   // Until the server has named its currency, an amount shows no sign rather than a guessed one.
   const moneyStyle: Intl.NumberFormatOptions = currency
     ? { style: 'currency', currency }
@@ -67,8 +71,8 @@ export function createFormat(
     money: (amount) => formatNumber(locale, Number(amount), moneyStyle),
     distance: (km) => withKilometres(number(km, km < 100 ? 1 : 0)),
     date: (moment) => local(moment).format('ll'),
-    dayMonth: (moment) =>
-      westernise(local(moment).toDate().toLocaleDateString(locale, { day: 'numeric', month: 'short' })),
+    dayMonth: (moment) => dayMonth(moment),
+    weekdayAndDate: (moment) => dayMonth(moment, 'short'),
     time: (moment) => local(moment).format(clock.time),
     dateTime: (moment) => local(moment).format(clock.dateTime),
     // A phone's clock may be behind the server's. Without this cap, a new record would read "in a few seconds".

@@ -5,6 +5,7 @@ const HOME_TABS: Partial<Record<string, string>> = {
   'order-again': 'orders',
   scanner: 'search',
   order: 'orders',
+  receipt: 'orders',
   'qr-pay': 'orders',
   wallet: 'account',
   'top-up': 'account',

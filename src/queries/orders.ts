@@ -1,4 +1,4 @@
-import type { Basket, Order, Quote } from '@core/contract/orders';
+import type { Basket, Order, Quote, Receipt } from '@core/contract/orders';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { callSignedIn } from '@/api/client';
@@ -57,6 +57,15 @@ export function useOrder(id: string): UseQueryResult<Order> {
     queryFn: () => fetchOrder(id),
     initialData: () => listedOrder(id),
     initialDataUpdatedAt: 1,
+    staleTime: 0,
+    meta: READABLE_OFFLINE,
+  });
+}
+
+export function useReceipt(id: string): UseQueryResult<Receipt> {
+  return useQuery({
+    ...useShopperScope('orders', 'receipt', id),
+    queryFn: () => callSignedIn('GET /orders/:id/receipt', { params: { id } }),
     staleTime: 0,
     meta: READABLE_OFFLINE,
   });

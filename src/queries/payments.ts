@@ -6,6 +6,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callSignedIn } from '@/api/client';
 import { isRefusal } from '@/api/errors';
 import { removeFromCart, useCart } from '@/state/cart';
+import { rememberChoices } from '@/state/checkout-choices';
 import { forgetRefusedProof } from './device-proof';
 import { type Purpose, resumeMoneyRequest, sendMoneyRequest, type Settled, type Settlement } from './money-request';
 import { queryClient } from './client';
@@ -20,6 +21,7 @@ async function takeBoughtLines({ purpose, outcome }: Settled): Promise<void> {
   if (purpose.kind !== 'order' || outcome === 'not_received') return;
   if (!useCart.persist.hasHydrated()) await useCart.persist.rehydrate();
   removeFromCart(purpose.productIds);
+  rememberChoices({ note: '' });
   // Their stock has changed.
   void queryClient.invalidateQueries({ queryKey: ['products'], refetchType: 'none' });
 }

@@ -1,6 +1,7 @@
-import type { Category, Store } from '@core/contract/catalogue';
+import type { Category, OfferedSlot, Store } from '@core/contract/catalogue';
 import type { Page } from '@core/contract/common';
 import { distanceMetres, type Position } from '@core/rules/distance';
+import type { OrderMode } from '@core/rules/order-status';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { InfiniteData, UseInfiniteQueryResult, UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import { callPublic } from '@/api/client';
@@ -56,6 +57,16 @@ export function useStore(id: string | null | undefined): UseQueryResult<Store> {
     enabled: Boolean(id),
     initialData: () => storesSeenLast()?.find((store) => store.id === id),
     initialDataUpdatedAt: 1,
+  });
+}
+
+/** Never kept, since places go from one minute to the next. */
+export function useSlots(id: string, mode: OrderMode): UseQueryResult<OfferedSlot[]> {
+  return useQuery({
+    queryKey: ['stores', 'slots', id, mode],
+    queryFn: async () => (await callPublic('GET /stores/:id/slots', { params: { id }, query: { mode } })).items,
+    staleTime: 0,
+    gcTime: 0,
   });
 }
 

@@ -16,6 +16,8 @@ test.each(readdirSync(RELEASES))('what release %s stored on the phone opens whol
   const app = await launch('/orders');
   expect(await app.screen.findByText(new RegExp(orderNumber))).toBeOnTheScreen();
   expect(await app.screen.findByText('Offline')).toBeOnTheScreen();
+  await app.tap('order-card');
+  expect(await app.see('order-final-total')).toHaveTextContent(/^€\d/);
   await app.open('/cart');
   expect(await app.see('cart-summary')).toHaveTextContent(/€1\.29/);
 

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
@@ -6,10 +7,11 @@ import { TicketForm } from '@/features/support/TicketForm';
 
 export default function NewTicketScreen(): ReactElement {
   const { t } = useTranslation();
+  const { order } = useLocalSearchParams<{ order?: string }>();
   return (
     <Screen title={t('support.write')} testID="ticket-screen">
       <SignInFirst reason={t('support.signInReason')}>
-        <TicketForm />
+        <TicketForm aboutOrder={order} />
       </SignInFirst>
     </Screen>
   );

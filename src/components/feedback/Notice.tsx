@@ -7,7 +7,7 @@ import { Button, type Action } from '@/components/controls/Button';
 import { Icon, type IconName } from '@/components/content/Icon';
 import { Text } from '@/components/content/Text';
 
-const LOOKS = {
+export const NOTICE_LOOKS = {
   info: { tag: 'neutral', icon: 'information-circle' },
   good: { tag: 'finished', icon: 'checkmark-circle' },
   caution: { tag: 'pending', icon: 'warning' },
@@ -17,7 +17,7 @@ const LOOKS = {
 interface NoticeProps {
   message: string;
   title?: string;
-  tone?: keyof typeof LOOKS;
+  tone?: keyof typeof NOTICE_LOOKS;
   icon?: IconName;
   action?: Action;
   /** Whether screen readers say the notice when it appears. On by default for every tone but "info". */
@@ -29,12 +29,12 @@ export function Notice({
   message,
   title,
   tone = 'info',
-  icon = LOOKS[tone].icon,
+  icon = NOTICE_LOOKS[tone].icon,
   action,
   announced = tone !== 'info',
   testID,
 }: NoticeProps): ReactElement {
-  const { text: color, fill } = useTheme().tags[LOOKS[tone].tag];
+  const { text: color, fill } = useTheme().tags[NOTICE_LOOKS[tone].tag];
   useAnnouncement(announced ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: fill }]} testID={testID}>

@@ -10,6 +10,7 @@ import { applyShellTitle } from '@/platform/shell';
 import { sizes, spacing } from '@/theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { useToastsBelow } from '@/components/feedback/use-toasts-below';
 import { PullToRefresh } from '@/components/lists/PullToRefresh';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -43,6 +44,7 @@ export function Screen({
   const { paddingTop, paddingBottom, ...sides } = useScreenInsets();
   const focused = useIsFocused();
   const cutOff = useCutOff();
+  const toastsBelow = useToastsBelow(focused, cutOff);
   const column = [styles.column, wide && styles.wide];
 
   const pageTitle = t('common.pageTitle', { title: header.title });
@@ -55,7 +57,7 @@ export function Screen({
       <View role="main" style={[styles.fill, { paddingTop }]}>
         {focused && cutOff && <OfflineBanner />}
         <View style={[styles.fill, sides]}>
-          <View style={[column, styles.header]}>
+          <View style={[column, styles.header]} {...toastsBelow}>
             <ScreenHeader {...header} />
           </View>
           {scroll ? (

@@ -18,6 +18,7 @@ export function useOpening(store: Store | undefined): { open: boolean; text: str
   }, []);
 
   if (!store) return { open: false, text: '' };
+  if (store.paused) return { open: false, text: t('shop.opening.paused') };
   const { openNow: open, closesAt, opensAt } = openingAt(store, now);
   const change = closesAt ?? opensAt;
   if (!change) return { open, text: t(open ? 'shop.opening.always' : 'shop.opening.closed') };

@@ -30,8 +30,12 @@ interface Payer<M extends Method> extends PayerState {
 }
 
 /** Everything that a screen which takes a payment shares: the choice, a new card, one attempt at a time, its failure. */
-export function usePayer<M extends Method>(methods: readonly M[], total: Money | undefined): Payer<M> {
-  const options = usePaymentOptions(methods, total);
+export function usePayer<M extends Method>(
+  methods: readonly M[],
+  total: Money | undefined,
+  preferred?: string,
+): Payer<M> {
+  const options = usePaymentOptions(methods, total, preferred);
   const errorText = useErrorText();
   const settledText = useSettledText();
   const online = useOnline();

@@ -26,9 +26,13 @@ export interface PaymentOptions {
 
 /**
  * The ways to pay that are open to the shopper. Once the total and the balance are known, the first that would work is
- * chosen. After that only the shopper changes the choice.
+ * chosen, or `preferred` if that would. After that only the shopper changes the choice.
  */
-export function usePaymentOptions(allowed: readonly Method[], total: Money | undefined): PaymentOptions {
+export function usePaymentOptions(
+  allowed: readonly Method[],
+  total: Money | undefined,
+  preferred?: string,
+): PaymentOptions {
   const { cardsEnabled, demo = false } = useServerConfig();
   const wallet = useWallet();
   const saved = useCards();
@@ -57,7 +61,8 @@ export function usePaymentOptions(allowed: readonly Method[], total: Money | und
       option === 'wallet'
         ? lackingCents > 0
         : cards.some((card) => card.id === option && card.declined && !card.isDefault);
-    suggest(open.find((option) => !wouldFail(option)) ?? 'wallet');
+    const working = open.filter((option) => !wouldFail(option));
+    suggest(working.find((option) => option === preferred) ?? working[0] ?? 'wallet');
   }
 
   return {

@@ -13,6 +13,7 @@ import { Picture } from '@/components/content/Picture';
 import { Stepper } from '@/components/controls/Stepper';
 import { Text } from '@/components/content/Text';
 import { Touchable } from '@/components/controls/Touchable';
+import { joinFacts } from '@/domains/formats/join-facts';
 import { useFormat } from '@/domains/formats/use-format';
 import { AllergenWarning } from '@/domains/catalogue/AllergenWarning';
 import { usePackText, usePriceText } from '@/domains/catalogue/use-pack-text';
@@ -38,32 +39,23 @@ export function CartLine({ item }: { item: CartItem }): ReactElement {
 
   function remove(): void {
     setCartLine(product, 0);
-    showToast(t('cart.line.removed', { name }), 'info');
+    showToast(t('cart.line.removed', { name }), 'info', {
+      label: t('common.undo'),
+      onPress: () => setCartLine(product, qty, priceSnapshot),
+    });
   }
 
   return (
     <Card style={styles.card} testID="cart-line">
-      <View style={styles.top}>
-        <Touchable onPress={open} style={styles.product} testID="cart-line-open">
-          <Picture uri={onServer(product.thumbnailUrl)} style={styles.picture} />
-          <View style={styles.words}>
-            <Text weight="bold" numberOfLines={2}>
-              {name}
-            </Text>
-            <Text variant="secondary" tone="muted" testID="cart-line-pack">
-              {pack.line}
-            </Text>
-          </View>
-        </Touchable>
-        <IconButton
-          variant="plain"
-          icon="trash-outline"
-          label={t('cart.line.remove', { name })}
-          onPress={remove}
-          guarded
-          testID="cart-line-remove"
-        />
-      </View>
+      <Touchable onPress={open} style={styles.product} testID="cart-line-open">
+        {product.thumbnailUrl ? <Picture uri={onServer(product.thumbnailUrl)} style={styles.picture} /> : null}
+        <View style={styles.words}>
+          <Text weight="bold">{name}</Text>
+          <Text variant="secondary" tone="muted" testID="cart-line-pack">
+            {joinFacts(pack.line, product.brand)}
+          </Text>
+        </View>
+      </Touchable>
       <AllergenWarning product={product} />
       {toCents(priceSnapshot) !== toCents(product.costPrice) && (
         <Notice
@@ -85,36 +77,46 @@ export function CartLine({ item }: { item: CartItem }): ReactElement {
           }}
         />
       )}
-      {stock > 0 && (
-        <View style={styles.bottom}>
-          <Stepper
-            label={t('cart.line.quantity', { name })}
-            value={Math.min(qty, stock)}
-            max={stock}
-            onChange={(wanted) => setCartLine(product, wanted, priceSnapshot)}
-            onOverMax={() => showToast(t('cart.line.shortStock', { stock }), 'caution')}
-            testID="cart-line-qty"
-          />
-          <Text variant="heading" testID="cart-line-total">
-            {priceText(formatCents(itemTotalCents(item)))}
-          </Text>
-        </View>
-      )}
+      <View style={styles.bottom}>
+        {stock > 0 && (
+          <>
+            <Stepper
+              label={t('cart.line.quantity', { name })}
+              value={Math.min(qty, stock)}
+              max={stock}
+              onChange={(wanted) => setCartLine(product, wanted, priceSnapshot)}
+              onOverMax={() => showToast(t('cart.line.shortStock', { stock }), 'caution')}
+              testID="cart-line-qty"
+            />
+            <Text weight="heavy" align="end" style={styles.total} testID="cart-line-total">
+              {priceText(formatCents(itemTotalCents(item)))}
+            </Text>
+          </>
+        )}
+        <IconButton
+          variant="plain"
+          icon="trash-outline"
+          label={t('cart.line.remove', { name })}
+          onPress={remove}
+          guarded
+          testID="cart-line-remove"
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md, padding: spacing.md },
-  top: { flexDirection: 'row', alignItems: 'flex-start' },
-  product: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  picture: { width: 64, height: 64, padding: spacing.xs, borderRadius: radius.input },
-  words: { flex: 1 },
-  bottom: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingEnd: spacing.sm,
+  card: {
+    gap: 2,
+    marginBottom: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.input,
   },
+  product: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  picture: { width: 44, height: 44, padding: spacing.xs, borderRadius: radius.tag },
+  words: { flex: 1 },
+  bottom: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  total: { flexGrow: 1 },
 });

@@ -4,7 +4,7 @@ import { findAvoided } from '@core/rules/allergens';
 import { delivers } from '@core/rules/delivery';
 import { formatCents } from '@core/rules/money';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AmountRow } from '@/components/lists/AmountRow';
@@ -13,7 +13,6 @@ import { Notice } from '@/components/feedback/Notice';
 import { List } from '@/components/lists/List';
 import { PullToRefresh } from '@/components/lists/PullToRefresh';
 import { Row } from '@/components/lists/Row';
-import { RowGroup } from '@/components/lists/RowGroup';
 import { Text } from '@/components/content/Text';
 import { useFormat } from '@/domains/formats/use-format';
 import { askAgainWhichCart, syncCart, useOtherCart } from '@/queries/cart-sync';
@@ -28,10 +27,19 @@ function feeNoteOf(store: Store | undefined): `cart.${'feeNote' | 'feeNoteDelive
   return delivers(store) ? 'cart.feeNote' : 'cart.feeNotePickup';
 }
 
+/** Keeps each line where it was first seen, so that one that is removed and brought back returns to its place. */
+function useSteadyOrder(items: CartItem[]): CartItem[] {
+  const [seen, setSeen] = useState(() => items.map(({ productId }) => productId));
+  const order = [...new Set([...seen, ...items.map(({ productId }) => productId)])];
+  if (order.length > seen.length) setSeen(order);
+  return [...items].sort((one, other) => order.indexOf(one.productId) - order.indexOf(other.productId));
+}
+
 export function CartLines({ items, first }: { items: CartItem[]; first: CartItem }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const store = useStore(first.storeId).data;
+  const lines = useSteadyOrder(items);
   const otherStore = useOtherCart((other) => other.storeName);
   const avoided = useAvoidedAllergens();
   const withAvoided = items
@@ -39,13 +47,13 @@ export function CartLines({ items, first }: { items: CartItem[]; first: CartItem
     .filter(({ contains, mayContain }) => contains.length + mayContain.length > 0).length;
   return (
     <List
-      data={items}
+      data={lines}
       keyExtractor={(item) => item.productId}
       renderItem={({ item }) => <CartLine item={item} />}
       screenful={6}
       refreshControl={<PullToRefresh onRefresh={syncCart} />}
       contentContainerStyle={styles.list}
-      ListHeaderComponentStyle={styles.store}
+      ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
         <>
           {otherStore ? (
@@ -55,6 +63,7 @@ export function CartLines({ items, first }: { items: CartItem[]; first: CartItem
               action={{ label: t('cart.twoCarts.choose'), onPress: askAgainWhichCart, testID: 'cart-choose' }}
             />
           ) : null}
+          {store?.paused && <Notice tone="caution" message={t('errors.refusal.store_paused')} testID="cart-paused" />}
           {withAvoided > 0 && (
             <Notice
               tone="danger"
@@ -63,7 +72,16 @@ export function CartLines({ items, first }: { items: CartItem[]; first: CartItem
               testID="cart-avoided"
             />
           )}
-          <RowGroup>
+          <Card style={styles.summary} testID="cart-summary">
+            <AmountRow strong label={t('cart.subtotal')} value={format.money(formatCents(subtotalCents(items)))} />
+            <Text variant="secondary" tone="muted">
+              {t(feeNoteOf(store))}
+            </Text>
+            {items.some(({ product }) => product.soldByWeight) && (
+              <Text variant="secondary" tone="muted">
+                {t('cart.weighedNote')}
+              </Text>
+            )}
             <Row
               icon="storefront-outline"
               label={first.product.storeName}
@@ -71,21 +89,8 @@ export function CartLines({ items, first }: { items: CartItem[]; first: CartItem
               onPress={() => router.push(`/store/${first.storeId}`)}
               testID="cart-store"
             />
-          </RowGroup>
+          </Card>
         </>
-      }
-      ListFooterComponent={
-        <Card testID="cart-summary">
-          <AmountRow strong label={t('cart.subtotal')} value={format.money(formatCents(subtotalCents(items)))} />
-          <Text variant="secondary" tone="muted">
-            {t(feeNoteOf(store))}
-          </Text>
-          {items.some(({ product }) => product.soldByWeight) && (
-            <Text variant="secondary" tone="muted">
-              {t('cart.weighedNote')}
-            </Text>
-          )}
-        </Card>
       }
     />
   );
@@ -93,5 +98,6 @@ export function CartLines({ items, first }: { items: CartItem[]; first: CartItem
 
 const styles = StyleSheet.create({
   list: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
-  store: { gap: spacing.md, marginBottom: spacing.md },
+  summary: { gap: 0, paddingBottom: spacing.xs },
+  header: { gap: spacing.md, marginBottom: spacing.md },
 });

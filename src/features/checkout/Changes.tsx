@@ -1,5 +1,6 @@
 import type { Quote } from '@core/contract/orders';
 import type { Money } from '@core/rules/money';
+import type { PromisedTime } from '@core/rules/slots';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
@@ -7,16 +8,20 @@ import { Card } from '@/components/layout/Card';
 import { Notice } from '@/components/feedback/Notice';
 import { Row } from '@/components/lists/Row';
 import { useFormat } from '@/domains/formats/use-format';
+import { useStoreClock } from '@/domains/formats/use-store-clock';
 
 interface ChangesProps {
   quote: Quote;
   oldFee: Money | undefined;
+  oldTime: PromisedTime | undefined;
+  timeZone: string;
   onAccept: () => void;
 }
 
-export function Changes({ quote, oldFee, onAccept }: ChangesProps): ReactElement {
+export function Changes({ quote, oldFee, oldTime, timeZone, onAccept }: ChangesProps): ReactElement {
   const { t } = useTranslation();
   const { money, number } = useFormat();
+  const clock = useStoreClock(timeZone);
   const repriced = (was: Money, now: Money): string =>
     t('checkout.changes.price', { was: money(was), now: money(now) });
 
@@ -38,6 +43,13 @@ export function Changes({ quote, oldFee, onAccept }: ChangesProps): ReactElement
       ))}
       {oldFee && (
         <Row icon="bicycle-outline" label={t('orders.deliveryFee')} detail={repriced(oldFee, quote.deliveryFee)} />
+      )}
+      {oldTime && (
+        <Row
+          icon="time-outline"
+          label={t('checkout.changes.timeGone')}
+          detail={t('checkout.changes.time', { was: clock.promised(oldTime), now: clock.promised(quote) })}
+        />
       )}
       <Button size="medium" label={t('checkout.changes.accept')} onPress={onAccept} testID="checkout-accept" />
     </Card>

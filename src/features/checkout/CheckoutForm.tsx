@@ -14,12 +14,16 @@ import { usePayer } from '@/domains/payments/use-payer';
 import { playHaptic } from '@/platform/haptics';
 import { placeOrder } from '@/queries/payments';
 import { landOnOrder } from '@/domains/orders/open-order';
+import { currentWishes, rememberChoices, useCheckoutChoices } from '@/state/checkout-choices';
 import { Changes } from './Changes';
 import { DestinationPicker } from './DestinationPicker';
+import { PhoneQuestion, usePhoneQuestion } from './PhoneQuestion';
 import { QuoteNotice } from './QuoteNotice';
 import { Summary } from './Summary';
+import { TimeRow } from './TimeRow';
 import { useDestination } from './use-destination';
 import { usePricedBasket } from './use-priced-basket';
+import { Wishes } from './Wishes';
 
 interface CheckoutFormProps {
   items: CartItem[];
@@ -31,36 +35,54 @@ export function CheckoutForm({ items, store, addresses }: CheckoutFormProps): Re
   const { t } = useTranslation();
   const { money } = useFormat();
   const destination = useDestination(store, addresses);
-  const { basket, query, oldFee, hasChanges, acceptChanges } = usePricedBasket(store.id, items, destination);
-  // The last quote stays on screen while the server is unreachable, but not once the server has refused the basket.
-  const quote = isRefusal(query.error) ? undefined : query.data;
-  const payer = usePayer(['wallet', 'card', 'qr'], quote?.total);
+  const { basket, query, quote, oldFee, oldTime, hasChanges, acceptChanges, chooseSlot, requote } = usePricedBasket(
+    store,
+    items,
+    destination,
+  );
+  const lastPayment = useCheckoutChoices((choices) => choices.payment);
+  const payer = usePayer(['wallet', 'card', 'qr'], quote?.total, lastPayment);
 
+  const quoted = quote !== undefined;
   const scroller = useRef<ScrollView>(null);
   useEffect(() => {
-    if (hasChanges) scroller.current?.scrollTo({ y: 0 });
-  }, [hasChanges]);
+    if (hasChanges || !quoted) scroller.current?.scrollTo({ y: 0 });
+  }, [hasChanges, quoted]);
 
   async function place(payment: Payment): Promise<void> {
     if (!basket || !quote) return;
-    const settled = await placeOrder({ ...basket, expectedTotal: quote.total, payment }).catch(async (error) => {
-      if (isRefusal(error)) await query.refetch();
-      // The new quote shows what changed.
-      if (!isRefusal(error, 'quote_changed')) throw error;
+    const settled = await placeOrder({
+      ...basket,
+      ...currentWishes(),
+      slotStart: quote.slot?.start,
+      expectedAt: quote.estimatedAt,
+      expectedTotal: quote.total,
+      payment,
+    }).catch(async (error) => {
+      if (isRefusal(error)) await requote(error);
+      // The new quote shows what changed, or why there is none.
+      if (!isRefusal(error, 'quote_changed', 'slot_full', 'store_paused')) throw error;
     });
     if (!settled || !payer.wentThrough(settled) || !settled.orderId) return;
+    destination.remember();
+    rememberChoices({ payment: payment.method === 'card' ? payment.cardId : payment.method });
+    if (basket.mode === 'delivery') rememberChoices({ askedForPhone: true });
     playHaptic('good');
     landOnOrder(settled.orderId);
   }
 
+  const pay = (): void => payer.pay(place);
+  const phoneForm = usePhoneQuestion(destination.mode, pay);
+  const busy = payer.busy || Boolean(phoneForm?.busy);
+
   const footer = (
     <PayButton
-      payer={payer}
+      payer={{ ...payer, busy }}
       label={quote ? t('checkout.placeOrderFor', { amount: money(quote.total) }) : t('checkout.placeOrder')}
       disabled={!quote || hasChanges}
       hint={hasChanges ? t('checkout.changes.acceptFirst') : undefined}
       offlineHint={t('cart.checkoutOffline')}
-      onPress={() => payer.pay(place)}
+      onPress={phoneForm?.submit ?? pay}
       testID="checkout-place"
     />
   );
@@ -73,10 +95,18 @@ export function CheckoutForm({ items, store, addresses }: CheckoutFormProps): Re
       scrollRef={scroller}
       testID="checkout-screen"
     >
-      {quote && hasChanges && <Changes quote={quote} oldFee={oldFee} onAccept={acceptChanges} />}
-      <DestinationPicker {...{ store, addresses, destination, quote }} disabled={payer.busy} />
+      {quote && hasChanges && (
+        <Changes quote={quote} oldFee={oldFee} oldTime={oldTime} timeZone={store.timeZone} onAccept={acceptChanges} />
+      )}
+      <DestinationPicker {...{ store, addresses, destination }} disabled={busy}>
+        {quote && (
+          <TimeRow store={store} mode={destination.mode} quote={quote} onChooseSlot={chooseSlot} disabled={busy} />
+        )}
+      </DestinationPicker>
       <QuoteNotice query={query} store={store} address={destination.address} />
+      {phoneForm && <PhoneQuestion form={phoneForm} />}
       <PaymentPicker payer={payer} mode={destination.mode} />
+      <Wishes disabled={busy} />
       {basket && (quote || !query.error) && <Summary quote={quote} mode={destination.mode} />}
     </Screen>
   );

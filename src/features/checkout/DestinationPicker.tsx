@@ -1,9 +1,8 @@
 import type { Address } from '@core/contract/addresses';
 import type { Store } from '@core/contract/catalogue';
-import type { Quote } from '@core/contract/orders';
 import { delivers } from '@core/rules/delivery';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
@@ -12,9 +11,6 @@ import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { Segments } from '@/components/controls/Segments';
 import { Sheet } from '@/components/layout/Sheet';
-import { useFormat } from '@/domains/formats/use-format';
-import { useMomentText } from '@/domains/formats/use-moment-text';
-import { joinFacts } from '@/domains/formats/join-facts';
 import { streetAddress } from '@/domains/places/street-address';
 import type { Destination } from './use-destination';
 
@@ -22,16 +18,15 @@ interface DestinationPickerProps {
   store: Store;
   addresses: Address[];
   destination: Destination;
-  quote: Quote | undefined;
   disabled: boolean;
+  /** A row to show under the place. */
+  children: ReactNode;
 }
 
 export function DestinationPicker(props: DestinationPickerProps): ReactElement {
-  const { store, addresses, destination, quote, disabled } = props;
+  const { store, addresses, destination, disabled, children } = props;
   const { mode, address, removedLabel } = destination;
   const { t } = useTranslation();
-  const format = useFormat();
-  const momentText = useMomentText();
   const [picking, setPicking] = useState(false);
 
   function addAddress(): void {
@@ -43,10 +38,6 @@ export function DestinationPicker(props: DestinationPickerProps): ReactElement {
     setPicking(false);
     destination.chooseAddress(id);
   }
-
-  const fee =
-    quote?.distanceKm != null &&
-    joinFacts(t('checkout.fee', { amount: format.money(quote.deliveryFee) }), format.distance(quote.distanceKm));
 
   return (
     <>
@@ -92,14 +83,7 @@ export function DestinationPicker(props: DestinationPickerProps): ReactElement {
             testID="checkout-add-address"
           />
         )}
-        {quote && (
-          <Row
-            icon="time-outline"
-            label={t(`orders.estimate.${mode}`, { time: momentText(quote.estimatedAt) })}
-            detail={fee || undefined}
-            testID="checkout-estimate"
-          />
-        )}
+        {children}
       </RowGroup>
       <Sheet visible={picking} title={t('orders.destination.delivery')} onClose={() => setPicking(false)}>
         <RowGroup choiceLabel={t('orders.destination.delivery')}>

@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { isRefusal } from '@/api/errors';
 import { Notice } from '@/components/feedback/Notice';
 import { useErrorText } from '@/components/feedback/use-error-text';
-import { useMomentText } from '@/domains/formats/use-moment-text';
+import { useOpening } from '@/domains/catalogue/use-opening';
+import { useStoreClock } from '@/domains/formats/use-store-clock';
 import { OtherStores } from './OtherStores';
 
 interface QuoteNoticeProps {
@@ -16,11 +17,12 @@ interface QuoteNoticeProps {
   address: Address | undefined;
 }
 
-/** Why there is no quote, or that the store is closed. */
+/** Why there is no quote, or that the order must wait for the store to open. */
 export function QuoteNotice({ query, store, address }: QuoteNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const momentText = useMomentText();
+  const clock = useStoreClock(store.timeZone);
+  const { open } = useOpening(store);
   const error: unknown = query.error;
 
   if (address && isRefusal(error, 'outside_delivery_area')) {
@@ -42,7 +44,9 @@ export function QuoteNotice({ query, store, address }: QuoteNoticeProps): ReactE
     <Notice
       tone="caution"
       icon="moon"
-      message={t('checkout.closed', { time: momentText(opensAt) })}
+      message={t(open ? 'checkout.closing' : 'checkout.closed', {
+        time: clock.promised({ estimatedAt: opensAt, slot: null }),
+      })}
       testID="checkout-closed"
     />
   );

@@ -4,6 +4,7 @@ import type { OrderMode } from '@core/rules/order-status';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountRow } from '@/components/lists/AmountRow';
+import { FoldedRows } from '@/components/lists/FoldedRows';
 import { Card } from '@/components/layout/Card';
 import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
 import { OrderTotals } from '@/domains/orders/OrderTotals';
@@ -17,18 +18,20 @@ export function Summary({ quote, mode }: { quote: Quote | undefined; mode: Order
   if (!quote) return <CardsSkeleton heights={[200]} />;
   return (
     <Card heading={t('checkout.summary')}>
-      {quote.lines.map(({ productId, name, qty, unitPrice }) => (
-        <AmountRow
-          key={productId}
-          label={`${number(qty)} × ${name}`}
-          value={money(formatCents(lineTotalCents(unitPrice, qty)))}
-        />
-      ))}
-      <Separator />
       <OrderTotals amounts={quote} mode={mode} testID="checkout" />
       <Text variant="secondary" tone="muted">
         {t('checkout.noOtherFees')}
       </Text>
+      <Separator />
+      <FoldedRows testID="checkout-all-lines">
+        {quote.lines.map(({ productId, name, qty, unitPrice }) => (
+          <AmountRow
+            key={productId}
+            label={`${number(qty)} × ${name}`}
+            value={money(formatCents(lineTotalCents(unitPrice, qty)))}
+          />
+        ))}
+      </FoldedRows>
     </Card>
   );
 }

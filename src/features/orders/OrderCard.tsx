@@ -23,12 +23,18 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
   const momentText = useMomentText();
   const styles = useStyles();
   const count = order.lines.reduce((sum, line) => sum + line.qty, 0);
+  // A closed order keeps its last status, which would read as if it were still on its way.
+  const isClosed = Boolean(order.closedReason) && STATUS_LOOKS[order.status].tone !== 'failed';
   return (
     <Card onPress={() => router.push(`/order/${order.id}`)} testID="order-card">
       <View>
         <View style={styles.spread}>
           <Text variant="heading">{t('orders.number', { number: order.number })}</Text>
-          <Tag label={t(`orders.status.${order.status}`)} tone={STATUS_LOOKS[order.status].tone} />
+          {isClosed ? (
+            <Tag label={t('orders.closed.label')} tone="neutral" />
+          ) : (
+            <Tag label={t(`orders.status.${order.status}`)} tone={STATUS_LOOKS[order.status].tone} />
+          )}
         </View>
         <View style={styles.spread}>
           <Text variant="secondary" tone="muted" style={styles.shrink}>
@@ -41,13 +47,16 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
       </View>
       <View style={styles.bottom}>
         <View style={styles.pictures}>
-          {order.lines.slice(0, PICTURES_SHOWN).map((line) => (
-            <Picture key={line.productId} uri={onServer(line.thumbnailUrl)} style={styles.picture} />
-          ))}
+          {order.lines
+            .filter((line) => line.thumbnailUrl)
+            .slice(0, PICTURES_SHOWN)
+            .map((line) => (
+              <Picture key={line.productId} uri={onServer(line.thumbnailUrl)} style={styles.picture} />
+            ))}
         </View>
         <View style={styles.figures}>
           <Text variant="heading" align="end">
-            {format.money(order.total)}
+            {format.money(order.finalTotal ?? order.total)}
           </Text>
           <Text variant="secondary" tone="muted" align="end">
             {t('orders.items', { count })}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/layout/Card';
 import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
 import { Tag } from '@/components/content/Tag';
 import { useCardText } from '@/domains/payments/use-card-text';
 import { spacing, type TagTone } from '@/theme';
@@ -59,6 +60,13 @@ export function OrderFacts({ order }: { order: Order }): ReactElement {
           detail={streetAddress(address ?? store)}
         />
       </Card>
+      <RowGroup testID="order-wishes">
+        <Row
+          icon="swap-horizontal"
+          label={t(order.substitutes ? 'orders.substitutesAllowed' : 'orders.noSubstitutes')}
+        />
+        {order.note ? <Row icon="create-outline" label={t('orders.note')} detail={order.note} /> : null}
+      </RowGroup>
     </>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/content/Icon';
 import { Text } from '@/components/content/Text';
-import { useMomentText } from '@/domains/formats/use-moment-text';
+import { useStoreClock } from '@/domains/formats/use-store-clock';
 import { makeStyles } from '@/components/layout/use-theme';
 import { radius, spacing } from '@/theme';
 import { STATUS_LOOKS } from './status-looks';
@@ -16,15 +16,15 @@ interface Step {
   at?: string;
 }
 
-function stepsOf({ events, mode, status }: Order): Step[] {
+function stepsOf({ events, mode, status, current }: Order): Step[] {
   const usual = ORDER_STEPS[mode];
-  const toCome = usual.includes(status) ? usual.slice(usual.indexOf(status) + 1) : [];
+  const toCome = current && usual.includes(status) ? usual.slice(usual.indexOf(status) + 1) : [];
   return [...events, ...toCome.map((next) => ({ status: next }))];
 }
 
-export function Timeline({ order }: { order: Order }): ReactElement {
+export function Timeline({ order, timeZone }: { order: Order; timeZone: string | undefined }): ReactElement {
   const { t } = useTranslation();
-  const momentText = useMomentText();
+  const clock = useStoreClock(timeZone);
   const styles = useStyles();
   const currentIndex = order.events.length - 1;
   return (
@@ -39,7 +39,7 @@ export function Timeline({ order }: { order: Order }): ReactElement {
             key={index}
             accessible
             role="listitem"
-            aria-label={`${name}, ${at ? momentText(at) : t('orders.stepToCome')}`}
+            aria-label={`${name}, ${at ? clock.past(at) : t('orders.stepToCome')}`}
             style={styles.step}
             testID={at ? `order-step-${status}` : undefined}
           >
@@ -63,7 +63,7 @@ export function Timeline({ order }: { order: Order }): ReactElement {
             </Text>
             {at && (
               <Text variant="secondary" tone="muted" align="end" style={styles.time}>
-                {momentText(at)}
+                {clock.past(at)}
               </Text>
             )}
           </View>

@@ -32,15 +32,16 @@ function DeliveryRow({ store, open, to, label }: DeliveryRowProps): ReactElement
     const outside = store.pickupEnabled ? 'errors.refusal.outside_delivery_area' : 'product.getting.outside';
     return <Row {...row} label={label} detail={t(outside)} />;
   }
-  const time = t(open ? 'product.getting.minutes' : 'product.getting.minutesAfterOpening', {
+  const minutes = t(open ? 'product.getting.minutes' : 'product.getting.minutesAfterOpening', {
     count: delivery.minutes,
   });
+  const time = store.slots?.delivery ? t('product.getting.chooseSlot') : minutes;
   return (
     <Row
       {...row}
       label={label}
       value={format.money(formatCents(delivery.feeCents))}
-      detail={joinFacts(time, to.approximate && t('addresses.approximate'))}
+      detail={joinFacts(!store.paused && time, to.approximate && t('addresses.approximate'))}
     />
   );
 }

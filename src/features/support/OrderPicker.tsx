@@ -5,7 +5,7 @@ import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { Sheet } from '@/components/layout/Sheet';
 import { useFormat } from '@/domains/formats/use-format';
-import { useOrders } from '@/queries/orders';
+import { rememberedOrder, useOrders } from '@/queries/orders';
 import { joinFacts } from '@/domains/formats/join-facts';
 
 interface OrderPickerProps {
@@ -16,9 +16,12 @@ interface OrderPickerProps {
 export function OrderPicker({ orderId, onChange }: OrderPickerProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const orders = useOrders().data;
+  const recent = useOrders().data ?? [];
+  // The shopper may have come from an order that is older than the list's first page.
+  const [opened] = useState(() => (orderId ? rememberedOrder(orderId) : undefined));
+  const orders = opened && !recent.some(({ id }) => id === opened.id) ? [...recent, opened] : recent;
   const [open, setOpen] = useState(false);
-  if (!orders?.length) return null;
+  if (orders.length === 0) return null;
 
   const choices = [
     { id: null, label: t('support.form.noOrder'), detail: undefined },

@@ -14,10 +14,10 @@ import { showSupportSection } from './support-section';
 
 const RULES = { subject: lineOfText(TICKET_SUBJECT_MAX_LENGTH), message: paragraphs(TICKET_MESSAGE_MAX_LENGTH) };
 
-export function TicketForm(): ReactElement {
+export function TicketForm({ aboutOrder }: { aboutOrder?: string }): ReactElement {
   'use no memo'; // The form and its guard each need the other.
   const { t } = useTranslation();
-  const [orderId, setOrderId] = useState<string | null>(null);
+  const [orderId, setOrderId] = useState<string | null>(aboutOrder ?? null);
   const form = useRuledForm({
     rules: RULES,
     async onSubmit(words) {

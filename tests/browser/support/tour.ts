@@ -107,8 +107,11 @@ export function shoppingStops({ store, product, order, unpaid, request }): Stop[
         await page.getByText('Gala apples').first().waitFor();
       },
     },
-    ...['scanner', 'cart', 'checkout', 'orders'].map(plain),
+    ...['scanner', 'cart', 'checkout'].map(plain),
+    { name: 'checkout-slots', route: 'checkout', act: (page) => onScreen(page, 'checkout-slot').click() },
+    plain('orders'),
     { name: 'order', route: 'order/[id]', path: `/order/${order.id}` },
+    { name: 'receipt', route: 'receipt/[id]', path: `/receipt/${order.id}` },
     { name: 'pay-code', route: 'qr-pay', path: `/qr-pay?order=${unpaid.id}` },
     { name: 'pay-code-shown', route: 'qr-pay', act: showPayCode },
     ...['bank', 'till'].map((by) => ({ name: `top-up-${by}`, route: 'top-up', path: `/top-up?by=${by}` })),

@@ -1,0 +1,41 @@
+import type { OrderMode } from '@core/rules/order-status';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { onWipe } from './device-storage';
+
+/** What the next checkout starts from. */
+interface CheckoutChoices {
+  mode?: OrderMode;
+  /** It holds only while the default address is still `insteadOf`, since a new default is a later choice. */
+  address?: { id: string; insteadOf: string | undefined };
+  /** "wallet", "qr" or a card's id. */
+  payment?: string;
+  substitutes: boolean;
+  askedForPhone: boolean;
+  /** A draft. It outlives a trip back to the shelves, and goes with the order. */
+  note: string;
+}
+
+const NONE: CheckoutChoices = { substitutes: false, askedForPhone: false, note: '' };
+
+export const useCheckoutChoices = create<CheckoutChoices>()(
+  persist(() => NONE, {
+    name: 'checkout-choices',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+export function rememberChoices(choices: Partial<CheckoutChoices>): void {
+  useCheckoutChoices.setState(choices);
+}
+
+/** Read when the order is placed, so that typing a note does not draw all of checkout again. */
+export function currentWishes(): Pick<CheckoutChoices, 'note' | 'substitutes'> {
+  const { note, substitutes } = useCheckoutChoices.getState();
+  return { note, substitutes };
+}
+
+onWipe(() => useCheckoutChoices.setState(NONE, true));
