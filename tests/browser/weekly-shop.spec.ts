@@ -122,6 +122,7 @@ test('ordering again names what is sold out or short, with alternatives', async 
   await expect(see('again-line')).toHaveText([/Barn eggs.*Sold out.*Not added/, /Tea.*You asked for 2. Available: 1/]);
   await expect.poll(() => cartOf(ann)).toEqual({ Milk: 2, Tea: 1 });
   await page.getByRole('button', { name: 'Add 2 × Organic eggs' }).click();
+  await expectAccessible(page);
   await see('go-to-cart').click();
   await expect(see('cart-checkout')).toContainText('€20.00');
 });
@@ -221,4 +222,21 @@ test('a store is sorted, filtered and searched, offline too', async ({ page, con
   await context.setOffline(true);
   await choose('switch', 'Organic');
   await expect(names).toHaveText(['Brown rice', 'Juice']);
+});
+
+test('a shelf beneath a product draws no more rows until it is back', async ({ page, see, shop }) => {
+  const store = await shop.openStore(GROCERIES);
+  // Opens a product in the shelf's first frame, while most of its rows are still to be drawn.
+  await page.addInitScript(`new MutationObserver(() => {
+    const names = document.querySelectorAll('[data-testid="product-card-name"]');
+    if (document.querySelector('[data-testid="product-price"]')) window.rowsAtOpening ??= names.length;
+    if (names.length > 0 && !window.opened) (window.opened = names[0]).click();
+  }).observe(document, { subtree: true, childList: true });`);
+  await page.goto(`/store/${store.id}`);
+  await see('product-add').click();
+  await expect(see('toast')).toBeVisible();
+  const rows = page.getByTestId('product-card');
+  expect(await rows.count()).toBe(await page.evaluate('rowsAtOpening'));
+  await see('header-back').click();
+  await expect(rows.nth(20)).toBeAttached();
 });

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, max, notInArray, sql } from 'drizzle-orm';
+import { and, count, desc, eq, max, min, notInArray, sql } from 'drizzle-orm';
 import type { Db } from '../../db/types';
 import { orderLines, orders } from './schema';
 
@@ -28,7 +28,7 @@ export async function readUsualQuantities(db: Db, userId: string, storeId?: stri
     .from(latest)
     .innerJoin(orderLines, eq(orderLines.orderId, latest.id))
     .groupBy(orderLines.productId)
-    .orderBy(desc(count()), desc(max(latest.number)), orderLines.productId)
+    .orderBy(desc(count()), desc(max(latest.number)), min(orderLines.position), orderLines.productId)
     .limit(PRODUCTS_MAX);
   return new Map(rows.map(({ id, qty }) => [id, qty]));
 }

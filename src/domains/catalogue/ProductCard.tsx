@@ -69,5 +69,11 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
   words: { flexGrow: 1, gap: 2, padding: spacing.md },
   pack: { marginTop: 'auto' },
   // Over the picture, where it can grow into a stepper without moving anything.
-  control: { position: 'absolute', end: 3, top: PICTURE_HEIGHT - sizes.touch - 3 },
+  control: {
+    position: 'absolute',
+    end: 3,
+    top: PICTURE_HEIGHT - sizes.touch - 3,
+    borderRadius: radius.pill,
+    boxShadow: `0 0 0 1.5px ${colors.accentFill}`,
+  },
 }));

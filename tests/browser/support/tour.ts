@@ -38,7 +38,7 @@ export async function regularShopper(shop: RemoteShop, language: string) {
   await ok(shop.staff(`POST /staff/tickets/${ticket.id}/answer`, { body: { answer: 'Sorry! New ones are coming.' } }));
   await write({ subject: 'Paper bags', message: 'Can the driver take my paper bags back?' });
   const request = await ok(shop.staff('POST /staff/payment-requests', { body: { storeId: store.id, amount: '6.40' } }));
-  return { shopper, address, store, product, order, unpaid, request };
+  return { shopper, address, store, product, past, order, unpaid, request };
 }
 
 /** `route` is the file in app/ without its groups. `act` goes on from the path, or from the stop before. */
@@ -93,10 +93,37 @@ export function guestStops(shop: RemoteShop, email: string, language: string): S
   ];
 }
 
-export function shoppingStops({ store, product, order, unpaid, request }): Stop[] {
+export function shoppingStops({ store, product, past, order, unpaid, request }): Stop[] {
   return [
     plain('shop'),
     { name: 'store', route: 'store/[id]', path: `/store/${store.id}` },
+    { name: 'usuals', route: 'store/[id]', act: (page) => page.getByRole('radio').first().click() },
+    {
+      name: 'filters',
+      route: 'store/[id]',
+      act: (page) =>
+        onScreen(page, 'store-filter')
+          .click()
+          .then(() => appear(page, 'filter-sheet')),
+    },
+    {
+      name: 'shopping-list',
+      route: 'shopping-list/[id]',
+      async act(page) {
+        await page.getByTestId('sheet-close').click();
+        await onScreen(page, 'paste-list').click();
+        await onScreen(page, 'list-text').fill('2 milk\neggs\n500 g tomatoes\nsaffron');
+      },
+    },
+    {
+      name: 'list-matches',
+      route: 'shopping-list/[id]',
+      act: (page) =>
+        onScreen(page, 'list-find')
+          .click()
+          .then(() => onScreen(page, 'list-others').first().click()),
+    },
+    { name: 'order-again', route: 'order-again/[id]', path: `/order-again/${past.id}` },
     { name: 'product', route: 'product/[id]', path: `/product/${product.id}` },
     { name: 'allergens', route: 'product/[id]', act: (page) => onScreen(page, 'product-avoid').click() },
     plain('favourites'),
