@@ -172,6 +172,19 @@ legend {
   padding: 0;
   font-weight: 700;
 }
+input[type='file'] {
+  padding: 6px;
+}
+::file-selector-button {
+  margin-inline-end: 12px;
+  padding: 8px 16px;
+  border: 0;
+  border-radius: 12px;
+  background: var(--well);
+  color: inherit;
+  font: inherit;
+  font-weight: 800;
+}
 textarea {
   display: block;
   width: 100%;

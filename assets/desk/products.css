@@ -20,9 +20,12 @@
   background: var(--well);
   object-fit: contain;
 }
-.rows .link + .hint {
+.rows .link ~ .hint {
   margin-top: -10px;
   font-weight: 500;
+}
+.columns + h2 {
+  margin-top: 16px;
 }
 progress {
   width: 100%;

@@ -30,6 +30,16 @@ test('another server finishes a list when the one that began it stops, and a rep
   expect((await productsOf(store))[0]).toMatchObject({ sku: 'P0', costPrice: '2.00' });
 });
 
+test('a list that is applied on two servers at once is saved once', async () => {
+  const store = await server.openStore([{}]);
+  const list = await uploadedList({ server, store }, longList(900));
+  const other = await startServer({ database: server.ctx.database, changeEdges: () => ({ clock: server.ctx.clock }) });
+  onTestFinished(() => other.close());
+  await Promise.all([server, other].map((each) => ok(apply(list, each)).then(() => each.ctx.jobs.runDue())));
+  expect(await ok(reread(list))).toMatchObject({ state: 'applied', saved: 900 });
+  expect(await productsOf(store)).toHaveLength(901);
+});
+
 test('only the latest preview can be applied, for an hour, and the file is gone after a day', async () => {
   const store = await server.openStore([{}]);
   const seen = await uploadedList({ server, store }, longList(1));

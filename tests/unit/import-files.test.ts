@@ -188,6 +188,7 @@ describe('columns', () => {
     ['quantity', '6 x 500 ml', { unit: '6 x 500 ml' }],
     ['Quantity', '6', { stock: 6 }],
     ['Net weight (g)', '200', { unit: '200 g' }],
+    ['WEIGHT （G）', '200', { unit: '200 g' }],
     ['Unit,Size', 'kg,2.5', { unit: '2.5 kg' }],
     ['Unit,Size', 'jar,340 g', { unit: '340 g' }],
     ['Quantity,Unit', '500,g', { unit: '500 g' }],
@@ -253,6 +254,11 @@ describe('rows that are no products', () => {
       { name: 'Duck eggs', category: 'Eggs' },
     ]);
     expect(skipped.join('\n')).toMatch(/^Row 1.*above.*\nRow 3.*title.*\nRow 5.*title.*\nRow 7.*total\.$/);
+  });
+
+  it('tells a total from a product of that name', async () => {
+    const { products } = await read('name,size,cost\nTotal,500 g,2\nFigs,200,3\nTotal,200,5');
+    expect(products.map(({ costPrice }) => costPrice)).toEqual(['2.00', '3.00']);
   });
 
   it('accounts for every row', async () => {

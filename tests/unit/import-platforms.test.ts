@@ -8,7 +8,7 @@ describe('Shopify', () => {
     const list = await read(
       `Handle,Title,Body (HTML),Vendor,Product Category,Type,Tags,Option1 Value,Variant SKU,Variant Inventory Qty,Variant Price,Image Src,Cost per item,Status
 tea,Green tea,<p>Mild &amp; fresh</p>,Leaf,Food > Tea,,"new, organic",100 g,'01,4,3.99,a.jpg,2.10,active
-tea,,,,,,,250 g,'02,0,7.99,,4.80,
+Tea,,,,,,,250 g,'02,0,7.99,,4.80,
 tea,,,,,,,,,,,b.jpg,,
 jam,Plum jam,,Orchard,,Spreads,,Default Title,J,9,2.99,,1.50,draft`,
     );

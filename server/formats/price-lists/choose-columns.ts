@@ -42,7 +42,7 @@ export function chooseColumns(survey: Survey, mapped: Columns, platform: Platfor
 
   // Open Food Facts calls the barcode "code".
   const [code] = survey.headed('code').filter(isFilled);
-  if (code !== undefined && !mapped.barcode && valuesOf(code).every((value) => /^\d{8,14}$/.test(value))) {
+  if (code !== undefined && !mapped.barcode && valuesOf(code).every((value) => /^'?\d{8,14}([.,]0+)?$/.test(value))) {
     columns.barcode ??= [code];
   }
   if (!columns.sku && !columns.barcode && !columns.name) throw columnError(table, 'noKeyColumn');

@@ -95,6 +95,7 @@ export function headingKey(heading: string): string {
 /** Parts a heading such as "Net weight (g)" or "volume_ml" from the unit of its figures. */
 export function splitMeasure(heading: string): { words: string; measure: string } {
   const [, words = heading, measure = ''] =
-    /^(.+?)(?: in)?[ _,([]+(k?g|grams|[mc]?l|litres|oz|lbs?)[)\]]?$/i.exec(heading) ?? [];
+    /^(.+?)(?: in)?[ _,([]+(k?g|grams|[mc]?l|litres|oz|lbs?)[)\]]?$/i.exec(heading.normalize('NFKC').toLowerCase()) ??
+    [];
   return { words, measure };
 }

@@ -9,7 +9,11 @@ interface Named {
   supplier?: string | null;
 }
 
-const plain = (text?: string | null): string => (text ?? '').normalize('NFKC').toLowerCase().replace(/\s+/g, '');
+const plain = (text?: string | null): string =>
+  (text ?? '')
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s+|\.$/g, '');
 
 /** The same for "Leeks, 1 kg" and "LEEKS, 1000g". */
 export function nameKey({ name, unit = '' }: Named): string {

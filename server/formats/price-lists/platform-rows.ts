@@ -65,7 +65,7 @@ function shopifyRule({ at, platform }: Export): RowRule {
   const firstRows = new Map<string, Listing>();
   return (listing) => {
     const { cells } = listing;
-    const handle = at(listing, 'handle');
+    const handle = at(listing, 'handle').normalize('NFKC').toLowerCase().replace(/\.$/, '');
     const first = firstRows.get(handle);
     if (!first && handle) firstRows.set(handle, listing);
     cells.variant = textOf(cells.variant).replace(/^Default Title$/i, '');
@@ -148,7 +148,8 @@ function openFoodNetworkRule({ at }: Export): RowRule {
 
 function inherit({ cells }: Listing, parent: Listing): void {
   for (const field of INHERITED) if (isBlank(cells[field])) cells[field] = parent.cells[field];
-  if (yesOrNo(parent.cells.active) === false) cells.active = 'no';
+  // A variant is on sale only if its product is.
+  if (!isBlank(parent.cells.active) && !yesOrNo(parent.cells.active)) cells.active = parent.cells.active;
 }
 
 /** A platform writes 0 for goods that it sells without counting them, which does not mean sold out. */

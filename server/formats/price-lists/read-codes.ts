@@ -23,7 +23,8 @@ export function readCode(cell: Cell): string | Unreadable {
     .replace(/\p{Cf}/gu, '')
     .replace(/^="(.*)"$/, '$1')
     .replace(/^['’`]|['’`]$/g, '')
-    .trim();
+    .trim()
+    .replace(/^(\d{8,})[.,]0{1,2}$/, '$1');
   const [, first, rest = '', exponent] = EXPONENT.exec(code) ?? [];
   if (first === undefined || text.startsWith("'")) return code;
   if (rest.length === Number(exponent)) return first + rest;

@@ -3,7 +3,7 @@ import { shapeCheck } from '../tables/row-shape';
 import { type Cell, columnName, isBlank, quote, type Row, type RowNote, type Table, textOf } from '../tables/table';
 import type { Columns, Field } from './headings';
 import type { Platform } from './platforms';
-import { loneCell } from './survey';
+import { loneCell, totalLabel } from './survey';
 
 /** What became of the rows that did not load as they stand. */
 export interface RowNotes {
@@ -30,12 +30,10 @@ const LONGER_CELLS: Partial<Record<Field, number>> = {
   labels: 10_000,
 };
 const MAX_TITLE_LENGTH = 60;
-const TOTAL = /^((sub|grand)[ -]?)?(totals?|totale|totaal|sum|summe|gesamt|gesamtsumme|zwischensumme):?$/i;
 
 export function screenRows(table: Table, columns: Columns, platform: Platform | null, notes: RowNotes): ProductRow[] {
   const checkShape = shapeCheck(table);
   const checkLengths = lengthCheck(table, { ...columns, ...platform?.roles });
-  const keyColumns = [columns.sku, columns.barcode, columns.name, columns.unit].flatMap((found) => found ?? []);
   // A lone cell further down is as likely a note, or a product that lacks its price.
   const hasSections =
     titleOf(table.rows[0]!, columns) !== null && table.rows.filter((row) => titleOf(row, columns)).length > 1;
@@ -48,7 +46,7 @@ export function screenRows(table: Table, columns: Columns, platform: Platform | 
       notes.skipped.push({ row: row.number, column: null, reason: { key: 'title', values: { value: quote(title) } } });
       if (hasSections && title.length <= MAX_TITLE_LENGTH)
         section = title.replace(/^[-=*#_\s]+|[-=*#_:\s]+$/g, '') || section;
-    } else if (isTotal(row.cells, keyColumns)) {
+    } else if (isTotal(row.cells, columns)) {
       notes.skipped.push({ row: row.number, column: null, reason: { key: 'total' } });
     } else {
       const problem = checkLengths(row) ?? checkShape(row);
@@ -69,12 +67,15 @@ function titleOf(row: Row, columns: Columns): string | null {
   return isRunTogether || (/\d/.test(text) && !text.includes(' ')) ? null : text;
 }
 
-function isTotal(cells: Cell[], keyColumns: number[]): boolean {
-  const saysTotal = (cell: Cell | undefined): boolean => TOTAL.test(textOf(cell));
-  return (
-    keyColumns.every((column) => isBlank(cells[column]) || saysTotal(cells[column])) &&
-    cells.filter(saysTotal).length === 1
-  );
+/** A yoghurt may be called Total too, but it has a code or a pack size beside that word. */
+function isTotal(cells: Cell[], { sku = [], barcode = [], name = [], unit = [] }: Columns): boolean {
+  const label = totalLabel(cells);
+  if (label === -1) return false;
+  const others = (columns: number[]): string[] =>
+    columns.filter((column) => column !== label).map((column) => textOf(cells[column]));
+  // A spreadsheet sums every column of figures, barcodes and weights included.
+  const codes = name.includes(label) ? [...sku, ...barcode] : sku;
+  return others([...codes, ...name]).every(isBlank) && !others(unit).some((text) => /\p{L}/u.test(text));
 }
 
 function lengthCheck({ headings }: Table, used: Record<string, number[]>): (row: Row) => RowNote | null {

@@ -1,13 +1,14 @@
-import { isBlank, type Row, type Table, textOf } from '../tables/table';
+import { type Cell, isBlank, type Row, type Table, textOf } from '../tables/table';
 import { headingKey, keysOf } from './headings';
 
 const VALUES_SAMPLED = 200;
 const SAMPLE_LENGTH = 100;
+const TOTAL = /^((sub|grand)[ -]?)?(totals?|totale|totaal|sum|summe|gesamt|gesamtsumme|zwischensumme):?$/i;
 
 /** A look over the columns that the operator has not chosen, for deciding what each of them holds. */
 export interface Survey {
   table: Table;
-  /** The rows that hold more than a title. */
+  /** The rows that are neither titles nor totals. */
   rows: Row[];
   /** The columns with one of the listed headings, in the list's order. */
   headed(list: string, keyOf?: (heading: string) => string): number[];
@@ -21,8 +22,14 @@ export function loneCell({ cells }: Row): number {
   return first === cells.findLastIndex((cell) => !isBlank(cell)) ? first : -1;
 }
 
+/** The position of a row's first filled cell if that says "Total", and otherwise -1. */
+export function totalLabel(cells: Cell[]): number {
+  const first = cells.findIndex((cell) => !isBlank(cell));
+  return TOTAL.test(textOf(cells[first])) ? first : -1;
+}
+
 export function surveyTable(table: Table, taken: number[]): Survey {
-  const fullRows = table.rows.filter((row) => loneCell(row) === -1);
+  const fullRows = table.rows.filter((row) => loneCell(row) === -1 && totalLabel(row.cells) === -1);
   const rows = fullRows.length > 0 ? fullRows : table.rows;
   const free = [...table.headings.keys()].filter((column) => table.headings[column] && !taken.includes(column));
   const samples = new Map<number, string[]>();

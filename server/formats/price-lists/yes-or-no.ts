@@ -17,7 +17,7 @@ export function yesOrNo(cell: Cell | undefined): boolean | undefined {
   const text = textOf(cell);
   if (text === '' || text.length > MAX_LENGTH) return undefined;
   // WooCommerce marks a draft with -1, which it exports behind an apostrophe, and one that awaits review with 2.
-  const figure = /^'?([-−]1|[012])(?:[.,]0+)?$/.exec(text)?.[1];
+  const figure = /^'?([-−]1|1-|\(1\)|[012])(?:[.,]0+)?$/.exec(text)?.[1];
   if (figure) return figure === '1';
   const word = fold(text);
   return YES.has(word) || (NO.has(word) ? false : undefined);

@@ -75,7 +75,7 @@ async function readWorkbook(file: NamedFile, { sheet: wanted, isKnownHeading }: 
 
   const sheets = workbook
     .filter(({ sheet }) => wanted === undefined || sheet === wanted)
-    .map(({ sheet, data }) => {
+    .map(({ data }) => {
       refuseManyLines(data.length);
       const grid = data.map((cells) => cells.map(workbookCell));
       return { grid, header: findHeader(grid, isKnownHeading) };

@@ -10,6 +10,7 @@ import { button, type Fields, form } from '../forms';
 import type { Visit } from '../page';
 import { card } from '../parts';
 import type { FieldValue, Typed } from '../typed';
+import { readCount, stockField } from './products';
 
 const AS_STORED = [
   'name',
@@ -18,6 +19,7 @@ const AS_STORED = [
   'unit',
   'barcode',
   'costPrice',
+  'stock',
   'vatRate',
   'deposit',
   'soldByWeight',
@@ -72,10 +74,11 @@ function basics({ t }: Visit, { input }: Fields, categories: string[], isNew: bo
   ]);
 }
 
-function price(visit: Visit, { input, group }: Fields, isNew: boolean): Html {
+function priceAndStock(visit: Visit, fields: Fields, held?: number): Html {
   const { t } = visit;
+  const { input, group } = fields;
   const needsYes = problemsOf(visit).includes('yes') || visit.refused?.typed?.checked('yes');
-  return card(t('desk:products.price'), [
+  return card(t('desk:products.priceAndStock'), [
     input('costPrice', t('desk:products.fields.costPrice'), { kind: 'amount', hint: t('desk:products.priceHint') }),
     needsYes &&
       group('checkbox', 'yes', t('desk:products.largeChange'), [['on', t('desk:products.priceIsRight')]], {
@@ -86,7 +89,7 @@ function price(visit: Visit, { input, group }: Fields, isNew: boolean): Html {
     group('checkbox', 'soldByWeight', t('desk:products.fields.soldByWeight'), [['on', t('desk:products.weighed')]], {
       whenInvalid: t('desk:priceLists.reasons.needsWeight'),
     }),
-    isNew && input('stock', t('desk:products.fields.stock'), { kind: 'number' }),
+    stockField(visit, fields, held),
   ]);
 }
 
@@ -131,9 +134,11 @@ function details(visit: Visit, { input, textArea, group, select }: Fields): Html
 
 /** Without a product, the form adds one. */
 export function productForm(visit: Visit, categories: string[], product?: StaffProduct): Html {
-  const values = product ? valuesOf(product) : { barcode: visit.query.barcode };
+  const values = product ? valuesOf(product) : { barcode: visit.query.barcode, stock: 0 };
   return form(visit, { name: 'save', values }, (fields) => [
-    html`<div class="columns">${basics(visit, fields, categories, !product)}${price(visit, fields, !product)}</div>`,
+    html`<div class="columns">
+      ${basics(visit, fields, categories, !product)}${priceAndStock(visit, fields, product?.held)}
+    </div>`,
     details(visit, fields),
     html`<div class="pinned">${button(visit.t(product ? 'desk:frame.save' : 'desk:products.addIt'))}</div>`,
   ]);
@@ -159,6 +164,7 @@ export function readProductForm(typed: Typed, { isNew = false } = {}): Omit<Staf
     costPrice: typed.amount('costPrice'),
     vatRate: optional('vatRate') === null ? null : typed.number('vatRate'),
     deposit: optional('deposit') && typed.amount('deposit'),
+    ...(optional('stock') && { stock: readCount(typed) }),
     soldByWeight: typed.checked('soldByWeight'),
     ingredients: optional('ingredients'),
     allergens: allergensIn('allergens'),

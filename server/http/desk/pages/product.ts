@@ -118,15 +118,14 @@ export const productPage: DeskPage = {
     ]);
     const body = [
       !product.active && tag(t('desk:products.fields.withdrawn'), 'caution'),
-      html`<div class="columns">
-        <div class="card">${summary}</div>
-        ${countForm(visit, product, visit.may(MANAGE_PRODUCTS) ? 'quiet' : undefined)}
-      </div>`,
-      visit.may(MANAGE_PRODUCTS) && [
-        productForm(visit, await categoryNames(visit), product),
-        picturesCard(visit, product),
-        saleForm(visit, product),
-      ],
+      html`<div class="card">${summary}</div>`,
+      visit.may(MANAGE_PRODUCTS)
+        ? [
+            productForm(visit, await categoryNames(visit), product),
+            picturesCard(visit, product),
+            saleForm(visit, product),
+          ]
+        : countForm(visit, product),
     ];
     return { title: product.name, body, assets: PRODUCT_ASSETS };
   },

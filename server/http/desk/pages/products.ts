@@ -10,7 +10,7 @@ import { SEARCH_MAX_LENGTH } from '../../../../core/rules/limits';
 import { pagesOfStaffProducts } from '../../../modules/catalogue/staff-products';
 import { Refusal } from '../../../refusal';
 import { type Html, type HtmlPart, html } from '../../../text/html';
-import { button, form, searchForm } from '../forms';
+import { button, type Fields, form, searchForm } from '../forms';
 import type { DeskPage, Outcome, Visit } from '../page';
 import { link, nextPage, table, tag } from '../parts';
 import type { Typed } from '../typed';
@@ -45,22 +45,26 @@ export async function saveProduct(
   }
 }
 
-export function countForm(visit: Visit, { sku, stock, held }: StaffProduct, look?: 'quiet'): Html {
-  const { t } = visit;
-  return form(visit, { name: 'count', values: { stock }, hidden: { sku }, class: 'card' }, ({ input }) => [
-    input('stock', t('desk:products.fields.stock'), {
-      kind: 'number',
-      hint: held > 0 && t('desk:products.heldHint', { count: held }),
-      whenInvalid: t('desk:products.badCount'),
-    }),
-    button(t('desk:products.saveCount'), { look }),
+export function stockField({ t }: Visit, { input }: Fields, held = 0): Html {
+  return input('stock', t('desk:products.fields.stock'), {
+    kind: 'number',
+    hint: held > 0 && t('desk:products.heldHint', { count: held }),
+    whenInvalid: t('desk:products.badCount'),
+  });
+}
+
+/** A scan into the field would pass as a count if the barcode starts with zeros, so eight digits are never one. */
+export const readCount = (typed: Typed): number => (/^\d{8}/.test(typed.text('stock')) ? NaN : typed.number('stock'));
+
+export function countForm(visit: Visit, { sku, stock, held }: StaffProduct): Html {
+  return form(visit, { name: 'count', values: { stock }, hidden: { sku }, class: 'card' }, (fields) => [
+    stockField(visit, fields, held),
+    button(visit.t('desk:products.saveCount')),
   ]);
 }
 
 export async function saveCount(visit: Visit, typed: Typed): Promise<Outcome> {
-  // A scan into the count field would otherwise pass as a count, if the barcode starts with zeros.
-  const stock = /^\d{8}/.test(typed.text('stock')) ? NaN : typed.number('stock');
-  await saveProduct(visit, { sku: typed.text('sku'), stock });
+  await saveProduct(visit, { sku: typed.text('sku'), stock: readCount(typed) });
   return { notice: 'desk:products.counted' };
 }
 
