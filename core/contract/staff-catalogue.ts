@@ -9,7 +9,7 @@ import {
 } from '../rules/limits';
 import { CLOSED_DATES_MAX } from '../rules/opening-hours';
 import { allergens, dietaryLabels, nutrition, openHours, product, productFacts, slotPlans, store } from './catalogue';
-import { amount, field, id, idParams, latitude, listOf, longitude, pageQuery, price } from './common';
+import { amount, field, id, idParams, language, latitude, listOf, longitude, pageQuery, price } from './common';
 import type { RouteTable } from './route';
 
 const MEGABYTE = 1024 * 1024;
@@ -27,6 +27,7 @@ export const staffStoreInput = z.object({
   postcode: shortText,
   phone: field(readStorePhone).nullish(),
   email: field(readEmail).nullish(),
+  mailLanguage: language.optional(),
   /** ISO 3166 code, shown in the place search. */
   country: z.string().length(2).toUpperCase().or(z.literal('')).optional(),
   lat: latitude,

@@ -1,6 +1,7 @@
 import { type Command, Option } from 'commander';
 import type { Store } from '../../core/contract/catalogue';
 import type { StaffStoreInput } from '../../core/contract/staff-catalogue';
+import { LANGUAGES } from '../../core/rules/languages';
 import { PAGE_MAX_SIZE } from '../../core/rules/limits';
 import type { OpenHours } from '../../core/rules/opening-hours';
 import type { SlotPlan, SlotPlans } from '../../core/rules/slots';
@@ -46,7 +47,8 @@ function withStoreOptions(command: Command, isNew: boolean): Command {
     .addOption(needed('--city <text>', 'city'))
     .addOption(needed('--postcode <text>', 'postcode'))
     .option('--phone <number>', 'the phone number that shoppers can call')
-    .option('--email <email>', "the store's e-mail address")
+    .option('--email <email>', "the store's e-mail address, which gets new orders, cancellations and tickets")
+    .addOption(new Option('--mail-language <code>', 'the language of that mail (en in a new store)').choices(LANGUAGES))
     .option('--country <code>', 'two letters, such as DE')
     .addOption(needed('--lat <degrees>', 'latitude').argParser(decimal))
     .addOption(needed('--lng <degrees>', 'longitude').argParser(decimal))

@@ -1,6 +1,7 @@
 import { getCountries } from 'libphonenumber-js';
 import type { Sent } from '../../../../core/contract';
 import type { Store } from '../../../../core/contract/catalogue';
+import { type Language, LANGUAGE_NAMES } from '../../../../core/rules/languages';
 import { WEEKDAYS } from '../../../../core/rules/opening-hours';
 import { locateStore } from '../../../flows/catalogue/locate-store';
 import { type Html, type HtmlPart, html } from '../../../text/html';
@@ -43,65 +44,73 @@ export function storeForm(visit: Visit, store?: Store): Html {
   const zones = new Set(['', ...Intl.supportedValuesOf('timeZone'), store?.timeZone ?? '']);
   const columns = (...parts: HtmlPart[]): Html => html`<div class="columns">${parts}</div>`;
 
-  return form(visit, { name: 'save', values: store ? valuesOf(store) : NEW_STORE }, (fields) => {
-    const input = (name: string, options?: Parameters<typeof fields.input>[2]): Html =>
-      fields.input(name, label(name), options);
-    const inCurrency = { currency: visit.ctx.deployment.currency };
-    return [
-      card(t('desk:store.address'), [
-        columns(
-          input('name'),
-          input('line1'),
-          input('postcode'),
-          input('city'),
-          fields.select('country', label('country'), [['', ''], ...countries(language)], {
-            whenInvalid: t('desk:problems.choose'),
-          }),
-          fields.select(
-            'timeZone',
-            label('timeZone'),
-            [...zones].map((zone) => [zone, zone.replaceAll('_', ' ')]),
-            { whenInvalid: t('desk:problems.choose') },
+  return form(
+    visit,
+    { name: 'save', values: store ? valuesOf(store) : { ...NEW_STORE, mailLanguage: language } },
+    (fields) => {
+      const input = (name: string, options?: Parameters<typeof fields.input>[2]): Html =>
+        fields.input(name, label(name), options);
+      const inCurrency = { currency: visit.ctx.deployment.currency };
+      return [
+        card(t('desk:store.address'), [
+          columns(
+            input('name'),
+            input('line1'),
+            input('postcode'),
+            input('city'),
+            fields.select('country', label('country'), [['', ''], ...countries(language)], {
+              whenInvalid: t('desk:problems.choose'),
+            }),
+            fields.select(
+              'timeZone',
+              label('timeZone'),
+              [...zones].map((zone) => [zone, zone.replaceAll('_', ' ')]),
+              { whenInvalid: t('desk:problems.choose') },
+            ),
+          ),
+          input('lat', { hint: t('desk:store.positionHint'), whenInvalid: t('desk:store.positionInvalid') }),
+          html`<div class="actions">
+              ${button(t('desk:store.locate'), { look: 'quiet', attributes: html`type="button" id="locate" hidden` })}
+              ${store && mapLink(store, t('desk:store.checkOnMap'))}
+            </div>
+            <p id="locate-failed" class="error" role="alert" hidden>${t('desk:store.locateFailed')}</p>`,
+        ]),
+        card(t('desk:store.contact'), [
+          html`<p class="hint">${t('desk:store.contactHint')}</p>`,
+          columns(
+            input('phone', { kind: 'phone' }),
+            input('email', { kind: 'email', hint: t('desk:store.emailHint') }),
+            fields.select('mailLanguage', label('mailLanguage'), Object.entries(LANGUAGE_NAMES)),
+          ),
+        ]),
+        card(label('openHours'), [
+          html`<p class="hint">${t('desk:store.hoursHint')}</p>`,
+          hoursFields(visit, fields, 'openHours'),
+        ]),
+        card(t('desk:store.handover'), [
+          html`<p class="hint">${t('desk:store.feeHint', inCurrency)}</p>`,
+          fields.checkbox('pickupEnabled', label('pickupEnabled')),
+          columns(
+            input('deliveryRadiusKm', { kind: 'number', hint: t('desk:store.radiusHint') }),
+            input('baseFee', { kind: 'amount' }),
+            input('perKmFee', { kind: 'amount' }),
+            input('prepMinutes', { kind: 'number' }),
+            input('minutesPerKm', { kind: 'number' }),
+          ),
+        ]),
+        card(
+          t('desk:store.limits'),
+          columns(
+            input('unpaidLimit', { kind: 'amount', hint: t('desk:store.unpaidLimitHint') }),
+            input('orderLimit', { kind: 'amount' }),
+            input('feeVatRate', { kind: 'number', hint: t('desk:store.vatHint') }),
+            input('depositVatRate', { kind: 'number', hint: t('desk:store.vatHint') }),
           ),
         ),
-        input('lat', { hint: t('desk:store.positionHint'), whenInvalid: t('desk:store.positionInvalid') }),
-        html`<div class="actions">
-            ${button(t('desk:store.locate'), { look: 'quiet', attributes: html`type="button" id="locate" hidden` })}
-            ${store && mapLink(store, t('desk:store.checkOnMap'))}
-          </div>
-          <p id="locate-failed" class="error" role="alert" hidden>${t('desk:store.locateFailed')}</p>`,
-      ]),
-      card(t('desk:store.contact'), [
-        html`<p class="hint">${t('desk:store.contactHint')}</p>`,
-        columns(input('phone', { kind: 'phone' }), input('email', { kind: 'email' })),
-      ]),
-      card(label('openHours'), [
-        html`<p class="hint">${t('desk:store.hoursHint')}</p>`,
-        hoursFields(visit, fields, 'openHours'),
-      ]),
-      card(t('desk:store.handover'), [
-        html`<p class="hint">${t('desk:store.feeHint', inCurrency)}</p>`,
-        fields.checkbox('pickupEnabled', label('pickupEnabled')),
-        columns(
-          input('deliveryRadiusKm', { kind: 'number', hint: t('desk:store.radiusHint') }),
-          input('baseFee', { kind: 'amount' }),
-          input('perKmFee', { kind: 'amount' }),
-          input('prepMinutes', { kind: 'number' }),
-          input('minutesPerKm', { kind: 'number' }),
-        ),
-      ]),
-      card(
-        t('desk:store.limits'),
-        columns(
-          input('unpaidLimit', { kind: 'amount', hint: t('desk:store.unpaidLimitHint') }),
-          input('orderLimit', { kind: 'amount' }),
-          input('feeVatRate', { kind: 'number', hint: t('desk:store.vatHint') }),
-          input('depositVatRate', { kind: 'number', hint: t('desk:store.vatHint') }),
-        ),
-      ),
-      html`<div class="pinned">${button(t(store ? 'desk:frame.save' : 'desk:store.create'))}</div>`,
-    ];
-  });
+        html`<div class="pinned">${button(t(store ? 'desk:frame.save' : 'desk:store.create'))}</div>`,
+      ];
+    },
+  );
 }
 
 export async function readStoreForm({ ctx }: Visit, typed: Typed): Promise<StoreInput> {
@@ -115,6 +124,7 @@ export async function readStoreForm({ ctx }: Visit, typed: Typed): Promise<Store
     timeZone: typed.text('timeZone'),
     phone: typed.optional('phone'),
     email: typed.optional('email'),
+    mailLanguage: (typed.optional('mailLanguage') ?? undefined) as Language | undefined,
     openHours: readHours(typed, 'openHours'),
     pickupEnabled: typed.checked('pickupEnabled'),
     deliveryRadiusKm: typed.number('deliveryRadiusKm'),
