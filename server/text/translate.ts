@@ -1,12 +1,14 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInstance, type ResourceLanguage } from 'i18next';
+import { LruMap } from 'toad-cache';
 import type { Language } from '../../core/rules/languages';
 import type { Deployment } from '../context';
 import { packagePath } from '../paths';
 
 export const APP_NAME = 'Store Delivery';
 const NAMESPACES = ['mail', 'pages', 'privacy', 'faq'];
+const FIXED_TEXTS_KEPT = 2000;
 
 export type Values = Record<string, string | number | undefined>;
 /** Takes a key such as "mail:signUp.subject". The result is plain text, to be escaped by whoever puts it in markup. */
@@ -44,8 +46,7 @@ function instanceFor(language: Language): ReturnType<typeof createInstance> {
   return instance;
 }
 
-/** Every text may name the app, the operator and the retention period. */
-export function translator(deployment: Deployment, language: Language): Translate {
+function makeTranslator(deployment: Deployment, language: Language): Translate {
   const { t } = instanceFor(language);
   const { operatorName, operatorContact, retentionYears, publicUrl } = deployment;
   const always = {
@@ -55,7 +56,21 @@ export function translator(deployment: Deployment, language: Language): Translat
     period: t('pages:years', { count: retentionYears }),
     deletionPage: `${publicUrl}/delete-account`,
   };
-  return (key, values) => t(key, { count: values?.count as number | undefined, replace: { ...always, ...values } });
+  const fixedTexts = new LruMap<string>(FIXED_TEXTS_KEPT);
+  return (key, values) => {
+    if (values) return t(key, { count: values.count as number | undefined, replace: { ...always, ...values } });
+    const text = fixedTexts.get(key) ?? t(key, { replace: always });
+    fixedTexts.set(key, text);
+    return text;
+  };
+}
+
+const translators = new WeakMap<Deployment, Partial<Record<Language, Translate>>>();
+
+/** Every text may name the app, the operator and the retention period. */
+export function translator(deployment: Deployment, language: Language): Translate {
+  if (!translators.has(deployment)) translators.set(deployment, {});
+  return (translators.get(deployment)![language] ??= makeTranslator(deployment, language));
 }
 
 export function hasWords(key: string): boolean {

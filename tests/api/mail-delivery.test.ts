@@ -1,10 +1,13 @@
 import { once } from 'node:events';
+import { CompactEncrypt } from 'jose';
 import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createSmtpMailer } from '../../server/adapters/smtp-mailer';
+import { keyedHash } from '../../server/config/secrets';
 import { issueCode } from '../../server/flows/accounts/one-time-codes';
 import { queueMail, sendMail } from '../../server/modules/mail';
 import { mailOutbox } from '../../server/modules/mail/schema';
+import { unseal } from '../../server/modules/mail/seal';
 import { startServer, useServer } from '../support/server';
 import { newEmail } from '../support/shop';
 
@@ -111,4 +114,26 @@ test('the password does not go in clear to a host that is not named as this comp
   await server.advanceClock(0);
   expect([passwords, received]).toEqual([[], []]);
   expect(server.logLines.join()).toContain('ETLS');
+});
+
+test('a backlog to one recipient arrives once and in order, although a letter in the middle fails at first', async () => {
+  const { db, ctx } = first;
+  const to = newEmail();
+  const numbers = Array.from({ length: 130 }, (_, number) => number);
+  for (const number of numbers)
+    await queueMail(db, ctx, { kind: 'storeNewOrder', to, language: 'en', values: { number } });
+  const { send } = ctx.mailer;
+  vi.spyOn(ctx.mailer, 'send').mockImplementationOnce(send).mockRejectedValueOnce(new Error('Busy'));
+  await first.advanceClock(0);
+  await first.advanceClock(10);
+  const subjects = (await first.mailTo(to)).map(({ subject }) => subject).reverse();
+  expect(subjects).toEqual(numbers.map((number) => `New order ${number}`));
+});
+
+test('a letter that is stored as a standard JWE opens, and only with the right secret', async () => {
+  const sealed = await new CompactEncrypt(Buffer.from('Grüße'))
+    .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+    .encrypt(Buffer.from(keyedHash(first.ctx, 'outbox-key'), 'base64url'));
+  expect(unseal(first.ctx, sealed)).toBe('Grüße');
+  expect(() => unseal({ deployment: { secret: 'another' } }, sealed)).toThrow('unable to authenticate');
 });

@@ -110,6 +110,8 @@ test.skipIf(!hasPostgres)(
     const server = await startServer({ database: await open(await newDatabase('PostgreSQL')) });
     const { db, ctx } = server;
     const [ann, ben] = [await server.signUp(), await server.signUp()];
+    const [apples] = (await server.openStore([{}], { email: 'store@example.test' })).products;
+    await ok(ann.order(apples, { payment: { method: 'qr' } }));
     await ctx.jobs.idle();
     await server.close();
     for (const { email } of [ann, ben])

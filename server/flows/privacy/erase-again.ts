@@ -2,7 +2,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/types';
 import { isLive, lockShopperEvenIfDeleted, type Shopper } from '../../modules/accounts';
 import { forgetAllLimits } from '../../modules/limits';
-import { dropUnreadableMail, eraseMailTo } from '../../modules/mail';
+import { dropUnreadableMail, withoutMail } from '../../modules/mail';
 import { findOrder, listActiveOrders } from '../../modules/orders/read-orders';
 import { giveUpCharges, markRefundsPaidExcept } from '../../modules/payments/after-restore';
 import { listRefunds } from '../../modules/payments/refunds';
@@ -18,7 +18,7 @@ export interface ErasedAgain {
   openOrderNumbers: string[];
 }
 
-/** Deletes the accounts that a restore brought back. Their money went back the first time, so none moves now. */
+/** Deletes the accounts that a restore brought back. Money and mail went out the first time, so none does now. */
 export async function eraseAgain(
   tx: Db,
   ctx: Context,
@@ -27,7 +27,7 @@ export async function eraseAgain(
   const erased = [];
   for (const id of deletedIds) {
     const shopper = await lockShopperEvenIfDeleted(tx, id);
-    if (isLive(shopper)) erased.push(await eraseWithoutPaying(tx, ctx, shopper));
+    if (isLive(shopper)) erased.push(await withoutMail(tx, () => eraseWithoutPaying(tx, ctx, shopper)));
   }
   if (erased.length === 0) return { erased, droppedMails: 0 };
   // Only the server's SECRET tells whose these rows are, and a restore may run without it.
@@ -50,8 +50,6 @@ async function eraseWithoutPaying(tx: Db, ctx: Context, shopper: Shopper): Promi
   }
 
   await erase(tx, ctx, shopper);
-  // The shopper had the confirmation the first time.
-  await eraseMailTo(tx, ctx, shopper.email);
   await markRefundsPaidExcept(tx, id, earlierRefundIds, ctx.clock.now());
   for (const payout of await listPayoutsTo(tx, id)) await markPayoutPaid(tx, payout.id, ctx.clock.now());
   return { id, balance, openOrderNumbers };
