@@ -23,6 +23,21 @@ export const staffOrder = order.extend({
 });
 export type StaffOrder = z.output<typeof staffOrder>;
 
+export const OPEN_ORDERS_PAGE_SIZE = 5000;
+const orderSummary = order
+  .pick({
+    number: true,
+    createdAt: true,
+    mode: true,
+    status: true,
+    finalTotal: true,
+    paymentMethod: true,
+    paymentState: true,
+    paidWith: true,
+  })
+  .extend({ store: order.shape.store.pick({ name: true }) });
+export type OrderSummary = z.output<typeof orderSummary>;
+
 const boardOrder = order
   .pick({
     id: true,
@@ -98,6 +113,12 @@ export const staffOrderRoutes = {
     access: 'staff',
     query: orderListQuery.extend({ storeId: id.optional(), number: z.coerce.number<number>().int().min(1).optional() }),
     reply: listOf(staffOrder),
+  },
+  'GET /staff/open-orders': {
+    summary: `Open orders in brief, newest first, ${OPEN_ORDERS_PAGE_SIZE} to a page`,
+    access: 'staff',
+    query: orderListQuery.pick({ cursor: true }).extend({ storeId: id.optional() }),
+    reply: listOf(orderSummary),
   },
   'GET /staff/orders/:id': { summary: 'One order', access: 'staff', params: idParams, reply: staffOrder },
   'GET /staff/stores/:id/board': {

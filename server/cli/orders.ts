@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { Argument, type Command, Option } from 'commander';
 import type { Sent } from '../../core/contract';
 import type { Order } from '../../core/contract/orders';
-import type { StaffOrder } from '../../core/contract/staff-orders';
+import type { OrderSummary, StaffOrder } from '../../core/contract/staff-orders';
 import { PAGE_MAX_SIZE } from '../../core/rules/limits';
 import { ORDER_STATUSES, type OrderStatus, STAFF_CLOSING_REASONS } from '../../core/rules/order-status';
 import { normaliseDigits } from '../../core/rules/digits';
 import { OperatorError } from '../config/operator-error';
 import { fee, storeId } from './option-values';
-import { everyItem } from './pages';
+import { allItems, everyItem } from './pages';
 import { createStaffClient, print, type StaffClient, staffCommand, type StaffOptions } from './staff-client';
 import { safe, table } from './terminal';
 
@@ -59,7 +59,7 @@ export async function lookUpOrder(client: StaffClient, numberOrId: string): Prom
   return order;
 }
 
-export function describeOrders(orders: Order[]): string {
+export function describeOrders(orders: (OrderSummary & Partial<Pick<Order, 'closedReason'>>)[]): string {
   const rows = orders.map((order) => ({
     number: order.number,
     placed: order.createdAt,
@@ -74,6 +74,12 @@ export function describeOrders(orders: Order[]): string {
 
 async function listOrders(options: StaffOptions & { store?: string; past?: boolean }): Promise<void> {
   const client = createStaffClient(options);
+  if (!options.past && !options.json) {
+    const open = await allItems((cursor) =>
+      client.call('GET /staff/open-orders', { query: { storeId: options.store, cursor } }),
+    );
+    return print(options, open, describeOrders(open));
+  }
   const query = { storeId: options.store, segment: options.past ? 'past' : 'current', limit: PAGE_MAX_SIZE } as const;
   const orders: Order[] = [];
   for await (const order of everyItem((cursor) => client.call('GET /staff/orders', { query: { ...query, cursor } }))) {

@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { Column, is, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { getTableConfig, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 
@@ -52,4 +52,17 @@ export function upsertRows<Table extends PgTable>(
   const changes = others.map(nameOf).map((name) => `${name} = excluded.${name}`);
   return sql`${insertRows(table, rows)}
     on conflict (${sql.raw(key.map(nameOf).join())}) do update set ${sql.raw(changes.join())}`;
+}
+
+/**
+ * A field to select that holds several values as one JSON list, which is far quicker to read in bulk than a field for
+ * each. Times come as the text that `toISOString` would give.
+ */
+export function valuesAsJson<Values extends unknown[]>(values: SQLWrapper[]): SQL<Values> {
+  const parts = values.map((value) =>
+    is(value, Column) && value.dataType === 'date'
+      ? sql`to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+      : value,
+  );
+  return sql`json_build_array(${sql.join(parts, sql`, `)})`;
 }

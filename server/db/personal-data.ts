@@ -2,6 +2,7 @@
 // erasure both run on these rules, and a test fails for a column that no rule names.
 import { eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { valuesAsJson } from './bulk';
 import type { Db } from './types';
 
 export interface Person {
@@ -67,30 +68,37 @@ function isTheirs(db: Db, rules: DataRule[], { table, rowsOf, partOf }: DataRule
 
 const SORT_COLUMNS = ['position', 'number', 'createdAt', 'at'];
 
-/** Every row about a person, by its table's name in the export. `present` may reword each row. */
+/** How the export names a column and shows its values. */
+export type PresentColumn = (name: string) => { name: string; show?: (value: unknown) => unknown };
+
+/** Every row about a person, by its table's name in the export. */
 export async function readPersonalData(
   db: Db,
   rules: DataRule[],
   person: Person,
-  present: (row: Row) => Row,
+  present: PresentColumn,
 ): Promise<Record<string, Row[]>> {
-  async function read(rule: DataRule): Promise<{ stored: Row; shown: Row }[]> {
-    const { table, kept = [], personal = [] } = rule;
-    const storedRows: Row[] = await db
-      .select()
+  async function read(rule: DataRule): Promise<{ id: unknown; wholeId: unknown; shown: Row }[]> {
+    const { table, kept = [], personal = [], partOf } = rule;
+    const columns = getTableColumns(table);
+    const names = [...kept, ...personal];
+    const wanted = [columns.id, partOf && columns[partOf.by], ...names.map((name) => columnOf(table, name))];
+    const stored = await db
+      .select({ values: valuesAsJson<unknown[]>(wanted.map((column) => column ?? sql`null`)) })
       .from(table)
       .where(isTheirs(db, rules, rule, person))
-      .orderBy(...SORT_COLUMNS.flatMap((name) => getTableColumns(table)[name] ?? []));
-    const names = [...kept, ...personal];
-    const rows = storedRows.map((stored) => ({
-      stored,
-      shown: present(Object.fromEntries(names.map((name) => [name, stored[name]]))),
-    }));
+      .orderBy(...SORT_COLUMNS.flatMap((name) => columns[name] ?? []));
+    const fields = names.map(present);
+    const rows = stored.map(({ values: [id, wholeId, ...values] }) => {
+      const shown: Row = {};
+      fields.forEach(({ name, show }, index) => (shown[name] = show ? show(values[index]) : values[index]));
+      return { id, wholeId, shown };
+    });
     for (const part of rules) {
       if (!part.exportAs || part.partOf?.table !== table) continue;
-      const lists = new Map<unknown, Row[]>(rows.map(({ stored }) => [stored.id, []]));
-      for (const { stored, shown } of await read(part)) lists.get(stored[part.partOf.by])?.push(shown);
-      for (const { stored, shown } of rows) shown[part.exportAs] = lists.get(stored.id);
+      const lists = new Map<unknown, Row[]>(rows.map(({ id }) => [id, []]));
+      for (const { wholeId, shown } of await read(part)) lists.get(wholeId)?.push(shown);
+      for (const { id, shown } of rows) shown[part.exportAs] = lists.get(id);
     }
     return rows;
   }

@@ -93,6 +93,7 @@ export const STAFF_SAMPLES = {
   ],
 
   'GET /staff/orders': ['picker', () => ({ forAnyStore: true })],
+  'GET /staff/open-orders': ['picker', () => ({ forAnyStore: true })],
   'GET /staff/orders/:id': ['picker', ({ order }) => order],
   'POST /staff/orders/:id/status': ['picker', ({ order }) => ({ id: order.id, body: { status: 'Confirmed' } })],
   'POST /staff/orders/:id/till-payment': ['picker', ({ unpaid, ready }) => ready(unpaid)],

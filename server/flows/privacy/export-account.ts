@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { formatCents } from '../../../core/rules/money';
 import type { Context } from '../../context';
-import { readPersonalData } from '../../db/personal-data';
+import { type PresentColumn, readPersonalData } from '../../db/personal-data';
 import type { Db } from '../../db/types';
 import { readShopper } from '../../modules/accounts';
 import { readProducts } from '../../modules/catalogue/product-lists';
@@ -16,15 +16,10 @@ const EXPORTS_AN_HOUR = { name: 'exports', max: 10, windowSeconds: 3600 };
 const oneAtATime = pLimit(1);
 
 /** `totalCents: 400` becomes `total: "4.00"`, as in every other reply. */
-function withDecimalMoney(row: Row): Row {
-  return Object.fromEntries(
-    Object.entries(row).map(([name, value]) =>
-      name.endsWith('Cents')
-        ? [name.replace(/Cents$/, ''), value === null ? null : formatCents(value as number)]
-        : [name, value],
-    ),
-  );
-}
+const withDecimalMoney: PresentColumn = (name) =>
+  name.endsWith('Cents')
+    ? { name: name.replace(/Cents$/, ''), show: (cents) => (cents === null ? null : formatCents(cents as number)) }
+    : { name };
 
 /** A product's id alone tells a reader nothing. */
 async function addProductNames(db: Db, rows: Row[]): Promise<void> {

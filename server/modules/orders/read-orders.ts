@@ -20,7 +20,8 @@ export interface StoredOrder extends OrderRow {
   refunds: RefundRow[];
 }
 
-interface OrderFilter extends PageQuery {
+export interface OrderFilter extends Omit<PageQuery, 'limit'> {
+  number?: number;
   userId?: string;
   storeId?: string;
   /** The stores that a member of staff is limited to. */
@@ -63,10 +64,10 @@ export async function findOrderHeader(db: Db, id: string): Promise<OrderRow> {
   return found(row, 'order');
 }
 
-export async function listOrders(db: Db, filter: OrderFilter & { number?: number }): Promise<Page<StoredOrder>> {
-  const { userId, storeId, storeIds, segment, number, cursor, limit } = filter;
+export function matchesFilter(filter: OrderFilter): SQL | undefined {
+  const { userId, storeId, storeIds, segment, number, cursor } = filter;
   const before = readCursor(cursor, z.int());
-  const condition = and(
+  return and(
     userId ? eq(orders.userId, userId) : undefined,
     storeId ? eq(orders.storeId, storeId) : undefined,
     storeIds && inArray(orders.storeId, storeIds),
@@ -74,7 +75,10 @@ export async function listOrders(db: Db, filter: OrderFilter & { number?: number
     number ? eq(orders.number, number) : undefined,
     before === undefined ? undefined : lt(orders.number, before),
   );
-  return toPage(await newestFirst(db, condition, limit + 1), limit, (last) => last.number);
+}
+
+export async function listOrders(db: Db, { limit, ...filter }: OrderFilter & PageQuery): Promise<Page<StoredOrder>> {
+  return toPage(await newestFirst(db, matchesFilter(filter), limit + 1), limit, (last) => last.number);
 }
 
 function currentOrdersOf(userId: string, condition: SQL): SQL | undefined {

@@ -1,4 +1,5 @@
 import { inShelfOrder } from '../../../modules/catalogue/shelf-places';
+import { listOpenOrders } from '../../../modules/orders/open-orders';
 import { findOrder, listOrders } from '../../../modules/orders/read-orders';
 import { toReceipt } from '../../../modules/orders/receipt';
 import { readBoard, readPickTotals } from '../../orders/board';
@@ -19,6 +20,11 @@ export const orderActions = {
       const { items, nextCursor } = await listOrders(db, { ...query, storeIds });
       return { items: await toStaffOrders(db, items), nextCursor };
     },
+  },
+  'GET /staff/open-orders': {
+    role: 'picker',
+    scope: 'ownStores',
+    run: ({ db }, { query, storeIds }) => listOpenOrders(db, { ...query, storeIds }),
   },
   'GET /staff/orders/:id': {
     role: 'picker',
