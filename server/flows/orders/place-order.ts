@@ -8,12 +8,11 @@ import { findOrder, type OrderRow } from '../../modules/orders/read-orders';
 import { toOrder, toSlot } from '../../modules/orders/present-order';
 import { lockSlots } from '../../modules/orders/slot-places';
 import { holdForSale } from '../../modules/catalogue/stock';
-import { findStore } from '../../modules/catalogue/stores';
 import type { KeyedRequest } from '../../modules/request-keys/request-keys';
-import { found, Refusal } from '../../refusal';
+import { Refusal } from '../../refusal';
 import { payOnce } from '../payments/keyed-payment';
 import { requireWithinLimits } from './order-limits';
-import { planHandover, priceBasket, toQuote } from './price-basket';
+import { planHandover, priceBasket, readPlaces, toQuote } from './price-basket';
 import { startPayment } from '../payments/take-payment';
 import { afterCommit, recordNewOrder } from './record-order';
 import { scheduleOrder } from './schedule-order';
@@ -24,11 +23,12 @@ export async function placeOrder(
   basket: Received<'POST /orders', 'body'>,
 ): Promise<Order> {
   const { userId } = request;
-  const store = found(await findStore(ctx.db, basket.storeId), 'store');
+  const places = await readPlaces(ctx.db, userId, basket);
+  const { store } = places;
   const intent = { kind: 'order', details: basket } as const;
   const { resultId, started } = await payOnce(ctx, request, intent, async (tx, id, shopper) => {
     if (shopper.deletionRequestedAt) throw new Refusal('deletion_requested', 'This account is about to be deleted');
-    const handover = await planHandover(tx, userId, basket, store);
+    const handover = planHandover(basket, places);
 
     const products = await holdForSale(tx, store.id, basket.lines);
     if (store.slots[basket.mode]) await lockSlots(tx, store.id, basket.mode);

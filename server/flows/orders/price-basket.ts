@@ -4,10 +4,10 @@ import { type Delivery, planDelivery } from '../../../core/rules/delivery';
 import { formatCents, toCents } from '../../../core/rules/money';
 import type { Context } from '../../context';
 import type { Db } from '../../db/types';
-import { findAddress } from '../../modules/addresses';
 import { type ProductForSale, readForSale } from '../../modules/catalogue/stock';
-import { findStore, type StoreRecord } from '../../modules/catalogue/stores';
+import { storeAtVersion, type StoreRecord } from '../../modules/catalogue/stores';
 import { found, invalid, Refusal } from '../../refusal';
+import { findBasketPlaces } from '../../modules/orders/basket-places';
 import { toOrderLine, toSlot } from '../../modules/orders/present-order';
 import type { StoredLine } from '../../modules/orders/read-orders';
 import { type Schedule, scheduleOrder } from './schedule-order';
@@ -19,15 +19,21 @@ interface Handover {
   delivery: Delivery | null;
 }
 
-export async function planHandover(db: Db, userId: string, basket: Basket, store: StoreRecord): Promise<Handover> {
+type Places = Pick<Handover, 'store' | 'address'>;
+
+export async function readPlaces(db: Db, userId: string, basket: Basket): Promise<Places> {
+  const { storeVersion, address } = await findBasketPlaces(db, userId, basket);
+  return { store: await storeAtVersion(db, basket.storeId, storeVersion), address };
+}
+
+export function planHandover(basket: Basket, { store, address }: Places): Handover {
   if (store.paused) throw new Refusal('store_paused', 'This store is not taking orders at the moment');
   if (basket.mode === 'pickup') {
     if (!store.pickupEnabled) throw new Refusal('pickup_unavailable', 'This store does not offer pickup');
     return { store, address: null, delivery: null };
   }
   if (!basket.addressId) throw invalid({ addressId: 'required' });
-  const address = found(await findAddress(db, userId, basket.addressId), 'address');
-  const delivery = planDelivery(store, address);
+  const delivery = planDelivery(store, found(address ?? undefined, 'address'));
   if (!delivery) throw new Refusal('outside_delivery_area', 'Outside delivery area; choose pickup');
   return { store, address, delivery };
 }
@@ -93,9 +99,8 @@ export function toQuote(priced: PricedBasket, schedule: Schedule): Quote {
 }
 
 export async function quoteBasket(ctx: Context, userId: string, basket: Basket): Promise<Quote> {
-  const store = found(await findStore(ctx.db, basket.storeId), 'store');
-  const handover = await planHandover(ctx.db, userId, basket, store);
-  const products = await readForSale(ctx.db, store.id, basket.lines);
+  const handover = planHandover(basket, await readPlaces(ctx.db, userId, basket));
+  const products = await readForSale(ctx.db, basket.storeId, basket.lines);
   const schedule = await scheduleOrder(ctx.db, basket, handover, ctx.clock.now());
   return toQuote(priceBasket(basket, handover, products), schedule);
 }

@@ -1,8 +1,7 @@
 import type { Context } from '../../context';
 import type { Db } from '../../db/types';
-import type { Shopper } from '../../modules/accounts';
-import { claimKey, type Intent, type KeyedRequest } from '../../modules/request-keys/request-keys';
-import { withShopperLock } from '../shopper-lock';
+import { requireLive, type Shopper } from '../../modules/accounts';
+import { type Intent, type KeyedRequest, lockAndClaimKey } from '../../modules/request-keys/request-keys';
 import { awaitCharge, sendCharge } from './settle-charge';
 import type { StartedPayment } from './take-payment';
 import type { PaymentRow } from '../../modules/payments/schema';
@@ -25,8 +24,9 @@ export async function payOnce<Started extends Pick<StartedPayment, 'charge'>>(
   intent: Intent,
   start: (tx: Db, resultId: string, shopper: Shopper) => Promise<Started>,
 ): Promise<Outcome<Started>> {
-  const { resultId, started } = await withShopperLock(ctx, request.userId, async (tx, shopper) => {
-    const { resultId, isRepeat } = await claimKey(tx, ctx, request, intent);
+  const { resultId, started } = await ctx.db.transaction(async (tx) => {
+    const { profile, resultId, isRepeat } = await lockAndClaimKey(tx, ctx, request, intent);
+    const shopper = requireLive(profile);
     return { resultId, started: isRepeat ? undefined : await start(tx, resultId, shopper) };
   });
   if (!started) return { resultId, charge: await awaitCharge(ctx, resultId) };

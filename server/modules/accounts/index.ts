@@ -18,7 +18,7 @@ export function isLive(row: ProfileRow | undefined): row is Shopper {
   return row !== undefined && row.deletedAt === null;
 }
 
-function live(row: ProfileRow | undefined): Shopper {
+export function requireLive(row: ProfileRow | undefined): Shopper {
   if (!isLive(row)) throw new Refusal('not_signed_in', 'This account has been deleted');
   return row;
 }
@@ -54,7 +54,7 @@ export async function lockShopperEvenIfDeleted(tx: Db, userId: string): Promise<
 
 /** The first step of every transaction that moves a shopper's money or stores their data, and of their deletion. */
 export async function lockShopper(tx: Db, userId: string): Promise<Shopper> {
-  return live(await lockShopperEvenIfDeleted(tx, userId));
+  return requireLive(await lockShopperEvenIfDeleted(tx, userId));
 }
 
 /** Locks those that are not deleted. It goes in order of id, so that two callers cannot deadlock. */
@@ -74,7 +74,7 @@ export async function findShopper(db: Db, userId: string): Promise<Shopper | und
 }
 
 export async function readShopper(db: Db, userId: string): Promise<Shopper> {
-  return live(await findShopper(db, userId));
+  return requireLive(await findShopper(db, userId));
 }
 
 export async function isDeleted(db: Db, userId: string): Promise<boolean> {
@@ -110,7 +110,7 @@ export async function updateShopper(db: Db, userId: string, changes: ShopperChan
   if (Object.values(changes).every((value) => value === undefined)) return readShopper(db, userId);
   const isTheirs = and(eq(profiles.id, userId), isNull(profiles.deletedAt));
   const [row] = await db.update(profiles).set(changes).where(isTheirs).returning();
-  return live(row);
+  return requireLive(row);
 }
 
 /** Undefined when the e-mail address is taken. The transaction has then failed, and must be rolled back. */

@@ -1,5 +1,5 @@
 // Changes run under the shopper's lock, which keeps exactly one address the default.
-import { and, asc, desc, eq, getTableColumns, type Placeholder, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns } from 'drizzle-orm';
 import type { Address, AddressInput } from '../../../core/contract/addresses';
 import { ADDRESSES_MAX } from '../../../core/rules/limits';
 import { perDatabase } from '../../db/prepared';
@@ -9,7 +9,7 @@ import { found, Refusal } from '../../refusal';
 
 const { createdAt, ...shown } = getTableColumns(addresses);
 
-function theirs(userId: string | Placeholder, id: string | Placeholder): ReturnType<typeof and> {
+function theirs(userId: string, id: string): ReturnType<typeof and> {
   return and(eq(addresses.userId, userId), eq(addresses.id, id));
 }
 
@@ -19,19 +19,6 @@ export function listAddresses(db: Db, userId: string): Promise<Address[]> {
     .from(addresses)
     .where(eq(addresses.userId, userId))
     .orderBy(desc(addresses.isDefault), asc(createdAt));
-}
-
-const oneAddress = perDatabase((db) =>
-  db
-    .select(shown)
-    .from(addresses)
-    .where(theirs(sql.placeholder('userId'), sql.placeholder('id')))
-    .prepare('one_address'),
-);
-
-export async function findAddress(db: Db, userId: string, id: string): Promise<Address | undefined> {
-  const [address] = await oneAddress(db).execute({ userId, id });
-  return address;
 }
 
 async function makeDefault(tx: Db, userId: string, id: string): Promise<void> {
