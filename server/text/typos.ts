@@ -31,12 +31,17 @@ function slipBetween(typed: string, word: string): keyof typeof MIN_LENGTH | und
   return isWeak && VOWEL.test(typed[at]!) && VOWEL.test(word[at]!) ? 'weakVowel' : 'wrong';
 }
 
-/** Whether `typed` may be a misspelling of `word`: "mlik" of milk, but neither "wine" of vine nor "bread" of bream. */
-export function isMisspellingOf(typed: string, word: string): boolean {
+/** How many slips turn `word` into `typed`, if they are forgiven: "mlik" is milk, but "wine" is not vine. */
+export function countSlips(typed: string, word: string): 1 | 2 | undefined {
   const isForgiven = (slip: keyof typeof MIN_LENGTH | undefined, length: number): boolean =>
     slip !== undefined && length >= MIN_LENGTH[slip];
-  if (isForgiven(slipBetween(typed, word), typed.length)) return true;
+  if (isForgiven(slipBetween(typed, word), typed.length)) return 1;
   const [plainTyped, plainWord] = [withoutDoubles(typed), withoutDoubles(word)];
+  if (plainTyped === plainWord) return 1;
   // Wrong doubling and another slip together need a longer word than either does.
-  return plainTyped === plainWord || isForgiven(slipBetween(plainTyped, plainWord), plainTyped.length - 1);
+  return isForgiven(slipBetween(plainTyped, plainWord), plainTyped.length - 1) ? 2 : undefined;
+}
+
+export function isMisspellingOf(typed: string, word: string): boolean {
+  return countSlips(typed, word) !== undefined;
 }

@@ -240,6 +240,16 @@ test('a renamed product is found by its new name only', async () => {
   expect([await namesFor('zuchini', store), await namesFor('courgette', store)]).toEqual([['Zucchini'], []]);
 });
 
+test('a repeated search shows a new price or store name at once', async () => {
+  const store = await storeWith(['Fennel']);
+  const first = async () => (await ok(search({ q: 'fennel', storeId: store.id }))).items[0];
+  await first();
+  await store.stock([{ sku: 'SKU-0', costPrice: '0.99' }]);
+  expect((await first()).costPrice).toBe('0.99');
+  await ok(server.staff(`PATCH /staff/stores/${store.id}`, { body: { name: 'The Green' } }));
+  expect((await first()).storeName).toBe('The Green');
+});
+
 test('one character is refused', async () => {
   expect((await search({ q: ' m ' })).status).toBe(400);
 });

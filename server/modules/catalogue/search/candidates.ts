@@ -3,6 +3,7 @@ import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { ProductFilters } from '../../../../core/contract/catalogue';
 import type { Position } from '../../../../core/rules/distance';
 import { perDatabase, type Prepared } from '../../../db/prepared';
+import { rowVersion } from '../../../db/version-cache';
 import type { Db } from '../../../db/types';
 import { filterValues, isInStock, passesFilters } from '../product-filters';
 import { products, stores } from '../schema';
@@ -33,7 +34,7 @@ function candidateQuery(
   source: SQL,
   where: SQL,
   { mergesTwins = false } = {},
-): Prepared<{ lines: string | null; mostRead: number | null }> {
+): Prepared<{ lines: string | null; mostRead: number | null; storeVersion: string | null }> {
   return perDatabase((db) => {
     const read = db
       .select({
@@ -41,6 +42,7 @@ function candidateQuery(
         storeId: products.storeId,
         twinKey: products.twinKey,
         outline: products.searchOutline,
+        writtenBy: sql`${products}.xmin`.as('written_by'),
         wordCount: products.nameWordCount,
         position: products.position,
         inStock: isInStock.as('in_stock'),
@@ -50,9 +52,9 @@ function candidateQuery(
       .where(and(where, passesFilters))
       .limit(READ_MAX)
       .as('read');
-    const { id, storeId, twinKey, outline, position, inStock, storeRank } = read;
+    const { id, storeId, twinKey, outline, position, inStock, storeRank, writtenBy } = read;
     const readCount = (mergesTwins ? sql`count(*) over ()` : sql`0`).as('read_count');
-    const columns = { id, storeId, twinKey, outline, position, inStock, storeRank, readCount };
+    const columns = { id, storeId, twinKey, outline, position, inStock, storeRank, writtenBy, readCount };
     const rows = (mergesTwins ? db.selectDistinctOn([read.wordCount, twinKey], columns) : db.select(columns))
       .from(read)
       .orderBy(read.wordCount, read.twinKey, desc(read.inStock), read.storeRank, read.position)
@@ -62,7 +64,7 @@ function candidateQuery(
     const language = sql`coalesce(${placeholder('onlyLanguage')}::text, ${ofStore}, '')`;
     // One text is read many times more quickly than a thousand separate values.
     const line = sql`concat_ws(';', ${rows.id}, ${rows.twinKey}, ${rows.position}, ${rows.inStock}, ${language},
-      coalesce(${rows.storeRank}, 0), ${rows.outline})`;
+      coalesce(${rows.storeRank}, 0), ${rows.writtenBy}, ${rows.outline})`;
     const found = db
       .select({ line: line.as('line'), readCount: rows.readCount })
       .from(source)
@@ -73,6 +75,10 @@ function candidateQuery(
       .select({
         lines: sql<string | null>`string_agg(${found.line}, chr(10))`,
         mostRead: sql<number | null>`max(${found.readCount})::int`,
+        storeVersion: sql<string | null>`${db
+          .select({ version: rowVersion(stores) })
+          .from(stores)
+          .where(eq(stores.id, placeholder('storeId')))}`,
       })
       .from(found)
       .prepare(name);
@@ -106,14 +112,26 @@ async function run(
   const [found] = await query(db).execute({
     ...values,
     ...filterValues(scope),
+    storeId: scope.storeId ?? null,
     nearestIds: nearestStores.map(({ id }) => id),
     onlyLanguage: languages.length === 1 ? languages[0] : null,
   });
   const candidates = (found?.lines?.split('\n') ?? []).map((line) => {
-    const [id = '', twinKey = '', position, inStock, language = '', storeRank, outline = ''] = line.split(';');
+    const [id = '', twinKey = '', position, inStock, language = '', storeRank, writtenBy, outline = ''] =
+      line.split(';');
     // A store that is not among the nearest counts as the last of them.
     const distanceKm = nearestStores.at(Number(storeRank) - 1)?.distanceKm ?? null;
-    return { id, twinKey, position: Number(position), inStock: inStock === 't', language, distanceKm, outline };
+    const version = found?.storeVersion ? `${id}${writtenBy}${found.storeVersion}` : undefined;
+    return {
+      id,
+      version,
+      twinKey,
+      position: Number(position),
+      inStock: inStock === 't',
+      language,
+      distanceKm,
+      outline,
+    };
   });
   return { candidates, isPartial: candidates.length === RANKED_MAX || found?.mostRead === READ_MAX };
 }

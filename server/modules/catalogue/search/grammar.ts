@@ -109,15 +109,16 @@ export function numberFormsOf(word: string, grammars: Grammar[]): string[] {
 /** Letter patterns say little about a few names. Other hints then weigh as much as this many characters of them. */
 const HINT_CHARACTERS = 20;
 
-/** English is the first guess, and each preposition that English lacks speaks for its own language. */
+/** English is the first guess for plain letters, and each preposition that English lacks speaks for its own language. */
 export function detectLanguage(names: string[]): string {
   const words = names.join(' ').match(/[\p{L}\p{M}]{2,}/gu) ?? [];
   const text = words.join(' ');
   const foreignWords = [...new Set(words.map(foldText))].filter((word) => !ENGLISH.prepositions.has(word));
-  const hintsFor = (language: string): number =>
-    language === 'eng'
-      ? 1
-      : Math.min(2, foreignWords.filter((word) => grammarOf(language).prepositions.has(word)).length);
+  const isAccented = words.filter((word) => /[^a-z]/i.test(word)).length > words.length / 8;
+  const hintsFor = (language: string): number => {
+    if (language === 'eng') return isAccented ? 0 : 1;
+    return Math.min(2, foreignWords.filter((word) => grammarOf(language).prepositions.has(word)).length);
+  };
   const guesses = francAll(text, { only: Object.keys(GRAMMARS), minLength: 1 }).map(([language, score]) => ({
     language,
     score: score + (HINT_CHARACTERS * hintsFor(language)) / text.length,

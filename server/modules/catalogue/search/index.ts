@@ -4,6 +4,7 @@ import type { PageQuery } from '../../../../core/contract/common';
 import { readGtin } from '../../../../core/rules/barcode';
 import { readCursor, toPage } from '../../../db/paging';
 import type { Db } from '../../../db/types';
+import { versionCache } from '../../../db/version-cache';
 import { lookUpProducts, readProducts } from '../product-lists';
 import { positionIn } from '../stores';
 import { readCandidates, resultKeyOf, type Scope } from './candidates';
@@ -51,10 +52,19 @@ async function stretchOf(
   return [...first, ...(await listMatches(db, matchQuery(outcome.readings, lexicon.vocabulary), scope, rest))];
 }
 
-async function present(db: Db, results: Result[], scope: Scope): Promise<FoundProduct[]> {
+async function readResults(db: Db, results: Result[], scope: Scope): Promise<FoundProduct[]> {
   const offers = new Map((await findOffers(db, results, scope)).map((offer) => [offer.id, offer]));
   const found = await readProducts(db, [...offers.keys()]);
   return found.map((product) => Object.assign(product, offers.get(product.id)!));
+}
+
+/** Many shoppers search for the same few things. */
+const keptResults = versionCache<FoundProduct[]>(300);
+
+function present(db: Db, results: Result[], scope: Scope): Promise<FoundProduct[]> {
+  if (results.some(({ version }) => !version)) return readResults(db, results, scope);
+  const version = results.map((result) => result.version).join();
+  return keptResults(db, version, async () => ({ version, value: await readResults(db, results, scope) }));
 }
 
 export async function searchProducts(

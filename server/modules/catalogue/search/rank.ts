@@ -5,6 +5,8 @@ import type { Reading, Sought } from './readings';
 
 export interface Candidate {
   id: string;
+  /** Changes whenever the product or its store does. Known only in a search of one store. */
+  version?: string;
   twinKey: string;
   outline: string;
   language: string;

@@ -75,7 +75,7 @@ const SORTED = {
   }),
 };
 
-export type Result = Pick<Candidate, 'id' | 'twinKey'>;
+export type Result = Pick<Candidate, 'id' | 'twinKey' | 'version'>;
 
 /** A stretch of the matches that are not `skipped`: in the scope's sort, or else the shortest name first. */
 export function listMatches(
