@@ -8,7 +8,14 @@ document.addEventListener('input', ({ target }) => {
   if (target.form?.method === 'post' && !target.closest('[data-may-leave]')) editedForms.add(target.form);
 });
 
-document.addEventListener('submit', ({ target, submitter, defaultPrevented }) => {
+document.addEventListener('submit', (event) => {
+  const { target, submitter, defaultPrevented } = event;
+  // Enter in a field would answer a question that has not been shown yet.
+  const unasked = submitter?.closest('.ask-first:not([open])');
+  if (unasked) {
+    unasked.open = true;
+    return event.preventDefault();
+  }
   editedForms.delete(target);
   if (!defaultPrevented && editedForms.size === 0) submitter?.setAttribute('aria-busy', 'true');
 });

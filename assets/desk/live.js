@@ -38,7 +38,7 @@ async function check() {
     signal: AbortSignal.timeout(CHECK_TIMEOUT_MS),
   });
   // The sign-in or the right to this page has ended. The server says which.
-  if (response.redirected || [403, 404].includes(response.status)) return location.reload();
+  if (response.redirected || [403, 404].includes(response.status)) return location.assign(url);
   if (!response.ok) throw new Error(`The server answered ${response.status}`);
   if (response.status === 204) return;
   const page = await readPage(response);

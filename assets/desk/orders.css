@@ -89,6 +89,19 @@
   padding-inline-end: 0;
 }
 
+.figures .hint {
+  display: table;
+}
+.one-line [type='date'] {
+  padding-inline: 8px;
+}
+.part {
+  margin-inline-start: 16px;
+}
+dt:has(.part) + dd {
+  font-weight: 500;
+}
+
 .order {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
@@ -304,7 +317,7 @@
     background: none;
     color: inherit;
   }
-  .pick .hint {
+  :is(.pick, .figures) .hint {
     display: inline;
   }
   .figures td {

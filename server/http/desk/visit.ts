@@ -58,6 +58,12 @@ async function storeInPath({ ctx, param }: Guest): Promise<string> {
   return (await findOrderHeader(ctx.db, found(id.safeParse(param('orderId')).data, 'order'))).storeId;
 }
 
+/** "en" as "en-GB" if the browser asks for that, since the region decides between a 12-hour and a 24-hour clock. */
+function withRegion(language: string, request: FastifyRequest): string {
+  const regional = request.headers['accept-language']?.match(/\b[a-z]{2}-[A-Z]{2}\b/g);
+  return regional?.find((tag) => tag.startsWith(`${language}-`)) ?? language;
+}
+
 function checkRequest<R extends StaffRoute>(route: R, sent: Record<string, unknown>, formKey: string): StaffRequest<R> {
   const { params, query, body, keyed }: RouteSpec = contract[route];
   const check = (schema: z.ZodType | undefined, value: unknown): unknown => schema && parseOrRefuse(schema, value);
@@ -94,8 +100,9 @@ export async function admitMember(guest: Guest, reply: FastifyReply): Promise<Vi
     may: (route) => mayPerform(member, route),
     money: (amount) => moneyFormat.format(amount as `${number}`),
     time(instant, style = 'dateAndTime', timeZone = store?.timeZone ?? 'UTC') {
-      const format = (timeFormats[style + timeZone] ??= new Intl.DateTimeFormat(language, {
+      const format = (timeFormats[style + timeZone] ??= new Intl.DateTimeFormat(withRegion(language, request), {
         ...TIME_STYLES[style],
+        calendar: 'gregory',
         timeZone,
       }));
       return format.format(new Date(instant));

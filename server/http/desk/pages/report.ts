@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import type { Report } from '../../../../core/contract/staff-orders';
+import { TOP_UP_SOURCES } from '../../../../core/contract/wallet';
 import type { Money } from '../../../../core/rules/money';
 import { PAYMENT_METHODS } from '../../../../core/rules/payment-state';
 import { Refusal } from '../../../refusal';
@@ -14,8 +15,16 @@ const REPORT_PATH = '/desk/stores/:storeId/report';
 /** A cell that a spreadsheet would run. A negative amount is not one. */
 const FORMULA = /^(?!-\d+\.\d\d$)[=+\-@\t\r]/;
 
+/** Each figure, followed by those that are inside it. */
+const FIGURES = [
+  ['sales', 'fees', 'deposits', 'withoutOrder'],
+  ['refunds', 'feesRefunded', 'depositsRefunded'],
+  ['takings'],
+] as const;
+
 type Period = { from: string; to: string };
-type Section = [heading: string, rows: [label: string, amount: Money][]];
+type Row = [label: string, amount: Money, isPart?: boolean];
+type Section = [heading: string, rows: Row[]];
 
 function periodAsked(visit: Visit): Period {
   const from = visit.query.from ?? today(visit);
@@ -27,22 +36,21 @@ const readReport = (visit: Visit): Promise<Report> =>
 
 /** The screen and the file show these same figures. */
 function sections({ t }: Visit, report: Report): Section[] {
-  const figures = [
-    'sales',
-    'fees',
-    'deposits',
-    'withoutOrder',
-    'refunds',
-    'feesRefunded',
-    'depositsRefunded',
-    'takings',
-  ] as const;
+  const { byMethod, tillTopUps, topUps, wallets } = report;
+  const walletRows: Row[] = [[t('desk:report.tillTopUps'), tillTopUps]];
+  if (topUps && wallets) {
+    for (const source of TOP_UP_SOURCES) walletRows.push([t(`desk:report.topUps.${source}`), topUps[source]]);
+    walletRows.push([t('desk:report.inWallets'), wallets]);
+  }
   return [
-    [t('desk:report.summary'), figures.map((figure) => [t(`desk:report.figure.${figure}`), report[figure]])],
     [
-      t('desk:report.byMethod'),
-      PAYMENT_METHODS.map((method) => [t(`desk:orders.method.${method}`), report.byMethod[method]]),
+      t('desk:report.summary'),
+      FIGURES.flatMap((group) =>
+        group.map((figure, index): Row => [t(`desk:report.figure.${figure}`), report[figure], index > 0]),
+      ),
     ],
+    [t('desk:report.byMethod'), PAYMENT_METHODS.map((method) => [t(`desk:orders.method.${method}`), byMethod[method]])],
+    [t('desk:report.wallets'), walletRows],
   ];
 }
 
@@ -68,7 +76,15 @@ function reportView(visit: Visit, period: Period, report: Report): HtmlPart {
   const { t, money, store } = visit;
   const days = [...new Set([period.from, period.to])].map((day) => dayText(visit, day)).join(' – ');
   const cards = sections(visit, report).map(([heading, rows]) =>
-    card(heading, facts(rows.map(([label, amount]) => [label, money(amount)]))),
+    card(
+      heading,
+      facts(
+        rows.map(([label, amount, isPart]) => [
+          isPart ? html`<span class="part hint">${label}</span>` : label,
+          money(amount),
+        ]),
+      ),
+    ),
   );
   return html`<h2><bdi>${store!.name}</bdi> · ${days}</h2>
     <div class="columns report">
@@ -111,7 +127,9 @@ export const reportDownloadPage: DeskPage = {
     const { from, to } = periodAsked(visit);
     const report = await readReport(visit);
     const figures = [
-      ...sections(visit, report).flatMap(([heading, rows]) => rows.map((row) => [heading, ...row, null])),
+      ...sections(visit, report).flatMap(([heading, rows]) =>
+        rows.map(([label, amount]) => [heading, label, amount, null]),
+      ),
       ...report.vat.map(({ rate, gross, vat }) => [t('desk:report.byRate'), rateText(visit, rate), gross, vat]),
     ];
     const columns = ['store', 'from', 'to', 'section', 'item', 'amount', 'vat', 'currency'];

@@ -35,8 +35,8 @@ export function orderTags(visit: Visit, order: StaffOrder): HtmlPart {
   ];
 }
 
-export function slotText({ t, time }: Visit, { start, end }: NonNullable<BoardOrder['slot']>): string {
-  return t('desk:orders.slot', { start: time(start), end: time(end, 'time') });
+export function slotText({ t, time }: Visit, { start, end }: NonNullable<BoardOrder['slot']>, style?: 'time'): string {
+  return t('desk:orders.slot', { start: time(start, style), end: time(end, 'time') });
 }
 
 /** How what was picked differs from what was ordered. */

@@ -47,26 +47,33 @@ function summary(visit: Visit, order: StaffOrder): Html {
   </p>`;
 }
 
-function shopperCard({ t }: Visit, order: StaffOrder): Html {
-  const { shopper, address } = order;
-  const note = (label: string, text?: string | null): HtmlPart =>
-    text &&
-    html`<div class="note">
-      <span class="hint">${label}</span>
-      <p class="lines" dir="auto">${text}</p>
-    </div>`;
+const note = (label: string, text?: string | null): HtmlPart =>
+  text &&
+  html`<div class="note">
+    <span class="hint">${label}</span>
+    <p class="lines" dir="auto">${text}</p>
+  </div>`;
+
+function contact({ t }: Visit, { shopper, address, shopperBarred }: StaffOrder): HtmlPart {
   const place = address && [address.line1, address.line2, `${address.postcode} ${address.city}`.trim()].filter(Boolean);
-  return card(shopper?.name ?? t('desk:orders.deletedShopper'), [
-    place &&
-      html`<div class="actions">
-        <bdi>${place.join(', ')}</bdi> <span class="no-print">${mapLink(address, t('desk:orders.map'))}</span>
-      </div>`,
-    shopper && html`<div class="actions">${shopper.phone ? phoneLink(shopper.phone) : emailLink(shopper.email)}</div>`,
+  return [
+    place && html`<p><bdi>${place.join(', ')}</bdi></p>`,
     note(t('desk:orders.doorNote'), address?.note),
+    html`<div class="actions">
+      ${shopper && (shopper.phone ? phoneLink(shopper.phone) : emailLink(shopper.email))}
+      ${address && html`<span class="no-print">${mapLink(address, t('desk:orders.map'))}</span>`}
+    </div>`,
+    shopperBarred && html`<p class="caution no-print">${t('desk:afterwards.isBarred')}</p>`,
+  ];
+}
+
+/** While the order is picked, the contact details come after the lines, which then start on a phone's first screen. */
+function shopperCard(visit: Visit, order: StaffOrder, step: Step): Html {
+  const { t } = visit;
+  const substitutes = t(order.substitutes ? 'desk:orders.substitutesWelcome' : 'desk:orders.noSubstitutes');
+  return card(order.shopper?.name ?? t('desk:orders.deletedShopper'), [
     note(t('desk:orders.note'), order.note),
-    canPick(order) &&
-      html`<p>${t(order.substitutes ? 'desk:orders.substitutesWelcome' : 'desk:orders.noSubstitutes')}</p>`,
-    order.shopperBarred && html`<p class="caution no-print">${t('desk:afterwards.isBarred')}</p>`,
+    step === 'pick' ? html`<p>${substitutes}</p>` : contact(visit, order),
   ]);
 }
 
@@ -126,9 +133,10 @@ export const orderPage: DeskPage = {
     // The ids name the step, so that a live update never turns an open question or a typed code into the next step's.
     const content = html`${summary(visit, order)}
       <div class="order">
-        ${shopperCard(visit, order)}
+        ${shopperCard(visit, order, step)}
         <div class="work" id="work-${step}">${work(visit, order, step)}</div>
-        <div id="money-${order.status}">
+        <div id="side-${order.status}">
+          ${step === 'pick' && card(t('desk:orders.contact'), contact(visit, order))}
           ${card(t('desk:orders.money'), [orderSums(visit, order), otherActions(visit, order)])}
         </div>
       </div>

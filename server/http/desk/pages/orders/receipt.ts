@@ -37,7 +37,7 @@ function refundSection(visit: Visit, { at, amount, lines, vat }: Receipt['refund
   const { t, money, time } = visit;
   const label = [
     html`<strong>${t('desk:orders.refund', { date: time(at, 'date') })}</strong>`,
-    lines.map(({ qty, name }) => html`<div>${qty} × <bdi>${name}</bdi></div>`),
+    lines.map(({ qty, name }) => html`<br />${qty} × <bdi>${name}</bdi>`),
   ];
   return html`<section>${facts([[label, money(amount)]])} ${vatTable(visit, vat)}</section>`;
 }

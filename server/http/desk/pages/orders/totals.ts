@@ -27,7 +27,7 @@ async function periodsToPick(visit: Visit): Promise<Period[]> {
       { key: day, label: dayText(visit, day), query: { day } },
       ...[...slots].map(([slotStart, slot]) => ({
         key: slotStart,
-        label: slotText(visit, slot),
+        label: slotText(visit, slot, 'time'),
         query: { day, slotStart },
       })),
     ];
@@ -77,17 +77,20 @@ export const totalsPage: DeskPage = {
       params: { id: param('storeId') },
       query: period.query,
     });
+    const when = [...new Set([dayText(visit, period.query.day), period.label])].join(', ');
     const body = [
       html`<p>${t('desk:totals.lead')}</p>`,
       filters(
         visit,
         'period',
         period.key,
-        periods.map(({ key, label }) => [key, label]),
+        periods
+          .filter(({ query }) => !query.slotStart || query.day === period.query.day)
+          .map(({ key, label }) => [key, label]),
       ),
       totalsTable(visit, items),
       html`<div class="pinned">${printButton(t('desk:frame.print'))}</div>`,
     ];
-    return { title: t('desk:totals.for', { when: period.label }), body, assets: ['orders.css'] };
+    return { title: t('desk:totals.for', { when }), body, assets: ['orders.css'] };
   },
 };

@@ -1,0 +1,182 @@
+import { payRequest, QR, reload } from '../support/money';
+import { line, makeReady, orderLines, refund, tick } from '../support/picking';
+import { ok } from '../support/shop';
+import { accessibilityFaults, expect, test } from './support';
+import { deskHands } from './support/desk';
+
+/** Opens the board of a new store that has one unpaid order of this many lines. */
+async function openBoard(page, shop, lines = 3) {
+  const store = await shop.openStore(
+    Array.from({ length: lines }, (_, index) => ({ name: `Item ${index}.`, costPrice: '1.00' })),
+  );
+  const ann = await shop.signUp({ balance: '50.00' });
+  const place = () =>
+    orderLines(
+      ann,
+      store.products.map((product) => [product]),
+      { payment: QR },
+    );
+  const order = await place();
+  await page.goto('/demo/desk');
+  await page.goto(`/desk/stores/${store.id}`);
+  return { ann, order, place, orderUrl: `/desk/orders/${order.id}` };
+}
+
+const item = (page, index, pressed = undefined) => page.getByRole('button', { name: `Item ${index}.`, pressed });
+const picks = async (shop, order) => (await reload(shop, order)).lines.map(({ pickedQty }) => pickedQty);
+
+test('the board rings for a new order, and says when it has lost the server', async ({ page, shop, context }) => {
+  await page.addInitScript(() => {
+    OscillatorNode.prototype.start = () => void (document.body.dataset.rang = 'yes');
+    OscillatorNode.prototype.stop = () => {};
+  });
+  const { place } = await openBoard(page, shop);
+  await page.getByLabel('Sound').check();
+  await page.reload();
+  await page.getByRole('searchbox').click();
+  await page.keyboard.type('half typed');
+  await context.setOffline(true);
+  await expect(page.getByRole('alert')).toContainText('does not answer');
+  await expect(page.locator('body')).not.toHaveAttribute('data-rang');
+
+  const { number } = await place();
+  await context.setOffline(false);
+  await expect(page.getByRole('link', { name: number })).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await expect(page.locator('body')).toHaveAttribute('data-rang');
+  await expect(page).toHaveTitle(/^\(2\)/);
+  await expect(page.getByRole('searchbox')).toHaveValue('half typed');
+});
+
+test('25 lines with nothing missing are ready in three taps, and not by a double tap', async ({ page, shop }) => {
+  const { order } = await openBoard(page, shop, 25);
+  const { follow, confirm, expectNotice } = deskHands(page);
+  await follow(`${order.number} Ann`);
+  await page.getByText('Ready for pickup').dblclick();
+  await confirm('Ready for pickup', 'Yes, all packed');
+  await expectNotice('Packed');
+  expect(await reload(shop, order)).toMatchObject({ status: 'ReadyForPickup', finalTotal: '25.00' });
+});
+
+test('quick taps and scans on a slow link all count, and one that fails says so', async ({ page, shop, context }) => {
+  const { order, orderUrl } = await openBoard(page, shop, 4);
+  const { scan } = deskHands(page);
+  await page.goto(orderUrl);
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route(orderUrl, (route) => held.then(() => route.continue()), { times: 1 });
+  await item(page, 0).click();
+  await item(page, 1).click();
+  await scan('SKU-2');
+  release();
+  await expect(page.getByText('Lines ticked: 3 of 4')).toBeVisible();
+  await scan('4006381333931');
+  await expect(page.getByText('not on the order')).toBeVisible();
+
+  await context.setOffline(true);
+  await item(page, 3).click();
+  await expect(page.getByText('may not have been saved')).toBeVisible();
+  await context.setOffline(false);
+  await page.reload();
+  await item(page, 0, true).click();
+  await expect(item(page, 0, false)).toBeVisible();
+  expect(await picks(shop, order)).toEqual([null, 1, 1, null]);
+});
+
+test("two pickers see each other's ticks, and neither overwrites the other", async ({ page, shop, context }) => {
+  const { order, orderUrl } = await openBoard(page, shop);
+  const other = await context.newPage();
+  for (const tab of [page, other]) await tab.goto(orderUrl);
+  await Promise.all([item(page, 0).click(), item(other, 1).click()]);
+  for (const tab of [page, other]) await expect(tab.getByText('Lines ticked: 2 of 3')).toBeVisible();
+
+  await deskHands(page).follow('Short: Item 2.');
+  await expect(page.getByLabel('How many did you find?')).toBeVisible();
+  await item(other, 2).click();
+  await expect(item(other, 2, true)).toBeVisible();
+  await deskHands(page).press('Save');
+  await expect(page.getByRole('alert')).toContainText('Someone else');
+  expect(await picks(shop, order)).toEqual([1, 1, 1]);
+});
+
+test('a request can be paid by its typed code, and then says so by itself', async ({ page, shop }) => {
+  const { ann, order, orderUrl } = await openBoard(page, shop);
+  const { press, follow, expectNotice, expectFact } = deskHands(page);
+  await makeReady(shop, order);
+  await page.goto(orderUrl);
+  await press('Show a QR request');
+  const typed = await page.getByText(/^(\w{4} ){3}\w{4}$/).innerText();
+  await ok(payRequest(ann, { reference: typed.replaceAll(' ', '') }));
+  await expectNotice('Paid');
+  await follow('Back to the order');
+  await expectFact('Still to pay', '0.00');
+});
+
+/** A day's work at a store with slots: orders at every stage, one of them half picked. Gives its pages by name. */
+async function busyDay(shop) {
+  // prettier-ignore
+  const shelves = [
+    ['Gala apples', 'Fruit and vegetables', '1 kg', '2.10'], ['Carrots', 'Fruit and vegetables', '500 g', '0.85'],
+    ['Farm cheese', 'Dairy', '500 g', '6.45', true], ['Whole milk', 'Dairy', '1 l', '1.20'],
+    ['Rolled oats', 'Pantry', '500 g', '1.15'], ['Chopped tomatoes in their own juice, with no added salt', 'Pantry', '400 g', '0.79'],
+    ['Semi-skimmed milk', 'Dairy', '1 l', '1.10'],
+  ];
+  const items = shelves.map(([name, category, unit, costPrice, soldByWeight]) => ({
+    name,
+    category,
+    unit,
+    costPrice,
+    soldByWeight,
+    vatRate: 9,
+  }));
+  const store = await shop.openStore(items, { name: 'Quay Co-op', slots: { pickup: { minutes: 60, capacity: 3 } } });
+  const [apples, , cheese, milk, , , semi] = store.products;
+  const basket = store.products.slice(0, 6).map((product, index) => [product, 1 + (index % 2)]);
+  const orders = [];
+  for (const [index, name] of ['Ann Bakker', 'Bo Müller', 'Chidi Okafor', 'Dana Levi', 'Emre Yılmaz'].entries()) {
+    const shopper = await shop.signUp({ name, balance: '50.00' });
+    await ok(shopper.call('PATCH /profile', { body: { phone: '+31 20 123 4567' } }));
+    const { id } = await shopper.addAddress(1, { line2: 'Flat 3', note: 'Ring twice' });
+    const choices = [{ mode: 'delivery', addressId: id, substitutes: true }, { payment: QR }][index];
+    orders.push(await orderLines(shopper, basket.slice(0, 6 - index), choices));
+  }
+  const [picking, ready, done] = orders;
+  await ok(
+    tick(shop, picking, line(apples, 1), line(cheese, 1, { grams: 460 }), line(milk, 0, { substitute: line(semi, 2) })),
+  );
+  for (const order of [ready, done]) await makeReady(shop, order);
+  await ok(shop.moveOrder(done, 'Completed'));
+  await ok(refund(shop, done, { lines: [line(apples, 1)] }));
+  return {
+    board: `stores/${store.id}`,
+    found: `stores/${store.id}?q=a`,
+    totals: `stores/${store.id}/totals`,
+    picking: `orders/${picking.id}`,
+    label: `orders/${picking.id}/lines/${cheese.id}?label=2112345004600`,
+    handover: `orders/${ready.id}`,
+    refund: `orders/${done.id}/refund`,
+    receipt: `orders/${done.id}/receipt`,
+    report: `stores/${store.id}/report`,
+  };
+}
+
+test('the pages of a busy day are accessible and fit at 360 and 1,280 wide', async ({ page, shop }) => {
+  test.slow();
+  const pages = await busyDay(shop);
+  await page.goto('/demo/desk');
+  for (const [name, path] of Object.entries(pages)) {
+    await page.goto(`/desk/${path}`);
+    for (const [width, colorScheme] of [
+      [360, 'light'],
+      [1280, 'dark'],
+    ] as const) {
+      await page.setViewportSize({ width, height: 844 });
+      await page.emulateMedia({ colorScheme });
+      expect.soft(await accessibilityFaults(page), name).toEqual([]);
+      expect.soft(await page.evaluate(() => document.documentElement.scrollWidth), name).toBeLessThanOrEqual(width);
+      const { SCREENSHOTS } = process.env;
+      if (SCREENSHOTS) await page.screenshot({ path: `${SCREENSHOTS}/desk/${width}/${name}.png`, fullPage: true });
+    }
+    if (process.env.SCREENSHOTS) await page.pdf({ path: `${process.env.SCREENSHOTS}/desk/printed/${name}.pdf` });
+  }
+});
