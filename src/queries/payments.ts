@@ -21,7 +21,7 @@ async function takeBoughtLines({ purpose, outcome }: Settled): Promise<void> {
   if (purpose.kind !== 'order' || outcome === 'not_received') return;
   if (!useCart.persist.hasHydrated()) await useCart.persist.rehydrate();
   removeFromCart(purpose.productIds);
-  rememberChoices({ note: '' });
+  rememberChoices({ draft: undefined });
   // Their stock has changed.
   void queryClient.invalidateQueries({ queryKey: ['products'], refetchType: 'none' });
 }

@@ -13,11 +13,11 @@ interface CheckoutChoices {
   payment?: string;
   substitutes: boolean;
   askedForPhone: boolean;
-  /** A draft. It outlives a trip back to the shelves, and goes with the order. */
-  note: string;
+  /** A note for one store. It outlives a trip back to the shelves, and goes with the order. */
+  draft?: { storeId: string; note: string };
 }
 
-const NONE: CheckoutChoices = { substitutes: false, askedForPhone: false, note: '' };
+const NONE: CheckoutChoices = { substitutes: false, askedForPhone: false };
 
 export const useCheckoutChoices = create<CheckoutChoices>()(
   persist(() => NONE, {
@@ -32,10 +32,11 @@ export function rememberChoices(choices: Partial<CheckoutChoices>): void {
   useCheckoutChoices.setState(choices);
 }
 
-/** Read when the order is placed, so that typing a note does not draw all of checkout again. */
-export function currentWishes(): Pick<CheckoutChoices, 'note' | 'substitutes'> {
-  const { note, substitutes } = useCheckoutChoices.getState();
-  return { note, substitutes };
+export function wishesAt(
+  storeId: string,
+  { draft, substitutes }: CheckoutChoices,
+): { note: string; substitutes: boolean } {
+  return { note: draft?.storeId === storeId ? draft.note : '', substitutes };
 }
 
 onWipe(() => useCheckoutChoices.setState(NONE, true));

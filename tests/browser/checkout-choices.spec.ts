@@ -100,6 +100,22 @@ test('an order over the limit says what would work, and a paused store says so',
   await expect(see('store-screen')).toContainText('Not taking orders right now');
 });
 
+test('a toast stays below a header that the offline banner has pushed down', async ({
+  page,
+  context,
+  see,
+  signedInAtStore,
+}) => {
+  const { ann, products } = await signedInAtStore();
+  await openCheckout(page, ann, products);
+  await see('header-back').click();
+  await context.setOffline(true);
+  await expect(page.getByText('Showing what was saved')).toBeVisible();
+  await see('cart-line-remove').click();
+  const title = await page.getByRole('heading', { name: 'Cart', exact: true }).boundingBox();
+  expect((await see('toast').boundingBox()).y).toBeGreaterThan(title.y + title.height);
+});
+
 test('a removed line comes back to its place, with its quantity', async ({ page, see, signedInAtStore }) => {
   const { ann, products } = await signedInAtStore({
     items: [{ name: 'Plums', brand: 'Hill Farm' }, { name: 'Pears' }],

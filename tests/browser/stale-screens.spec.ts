@@ -48,8 +48,8 @@ test('a store is offered only in the ways that it trades', async ({ page, see, s
   await see('product-add').click();
   await page.getByTestId('dialog-confirm').click();
   await page.goto('/cart');
-  await expect(see('cart-summary')).toContainText('Any delivery fee');
-  await expect(see('cart-summary')).not.toContainText('Pickup');
+  await expect(see('cart-notes')).toContainText('Any delivery fee');
+  await expect(see('cart-notes')).not.toContainText('Pickup');
 });
 
 test('a read that met a fault at the server can be tried again', async ({ page, see, shop, consoleErrors }) => {

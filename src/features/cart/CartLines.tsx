@@ -6,7 +6,7 @@ import { formatCents } from '@core/rules/money';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AmountRow } from '@/components/lists/AmountRow';
 import { Card } from '@/components/layout/Card';
 import { Notice } from '@/components/feedback/Notice';
@@ -74,14 +74,6 @@ export function CartLines({ items, first }: { items: CartItem[]; first: CartItem
           )}
           <Card style={styles.summary} testID="cart-summary">
             <AmountRow strong label={t('cart.subtotal')} value={format.money(formatCents(subtotalCents(items)))} />
-            <Text variant="secondary" tone="muted">
-              {t(feeNoteOf(store))}
-            </Text>
-            {items.some(({ product }) => product.soldByWeight) && (
-              <Text variant="secondary" tone="muted">
-                {t('cart.weighedNote')}
-              </Text>
-            )}
             <Row
               icon="storefront-outline"
               label={first.product.storeName}
@@ -92,12 +84,26 @@ export function CartLines({ items, first }: { items: CartItem[]; first: CartItem
           </Card>
         </>
       }
+      ListFooterComponentStyle={styles.notes}
+      ListFooterComponent={
+        <View testID="cart-notes">
+          <Text variant="secondary" tone="muted">
+            {t(feeNoteOf(store))}
+          </Text>
+          {items.some(({ product }) => product.soldByWeight) && (
+            <Text variant="secondary" tone="muted">
+              {t('cart.weighedNote')}
+            </Text>
+          )}
+        </View>
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  notes: { padding: spacing.md },
   summary: { gap: 0, paddingBottom: spacing.xs },
   header: { gap: spacing.md, marginBottom: spacing.md },
 });

@@ -14,7 +14,7 @@ import { usePayer } from '@/domains/payments/use-payer';
 import { playHaptic } from '@/platform/haptics';
 import { placeOrder } from '@/queries/payments';
 import { landOnOrder } from '@/domains/orders/open-order';
-import { currentWishes, rememberChoices, useCheckoutChoices } from '@/state/checkout-choices';
+import { rememberChoices, useCheckoutChoices, wishesAt } from '@/state/checkout-choices';
 import { Changes } from './Changes';
 import { DestinationPicker } from './DestinationPicker';
 import { PhoneQuestion, usePhoneQuestion } from './PhoneQuestion';
@@ -53,7 +53,7 @@ export function CheckoutForm({ items, store, addresses }: CheckoutFormProps): Re
     if (!basket || !quote) return;
     const settled = await placeOrder({
       ...basket,
-      ...currentWishes(),
+      ...wishesAt(store.id, useCheckoutChoices.getState()),
       slotStart: quote.slot?.start,
       expectedAt: quote.estimatedAt,
       expectedTotal: quote.total,
@@ -106,7 +106,7 @@ export function CheckoutForm({ items, store, addresses }: CheckoutFormProps): Re
       <QuoteNotice query={query} store={store} address={destination.address} />
       {phoneForm && <PhoneQuestion form={phoneForm} />}
       <PaymentPicker payer={payer} mode={destination.mode} />
-      <Wishes disabled={busy} />
+      <Wishes storeId={store.id} disabled={busy} />
       {basket && (quote || !query.error) && <Summary quote={quote} mode={destination.mode} />}
     </Screen>
   );

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/forms/Field';
 import { Card } from '@/components/layout/Card';
 import { SwitchRow } from '@/components/lists/SwitchRow';
-import { rememberChoices, useCheckoutChoices } from '@/state/checkout-choices';
+import { rememberChoices, useCheckoutChoices, wishesAt } from '@/state/checkout-choices';
 
 /** What the shopper tells whoever packs the order. */
-export function Wishes({ disabled }: { disabled: boolean }): ReactElement {
+export function Wishes({ storeId, disabled }: { storeId: string; disabled: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { substitutes, note } = useCheckoutChoices();
+  const { substitutes, note } = wishesAt(storeId, useCheckoutChoices());
   return (
     <Card>
       <SwitchRow
@@ -24,7 +24,7 @@ export function Wishes({ disabled }: { disabled: boolean }): ReactElement {
         multiline
         label={t('checkout.note')}
         value={note}
-        onChangeText={(text) => rememberChoices({ note: text })}
+        onChangeText={(text) => rememberChoices({ draft: { storeId, note: text } })}
         maxLength={ORDER_NOTE_MAX_LENGTH}
         readOnly={disabled}
         testID="checkout-note"

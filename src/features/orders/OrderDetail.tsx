@@ -19,7 +19,7 @@ import { OrderLines } from './OrderLines';
 import { Refunds } from './Refunds';
 import { RetryPayment } from './RetryPayment';
 import { Timeline } from './Timeline';
-import { useLineChanges } from './use-line-changes';
+import { useLineChanges } from './use-line-text';
 import { PendingPayment } from '@/domains/payments/PendingPayment';
 
 export function OrderDetail({ order }: { order: Order }): ReactElement {

@@ -12,14 +12,14 @@ import { Picture } from '@/components/content/Picture';
 import { Separator } from '@/components/layout/Separator';
 import { Text } from '@/components/content/Text';
 import { Touchable } from '@/components/controls/Touchable';
-import { joinFacts } from '@/domains/formats/join-facts';
 import { useFormat } from '@/domains/formats/use-format';
 import { radius, spacing } from '@/theme';
-import { useLineChanges } from './use-line-changes';
+import { useLineChanges, useLinePricing } from './use-line-text';
 
 function Line({ line, changes }: { line: OrderLine; changes: string[] }): ReactElement {
-  const { money, number } = useFormat();
-  const { productId, name, unit, thumbnailUrl, qty, unitPrice } = line;
+  const { money } = useFormat();
+  const pricing = useLinePricing();
+  const { productId, name, thumbnailUrl, qty, unitPrice } = line;
   return (
     <Touchable onPress={() => router.push(`/product/${productId}`)} style={styles.line} testID="order-line">
       {thumbnailUrl ? <Picture uri={onServer(thumbnailUrl)} style={styles.picture} /> : null}
@@ -27,7 +27,7 @@ function Line({ line, changes }: { line: OrderLine; changes: string[] }): ReactE
         <Text weight="bold">{name}</Text>
         <View style={styles.figures}>
           <Text variant="secondary" tone="muted" style={styles.count}>
-            {joinFacts(`${number(qty)} × ${money(unitPrice)}`, unit)}
+            {pricing(line, qty)}
           </Text>
           <Text weight="bold">{money(line.finalAmount ?? formatCents(lineTotalCents(unitPrice, qty)))}</Text>
         </View>
@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   picture: { width: 44, height: 44, padding: spacing.xs, borderRadius: radius.input },
   words: { flex: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
-  count: { flexShrink: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.sm },
+  count: { flexGrow: 1, flexShrink: 1 },
 });

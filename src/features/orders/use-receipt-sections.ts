@@ -1,11 +1,10 @@
 import type { Receipt } from '@core/contract/orders';
 import { toCents } from '@core/rules/money';
 import { useTranslation } from 'react-i18next';
-import { joinFacts } from '@/domains/formats/join-facts';
 import { useFormat } from '@/domains/formats/use-format';
 import { useStoreClock } from '@/domains/formats/use-store-clock';
 import { streetAddress } from '@/domains/places/street-address';
-import { useLineChanges } from './use-line-changes';
+import { useLineChanges, useLinePricing } from './use-line-text';
 import { useRefundText } from './use-refund-text';
 
 export interface ReceiptRow {
@@ -21,6 +20,7 @@ export function useReceiptSections(timeZone: string | undefined): (receipt: Rece
   const { money, number } = useFormat();
   const clock = useStoreClock(timeZone);
   const lineChanges = useLineChanges();
+  const pricing = useLinePricing();
   const refundText = useRefundText();
 
   const unlessZero = (label: string, amount: string): ReceiptRow[] =>
@@ -45,10 +45,7 @@ export function useReceiptSections(timeZone: string | undefined): (receipt: Rece
     receipt.lines.map((line) => ({
       label: line.name,
       value: money(line.finalAmount),
-      notes: [
-        joinFacts(`${number(line.pickedQty ?? line.qty)} × ${money(line.unitPrice)}`, line.unit),
-        ...lineChanges(line),
-      ],
+      notes: [pricing(line, line.pickedQty ?? line.qty), ...lineChanges(line)],
     })),
     [
       ...unlessZero(t('orders.deliveryFee'), receipt.deliveryFee),

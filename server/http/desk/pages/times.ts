@@ -93,10 +93,10 @@ function nextSlots({ t, time }: Visit, slots: OfferedSlot[]): HtmlPart {
       `${time(start)} – ${time(end, 'time')}`,
       t('desk:times.left', { left }),
     ]);
-  return [html`<h3>${t('desk:times.next')}</h3>`, facts(rows)];
+  return facts(rows);
 }
 
-async function slotsCard(visit: Visit, store: Store, mode: OrderMode): Promise<Html> {
+async function slotCards(visit: Visit, store: Store, mode: OrderMode): Promise<Html[]> {
   const { t } = visit;
   const name = `slots.${mode}`;
   const plan = store.slots[mode];
@@ -106,7 +106,7 @@ async function slotsCard(visit: Visit, store: Store, mode: OrderMode): Promise<H
     [`${name}.capacity`]: capacity,
     ...hoursValues(`${name}.hours`, hours),
   };
-  return card(t(`desk:times.slots.${mode}`), [
+  const settings = card(t(`desk:times.slots.${mode}`), [
     html`<p>${t(plan ? 'desk:times.withSlots' : 'desk:times.withoutSlots')}</p>`,
     form(visit, { name: mode, values }, (fields) => [
       html`<div class="columns">
@@ -117,13 +117,15 @@ async function slotsCard(visit: Visit, store: Store, mode: OrderMode): Promise<H
       hoursFields(visit, fields, `${name}.hours`),
       button(t(plan ? 'desk:frame.save' : 'desk:times.offer'), { look: 'quiet' }),
     ]),
-    plan && [
-      nextSlots(visit, await listSlots(visit.ctx, store.id, mode)),
-      form(visit, { name: 'stop', hidden: { mode } }, () =>
-        askFirst(t('desk:times.stop'), t('desk:times.stopQuestion'), button(t('desk:times.stop'), { look: 'danger' })),
-      ),
-    ],
   ]);
+  if (!plan) return [settings];
+  const stop = form(visit, { name: 'stop', hidden: { mode } }, () =>
+    askFirst(t('desk:times.stop'), t('desk:times.stopQuestion'), button(t('desk:times.stop'), { look: 'danger' })),
+  );
+  return [
+    settings,
+    card(t(`desk:times.next.${mode}`), [nextSlots(visit, await listSlots(visit.ctx, store.id, mode)), stop]),
+  ];
 }
 
 async function saveSlots(visit: Visit, typed: Typed, mode: OrderMode): Promise<Outcome> {
@@ -142,7 +144,7 @@ export const timesPage: DeskPage = {
   tab: 'desk:times.tab',
   async show(visit) {
     const store = visit.store!;
-    const slots = await Promise.all([slotsCard(visit, store, 'pickup'), slotsCard(visit, store, 'delivery')]);
+    const slots = await Promise.all([slotCards(visit, store, 'pickup'), slotCards(visit, store, 'delivery')]);
     return {
       title: visit.t('desk:times.title'),
       body: [pauseCard(visit, store), closedDatesCard(visit, store), slots],
