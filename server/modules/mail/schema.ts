@@ -17,7 +17,7 @@ export const mailOutbox = pgTable(
     expiresAt: moment().notNull(),
     ...dueColumns(),
   },
-  (table) => [index().on(table.dueAt), index().on(table.attemptId), index().on(table.recipientHash, table.id)],
+  (table) => [index().on(table.dueAt), index().on(table.attemptId)],
 );
 
 export const dataRules = [
