@@ -17,15 +17,10 @@ import { parseOrRefuse } from '../errors';
 import { formToken } from '../pages/form-guard';
 import { readerOf } from '../pages/public-page';
 import { deskCookie, setDeskCookie } from './cookies';
+import { formatsFor } from './formats';
 import { stampShown } from './live';
 import { DESK_PATH, type Guest, type Visit } from './page';
 import { readTyped } from './typed';
-
-const TIME_STYLES = {
-  dateAndTime: { dateStyle: 'medium', timeStyle: 'short' },
-  date: { dateStyle: 'medium' },
-  time: { timeStyle: 'short' },
-} as const;
 
 export function meetGuest(ctx: Context, request: FastifyRequest, reply: FastifyReply): Guest {
   const query = Object.fromEntries(
@@ -58,12 +53,6 @@ async function storeInPath({ ctx, param }: Guest): Promise<string> {
   return (await findOrderHeader(ctx.db, found(id.safeParse(param('orderId')).data, 'order'))).storeId;
 }
 
-/** "en" as "en-GB" if the browser asks for that, since the region decides between a 12-hour and a 24-hour clock. */
-function withRegion(language: string, request: FastifyRequest): string {
-  const regional = request.headers['accept-language']?.match(/\b[a-z]{2}-[A-Z]{2}\b/g);
-  return regional?.find((tag) => tag.startsWith(`${language}-`)) ?? language;
-}
-
 function checkRequest<R extends StaffRoute>(route: R, sent: Record<string, unknown>, formKey: string): StaffRequest<R> {
   const { params, query, body, keyed }: RouteSpec = contract[route];
   const check = (schema: z.ZodType | undefined, value: unknown): unknown => schema && parseOrRefuse(schema, value);
@@ -76,7 +65,7 @@ function checkRequest<R extends StaffRoute>(route: R, sent: Record<string, unkno
 }
 
 export async function admitMember(guest: Guest, reply: FastifyReply): Promise<Visit> {
-  const { ctx, request, language } = guest;
+  const { ctx, request } = guest;
   const member = await findMemberByToken(ctx, deskCookie(request, 'token') ?? '');
   if (!member) throw new Refusal('not_signed_in', 'Nobody is signed in to the desk');
   const call: Visit['call'] = async (route, sent) =>
@@ -89,23 +78,12 @@ export async function admitMember(guest: Guest, reply: FastifyReply): Promise<Vi
       (await call('GET /staff/stores', { query: { limit: 1 } })).items[0]);
   if (inPath && inPath !== lastOpened && !stampShown(request)) setDeskCookie(ctx, reply, 'store', inPath);
 
-  // Making a formatter costs far more than using it, and one page may show hundreds of rows.
-  const moneyFormat = new Intl.NumberFormat(language, { style: 'currency', currency: ctx.deployment.currency });
-  const timeFormats: Record<string, Intl.DateTimeFormat> = {};
   return {
     ...guest,
     member,
     store,
     call,
     may: (route) => mayPerform(member, route),
-    money: (amount) => moneyFormat.format(amount as `${number}`),
-    time(instant, style = 'dateAndTime', timeZone = store?.timeZone ?? 'UTC') {
-      const format = (timeFormats[style + timeZone] ??= new Intl.DateTimeFormat(withRegion(language, request), {
-        ...TIME_STYLES[style],
-        calendar: 'gregory',
-        timeZone,
-      }));
-      return format.format(new Date(instant));
-    },
+    ...formatsFor(guest, store?.timeZone ?? 'UTC'),
   };
 }
