@@ -18,6 +18,12 @@ async function newStore() {
   return {
     id,
     load: (content, ...flags) => run('import', write(content), '--store', id, ...flags),
+    async exported() {
+      let csv = '';
+      const stdout = vi.spyOn(process.stdout, 'write').mockImplementation((chunk) => Boolean((csv += chunk)));
+      await run('products', 'export', '--store', id).finally(() => stdout.mockRestore());
+      return csv;
+    },
     async products() {
       const { items } = await ok(server.staff(`GET /staff/stores/${id}/products?limit=1000`));
       return Object.fromEntries(items.map((product) => [product.sku, product]));
@@ -207,9 +213,7 @@ B1;Rye bread;;;2,5;;;;;;`;
     );
     await ok(server.staff(`POST /staff/stores/${store.id}/products`, { body: { items } }));
 
-    let csv = '';
-    const stdout = vi.spyOn(process.stdout, 'write').mockImplementation((chunk) => Boolean((csv += chunk)));
-    await run('products', 'export', '--store', store.id).finally(() => stdout.mockRestore());
+    const csv = await store.exported();
     expect(
       Papa.parse(csv)
         .data.flat()
@@ -221,6 +225,17 @@ B1;Rye bread;;;2,5;;;;;;`;
       preview: { added: [], changed: [], withdrawn: [] },
       unchanged: items.length + 1,
     });
+  });
+
+  it('takes from an old export only the counts that were edited, or that a new product needs', async () => {
+    const [store, other] = [await newStore(), await newStore()];
+    await store.load('sku,name,cost,stock\nT,Tea,1.00,10\nJ,Jam,2.00,20');
+    const edited = (await store.exported()).replace('1.00', '1.10').replace(',20,', ',25,');
+    await store.load('sku,stock\nT,4\nJ,4');
+    await store.load(edited);
+    expect(await store.products()).toMatchObject({ T: { costPrice: '1.10', stock: 4 }, J: { stock: 25 } });
+    await other.load(edited);
+    expect(await other.products()).toMatchObject({ T: { stock: 10 }, J: { stock: 25 } });
   });
 
   it('says when the store does not exist', async () => {

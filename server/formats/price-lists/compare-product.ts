@@ -18,7 +18,9 @@ export interface Change {
 }
 
 export function toInput({ sku, barcodes, values }: Entry, stored?: StaffProduct): StaffProductInput {
-  const { nutritionPer, ...fields } = values;
+  const { nutritionPer, stockAtExport, ...fields } = values;
+  // An exported count that nobody edited is no new count. It would put back the goods sold since the export.
+  if (stored && fields.stock === stockAtExport) delete fields.stock;
   const input: StaffProductInput & Entry['values'] = Object.assign(fields, { sku: stored?.sku ?? sku });
   if (barcodes.length > 0 && !(stored && hasBarcodes(stored, barcodes))) {
     [input.barcode, ...input.otherBarcodes] = barcodes;

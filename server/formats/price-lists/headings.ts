@@ -39,6 +39,7 @@ export const USUAL_HEADINGS = {
   stock:
     'stock, variant inventory qty, inventory quantity, stock quantity, stock level, quantity in stock, on hand, ' +
     'inventory, Bestand, Lagerbestand, Lager, inventario, giacenza, voorraad',
+  stockAtExport: 'stock at export',
   inStock: IN_STOCK_HEADINGS,
   barcode:
     'barcode, barcodes, variant barcode, gtin, ean, ean 13, ean code, upc, upc code, gtin upc ean or isbn, ' +

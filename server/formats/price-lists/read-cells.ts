@@ -57,6 +57,7 @@ const READERS = {
   vatRate: (cell: Cell, { ratesAreFractions }: Conventions) => readVatRate(cell, ratesAreFractions),
   deposit: readMoney,
   stock: (cell: Cell, { stockMark }: Conventions) => readStock(cell, stockMark),
+  stockAtExport: (cell: Cell, { stockMark }: Conventions) => readStock(cell, stockMark),
   inStock: readYesOrNo,
   barcode: (cell: Cell, { padsShortCodes }: Conventions) => readBarcodes(cell, padsShortCodes),
   brand: text(line),

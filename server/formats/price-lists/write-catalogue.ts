@@ -40,6 +40,7 @@ const COLUMNS: Partial<Record<Field, Writer>> = {
   storage: ({ storage }) => text(storage),
   nutritionPer: ({ nutrition }) => nutrition?.per,
   ...Object.fromEntries(NUTRIENTS.map((name): [string, Writer] => [name, ({ nutrition }) => nutrition?.[name]])),
+  stockAtExport: ({ stock }) => stock,
 };
 
 /** A store's products as a CSV file that imports back with no change, a page at a time. */
