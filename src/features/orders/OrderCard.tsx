@@ -10,7 +10,8 @@ import { Picture } from '@/components/content/Picture';
 import { Tag } from '@/components/content/Tag';
 import { Text } from '@/components/content/Text';
 import { useFormat } from '@/domains/formats/use-format';
-import { useMomentText } from '@/domains/formats/use-moment-text';
+import { useStoreClock } from '@/domains/formats/use-store-clock';
+import { useStore } from '@/queries/stores';
 import { makeStyles } from '@/components/layout/use-theme';
 import { radius, spacing } from '@/theme';
 import { STATUS_LOOKS } from './status-looks';
@@ -20,7 +21,7 @@ const PICTURES_SHOWN = 3;
 export function OrderCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const momentText = useMomentText();
+  const clock = useStoreClock(useStore(order.storeId).data?.timeZone);
   const styles = useStyles();
   const count = order.lines.reduce((sum, line) => sum + line.qty, 0);
   // A closed order keeps its last status, which would read as if it were still on its way.
@@ -41,7 +42,7 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
             {order.store.name}
           </Text>
           <Text variant="secondary" tone="muted">
-            {momentText(order.createdAt)}
+            {clock.past(order.createdAt)}
           </Text>
         </View>
       </View>
