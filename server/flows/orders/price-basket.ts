@@ -1,29 +1,17 @@
-import type { Address } from '../../../core/contract/addresses';
 import { type Basket, type Quote, quotedLine } from '../../../core/contract/orders';
 import { type Delivery, planDelivery } from '../../../core/rules/delivery';
 import { formatCents, toCents } from '../../../core/rules/money';
 import type { Context } from '../../context';
-import type { Db } from '../../db/types';
 import { type ProductForSale, readForSale } from '../../modules/catalogue/stock';
-import { storeAtVersion, type StoreRecord } from '../../modules/catalogue/stores';
 import { found, invalid, Refusal } from '../../refusal';
-import { findBasketPlaces } from '../../modules/orders/basket-places';
+import { type Places, readPlaces } from './basket-places';
 import { toOrderLine, toSlot } from '../../modules/orders/present-order';
 import type { StoredLine } from '../../modules/orders/read-orders';
 import { type Schedule, scheduleOrder } from './schedule-order';
 
 /** Who hands the basket over, and where. */
-interface Handover {
-  store: StoreRecord;
-  address: Address | null;
+interface Handover extends Places {
   delivery: Delivery | null;
-}
-
-type Places = Pick<Handover, 'store' | 'address'>;
-
-export async function readPlaces(db: Db, userId: string, basket: Basket): Promise<Places> {
-  const { storeVersion, address } = await findBasketPlaces(db, userId, basket);
-  return { store: await storeAtVersion(db, basket.storeId, storeVersion), address };
 }
 
 export function planHandover(basket: Basket, { store, address }: Places): Handover {

@@ -2,7 +2,6 @@
 import { and, asc, desc, eq, getTableColumns } from 'drizzle-orm';
 import type { Address, AddressInput } from '../../../core/contract/addresses';
 import { ADDRESSES_MAX } from '../../../core/rules/limits';
-import { perDatabase } from '../../db/prepared';
 import { addresses } from './schema';
 import type { Db } from '../../db/types';
 import { found, Refusal } from '../../refusal';

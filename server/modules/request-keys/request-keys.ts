@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { profiles } from '../accounts/schema';
 import { requestKeys, staffRequestKeys } from './schema';
 import { perDatabase, placeholders } from '../../db/prepared';
 import type { Db } from '../../db/types';
@@ -27,39 +26,31 @@ export interface Intent {
   details: unknown;
 }
 
-const KEY_COLUMNS = placeholders('userId', 'key', 'kind', 'orderId', 'fingerprint', 'resultId');
-// The update changes nothing. It makes the statement return the row that was there first.
-const KEEP_FIRST = { target: [requestKeys.userId, requestKeys.key], set: placeholders('key') };
+/** Stores the use that `newUse` gives, and returns the key's first use. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- A query's type cannot be written out by hand.
+export function storeUnlessUsed(db: Db, userId: SQL) {
+  return (
+    db
+      .insert(requestKeys)
+      .values({ userId, ...placeholders('key', 'kind', 'orderId', 'fingerprint', 'resultId') })
+      // The update changes nothing. It makes the statement return the row that was there first.
+      .onConflictDoUpdate({ target: [requestKeys.userId, requestKeys.key], set: placeholders('key') })
+      .returning()
+  );
+}
 
 const insertOrRead = perDatabase((db) =>
-  db.insert(requestKeys).values(KEY_COLUMNS).onConflictDoUpdate(KEEP_FIRST).returning().prepare('claim_request_key'),
+  storeUnlessUsed(db, placeholders('userId').userId).prepare('claim_request_key'),
 );
 
-const lockThenInsertOrRead = perDatabase((db) => {
-  const profile = db
-    .$with('profile')
-    .as(db.select().from(profiles).where(eq(profiles.id, KEY_COLUMNS.userId)).for('update'));
-  // The insert takes the id from the locked row, so it cannot run before the lock is held.
-  const row = { ...KEY_COLUMNS, userId: sql`(select id from ${profile})` };
-  const use = { fingerprint: requestKeys.fingerprint, resultId: requestKeys.resultId };
-  const first = db.$with('first').as(db.insert(requestKeys).values(row).onConflictDoUpdate(KEEP_FIRST).returning(use));
-  return db.with(profile, first).select().from(profile).crossJoin(first).prepare('lock_profile_and_claim_key');
-});
-
-/**
- * Takes the shopper's lock and claims the key, in one statement. `resultId` is the id for whatever the request makes:
- * its order, its charge, its wallet entry. A refusal undoes the claim along with its transaction.
- */
-export async function lockAndClaimKey(
-  tx: Db,
+/** `resultId` is the id for whatever the request makes: its order, its charge, its wallet entry. */
+export function newUse(
   ctx: Context,
   { userId, idempotencyKey: key }: KeyedRequest,
   { kind, orderId = null, details }: Intent,
-): Promise<Claim & { profile: typeof profiles.$inferSelect }> {
+): KeyRow {
   const fingerprint = keyedHash(ctx, 'request-key', JSON.stringify([kind, orderId, details]));
-  const use = { userId, key, kind, orderId, fingerprint, resultId: randomUUID() };
-  const { profile, first } = (await lockThenInsertOrRead(tx).execute(use))[0]!;
-  return { profile, ...compareUses(first, use) };
+  return { userId, key, kind, orderId, fingerprint, resultId: randomUUID() };
 }
 
 /** Claims a key for staff. `details` must say what is done and to which record. */
@@ -74,7 +65,7 @@ export async function claimStaffKey(tx: Db, ctx: Context, key: string, details: 
   return compareUses(first!, use);
 }
 
-function compareUses(first: Use, { fingerprint, resultId }: Use): Claim {
+export function compareUses(first: Use, { fingerprint, resultId }: Use): Claim {
   if (first.fingerprint !== fingerprint) throw new Refusal('key_reused', 'This key was used for another request');
   return { resultId: first.resultId, isRepeat: first.resultId !== resultId };
 }
