@@ -16,7 +16,7 @@ test.each(readdirSync(RELEASES))('what release %s stored on the phone opens whol
   const app = await launch('/orders');
   expect(await app.screen.findByText(new RegExp(orderNumber))).toBeOnTheScreen();
   expect(await app.screen.findByText('Offline')).toBeOnTheScreen();
-  await app.tap('order-card');
+  app.fireEvent.press(app.screen.getAllByTestId('order-card')[0]);
   expect(await app.see('order-final-total')).toHaveTextContent(/^€\d/);
   await app.open('/cart');
   expect(await app.see('cart-summary')).toHaveTextContent(/€1\.29/);

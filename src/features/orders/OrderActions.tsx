@@ -1,8 +1,8 @@
 import type { Order } from '@core/contract/orders';
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { showToast } from '@/state/toast';
@@ -16,7 +16,7 @@ export function OrderActions({ order, phone }: { order: Order; phone: string | n
   const { t } = useTranslation();
 
   function call(number: string): void {
-    openURL(`tel:${number.replace(/[^+\d]/g, '')}`).catch(() => showToast(t('orders.cannotCall'), 'caution'));
+    Linking.openURL(`tel:${number.replace(/[^+\d]/g, '')}`).catch(() => showToast(t('orders.cannotCall'), 'caution'));
   }
 
   return (
