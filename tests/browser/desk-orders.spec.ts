@@ -160,23 +160,31 @@ async function busyDay(shop) {
   };
 }
 
-test('the pages of a busy day are accessible and fit at 360 and 1,280 wide', async ({ page, shop }) => {
+const LOOKS = [
+  { width: 360, colorScheme: 'light' },
+  { width: 1280, colorScheme: 'dark' },
+] as const;
+
+test('the pages of a busy day are accessible, fit their width, and print without controls', async ({ page, shop }) => {
   test.slow();
   const pages = await busyDay(shop);
   await page.goto('/demo/desk');
+  const { SCREENSHOTS } = process.env;
+  const keepPicture = (file) =>
+    SCREENSHOTS && page.screenshot({ path: `${SCREENSHOTS}/desk/${file}.png`, fullPage: true });
   for (const [name, path] of Object.entries(pages)) {
-    await page.goto(`/desk/${path}`);
-    for (const [width, colorScheme] of [
-      [360, 'light'],
-      [1280, 'dark'],
-    ] as const) {
+    for (const { width, colorScheme } of LOOKS) {
       await page.setViewportSize({ width, height: 844 });
-      await page.emulateMedia({ colorScheme });
+      await page.emulateMedia({ colorScheme, media: 'screen' });
+      await page.goto(`/desk/${path}`);
       expect.soft(await accessibilityFaults(page), name).toEqual([]);
       expect.soft(await page.evaluate(() => document.documentElement.scrollWidth), name).toBeLessThanOrEqual(width);
-      const { SCREENSHOTS } = process.env;
-      if (SCREENSHOTS) await page.screenshot({ path: `${SCREENSHOTS}/desk/${width}/${name}.png`, fullPage: true });
+      await keepPicture(`${width}/${name}`);
     }
-    if (process.env.SCREENSHOTS) await page.pdf({ path: `${process.env.SCREENSHOTS}/desk/printed/${name}.pdf` });
+    if ((await page.getByRole('button', { name: 'Print' }).count()) === 0) continue;
+    await page.setViewportSize({ width: 720, height: 844 });
+    await page.emulateMedia({ media: 'print' });
+    await expect.soft(page.locator('nav:visible, input:visible, .button:visible'), name).toHaveCount(0);
+    await keepPicture(`printed/${name}`);
   }
 });
