@@ -1,4 +1,4 @@
-// Makes the README's pictures from the demo, by way of the browser test that visits every screen.
+// Makes the pictures in the README and the desk's manual, by way of the browser tests that visit those screens.
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -7,11 +7,9 @@ import { install } from './lib/install.mjs';
 import { root, run, say } from './lib/run.mjs';
 
 const SCREENS = ['verify', 'store', 'product', 'checkout', 'order'];
+const DESK_PAGES = ['board', 'picking', 'handover', 'report'];
 const VIEWS = { light: 'phone', dark: 'phone-dark' };
-const [WIDTH, HEIGHT, GAP] = [390, 844, 16];
-const CORNERS = Buffer.from(
-  `<svg width="${WIDTH}" height="${HEIGHT}"><rect width="100%" height="100%" rx="20"/></svg>`,
-);
+const [PHONE_WIDTH, DESK_WIDTH, HEIGHT, GAP] = [390, 360, 844, 16];
 
 install();
 if (!process.env.WEB_DIR) await buildWeb();
@@ -20,23 +18,37 @@ const { default: sharp } = await import('sharp');
 
 const shots = mkdtempSync(join(tmpdir(), 'store-delivery-screens-'));
 process.on('exit', () => rmSync(shots, { recursive: true, force: true }));
-const tour = ['node_modules/@playwright/test/cli.js', 'test', 'every-screen', '--output', join(shots, 'results')];
-run(process.execPath, tour, { SCREENSHOTS: shots, LANGUAGES: 'en', VIEWS: Object.values(VIEWS).join() });
+const playwright = ['node_modules/@playwright/test/cli.js', 'test', '--output', join(shots, 'results')];
+run(process.execPath, [...playwright, 'every-screen'], {
+  SCREENSHOTS: shots,
+  LANGUAGES: 'en',
+  VIEWS: Object.values(VIEWS).join(),
+});
+run(process.execPath, [...playwright, 'desk-orders', '--grep', 'a busy day'], { SCREENSHOTS: shots });
 
-mkdirSync(join(root, 'docs/screenshots'), { recursive: true });
-for (const [theme, view] of Object.entries(VIEWS)) {
-  const screens = SCREENS.map(async (screen, index) => ({
-    input: await sharp(join(shots, 'en', view, `${screen}.png`))
-      .composite([{ input: CORNERS, blend: 'dest-in' }])
+/** Puts the first screenful of each picture side by side. */
+async function writeStrip(name, folder, screens, width) {
+  const corners = Buffer.from(
+    `<svg width="${width}" height="${HEIGHT}"><rect width="100%" height="100%" rx="20"/></svg>`,
+  );
+  const parts = screens.map(async (screen, index) => ({
+    input: await sharp(join(shots, folder, `${screen}.png`))
+      .extract({ left: 0, top: 0, width, height: HEIGHT })
+      .composite([{ input: corners, blend: 'dest-in' }])
       .toBuffer(),
-    left: index * (WIDTH + GAP),
+    left: index * (width + GAP),
     top: 0,
   }));
-  const file = `docs/screenshots/${theme}.webp`;
-  const width = SCREENS.length * (WIDTH + GAP) - GAP;
-  await sharp({ create: { width, height: HEIGHT, channels: 4, background: '#0000' } })
-    .composite(await Promise.all(screens))
+  const file = `docs/screenshots/${name}.webp`;
+  await sharp({
+    create: { width: screens.length * (width + GAP) - GAP, height: HEIGHT, channels: 4, background: '#0000' },
+  })
+    .composite(await Promise.all(parts))
     .webp({ quality: 92, smartSubsample: true })
     .toFile(join(root, file));
   say(`Wrote ${file}`);
 }
+
+mkdirSync(join(root, 'docs/screenshots'), { recursive: true });
+for (const [theme, view] of Object.entries(VIEWS)) await writeStrip(theme, `en/${view}`, SCREENS, PHONE_WIDTH);
+await writeStrip('desk', `desk/${DESK_WIDTH}`, DESK_PAGES, DESK_WIDTH);
