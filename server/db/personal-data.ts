@@ -82,26 +82,23 @@ export async function readPersonalData(
     const { table, kept = [], personal = [], partOf } = rule;
     const columns = getTableColumns(table);
     const names = [...kept, ...personal];
-    const wanted = [...names.map((name) => columnOf(table, name)), columns.id, partOf && columns[partOf.by]];
+    const wanted = [columns.id, partOf && columns[partOf.by], ...names.map((name) => columnOf(table, name))];
     const stored = await db
       .select({ values: valuesAsJson<unknown[]>(wanted.map((column) => column ?? sql`null`)) })
       .from(table)
       .where(isTheirs(db, rules, rule, person))
       .orderBy(...SORT_COLUMNS.flatMap((name) => columns[name] ?? []));
     const fields = names.map(present);
-    const parts = rules.filter((part) => part.exportAs && part.partOf?.table === table);
-    // Copies of one object share its shape, which makes them smaller and quicker to write as JSON.
-    const keys = [...fields.map(({ name }) => name), ...parts.map(({ exportAs }) => exportAs)];
-    const emptyRow: Row = Object.fromEntries(keys.map((key) => [key, null]));
-    const rows = stored.map(({ values }) => {
-      const shown = { ...emptyRow };
+    const rows = stored.map(({ values: [id, wholeId, ...values] }) => {
+      const shown: Row = {};
       fields.forEach(({ name, show }, index) => (shown[name] = show ? show(values[index]) : values[index]));
-      return { id: values.at(-2), wholeId: values.at(-1), shown };
+      return { id, wholeId, shown };
     });
-    for (const part of parts) {
+    for (const part of rules) {
+      if (!part.exportAs || part.partOf?.table !== table) continue;
       const lists = new Map<unknown, Row[]>(rows.map(({ id }) => [id, []]));
       for (const { wholeId, shown } of await read(part)) lists.get(wholeId)?.push(shown);
-      for (const { id, shown } of rows) shown[part.exportAs!] = lists.get(id);
+      for (const { id, shown } of rows) shown[part.exportAs] = lists.get(id);
     }
     return rows;
   }
