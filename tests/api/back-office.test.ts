@@ -5,7 +5,7 @@ import { loadCardProcessor } from '../../server/adapters/load-card-processor';
 import { createTestCardProcessor } from '../../server/adapters/test-processor';
 import { TEST_CARDS } from '../../server/adapters/test-processor/test-cards';
 import { runCommand } from '../support/command';
-import { byCard, makePayCode, payRequest, QR, reload, shopperAndApples, testCard } from '../support/money';
+import { byCard, makePayCode, payRequest, QR, shopperAndApples, testCard } from '../support/money';
 import { useScratchFiles } from '../support/scratch';
 import { startServer, TEST_DEPLOYMENT, useServer } from '../support/server';
 import { ok } from '../support/shop';

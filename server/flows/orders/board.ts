@@ -5,6 +5,7 @@ import { formatCents } from '../../../core/rules/money';
 import { DAY_MS, toInstant } from '../../../core/rules/wall-clock';
 import { wholeList } from '../../db/paging';
 import type { Db } from '../../db/types';
+import { readNames, shoppersNamed } from '../../modules/accounts/contacts';
 import { inShelfOrder } from '../../modules/catalogue/shelf-places';
 import { findStore } from '../../modules/catalogue/stores';
 import { findPastOrders, type Headline, listOpenOrders, sumLinesToPick } from '../../modules/orders/board';
@@ -12,31 +13,33 @@ import { toSlot } from '../../modules/orders/present-order';
 import { found } from '../../refusal';
 import { foldText } from '../../text/fold-text';
 
-function toBoardOrder({ number, finalTotalCents, estimatedAt, ...order }: Headline): BoardOrder {
-  return {
-    number: String(number),
-    finalTotal: formatCents(finalTotalCents),
-    estimatedAt: estimatedAt.toISOString(),
+async function toBoardOrders(db: Db, orders: Headline[]): Promise<BoardOrder[]> {
+  const names = await readNames(
+    db,
+    orders.map(({ userId }) => userId),
+  );
+  return orders.map((order) => ({
+    shopperName: names.get(order.userId) ?? '',
+    finalTotal: formatCents(order.finalTotalCents),
     slot: toSlot(order),
     ...order,
-  };
-}
-
-async function findOrders(db: Db, storeId: string, text: string): Promise<Headline[]> {
-  const open = await listOpenOrders(db, storeId);
-  const number = Number(/^#?(\d{1,15})$/.exec(normaliseDigits(text))?.[1]);
-  if (number)
-    return [...open.filter((order) => order.number === number), ...(await findPastOrders(db, storeId, number))];
-
-  const words = text.match(/[\p{L}\p{M}\p{N}]+/gu);
-  if (!words) return [];
-  const folded = words.map(foldText);
-  const isNamed = ({ shopperName }: Headline): boolean => folded.every((word) => foldText(shopperName).includes(word));
-  return [...open.filter(isNamed), ...(await findPastOrders(db, storeId, words))];
+    number: String(order.number),
+    estimatedAt: order.estimatedAt.toISOString(),
+  }));
 }
 
 export async function readBoard(db: Db, storeId: string, text?: string): Promise<Reply<'GET /staff/stores/:id/board'>> {
-  return wholeList((await (text ? findOrders(db, storeId, text) : listOpenOrders(db, storeId))).map(toBoardOrder));
+  const open = await toBoardOrders(db, await listOpenOrders(db, storeId));
+  if (!text) return wholeList(open);
+  const words = text.match(/[\p{L}\p{M}\p{N}]+/gu);
+  if (!words) return wholeList([]);
+
+  const number = /^#?(\d{1,15})$/.exec(normaliseDigits(text))?.[1];
+  const folded = words.map(foldText);
+  const isMatch = (order: BoardOrder): boolean =>
+    number ? order.number === number : folded.every((word) => foldText(order.shopperName).includes(word));
+  const past = await findPastOrders(db, storeId, number ? Number(number) : shoppersNamed(db, words));
+  return wholeList([...open.filter(isMatch), ...(await toBoardOrders(db, past))]);
 }
 
 export async function readPickTotals(

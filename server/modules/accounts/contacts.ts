@@ -1,5 +1,6 @@
-import { inArray } from 'drizzle-orm';
+import { and, ilike, inArray, sql, type SQLWrapper } from 'drizzle-orm';
 import type { StaffOrder } from '../../../core/contract/staff-orders';
+import { perDatabase } from '../../db/prepared';
 import type { Db } from '../../db/types';
 import { profiles } from './schema';
 
@@ -10,4 +11,24 @@ export async function readContacts(db: Db, userIds: string[]): Promise<Map<strin
     .from(profiles)
     .where(inArray(profiles.id, userIds));
   return new Map(rows.map(({ id, name, email, phone }) => [id, email === null ? null : { name, email, phone }]));
+}
+
+const names = perDatabase((db) =>
+  db
+    .select({ id: profiles.id, name: profiles.name })
+    .from(profiles)
+    .where(sql`${profiles.id} = any(${sql.placeholder('userIds')}::uuid[])`)
+    .prepare('shopper_names'),
+);
+
+export async function readNames(db: Db, userIds: string[]): Promise<Map<string, string>> {
+  return new Map((await names(db).execute({ userIds })).map(({ id, name }) => [id, name]));
+}
+
+/** A subquery for the ids of shoppers who have all these words in their name. The words must hold no "%" or "_". */
+export function shoppersNamed(db: Db, words: string[]): SQLWrapper {
+  return db
+    .select({ id: profiles.id })
+    .from(profiles)
+    .where(and(...words.map((word) => ilike(profiles.name, `%${word}%`))));
 }

@@ -1,8 +1,7 @@
 // What staff see of many orders at once. These queries leave out the lines, payments and events of each order.
-import { and, count, desc, eq, gte, ilike, inArray, lt, max, ne, or, type SQL, sql, sum } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, lt, max, ne, or, type SQLWrapper, sql, sum } from 'drizzle-orm';
 import { perDatabase } from '../../db/prepared';
 import type { Db } from '../../db/types';
-import { profiles } from '../accounts/schema';
 import type { OrderRow } from './read-orders';
 import { orderLines, orders } from './schema';
 
@@ -11,6 +10,7 @@ const PAST_ORDERS_FOUND = 30;
 const headline = {
   id: orders.id,
   number: orders.number,
+  userId: orders.userId,
   mode: orders.mode,
   status: orders.status,
   current: orders.current,
@@ -22,17 +22,14 @@ const headline = {
   slotStart: orders.slotStart,
   slotEnd: orders.slotEnd,
 };
-export type Headline = Pick<OrderRow, keyof typeof headline> & { shopperName: string };
+export type Headline = Pick<OrderRow, keyof typeof headline>;
 
-const withShopper = { ...headline, shopperName: profiles.name };
-const isItsShopper = eq(profiles.id, orders.userId);
 const isOpenInStore = and(eq(orders.storeId, sql.placeholder('storeId')), sql`${orders.current}`);
 
 const openOrders = perDatabase((db) =>
   db
-    .select(withShopper)
+    .select(headline)
     .from(orders)
-    .innerJoin(profiles, isItsShopper)
     .where(isOpenInStore)
     .orderBy(orders.estimatedAt, orders.number)
     .prepare('open_orders'),
@@ -56,16 +53,13 @@ export async function stampOfOpenOrders(db: Db, storeId: string): Promise<string
   return Object.values(sums!).join('-');
 }
 
-/** The newest of a store's past orders that have this number, or all these words in their shopper's name. */
-export function findPastOrders(db: Db, storeId: string, sought: number | string[]): Promise<Headline[]> {
-  const matches: SQL[] = Array.isArray(sought)
-    ? sought.map((word) => ilike(profiles.name, `%${word}%`))
-    : [eq(orders.number, sought)];
+/** The newest of a store's past orders that have this number, or a shopper whose id this query gives. */
+export function findPastOrders(db: Db, storeId: string, sought: number | SQLWrapper): Promise<Headline[]> {
+  const matches = typeof sought === 'number' ? eq(orders.number, sought) : inArray(orders.userId, sought);
   return db
-    .select(withShopper)
+    .select(headline)
     .from(orders)
-    .innerJoin(profiles, isItsShopper)
-    .where(and(eq(orders.storeId, storeId), eq(orders.current, false), ...matches))
+    .where(and(eq(orders.storeId, storeId), eq(orders.current, false), matches))
     .orderBy(desc(orders.number))
     .limit(PAST_ORDERS_FOUND);
 }
