@@ -120,7 +120,7 @@ test("3-D Secure opens in the phone's browser, and a top-up that is approved aft
   let app = await launch('/top-up?amount=10');
   const openURL = jest.spyOn(require('react-native').Linking, 'openURL').mockResolvedValue(true);
   await app.tap('top-up-submit');
-  await app.see('payment-confirm');
+  await app.screen.findByText(/Your bank asks you to confirm/);
 
   app = await launch();
   await fetch(openURL.mock.calls[0][0] as string, {
