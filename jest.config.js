@@ -4,7 +4,7 @@ const PLAIN_LIBRARIES =
 const OUR_SCREENS = '^(?!.*/(node_modules|tests/app)/).*/(app|src)/.+\\.tsx?$';
 
 // These reach the keychain's prompts, location, the map, the share sheet, the keyboard and the system's own windows.
-const WHERE_PLATFORMS_DIFFER = '{biometrics,shop,keyboard-and-overlays}';
+const WHERE_PLATFORMS_DIFFER = '{biometrics,shop,keyboard-and-overlays,slot-and-receipt}';
 
 /** The real routes under one of jest-expo's phone presets. */
 function project(platform, testFiles) {
