@@ -122,7 +122,7 @@ test.each([
 });
 
 test('"1.000" is a thousand, and a date that could be either way is reported unless its order is given', async () => {
-  const text = 'Date;Amount\n01/02/2027;1.000';
+  const text = 'Date;Amount\n01/02/2027;1.000\n01/02/2027;0.0';
   expect(await readStatement(text)).toMatchObject({
     ambiguousDate: '01/02/2027',
     statements: [{ entries: [{ bookedOn: '2027-02-01', amount: '1000.00' }] }],

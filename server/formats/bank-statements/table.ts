@@ -127,7 +127,9 @@ export function readBankTable(table: Table, title: string, dates: DateOrder | un
   const columns = requireColumns(table);
   const cellsIn = (...kinds: Column[]): Cell[] =>
     kinds.flatMap((kind) => rows.map((row) => cellOf(row, columns[kind])));
-  const mark = decimalMarkOf(cellsIn('amount', 'moneyIn', 'moneyOut', 'balance').map((cell) => splitSign(cell).figure));
+  const figures = cellsIn('amount', 'moneyIn', 'moneyOut', 'balance').map((cell) => splitSign(cell).figure);
+  // A zero is often written in a way of its own, so it proves nothing.
+  const mark = decimalMarkOf(figures.filter((figure) => /[1-9]/.test(String(figure))));
   const { order, ambiguous = null } = dates
     ? { order: dates }
     : dateOrderOf(cellsIn('bookedOn', 'valuedOn').map(textOf));

@@ -2,7 +2,8 @@ import { formatCents, toCents } from '@core/rules/money';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Segments } from '@/components/controls/Segments';
+import { Chip } from '@/components/controls/Chip';
+import { ChipRow } from '@/components/controls/ChipRow';
 import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
 import { Loaded } from '@/components/feedback/Loaded';
 import { Notice } from '@/components/feedback/Notice';
@@ -51,13 +52,11 @@ export function TopUp({ wanted, firstSource }: TopUpProps): ReactElement {
   const balance = wallet.data?.balance;
 
   const choices = sources.length > 1 && (
-    <Segments
-      label={t('wallet.topUp.sources')}
-      options={sources.map((value) => ({ value, label: t(`wallet.source.${value}`) }))}
-      value={source}
-      onChange={choose}
-      testID="top-up-source"
-    />
+    <ChipRow wrap label={t('wallet.topUp.sources')}>
+      {sources.map((each) => (
+        <Chip key={each} label={t(`wallet.source.${each}`)} selected={each === source} onPress={() => choose(each)} />
+      ))}
+    </ChipRow>
   );
   if (signedIn && source === 'card') return <TopUpByCard wanted={wanted}>{choices}</TopUpByCard>;
   return (
