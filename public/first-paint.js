@@ -6,6 +6,20 @@
   document.documentElement.dataset.theme = choice === 'system' ? system : choice;
 }
 
+// Asks for a linked store or product while the app's script is still on its way. src/queries/fetch-ahead.ts then takes
+// these replies, so the two must ask for the same URLs.
+{
+  const [, screen, id] = /^\/(store|product)\/([\w-]+)$/.exec(location.pathname + location.search) ?? [];
+  const reads = {
+    store: ['config', `stores/${id}/products`, `stores/${id}`, `stores/${id}/categories`],
+    product: ['config', `products/${id}`],
+  };
+  for (const read of reads[screen] ?? []) {
+    const link = { rel: 'preload', as: 'fetch', crossOrigin: 'anonymous', href: `/api/${read}` };
+    document.head.append(Object.assign(document.createElement('link'), link));
+  }
+}
+
 // The app cannot fetch its own first scripts again, so a dropped one would leave the spinner turning for good.
 document.addEventListener(
   'error',

@@ -6,7 +6,7 @@ import { categoriesQuery, storeQuery } from './stores';
 /** Waiting this long for the replies can save drawing the screen twice, first as a skeleton. */
 const WORTH_WAITING_MS = 60;
 
-/** Asks for what the screen at `path` will show, before it is drawn. */
+/** Asks for what the screen at `path` will show, before it is drawn. public/first-paint.js has sent the same reads. */
 export async function fetchAhead(path: string | undefined): Promise<void> {
   const [, screen, id] = /^\/(store|product)\/([\w-]+)$/.exec(path ?? '') ?? [];
   if (!id) return;
