@@ -4,7 +4,7 @@ export const CODE_LIFETIME_SECONDS = 600;
 export const CODE_RESEND_SECONDS = 60;
 /** How long a right code stays good for the step after it, such as choosing a new password. */
 export const PASS_LIFETIME_SECONDS = 900;
-export const PASSWORD_LINK_HOURS = 2;
+export const MAILED_LINK_HOURS = 2;
 
 export const PASSWORD_MIN_LENGTH = 8;
 export const PASSWORD_MAX_LENGTH = 128;

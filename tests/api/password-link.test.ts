@@ -82,3 +82,33 @@ test('used-up wrong tries lead to a link too, which lasts two hours', async () =
   await server.advanceClock(7200);
   expect((await pageVisitor(server).open({ url })).text).toContain('has expired');
 });
+
+test("past the deletion page's daily cap, a link opens its summary once, in any browser", async () => {
+  async function useUpPage(email) {
+    let page;
+    for (let asked = 0; asked <= 11; asked++) {
+      const stranger = pageVisitor(server);
+      await stranger.open();
+      page = await stranger.submit({ intent: 'sendCode', email });
+      await server.advanceClock(60);
+    }
+    expect(page.text).toContain('a link instead');
+    return (await server.mailTo(email)).flatMap(({ text }) => /\/delete-account\S+link=\S+/.exec(text) ?? []);
+  }
+  expect(await useUpPage(newEmail())).toEqual([]);
+  const { email } = await server.signUp();
+  const [url, ...others] = await useUpPage(email);
+  expect(others).toEqual([]);
+
+  const [tab, elsewhere] = [pageVisitor(server), pageVisitor(server)];
+  for (const wrong of [`${url}x`, url.replace('delete-account', 'choose-password')]) {
+    expect((await elsewhere.open({ url: wrong })).text).toContain('link has expired');
+  }
+  expect((await resend({ attemptId: /link=([^.]+)/.exec(url)[1] })).body.error.code).toBe('code_expired');
+  for (const each of [tab, elsewhere]) await each.open({ url });
+  const follow = tab.fill({ intent: 'followLink' });
+  for (const { text } of await Promise.all([follow(), follow()])) expect(text).toContain('You are deleting');
+  expect((await elsewhere.submit({ intent: 'followLink' })).text).toContain('has expired');
+  expect((await tab.submit({ intent: 'deleteNow', word: 'DELETE' })).text).toContain('has been deleted');
+  expect(outcome(await logIn(email))).toBe('401 bad_credentials');
+});

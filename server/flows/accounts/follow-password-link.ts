@@ -1,30 +1,21 @@
-import { validate as isUuid } from 'uuid';
 import type { Language } from '../../../core/rules/languages';
 import type { Context } from '../../context';
 import { createShopper, findShopperByEmail, readShopper } from '../../modules/accounts';
 import { hashNewPassword } from '../../modules/accounts/passwords';
-import { type CodeAttempt, codeExpired, findOpenAttempt, isRightCode } from '../../modules/codes';
+import { codeExpired } from '../../modules/codes';
 import { findPassHolder, issuePass } from '../../modules/codes/passes';
 import { sendMail } from '../../modules/mail';
 import { hashReplacement, resetPassword } from './change-password';
+import { findOpenLink, type OpenLink, partsOfLink } from './mailed-links';
 import { redeemCode } from './one-time-codes';
 
 const purpose = 'passwordLink';
 
-export interface OpenLink {
-  attempt: CodeAttempt;
-  secret: string;
-}
-
-/** Changes nothing, because mail programs open links by themselves. */
 export async function readPasswordLink(ctx: Context, link: string): Promise<OpenLink | 'used' | 'expired'> {
-  const [id = '', secret = ''] = link.split('.');
-  const attempt = isUuid(id) ? await findOpenAttempt(ctx.db, id, ctx.clock.now()) : undefined;
-  if (attempt?.purpose === purpose && isRightCode(ctx, attempt, secret)) {
-    const signedUpSince = !attempt.userId && (await findShopperByEmail(ctx.db, attempt.email));
-    if (!signedUpSince) return { attempt, secret };
-  }
-  return (await findPassHolder(ctx.db, ctx, purpose, secret)) ? 'used' : 'expired';
+  const open = await findOpenLink(ctx, purpose, link);
+  const signedUpSince = open && !open.attempt.userId && (await findShopperByEmail(ctx.db, open.attempt.email));
+  if (open && !signedUpSince) return open;
+  return (await findPassHolder(ctx.db, ctx, purpose, partsOfLink(link).secret)) ? 'used' : 'expired';
 }
 
 /** Resets the password, or makes the account. Nothing is taken from the request that caused the link. */

@@ -31,7 +31,7 @@ import { type OutboxLetter, queueMail, sendMail } from '../../modules/mail';
 import { findMemberByEmail } from '../../modules/staff/members';
 import { Refusal } from '../../refusal';
 import { codeCaps, cooldown, dailyCaps, hourlyIpCap, requesterOf } from './code-limits';
-import { mailPasswordLink } from './mail-password-link';
+import { LINK_RULES, mailLink } from './mailed-links';
 
 export interface CodeEntry {
   purpose: Purpose;
@@ -105,11 +105,11 @@ export async function issueCode(
 
 /** A stranger can use up an e-mail address's daily caps. Its owner is then mailed a link, and the refusal says so. */
 async function offerLink(ctx: Context, error: unknown, caps: Limit[], draft: AttemptDraft): Promise<never> {
-  const choosesPassword = draft.purpose === 'signUp' || draft.purpose === 'reset';
-  if (!choosesPassword || !(error instanceof Refusal) || error.code !== 'too_many_requests') throw error;
+  const rule = LINK_RULES[draft.purpose];
+  if (!rule || !(error instanceof Refusal) || error.code !== 'too_many_requests') throw error;
   const usedUp = await Promise.all(caps.map((cap) => isUsedUp(ctx.db, ctx, cap)));
   if (!usedUp.includes(true)) throw error;
-  await mailPasswordLink(ctx, draft);
+  await mailLink(ctx, rule, draft);
   throw new Refusal(error.code, error.message, { ...error.details, linkMailed: true });
 }
 
@@ -123,7 +123,7 @@ export async function sendCode(ctx: Context, draft: CodeRequest, ip: string): Pr
 
 export async function resendCode(ctx: Context, attemptId: string, ip: string): Promise<Attempt> {
   const attempt = await readAttempt(ctx.db, attemptId);
-  if (attempt.purpose === 'passwordLink') throw codeExpired();
+  if (attempt.purpose === 'passwordLink' || attempt.purpose === 'deletionLink') throw codeExpired();
   return sendCode(ctx, attempt, ip);
 }
 

@@ -9,6 +9,7 @@ import { type CodeAttempt, findAttempt, voidCodes } from '../../modules/codes';
 import { findVisit, startVisit, updateVisit } from '../../modules/codes/deletion-visits';
 import { findPassHolder, issuePass } from '../../modules/codes/passes';
 import { sendMail } from '../../modules/mail';
+import { findOpenLink } from '../accounts/mailed-links';
 import { type CodeEntry, issueCode, redeemCode } from '../accounts/one-time-codes';
 import { lockPassHolder } from '../accounts/passes';
 import { deleteOrPostpone, type DeletionChoices, keepAccount, startFollowUp } from './delete-account';
@@ -66,10 +67,23 @@ export function checkVisitCode(
     return visit?.lastTryHash === lastTryHash;
   }
 
-  return redeemCode(ctx, { purpose, ...entry, isRepeat }, async (tx, { userId }) => {
-    await issuePass(tx, ctx, purpose, userId!, visitKey);
-    await updateVisit(tx, visitKey, { userId });
+  return redeemCode(ctx, { purpose, ...entry, isRepeat }, (tx, { userId }) => openSummary(tx, ctx, visitKey, userId!));
+}
+
+/** A mailed link stands in for the code. One that is no longer good leaves the visit as it is. */
+export async function followVisitLink(ctx: Context, visitKey: string, link: string, ip: string): Promise<void> {
+  const open = await findOpenLink(ctx, 'deletionLink', link);
+  if (!open) return;
+  const entry: CodeEntry = { purpose: 'deletionLink', attemptId: open.attempt.id, code: open.secret, ip };
+  await redeemCode(ctx, entry, async (tx, { id, userId }) => {
+    await startVisit(tx, visitKey, id, ctx.clock.now());
+    await openSummary(tx, ctx, visitKey, userId!);
   });
+}
+
+async function openSummary(tx: Db, ctx: Context, visitKey: string, userId: string): Promise<void> {
+  await issuePass(tx, ctx, purpose, userId, visitKey);
+  await updateVisit(tx, visitKey, { userId });
 }
 
 /** Ends the visit, so that the next person at this browser can do nothing with it. */

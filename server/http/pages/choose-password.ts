@@ -2,8 +2,8 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { readName, readNewPassword } from '../../../core/rules/fields';
 import type { Context } from '../../context';
-import { followPasswordLink, type OpenLink, readPasswordLink } from '../../flows/accounts/follow-password-link';
-import { PASSWORD_LINK_PATH } from '../../flows/accounts/mail-password-link';
+import { followPasswordLink, readPasswordLink } from '../../flows/accounts/follow-password-link';
+import { type OpenLink, PASSWORD_LINK_PATH } from '../../flows/accounts/mailed-links';
 import { Refusal } from '../../refusal';
 import { type Html, html } from '../../text/html';
 import type { Translate } from '../../text/translate';

@@ -5,7 +5,16 @@ import { moment, primaryId } from '../../db/columns';
 import { profiles } from '../accounts/schema';
 import { shopperData } from '../../db/personal-data';
 
-const PURPOSES = ['signUp', 'reset', 'emailChange', 'deletion', 'deletionPage', 'staff', 'passwordLink'] as const;
+const PURPOSES = [
+  'signUp',
+  'reset',
+  'emailChange',
+  'deletion',
+  'deletionPage',
+  'staff',
+  'passwordLink',
+  'deletionLink',
+] as const;
 
 export const codeAttempts = pgTable(
   'code_attempts',

@@ -1,5 +1,5 @@
 import { isRightToLeft, type Language } from '../../../core/rules/languages';
-import { CODE_LIFETIME_SECONDS, PASSWORD_LINK_HOURS } from '../../../core/rules/limits';
+import { CODE_LIFETIME_SECONDS, MAILED_LINK_HOURS } from '../../../core/rules/limits';
 import type { OwedItem } from '../../../core/contract/wallet';
 import type { Mail } from '../../adapters/mailer';
 import type { Deployment } from '../../context';
@@ -34,6 +34,7 @@ export interface Letter {
     | 'deletionWithdrawn'
     | 'signUpLink'
     | 'resetLink'
+    | 'deletionLink'
     | 'deleted'
     | 'orderReceived'
     | 'orderReady'
@@ -55,7 +56,7 @@ export interface Letter {
   /** Given only in mail to the name's owner, so that a stranger cannot put their own words in someone's inbox. */
   name?: string;
   code?: string;
-  /** The path of a password link, sent in place of a code. */
+  /** The path of a link that is sent in place of a code. */
   link?: string;
   /** They fill the placeholders of the subject and the lead. */
   values?: Values;
@@ -110,7 +111,7 @@ export function writeMail(deployment: Deployment, letter: Letter): Mail {
   ];
   const closing = [
     ...(url ? [new URL(url)] : []),
-    ...(link ? [new URL(link, deployment.publicUrl), t('mail:linkRules', { hours: PASSWORD_LINK_HOURS })] : []),
+    ...(link ? [new URL(link, deployment.publicUrl), t('mail:linkRules', { hours: MAILED_LINK_HOURS })] : []),
     ...(code ? [t('mail:codeRules', { minutes: CODE_LIFETIME_SECONDS / 60 })] : []),
     ...owed.map((item) =>
       t(`mail:${owedWords(item)}`, {

@@ -4,11 +4,13 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { isDeleteWord } from '../../../../core/rules/delete-word';
 import { readCode, readEmail } from '../../../../core/rules/fields';
 import type { Context } from '../../../context';
+import { findOpenLink } from '../../../flows/accounts/mailed-links';
 import { resendCode } from '../../../flows/accounts/one-time-codes';
 import { previewDeletion } from '../../../flows/privacy/delete-account';
 import {
   checkVisitCode,
   decideVisit,
+  followVisitLink,
   mailVisitCode,
   readVisit,
   type VisitState,
@@ -21,7 +23,7 @@ import { formToken, hashForBrowser } from '../form-guard';
 import { type Fields, fieldsOf, registerFormPage } from '../forms';
 import { DELETION_PATH, readerOf, sendPublicPage } from '../public-page';
 import { messageFor, type Note, noteOfRefusal } from './notes';
-import { codeStep, doneStep, emailStep, summaryStep, type View } from './views';
+import { codeStep, doneStep, emailStep, linkStep, summaryStep, type View } from './views';
 import { readIban } from '../../../../core/rules/iban';
 
 const VISIT_ID_LENGTH = 16;
@@ -41,8 +43,8 @@ async function bodyOf(ctx: Context, view: View, state: VisitState): Promise<Html
 async function show(ctx: Context, request: FastifyRequest, reply: FastifyReply, asked: Fields): Promise<FastifyReply> {
   const reader = readerOf(ctx, request);
   const { language, t } = reader;
-  const { visit } = asked;
-  const query: Record<string, string> = visit ? { visit } : {};
+  const { visit, link } = asked;
+  const query: Record<string, string> = { ...(visit && { visit }), ...(link && { link }) };
   const state: VisitState = visit ? await readVisit(ctx, keyOf(ctx, request, visit)) : { step: 'email' };
   const view: View = {
     say: (key, values) => t(`pages:deletion.${key}`, values),
@@ -53,7 +55,9 @@ async function show(ctx: Context, request: FastifyRequest, reply: FastifyReply, 
     typedEmail: fieldsOf(request.body).email,
   };
   const title = view.say(state.step === 'deleted' || state.step === 'scheduled' ? `${state.step}Title` : 'title');
-  return sendPublicPage(reply, reader, { title, body: await bodyOf(ctx, view, state), query });
+  const openLink = link && (await findOpenLink(ctx, 'deletionLink', link));
+  const body = openLink ? linkStep(view, openLink.attempt) : await bodyOf(ctx, view, state);
+  return sendPublicPage(reply, reader, { title, body, query });
 }
 
 /** Does what the form asks. A form from a step that the visit has left does nothing. */
@@ -71,6 +75,7 @@ async function act(ctx: Context, request: FastifyRequest, visitKey: string, emai
     return decideVisit(ctx, visitKey, { whenOrdersEnd: intent === 'deleteLater', payoutIban: iban?.value });
   }
   if (email) return mailVisitCode(ctx, visitKey, { email, language }, ip);
+  if (intent === 'followLink') return followVisitLink(ctx, visitKey, fieldsOf(request.query).link ?? '', ip);
   if (state.step !== 'code') return;
   const { id: attemptId, wrongTries } = state.attempt;
   if (intent === 'resend') return resendCode(ctx, attemptId, ip).then(() => ({ note: 'resent' }));
@@ -90,9 +95,10 @@ async function post(ctx: Context, request: FastifyRequest, reply: FastifyReply):
   const email = intent === 'sendCode' ? readEmail(typedEmail) : undefined;
   // Shown at once, because a redirect would lose what was typed or put it in a URL.
   if (email && !email.ok) return show(ctx, request, reply.code(400), { note: 'email' });
-  const visit = email
-    ? hashForBrowser(ctx, request, 'visit-id', email.value).slice(0, VISIT_ID_LENGTH)
-    : (fieldsOf(request.query).visit ?? '');
+  const { link, visit: current = '' } = fieldsOf(request.query);
+  // The same address or link always names the same visit, so both halves of a double tap end in one place.
+  const opener = email?.value ?? (intent === 'followLink' && link);
+  const visit = opener ? hashForBrowser(ctx, request, 'visit-id', opener).slice(0, VISIT_ID_LENGTH) : current;
   const visitKey = keyOf(ctx, request, visit);
 
   try {

@@ -7,7 +7,15 @@ import { type Fields, waitText } from '../forms';
 
 export interface Note {
   note:
-    'resent' | 'codeIncomplete' | 'word' | 'payoutIban' | 'tooSoon' | 'tooMany' | 'activeOrders' | 'paymentInFlight';
+    | 'resent'
+    | 'codeIncomplete'
+    | 'word'
+    | 'payoutIban'
+    | 'tooSoon'
+    | 'tooMany'
+    | 'linkMailed'
+    | 'activeOrders'
+    | 'paymentInFlight';
   /** When a wait ends, in milliseconds since 1970. */
   until?: number;
 }
@@ -24,7 +32,7 @@ export function noteOfRefusal(error: unknown, now: Date): Note | undefined {
   if (!(error instanceof Refusal) || error.status >= 500) throw error;
   const until = now.getTime() + Number(error.details.retryInSeconds) * 1000;
   if (error.code === 'resend_too_soon') return { note: 'tooSoon', until };
-  if (error.code === 'too_many_requests') return { note: 'tooMany', until };
+  if (error.code === 'too_many_requests') return { note: error.details.linkMailed ? 'linkMailed' : 'tooMany', until };
   if (error.code === 'active_orders') return { note: 'activeOrders' };
   return error.code === 'payment_in_flight' ? { note: 'paymentInFlight' } : undefined;
 }
@@ -32,7 +40,7 @@ export function noteOfRefusal(error: unknown, now: Date): Note | undefined {
 export function messageFor(
   t: Translate,
   state: VisitState,
-  { visit, note, until }: Fields,
+  { visit, link, note, until }: Fields,
   now: Date,
 ): Message | undefined {
   const problem = (key: string, field?: string, count?: number): Message => ({
@@ -42,12 +50,14 @@ export function messageFor(
   });
   const wait = Math.ceil((Number(until) - now.getTime()) / 1000);
   if (wait > 0 && note === 'tooMany') return { text: waitText(t, wait), isError: true };
+  if (wait > 0 && note === 'linkMailed') return { text: t('pages:deletion.linkMailed'), isError: false };
   if (wait > 0 && note === 'tooSoon' && state.step !== 'summary') {
     return { ...problem('tooSoon', undefined, wait), isError: false };
   }
 
   if (state.step === 'email') {
     if (note === 'email') return problem('email', 'email');
+    if (link) return problem('linkExpired');
     if (visit && !until) return problem('expired');
   }
   if (state.step === 'code') {

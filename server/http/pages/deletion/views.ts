@@ -79,6 +79,12 @@ export function codeStep(view: View, { email, wrongTries }: CodeAttempt): Html {
     ${form(view, 'restart', say('restart'), 'quiet')}`;
 }
 
+export function linkStep(view: View, { email }: CodeAttempt): Html {
+  return html`<p><strong dir="ltr">${email}</strong></p>
+    <p class="muted">${view.say('linkLead')}</p>
+    ${form(view, 'followLink', view.say('continue'), '')}`;
+}
+
 export function summaryStep(
   view: View,
   email: string,
