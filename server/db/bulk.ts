@@ -10,33 +10,25 @@ function nameOf(column: PgColumn): string {
   return `"${toSnakeCase(column.name)}"`;
 }
 
+const areAlike = (values: unknown[]): boolean => values.every((value) => value === values[0]);
+
 /**
- * An INSERT that sends all its rows as one JSON parameter, which is many times quicker than a parameter for each value.
+ * An INSERT that sends each column as one parameter, which is many times quicker than a parameter for each value.
  * Column defaults do not apply.
  */
 export function insertRows<Table extends PgTable>(table: Table, rows: Table['$inferInsert'][]): SQL {
   const columns = writableColumns(table);
-  const records = rows as Record<string, unknown>[];
-  const [first = {}] = records;
-  // Most columns of a batch hold one value throughout. That is sent, and parsed, once.
-  const varying = columns.filter(({ name }) => records.some((row) => row[name] !== first[name]));
-  const constant = columns.filter((column) => !varying.includes(column));
-  const keyOf = (column: PgColumn): string => `c${columns.indexOf(column)}`;
-
-  function recordsOf(some: PgColumn[], from: typeof records, alias: string): SQL {
-    const keys = some.map(keyOf);
-    const json = from.map((row) => {
-      const record: Record<string, unknown> = {};
-      some.forEach(({ name }, index) => (record[keys[index]!] = row[name]));
-      return record;
-    });
-    const shape = some.map((column) => `${keyOf(column)} ${column.getSQLType()}`).join() || 'nothing int';
-    return sql`json_to_recordset(${JSON.stringify(json)}::text::json) as ${sql.raw(`${alias}(${shape})`)}`;
-  }
-
-  return sql`insert into ${table} (${sql.raw(columns.map(nameOf).join())})
-    select ${sql.raw(columns.map(keyOf).join())}
-    from ${recordsOf(constant, [first], 'shared')}, ${recordsOf(varying, records, 'own')}`;
+  const fields = columns.map((column, index) => {
+    const type = sql.raw(column.getSQLType());
+    const encode = (value: unknown = null): unknown => (value === null ? null : column.mapToDriverValue(value));
+    const given = rows.map((row: Record<string, unknown>) => row[column.name]);
+    // Most columns of a batch hold one value throughout, which is sent once. The first column gives the number of rows.
+    const values = index > 0 && areAlike(given) ? [encode(given[0])] : given.map(encode);
+    return index > 0 && areAlike(values)
+      ? sql`${sql.param(values[0])}::${type}`
+      : sql`unnest(${sql.param(values)}::text[])::${type}`;
+  });
+  return sql`insert into ${table} (${sql.raw(columns.map(nameOf).join())}) select ${sql.join(fields, sql`, `)}`;
 }
 
 /**

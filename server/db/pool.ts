@@ -23,6 +23,15 @@ export function connectionOf(db: Db): Db {
   return connectionsByTransaction.get(db) ?? db;
 }
 
+const stepsAfterCommit = new WeakMap<Db, (() => void)[]>();
+
+/** Runs `step` once the transaction has committed, and never if it fails. Outside a transaction it runs at once. */
+export function afterCommit(db: Db, step: () => void): void {
+  const steps = stepsAfterCommit.get(db);
+  if (steps) steps.push(step);
+  else step();
+}
+
 export function drizzleOn(client: pg.Pool | pg.PoolClient | pg.Client): Db {
   return drizzle({ client, casing: 'snake_case' });
 }
@@ -47,13 +56,17 @@ export function pooledDb(pool: pg.Pool, schedule: Scheduler = (run) => run()): D
         if (isDatabaseUnavailable(error)) void client.end();
         throw error;
       };
-      return connection
+      const steps: (() => void)[] = [];
+      const result = await connection
         .transaction(async (tx) => {
           connectionsByTransaction.set(tx, connection);
+          stepsAfterCommit.set(tx, steps);
           return Promise.resolve(work(tx)).catch(closeIfSilent);
         }, config)
         .catch(closeIfSilent)
         .finally(() => client.release());
+      for (const step of steps) step();
+      return result;
     });
   return Object.assign(drizzleOn(pool), { transaction });
 }

@@ -6,6 +6,8 @@ import { readGtin } from '../../../core/rules/barcode';
 import { toCents } from '../../../core/rules/money';
 import { packSizeOf } from '../../../core/rules/pack-size';
 import { insertRows, upsertRows } from '../../db/bulk';
+import { afterCommit } from '../../db/pool';
+import { perDatabase } from '../../db/prepared';
 import { priceChanges, products } from './schema';
 import { analyseIfGrown } from '../../db/statistics';
 import type { Db } from '../../db/types';
@@ -32,6 +34,10 @@ const BLANK_PRODUCT: StaffRow = {
   imageUrls: [], searchTerms: '', searchOutline: '', twinKey: '',
   nameWordCount: 0, vatRate: null, depositCents: 0, soldByWeight: false, labels: [],
 };
+
+const SAVED_WORDS_KEPT = 50_000;
+/** The batches of a long list share most of their words, and the vocabulary needs each only once. */
+const savedWordsOf = perDatabase(() => new Set<string>());
 
 function withInput(row: StaffRow, { costPrice, deposit, labels, ...fields }: StaffProductInput): StaffRow {
   const merged = Object.assign({ ...row }, fields);
@@ -113,7 +119,9 @@ export async function saveProducts(
   // The id follows from the store and the SKU, so a batch is found by primary key however large the store is.
   const namespace = uuidBytes(storeId);
   const ids = items.map(({ sku }) => nameBasedUuid(Buffer.from(sku), namespace));
-  return db.transaction(async (tx) => {
+  const savedWords = savedWordsOf(db);
+  const newWords: string[] = [];
+  const saved = await db.transaction(async (tx) => {
     const store = await lockStore(tx, storeId);
     const before = new Map((await lockProducts(tx, ids)).map((row) => [row.sku, row]));
 
@@ -137,12 +145,14 @@ export async function saveProducts(
       );
       for (const row of changedRows) row.categoryId = found(categoryIds.get(row.category), 'category');
       await writeProducts(tx, changedRows, before, options);
-      await learnWords(
-        tx,
-        storeId,
-        changed.flatMap(({ words }) => words),
-      );
+      for (const { words } of changed) newWords.push(...words.filter((word) => !savedWords.has(word)));
+      await learnWords(tx, storeId, newWords);
     }
     return rows.map((row) => presentStaffProduct(row, store.name));
   });
+  afterCommit(db, () => {
+    if (savedWords.size > SAVED_WORDS_KEPT) savedWords.clear();
+    for (const word of newWords) savedWords.add(word);
+  });
+  return saved;
 }
