@@ -101,7 +101,7 @@ test.each([
   [mt940([transfer]).split(':62F:')[0], 'may be cut off'],
   [camt([transfer]).slice(0, -40), 'damaged or cut off'],
   [camt([transfer]).replace('<Document', '<!DOCTYPE Document [<!ENTITY a "aaaa">]><Document'), 'DOCTYPE'],
-  ['Date,Text,Amount\n2027-01-04,Gift,25,50', 'Row 2: it has more cells'],
+  ['Date,Text,Amount\n2027-01-04,Gift,25,50', 'Row 2: It has more cells'],
   ['Date,Text,Amount\n31.02.2027,Gift,25.50', '"31.02.2027" is not a date'],
   ['Date,Amount,Text\n2027-01-04,25.50,Gift\n2027-01-04,2', 'may be cut off'],
 ])('damaged file %# is refused, with its place', (text, message) =>

@@ -2,7 +2,8 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import type { Statement, StatementFile } from '../../../core/contract/bank-statements';
 import { quote } from '../tables/table';
-import { type Booking, calendarDay, damaged, readPlainCents, toStatement } from './statement';
+import { damaged, type Place } from './damage';
+import { type Booking, calendarDay, readPlainCents, toStatement } from './statement';
 
 const NOT_BOOKED = ['PDNG', 'INFO', 'FUTR'];
 const RETURN_CODES = ['RRTN', 'RPCR'];
@@ -29,10 +30,9 @@ function textAt(element: unknown, ...paths: string[]): string {
 
 function parseXml(xml: string): unknown {
   // Entities can only be declared in a DOCTYPE, so without one there is none to fetch or expand.
-  if (/<!DOCTYPE/i.test(xml)) throw damaged('The file', 'it has a DOCTYPE, which no bank statement has.');
+  if (/<!DOCTYPE/i.test(xml)) throw damaged(null, 'doctype');
   const verdict = XMLValidator.validate(xml);
-  if (verdict !== true)
-    throw damaged(`Line ${verdict.err.line}`, `the XML is damaged or cut off: ${quote(verdict.err.msg)}.`);
+  if (verdict !== true) throw damaged({ kind: 'line', line: verdict.err.line }, 'brokenXml');
   try {
     const parser = new XMLParser({
       ignoreAttributes: false,
@@ -42,26 +42,25 @@ function parseXml(xml: string): unknown {
       jPath: false,
     });
     return parser.parse(xml);
-  } catch (error) {
-    throw damaged('The file', `the XML cannot be read: ${quote((error as Error).message)}.`);
+  } catch {
+    throw damaged(null, 'brokenXml');
   }
 }
 
-function signedCents(amount: string, direction: string, place: string): number {
-  if (direction !== 'CRDT' && direction !== 'DBIT')
-    throw damaged(place, `${quote(direction)} is neither CRDT nor DBIT.`);
+function signedCents(amount: string, direction: string, place: Place): number {
+  if (direction !== 'CRDT' && direction !== 'DBIT') throw damaged(place, 'notDirection', quote(direction));
   return readPlainCents(amount, place) * (direction === 'CRDT' ? 1 : -1);
 }
 
-function readDay(text: string, place: string): string {
+function readDay(text: string, place: Place): string {
   const [, year, month, date] = /^(\d{4})-(\d\d)-(\d\d)/.exec(text) ?? [];
   const day = calendarDay(Number(year), Number(month), Number(date));
-  if (!day) throw damaged(place, `${quote(text)} is not a date.`);
+  if (!day) throw damaged(place, 'notDate', quote(text));
   return day;
 }
 
 /** The amounts of a batch's parts. Null unless they add up to the entry, as when the bank took a fee out of it. */
-function splitBatch(entry: unknown, parts: unknown[], cents: number, place: string): number[] | null {
+function splitBatch(entry: unknown, parts: unknown[], cents: number, place: Place): number[] | null {
   const amounts = parts.map((part) => {
     const amount = textAt(part, 'Amt', 'AmtDtls/TxAmt/Amt', 'AmtDtls/InstdAmt/Amt');
     return amount ? signedCents(amount, textAt(part, 'CdtDbtInd') || textAt(entry, 'CdtDbtInd'), place) : NaN;
@@ -80,10 +79,10 @@ function remittanceOf(part: unknown): string[] {
   ).filter((text) => text !== 'NOTPROVIDED');
 }
 
-function readEntry(entry: unknown, place: string): Booking[] {
+function readEntry(entry: unknown, place: Place): Booking[] {
   const status = textAt(entry, 'Sts', 'Sts/Cd', 'Sts/Prtry');
   if (NOT_BOOKED.includes(status)) return [];
-  if (status !== 'BOOK') throw damaged(place, `${quote(status)} is not a known status.`);
+  if (status !== 'BOOK') throw damaged(place, 'notStatus', quote(status));
 
   const cents = signedCents(textAt(entry, 'Amt'), textAt(entry, 'CdtDbtInd'), place);
   const booked = textAt(entry, 'BookgDt/Dt', 'BookgDt/DtTm');
@@ -117,10 +116,10 @@ function readEntry(entry: unknown, place: string): Booking[] {
 }
 
 function readStatement(statement: unknown, index: number): Statement {
-  const place = `Statement ${index + 1}`;
+  const place: Place = { kind: 'balance', statement: index + 1 };
   const balanceOf = (...codes: string[]): number | undefined => {
     const balance = all(statement, 'Bal').find((found) => codes.includes(textAt(found, 'Tp/CdOrPrtry/Cd')));
-    return balance ? signedCents(textAt(balance, 'Amt'), textAt(balance, 'CdtDbtInd'), `${place}, balance`) : undefined;
+    return balance ? signedCents(textAt(balance, 'Amt'), textAt(balance, 'CdtDbtInd'), place) : undefined;
   };
   const head = {
     account: textAt(statement, 'Acct/Id/IBAN', 'Acct/Id/Othr/Id'),
@@ -130,7 +129,7 @@ function readStatement(statement: unknown, index: number): Statement {
   };
   return toStatement(
     head,
-    all(statement, 'Ntry').flatMap((entry, at) => readEntry(entry, `${place}, entry ${at + 1}`)),
+    all(statement, 'Ntry').flatMap((entry, at) => readEntry(entry, { ...place, kind: 'entry', entry: at + 1 })),
   );
 }
 
@@ -138,7 +137,7 @@ export function readCamt(xml: string): StatementFile {
   const document = parseXml(xml);
   const statements = all(document, 'Document/BkToCstmrStmt/Stmt');
   const found = [...statements, ...all(document, 'Document/BkToCstmrAcctRpt/Rpt')];
-  if (found.length === 0) throw damaged('The file', 'it is XML, but holds no camt.053 statement or camt.052 report.');
+  if (found.length === 0) throw damaged(null, 'otherXml');
   return {
     format: statements.length > 0 ? 'camt.053' : 'camt.052',
     statements: found.map(readStatement),

@@ -3,13 +3,14 @@
 import { isValidIBAN } from 'ibantools';
 import type { Statement, StatementFile } from '../../../core/contract/bank-statements';
 import { quote } from '../tables/table';
-import { type Booking, calendarDay, damaged, readPlainCents, toStatement } from './statement';
+import { damaged, type Place } from './damage';
+import { type Booking, calendarDay, readPlainCents, toStatement } from './statement';
 
 interface Field {
   /** Without its letter: "60" for both :60F: and :60M:. */
   tag: string;
   lines: string[];
-  place: string;
+  place: Place;
 }
 
 type Details = Pick<Booking, 'text' | 'senderName' | 'senderAccount' | 'reversal'>;
@@ -29,7 +30,7 @@ function splitFields(text: string): Field[] {
   for (const [index, line] of text.split('\n').entries()) {
     const tag = TAG.exec(line);
     if (tag) {
-      open = { tag: tag[1]!, lines: [line.slice(tag[0].length)], place: `Line ${index + 1}` };
+      open = { tag: tag[1]!, lines: [line.slice(tag[0].length)], place: { kind: 'line', line: index + 1 } };
       fields.push(open);
     } else if (END_OF_MESSAGE.test(line)) open = undefined;
     else open?.lines.push(line);
@@ -39,7 +40,7 @@ function splitFields(text: string): Field[] {
 
 function readBalance({ lines: [line = ''], place }: Field): { cents: number; currency: string } {
   const [, mark, currency = '', amount = ''] = BALANCE.exec(line.trim()) ?? [];
-  if (!mark) throw damaged(place, `${quote(line)} is not a balance.`);
+  if (!mark) throw damaged(place, 'notBalance', quote(line));
   return { cents: readPlainCents(amount, place) * (mark === 'C' ? 1 : -1), currency };
 }
 
@@ -81,7 +82,7 @@ function readDetails(lines: string[]): Details {
   return { text, senderName: '', senderAccount: ibans.size === 1 ? [...ibans][0]! : '', reversal: false };
 }
 
-function readDays(valued: string, booked: string | undefined, place: string): Pick<Booking, 'bookedOn' | 'valuedOn'> {
+function readDays(valued: string, booked: string | undefined, place: Place): Pick<Booking, 'bookedOn' | 'valuedOn'> {
   const [year = 0, month = 0, day = 0, bookedMonth = 0, bookedDay = 0] = (valued + (booked ?? ''))
     .match(/../g)!
     .map(Number);
@@ -92,13 +93,13 @@ function readDays(valued: string, booked: string | undefined, place: string): Pi
   const bookedOn = booked
     ? calendarDay(year + Math.round((month - bookedMonth) / 12), bookedMonth, bookedDay)
     : valuedOn;
-  if (!valuedOn || !bookedOn) throw damaged(place, `${quote(valued + (booked ?? ''))} is not a date.`);
+  if (!valuedOn || !bookedOn) throw damaged(place, 'notDate', quote(valued + (booked ?? '')));
   return { bookedOn, valuedOn };
 }
 
 function readEntry({ lines: [line = '', supplement = ''], place }: Field, detailLines: string[]): Booking {
   const parts = ENTRY.exec(line.trimStart())?.groups;
-  if (!parts) throw damaged(place, `${quote(line)} is not an entry with a date, C or D, an amount and a type.`);
+  if (!parts) throw damaged(place, 'notEntry', quote(line));
   const { valued = '', booked, mark = '', amount = '', type, references = '' } = parts;
   const [ownersReference = '', bankId = ''] = references.split('//');
   const details = readDetails(detailLines);
@@ -118,13 +119,12 @@ function readEntry({ lines: [line = '', supplement = ''], place }: Field, detail
 function readStatement(fields: Field[], account: string): Statement {
   const opening = fields.find(({ tag }) => tag === '60');
   const closing = fields.at(-1)!;
-  if (!opening) throw damaged(closing.place, 'the statement that ends here has no opening balance (:60F:).');
+  if (!opening) throw damaged(closing.place, 'noOpening');
   const entries: { field: Field; detailLines: string[][] }[] = [];
   for (const field of fields) {
     if (field.tag === '61') entries.push({ field, detailLines: [] });
     if (field.tag === '86' || field.tag === 'NS') entries.at(-1)?.detailLines.push(field.lines);
-    if (field.tag === '60' && field !== opening)
-      throw damaged(opening.place, 'this statement has no closing balance (:62F:).');
+    if (field.tag === '60' && field !== opening) throw damaged(opening.place, 'noClosing');
   }
   const { cents: openingCents, currency } = readBalance(opening);
   return toStatement(
@@ -147,10 +147,7 @@ export function readMt940(text: string): StatementFile {
   }
   const unfinished = fields.find(({ tag }) => ['20', '25', '60', '61'].includes(tag));
   if (unfinished || statements.length === 0) {
-    throw damaged(
-      unfinished?.place ?? 'The file',
-      'this statement has no closing balance (:62F:), so it may be cut off.',
-    );
+    throw damaged(unfinished?.place ?? null, 'noClosing');
   }
   return { format: 'mt940', statements, ambiguousDate: null };
 }

@@ -7,8 +7,8 @@ import {
   type StatementEntry,
 } from '../../../core/contract/bank-statements';
 import { formatCents } from '../../../core/rules/money';
-import { OperatorError } from '../../config/operator-error';
 import { quote } from '../tables/table';
+import { damaged, type Place } from './damage';
 
 /** A booked entry in either direction. A text that the file does not give is empty. */
 export interface Booking {
@@ -33,14 +33,10 @@ export interface StatementHead {
 
 const NO_BANK_ID = /^(NONREF|NOTPROVIDED|0+)$/i;
 
-export function damaged(place: string, cause: string): OperatorError {
-  return new OperatorError(`${place}: ${cause} Nothing was imported.`);
-}
-
 /** Reads an unsigned amount with a decimal point or comma and no grouping, as camt and MT940 write it. */
-export function readPlainCents(text: string, place: string): number {
+export function readPlainCents(text: string, place: Place): number {
   const parts = /^(?=[.,]?\d)0{0,18}(\d{0,11})(?:[.,](\d{0,2})0{0,3})?$/.exec(text);
-  if (!parts) throw damaged(place, `${quote(text)} is not an amount.`);
+  if (!parts) throw damaged(place, 'notAmount', quote(text));
   return Number(parts[1]) * 100 + Number((parts[2] ?? '').padEnd(2, '0'));
 }
 

@@ -3,7 +3,8 @@ import type { Statement, StatementFile } from '../../../core/contract/bank-state
 import { findWalletReferences } from '../../../core/rules/wallet-reference';
 import { type DecimalMark, decimalMarkOf } from '../tables/read-number';
 import { type Cell, columnName, isBlank, quote, type Row, type Table, textOf } from '../tables/table';
-import { type Booking, damaged, type StatementHead, toStatement } from './statement';
+import { type Damage, damaged } from './damage';
+import { type Booking, type StatementHead, toStatement } from './statement';
 import { type DateOrder, dateOrderOf, readCents, readDate, splitSign } from './table-cells';
 import { type Column, currencyNamedIn, findColumns } from './table-columns';
 
@@ -29,15 +30,15 @@ function cellOf({ cells }: Row, places: number[]): Cell {
   return cells[places[0] ?? -1] ?? '';
 }
 
-function refuseCell(row: Row, { headings, columns }: Layout, column: Column, expected: string): never {
-  const place = `Row ${row.number}, column ${quote(columnName(headings, columns[column][0] ?? 0))}`;
-  throw damaged(place, `${quote(cellOf(row, columns[column]))} is not ${expected}.`);
+function refuseCell(row: Row, { headings, columns }: Layout, column: Column, cause: Damage['cause']): never {
+  const name = quote(columnName(headings, columns[column][0] ?? 0));
+  throw damaged({ kind: 'cell', row: row.number, column: name }, cause, quote(cellOf(row, columns[column])));
 }
 
 function readAmount(row: Row, layout: Layout): number {
   const cell = (column: Column): Cell => cellOf(row, layout.columns[column]);
   const centsIn = (column: Column): number =>
-    readCents(cell(column), layout.mark) ?? refuseCell(row, layout, column, 'an amount');
+    readCents(cell(column), layout.mark) ?? refuseCell(row, layout, column, 'notAmount');
   if (layout.columns.amount.length === 0) {
     if (isBlank(cell('moneyOut'))) return centsIn('moneyIn');
     return (isBlank(cell('moneyIn')) ? 0 : centsIn('moneyIn')) - Math.abs(centsIn('moneyOut'));
@@ -46,7 +47,7 @@ function readAmount(row: Row, layout: Layout): number {
   const direction = textOf(cell('direction'));
   if (OUTGOING.test(direction || textOf(cell('type')))) return -Math.abs(cents);
   if (cents <= 0 || layout.columns.direction.length === 0 || INCOMING.test(direction)) return cents;
-  return refuseCell(row, layout, 'direction', 'a word for credit or debit');
+  return refuseCell(row, layout, 'direction', 'notDirection');
 }
 
 /** Notes, totals and balances stand among the entries of some exports, and so do entries that are not booked. */
@@ -60,10 +61,9 @@ function isBookedEntry(row: Row, { columns }: Layout): boolean {
 
 function readRow(row: Row, layout: Layout): TableBooking {
   const { columns, headings, order, mark } = layout;
-  if (!row.cells.slice(headings.length).every(isBlank))
-    throw damaged(`Row ${row.number}`, 'it has more cells than there are headings.');
+  if (!row.cells.slice(headings.length).every(isBlank)) throw damaged({ kind: 'row', row: row.number }, 'extraCells');
   const text = (column: Column): string => textOf(cellOf(row, columns[column]));
-  const bookedOn = readDate(text('bookedOn'), order) ?? refuseCell(row, layout, 'bookedOn', 'a date');
+  const bookedOn = readDate(text('bookedOn'), order) ?? refuseCell(row, layout, 'bookedOn', 'notDate');
   const valuedOn = readDate(text('valuedOn'), order);
   const balanceCents = readCents(cellOf(row, columns.balance), mark);
   const amountPlace = columns.amount[0] ?? columns.moneyIn[0]!;
@@ -109,9 +109,8 @@ function statementsByAccount(bookings: TableBooking[], titleAccount: string): St
 function requireColumns({ headings, rows }: Table): Layout['columns'] {
   const columns = findColumns(headings);
   columns.bookedOn.push(...columns.valuedOn);
-  const missing =
-    (columns.bookedOn.length === 0 && 'date') || (columns.amount.length + columns.moneyIn.length === 0 && 'amount');
-  if (missing) throw damaged('The headings', `none names the ${missing}. They are ${headings.map(quote).join(', ')}.`);
+  if (columns.bookedOn.length === 0 || columns.amount.length + columns.moneyIn.length === 0)
+    throw damaged(null, 'unknownColumns', '"Date", "Amount"');
   // Some banks mark debit and credit in a column without a heading, after the amount.
   const next = columns.amount
     .slice(0, 1)
@@ -143,7 +142,7 @@ export function readBankTable(table: Table, title: string, dates: DateOrder | un
     entries.every((row) => row === last || row.cells.length > last.cells.length) &&
     entries.length > 1
   ) {
-    throw damaged(`Row ${last.number}`, 'it has fewer cells than the rows above it, so the file may be cut off.');
+    throw damaged({ kind: 'row', row: last.number }, 'missingCells');
   }
   const statements = statementsByAccount(
     entries.map((row) => readRow(row, layout)),

@@ -2,12 +2,14 @@
 import type { StatementFile } from '../../../../core/contract/bank-statements';
 import type { BankEntry, BankEntryFacts, ImportReport } from '../../../../core/contract/wallet';
 import { findWalletReferences, inGroupsOfFour } from '../../../../core/rules/wallet-reference';
-import { OperatorError } from '../../../config/operator-error';
+import { DamagedStatement, describeDamage } from '../../../formats/bank-statements/damage';
+import { FileError } from '../../../formats/tables/reasons';
 import { invalid } from '../../../refusal';
 import { type Html, type HtmlPart, html } from '../../../text/html';
 import { askFirst, button, form } from '../forms';
 import type { DeskPage, View, Visit } from '../page';
 import { card, facts, nextPage, table, tag } from '../parts';
+import { reasonText } from './price-list-report';
 
 const BANK_PATH = '/desk/bank';
 const UPLOAD_MEGABYTES = 10;
@@ -183,9 +185,13 @@ export const bankPage: DeskPage = {
       try {
         return { view: await preview(visit, await readStatementFile(upload, options)) };
       } catch (error) {
-        if (!(error instanceof OperatorError)) throw error;
+        if (!(error instanceof DamagedStatement || error instanceof FileError)) throw error;
+        const why =
+          error instanceof FileError
+            ? reasonText(visit, error)
+            : describeDamage(error.damage, (group, key, values) => visit.t(`desk:bank.${group}.${key}`, values));
         const body = [
-          html`<p class="notice error" role="alert" lang="en" dir="ltr">${error.message}</p>`,
+          html`<p class="notice error" role="alert">${why} ${visit.t('desk:bank.nothingImported')}</p>`,
           card(visit.t('desk:bank.upload'), uploadForm(visit)),
         ];
         return { view: { title: visit.t('desk:bank.unreadable'), body } };
