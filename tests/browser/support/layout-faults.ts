@@ -43,7 +43,9 @@ export function findLayoutFaults({ insets, wholeWords }: { insets: Insets; whole
     }
   }
 
-  for (const element of document.querySelectorAll('#root *:not([aria-hidden="true"], [aria-hidden="true"] *)')) {
+  // Sheets and dialogs are drawn outside the app's root.
+  const shown = ':is(#root, [aria-modal]) *:not([aria-hidden="true"], [aria-hidden="true"] *)';
+  for (const element of document.querySelectorAll(shown)) {
     if (!element.checkVisibility({ opacityProperty: true, visibilityProperty: true })) continue;
     const texts = [...element.childNodes].filter((node) => node.nodeType === Node.TEXT_NODE);
     const isControl = element.matches('button, input, textarea, [role="radio"], [role="tab"]');

@@ -13,7 +13,7 @@ export const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** Runs in the page. Scales each text as a phone would, up to the limit that its component sets. */
 function scaleText(scale: number) {
-  for (const element of document.querySelectorAll<HTMLElement>('#root [dir="auto"], #root input, #root textarea')) {
+  for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')) {
     let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))!];
     while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
     const wanted = Math.min(scale, fiber?.memoizedProps.maxFontSizeMultiplier ?? 1);
