@@ -93,6 +93,23 @@ const staffProduct = product.extend({
 });
 export type StaffProduct = z.output<typeof staffProduct>;
 
+/** What a price list can say of a product. */
+const listedProduct = staffProduct.omit({
+  id: true,
+  storeId: true,
+  storeName: true,
+  categoryId: true,
+  unitPrice: true,
+  imageUrls: true,
+  thumbnailUrl: true,
+  held: true,
+});
+export type ListedProduct = z.output<typeof listedProduct>;
+
+const productPageQuery = pageQuery.extend({
+  limit: z.coerce.number<number>().int().min(1).max(PRODUCT_BATCH_MAX_ITEMS).default(100),
+});
+
 export const staffCatalogueRoutes = {
   'POST /staff/stores': { summary: 'Open a store', access: 'staff', body: staffStoreInput, status: 201, reply: store },
   'PATCH /staff/stores/:id': {
@@ -106,11 +123,15 @@ export const staffCatalogueRoutes = {
     summary: "All of a store's products, by SKU. With `q`, at most 50 with that SKU or barcode, or else those words",
     access: 'staff',
     params: idParams,
-    query: pageQuery.extend({
-      q: field(lineOfText(SEARCH_MAX_LENGTH)).optional(),
-      limit: z.coerce.number<number>().int().min(1).max(PRODUCT_BATCH_MAX_ITEMS).default(100),
-    }),
+    query: productPageQuery.extend({ q: field(lineOfText(SEARCH_MAX_LENGTH)).optional() }),
     reply: listOf(staffProduct),
+  },
+  'GET /staff/stores/:id/price-list': {
+    summary: "All of a store's products, by SKU, with only the fields that an import or export holds",
+    access: 'staff',
+    params: idParams,
+    query: productPageQuery,
+    reply: listOf(listedProduct),
   },
   'GET /staff/stores/:id/products/:productId': {
     summary: "One of a store's products",

@@ -1,3 +1,4 @@
+import { setImmediate as letRequestOut } from 'node:timers/promises';
 import type { Page } from '../../core/contract/common';
 
 type FetchPage<Item> = (cursor: string | undefined) => Promise<Page<Item>>;
@@ -10,6 +11,7 @@ export async function* everyPage<Item>(fetchPage: FetchPage<Item>): AsyncGenerat
     next = page.nextCursor ? fetchPage(page.nextCursor) : null;
     // A failure is thrown when its page's turn comes, and is of no interest if the caller stops before that.
     next?.catch(() => {});
+    await letRequestOut();
     yield page.items;
   }
 }

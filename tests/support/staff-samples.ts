@@ -79,6 +79,7 @@ export const STAFF_SAMPLES = {
     'picker',
     ({ store, product }) => ({ id: store.id, productId: product.id }),
   ],
+  'GET /staff/stores/:id/price-list': ['picker', ({ store }) => store],
   'POST /staff/stores/:id/price-lists': ['manager', ({ store }) => ({ id: store.id, body: priceListFile() })],
   'GET /staff/price-lists/:id': ['manager', uploadedList],
   'POST /staff/price-lists/:id/preview': ['manager', async (scene) => ({ ...(await uploadedList(scene)), body: {} })],

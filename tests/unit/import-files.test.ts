@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { parsePackSize } from '../../core/rules/pack-size';
 import { readNamedFile } from '../../server/cli/read-file';
 import { OperatorError } from '../../server/config/operator-error';
 import { FIELDS } from '../../server/formats/price-lists/headings';
@@ -288,4 +289,23 @@ it('normalises no text before it has checked its length', async () => {
   expect(refused).toEqual(headings.map(() => expect.stringContaining('64001 characters are too many')));
   await read(`sku,name,${accents}\nA,Rye,x`);
   expect(normalise.mock.contexts.filter((text) => text.length > 5000)).toHaveLength(0);
+});
+
+describe('columns that qualify another', () => {
+  it.each([
+    ['an offer where it is lower', 'Olives;2,00;\nBeans;1,20;0,96', ['2.00', '0.96'], []],
+    ['no offer where it is higher', 'Olives;2,00;2,80\nBeans;1,20;1,60', ['2.00', '1.20'], ['Sale price']],
+  ])('takes "Sale price" beside "Price" as %s', async (_as, rows, prices, unused) => {
+    const { products, unusedColumns } = await read(`Name;Price;Sale price\n${rows}`);
+    expect(products.map(({ costPrice }) => costPrice)).toEqual(prices);
+    expect(unusedColumns).toEqual(unused);
+  });
+
+  it.each(['Net weight (g),Drained weight (g)', 'net_weight_g,drained_weight_g', 'Inhalt (g),Abtropfgewicht in g'])(
+    'prices by the drained weight under %s',
+    async (headings) => {
+      const { products } = await read(`Name,${headings},Price\nOlives,350,200,2.00\nRice,500,,1.20\nTea,80,0,3.00`);
+      expect(products.map(({ unit }) => parsePackSize(unit).micros)).toEqual([200_000, 500_000, 80_000]);
+    },
+  );
 });

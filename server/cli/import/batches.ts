@@ -1,6 +1,6 @@
 import { SingleBar } from 'cli-progress';
 import type { Store } from '../../../core/contract/catalogue';
-import type { StaffProduct } from '../../../core/contract/staff-catalogue';
+import type { ListedProduct } from '../../../core/contract/staff-catalogue';
 import { PRODUCT_BATCH_MAX_ITEMS } from '../../../core/rules/limits';
 import { OperatorError } from '../../config/operator-error';
 import { everyPage } from '../pages';
@@ -13,9 +13,9 @@ export async function requireStore(client: StaffClient, id: string): Promise<Sto
   });
 }
 
-export function storedProducts(client: StaffClient, id: string): AsyncGenerator<StaffProduct[]> {
+export function storedProducts(client: StaffClient, id: string): AsyncGenerator<ListedProduct[]> {
   return everyPage((cursor) =>
-    client.call('GET /staff/stores/:id/products', {
+    client.call('GET /staff/stores/:id/price-list', {
       params: { id },
       query: { cursor, limit: PRODUCT_BATCH_MAX_ITEMS },
     }),

@@ -74,8 +74,8 @@ function section<Item>(title: string, items: Item[], limit: number, describe: (i
   return ['', `${title}:`, ...lines.map((line) => `  ${line}`)];
 }
 
-function describeAddition({ sku, name, unit, costPrice, stock = 0 }: StaffProductInput): string {
-  return `${sku}: ${[name, unit, costPrice, `stock ${stock}`].filter(Boolean).join(', ')}`;
+function describeAddition({ sku, name, unit, costPrice, stock = 0, active }: StaffProductInput): string {
+  return `${sku}: ${[name, unit, costPrice, `stock ${stock}`, active === false && 'not on sale'].filter(Boolean).join(', ')}`;
 }
 
 function describeChange({ to, from }: Change): string {

@@ -6,10 +6,9 @@ import type { StaffProductInput } from '../../../core/contract/staff-catalogue';
 import type { PriceListChoices, PriceListUpload } from '../../../core/contract/staff-price-lists';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context, Job } from '../../context';
-import type { PreviewTask } from '../../formats/price-lists/preview';
 import { obstacleTo } from '../../formats/price-lists/report';
 import { saveProducts } from '../../modules/catalogue/save-products';
-import { pagesOfStaffProducts } from '../../modules/catalogue/staff-products';
+import { pagesOfListedProducts } from '../../modules/catalogue/listed-products';
 import { findStore } from '../../modules/catalogue/stores';
 import {
   changeUpload,
@@ -38,7 +37,7 @@ const outdated = (): Refusal => new Refusal('preview_outdated', 'This preview is
 async function makePreview(
   { db, clock, deployment: { currency } }: Context,
   storeId: string,
-  task: Omit<PreviewTask, 'store'>,
+  { base64, ...task }: { fileName: string; base64: string; choices: PriceListChoices },
 ): Promise<{
   batches: string[];
   columns: Pick<UploadRow, 'choices' | 'previewId' | 'preview' | 'total' | 'changedAt'>;
@@ -47,8 +46,8 @@ async function makePreview(
   const now = clock.now();
   const { previewInThread } = await import('../../formats/price-lists/preview-in-thread');
   const { preview, batches, total } = await previewInThread(
-    { ...task, store: { currency, timeZone, now } },
-    pagesOfStaffProducts(db, storeId),
+    { ...task, bytes: new Uint8Array(Buffer.from(base64, 'base64')).buffer, store: { currency, timeZone, now } },
+    pagesOfListedProducts(db, storeId),
   );
   return {
     batches,
@@ -70,7 +69,7 @@ export async function uploadPriceList(
   const pieces = base64.match(PIECE_OF_FILE) ?? [];
   const { columns, batches } = await makePreview(ctx, storeId, {
     fileName,
-    pieces,
+    base64,
     choices: { encoding: 'utf-8', mapping: {} },
   });
   const upload: UploadRow = { id: randomUUID(), storeId, fileName, state: 'preview', saved: 0, ...columns };
@@ -89,7 +88,11 @@ export async function previewAgain(
   const before = await readUpload(db, uploadId);
   if (before.state === 'applying') throw outdated();
   const pieces = await readParts(db, { uploadId, partOf: uploadId });
-  const { columns, batches } = await makePreview(ctx, before.storeId, { fileName: before.fileName, pieces, choices });
+  const { columns, batches } = await makePreview(ctx, before.storeId, {
+    fileName: before.fileName,
+    base64: pieces.join(''),
+    choices,
+  });
   // The batches are all stored before the preview names them, so half of them can never be applied.
   await writeParts(db, { uploadId, partOf: columns.previewId }, batches);
   await changeUpload(db, before, { ...columns, state: 'preview', saved: 0 });

@@ -18,7 +18,9 @@ export function unifyCategories(products: Categorised[]): void {
 /** Where a category is among `names`, it takes the first such spelling. */
 export function respellCategories(products: Categorised[], names: string[]): void {
   const spellings = new Map(names.toReversed().map((name) => [categoryKey(name), name]));
+  const right = new Set(spellings.values());
   for (const product of products) {
-    if (product.category) product.category = spellings.get(categoryKey(product.category)) ?? product.category;
+    const { category } = product;
+    if (category && !right.has(category)) product.category = spellings.get(categoryKey(category)) ?? category;
   }
 }

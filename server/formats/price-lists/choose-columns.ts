@@ -4,18 +4,20 @@ import { isFigure } from '../tables/read-number';
 import { columnError } from '../tables/table';
 import {
   type Columns,
+  DRAINED_HEADINGS,
   type Field,
   FIELDS,
   fold,
   headingKey,
   keysOf,
   QUANTITY_HEADINGS,
+  sizeKey,
   splitMeasure,
   USUAL_HEADINGS,
 } from './headings';
 import { refuseTwins } from './mapping';
 import type { Platform } from './platforms';
-import { priceColumns, priceKey } from './pricing';
+import { offerColumn, priceColumns, priceKey } from './pricing';
 import { LABEL_BY_NAME } from './read-food-facts';
 import type { Survey } from './survey';
 import { yesOrNo } from './yes-or-no';
@@ -23,8 +25,6 @@ import { yesOrNo } from './yes-or-no';
 const USUAL_KEYS = new Set([...Object.values(USUAL_HEADINGS), QUANTITY_HEADINGS].flatMap(keysOf));
 /** These are read from all their columns, since rows differ in which they fill. Other fields have one column. */
 const READ_FROM_ALL: Field[] = ['barcode', 'unit', 'active', 'labels', 'description'];
-
-const sizeKey = (heading: string): string => fold(splitMeasure(heading).words);
 
 export function isUsualHeading(heading: string): boolean {
   return [headingKey, priceKey, sizeKey].some((keyOf) => USUAL_KEYS.has(keyOf(heading)));
@@ -39,6 +39,10 @@ export function chooseColumns(survey: Survey, mapped: Columns, platform: Platfor
     if (chosen.length > 0) columns[field] = chosen;
   }
   if (!platform?.fields.stock) placeQuantity(survey, columns, mapped);
+  const drained = survey.headed(DRAINED_HEADINGS, sizeKey).find(isFilled);
+  if (drained !== undefined && mapped.unit?.length !== 0) columns.unit = [...(columns.unit ?? []), drained];
+  const offer = mapped.salePrice ? undefined : offerColumn(survey, columns.costPrice?.[0]);
+  if (offer !== undefined) columns.salePrice ??= [offer];
 
   // Open Food Facts calls the barcode "code".
   const [code] = survey.headed('code').filter(isFilled);

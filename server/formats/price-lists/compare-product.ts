@@ -1,23 +1,23 @@
 // What must be sent for one stored product to agree with its row.
 import { isDeepStrictEqual } from 'node:util';
 import type { Nutrition } from '../../../core/contract/catalogue';
-import type { StaffProduct, StaffProductInput } from '../../../core/contract/staff-catalogue';
+import type { ListedProduct, StaffProductInput } from '../../../core/contract/staff-catalogue';
 import { packSizeOf } from '../../../core/rules/pack-size';
 import { categoryKey } from './categories';
 import { shortestForm } from './read-codes';
 import { NUTRIENTS } from './read-food-facts';
 import type { Entry } from './read-rows';
 
-type ProductField = keyof StaffProductInput & keyof StaffProduct;
+type ProductField = keyof StaffProductInput & keyof ListedProduct;
 
 export interface Change {
   name: string;
   /** The SKU, and only the fields that differ. */
   to: StaffProductInput;
-  from: Partial<StaffProduct>;
+  from: Partial<ListedProduct>;
 }
 
-export function toInput({ sku, barcodes, values }: Entry, stored?: StaffProduct): StaffProductInput {
+export function toInput({ sku, barcodes, values }: Entry, stored?: ListedProduct): StaffProductInput {
   const { nutritionPer, stockAtExport, ...fields } = values;
   // An exported count that nobody edited is no new count. It would put back the goods sold since the export.
   if (stored && fields.stock === stockAtExport) delete fields.stock;
@@ -38,7 +38,7 @@ function usualBasis({ name = '', unit = '' }: StaffProductInput): Nutrition['per
   return packSizeOf({ name, unit })?.per === 'l' ? '100ml' : '100g';
 }
 
-function hasBarcodes({ barcode, otherBarcodes }: StaffProduct, barcodes: string[]): boolean {
+function hasBarcodes({ barcode, otherBarcodes }: ListedProduct, barcodes: string[]): boolean {
   if (barcodes.length === 1 && otherBarcodes.length === 0 && barcode === barcodes[0]) return true;
   const stored = barcode ? [barcode, ...otherBarcodes] : otherBarcodes;
   return isSame(stored.map(shortestForm), barcodes.map(shortestForm));
@@ -52,13 +52,13 @@ function isSame(stored: unknown, given: unknown): boolean {
   return isDeepStrictEqual(stored, given);
 }
 
-export function changeOf(stored: StaffProduct, input: StaffProductInput): Change | null {
+export function changeOf(stored: ListedProduct, input: StaffProductInput): Change | null {
   const differs = (field: ProductField): boolean =>
     !isSame(stored[field], input[field]) &&
     (field !== 'category' || categoryKey(stored.category) !== categoryKey(input.category!));
   const fields = (Object.keys(input) as ProductField[]).filter(differs);
   if (fields.length === 0) return null;
-  const pick = (from: StaffProduct | StaffProductInput): object =>
+  const pick = (from: ListedProduct | StaffProductInput): object =>
     Object.fromEntries(fields.map((field) => [field, from[field]]));
   return { name: stored.name, to: { sku: stored.sku, ...pick(input) }, from: pick(stored) };
 }

@@ -2,7 +2,7 @@
 import { parsePackSize } from '../../../core/rules/pack-size';
 import { isFigure } from '../tables/read-number';
 import { type Cell, isBlank, type Row, textOf } from '../tables/table';
-import { type Columns, type Field, splitMeasure } from './headings';
+import { type Columns, DRAINED_HEADINGS, type Field, keysOf, sizeKey, splitMeasure } from './headings';
 import { isBlankOrZero } from './pricing';
 import type { ProductRow } from './screen-rows';
 import { yesOrNo } from './yes-or-no';
@@ -24,6 +24,7 @@ export function decidingColumn({ cells }: Row, field: Field, columns: number[]):
 
 export function gatherCells(rows: ProductRow[], headings: string[], columns: Columns, mapped: Columns): Listing[] {
   const measures = headings.map((heading) => splitMeasure(heading).measure);
+  const drained = columns.unit?.find((at) => keysOf(DRAINED_HEADINGS).includes(sizeKey(headings[at] ?? '')));
 
   function cellOf(row: Row, field: Field, from: number[]): Cell {
     const textAt = (column: number): string => textOf(row.cells[column]);
@@ -34,10 +35,14 @@ export function gatherCells(rows: ProductRow[], headings: string[], columns: Col
       case 'barcode':
         return from.map(textAt).join('\n');
       case 'unit': {
-        const parts = from.map((at) =>
-          measures[at] && isFigure(textAt(at)) ? `${textAt(at)} ${measures[at]}` : textAt(at),
-        );
-        return mapped.unit || parts.length === 1 ? parts.join(' ') : packSizeAmong(parts.filter(Boolean));
+        const sizeAt = (at: number): string =>
+          measures[at] && isFigure(textAt(at)) ? `${textAt(at)} ${measures[at]}` : textAt(at);
+        const parts = from.filter((at) => at !== drained).map(sizeAt);
+        const size = mapped.unit || parts.length === 1 ? parts.join(' ') : packSizeAmong(parts.filter(Boolean));
+        if (drained === undefined || !parsePackSize(sizeAt(drained))) return size;
+        // The heading's own words keep the pack size in the list's language.
+        const statement = `${splitMeasure(headings[drained]!).words.replaceAll('_', ' ')} ${sizeAt(drained)}`;
+        return size ? `${size} (${statement})` : statement;
       }
       case 'labels':
         return from.map((column) => labelsIn(textAt(column), headings[column]!)).join('\n');

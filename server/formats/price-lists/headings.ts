@@ -11,6 +11,8 @@ export const SELLING_HEADINGS =
 
 /** These may be the stock or the pack size, so the column's values decide. */
 export const QUANTITY_HEADINGS = 'quantity, qty, units, amount, Menge, quantité, cantidad, quantità';
+export const DRAINED_HEADINGS =
+  'drained weight, net drained weight, drained, Abtropfgewicht, poids égoutté, poids net égoutté, peso escurrido, uitlekgewicht';
 /** These may be a count or a yes and no, so the column's values decide. */
 const IN_STOCK_HEADINGS =
   'in stock, available, availability, stock status, Vorrätig, en stock, en inventario, existencias';
@@ -99,4 +101,9 @@ export function splitMeasure(heading: string): { words: string; measure: string 
     /^(.+?)(?: in)?[ _,([]+(k?g|grams|[mc]?l|litres|oz|lbs?)[)\]]?$/i.exec(heading.normalize('NFKC').toLowerCase()) ??
     [];
   return { words, measure };
+}
+
+/** A pack size's heading as it is compared. */
+export function sizeKey(heading: string): string {
+  return fold(splitMeasure(heading).words);
 }

@@ -1,6 +1,6 @@
 import {
   PRODUCT_TEXT_LENGTHS,
-  type StaffProduct,
+  type ListedProduct,
   type StaffProductInput,
 } from '../../../core/contract/staff-catalogue';
 import { toCents } from '../../../core/rules/money';
@@ -32,7 +32,7 @@ export interface PlanOptions {
 /** Works out the least that must be sent for the store to agree with the list. `stored` gives pages of its products. */
 export async function planImport(
   list: PriceList,
-  stored: AsyncIterable<StaffProduct[]>,
+  stored: AsyncIterable<ListedProduct[]>,
   { withdrawMissing }: PlanOptions,
 ): Promise<Plan> {
   const plan: Plan = {
@@ -48,7 +48,7 @@ export async function planImport(
   const isInRefusedRow = withdrawMissing ? refusedRowCheck(list) : null;
   const unmatched = new Map(list.products);
 
-  function settle(entry: Entry, product?: StaffProduct): unknown {
+  function settle(entry: Entry, product?: ListedProduct): unknown {
     unmatched.delete(entry.sku);
     const input = toInput(entry, product);
     const fault = faultOf(input, product);
@@ -59,7 +59,7 @@ export async function planImport(
     return change ? plan.changed.push(change) : plan.unchanged++;
   }
 
-  const namesakes = new Map<string, { entries: Entry[]; products: StaffProduct[] }>();
+  const namesakes = new Map<string, { entries: Entry[]; products: ListedProduct[] }>();
   for (const entry of list.products.values()) {
     if (!entry.keyedByName) continue;
     const key = nameKey(entry.values);
@@ -117,7 +117,7 @@ function requireColumnsOfNewProducts({ reading: { columns, columnLabels } }: Pri
 }
 
 /** What is wrong with the product that would result. The server would refuse most of these, but only batch by batch. */
-function faultOf(input: StaffProductInput, stored?: StaffProduct): [Field, ReasonKey] | null {
+function faultOf(input: StaffProductInput, stored?: ListedProduct): [Field, ReasonKey] | null {
   const { name = stored?.name, unit = stored?.unit ?? '', costPrice = stored?.costPrice } = input;
   const { deposit = stored?.deposit, soldByWeight = stored?.soldByWeight } = input;
   if (!costPrice && input.active === false) return ['costPrice', 'unpricedDraft'];
@@ -129,7 +129,7 @@ function faultOf(input: StaffProductInput, stored?: StaffProduct): [Field, Reaso
 }
 
 /** A product whose row was refused is still listed. Its cells may have slipped, so each of them may be its code or name. */
-function refusedRowCheck({ refused, refusedTexts }: PriceList): (product: StaffProduct) => boolean {
+function refusedRowCheck({ refused, refusedTexts }: PriceList): (product: ListedProduct) => boolean {
   const illegible = refused.find(({ reason }) =>
     ['runawayQuote', 'codeLostDigits', 'tooLong', 'tooFewCells'].includes(reason.key),
   );

@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
-import type { StaffProduct } from '../../../core/contract/staff-catalogue';
+import type { ListedProduct } from '../../../core/contract/staff-catalogue';
 import { packagePath } from '../../paths';
 import { FileError } from '../tables/reasons';
 import { type PreviewResult, type PreviewTask, unreadableFile } from './preview';
 
-const HEAP_MEGABYTES = 700;
+// Nearly all that the thread makes is kept, so a large space for short-lived objects would only add to its memory.
+const HEAP = { maxOldGenerationSizeMb: 700, maxYoungGenerationSizeMb: 6 };
 // Within the minute after which a proxy usually gives up.
 const TIME_LIMIT_MS = 50_000;
 const oneAtATime = pLimit(1);
@@ -14,13 +15,14 @@ const oneAtATime = pLimit(1);
 /** Reading a long list takes seconds of unbroken work, so it has a thread of its own, and shoppers are not kept waiting. */
 export function previewInThread(
   task: PreviewTask,
-  stored: AsyncGenerator<StaffProduct[], void>,
+  stored: AsyncGenerator<ListedProduct[], void>,
 ): Promise<PreviewResult> {
   return oneAtATime(async () => {
     const signal = AbortSignal.timeout(TIME_LIMIT_MS);
     const worker = new Worker(packagePath('dist/price-list-worker.cjs'), {
       workerData: task,
-      resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
+      transferList: [task.bytes],
+      resourceLimits: HEAP,
     });
     // An error with no listener would end the server, so this one listens for the thread's whole life.
     const failure = new Promise<never>((_, reject) => worker.on('error', reject));

@@ -1,4 +1,4 @@
-import type { StaffProduct } from '../../../core/contract/staff-catalogue';
+import type { ListedProduct } from '../../../core/contract/staff-catalogue';
 import type { PriceListChoices, PriceListPreview, PriceListReport } from '../../../core/contract/staff-price-lists';
 import { FileError } from '../tables/reasons';
 import type { RowNote } from '../tables/table';
@@ -13,8 +13,8 @@ const ROWS_SHOWN = 100;
 
 export interface PreviewTask {
   fileName: string;
-  /** The file's base64, in pieces. */
-  pieces: string[];
+  /** Handed over to the thread, not copied. */
+  bytes: ArrayBuffer;
   choices: PriceListChoices;
   store: StoreFacts;
 }
@@ -32,14 +32,11 @@ export function unreadableFile({ key, values, choices: { columns = [], sheets = 
 
 /** Works out what an uploaded file would do, as the command's dry run does. */
 export async function previewPriceList(
-  { fileName, pieces, choices, store }: PreviewTask,
-  stored: AsyncIterable<StaffProduct[]>,
+  { fileName, bytes, choices, store }: PreviewTask,
+  stored: AsyncIterable<ListedProduct[]>,
 ): Promise<PreviewResult> {
   try {
-    const list = await readPriceList(
-      { name: fileName, bytes: Buffer.from(pieces.join(''), 'base64') },
-      { ...choices, ...store },
-    );
+    const list = await readPriceList({ name: fileName, bytes: Buffer.from(bytes) }, { ...choices, ...store });
     const plan = await planImport(list, stored, choices);
     const inputs = inputsOf(plan);
     const batches = Array.from({ length: Math.ceil(inputs.length / BATCH_SIZE) }, (_, index) =>

@@ -102,6 +102,16 @@ export function priceColumns(survey: Survey): number[] {
   return priceWins ? prices : [...costs, ...prices];
 }
 
+/** "Sale price" beside "Price" is an offer, unless it is mostly the higher one: then it is what the shop sells at. */
+export function offerColumn({ rows, headed }: Survey, price: number | undefined): number | undefined {
+  const [sale] = headed('sale price');
+  if (sale === undefined || price === undefined) return undefined;
+  const cuts = rows
+    .filter(({ cells }) => !isBlankOrZero(cells[sale]))
+    .map(({ cells }) => roughFigure(cells[price]) - roughFigure(cells[sale]));
+  return cuts.filter((cut) => cut > 0).length > cuts.filter((cut) => cut < 0).length ? sale : undefined;
+}
+
 /** Whether "Price incl. VAT" beside "Cost" is that cost with its tax, rather than a price with a markup. */
 function isCostWithTax({ rows, headed }: Survey, cost: number, price: number): boolean {
   const pairs = rows.slice(0, 100).filter(({ cells }) => roughFigure(cells[cost]) > 0 && roughFigure(cells[price]) > 0);

@@ -35,7 +35,8 @@ export type CellValues = {
 };
 
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NULL!|NUM!)$/;
-const SPACES_AND_CONTROLS = /[\s\p{Cc}]+/gu;
+/** A lone space is not matched, so that text which is tidy already is not copied. */
+const SPACES_AND_CONTROLS = /(?! [^\s\p{Cc}])[\s\p{Cc}]+/gu;
 const CONTROLS_BUT_LINE_BREAKS = /[^\P{Cc}\n\t]/gu;
 const { sku, name, unit, line, paragraphs } = PRODUCT_TEXT_LENGTHS;
 

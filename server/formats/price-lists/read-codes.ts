@@ -1,10 +1,11 @@
-import { minify } from 'gtin';
+import { isValid, minify } from 'gtin';
 import { readGtin } from '../../../core/rules/barcode';
 import { normaliseDigits } from '../../../core/rules/digits';
 import { type Cell, quote, textOf } from '../tables/table';
 import { Unreadable } from '../tables/reasons';
 
 const EXPONENT = /^(\d)(?:[.,](\d+))?e\+(\d+)$/i;
+const PLAIN_BARCODE = /^(?!0+$)\d{12,14}$/;
 
 /** A barcode in a column that is formatted as amounts. */
 const GROUPED_IN_THOUSANDS = /^\d{1,3}(?:[.,'’]\d{3}){2,4}$/;
@@ -41,8 +42,10 @@ export function shortCodesAreBarcodes(cells: Cell[]): boolean {
 }
 
 export function readBarcodes(cell: Cell, padsShortCodes = true): Barcodes | Unreadable {
+  const text = textOf(cell);
+  if (PLAIN_BARCODE.test(text) && isValid(text)) return { valid: [text], others: [] };
   const barcodes: Barcodes = { valid: [], others: [] };
-  for (const listed of textOf(cell).split(/\n|[,;|](?=\s*\d{7})(?!\d+e\+)/i)) {
+  for (const listed of text.split(/\n|[,;|](?=\s*\d{7})(?!\d+e\+)/i)) {
     const code = readCode(listed);
     if (code instanceof Unreadable) return code;
     const part = code.replace(/[.,]0{1,2}$/, '');

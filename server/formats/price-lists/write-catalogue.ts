@@ -1,11 +1,11 @@
 import Papa from 'papaparse';
-import type { StaffProduct } from '../../../core/contract/staff-catalogue';
+import type { ListedProduct } from '../../../core/contract/staff-catalogue';
 import { normaliseDigits } from '../../../core/rules/digits';
 import type { Field } from './headings';
 import { NUTRIENTS } from './read-food-facts';
 import { markCode, markText } from './text-cells';
 
-type Writer = (product: StaffProduct) => string | number | null | undefined;
+type Writer = (product: ListedProduct) => string | number | null | undefined;
 
 const BYTE_ORDER_MARK = '\ufeff';
 const text = (value: string | null): string => markText(value ?? '');
@@ -44,7 +44,7 @@ const COLUMNS: Partial<Record<Field, Writer>> = {
 };
 
 /** A store's products as a CSV file that imports back with no change, a page at a time. */
-export async function* writeCatalogue(pages: AsyncIterable<StaffProduct[]>): AsyncGenerator<string> {
+export async function* writeCatalogue(pages: AsyncIterable<ListedProduct[]>): AsyncGenerator<string> {
   // Without the mark, Excel does not read the file as UTF-8.
   yield `${BYTE_ORDER_MARK}${Object.keys(COLUMNS).join()}\r\n`;
   const writers = Object.values(COLUMNS);

@@ -1,4 +1,5 @@
 import type { Db } from '../../../db/types';
+import { readListedProducts } from '../../../modules/catalogue/listed-products';
 import { presentUpload, readUpload } from '../../../modules/price-lists/uploads';
 import { applyPriceList, previewAgain, uploadPriceList } from '../../catalogue/price-lists';
 import { type StaffActions, storeInPath, type Target } from '../action';
@@ -9,6 +10,11 @@ async function uploadInPath(db: Db, { params }: { params: { id: string } }): Pro
 }
 
 export const priceListActions = {
+  'GET /staff/stores/:id/price-list': {
+    role: 'picker',
+    scope: storeInPath,
+    run: ({ db }, { params, query }) => readListedProducts(db, params.id, query),
+  },
   'POST /staff/stores/:id/price-lists': {
     role: 'manager',
     scope: storeInPath,

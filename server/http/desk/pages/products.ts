@@ -7,7 +7,7 @@ import {
 } from '../../../../core/contract/staff-catalogue';
 import { readGtin } from '../../../../core/rules/barcode';
 import { SEARCH_MAX_LENGTH } from '../../../../core/rules/limits';
-import { pagesOfStaffProducts } from '../../../modules/catalogue/staff-products';
+import { pagesOfListedProducts } from '../../../modules/catalogue/listed-products';
 import { Refusal } from '../../../refusal';
 import { type Html, type HtmlPart, html } from '../../../text/html';
 import { button, type Fields, form, searchForm } from '../forms';
@@ -132,7 +132,7 @@ export const catalogueDownloadPage: DeskPage = {
     return {
       fileName: `products-${ctx.clock.now().toISOString().slice(0, 10)}.csv`,
       type: 'text/csv; charset=utf-8',
-      content: Readable.from(writeCatalogue(pagesOfStaffProducts(ctx.db, store!.id))),
+      content: Readable.from(writeCatalogue(pagesOfListedProducts(ctx.db, store!.id))),
     };
   },
 };
