@@ -27,3 +27,23 @@ test('a screen or language whose script is dropped arrives later, and tabs not y
   await page.getByTestId('tab-cart').click();
   await expect(page.getByTestId('cart-screen')).toBeVisible();
 });
+
+test("a linked store or product is asked for before the app's script has run, and only once", async ({
+  page,
+  shop,
+}) => {
+  const { id, products } = await shop.openStore();
+  const links = {
+    [`/store/${id}`]: `/api/stores/${id}/products`,
+    [`/product/${products[0].id}`]: `/api/products/${products[0].id}`,
+  };
+  for (const [link, read] of Object.entries(links)) {
+    const answered = page.waitForResponse((response) => response.url().endsWith(read));
+    await page.route('**/entry-*.js', (route) => answered.then(() => route.continue()), { times: 1 });
+    await page.goto(link);
+    await expect(page.getByText('Gala apples').first()).toBeVisible();
+    const sent = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
+    const reads = sent.filter((url) => url.includes('/api/'));
+    expect(reads).toEqual([...new Set(reads)]);
+  }
+});

@@ -1,6 +1,6 @@
 import { stockForSale } from '@core/rules/availability';
 import { router, useIsFocused } from 'expo-router';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Product, ProductDetail } from '@core/contract/catalogue';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -70,6 +70,8 @@ export function ProductPage({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const { product, figuresAt, detail } = useShownProduct(id);
+  // The first frame draws only what shows without scrolling.
+  const showsSections = useDeferredValue(true, false);
   const missing = isRefusal(detail.error, 'not_found', 'invalid');
 
   if (missing || !product) {
@@ -92,10 +94,8 @@ export function ProductPage({ id }: { id: string }): ReactElement {
   }
 
   const forSale = stockForSale(product) > 0;
-  const offer = (
+  const sections = (
     <>
-      <Summary product={product} staleSince={!online || detail.isError ? figuresAt : undefined} />
-      <DietFacts product={product} />
       {!forSale && detail.data && (
         <>
           <OtherStores offers={detail.data.otherStores} />
@@ -126,8 +126,14 @@ export function ProductPage({ id }: { id: string }): ReactElement {
     >
       <ProductLayout
         product={product}
-        offer={offer}
-        facts={detail.data && <FoodFacts product={detail.data} />}
+        offer={
+          <>
+            <Summary product={product} staleSince={!online || detail.isError ? figuresAt : undefined} />
+            <DietFacts product={product} />
+            {showsSections && sections}
+          </>
+        }
+        facts={showsSections && detail.data && <FoodFacts product={detail.data} />}
         onRefresh={detail.refetch}
       />
     </Screen>
