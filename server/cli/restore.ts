@@ -8,7 +8,7 @@ import { checkBackup, restoreBackup } from '../db/backup/restore';
 import { openDatabase } from '../db/open';
 import type { Database, Db } from '../db/types';
 import { demoEdges } from '../demo/edges';
-import { readDeletionLog, recordedDeletionLog } from '../flows/privacy/deletion-log';
+import { type DeletionLog, readDeletionLog, recordedDeletionLog } from '../flows/privacy/deletion-log';
 import { eraseAgain, type ErasedAgain } from '../flows/privacy/erase-again';
 import { jobs } from '../jobs';
 import { createJobRunner } from '../jobs/runner';
@@ -44,18 +44,21 @@ export async function restore(file: string, options: RestoreOptions): Promise<vo
 }
 
 /** Looks where the settings say, and where the server that was backed up kept its log. */
-async function findDeletionLogs(
-  tx: Db,
-  { withoutDeletionLog }: RestoreOptions,
-): Promise<{ path: string; ids: Set<string> }[]> {
-  const [configured, recorded] = [deletionLogPath(), await recordedDeletionLog(tx)];
-  const paths = [...new Set([configured, recorded ?? configured])].filter(existsSync);
-  if (recorded && paths.length === 0 && !withoutDeletionLog) {
+async function findDeletionLogs(tx: Db, { withoutDeletionLog }: RestoreOptions): Promise<DeletionLog[]> {
+  const { path: recorded, mark } = await recordedDeletionLog(tx);
+  const paths = [...new Set([deletionLogPath(), recorded ?? deletionLogPath()])].filter(existsSync);
+  const logs = await Promise.all(paths.map(readDeletionLog));
+  // A server that starts on a new machine makes a log too, but that one knows none of this database's deletions.
+  if (mark && !logs.some(({ marks }) => marks.has(mark)) && !withoutDeletionLog) {
+    const cause =
+      logs.length > 0
+        ? `the deletion log at ${paths.join(' and ')} is of another database, such as a new one that a server was started on`
+        : `the deletion log ${recorded} is missing`;
     throw new OperatorError(
-      `Nothing was restored, because the deletion log ${recorded} is missing. Set DELETION_LOG to its newest copy. If it is lost, pass --without-deletion-log, which brings back the accounts deleted since the backup.`,
+      `Nothing was restored, because ${cause}. Set DELETION_LOG to the newest copy of the backed-up server's log. If it is lost, pass --without-deletion-log, which brings back the accounts deleted since the backup.`,
     );
   }
-  return Promise.all(paths.map(async (path) => ({ path, ids: await readDeletionLog(path) })));
+  return logs;
 }
 
 /** Lets flows run with nothing that reaches the outside: no real mail, no real card processor and no jobs. */

@@ -8,6 +8,8 @@ export const installation = pgTable('installation', {
   currency: text(),
   /** Where the server that started last keeps its deletion log, so that a restore can look there. */
   deletionLog: text(),
+  /** A random line that this database's servers write into their logs, so that a restore can tell those from others. */
+  deletionLogMark: text(),
 });
 
-export const dataRules = [noShopperData(installation, ['mode', 'currency', 'deletionLog'])];
+export const dataRules = [noShopperData(installation, ['mode', 'currency', 'deletionLog', 'deletionLogMark'])];

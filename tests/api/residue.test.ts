@@ -5,19 +5,25 @@ import { beforeAll, expect, test } from 'vitest';
 import { TEST_CARDS } from '../../server/adapters/test-processor/test-cards';
 import { DATA_RULES } from '../../server/flows/privacy/data-rules';
 import { accountSteps, pageVisitor } from '../support/accounts';
+import { creditAtTill, importStatement, referenceOf } from '../support/bank';
 import { dumpDatabase } from '../support/dump';
 import { basketOf, byCard, QR } from '../support/money';
 import { useServer } from '../support/server';
 import { ok } from '../support/shop';
+import { camt, SENDER } from '../support/statement-files';
 
 const KEPT = DATA_RULES.filter(({ kept }) => kept).map(({ table }) => getTableName(table));
 
-const TEXTS = 'name label street flat door city postcode note reason device subject message answer key'.split(' ');
+const TEXTS = 'name label street flat door city postcode note reason device subject message answer key transfer'.split(
+  ' ',
+);
 const typed = {
   ...Object.fromEntries(TEXTS.map((name) => [name, `marker-${name}`])),
   email: 'marker-email@example.test',
   nextEmail: 'marker-next@example.test',
   phone: '+31612349876',
+  sender: SENDER.name,
+  iban: SENDER.iban,
   lat: 52.3712345,
   lng: 4.8954321,
 };
@@ -86,6 +92,17 @@ async function useEveryFeature() {
     orderId: delivered.id,
   });
   await ok(server.staff(`POST /staff/tickets/${ticket.id}/answer`, { body: { answer: typed.answer } }));
+  await ok(server.staff(`POST /staff/orders/${atHandover.id}/bar-shopper`, { body: { barred: true } }));
+  await ok(server.staff(`GET /staff/shoppers/${shopper.id}/export`));
+
+  typed.reference = await referenceOf(shopper);
+  await ok(creditAtTill(server, typed.reference, '5.00'));
+  await ok(
+    importStatement(
+      server,
+      camt([{ day: '2027-01-04', amount: '25.00', text: `${typed.transfer} ${typed.reference}` }]),
+    ),
+  );
   await pageVisitor(server).reachSummary(shopper);
   return {
     shopper,
@@ -100,6 +117,10 @@ beforeAll(async () => {
   before = await dumpDatabase(server.db);
   await ok(shopper.call('DELETE /account', { body: proof }));
   await server.ctx.jobs.idle();
+  // A payout keeps its IBAN until staff have made it.
+  for (const { reference, iban, claimCode } of (await ok(server.staff('GET /staff/payouts'))).items) {
+    if (iban ?? claimCode) await ok(server.staff(`POST /staff/payouts/${reference}/paid`));
+  }
   after = await dumpDatabase(server.db);
 });
 
@@ -114,6 +135,15 @@ test('the export holds all that the shopper typed, in a readable form, but no se
   const text = JSON.stringify(exported);
   for (const marker of Object.values(typed)) expect(text).toContain(String(marker));
   for (const secret of [...secrets, '$argon2']) expect(text).not.toContain(secret);
+});
+
+test('the staff log about the shopper is exported, and then loses its tie to them', () => {
+  expect(exported.staffActions.map(({ action }) => action)).toEqual(
+    expect.arrayContaining(['payCodeRedeemed', 'ticketAnswered', 'shopperExported', 'walletCredited']),
+  );
+  expect(exported.barsOnUnpaidOrders).toHaveLength(1);
+  expect(tablesHolding(before, shopper.id)).toContain('staff_log');
+  expect(tablesHolding(after, shopper.id)).not.toContain('staff_log');
 });
 
 test('secrets are never stored in clear', () => {

@@ -42,7 +42,9 @@ test(
     for (const order of orders) await ok(cancel(ann, order));
     await shop.advanceClock(60);
     await ok(accountSteps(shop).deleteAccount(ann));
-    await expect.poll(() => readFileSync(join(folder, 'deletions.log'), 'utf8')).toBe(`${ann.id}\n`);
+    await expect
+      .poll(() => readFileSync(join(folder, 'deletions.log'), 'utf8'))
+      .toMatch(new RegExp(`^database \\w+\n${ann.id}\n$`));
     await stop();
 
     // No log lies beside this folder, so only the backup can say where it is.
@@ -52,6 +54,11 @@ test(
     expect(await launchCli(['restore', backup], target).exit).toMatchObject({
       code: 1,
       output: expect.stringContaining(`${log} is missing`),
+    });
+    await (await serverForTest({ DATA_DIR: join(folder, 'new-machine') })).stop();
+    expect(await launchCli(['restore', backup], target).exit).toMatchObject({
+      code: 1,
+      output: expect.stringContaining(`${log} is of another database`),
     });
     const elsewhere = {
       ...target,

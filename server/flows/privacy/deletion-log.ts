@@ -1,6 +1,8 @@
 // A backup still holds the accounts that were deleted after it was made. So the ids of deleted accounts are also kept in
 // a file outside the database, one to a line, and a restore erases them again.
+import { randomBytes } from 'node:crypto';
 import { appendFile, readFile } from 'node:fs/promises';
+import { isNull } from 'drizzle-orm';
 import { OperatorError } from '../../config/operator-error';
 import type { Job } from '../../context';
 import { installation } from '../../db/schema';
@@ -17,26 +19,45 @@ async function ensureDeletionLog(file: string): Promise<void> {
 export async function startDeletionLog(db: Db, file: string): Promise<void> {
   await ensureDeletionLog(file);
   await db.update(installation).set({ deletionLog: file });
+  const deletionLogMark = `database ${randomBytes(16).toString('hex')}`;
+  await db.update(installation).set({ deletionLogMark }).where(isNull(installation.deletionLogMark));
+  await updateDeletionLog(db, file);
 }
 
-/** Null if no server of this database has kept one. */
-export async function recordedDeletionLog(db: Db): Promise<string | null> {
-  return (await db.select().from(installation))[0]!.deletionLog;
+/** Both are null if no server of this database has kept a log. */
+export async function recordedDeletionLog(db: Db): Promise<{ path: string | null; mark: string | null }> {
+  return (
+    await db.select({ path: installation.deletionLog, mark: installation.deletionLogMark }).from(installation)
+  )[0]!;
 }
 
-export async function readDeletionLog(file: string): Promise<Set<string>> {
-  return new Set((await readFile(file, 'utf8')).match(/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}\b/g));
+export interface DeletionLog {
+  path: string;
+  ids: Set<string>;
+  /** One for each database whose deletions it lists. */
+  marks: Set<string>;
+}
+
+export async function readDeletionLog(path: string): Promise<DeletionLog> {
+  const text = await readFile(path, 'utf8');
+  const ids = new Set(text.match(/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}\b/g));
+  return { path, ids, marks: new Set(text.match(/database [\da-f]{32}/g)) };
 }
 
 /** Copies from the database, so the log also gets deletions by other servers and any that a crash cut off. */
+async function updateDeletionLog(db: Db, file: string): Promise<void> {
+  await ensureDeletionLog(file);
+  const { ids, marks } = await readDeletionLog(file);
+  const { mark } = await recordedDeletionLog(db);
+  const missing = (await listDeletedIds(db)).filter((id) => !ids.has(id));
+  if (mark && !marks.has(mark)) missing.push(mark);
+  if (missing.length > 0) await appendFile(file, `${missing.join('\n')}\n`, { flush: true });
+}
+
 export const logDeletions: Job = {
   name: 'log-deletions',
   everySeconds: 15,
   async run({ db, deployment: { deletionLog } }) {
-    if (!deletionLog) return;
-    await ensureDeletionLog(deletionLog);
-    const logged = await readDeletionLog(deletionLog);
-    const missing = (await listDeletedIds(db)).filter((id) => !logged.has(id));
-    if (missing.length > 0) await appendFile(deletionLog, `${missing.join('\n')}\n`, { flush: true });
+    if (deletionLog) await updateDeletionLog(db, deletionLog);
   },
 };

@@ -33,6 +33,8 @@ export interface Target {
   storeId: string | null;
   /** How the log names it. */
   label?: string;
+  /** The shopper whose record it is. Their export lists the log's entry. */
+  userId?: string;
 }
 
 interface Rules<R extends StaffRoute> {
@@ -50,6 +52,8 @@ interface Rules<R extends StaffRoute> {
   logAs?: string;
   /** Values for the log. It outlasts a deletion, so give no personal detail of a shopper and no free text. */
   logDetail?(request: StaffRequest<R>, db: Db): string | undefined | Promise<string>;
+  /** The shopper whom the action concerns, where `scope` finds no record of theirs. */
+  logShopper?(request: StaffRequest<R>, db: Db): string | Promise<string | undefined>;
   /** `storeIds` is undefined for staff of every store. */
   run(ctx: Context, call: StaffRequest<R> & { actor: Actor; storeIds?: string[] }): Promise<Reply<R>>;
 }
@@ -62,8 +66,8 @@ export async function storeTarget(db: Db, id: string): Promise<Target> {
 }
 
 export async function orderTarget(db: Db, id: string): Promise<Target> {
-  const { storeId, number } = await findOrderHeader(db, id);
-  return { kind: 'order', storeId, label: `#${number}` };
+  const { storeId, userId, number } = await findOrderHeader(db, id);
+  return { kind: 'order', storeId, userId, label: `#${number}` };
 }
 
 type WithId = { params: { id: string } };

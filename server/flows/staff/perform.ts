@@ -66,6 +66,7 @@ export async function perform<R extends StaffRoute>(
     memberName: actor.name,
     action: action.logAs,
     storeId: target?.storeId,
+    userId: target?.userId ?? (await action.logShopper?.(request, db)),
     detail: [target?.label, await action.logDetail?.(request, db)].filter(Boolean).join(' · '),
   });
   const reply = await run().catch(async (error: unknown) => {

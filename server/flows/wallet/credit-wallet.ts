@@ -42,6 +42,12 @@ async function ownerOf(db: Db, typed: string): Promise<string | undefined> {
   return references.length === 1 ? (await findReferenceOwners(db, references)).get(references[0]!) : undefined;
 }
 
+/** The id of the shopper whom a manager has named. */
+export async function findPayee(db: Db, referenceOrEmail: string): Promise<string | undefined> {
+  const email = readEmail(referenceOrEmail);
+  return email.ok ? (await findShopperByEmail(db, email.value))?.id : ownerOf(db, referenceOrEmail);
+}
+
 async function lockOwner(tx: Db, userId: string | undefined): Promise<Shopper> {
   const owner = userId && (await lockShoppers(tx, [userId])).get(userId);
   if (!owner) throw new Refusal('not_found', 'No such wallet', { reason: 'no_wallet' });
@@ -131,10 +137,7 @@ async function bookReversal(tx: Db, ctx: Context, shopper: Shopper, cents: numbe
 }
 
 export async function assignBankEntry(ctx: Context, id: string, referenceOrEmail: string): Promise<{ name: string }> {
-  const email = readEmail(referenceOrEmail);
-  const userId = email.ok
-    ? (await findShopperByEmail(ctx.db, email.value))?.id
-    : await ownerOf(ctx.db, referenceOrEmail);
+  const userId = await findPayee(ctx.db, referenceOrEmail);
   const { name } = await ctx.db.transaction(async (tx) => {
     const shopper = await lockOwner(tx, userId);
     const entry = await lockBankEntry(tx, id);

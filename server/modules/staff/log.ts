@@ -39,7 +39,11 @@ export async function listLogEntries(
     )
     .orderBy(desc(log.position))
     .limit(limit + 1);
-  const entries = rows.map((row) => ({ ...row, at: row.at.toISOString() }));
+  const entries = rows.map(({ userId, ...row }) => ({
+    ...row,
+    detail: row.detail || (userId ?? ''),
+    at: row.at.toISOString(),
+  }));
   return toPage(entries, limit, (last) => last.position);
 }
 

@@ -1,7 +1,8 @@
+import { isNotNull } from 'drizzle-orm';
 import { bigint, boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { STAFF_ROLES } from '../../../core/contract/staff';
 import { moment, primaryId } from '../../db/columns';
-import { noShopperData } from '../../db/personal-data';
+import { noShopperData, shopperData } from '../../db/personal-data';
 
 export const staffMembers = pgTable('staff_members', {
   id: primaryId(),
@@ -34,6 +35,8 @@ export const staffLog = pgTable(
     memberName: text(),
     action: text().notNull(),
     storeId: uuid(),
+    /** The shopper whose order, ticket, wallet or account was acted on. */
+    userId: uuid(),
     detail: text().notNull(),
     finished: boolean().notNull().default(false),
   },
@@ -41,11 +44,18 @@ export const staffLog = pgTable(
     index().on(table.storeId, table.position),
     index().on(table.memberId, table.position),
     index().on(table.at),
+    index().on(table.userId).where(isNotNull(table.userId)),
   ],
 );
 
 export const dataRules = [
   noShopperData(staffMembers, ['id', 'email', 'name', 'role', 'storeIds']),
   noShopperData(staffSignIns, ['tokenHash', 'memberId', 'expiresAt']),
-  noShopperData(staffLog, ['position', 'at', 'memberId', 'memberName', 'action', 'storeId', 'detail', 'finished']),
+  // Staff must still answer for a refund after its shopper has left, so an entry stays and loses its tie to them.
+  shopperData(staffLog, {
+    exportAs: 'staffActions',
+    personal: ['userId'],
+    kept: ['at', 'action', 'storeId', 'detail', 'finished'],
+    other: ['position', 'memberId', 'memberName'],
+  }),
 ];

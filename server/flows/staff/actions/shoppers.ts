@@ -11,8 +11,7 @@ import type { StaffActions } from '../action';
 type WithId = { params: { id: string } };
 
 const HEAD_MANAGER = { role: 'manager', scope: 'allStores' } as const;
-/** The random id is all that the accounting records keep of a deleted shopper, so the log may keep it too. */
-const logDetail = ({ params }: WithId): string => params.id;
+const idInPath = ({ params }: WithId): string => params.id;
 
 async function shopperInPath({ db }: Context, { params }: WithId): Promise<Shopper> {
   return found(await findShopper(db, params.id), 'shopper');
@@ -43,7 +42,7 @@ export const shopperActions = {
   'GET /staff/shoppers/:id/export': {
     ...HEAD_MANAGER,
     logAs: 'shopperExported',
-    logDetail,
+    logShopper: idInPath,
     run: async (ctx, call) => exportAccount(ctx, (await shopperInPath(ctx, call)).id),
   },
   'GET /staff/shoppers/:id/deletion': {
@@ -53,7 +52,9 @@ export const shopperActions = {
   'DELETE /staff/shoppers/:id': {
     ...HEAD_MANAGER,
     logAs: 'shopperDeleted',
-    logDetail,
+    logShopper: idInPath,
+    // The random id stays, as it does in the accounting records, to show who deleted which account.
+    logDetail: idInPath,
     run: (ctx, { params, body }) => deleteByStaff(ctx, params.id, body ?? {}),
   },
 } satisfies StaffActions;

@@ -6,8 +6,8 @@ import { orderTarget, type StaffActions, type Target } from '../action';
 
 /** A ticket belongs to the store of its order. One with no order is for managers of all stores. */
 async function ticketInPath(db: Db, { params }: { params: { id: string } }): Promise<Target> {
-  const { orderId } = await readTicket(db, params.id);
-  return { ...(orderId ? await orderTarget(db, orderId) : { storeId: null }), kind: 'ticket' };
+  const { orderId, userId } = await readTicket(db, params.id);
+  return { ...(orderId ? await orderTarget(db, orderId) : { storeId: null }), kind: 'ticket', userId };
 }
 
 export const ticketActions = {

@@ -4,6 +4,7 @@ import { markPayoutPaid } from '../../../modules/wallet/payouts';
 import {
   assignBankEntry,
   creditAtTill,
+  findPayee,
   setBankEntryAside,
   showWalletOwner,
   undoCredit,
@@ -22,6 +23,7 @@ export const walletActions = {
   'POST /staff/wallet-credits': {
     ...AT_THE_TILL,
     logAs: 'walletCredited',
+    logShopper: ({ body }, db) => findPayee(db, body.reference),
     logDetail: ({ body }) => body.amount,
     async run(ctx, { body, idempotencyKey, storeIds }) {
       const { storeId = storeIds?.[0] } = body;
@@ -35,11 +37,10 @@ export const walletActions = {
   },
   'POST /staff/wallet-credits/:id/undo': {
     role: 'manager',
-    scope: async (db, { params }) => ({
-      kind: 'top-up',
-      storeId: (await findCredit(db, params.id)).storeId,
-      label: params.id,
-    }),
+    async scope(db, { params }) {
+      const { storeId, userId } = await findCredit(db, params.id);
+      return { kind: 'top-up', storeId, userId, label: params.id };
+    },
     logAs: 'creditUndone',
     run: (ctx, { params }) => undoCredit(ctx, params.id),
   },
@@ -58,6 +59,7 @@ export const walletActions = {
   'POST /staff/bank-entries/:id/assign': {
     ...FOR_ALL_STORES,
     logAs: 'bankEntryAssigned',
+    logShopper: ({ body }, db) => findPayee(db, body.reference),
     logDetail: ({ params }) => params.id,
     run: (ctx, { params, body }) => assignBankEntry(ctx, params.id, body.reference),
   },
