@@ -32,6 +32,11 @@ const statement = z.object({
   currency: shortText,
   /** `moved` is the sum of all booked entries, outgoing ones too. */
   balances: z.object({ opening: signedAmount, moved: signedAmount, closing: signedAmount }).nullable(),
+  /** Each day with a booked entry, outgoing ones too, and the balance before the first of them. */
+  days: z
+    .array(z.object({ day, opening: signedAmount.nullable() }))
+    .max(STATEMENT_MAX_ENTRIES)
+    .default([]),
   /** Booked entries that bring money in or are reversals. */
   entries: z.array(statementEntry).max(STATEMENT_MAX_ENTRIES),
 });

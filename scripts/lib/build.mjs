@@ -18,6 +18,7 @@ export const serverBundle = join(root, 'dist/cli.cjs');
 export async function buildServer() {
   const sources = fingerprint(SERVER_SOURCES);
   await bundle('server/formats/price-lists/worker.ts', join(root, 'dist/price-list-worker.cjs'), sources);
+  await bundle('server/formats/bank-statements/worker.ts', join(root, 'dist/statement-worker.cjs'), sources);
   await bundle('server/cli/main.ts', serverBundle, sources);
 }
 

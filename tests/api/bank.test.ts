@@ -87,6 +87,72 @@ describe('an entry counts once', () => {
     expect(await reasons()).toEqual(['maybe_repeated']);
   });
 
+  test.each([
+    ['ends on that day', [[3], [4]], [[4], [5]]],
+    ['begins on that day', [[4], [5]], [[3], [4]]],
+    ['has another entry of that day', [[4, '6.00'], [4]], [[4], [4, '8.00']]],
+  ])('an identical transfer waits when the file before it %s', async (_, ...files) => {
+    const [first, second] = files.map((rows) => csv(rows.map(([day, amount]) => transfer(day, amount as string))));
+    await imported(first);
+    expect(await imported(second)).toMatchObject({ matched: 1, waiting: 1, repeated: 0 });
+    for (const again of [first, second]) expect(await imported(again)).toMatchObject({ repeated: 2 });
+    expect(await reasons()).toEqual(['maybe_repeated']);
+  });
+
+  test('balances or other entries show whether two files hold the same part of a day', async () => {
+    await imported(mt940([transfer(3), transfer(4)], { opening: 100 }));
+    expect(await imported(mt940([transfer(4)], { opening: 125 }))).toMatchObject({ repeated: 1 });
+    expect(await imported(mt940([transfer(4)], { opening: 150 }))).toMatchObject({ waiting: 1 });
+    const day = [transfer(14), transfer(14, '6.00')];
+    await imported(csv([transfer(13), ...day]));
+    expect(await imported(csv([...day, transfer(15)]))).toMatchObject({ matched: 1, repeated: 2 });
+  });
+
+  test('a repeat that was set aside stays away, and hides no real second transfer', async () => {
+    const second = csv([transfer(4), transfer(5)]);
+    for (const file of [csv([transfer(3), transfer(4)]), second]) await imported(file);
+    await ok(server.staff(`POST /staff/bank-entries/${(await waitingEntries(server))[0].id}/set-aside`));
+    expect(await imported(second)).toMatchObject({ repeated: 2 });
+    expect(await imported(csv([3, 4, 4, 5].map((day) => transfer(day))))).toMatchObject({ matched: 1, repeated: 3 });
+  });
+
+  test.each([mt940, (entries) => csv(entries).replace(/^Konto.*/, '')])(
+    'overlapping downloads that were joined into one file (%#)',
+    async (write) => {
+      const joined = write([transfer(3), transfer(4)]) + write([transfer(4), transfer(5)]);
+      expect(await imported(joined)).toMatchObject({ matched: 3, waiting: 1 });
+      expect(await imported(joined)).toMatchObject({ matched: 0, waiting: 0 });
+    },
+  );
+
+  test('a bank that numbers each download anew', async () => {
+    const numbered = (...days) => mt940(days.map((day, at) => transfer(day, '25.00', { id: `N${at}` })));
+    await imported(numbered(1, 2, 3));
+    expect(await imported(numbered(2, 3, 4))).toMatchObject({ matched: 1, waiting: 2 });
+  });
+
+  test('one file gives only booking dates, and another only value dates', async () => {
+    await imported(csv([transfer(4)]));
+    expect(await imported(mt940([transfer(2), transfer(6, '-1.00')]))).toMatchObject({ matched: 0, waiting: 1 });
+  });
+
+  test.each([
+    ['its reference', '51.00', {}],
+    ['the parts of a batch', '52.00', { parts: ['22.00', '30.00'] }],
+  ])('one format leaves out %s', async (_, amount, { parts }: { parts?: string[] }) => {
+    const bare = (day) => csv([transfer(day, amount, { text: 'Credit' })]);
+    const full = (day) => camt([transfer(day, amount, { parts: parts?.map((part) => transfer(day, part)) })]);
+    await imported(bare(10));
+    await ok(assign((await waitingEntries(server))[0], reference));
+    expect(await imported(full(10))).toMatchObject({ matched: 0 });
+
+    await imported(bare(25));
+    expect((await reasons()).at(-1)).toBe('no_reference');
+    await imported(full(25));
+    expect((await reasons()).at(-1)).toBe('maybe_repeated');
+    expect(Number(await ann.balance())).toBe(2 * Number(amount));
+  });
+
   test('a file that gives only the value date does not credit it again', async () => {
     await imported(camt([transfer(4, '5.00', { valued: '2027-01-02' })]));
     expect(await imported(csv([transfer(2, '5.00')]))).toMatchObject({ matched: 0, waiting: 1 });
@@ -112,7 +178,8 @@ describe('entries that wait', () => {
     await ok(deleteAccount(gone));
     const mistyped = reference.replace(/\d$/, (digit) => (Number(digit) + 1) % 10);
     const texts = [`Ann ${mistyped}`, goneReference, `${reference} ${goneReference}`, 'A private gift'];
-    await imported(camt([...texts.map((text, at) => transfer(at + 1, '7.00', { text })), transfer(4, '1000.01')]));
+    const statement = camt([...texts.map((text, at) => transfer(at + 1, '7.00', { text })), transfer(4, '1000.01')]);
+    await imported(statement);
     expect((await reasons()).sort()).toEqual([
       'no_reference',
       'no_reference',
@@ -127,7 +194,7 @@ describe('entries that wait', () => {
     expect(await ann.balance()).toBe('7.00');
     await ok(server.staff(`POST /staff/bank-entries/${gift.id}/set-aside`));
     expect(outcome(await assign(gift, reference))).toBe('409 not_assignable');
-    expect(await imported(camt([transfer(4, '7.00', { text: 'A private gift' })]))).toMatchObject({ repeated: 1 });
+    expect(await imported(statement)).toMatchObject({ repeated: 5 });
     expect(await dump()).not.toContain('A private gift');
 
     await ok(undo((await ok(ann.call('GET /wallet'))).items[0]));

@@ -36,9 +36,11 @@ test('cards are added, made the default and removed; top-ups are bounded, and ca
   await expect(see('wallet-balance')).toHaveText('€12.50');
   await expect(see('wallet-transaction')).toContainText('€12.50');
 
-  await see('card-make-default').click();
+  // The card that was declined has stopped being the default.
   await expect(see('wallet-card')).toHaveText([/0259.*Default/, /0002/]);
-  await see('card-remove').last().click();
+  await see('card-make-default').click();
+  await expect(see('wallet-card')).toHaveText([/0002.*Default/, /0259/]);
+  await see('card-remove').first().click();
   await page.getByTestId('dialog-confirm').click();
   await expect(see('wallet-card')).toHaveText([/0259/]);
 

@@ -42,7 +42,7 @@ ${entries.map(entry).join('\n')}
 </Stmt></BkToCstmrStmt></Document>`;
 }
 
-export function mt940(entries: Entry[]) {
+export function mt940(entries: Entry[], { opening = OPENING } = {}) {
   const entry = ({ day, amount, text, id, reversal = false }: Entry) => {
     const date = day.slice(2).replaceAll('-', '');
     const mark = amount.startsWith('-') === reversal ? 'C' : 'D';
@@ -53,11 +53,11 @@ export function mt940(entries: Entry[]) {
       ...details.match(/.{1,65}/g)!,
     ];
   };
-  const closing = withComma((OPENING + total(entries)).toFixed(2));
+  const closing = withComma((opening + total(entries)).toFixed(2));
   return [
     ':20:STARTUMSE',
     `:25:${SHOP_IBAN}`,
-    `:60F:C270101EUR${OPENING},`,
+    `:60F:C270101EUR${opening},`,
     ...entries.flatMap(entry),
     `:62F:C270131EUR${closing}`,
     '-',

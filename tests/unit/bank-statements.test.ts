@@ -102,6 +102,9 @@ test.each([
   [camt([transfer]).slice(0, -40), 'damaged or cut off'],
   [camt([transfer]).replace('<Document', '<!DOCTYPE Document [<!ENTITY a "aaaa">]><Document'), 'DOCTYPE'],
   ['Date,Text,Amount\n2027-01-04,Gift,25,50', 'Row 2: It has more cells'],
+  ['2027-01-04,Gift,,25.50\n2027-01-05,Rent,9.00,', 'which columns hold the date and the amount'],
+  ['2027-01-04,Gift,2?.50,125.50', 'which columns hold the date and the amount'],
+  ['2027-01-04,Gift,25.50\n2027-01-05,Gift,2?.50', 'Row 2, column "#3"'],
   ['Date,Text,Amount\n31.02.2027,Gift,25.50', '"31.02.2027" is not a date'],
   ['Date,Amount,Text\n2027-01-04,25.50,Gift\n2027-01-04,2', 'may be cut off'],
 ])('damaged file %# is refused, with its place', (text, message) =>
@@ -119,6 +122,21 @@ test.each([
 ])('a table headed %j is read', async (headings, incoming, outgoing) => {
   const entries = await entriesOf([headings, incoming + REFERENCE, outgoing + REFERENCE].join('\n'));
   expect(entries).toMatchObject([{ bookedOn: '2027-01-14', amount: '1250.50', text: REFERENCE }]);
+});
+
+test.each([
+  ['"01/14/2027","1250.50","*","","#"', '"01/15/2027","-9.00","*","","Fee"'],
+  ['14/01/2027,#,"1,250.50","1,350.50"', '15/01/2027,Fee,-9.00,"1,341.50"'],
+  ['15.01.2027;9,00;S;Gebucht;#', '14.01.2027;1.250,50;H;Gebucht;#', '16.01.2027;5,00;H;Vorgemerkt;#'],
+  [
+    '417164300\tEUR\t20270114\t100,00\t1350,50\t20270114\t1250,50\t#',
+    '417164300\tEUR\t20270115\t1350,50\t1341,50\t20270115\t-9,00\tFee',
+  ],
+])('a table without headings is read: %j', async (...rows) => {
+  const text = `${SENDER.iban} ${REFERENCE}`;
+  expect((await readStatement(rows.join('\n').replaceAll('#', text))).statements).toMatchObject([
+    { account: null, entries: [{ bookedOn: '2027-01-14', amount: '1250.50', text: expect.stringContaining(text) }] },
+  ]);
 });
 
 test('"1.000" is a thousand, and a date that could be either way is reported unless its order is given', async () => {

@@ -9,8 +9,22 @@ import type { Context, Deployment } from '../../context';
 import type { Db } from '../../db/types';
 import { namesAccount } from '../../formats/bank-statements/statement';
 import { lockShoppers } from '../../modules/accounts';
-import { insertBankEntries, listSimilarEntries, lockImports, toBankEntry } from '../../modules/bank/entries';
-import { findRepeats, fingerprintOf } from '../../modules/bank/repeats';
+import { markDayParts } from '../../modules/bank/day-parts';
+import {
+  insertBankEntries,
+  listBookedAsOther,
+  listSimilarEntries,
+  lockImports,
+  toBankEntry,
+} from '../../modules/bank/entries';
+import {
+  findRepeats,
+  fingerprintOf,
+  keyOf,
+  mayBeBookedAsOther,
+  type WholeFile,
+  wholeFileOf,
+} from '../../modules/bank/repeats';
 import type { BankEntryRow } from '../../modules/bank/schema';
 import { sendMail } from '../../modules/mail';
 import { findReferenceOwners } from '../../modules/wallet/references';
@@ -57,6 +71,7 @@ function toCandidate(entry: StatementEntry, format: StatementFile['format'], our
     id: randomUUID(),
     fingerprint: fingerprintOf(amountCents, currency, references),
     batchCents: entry.batchAmount === null ? null : toCents(entry.batchAmount),
+    dayPart: null,
     state: 'waiting',
     reason: reasonToWait(entry, references, ourCurrency),
     userId: null,
@@ -64,12 +79,41 @@ function toCandidate(entry: StatementEntry, format: StatementFile['format'], our
   };
 }
 
+/** A file may be several downloads, joined. Within one, each statement opens with the balance that the last closed on. */
+function splitIntoDownloads(statements: Statement[]): Statement[][] {
+  const downloads: Statement[][] = [];
+  for (const [at, statement] of statements.entries()) {
+    const followsOn = statement.balances && statement.balances.opening === statements[at - 1]?.balances?.closing;
+    if (!followsOn) downloads.push([]);
+    downloads.at(-1)!.push(statement);
+  }
+  return downloads;
+}
+
+/** Joined downloads may overlap, so an entry waits if an earlier download has its equal. */
+function candidatesOf(statements: Statement[], format: StatementFile['format'], ourCurrency: string): Candidate[] {
+  const seen = new Set<string>();
+  return splitIntoDownloads(statements).flatMap((download) => {
+    const candidates = download
+      .flatMap(({ entries }) => entries)
+      .filter(({ amount, reversal }) => toCents(amount) > 0 || (reversal && toCents(amount) < 0))
+      .map((entry) => toCandidate(entry, format, ourCurrency));
+    markDayParts(
+      candidates,
+      download.flatMap(({ days }) => days),
+    );
+    for (const candidate of candidates) if (seen.has(keyOf(candidate))) candidate.reason = 'maybe_repeated';
+    for (const candidate of candidates) seen.add(keyOf(candidate));
+    return candidates;
+  });
+}
+
 /** Equal entries of one day stay together, since repeats are found by counting them. So do a shopper's, for one mail. */
 function inBatches(candidates: Candidate[]): Candidate[][] {
   const batches: Candidate[][][] = [];
   let size = BATCH_SIZE;
   for (const related of groupBy(candidates, ({ references, fingerprint }) => references[0] ?? fingerprint).values()) {
-    for (const equals of groupBy(related, ({ fingerprint, bookedOn }) => fingerprint + bookedOn).values()) {
+    for (const equals of groupBy(related, keyOf).values()) {
       if (size >= BATCH_SIZE) {
         batches.push([]);
         size = 0;
@@ -82,23 +126,33 @@ function inBatches(candidates: Candidate[]): Candidate[][] {
 }
 
 /** Gives the entries that are not repeats, each booked or waiting. */
-async function importBatch(tx: Db, ctx: Context, batch: Candidate[], dryRun = false): Promise<BankEntryRow[]> {
+async function importBatch(
+  tx: Db,
+  ctx: Context,
+  batch: Candidate[],
+  file: WholeFile,
+  dryRun = false,
+): Promise<BankEntryRow[]> {
   await lockImports(tx);
-  const repeats = findRepeats(batch, await listSimilarEntries(tx, batch));
+  const repeats = findRepeats(batch, await listSimilarEntries(tx, batch), file);
   const fresh = batch.filter((candidate) => repeats.get(candidate) !== 'certain');
+  if (fresh.length === 0) return [];
   const owners = await findReferenceOwners(
     tx,
     fresh.flatMap(({ references }) => references),
   );
   const shoppers = await lockShoppers(tx, [...owners.values()]);
+  const booked = groupBy(await listBookedAsOther(tx, fresh, [...shoppers.keys()]), ({ userId }) => userId);
 
   const entries = fresh.map((candidate): BankEntryRow => {
     const { references, ...entry } = candidate;
     const shopper = references.length === 1 ? shoppers.get(owners.get(references[0]!) ?? '') : undefined;
-    const reason = repeats.has(candidate) ? 'maybe_repeated' : (entry.reason ?? (shopper ? null : 'unknown_reference'));
+    const isInDoubt =
+      repeats.has(candidate) || (shopper && mayBeBookedAsOther(entry, booked.get(shopper.id) ?? [], file));
+    const reason = isInDoubt ? 'maybe_repeated' : (entry.reason ?? (shopper ? null : 'unknown_reference'));
     return { ...entry, reason, state: reason ? 'waiting' : 'booked', userId: shopper?.id ?? null };
   });
-  if (dryRun || entries.length === 0) return entries;
+  if (dryRun) return entries;
   await insertBankEntries(tx, entries);
   await creditTransfers(
     tx,
@@ -141,13 +195,14 @@ export async function importStatements(
       throw new Refusal('statement_in_doubt', 'The balances do not add up, or the dates are ambiguous', { doubts });
   }
 
-  const candidates = chosen
-    .flatMap(({ entries }) => entries)
-    .filter(({ amount, reversal }) => toCents(amount) > 0 || (reversal && toCents(amount) < 0))
-    .map((entry) => toCandidate(entry, file.format, currency));
+  const candidates = candidatesOf(chosen, file.format, currency);
+  const wholeFile = wholeFileOf(
+    candidates,
+    chosen.flatMap(({ days }) => days.map(({ day }) => day)),
+  );
   const results = [];
   for (const batch of inBatches(candidates))
-    results.push(await ctx.db.transaction((tx) => importBatch(tx, ctx, batch, file.dryRun)));
+    results.push(await ctx.db.transaction((tx) => importBatch(tx, ctx, batch, wholeFile, file.dryRun)));
   ctx.jobs.wake(sendMail.name);
 
   const added = results.flat();

@@ -9,7 +9,7 @@ import type { DateOrder } from './table-cells';
 import { isBankHeading } from './table-columns';
 
 const NOT_TEXT = ['.xlsx', '.xls', '.ods', '.pdf', '.zip', '.gz'];
-const TABLE_OPTIONS = { encoding: 'utf-8', isKnownHeading: isBankHeading };
+const TABLE_OPTIONS = { encoding: 'utf-8', isKnownHeading: isBankHeading, anyHeader: true };
 
 export interface StatementOptions {
   encoding?: string;
@@ -29,6 +29,6 @@ export async function readStatementFile(
   const text = decodeText(file, encoding).text.replaceAll('\ufffd', '_');
   if (text.trimStart().startsWith('<')) return readCamt(text.trimStart());
   if (/^:(25|60F|61):/m.test(text)) return readMt940(text);
-  const table = await readTable({ name: 'The file', bytes: Buffer.from(text) }, TABLE_OPTIONS);
-  return readBankTable(table, text.split('\n', table.rows[0]!.number - 2).join('\n'), dates);
+  const table = await readTable({ name: file.name, bytes: Buffer.from(text) }, TABLE_OPTIONS);
+  return readBankTable(table, text.split('\n', Math.max(table.rows[0]!.number - 2, 0)).join('\n'), dates);
 }

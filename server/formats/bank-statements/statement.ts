@@ -6,6 +6,7 @@ import {
   type Statement,
   type StatementEntry,
 } from '../../../core/contract/bank-statements';
+import { groupBy } from '../../../core/rules/group-by';
 import { formatCents } from '../../../core/rules/money';
 import { quote } from '../tables/table';
 import { damaged, type Place } from './damage';
@@ -70,17 +71,30 @@ function toEntry(booking: Booking): StatementEntry {
   };
 }
 
+const sumOf = (bookings: Booking[]): number => bookings.reduce((sum, { cents }) => sum + cents, 0);
+
+function daysOf(bookings: Booking[], openingCents: number | undefined): Statement['days'] {
+  const byDay = groupBy(bookings, ({ bookedOn }) => bookedOn);
+  let movedCents = 0;
+  return [...byDay.keys()].sort().map((day) => {
+    const opening = openingCents === undefined ? null : formatCents(openingCents + movedCents);
+    movedCents += sumOf(byDay.get(day)!);
+    return { day, opening };
+  });
+}
+
 /** Outgoing payments count toward the balances, and nothing else of them is kept. */
 export function toStatement(
   { account, currency, openingCents, closingCents }: StatementHead,
   bookings: Booking[],
 ): Statement {
-  const moved = formatCents(bookings.reduce((sum, { cents }) => sum + cents, 0));
+  const moved = formatCents(sumOf(bookings));
   const hasBalances = openingCents !== undefined && closingCents !== undefined;
   return {
     account: oneLine(account) || null,
     currency: oneLine(currency) || null,
     balances: hasBalances ? { opening: formatCents(openingCents), moved, closing: formatCents(closingCents) } : null,
+    days: daysOf(bookings, openingCents),
     entries: bookings.filter(({ cents, reversal }) => cents > 0 || (cents < 0 && reversal)).map(toEntry),
   };
 }

@@ -6,6 +6,13 @@ import { calendarDay } from './statement';
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+export const INCOMING = /^(c|cr|crdt|credit|crédit|h|haben|bij|in|eingang|\+)$/i;
+export const OUTGOING = /^(d|dr|db|dbit|debit|débit|debet|s|soll|af|out|ausgang|-)$/i;
+export const NOT_BOOKED =
+  /pending|pdng|declined|failed|rejected|reverted|cancel|scheduled|vorgemerkt|ausstehend|offen|geweigerd|attente|refus|pendiente|attesa/i;
+export const REVERSAL =
+  /revers|return|stor+n|retour|r.{1,2}ck(.{1,2}berweisung|lastschrift|buchung|gabe)|terugboeking/i;
+
 const MAX_CENTS = 1e13;
 const MINUS = /^([^\d(]{0,5})[-−–]\s?|(?<=\d)\s?(?:[-−]|DR?|S)$|^\((?=.*\)$)|(?<=^\(.*)\)$/g;
 const PLUS = /^(\D{0,5})\+\s?|(?<=\d)\s?(?:\+|CR?|H)$/;

@@ -1,18 +1,25 @@
 // A bank's CSV or xlsx export.
 import type { Statement, StatementFile } from '../../../core/contract/bank-statements';
+import { groupBy } from '../../../core/rules/group-by';
 import { findWalletReferences } from '../../../core/rules/wallet-reference';
 import { type DecimalMark, decimalMarkOf } from '../tables/read-number';
 import { type Cell, columnName, isBlank, quote, type Row, type Table, textOf } from '../tables/table';
 import { type Damage, damaged } from './damage';
+import { guessColumns } from './guess-columns';
 import { type Booking, type StatementHead, toStatement } from './statement';
-import { type DateOrder, dateOrderOf, readCents, readDate, splitSign } from './table-cells';
+import {
+  type DateOrder,
+  dateOrderOf,
+  INCOMING,
+  NOT_BOOKED,
+  OUTGOING,
+  readCents,
+  readDate,
+  REVERSAL,
+  splitSign,
+} from './table-cells';
 import { type Column, currencyNamedIn, findColumns } from './table-columns';
 
-const INCOMING = /^(c|cr|crdt|credit|crédit|h|haben|bij|in|eingang|\+)$/i;
-const OUTGOING = /^(d|dr|db|dbit|debit|débit|debet|s|soll|af|out|ausgang|-)$/i;
-const NOT_BOOKED =
-  /pending|pdng|declined|failed|rejected|reverted|cancel|scheduled|vorgemerkt|ausstehend|offen|geweigerd|attente|refus|pendiente|attesa/i;
-const REVERSAL = /revers|return|stor+n|retour|r.{1,2}ck(.{1,2}berweisung|lastschrift|buchung|gabe)|terugboeking/i;
 const SUMMARY =
   /^((opening|closing) balance|(grand |sub)?totals?|summe|totaal|(anfangs|end|begin|eind)saldo|(alter |neuer )?kontostand):?$/i;
 const IBAN_SHAPE = /\b[A-Z]{2}\d\d(?: ?[A-Z\d]{4}){2,7}(?: ?\d{1,3})?\b/;
@@ -24,7 +31,7 @@ interface Layout {
   order: DateOrder;
 }
 
-type TableBooking = Booking & { account: string; balanceCents: number | undefined };
+type TableBooking = Booking & { row: number; account: string; balanceCents: number | undefined };
 
 function cellOf({ cells }: Row, places: number[]): Cell {
   return cells[places[0] ?? -1] ?? '';
@@ -80,6 +87,7 @@ function readRow(row: Row, layout: Layout): TableBooking {
     senderName: text('senderName'),
     senderAccount: text('senderAccount'),
     bankId: text('bankId'),
+    row: row.number,
     account: text('ownAccount'),
     balanceCents,
   };
@@ -96,18 +104,24 @@ function balancesOf(bookings: TableBooking[]): Pick<StatementHead, 'openingCents
   return fitting ?? (top.bookedOn <= bottom.bookedOn ? downward : upward);
 }
 
-function statementsByAccount(bookings: TableBooking[], titleAccount: string): Statement[] {
+/** One for each account, and a new one wherever the headings come again, as they do in joined downloads. */
+function toStatements(bookings: TableBooking[], titleAccount: string, { skipped }: Table): Statement[] {
   if (bookings.length === 0) return [toStatement({ account: titleAccount, currency: '' }, [])];
-  const byAccount = new Map<string, TableBooking[]>(bookings.map(({ account }) => [account, []]));
-  for (const booking of bookings) byAccount.get(booking.account)!.push(booking);
-  return [...byAccount].map(([account, own]) => {
+  const restarts = skipped.filter(({ reason }) => reason.key === 'repeatedHeader').map(({ row }) => row);
+  let page = 0;
+  const groups = groupBy(bookings, ({ row, account }) => {
+    while ((restarts[page] ?? Infinity) < row) page += 1;
+    return `${page} ${account}`;
+  });
+  return [...groups.values()].map((own) => {
     const currency = own.every((booking) => booking.currency === own[0]!.currency) ? own[0]!.currency : '';
-    return toStatement({ account: account || titleAccount, currency, ...balancesOf(own) }, own);
+    return toStatement({ account: own[0]!.account || titleAccount, currency, ...balancesOf(own) }, own);
   });
 }
 
-function requireColumns({ headings, rows }: Table): Layout['columns'] {
-  const columns = findColumns(headings);
+function requireColumns(table: Table): Layout['columns'] {
+  const { headings, rows } = table;
+  const columns = headings.every(isBlank) ? guessColumns(table) : findColumns(headings);
   columns.bookedOn.push(...columns.valuedOn);
   if (columns.bookedOn.length === 0 || columns.amount.length + columns.moneyIn.length === 0)
     throw damaged(null, 'unknownColumns', '"Date", "Amount"');
@@ -144,9 +158,10 @@ export function readBankTable(table: Table, title: string, dates: DateOrder | un
   ) {
     throw damaged({ kind: 'row', row: last.number }, 'missingCells');
   }
-  const statements = statementsByAccount(
+  const statements = toStatements(
     entries.map((row) => readRow(row, layout)),
     IBAN_SHAPE.exec(title)?.[0] ?? '',
+    table,
   );
   return { format: 'table', statements, ambiguousDate: ambiguous };
 }

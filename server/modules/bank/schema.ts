@@ -1,10 +1,11 @@
 import { isNotNull } from 'drizzle-orm';
-import { bigint, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { STATEMENT_FORMATS } from '../../../core/contract/bank-statements';
 import { BANK_ENTRY_STATES, WAITING_REASONS } from '../../../core/contract/wallet';
 import { cents, primaryId } from '../../db/columns';
 import { shopperData } from '../../db/personal-data';
 import { profiles } from '../accounts/schema';
+import type { DayPart } from './day-parts';
 
 /** The incoming entries and reversals of imported statements. A row outlasts its personal columns, so that it never counts twice. */
 export const bankEntries = pgTable(
@@ -18,6 +19,8 @@ export const bankEntries = pgTable(
     bankId: text(),
     bookedOn: date().notNull(),
     valuedOn: date().notNull(),
+    /** Null when its file held the whole day. */
+    dayPart: jsonb().$type<DayPart>(),
     amountCents: cents().notNull(),
     batchCents: cents(),
     currency: text().notNull(),
@@ -32,6 +35,7 @@ export const bankEntries = pgTable(
   (table) => [
     index().on(table.fingerprint, table.bookedOn),
     index().on(table.bookedOn).where(isNotNull(table.batchCents)),
+    index().on(table.amountCents, table.bookedOn),
     index().on(table.state, table.position),
     index().on(table.userId),
   ],
@@ -44,6 +48,6 @@ export const dataRules = [
     exportAs: 'bankEntries',
     personal: ['senderName', 'senderIban', 'text'],
     kept: ['id', 'bankId', 'bookedOn', 'valuedOn', 'amountCents', 'currency', 'state', 'reason'],
-    other: ['userId', 'position', 'fingerprint', 'format', 'batchCents'],
+    other: ['userId', 'position', 'fingerprint', 'format', 'batchCents', 'dayPart'],
   }),
 ];

@@ -2,8 +2,8 @@
 import type { StatementFile } from '../../../../core/contract/bank-statements';
 import type { BankEntry, BankEntryFacts, ImportReport } from '../../../../core/contract/wallet';
 import { findWalletReferences, inGroupsOfFour } from '../../../../core/rules/wallet-reference';
-import { DamagedStatement, describeDamage } from '../../../formats/bank-statements/damage';
-import { FileError } from '../../../formats/tables/reasons';
+import { describeDamage } from '../../../formats/bank-statements/damage';
+import { readUpload } from '../../../formats/bank-statements/read-upload';
 import { invalid } from '../../../refusal';
 import { type Html, type HtmlPart, html } from '../../../text/html';
 import { askFirst, button, form } from '../forms';
@@ -175,27 +175,24 @@ export const bankPage: DeskPage = {
   },
   forms: {
     async preview(visit, typed) {
-      const upload = { name: typed.text('fileName'), bytes: Buffer.from(typed.text('base64'), 'base64') };
-      if (!upload.name) throw invalid({ base64: 'required' });
-      const { readStatementFile } = await import('../../../formats/bank-statements');
-      const options = {
+      const { t } = visit;
+      if (!typed.text('fileName')) throw invalid({ base64: 'required' });
+      const reading = await readUpload({
+        name: typed.text('fileName'),
+        base64: typed.text('base64'),
         encoding: ENCODINGS.find((name) => name === typed.text('encoding')),
         dates: (['dmy', 'mdy'] as const).find((order) => order === typed.text('dates')),
-      };
-      try {
-        return { view: await preview(visit, await readStatementFile(upload, options)) };
-      } catch (error) {
-        if (!(error instanceof DamagedStatement || error instanceof FileError)) throw error;
-        const why =
-          error instanceof FileError
-            ? reasonText(visit, error)
-            : describeDamage(error.damage, (group, key, values) => visit.t(`desk:bank.${group}.${key}`, values));
-        const body = [
-          html`<p class="notice error" role="alert">${why} ${visit.t('desk:bank.nothingImported')}</p>`,
-          card(visit.t('desk:bank.upload'), uploadForm(visit)),
-        ];
-        return { view: { title: visit.t('desk:bank.unreadable'), body } };
-      }
+      });
+      if ('file' in reading) return { view: await preview(visit, reading.file) };
+      const why =
+        'reason' in reading
+          ? reasonText(visit, reading.reason)
+          : describeDamage(reading.damage, (group, key, values) => t(`desk:bank.${group}.${key}`, values));
+      const body = [
+        html`<p class="notice error" role="alert">${why} ${t('desk:bank.nothingImported')}</p>`,
+        card(t('desk:bank.upload'), uploadForm(visit)),
+      ];
+      return { view: { title: t('desk:bank.unreadable'), body } };
     },
     async import({ call }, typed) {
       const body = { ...postedStatement(typed.text('base64')), confirmed: typed.checked('confirmed') };
