@@ -8,7 +8,8 @@ import { packagePath } from '../paths';
 
 export const APP_NAME = 'Store Delivery';
 const NAMESPACES = ['mail', 'pages', 'privacy', 'faq'];
-const FIXED_TEXTS_KEPT = 2000;
+const PLACEHOLDER = /\{\{(\w+)\}\}/g;
+const TEXTS_KEPT = 2000;
 
 export type Values = Record<string, string | number | undefined>;
 /** Takes a key such as "mail:signUp.subject". The result is plain text, to be escaped by whoever puts it in markup. */
@@ -49,19 +50,23 @@ function instanceFor(language: Language): ReturnType<typeof createInstance> {
 function makeTranslator(deployment: Deployment, language: Language): Translate {
   const { t } = instanceFor(language);
   const { operatorName, operatorContact, retentionYears, publicUrl } = deployment;
-  const always = {
+  const always: Record<string, string> = {
     app: APP_NAME,
     operator: operatorName,
     contact: operatorContact,
     period: t('pages:years', { count: retentionYears }),
     deletionPage: `${publicUrl}/delete-account`,
   };
-  const fixedTexts = new LruMap<string>(FIXED_TEXTS_KEPT);
+  // Finding a text is most of i18next's work, so each is found once. Only a count can change which text a key means.
+  const texts = new LruMap<string>(TEXTS_KEPT);
   return (key, values) => {
-    if (values) return t(key, { count: values.count as number | undefined, replace: { ...always, ...values } });
-    const text = fixedTexts.get(key) ?? t(key, { replace: always });
-    fixedTexts.set(key, text);
-    return text;
+    const count = values?.count as number | undefined;
+    const name = count === undefined ? key : `${key} ${count}`;
+    let text = texts.get(name);
+    if (text === undefined) texts.set(name, (text = t(key, { count, skipInterpolation: true })));
+    return text.replace(PLACEHOLDER, (placeholder, field: string) =>
+      values && field in values ? String(values[field] ?? '') : (always[field] ?? placeholder),
+    );
   };
 }
 
@@ -73,8 +78,12 @@ export function translator(deployment: Deployment, language: Language): Translat
   return (translators.get(deployment)![language] ??= makeTranslator(deployment, language));
 }
 
+const checkedKeys = new LruMap<boolean>(TEXTS_KEPT);
+
 export function hasWords(key: string): boolean {
-  return instanceFor('en').exists(key, { count: 1 });
+  const exists = checkedKeys.get(key) ?? instanceFor('en').exists(key, { count: 1 });
+  checkedKeys.set(key, exists);
+  return exists;
 }
 
 /** The names of the entries in a list, such as the FAQ. English sets which there are, and their order. */

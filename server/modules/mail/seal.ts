@@ -1,13 +1,17 @@
 // A sealed letter is a compact JWE ("dir", A256GCM). It is made with node:crypto, because jose goes through WebCrypto
 // and the thread pool, at about a tenth of a checkout's CPU time.
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createSecretKey, type KeyObject, randomBytes } from 'node:crypto';
 import { keyedHash } from '../../config/secrets';
 import type { Context } from '../../context';
 
 const HEADER = Buffer.from('{"alg":"dir","enc":"A256GCM"}').toString('base64url');
 
-function sealingKey(ctx: Context): Buffer {
-  return Buffer.from(keyedHash(ctx, 'outbox-key'), 'base64url');
+const keysBySecret = new Map<string, KeyObject>();
+
+function sealingKey(ctx: Context): KeyObject {
+  const { secret } = ctx.deployment;
+  if (!keysBySecret.has(secret)) keysBySecret.set(secret, createSecretKey(keyedHash(ctx, 'outbox-key'), 'base64url'));
+  return keysBySecret.get(secret)!;
 }
 
 export function seal(ctx: Context, text: string): string {
