@@ -15,6 +15,7 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   return OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(error.message) || isDatabaseUnavailable(error.cause);
 }
 
+const pools = new WeakMap<Db, pg.Pool>();
 const connectionsByClient = new WeakMap<pg.PoolClient, Db>();
 const connectionsByTransaction = new WeakMap<Db, Db>();
 
@@ -36,6 +37,33 @@ export function drizzleOn(client: pg.Pool | pg.PoolClient | pg.Client): Db {
   return drizzle({ client, casing: 'snake_case' });
 }
 
+export function isPool(db: Db): boolean {
+  return pools.has(db);
+}
+
+/** Borrows one of a pool's connections for `work`. */
+export function withConnection<Result>(pool: Db, work: (connection: Db) => Promise<Result>): Promise<Result> {
+  return borrow(pools.get(pool)!, work);
+}
+
+async function borrow<Result>(
+  pool: pg.Pool,
+  work: (connection: Db, closeIfSilent: (error: unknown) => never) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  const connection = connectionsByClient.get(client) ?? drizzleOn(client);
+  connectionsByClient.set(client, connection);
+  const closeIfSilent = (error: unknown): never => {
+    if (isDatabaseUnavailable(error)) void client.end();
+    throw error;
+  };
+  try {
+    return await work(connection, closeIfSilent).catch(closeIfSilent);
+  } finally {
+    client.release();
+  }
+}
+
 type Scheduler = <Result>(run: () => Promise<Result>) => Promise<Result>;
 
 /**
@@ -48,25 +76,19 @@ export function pooledDb(pool: pg.Pool, schedule: Scheduler = (run) => run()): D
 
   const transaction: Db['transaction'] = (work, config) =>
     schedule(async () => {
-      const client = await pool.connect();
-      const connection = connectionsByClient.get(client) ?? drizzleOn(client);
-      connectionsByClient.set(client, connection);
-      // Closing the connection rolls back too, where a ROLLBACK would wait for the same silent database.
-      const closeIfSilent = (error: unknown): never => {
-        if (isDatabaseUnavailable(error)) void client.end();
-        throw error;
-      };
       const steps: (() => void)[] = [];
-      const result = await connection
-        .transaction(async (tx) => {
+      const result = await borrow(pool, (connection, closeIfSilent) =>
+        connection.transaction(async (tx) => {
           connectionsByTransaction.set(tx, connection);
           stepsAfterCommit.set(tx, steps);
+          // Closing the connection rolls back too, where a ROLLBACK would wait for the same silent database.
           return Promise.resolve(work(tx)).catch(closeIfSilent);
-        }, config)
-        .catch(closeIfSilent)
-        .finally(() => client.release());
+        }, config),
+      );
       for (const step of steps) step();
       return result;
     });
-  return Object.assign(drizzleOn(pool), { transaction });
+  const db = Object.assign(drizzleOn(pool), { transaction });
+  pools.set(db, pool);
+  return db;
 }

@@ -1,4 +1,5 @@
 import { type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { connectionOf } from './pool';
 import type { Db } from './types';
 
@@ -7,6 +8,18 @@ export type Prepared<Row> = (db: Db) => { execute(values: Record<string, unknown
 /** A placeholder for each of these columns, under its own name. Values reach the driver as they are. */
 export function placeholders<Name extends string>(...names: Name[]): Record<Name, SQL> {
   return Object.fromEntries(names.map((name) => [name, sql`${sql.placeholder(name)}`])) as Record<Name, SQL>;
+}
+
+/**
+ * A placeholder for a list of ids. The subquery hides the list's length, for which PostgreSQL would otherwise plan the
+ * statement anew on every call.
+ */
+export function idList(name: string): SQL {
+  return sql`(select ${sql.placeholder(name)}::uuid[])::uuid[]`;
+}
+
+export function isAmong(column: PgColumn, listName: string): SQL {
+  return sql`${column} = any(${idList(listName)})`;
 }
 
 /**

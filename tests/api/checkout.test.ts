@@ -41,6 +41,27 @@ test('acceptance 5 and 6: the delivery fee, and pickup beyond the radius', async
   });
 });
 
+test('quotes that arrive together each get their own answer, and nothing of the others', async () => {
+  const [[apples], [pears]] = [await server.openStore(), await server.openStore([{ costPrice: '1.50' }])].map(
+    ({ products }) => products,
+  );
+  const [ann, bob, gone] = [await server.signUp(), await server.signUp(), await server.signUp()];
+  const [near, far] = [await ann.addAddress(4), await bob.addAddress(10)];
+  await ok(gone.call('POST /auth/logout', { body: {} }));
+  const asked = [
+    [ann, basketOf(apples, { mode: 'delivery', addressId: near.id }), '8.00'],
+    [bob, basketOf(pears, { mode: 'delivery', addressId: far.id }), '8.50'],
+    [bob, basketOf(apples, { mode: 'delivery', addressId: near.id }), 404],
+    [ann, basketOf(apples, { storeId: pears.storeId }), 404],
+    [ann, basketOf(apples, { storeId: near.id }), 404],
+    [gone, basketOf(apples), 401],
+    [bob, basketOf(apples), '4.00'],
+  ];
+  const rush = Array(5).fill(asked).flat();
+  const replies = await Promise.all(rush.map(([shopper, body]) => shopper.call('POST /orders/quote', { body })));
+  expect(replies.map(({ status, body }) => body.total ?? status)).toEqual(rush.map(([, , expected]) => expected));
+});
+
 test('a basket that cannot be handed over is refused', async () => {
   const [apples] = (await server.openStore([{}], { pickupEnabled: false })).products;
   const other = await server.openStore();

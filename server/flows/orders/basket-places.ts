@@ -1,7 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Address } from '../../../core/contract/addresses';
 import type { Basket } from '../../../core/contract/orders';
-import { perDatabase } from '../../db/prepared';
+import { batchedRead } from '../../db/batched-read';
+import { idList, perDatabase } from '../../db/prepared';
 import type { Db } from '../../db/types';
 import { rowVersion } from '../../db/version-cache';
 import { found } from '../../refusal';
@@ -14,20 +15,35 @@ export interface Places {
   address: Address | null;
 }
 
-const { placeholder } = sql;
+interface PlaceIds {
+  userId: string;
+  storeId: string;
+  addressId: string | null;
+}
 
-const storeAndAddress = perDatabase((db) =>
+const storesAndAddresses = perDatabase((db) =>
   db
-    .select({ storeVersion: rowVersion(stores), address: addresses })
-    .from(stores)
-    .leftJoin(addresses, and(eq(addresses.id, placeholder('addressId')), eq(addresses.userId, placeholder('userId'))))
-    .where(eq(stores.id, placeholder('storeId')))
+    .select({ storeVersion: sql<string | null>`${rowVersion(stores)}`, address: addresses })
+    .from(
+      sql`unnest(${idList('userIds')}, ${idList('storeIds')}, ${idList('addressIds')})
+        with ordinality as basket(user_id, store_id, address_id, position)`,
+    )
+    .leftJoin(stores, eq(stores.id, sql`basket.store_id`))
+    .leftJoin(addresses, and(eq(addresses.id, sql`basket.address_id`), eq(addresses.userId, sql`basket.user_id`)))
+    .orderBy(sql`basket.position`)
     .prepare('basket_places'),
+);
+
+const readStoreAndAddress = batchedRead((db, baskets: PlaceIds[]) =>
+  storesAndAddresses(db).execute({
+    userIds: baskets.map(({ userId }) => userId),
+    storeIds: baskets.map(({ storeId }) => storeId),
+    addressIds: baskets.map(({ addressId }) => addressId),
+  }),
 );
 
 /** A basket's store and address in one statement. The address is null unless it is this shopper's. */
 export async function readPlaces(db: Db, userId: string, { storeId, addressId }: Basket): Promise<Places> {
-  const [places] = await storeAndAddress(db).execute({ userId, storeId, addressId: addressId ?? null });
-  const { storeVersion, address } = found(places, 'store');
-  return { store: await storeAtVersion(db, storeId, storeVersion), address };
+  const { storeVersion, address } = await readStoreAndAddress(db, { userId, storeId, addressId: addressId ?? null });
+  return { store: await storeAtVersion(db, storeId, found(storeVersion ?? undefined, 'store')), address };
 }

@@ -87,8 +87,8 @@ export function toQuote(priced: PricedBasket, schedule: Schedule): Quote {
 }
 
 export async function quoteBasket(ctx: Context, userId: string, basket: Basket): Promise<Quote> {
-  const handover = planHandover(basket, await readPlaces(ctx.db, userId, basket));
-  const products = await readForSale(ctx.db, basket.storeId, basket.lines);
+  const [places, products] = await Promise.all([readPlaces(ctx.db, userId, basket), readForSale(ctx.db, basket)]);
+  const handover = planHandover(basket, places);
   const schedule = await scheduleOrder(ctx.db, basket, handover, ctx.clock.now());
   return toQuote(priceBasket(basket, handover, products), schedule);
 }

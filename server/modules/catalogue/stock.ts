@@ -1,7 +1,9 @@
 // Everything that locks products does so in id order, so nothing deadlocks.
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
-import { perDatabase } from '../../db/prepared';
+import type { Basket } from '../../../core/contract/orders';
+import { batchedRead } from '../../db/batched-read';
+import { idList, perDatabase } from '../../db/prepared';
 import type { Db } from '../../db/types';
 import { thumbnailOf } from './picture-url';
 import { availableStock, products } from './schema';
@@ -13,7 +15,7 @@ export interface StockChange {
   held?: number;
 }
 
-const wantedIds = sql`${sql.placeholder('ids')}::uuid[]`;
+const wantedIds = idList('ids');
 const isWanted = sql`${products.id} = any(${wantedIds})`;
 // "is true" keeps any plan from walking the whole store through its index.
 const isInStore = sql`(${eq(products.storeId, sql.placeholder('storeId'))}) is true`;
@@ -58,7 +60,11 @@ const saleColumns = {
 export type ProductForSale = SelectResultFields<typeof saleColumns>;
 
 const selectForSale = perDatabase((db) =>
-  db.select(saleColumns).from(products).where(and(isWanted, isInStore)).prepare('products_for_sale'),
+  db
+    .select({ storeId: products.storeId, product: saleColumns })
+    .from(products)
+    .where(isWanted)
+    .prepare('products_for_sale'),
 );
 const holdAndSelect = perDatabase((db) =>
   db
@@ -83,10 +89,17 @@ const addToStock = perDatabase((db) =>
     .prepare('change_stock'),
 );
 
-/** Those of the products that belong to the store. */
-export function readForSale(db: Db, storeId: string, wanted: { productId: string }[]): Promise<ProductForSale[]> {
-  return selectForSale(db).execute({ storeId, ids: idsIn(wanted) });
-}
+/** Those of a basket's products that belong to its store. */
+export const readForSale = batchedRead<Pick<Basket, 'storeId' | 'lines'>, ProductForSale[]>(async (db, baskets) => {
+  const rows = await selectForSale(db).execute({ ids: idsIn(baskets.flatMap(({ lines }) => lines)) });
+  const byId = new Map(rows.map((row) => [row.product.productId, row]));
+  return baskets.map(({ storeId, lines }) =>
+    idsIn(lines).flatMap((id) => {
+      const row = byId.get(id);
+      return row?.storeId === storeId ? row.product : [];
+    }),
+  );
+});
 
 /** Holds goods for a new order, and gives the products as they were before. If too few were available, roll back. */
 export function holdForSale(

@@ -1,10 +1,10 @@
 import { createHmac, webcrypto } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
 import { errors, type JWTPayload, jwtVerify, SignJWT } from 'jose';
 import { Lru } from 'toad-cache';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
-import { perDatabase } from '../../db/prepared';
+import { batchedRead } from '../../db/batched-read';
+import { isAmong, perDatabase } from '../../db/prepared';
 import { signIns } from './schema';
 import type { Db } from '../../db/types';
 
@@ -40,19 +40,19 @@ export async function issueAccessToken(ctx: Context, { userId, signInId }: SignI
     .sign(await signingKey(ctx.deployment.secret));
 }
 
-const liveSignIn = perDatabase((db) =>
+const liveSignIns = perDatabase((db) =>
   db
     .select({ userId: signIns.userId, signInId: signIns.id })
     .from(signIns)
-    .where(eq(signIns.id, sql.placeholder('id')))
-    .prepare('live_sign_in'),
+    .where(isAmong(signIns.id, 'ids'))
+    .prepare('live_sign_ins'),
 );
 
 /** Null once it has ended. */
-export async function findSignIn(db: Db, id: string): Promise<SignIn | null> {
-  const [signIn] = await liveSignIn(db).execute({ id });
-  return signIn ?? null;
-}
+export const findSignIn = batchedRead<string, SignIn | null>(async (db, ids) => {
+  const live = new Map((await liveSignIns(db).execute({ ids })).map((signIn) => [signIn.signInId, signIn]));
+  return ids.map((id) => live.get(id) ?? null);
+});
 
 /** A token comes with every request for ten minutes, and its signature needs checking only once. */
 const genuineTokens = new Lru<{ secret: string; claims: JWTPayload }>(10_000);
