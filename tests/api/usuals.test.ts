@@ -51,3 +51,14 @@ test('alternatives are in stock, of the same kind first, and offered once orders
   await ok((await server.signUp({ balance: '10.00' })).order(products[0]));
   expect(await namesAt('', 'similar')).toEqual(['Organic eggs', 'Butter']);
 });
+
+test('alternatives are nearest in size first, and in a broad category only of the same kind', async () => {
+  const { products } = await server.openStore([
+    { name: 'White sugar', unit: '1 kg' },
+    { name: 'Vanilla sugar', unit: '10 g' },
+    ...Array.from({ length: 200 }, (_, index) => ({ name: `Salt ${index}` })),
+    { name: 'Cane sugar', unit: '750 g' },
+  ]);
+  const { items } = await ok(server.call(`GET /products/${products[0].id}/similar`));
+  expect(items.map(({ name }) => name)).toEqual(['Cane sugar', 'Vanilla sugar']);
+});

@@ -143,9 +143,9 @@ export async function readProductDetail(
 }
 
 export async function listSimilarTo(db: Db, id: string): Promise<Product[]> {
-  const { name, categoryId, position } = products;
+  const { name, categoryId, position, packMicros } = products;
   const [row] = await db
-    .select({ name, categoryId, position, language: stores.catalogueLanguage })
+    .select({ name, categoryId, position, packMicros, language: stores.catalogueLanguage })
     .from(products)
     .innerJoin(stores, eq(stores.id, products.storeId))
     .where(eq(products.id, id));

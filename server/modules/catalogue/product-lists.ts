@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, isNotNull, lt, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, isNotNull, lt, notExists, type SQL, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Product, ProductFilters, ProductSort } from '../../../core/contract/catalogue';
@@ -17,6 +17,8 @@ import { summaryColumns, type SummaryRow, presentSummary } from './product-summa
 
 const { placeholder } = sql;
 const SIMILAR_MAX = 6;
+/** In a larger category, such as "Food", neighbours have nothing in common: salt would stand in for sugar. */
+const NARROW_CATEGORY_MAX = 200;
 
 const SHELF_ORDER = [asc(products.position)];
 const ofItsStore = eq(stores.id, products.storeId);
@@ -176,30 +178,38 @@ export async function lookUpProducts(db: Db, code: string, storeId: string | und
 }
 
 /** A few products in stock from one category, however large it is. */
-function fewOnShelf(where: SQL, order: SQL): SQL {
+function fewOnShelf(where: SQL | undefined, ...order: SQL[]): SQL {
   const ids = new QueryBuilder({ casing: 'snake_case' })
     .select({ id: products.id })
     .from(products)
     .where(and(inCategory, products.active, gt(availableStock, 0), where))
-    .orderBy(order)
+    .orderBy(...order)
     .limit(SIMILAR_MAX);
   return sql`array${ids}`;
 }
 
 const isSameKind = sql`${products.searchTerms} @@ ${placeholder('sameKind')}::tsquery`;
 const shelfDistance = sql`abs(${products.position} - ${placeholder('position')})`;
+const sizeGap = sql`abs(ln(nullif(${products.packMicros}, 0) / nullif(${placeholder('packMicros')}::float8, 0)))`;
+const isNarrowCategory = notExists(
+  new QueryBuilder({ casing: 'snake_case' })
+    .select({ id: products.id })
+    .from(products)
+    .where(and(inCategory, products.active))
+    .offset(NARROW_CATEGORY_MAX),
+);
 const alternatives = summaryQuery(
   'similar_products',
-  sql`${products.id} = any(${fewOnShelf(isSameKind, shelfDistance)}
-    || ${fewOnShelf(gt(products.position, placeholder('position')), asc(products.position))}
-    || ${fewOnShelf(lt(products.position, placeholder('position')), desc(products.position))})`,
-  [desc(isSameKind), shelfDistance, asc(products.position)],
+  sql`${products.id} = any(${fewOnShelf(isSameKind, sizeGap, shelfDistance)}
+    || ${fewOnShelf(and(isNarrowCategory, gt(products.position, placeholder('position'))), asc(products.position))}
+    || ${fewOnShelf(and(isNarrowCategory, lt(products.position, placeholder('position'))), desc(products.position))})`,
+  [desc(isSameKind), sql`case when ${isSameKind} then ${sizeGap} end`, shelfDistance, asc(products.position)],
 );
 
-/** Products in stock from the same category: those that match `sameKind` first, then the nearest on the shelf. */
+/** Products in stock from the same category: those that match `sameKind`, nearest in size first, then its neighbours. */
 export async function listSimilar(
   db: Db,
-  like: { categoryId: string; position: number; sameKind: string },
+  like: { categoryId: string; position: number; packMicros: number | null; sameKind: string },
 ): Promise<Product[]> {
   return (await alternatives(db).execute({ ...like, limit: SIMILAR_MAX })).map(presentSummary);
 }

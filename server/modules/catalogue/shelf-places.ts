@@ -1,11 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
-import type { Product } from '../../../core/contract/catalogue';
 import type { ShelfPlace } from '../../../core/contract/staff-orders';
 import { perDatabase } from '../../db/prepared';
 import type { Db } from '../../db/types';
-import { listSimilar } from './product-lists';
-import { categories, products, stores } from './schema';
-import { sameKindQuery } from './search/entry';
+import { categories, products } from './schema';
 
 const places = perDatabase((db) =>
   db
@@ -34,15 +31,4 @@ export async function inShelfOrder<Line extends { productId: string }>(
   return lines
     .toSorted((one, other) => rankOf(one) - rankOf(other))
     .map((line) => ({ ...line, ...rows[rankOf(line)]! }));
-}
-
-/** Products in stock that could stand in for this one, the likeliest first. */
-export async function listNeighbours(db: Db, productId: string): Promise<Product[]> {
-  const { name, categoryId, position } = products;
-  const [product] = await db
-    .select({ name, categoryId, position, language: stores.catalogueLanguage })
-    .from(products)
-    .innerJoin(stores, eq(stores.id, products.storeId))
-    .where(eq(products.id, productId));
-  return product ? listSimilar(db, { ...product, sameKind: sameKindQuery(product.name, product.language) }) : [];
 }

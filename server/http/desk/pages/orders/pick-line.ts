@@ -5,7 +5,7 @@ import { formatCents, toCents } from '../../../../../core/rules/money';
 import { allergenObjection } from '../../../../../core/rules/picking';
 import { weightsOnLabels } from '../../../../../core/rules/scale-label';
 import { readProducts } from '../../../../modules/catalogue/product-lists';
-import { listNeighbours } from '../../../../modules/catalogue/shelf-places';
+import { listSimilarTo } from '../../../../modules/catalogue/product-detail';
 import { found } from '../../../../refusal';
 import { type Html, type HtmlPart, html } from '../../../../text/html';
 import { button, type Fields, form, searchForm } from '../../forms';
@@ -65,7 +65,7 @@ async function findSubstitutes({ ctx, call, money, query }: Visit, storeId: stri
   const ordered = found((await readProducts(ctx.db, [line.productId]))[0], 'product');
   const offered = q
     ? (await call('GET /staff/stores/:id/products', { params: { id: storeId }, query: { q } })).items
-    : await listNeighbours(ctx.db, line.productId);
+    : await listSimilarTo(ctx.db, line.productId);
   const chosen = line.substitute ? await readProducts(ctx.db, [line.substitute.productId]) : [];
   const others = offered.filter(({ id, active }) => active && id !== ordered.id && id !== chosen[0]?.id);
   const allowed = [...chosen, ...others.filter((product) => !allergenObjection(ordered, product))];
