@@ -1,3 +1,4 @@
+import type { Order } from '@core/contract/orders';
 import type { OrderMode } from '@core/rules/order-status';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
@@ -9,15 +10,15 @@ interface CheckoutChoices {
   mode?: OrderMode;
   /** It holds only while the default address is still `insteadOf`, since a new default is a later choice. */
   address?: { id: string; insteadOf: string | undefined };
-  /** "wallet", "qr" or a card's id. */
+  /** "wallet", "qr", a card's id, or "card" for any saved card. */
   payment?: string;
-  substitutes: boolean;
-  askedForPhone: boolean;
+  substitutes?: boolean;
+  askedForPhone?: boolean;
   /** A note for one store. It outlives a trip back to the shelves, and goes with the order. */
   draft?: { storeId: string; note: string };
 }
 
-const NONE: CheckoutChoices = { substitutes: false, askedForPhone: false };
+const NONE: CheckoutChoices = {};
 
 export const useCheckoutChoices = create<CheckoutChoices>()(
   persist(() => NONE, {
@@ -32,9 +33,20 @@ export function rememberChoices(choices: Partial<CheckoutChoices>): void {
   useCheckoutChoices.setState(choices);
 }
 
+/** Takes from an order whatever has not been chosen on this device, as on a new phone or after signing out. */
+export function fillChoicesFrom({ mode, paymentMethod, substitutes }: Order): void {
+  useCheckoutChoices.setState((chosen) => ({
+    mode,
+    payment: paymentMethod,
+    substitutes,
+    askedForPhone: mode === 'delivery',
+    ...chosen,
+  }));
+}
+
 export function wishesAt(
   storeId: string,
-  { draft, substitutes }: CheckoutChoices,
+  { draft, substitutes = false }: CheckoutChoices,
 ): { note: string; substitutes: boolean } {
   return { note: draft?.storeId === storeId ? draft.note : '', substitutes };
 }

@@ -78,6 +78,17 @@ test('checkout asks once for a phone number, sends the note, and remembers the r
   await expect(see('checkout-estimate')).toContainText('Estimated pickup');
 });
 
+test('on a new device, checkout starts as the last order ended', async ({ page, see, signedInAtStore }) => {
+  const { ann, products } = await signedInAtStore({ balance: '50.00' });
+  await ann.addAddress(1);
+  const [card] = (await ok(ann.call('GET /cards'))).items;
+  await ok(ann.order(products[0], { substitutes: true, payment: { method: 'card', cardId: card.id } }));
+  await openCheckout(page, ann, products);
+  await expect(see('checkout-estimate')).toContainText('Estimated pickup');
+  await expect(page.getByRole('radio', { name: /4242/ })).toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Allow substitutes' })).toBeChecked();
+});
+
 test('an order over the limit says what would work, and a paused store says so', async ({
   page,
   see,

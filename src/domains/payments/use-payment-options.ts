@@ -62,7 +62,9 @@ export function usePaymentOptions(
         ? lackingCents > 0
         : cards.some((card) => card.id === option && card.declined && !card.isDefault);
     const working = open.filter((option) => !wouldFail(option));
-    suggest(working.find((option) => option === preferred) ?? working[0] ?? 'wallet');
+    const isPreferred = (option: string): boolean =>
+      preferred === 'card' ? cards.some(({ id }) => id === option) : option === preferred;
+    suggest(working.find(isPreferred) ?? working[0] ?? 'wallet');
   }
 
   return {

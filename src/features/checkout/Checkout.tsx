@@ -1,6 +1,6 @@
 import type { CartItem } from '@core/contract/cart';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -8,19 +8,27 @@ import { Loaded } from '@/components/feedback/Loaded';
 import { Screen } from '@/components/layout/Screen';
 import { SignInFirst } from '@/domains/identity/SignInFirst';
 import { useAddresses } from '@/queries/addresses';
+import { useLatestOrders } from '@/queries/orders';
 import { useStore } from '@/queries/stores';
 import { useMoneyRequest } from '@/queries/money-request';
+import { fillChoicesFrom } from '@/state/checkout-choices';
 import { useProfile } from '@/state/session';
 import { CheckoutForm } from './CheckoutForm';
 
-/** Waits for what the form needs: a shopper, a cart, its store and the addresses. */
+/** Waits for what the form needs: a shopper, a cart, its store, the addresses and the last order. */
 export function Checkout({ items }: { items: CartItem[] }): ReactElement {
   const { t } = useTranslation();
   const signedIn = useProfile() !== null;
   const paying = useMoneyRequest((request) => request.openKey !== null);
   const store = useStore(items[0]?.storeId);
   const addresses = useAddresses();
-  if (signedIn && store.data && addresses.data) {
+  const latest = useLatestOrders();
+  const lastOrder = latest.data?.[0];
+  useLayoutEffect(() => {
+    if (lastOrder) fillChoicesFrom(lastOrder);
+  }, [lastOrder]);
+  const awaitsLastOrder = latest.isLoading && !latest.isFetched && latest.failureCount === 0;
+  if (signedIn && store.data && addresses.data && !awaitsLastOrder) {
     return <CheckoutForm key={store.data.id} items={items} store={store.data} addresses={addresses.data} />;
   }
 
