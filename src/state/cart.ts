@@ -18,6 +18,8 @@ interface Cart {
    * `deviceId` and `lastSeq` let the server apply each edit once.
    */
   owner: { userId: string; deviceId: string; lastSeq: number } | null;
+  /** The past orders that were added since the cart was last empty. */
+  addedOrderIds?: string[];
 }
 
 const EMPTY: Cart = { items: [], queue: [], owner: null };
@@ -27,6 +29,10 @@ export const useCart = create<Cart>()(
 );
 
 onWipe(() => useCart.setState(EMPTY));
+
+useCart.subscribe(({ items, addedOrderIds }) => {
+  if (addedOrderIds && items.length === 0) useCart.setState({ addedOrderIds: undefined });
+});
 
 type LineChange = Exclude<CartChange<CartItem>, { type: 'clear' }>;
 
@@ -63,6 +69,10 @@ export function addToCartLines(lines: { product: Product; qty: number }[]): void
   edit(
     ...lines.map(({ product, qty }): LineChange => ({ type: 'add', line: lineOf(product, qty, product.costPrice) })),
   );
+}
+
+export function markOrderAdded(id: string): void {
+  useCart.setState(({ addedOrderIds = [] }) => ({ addedOrderIds: [...new Set([...addedOrderIds, id])] }));
 }
 
 /** A quantity of 0 removes the line. `priceSnapshot` is the price that the shopper has seen and accepted. */

@@ -47,6 +47,7 @@ test("last week's 25 lines are paid again in six taps or fewer", async ({ page, 
   expect([again.status, again.paymentState, bought(again)]).toEqual(['Processing', 'paid', bought(last)]);
   await page.getByTestId('tab-shop').click();
   await expect(see('shop-under-way')).toContainText(`Order ${again.number}: Processing`);
+  await expect(see('shop-under-way')).toContainText('Estimated pickup');
 });
 
 test('a copied list of 20 is in the cart in four taps or fewer', async ({
@@ -140,6 +141,25 @@ test('ordering again shows a new price, and twice adds once', async ({ page, see
   await see('go-to-cart').click();
   await expect(see('cart-checkout')).toContainText('€2.20');
   await expect.poll(() => cartOf(ann)).toEqual({ Eggs: 1, Milk: 1 });
+});
+
+test('ordering again adds to the cart, and a second time only puts back what was taken out', async ({
+  page,
+  see,
+  shop,
+  signedInAtStore,
+}) => {
+  const { ann, products } = await signedInAtStore({ balance: '10.00', items: GROCERIES.slice(0, 2) });
+  await pastOrder(shop, ann, [[products[0], 2], [products[1]]]);
+  await fillCart(ann, [products[0]]);
+  await page.goto('/shop');
+  await see('order-again').dblclick();
+  await expect.poll(() => cartOf(ann)).toEqual({ Milk: 3, Eggs: 1 });
+  await page.getByRole('button', { name: 'Remove Eggs' }).click();
+  await expect.poll(() => cartOf(ann)).toEqual({ Milk: 3 });
+  await page.goto('/shop');
+  await see('order-again').click();
+  await expect.poll(() => cartOf(ann)).toEqual({ Milk: 3, Eggs: 1 });
 });
 
 test('ordering again takes what was ordered, not its substitute, and asks before replacing a cart', async ({

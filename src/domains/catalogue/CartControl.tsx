@@ -2,7 +2,7 @@ import type { Product, Usual } from '@core/contract/catalogue';
 import { stockForSale } from '@core/rules/availability';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, type StyleProp, View, type ViewStyle } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { Stepper } from '@/components/controls/Stepper';
@@ -17,6 +17,11 @@ interface CartControlProps {
   /** How many the button adds. The default is the usual quantity, or one. */
   addQty?: number;
   style?: StyleProp<ViewStyle>;
+}
+
+/** The stepper shows what was added. A toast would cover the search field just as the next product is typed. */
+function sayAloud(text: string): void {
+  AccessibilityInfo.announceForAccessibility(text);
 }
 
 /** An add button. Once the product is in the cart, it is a stepper that goes down to none. */
@@ -45,7 +50,7 @@ export function CartControl({ product, addQty, style }: CartControlProps): React
   if (stock === 0) return null;
 
   const qty = Math.min(addQty ?? usualQty, stock);
-  const button = { onPress: () => void addToCart(product, qty), style, testID: 'product-card-add' };
+  const button = { onPress: () => void addToCart(product, qty, sayAloud), style, testID: 'product-card-add' };
   return qty > 1 ? (
     <Button size="small" icon="add" label={String(qty)} aria-label={t('shop.usuals.add', { qty, name })} {...button} />
   ) : (

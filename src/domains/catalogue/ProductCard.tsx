@@ -9,6 +9,7 @@ import { useAvailability } from './use-availability';
 import { usePackText, usePriceText } from './use-pack-text';
 import { AllergenWarning } from './AllergenWarning';
 import { makeStyles } from '@/components/layout/use-theme';
+import { brandBesideName } from './brand';
 import { CartControl } from './CartControl';
 import { radius, sizes, spacing } from '@/theme';
 import { Picture } from '@/components/content/Picture';
@@ -21,6 +22,7 @@ const PICTURE_HEIGHT = 152;
 export function ProductCard({ product, namesStore }: { product: Product; namesStore?: boolean }): ReactElement {
   const styles = useStyles();
   const availability = useAvailability(product);
+  const brand = brandBesideName(product);
   const pack = usePackText(product);
   const priceText = usePriceText(product);
   const forSale = stockForSale(product) > 0;
@@ -32,9 +34,9 @@ export function ProductCard({ product, namesStore }: { product: Product; namesSt
           <Text weight="bold" numberOfLines={2} testID="product-card-name">
             {product.name}
           </Text>
-          {product.brand ? (
+          {brand ? (
             <Text variant="caption" tone="muted" numberOfLines={1} testID="product-card-brand">
-              {product.brand}
+              {brand}
             </Text>
           ) : null}
           {namesStore && <SoldAt product={product} />}

@@ -10,6 +10,7 @@ import { useLargeText } from '@/components/layout/use-large-text';
 import { makeStyles } from '@/components/layout/use-theme';
 import { radius, sizes, spacing } from '@/theme';
 import { AllergenWarning } from './AllergenWarning';
+import { brandBesideName } from './brand';
 import { CartControl } from './CartControl';
 import { SoldAt } from './SoldAt';
 import { useAvailability } from './use-availability';
@@ -26,6 +27,7 @@ interface ProductRowProps {
 export function ProductRow({ product, namesStore, control }: ProductRowProps): ReactElement {
   const styles = useStyles();
   const availability = useAvailability(product);
+  const brand = brandBesideName(product);
   const pack = usePackText(product);
   const priceText = usePriceText(product);
   const stacked = useLargeText();
@@ -41,9 +43,9 @@ export function ProductRow({ product, namesStore, control }: ProductRowProps): R
             <Text variant="secondary" weight="bold" style={styles.shrink} testID="product-card-name">
               {product.name}
             </Text>
-            {product.brand ? (
+            {brand ? (
               <Text variant="caption" tone="muted" style={styles.shrink} testID="product-card-brand">
-                {product.brand}
+                {brand}
               </Text>
             ) : null}
           </View>

@@ -33,10 +33,10 @@ async function takeBackIfShort(productId: string, qty: number): Promise<boolean>
   return true;
 }
 
-/** On a slow link the toast does not wait for the stock check, which then corrects it if need be. */
-async function announceAdded({ id, name }: Product, qty: number): Promise<void> {
+/** On a slow link the announcement does not wait for the stock check, which then corrects it if need be. */
+async function announceAdded({ id, name }: Product, qty: number, announce: (text: string) => void): Promise<void> {
   const timeUp = new Promise<false>((resolve) => setTimeout(() => resolve(false), STOCK_CHECK_WAIT_MS));
-  if (!(await Promise.race([takeBackIfShort(id, qty), timeUp]))) showToast(i18n.t('cart.added', { qty, name }));
+  if (!(await Promise.race([takeBackIfShort(id, qty), timeUp]))) announce(i18n.t('cart.added', { qty, name }));
 }
 
 /** Empties a cart from another store, if the shopper agrees. Resolves to whether they did. */
@@ -57,7 +57,11 @@ function otherStoreInCart({ storeId }: Product): string | undefined {
 }
 
 /** Adds at once, without waiting for the server, or says why not. Resolves to whether the cart changed. */
-export async function addToCart(product: Product, qty: number): Promise<boolean> {
+export async function addToCart(
+  product: Product,
+  qty: number,
+  announce: (text: string) => void = showToast,
+): Promise<boolean> {
   const { items } = useCart.getState();
   const lack = lackOfStock(product, qtyOf(items, product.id), qty);
   if (lack) return refuse(lack);
@@ -70,7 +74,7 @@ export async function addToCart(product: Product, qty: number): Promise<boolean>
   }
 
   addToCartLine(product, qty);
-  void announceAdded(product, qty);
+  void announceAdded(product, qty, announce);
   return true;
 }
 

@@ -1,4 +1,6 @@
+import type { Product } from '@core/contract/catalogue';
 import type { Order } from '@core/contract/orders';
+import { stockForSale } from '@core/rules/availability';
 import { router, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +11,24 @@ import { useAction } from '@/components/feedback/use-action';
 import { addAllToCart } from '@/domains/catalogue/add-to-cart';
 import { syncCart } from '@/queries/cart-sync';
 import { fetchOrderedProducts } from '@/queries/products';
-import { qtyOf, useCart } from '@/state/cart';
+import { markOrderAdded, qtyOf, useCart } from '@/state/cart';
 import { showToast } from '@/state/toast';
-import { hasChanged, linesToday } from './order-changes';
+import { hasChanged, linesToday, type LineToday } from './order-changes';
 
-/** Brings the cart up to an order's quantities, so a second tap adds nothing. Then opens the cart, or what has changed. */
+/** An order goes into a cart once. After that, only what has been taken out of it is put back. */
+function stillToAdd({ id }: Order, lines: LineToday[]): { product: Product; qty: number }[] {
+  const { items, addedOrderIds } = useCart.getState();
+  // A cart that holds all of the order may have been filled from it on another device.
+  const wasAdded =
+    addedOrderIds?.includes(id) ||
+    lines.every(({ line, product }) => qtyOf(items, product.id) >= Math.min(line.qty, stockForSale(product)));
+  return lines.map(({ line, product }) => ({
+    product,
+    qty: wasAdded ? Math.max(0, line.qty - qtyOf(items, product.id)) : line.qty,
+  }));
+}
+
+/** Adds an order to the cart. Then opens the cart, or what has changed. */
 export function OrderAgainButton({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
@@ -22,11 +37,9 @@ export function OrderAgainButton({ order }: { order: Order }): ReactElement {
   const { run, busy } = useAction(async () => {
     const [products] = await Promise.all([fetchOrderedProducts(order), syncCart()]);
     const lines = linesToday(order, products);
-    const { items } = useCart.getState();
-    const leftOut = await addAllToCart(
-      lines.map(({ line, product }) => ({ product, qty: Math.max(0, line.qty - qtyOf(items, product.id)) })),
-    );
+    const leftOut = await addAllToCart(stillToAdd(order, lines));
     if (!leftOut) return;
+    markOrderAdded(order.id);
     const changed = lines.some(hasChanged);
     if (!changed && leftOut.length === 0) showToast(t('shop.again.done', { number: order.number }));
     if (changed) router.navigate(`/order-again/${order.id}`);

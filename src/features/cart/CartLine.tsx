@@ -16,6 +16,7 @@ import { Touchable } from '@/components/controls/Touchable';
 import { joinFacts } from '@/domains/formats/join-facts';
 import { useFormat } from '@/domains/formats/use-format';
 import { AllergenWarning } from '@/domains/catalogue/AllergenWarning';
+import { brandBesideName } from '@/domains/catalogue/brand';
 import { usePackText, usePriceText } from '@/domains/catalogue/use-pack-text';
 import { rememberProduct } from '@/queries/products';
 import { setCartLine } from '@/state/cart';
@@ -52,7 +53,7 @@ export function CartLine({ item }: { item: CartItem }): ReactElement {
         <View style={styles.words}>
           <Text weight="bold">{name}</Text>
           <Text variant="secondary" tone="muted" testID="cart-line-pack">
-            {joinFacts(pack.line, product.brand)}
+            {joinFacts(pack.line, brandBesideName(product))}
           </Text>
         </View>
       </Touchable>

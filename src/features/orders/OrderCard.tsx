@@ -11,6 +11,7 @@ import { Tag } from '@/components/content/Tag';
 import { Text } from '@/components/content/Text';
 import { useFormat } from '@/domains/formats/use-format';
 import { useStoreClock } from '@/domains/formats/use-store-clock';
+import { useDueText } from '@/domains/orders/use-due-text';
 import { useStore } from '@/queries/stores';
 import { makeStyles } from '@/components/layout/use-theme';
 import { radius, spacing } from '@/theme';
@@ -22,6 +23,7 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const clock = useStoreClock(useStore(order.storeId).data?.timeZone);
+  const dueText = useDueText(order);
   const styles = useStyles();
   const count = order.lines.reduce((sum, line) => sum + line.qty, 0);
   // A closed order keeps its last status, which would read as if it were still on its way.
@@ -45,6 +47,11 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
             {clock.past(order.createdAt)}
           </Text>
         </View>
+        {dueText !== undefined && (
+          <Text variant="secondary" weight="bold">
+            {dueText}
+          </Text>
+        )}
       </View>
       <View style={styles.bottom}>
         <View style={styles.pictures}>

@@ -10,6 +10,7 @@ import { Separator } from '@/components/layout/Separator';
 import { AmountRow } from '@/components/lists/AmountRow';
 import { useFormat } from '@/domains/formats/use-format';
 import { useStoreClock } from '@/domains/formats/use-store-clock';
+import { useDueText } from '@/domains/orders/use-due-text';
 import { useStore } from '@/queries/stores';
 import { CancelOrder } from './CancelOrder';
 import { NotificationOffer } from './NotificationOffer';
@@ -27,12 +28,12 @@ export function OrderDetail({ order }: { order: Order }): ReactElement {
   const { money } = useFormat();
   const store = useStore(order.storeId).data;
   const clock = useStoreClock(store?.timeZone);
+  const dueText = useDueText(order);
   const changesOf = useLineChanges();
   // An order that an earlier release saved on the device has no final total and no refunds.
   const { status, current, paymentState, retryUntil, closedReason, total, finalTotal = total, refunds = [] } = order;
   const changedLines = order.lines.filter((line) => changesOf(line).length > 0).length;
   const failed = status === 'PaymentFailed';
-  const stillComing = current && !failed && (status !== 'ReadyForPickup' || Boolean(order.slot));
   return (
     <>
       {paymentState === 'pending' && <PendingPayment paymentAction={order.paymentAction} />}
@@ -46,9 +47,9 @@ export function OrderDetail({ order }: { order: Order }): ReactElement {
           <Text heading={2} variant="title" testID="order-status">
             {t(`orders.status.${status}`)}
           </Text>
-          {stillComing && (
+          {dueText !== undefined && (
             <Text tone="muted" testID="order-time">
-              {t(`orders.${order.slot ? 'slot' : 'estimate'}.${order.mode}`, { time: clock.promised(order) })}
+              {dueText}
             </Text>
           )}
         </View>

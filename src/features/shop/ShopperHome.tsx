@@ -12,9 +12,23 @@ import { useOpening } from '@/domains/catalogue/use-opening';
 import { joinFacts } from '@/domains/formats/join-facts';
 import { useFormat } from '@/domains/formats/use-format';
 import { OrderAgainButton } from '@/domains/orders/OrderAgainButton';
+import { useDueText } from '@/domains/orders/use-due-text';
 import { useLatestOrders, useOrders } from '@/queries/orders';
 
 const ORDERS_SHOWN = 3;
+
+function UnderWay({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const dueText = useDueText(order);
+  return (
+    <Row
+      icon="receipt-outline"
+      label={t('orders.update', { number: order.number, status: t(`orders.status.${order.status}`) })}
+      detail={joinFacts(dueText ?? t(`orders.mode.${order.mode}`), order.store.name)}
+      onPress={() => router.push(`/order/${order.id}`)}
+    />
+  );
+}
 
 function LastOrder({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -63,13 +77,7 @@ export function ShopperHome({ store }: { store: Store }): ReactElement {
       {underWay.length > 0 && (
         <RowGroup heading={t('shop.home.underWay')} testID="shop-under-way">
           {underWay.slice(0, ORDERS_SHOWN).map((order) => (
-            <Row
-              key={order.id}
-              icon="receipt-outline"
-              label={t('orders.update', { number: order.number, status: t(`orders.status.${order.status}`) })}
-              detail={joinFacts(t(`orders.mode.${order.mode}`), order.store.name)}
-              onPress={() => router.push(`/order/${order.id}`)}
-            />
+            <UnderWay key={order.id} order={order} />
           ))}
         </RowGroup>
       )}

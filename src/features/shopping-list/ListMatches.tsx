@@ -44,9 +44,11 @@ export function ListMatches({ storeName, matches, onEdit, onAdded }: ListMatches
   async function addAll(): Promise<void> {
     const leftOut = await addAllToCart(wanted);
     if (!leftOut) return;
-    if (leftOut.length === 0) showToast(t('shop.list.added', { count: wanted.length }));
     const short = leftOut.map(({ match, qty }) => writeEntry({ text: match.text, count: qty, amount: null }));
-    onAdded([...notFound, ...short].join('\n'));
+    const rest = [...notFound, ...short].join('\n');
+    // With anything left over, the toast would cover the notice that says so.
+    if (rest === '') showToast(t('shop.list.added', { count: wanted.length }));
+    onAdded(rest);
   }
 
   return (
