@@ -11,7 +11,7 @@ InteractionManager.setDeadline(50);
 // These come with the first script, so that opening the shop or a product waits for no other.
 const firstScreens = require.context('../app', true, /\/(_layout|index|welcome|shop|(store|product)\/\[id\])\.tsx$/);
 const allScreens = require.context('../app', true, /\.tsx$/, 'lazy');
-const NEEDS_LARGE_LIBRARY = /scanner|qr-pay/;
+const NEEDS_LARGE_LIBRARY = /scanner/;
 const FETCH_OTHERS_AFTER_MS = 1500;
 
 const others = new Map(
