@@ -293,6 +293,15 @@ it('normalises no text before it has checked its length', async () => {
 
 describe('columns that qualify another', () => {
   it.each([
+    ['Name,Price per kg\nApples,2.40', 'kg'],
+    ['Name,Preis / 100 g\nGouda,1.40', '100 g'],
+    ['Name,Price,Pack\nOats,1.00,1kg', '1kg'],
+    ['Name,Price,Pack\nOats,1.00,12', undefined],
+  ])('finds the pack size of %j', async (list, unit) => {
+    expect((await read(list, { map: ['costPrice=#2'] })).products[0].unit).toBe(unit);
+  });
+
+  it.each([
     ['an offer where it is lower', 'Olives;2,00;\nBeans;1,20;0,96', ['2.00', '0.96'], []],
     ['no offer where it is higher', 'Olives;2,00;2,80\nBeans;1,20;1,60', ['2.00', '1.20'], ['Sale price']],
   ])('takes "Sale price" beside "Price" as %s', async (_as, rows, prices, unused) => {

@@ -26,6 +26,9 @@ const USUAL_KEYS = new Set([...Object.values(USUAL_HEADINGS), QUANTITY_HEADINGS]
 /** These are read from all their columns, since rows differ in which they fill. Other fields have one column. */
 const READ_FROM_ALL: Field[] = ['barcode', 'unit', 'active', 'labels', 'description'];
 
+const areSizes = (values: string[]): boolean =>
+  values.filter((value) => parsePackSize(value)).length * 2 > values.length;
+
 export function isUsualHeading(heading: string): boolean {
   return [headingKey, priceKey, sizeKey].some((keyOf) => USUAL_KEYS.has(keyOf(heading)));
 }
@@ -71,6 +74,9 @@ function candidates({ table, headed, valuesOf }: Survey, field: Field): number[]
   const hasPercentSign = (column: number): number => Number(table.headings[column]!.includes('%'));
   const usual = headed(USUAL_HEADINGS[field], field === 'unit' ? sizeKey : headingKey);
   switch (field) {
+    case 'unit':
+      // A wholesaler's "Pack" may be the number in a case.
+      return [...usual, ...headed('pack').filter((column) => areSizes(valuesOf(column)))];
     case 'stock':
       return [...usual, ...headed(USUAL_HEADINGS.inStock).filter(isCount)];
     case 'inStock':
@@ -101,9 +107,7 @@ function placeQuantity({ headed, valuesOf, table }: Survey, columns: Columns, ma
   if (column === undefined) return;
   const values = valuesOf(column);
   const units = (columns.unit ?? []).flatMap(valuesOf);
-  const holdsSizes =
-    splitMeasure(table.headings[column]!).measure !== '' ||
-    values.filter((value) => parsePackSize(value)).length * 2 > values.length;
+  const holdsSizes = splitMeasure(table.headings[column]!).measure !== '' || areSizes(values);
   const unitsLackFigures = units.length > 0 && !units.some((unit) => /\d/.test(unit));
   // Nothing is sold by the single gram or millilitre.
   const goesWithUnits = unitsLackFigures && (columns.stock || units.some((unit) => /^(gr?|[mc]l)$/i.test(unit)));

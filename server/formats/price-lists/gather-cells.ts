@@ -7,6 +7,8 @@ import { isBlankOrZero } from './pricing';
 import type { ProductRow } from './screen-rows';
 import { yesOrNo } from './yes-or-no';
 
+const PER_MEASURE = /(?:\/|\b(?:per|pro|je|au|por) ) ?((?:\d+ ?)?(?:k?g|m?l|lb))\b/i;
+
 /** A row with its cells by field, still as the file wrote them. */
 export interface Listing {
   row: Row;
@@ -52,9 +54,12 @@ export function gatherCells(rows: ProductRow[], headings: string[], columns: Col
   }
 
   const fields = Object.entries(columns) as [Field, number[]][];
+  // Under "Price per kg", with no pack sizes, a kilogram is what is sold.
+  const pricedMeasure = columns.unit ? undefined : PER_MEASURE.exec(headings[columns.costPrice?.[0] ?? -1] ?? '')?.[1];
   return rows.map((row) => {
     const cells: Listing['cells'] = {};
     for (const [field, from] of fields) cells[field] = cellOf(row, field, from);
+    if (pricedMeasure) cells.unit = pricedMeasure;
     if (row.section && isBlank(cells.category)) cells.category = row.section;
     return { row, cells };
   });
