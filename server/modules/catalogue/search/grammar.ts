@@ -1,5 +1,4 @@
 // What search knows of each language: plural endings, small linking words, and where a name puts its noun.
-import { francAll } from 'franc-min';
 import { foldText } from '../../../text/fold-text';
 
 export interface Grammar {
@@ -35,7 +34,7 @@ function grammar(
 
 const ENGLISH = grammar(
   'last',
-  '/s y/ies i/ies o/oes ch/ches sh/shes x/xes ss/sses f/ves fe/ves',
+  '/s y/ies i/ies o/os/oes ch/ches sh/shes x/xes ss/sses f/ves fe/ves',
   'with w in for of on',
   'without no',
 );
@@ -64,11 +63,10 @@ const GRAMMARS: Record<string, Grammar> = {
   pol: grammar('first', '/y/i/e a/y/i/e o/a ek/ki', 'z ze w do dla o', 'bez'),
   tur: grammar('last', '/lar/ler/ı/u/sı/su/ları/leri k/ğı/ğu', 'ile'),
   ukr: grammar('first', '/и/і а/и/і о/а е/я я/і ок/ки ець/ці', 'з із зі для в у', 'без'),
-  arb: grammar('first', '/ة/ات/ون/ين', 'مع في من', 'بدون'),
+  ara: grammar('first', '/ة/ات/ون/ين', 'مع في من', 'بدون'),
   hin: grammar('last', '/ें/ों ा/े/ों ी/ियां/ियों'),
   cmn: grammar('last', ''),
   hrv: SERBO_CROATIAN,
-  bos: SERBO_CROATIAN,
   srp: SERBO_CROATIAN,
 };
 
@@ -78,6 +76,10 @@ const PREPOSITIONS = new Set(Object.values(GRAMMARS).flatMap(({ prepositions }) 
 /** German "Eis" is no plural of "Ei". */
 const shortestStem = (endings: string[]): number => (endings.includes('s') ? 3 : 1);
 const FORM_MIN_LENGTH = 2;
+
+export function hasGrammar(language: string): boolean {
+  return language in GRAMMARS;
+}
 
 export function grammarOf(language: string | null): Grammar {
   return GRAMMARS[language ?? ''] ?? ENGLISH;
@@ -104,24 +106,4 @@ export function numberFormsOf(word: string, grammars: Grammar[]): string[] {
         .flatMap((ending) => group.map((other) => word.slice(0, word.length - ending.length) + other)),
     )
     .filter((form) => form.length >= FORM_MIN_LENGTH);
-}
-
-/** Letter patterns say little about a few names. Other hints then weigh as much as this many characters of them. */
-const HINT_CHARACTERS = 20;
-
-/** English is the first guess for plain letters, and each preposition that English lacks speaks for its own language. */
-export function detectLanguage(names: string[]): string {
-  const words = names.join(' ').match(/[\p{L}\p{M}]{2,}/gu) ?? [];
-  const text = words.join(' ');
-  const foreignWords = [...new Set(words.map(foldText))].filter((word) => !ENGLISH.prepositions.has(word));
-  const isAccented = words.filter((word) => /[^a-z]/i.test(word)).length > words.length / 8;
-  const hintsFor = (language: string): number => {
-    if (language === 'eng') return isAccented ? 0 : 1;
-    return Math.min(2, foreignWords.filter((word) => grammarOf(language).prepositions.has(word)).length);
-  };
-  const guesses = francAll(text, { only: Object.keys(GRAMMARS), minLength: 1 }).map(([language, score]) => ({
-    language,
-    score: score + (HINT_CHARACTERS * hintsFor(language)) / text.length,
-  }));
-  return guesses.sort((a, b) => b.score - a.score)[0]!.language;
 }

@@ -6,7 +6,8 @@ import { perDatabase, type Prepared } from '../../../db/prepared';
 import type { Db } from '../../../db/types';
 import { catalogueWords, products, stores } from '../schema';
 import { positionIn, remoteness } from '../stores';
-import { detectLanguage, grammarOf } from './grammar';
+import { detectLanguage } from './detect-language';
+import { grammarOf } from './grammar';
 import type { Lexicon } from './readings';
 import { Vocabulary } from './vocabulary';
 import { isNumber } from './words';
@@ -21,33 +22,40 @@ const NAMES_TO_TELL_LANGUAGE = 64;
 /** Lets this server's own saves show at once. */
 let savesHere = 0;
 
-async function learnLanguage(tx: Db, storeId: string): Promise<void> {
+async function languageOf(tx: Db, storeId: string): Promise<string> {
   const inStore = eq(products.storeId, storeId);
-  const [last] = await tx
-    .select({
-      position: max(products.position),
-      language: sql`${tx.select({ language: stores.catalogueLanguage }).from(stores).where(eq(stores.id, storeId))}`,
-    })
+  const lastPosition = tx
+    .select({ position: max(products.position) })
     .from(products)
     .where(inStore);
-  if ((last?.position ?? 0) > LANGUAGE_SETTLED_PRODUCTS && last?.language) return;
-  const step = Math.max(1, (last?.position ?? 0) / NAMES_TO_TELL_LANGUAGE);
+  const [store] = await tx
+    .select({
+      country: stores.country,
+      language: stores.catalogueLanguage,
+      size: sql<number>`coalesce(${lastPosition}, 0)`,
+    })
+    .from(stores)
+    .where(eq(stores.id, storeId));
+  const { country, language, size } = store!;
+  if (size > LANGUAGE_SETTLED_PRODUCTS && language) return language;
+  const step = Math.max(1, size / NAMES_TO_TELL_LANGUAGE);
   const positions = Array.from({ length: NAMES_TO_TELL_LANGUAGE }, (_, index) => 1 + Math.floor(index * step));
   const sample = await tx
     .select({ name: products.name })
     .from(products)
     .where(and(inStore, inArray(products.position, positions)))
     .orderBy(products.position);
-  const catalogueLanguage = detectLanguage(sample.map(({ name }) => name));
-  await tx
-    .update(stores)
-    .set({ catalogueLanguage })
-    .where(and(eq(stores.id, storeId), sql`${stores.catalogueLanguage} is distinct from ${catalogueLanguage}`));
+  return detectLanguage(
+    sample.map(({ name }) => name),
+    country,
+  );
 }
 
 /** Call it last in the transaction that wrote a store's products: other stores' saves wait from here to its commit. */
 export async function learnWords(tx: Db, storeId: string, words: string[]): Promise<void> {
-  await learnLanguage(tx, storeId);
+  const catalogueLanguage = await languageOf(tx, storeId);
+  // Written even if unchanged, since the store's new version is what ends its kept searches.
+  await tx.update(stores).set({ catalogueLanguage }).where(eq(stores.id, storeId));
   const kept = [...new Set(words)].filter((word) => word.length > 1 && !isNumber(word));
   // With the lock, batches are numbered in the order of their commits, so a server that has read one has read all before it.
   await tx.select({ locked: sql`1` }).from(sql`pg_advisory_xact_lock(hashtext('store-delivery words'))`);
