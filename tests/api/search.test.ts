@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import fc from 'fast-check';
 import { isValid } from 'gtin';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -134,6 +134,23 @@ test.each([
   for (const [q, name] of Object.entries(firstResults)) expect([q, (await namesFor(q, store))[0]]).toEqual([q, name]);
 });
 
+test('a misspelled plural ranks as the right one does', async () => {
+  const ranked = ['Potatoes', 'Sweet potatoes', 'Potato salad with chives'];
+  expect(await namesFor('potatos', await storeWith(ranked))).toEqual(ranked);
+});
+
+test('two letters begin a German word, and are not taken for the end of a brand', async () => {
+  const names = ['Milka Schokolade mit Nüssen', 'Mil Käse', 'Frühstücksei', 'Frühstück für Kinder'];
+  const store = await storeWith(names);
+  expect([await namesFor('ka', store), await namesFor('ei', store)]).toEqual([['Mil Käse'], ['Frühstücksei']]);
+});
+
+test("a store nearby comes before a far one's better name and category", async () => {
+  await server.openStore([{ name: 'Kefir', category: 'Kefir' }], kmFromStore(577));
+  await storeWith(['Plain kefir']);
+  expect((await ok(search({ q: 'kefir', ...STORE_POSITION }))).items[0].name).toBe('Plain kefir');
+});
+
 test('a typed barcode finds its product, and a scale label the product with its item number', async () => {
   const store = await storeWith([
     { name: 'Pen', barcode: '4006381333931', sku: '777' },
@@ -194,6 +211,62 @@ test("one store's product is found among more copies of others than are read", a
   await server.openStore([{ name: 'Wild sloes' }], position);
   expect(await everyPage('/products', { q: 'sloes' })).toHaveLength(61);
   expect((await ok(search({ q: 'sloes', ...position }))).items[0].name).toBe('Wild sloes');
+});
+
+describe('with more matches than are read at once', () => {
+  const many = (count, name) => Array.from({ length: count }, (_, index) => `${name} ${index} g`);
+
+  test('the best come first and pages stay the same, wherever the rows lie on disk', async () => {
+    const best = ['Rowan tea 20 bags', 'Smoked rowan tea 500 g'];
+    const store = await storeWith([...many(500, 'Loose leaf rowan tea'), ...best]);
+    const scopes = [{ storeId: store.id }, {}, STORE_POSITION];
+    const firstPages = () => Promise.all(scopes.map((scope) => ok(search({ q: 'rowan tea', limit: 100, ...scope }))));
+    const before = await firstPages();
+    for (const { items } of before) expect(items.slice(0, 2).map(({ name }) => name)).toEqual(best);
+
+    // Rewritten rows move to the end of the table.
+    const firstRows = and(eq(products.storeId, store.id), lte(products.position, 300));
+    await server.db.update(products).set({ held: 0 }).where(firstRows);
+    expect(await firstPages()).toEqual(before);
+  });
+
+  test('the thing itself is found among shorter names that open with it', async () => {
+    const store = await storeWith([...many(500, 'Elderflower cordial'), 'Fresh wild elderflower']);
+    expect((await namesFor('elderflower', store))[0]).toBe('Fresh wild elderflower');
+  });
+
+  test("the nearest stores' products come first, and a far store's are all there", async () => {
+    const position = kmFromStore(-900);
+    await server.openStore(
+      many(450, 'Samphire').map((name) => ({ name })),
+      kmFromStore(577),
+    );
+    await server.openStore([{ name: 'Fresh marsh samphire' }], position);
+    const names = async () =>
+      (await everyPage('/products', { q: 'samphire', limit: 100, ...position })).map(({ name }) => name);
+    expect((await names())[0]).toBe('Fresh marsh samphire');
+
+    const pickled = many(35, 'Pickled wild rock samphire').map((name) => ({ name }));
+    for (let km = 1; km <= 10; km++) await server.openStore(pickled, kmFromStore(-900 - km));
+    const found = await names();
+    expect([found[0], found.findIndex((name) => name.startsWith('Samphire'))]).toEqual(['Fresh marsh samphire', 36]);
+    expect([found.length, new Set(found).size]).toEqual([486, 486]);
+  });
+});
+
+test('a repeated search shows at once what is sold out, back in stock or new', async () => {
+  const store = await storeWith(['Kohlrabi', 'Purple kohlrabi']);
+  expect(await namesFor('kohlrabi', store)).toEqual(['Kohlrabi', 'Purple kohlrabi']);
+  await server.db.update(products).set({ stock: 0 }).where(eq(products.id, store.products[0].id));
+  const { items } = await ok(search({ q: 'kohlrabi', storeId: store.id }));
+  expect(items).toMatchObject([{ name: 'Purple kohlrabi' }, { name: 'Kohlrabi', stock: 0 }]);
+
+  const inStock = async () => (await ok(search({ q: 'kohlrabi', storeId: store.id, inStock: 'true' }))).items;
+  expect(await inStock()).toHaveLength(1);
+  await server.db.update(products).set({ stock: 1 }).where(eq(products.id, store.products[0].id));
+  expect([(await inStock()).length, await namesFor('kohlrabi', store)]).toEqual([2, ['Kohlrabi', 'Purple kohlrabi']]);
+  await store.stock([{ sku: 'NEW', name: 'Kohlrabi', category: 'Fruit', unit: '2 kg', costPrice: '1.00', stock: 1 }]);
+  expect(await namesFor('kohlrabi', store)).toHaveLength(3);
 });
 
 test('a server that starts after a migration rebuilds what search needs', async () => {

@@ -9,7 +9,7 @@ import { categories, products } from './schema';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
 import { factsOf, presentProduct, type ProductRow } from './product-summary';
-import { leadingTerm, otherTerm, storeTerm } from './search/entry';
+import { leadingTerm, otherTerm, storeTerm } from './search/terms';
 import { wordsOf } from './search/words';
 import { findStore } from './stores';
 

@@ -1,23 +1,22 @@
 // Reads the few matches that are worth ranking.
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { ProductFilters } from '../../../../core/contract/catalogue';
 import type { Position } from '../../../../core/rules/distance';
-import { perDatabase, type Prepared } from '../../../db/prepared';
-import { rowVersion } from '../../../db/version-cache';
 import type { Db } from '../../../db/types';
-import { filterValues, isInStock, passesFilters } from '../product-filters';
-import { products, stores } from '../schema';
-import { storeTerm } from './entry';
+import { filterValues } from '../product-filters';
+import { byIds, inAllStores, inOneStore } from './candidate-queries';
 import type { Catalogues } from './lexicon';
 import type { Candidate } from './rank';
+import { anyOf, bandsUpTo, storeTerm } from './terms';
 
-/** Of each tier's matches this many are read, and of those the shortest names are ranked. */
-const READ_MAX = 500;
-export const RANKED_MAX = 120;
+const RANKED_MAX = 120;
+/** A tier with this many matches is crowded. */
+const READ_MAX = 400;
+/** So many of the nearest store's products are ranked, however many better names other stores have. */
+const RANKED_OF_NEAREST = 24;
+/** Where so many stores have enough matches between them, those of stores further away follow unranked. */
+const NEIGHBOURHOOD = { stores: 10, enoughMatches: 30 };
 
 export type Scope = ProductFilters & Partial<Position> & { storeId?: string };
-
-const { placeholder } = sql;
 
 export function within(storeId: string | undefined, query: string): string {
   return storeId ? `${query}&${storeTerm(storeId)}` : query;
@@ -28,137 +27,105 @@ export function resultKeyOf({ twinKey, position }: Candidate, { storeId }: Scope
   return storeId ? String(position) : twinKey;
 }
 
-/** Looks for candidates `where`, for each row of `source` in turn until there are enough. Later rows then cost nothing. */
-function candidateQuery(
-  name: string,
-  source: SQL,
-  where: SQL,
-  { mergesTwins = false } = {},
-): Prepared<{ lines: string | null; mostRead: number | null; storeVersion: string | null }> {
-  return perDatabase((db) => {
-    const read = db
-      .select({
-        id: products.id,
-        storeId: products.storeId,
-        twinKey: products.twinKey,
-        outline: products.searchOutline,
-        writtenBy: sql`${products}.xmin`.as('written_by'),
-        wordCount: products.nameWordCount,
-        position: products.position,
-        inStock: isInStock.as('in_stock'),
-        storeRank: sql`array_position(${placeholder('nearestIds')}::uuid[], ${products.storeId})`.as('store_rank'),
-      })
-      .from(products)
-      .where(and(where, passesFilters))
-      .limit(READ_MAX)
-      .as('read');
-    const { id, storeId, twinKey, outline, position, inStock, storeRank, writtenBy } = read;
-    const readCount = (mergesTwins ? sql`count(*) over ()` : sql`0`).as('read_count');
-    const columns = { id, storeId, twinKey, outline, position, inStock, storeRank, writtenBy, readCount };
-    const rows = (mergesTwins ? db.selectDistinctOn([read.wordCount, twinKey], columns) : db.select(columns))
-      .from(read)
-      .orderBy(read.wordCount, read.twinKey, desc(read.inStock), read.storeRank, read.position)
-      .limit(RANKED_MAX)
-      .as('shortest');
-    const ofStore = db.select({ language: stores.catalogueLanguage }).from(stores).where(eq(stores.id, rows.storeId));
-    const language = sql`coalesce(${placeholder('onlyLanguage')}::text, ${ofStore}, '')`;
-    // One text is read many times more quickly than a thousand separate values.
-    const line = sql`concat_ws(';', ${rows.id}, ${rows.twinKey}, ${rows.position}, ${rows.inStock}, ${language},
-      coalesce(${rows.storeRank}, 0), ${rows.writtenBy}, ${rows.outline})`;
-    const found = db
-      .select({ line: line.as('line'), readCount: rows.readCount })
-      .from(source)
-      .crossJoinLateral(rows)
-      .limit(placeholder('limit'))
-      .as('found');
-    return db
-      .select({
-        lines: sql<string | null>`string_agg(${found.line}, chr(10))`,
-        mostRead: sql<number | null>`max(${found.readCount})::int`,
-        storeVersion: sql<string | null>`${db
-          .select({ version: rowVersion(stores) })
-          .from(stores)
-          .where(eq(stores.id, placeholder('storeId')))}`,
-      })
-      .from(found)
-      .prepare(name);
-  });
-}
-
-// Hidden in a subquery, the words cannot tempt the planner to read the whole table.
-const eachTier = sql`unnest((select ${placeholder('tiers')}::tsquery[])) tier`;
-const isInTier = sql`${products.searchTerms} @@ tier`;
-const inOneStore = candidateQuery('candidates_in_store', eachTier, isInTier);
-const inAllStores = candidateQuery('candidates_in_all_stores', eachTier, isInTier, { mergesTwins: true });
-const byIds = candidateQuery(
-  'candidates_by_ids',
-  sql`unnest(${placeholder('ids')}::uuid[]) wanted`,
-  sql`${products.id} = wanted`,
-);
-
 interface Found {
-  candidates: Candidate[];
+  /** A line for each candidate. */
+  lines: string[];
+  /** Null in a search of all stores. */
+  storeVersion: string | null;
   /** More products may match. */
   isPartial: boolean;
 }
 
-async function run(
-  db: Db,
-  query: typeof byIds,
-  values: object,
-  scope: Scope,
-  { languages, nearestStores }: Catalogues,
-): Promise<Found> {
-  const [found] = await query(db).execute({
-    ...values,
-    ...filterValues(scope),
-    storeId: scope.storeId ?? null,
-    nearestIds: nearestStores.map(({ id }) => id),
-    onlyLanguage: languages.length === 1 ? languages[0] : null,
-  });
-  const candidates = (found?.lines?.split('\n') ?? []).map((line) => {
-    const [id = '', twinKey = '', position, inStock, language = '', storeRank, writtenBy, outline = ''] =
+const linesOf = (text: string | null): string[] => text?.split('\n') ?? [];
+
+function candidatesIn(lines: string[], { nearestStores }: Catalogues): Candidate[] {
+  return lines.map((line) => {
+    const [, , position, id = '', twinKey = '', inStock, language = '', storeRank, writtenBy = '', outline = ''] =
       line.split(';');
-    // A store that is not among the nearest counts as the last of them.
-    const distanceKm = nearestStores.at(Number(storeRank) - 1)?.distanceKm ?? null;
-    const version = found?.storeVersion ? `${id}${writtenBy}${found.storeVersion}` : undefined;
     return {
       id,
-      version,
+      writtenBy,
       twinKey,
       position: Number(position),
       inStock: inStock === 't',
       language,
-      distanceKm,
+      // A store that is not among the nearest counts as the last of them.
+      distanceKm: nearestStores.at(Number(storeRank) - 1)?.distanceKm ?? null,
       outline,
     };
   });
-  return { candidates, isPartial: candidates.length === RANKED_MAX || found?.mostRead === READ_MAX };
 }
 
-/** Up to `RANKED_MAX` products, from the first tier on. A product may come from more than one. */
-export async function findCandidates(db: Db, tiers: string[], scope: Scope, catalogues: Catalogues): Promise<Found> {
-  const inStore = (storeId: string, queries: string[]): Promise<Found> =>
-    run(
-      db,
-      inOneStore,
-      { tiers: queries.map((query) => within(storeId, query)), limit: RANKED_MAX },
-      scope,
-      catalogues,
-    );
-  if (scope.storeId) return inStore(scope.storeId, tiers);
+function valuesOf(scope: Scope, { languages, nearestStores }: Catalogues): Record<string, unknown> {
+  return {
+    ...filterValues(scope),
+    readMax: null,
+    storeId: scope.storeId ?? null,
+    nearestIds: nearestStores.map(({ id }) => id),
+    onlyLanguage: languages.length === 1 ? languages[0] : null,
+  };
+}
 
-  const found = await run(db, inAllStores, { tiers, limit: RANKED_MAX }, scope, catalogues);
+/** Up to `limit` products, from the first tier on. They are the same as if every match had been read. */
+async function readTiers(db: Db, tiers: string[], limit: number, scope: Scope, catalogues: Catalogues): Promise<Found> {
+  const query = (scope.storeId ? inOneStore : inAllStores)(db);
+  const values = valuesOf(scope, catalogues);
+  const inScope = tiers.map((tier) => within(scope.storeId, tier));
+  const [first] = await query.execute({ ...values, limit, tiers: inScope, readMax: READ_MAX });
+  const { crowdedTier, storeVersion } = first!;
+  const read = linesOf(first!.lines);
+  if (crowdedTier === null) return { lines: read, storeVersion, isPartial: read.length === limit };
+
+  // Only a sample of the crowded tier was read. If that filled the list, the best lie in the bands up to its last line.
+  const [lastTier, wordCount, position] = read.at(-1)!.split(';', 3).map(Number);
+  const bands = read.length === limit && lastTier === crowdedTier ? `&${bandsUpTo(wordCount!, position!)}` : '';
+  const lines = read.filter((line) => parseInt(line) < crowdedTier);
+  const [best] = await query.execute({
+    ...values,
+    limit: limit - lines.length,
+    tiers: [inScope[crowdedTier - 1] + bands],
+  });
+  lines.push(...linesOf(best!.lines));
+
+  // A crowd may be a few products in many stores, which leave room for more.
+  const room = limit - lines.length;
+  if (room > 0) lines.push(...(await readTiers(db, tiers.slice(crowdedTier), room, scope, catalogues)).lines);
+  return { lines, storeVersion, isPartial: lines.length === limit };
+}
+
+async function readNeighbourhood(db: Db, tiers: string[], scope: Scope, catalogues: Catalogues): Promise<Found | null> {
+  const { nearestStores } = catalogues;
+  if (nearestStores.length <= NEIGHBOURHOOD.stores) return null;
+  const isNear = anyOf(nearestStores.slice(0, NEIGHBOURHOOD.stores).map(({ id }) => storeTerm(id)));
+  const nearTiers = tiers.map((tier) => `${tier}&${isNear}`);
+  const found = await readTiers(db, nearTiers, RANKED_MAX, scope, catalogues);
+  return found.lines.length >= NEIGHBOURHOOD.enoughMatches ? { ...found, isPartial: true } : null;
+}
+
+/** A product may come from more than one tier. */
+export async function findCandidates(
+  db: Db,
+  tiers: string[],
+  scope: Scope,
+  catalogues: Catalogues,
+): Promise<Omit<Found, 'lines'> & { candidates: Candidate[] }> {
+  const { lines, storeVersion, isPartial } =
+    (await readNeighbourhood(db, tiers, scope, catalogues)) ??
+    (await readTiers(db, tiers, RANKED_MAX, scope, catalogues));
+  const candidates = candidatesIn(lines, catalogues);
   const [nearest] = catalogues.nearestStores;
-  // Among many stores' matches, those of the shopper's own may not have been read.
-  if (nearest && found.isPartial && !found.candidates.some(({ distanceKm }) => distanceKm === nearest.distanceKm)) {
-    found.candidates.unshift(...(await inStore(nearest.id, tiers.slice(0, 1))).candidates);
+  const ofNearest = candidates.filter(({ distanceKm }) => distanceKm === nearest?.distanceKm);
+  if (nearest && isPartial && ofNearest.length < RANKED_OF_NEAREST) {
+    const near = await readTiers(db, tiers, RANKED_OF_NEAREST, { ...scope, storeId: nearest.id }, catalogues);
+    candidates.unshift(...candidatesIn(near.lines, catalogues));
   }
-  return found;
+  return { candidates, storeVersion, isPartial };
 }
 
 /** In the order of `ids`, without those that the scope's filters leave out. */
 export async function readCandidates(db: Db, ids: string[], scope: Scope): Promise<Candidate[]> {
   if (ids.length === 0) return [];
-  return (await run(db, byIds, { ids, limit: ids.length }, scope, { languages: [], nearestStores: [] })).candidates;
+  const catalogues = { languages: [], nearestStores: [] };
+  const [found] = await byIds(db).execute({ ...valuesOf(scope, catalogues), ids, limit: ids.length });
+  return candidatesIn(linesOf(found!.lines), catalogues);
 }

@@ -3,7 +3,8 @@ import { hash } from 'node:crypto';
 import { FifoMap } from 'toad-cache';
 import { isShopsOwnGtin } from '../../../../core/rules/barcode';
 import { grammarOf, isPrepositionAnywhere } from './grammar';
-import { isNumber, tidyNumbers, variantsOf, wordsOf } from './words';
+import { bandTerm, initialsTerm, leadingTerm, otherTerm, storeTerm } from './terms';
+import { isAmount, isNumber, tidyNumbers, variantsOf, wordsOf } from './words';
 
 /** In an outline: punctuation that ends a phrase, the sign for "and", and the mark before a word with a capital. */
 export const PAUSE = ',';
@@ -59,26 +60,22 @@ export function withoutCapital(token: string): string {
 const isWord = (token: string): boolean => token !== PAUSE && token !== AMPERSAND;
 const wordsIn = (outline: string[]): string[] => outline.filter(isWord).map(withoutCapital);
 
-/** The words that may be the product's noun in some language: the first, and each that ends a phrase. */
-function leadingWords(outline: string[]): string[] {
-  const tokens = outline.map(withoutCapital);
+/** These may be the product's noun in some language, as may the first word. */
+function phraseEnds(outline: string[], tokens: string[]): string[] {
   return tokens.filter((token, index) => {
     if (!isWord(token) || isNumber(token)) return false;
     const next = tokens[index + 1] ?? PAUSE;
     const endsCapitals = token !== outline[index] && next === outline[index + 1];
-    return index === 0 || next === PAUSE || isNumber(next) || isPrepositionAnywhere(next) || endsCapitals;
+    return next === PAUSE || isNumber(next) || isPrepositionAnywhere(next) || (endsCapitals && index > 0);
   });
 }
 
-export const storeTerm = (storeId: string): string => `'@${storeId}'`;
-export const leadingTerm = (word: string): string => `'^${word}'`;
-/** Two typed letters start a great many words. Short names, which rank first, are filed under those letters too. */
-export const initialsTerm = (word: string): string => `'<${[...word].slice(0, 2).join('')}'`;
 const SHORT_NAME_MAX_WORDS = 2;
-export const otherTerm = (word: string): string => `'${word}'`;
+const WORDS_COUNTED = 9;
 
 interface Described {
   storeId: string;
+  position: number;
   name: string;
   brand: string | null;
   unit: string;
@@ -99,19 +96,27 @@ export function searchEntryOf(product: Described): SearchEntry {
   const name = readText(product.name);
   const label = readRepeatedText(`${product.brand ?? ''} ${product.unit}`);
   const category = readRepeatedText(product.category);
-  const [nameWords, labelWords] = [wordsIn(name.outline), label.words];
+  const tokens = name.outline.map(withoutCapital);
+  const [nameWords, labelWords] = [tokens.filter(isWord), label.words];
   const extraWords = [...labelWords, ...label.variants, ...name.variants];
   const words = [...new Set([...nameWords, ...extraWords, ...category.words])];
-  const leading = leadingWords(name.outline);
-  const terms = words.map((word) => (leading.includes(word) ? leadingTerm(word) : otherTerm(word)));
-  if (nameWords.length <= SHORT_NAME_MAX_WORDS) terms.push(...leading.map(initialsTerm));
+  const ends = phraseEnds(name.outline, tokens);
+  const leading = words.filter((word) => ends.includes(word) || (word === tokens[0] && !isNumber(word)));
+  const nameWordCount = Math.min(nameWords.filter((_, at) => !isAmount(nameWords, at)).length, WORDS_COUNTED);
+  const terms = [
+    storeTerm(product.storeId),
+    bandTerm(nameWordCount, product.position),
+    ...leading.map(leadingTerm),
+    ...words.filter((word) => !ends.includes(word)).map(otherTerm),
+    ...(nameWordCount <= SHORT_NAME_MAX_WORDS ? leading.map(initialsTerm) : []),
+  ];
   const identity =
     product.gtins.find((gtin) => !isShopsOwnGtin(gtin)) ??
     `${nameWords.join(' ') || product.name}|${labelWords.join(' ')}`;
   return {
-    searchTerms: `${storeTerm(product.storeId)} ${terms.join(' ')}`,
+    searchTerms: terms.join(' '),
     searchOutline: `${name.outline.join(' ')}|${extraWords.join(' ')}|${category.outline}`,
-    nameWordCount: nameWords.length,
+    nameWordCount,
     twinKey: hash('sha256', identity, 'base64url').slice(0, 15),
     words,
   };

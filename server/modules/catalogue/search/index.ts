@@ -4,15 +4,15 @@ import type { PageQuery } from '../../../../core/contract/common';
 import { readGtin } from '../../../../core/rules/barcode';
 import { readCursor, toPage } from '../../../db/paging';
 import type { Db } from '../../../db/types';
-import { versionCache } from '../../../db/version-cache';
 import { lookUpProducts, readProducts } from '../product-lists';
-import { positionIn } from '../stores';
 import { readCandidates, resultKeyOf, type Scope } from './candidates';
-import { findOffers, listMatches, type Result, RESULTS_MAX } from './results';
+import { findOffers, listMatches, type Result } from './results';
 import { findMatches, loosen, openSearcher, type Outcome, type Searcher } from './matches';
 import { matchQuery } from './index-queries';
+import { findKeptSearch, keepSearch } from './kept-searches';
 import { typedWordsOf } from './words';
 
+const RESULTS_MAX = 10_000;
 const offsetCursor = z.int().min(0).max(RESULTS_MAX);
 const WRITTEN_WORD = /[\p{L}\p{M}'’]+|[\d.,%]+/gu;
 
@@ -58,40 +58,42 @@ async function readResults(db: Db, results: Result[], scope: Scope): Promise<Fou
   return found.map((product) => Object.assign(product, offers.get(product.id)!));
 }
 
-/** Many shoppers search for the same few things. */
-const keptResults = versionCache<FoundProduct[]>(300);
-
-function present(db: Db, results: Result[], scope: Scope): Promise<FoundProduct[]> {
-  if (results.some(({ version }) => !version)) return readResults(db, results, scope);
-  const version = results.map((result) => result.version).join();
-  return keptResults(db, version, async () => ({ version, value: await readResults(db, results, scope) }));
-}
-
 export async function searchProducts(
   db: Db,
   { q, cursor, limit, ...scope }: PageQuery & Scope & { q: string },
 ): Promise<SearchPage> {
-  positionIn(scope);
   const offset = readCursor(cursor, offsetCursor) ?? 0;
   // One more than a page shows whether another follows.
   const wanted = offset + limit < RESULTS_MAX ? limit + 1 : limit;
 
+  const searcher = await openSearcher(db, scope);
+  const key = JSON.stringify([q, offset, limit, scope, searcher.lexicon.languages, searcher.lexicon.vocabulary.size]);
+  const kept = await findKeptSearch(db, key);
+  if (kept) return kept;
+
   let results = (await findByBarcode(db, q, scope)).slice(offset, offset + wanted);
   let outcome: Outcome | undefined;
   if (results.length === 0) {
-    const searcher = await openSearcher(db, scope);
     outcome = await findMatches(searcher, q);
     if (outcome.matches.length === 0) outcome = (await loosen(searcher, q)) ?? outcome;
     results = await stretchOf(db, searcher, outcome, scope, { offset, limit: wanted });
   }
 
-  const page = toPage(results, limit, () => offset + limit);
-  const items = await present(db, page.items, scope);
+  const shown = toPage(results, limit, () => offset + limit);
+  const items = await readResults(db, shown.items, scope);
   const corrected = outcome ? correctedText(q, outcome, items) : null;
-  return {
+  const page = {
     items,
-    nextCursor: page.nextCursor,
+    nextCursor: shown.nextCursor,
     correctedTo: outcome?.keepsTyped ? null : corrected,
     alsoSearched: outcome?.keepsTyped ? corrected : null,
   };
+
+  // Any other page depends on the stock or price of products that were not ranked.
+  const ranked = outcome?.matches.map(({ candidate }) => candidate) ?? [];
+  const hasOnlyRanked = !scope.sort && !scope.inStock && offset + results.length <= ranked.length;
+  const [{ storeId }, { storeVersion }] = [scope, searcher];
+  if (storeId && storeVersion && hasOnlyRanked)
+    keepSearch(db, key, page, { storeId, storeVersion, ranked, pageEnd: offset + limit });
+  return page;
 }

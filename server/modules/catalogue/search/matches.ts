@@ -3,7 +3,7 @@ import type { Db } from '../../../db/types';
 import { findCandidates, resultKeyOf, type Scope } from './candidates';
 import { withoutCapital } from './entry';
 import { tierQueries } from './index-queries';
-import { readLexicon } from './lexicon';
+import { type Catalogues, readLexicon } from './lexicon';
 import { type Candidate, type Match, rank } from './rank';
 import { correctionsOf, type Lexicon, type Reading, readingsOf, requiredWords } from './readings';
 import { withoutDoubles } from '../../../text/typos';
@@ -15,7 +15,9 @@ const BRAND_SHARE = 0.9;
 const LOOSENED_MAX_WORDS = 4;
 
 export interface Searcher {
-  lexicon: Lexicon;
+  lexicon: Lexicon & Catalogues;
+  /** That of the searched store, as the first run found it. */
+  storeVersion: string | null;
   run(readings: Reading[]): Promise<Outcome>;
 }
 
@@ -30,25 +32,29 @@ export interface Outcome {
   keepsTyped?: boolean;
 }
 
+function rankDistinct(candidates: Candidate[], readings: Reading[], scope: Scope): Match[] {
+  const distinct = new Map<string, Candidate>();
+  for (const candidate of candidates) {
+    const key = resultKeyOf(candidate, scope);
+    const twin = distinct.get(key);
+    const isNearer = (candidate.distanceKm ?? 0) < (twin?.distanceKm ?? 0);
+    if (!twin || (candidate.inStock === twin.inStock ? isNearer : candidate.inStock)) distinct.set(key, candidate);
+  }
+  return rank([...distinct.values()], readings);
+}
+
 export async function openSearcher(db: Db, scope: Scope): Promise<Searcher> {
   const lexicon = await readLexicon(db, scope);
-  return {
+  const searcher: Searcher = {
     lexicon,
+    storeVersion: null,
     async run(readings) {
-      const { candidates, isPartial } = await findCandidates(
-        db,
-        tierQueries(readings, lexicon.vocabulary),
-        scope,
-        lexicon,
-      );
-      const distinct = new Map<string, Candidate>();
-      for (const row of candidates) {
-        const key = resultKeyOf(row, scope);
-        if (!distinct.get(key)?.inStock) distinct.set(key, row);
-      }
-      return { readings, matches: rank([...distinct.values()], readings), isPartial };
+      const found = await findCandidates(db, tierQueries(readings, lexicon), scope, lexicon);
+      searcher.storeVersion ??= found.storeVersion;
+      return { readings, matches: rankDistinct(found.candidates, readings, scope), isPartial: found.isPartial };
     },
   };
+  return searcher;
 }
 
 /** Word by word, the spelling that most products have. A word that matches as typed gives way only to twice as many. */

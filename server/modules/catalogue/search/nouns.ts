@@ -2,7 +2,7 @@
 import { FifoMap } from 'toad-cache';
 import { AMPERSAND, PAUSE, withoutCapital } from './entry';
 import { type Grammar, grammarOf, isConjunction } from './grammar';
-import { isNumber } from './words';
+import { isAmount, isNumber } from './words';
 
 export interface NameWord {
   word: string;
@@ -50,12 +50,10 @@ function markNoun(phrase: NameWord[], tokens: string[], grammar: Grammar): void 
 }
 
 function readPhrase(tokens: string[], grammar: Grammar, ceiling: number): NameWord[] {
-  const phrase = tokens.map((token, at) => {
-    const word = withoutCapital(token);
-    const before = tokens[at - 1] ?? '';
-    const isUnit = at > 1 && isNumber(before) && !before.endsWith('%');
-    const isLink = token === AMPERSAND || isConjunction(word) || grammar.prepositions.has(word);
-    const isFiller = isNumber(word) || isUnit || (isLink && !grammar.negations.has(word));
+  const words = tokens.map(withoutCapital);
+  const phrase = words.map((word, at) => {
+    const isLink = word === AMPERSAND || isConjunction(word) || grammar.prepositions.has(word);
+    const isFiller = isAmount(words, at) || (isLink && !grammar.negations.has(word));
     return { word, isFiller, nounChance: isFiller ? 0 : NOUN_CHANCE.describing };
   });
   if (ceiling === NOUN_CHANCE.sure) markNoun(phrase, tokens, grammar);

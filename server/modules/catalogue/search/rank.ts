@@ -5,8 +5,8 @@ import type { Reading, Sought } from './readings';
 
 export interface Candidate {
   id: string;
-  /** Changes whenever the product or its store does. Known only in a search of one store. */
-  version?: string;
+  /** The transaction that last wrote the product. */
+  writtenBy: string;
   twinKey: string;
   outline: string;
   language: string;
@@ -38,7 +38,7 @@ const WEIGHT = {
   categoryVote: 4,
   soldOut: -1,
   rewritten: -0.3,
-  farAway: -3,
+  farAway: -12,
 };
 const REVERSED_ORDER = 0.4;
 const OTHER_WORDS = { most: 8, whenNotInName: 2 };

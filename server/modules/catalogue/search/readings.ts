@@ -68,9 +68,11 @@ function isPartOf(word: string, part: string, { vocabulary }: Lexicon): boolean 
   if (front.length < PART_MIN_LENGTH) return false;
   const isEnd = word.endsWith(part);
   if (part.length + Number(isEnd) >= TELLING_LENGTH) return true;
+  // Two letters end many words by chance, as in "Mil-ka", so they need a longer word before them.
+  const shortestFront = PART_MIN_LENGTH + Number(part.length < PART_MIN_LENGTH);
   // A letter or two may join the parts: "Frühstück-s-ei".
   const fronts = [front, front.slice(0, -1), front.slice(0, -2)].filter(
-    ({ length }, cut) => length >= PART_MIN_LENGTH + cut,
+    ({ length }, cut) => length >= shortestFront + cut,
   );
   return (isEnd || part.length > PART_MIN_LENGTH) && fronts.some((start) => vocabulary.has(start));
 }

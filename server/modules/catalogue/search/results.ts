@@ -11,7 +11,6 @@ import { resultKeyOf, type Scope, within } from './candidates';
 import { shopperPosition } from './lexicon';
 import type { Candidate } from './rank';
 
-export const RESULTS_MAX = 10_000;
 const EARTH_DIAMETER_KM = 12_742;
 
 const { placeholder } = sql;
@@ -32,7 +31,11 @@ function distanceKm(db: Db): SQL<number | null> {
   return sql`case when ${shopperPosition.lat} is not null then ${ofStore} end`;
 }
 
-function sortedQuery(name: string, { group, amount }: (typeof SORT_KEYS)[ProductSort]): Prepared<Result> {
+function sortedQuery(
+  name: string,
+  { group, amount }: (typeof SORT_KEYS)[ProductSort],
+  { isNearestFirst = false } = {},
+): Prepared<Result> {
   return perDatabase((db) => {
     // Hidden in a subquery, the words cannot tempt the planner to read the whole table.
     const matches = sql`${products.searchTerms} @@ (select ${placeholder('query')}::tsquery)`;
@@ -49,17 +52,17 @@ function sortedQuery(name: string, { group, amount }: (typeof SORT_KEYS)[Product
       })
       .from(products)
       .where(and(matches, passesFilters, sql`${resultKey} not in (select unnest(${placeholder('skipped')}::text[]))`))
-      .limit(placeholder('readMax'))
       .as('read');
     const merged = db
       .selectDistinctOn([read.resultKey])
       .from(read)
-      .orderBy(read.resultKey, desc(read.inStock), read.distanceKm, read.group, read.amount, read.id)
+      .orderBy(read.resultKey, desc(read.inStock), read.distanceKm, read.group, read.amount, read.position, read.id)
       .as('merged');
+    const order = isNearestFirst ? [merged.distanceKm, merged.amount] : [merged.amount, merged.distanceKm];
     return db
       .select({ id: merged.id, twinKey: merged.twinKey })
       .from(merged)
-      .orderBy(merged.group, merged.amount, merged.distanceKm, merged.position, merged.twinKey)
+      .orderBy(merged.group, ...order, merged.position, merged.twinKey)
       .limit(placeholder('limit'))
       .offset(placeholder('offset'))
       .prepare(name);
@@ -69,15 +72,19 @@ function sortedQuery(name: string, { group, amount }: (typeof SORT_KEYS)[Product
 const SORTED = {
   price: sortedQuery('matches_by_price', SORT_KEYS.price),
   unitPrice: sortedQuery('matches_by_unit_price', SORT_KEYS.unitPrice),
-  length: sortedQuery('matches_by_length', {
-    group: sql`(not ${isInStock})::int`,
-    amount: sql`${products.nameWordCount}`,
-  }),
+  length: sortedQuery(
+    'matches_by_length',
+    {
+      group: sql`(not ${isInStock})::int`,
+      amount: sql`${products.nameWordCount}`,
+    },
+    { isNearestFirst: true },
+  ),
 };
 
-export type Result = Pick<Candidate, 'id' | 'twinKey' | 'version'>;
+export type Result = Pick<Candidate, 'id' | 'twinKey'>;
 
-/** A stretch of the matches that are not `skipped`: in the scope's sort, or else the shortest name first. */
+/** A stretch of the matches that are not `skipped`: in the scope's sort, or else by stock, distance and length of name. */
 export function listMatches(
   db: Db,
   query: string,
@@ -89,8 +96,6 @@ export function listMatches(
     ...stretch,
     query: within(scope.storeId, query),
     skipped: skipped.map((candidate) => resultKeyOf(candidate, scope)),
-    // The cheapest can only be told by reading all.
-    readMax: scope.sort ? null : RESULTS_MAX,
   });
 }
 

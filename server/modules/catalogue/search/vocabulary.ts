@@ -42,6 +42,10 @@ export class Vocabulary {
     file(this.byFragment, fragmentsOf(word), word);
   }
 
+  get size(): number {
+    return this.words.size;
+  }
+
   has(word: string): boolean {
     return this.words.has(word);
   }

@@ -58,3 +58,9 @@ export function variantsOf(text: string): string[] {
 export function isNumber(word: string): boolean {
   return /^\d/.test(word);
 }
+
+/** Whether the word at `at` is a number or its unit. What follows an opening number, as in "6 eggs", is no unit. */
+export function isAmount(words: string[], at: number): boolean {
+  const before = words[at - 1] ?? '';
+  return isNumber(words[at]!) || (at > 1 && isNumber(before) && !before.endsWith('%'));
+}
