@@ -4,8 +4,9 @@ import { detectLanguage } from '../../server/modules/catalogue/search/detect-lan
 test.each([
   ['eng', 'Bananas, Tomatoes, Pasta, Olive oil, Whole milk', ''],
   ['eng', 'Bananas, Tomatoes, Pasta, Olive oil, Whole milk', 'NL'],
+  ['eng', 'Gala apples, Pears, Cox apples, Jazz apples, Dried apples', ''],
   ['eng', '123, 4 x 5', '1?'],
-  ['deu', 'Vollmilch, Butter, Eier, Brot, Milchschokolade', ''],
+  ['deu', 'Vollmilch, Butter, Eier, Brot, Milchschokolade, Kartoffeln, Zucker', ''],
   ['nld', 'Halfvolle melk, Kaas, Brood, Appels, Pindakaas, Aardappelen', 'NL'],
   ['fra', 'Lait entier, Pain, Pommes, Beurre', ''],
   ['spa', 'Leche entera, Chocolate con leche, Pan, Arroz', 'MX'],

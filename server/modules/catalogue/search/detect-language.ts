@@ -2,7 +2,7 @@ import { foldText } from '../../../text/fold-text';
 import { grammarOf, hasGrammar } from './grammar';
 
 /** Letter patterns say little about a few names, so each of these makes a language so many times likelier. */
-const ODDS = { englishInPlainLetters: 300, spokenInCountry: 100, eachOwnPreposition: 20 };
+const ODDS = { englishInPlainLetters: 3000, spokenInCountry: 1000, eachOwnPreposition: 20 };
 const PREPOSITIONS_COUNTED = 2;
 /** The model's opinion counts once for so many characters, since it is as sure of three words as of a hundred. */
 const TRUSTED_CHARACTERS = 40;
@@ -19,12 +19,20 @@ function isSpokenIn(country: string, language: string): boolean {
 
 /** The ISO 639-3 code of the likeliest language of these product names, among those that have a grammar. */
 export async function detectLanguage(names: string[], country: string): Promise<string> {
-  const words = names.join(' ').match(/[\p{L}\p{M}]{2,}/gu) ?? [];
+  // A word or brand that many names repeat is no more evidence than if one had it.
+  const words = [
+    ...new Set(
+      names
+        .join(' ')
+        .toLowerCase()
+        .match(/[\p{L}\p{M}]{2,}/gu),
+    ),
+  ];
   if (words.length === 0) return 'eng';
   const inOtherScript = words.filter((word) => !/\p{Script=Latin}/u.test(word));
   const accented = words.filter((word) => /[^a-z]/i.test(word));
   const plainness = Math.max(0, 1 - accented.length / words.length / ACCENTED_SHARE);
-  const foreignWords = [...new Set(words.map(foldText))].filter((word) => !grammarOf('eng').prepositions.has(word));
+  const foreignWords = words.map(foldText).filter((word) => !grammarOf('eng').prepositions.has(word));
 
   function oddsOf(language: string): number {
     const prepositions = foreignWords.filter((word) => grammarOf(language).prepositions.has(word));
