@@ -125,7 +125,8 @@ export async function readProductDetail(
   const row = await productPageLoader(db).load({ id, since, ...near });
   const { product, storeVersion, prices, offers } = found(row, 'product');
   const store = await storeAtVersion(db, product.storeId, storeVersion);
-  const priceHistory = prices
+  const changes = product.firstPriceSince ? [{ priceCents: product.priceCents, at: product.firstPriceSince }] : prices;
+  const priceHistory = changes
     .map(({ priceCents, at }) => ({ costPrice: formatCents(priceCents), at: new Date(at).toISOString() }))
     .reverse();
   const canBeBought = product.active && product.stock > product.held;

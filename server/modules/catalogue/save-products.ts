@@ -32,7 +32,7 @@ const BLANK_PRODUCT: StaffRow = {
   priceCents: 0, stock: 0, held: 0, active: true, barcode: null, otherBarcodes: [], gtins: [], packPer: null, packMicros: null,
   supplier: null, ingredients: null, allergens: null, mayContain: null, nutrition: null, origin: null, storage: null,
   imageUrls: [], searchTerms: '', searchOutline: '', twinKey: '',
-  nameWordCount: 0, vatRate: null, depositCents: 0, soldByWeight: false, labels: [],
+  nameWordCount: 0, vatRate: null, depositCents: 0, soldByWeight: false, labels: [], firstPriceSince: null,
 };
 
 const SAVED_WORDS_KEPT = 50_000;
@@ -89,19 +89,26 @@ interface SaveOptions {
   historyOf?(sku: string): PriceChange[];
 }
 
+/** Dates a new product's price, or gives the rows that the history gains. A first price joins them once there is a second. */
+function recordPrice(row: StaffRow, known: StaffRow | undefined, { now, historyOf }: SaveOptions): PriceChange[] {
+  if (row.priceCents === known?.priceCents) return [];
+  row.firstPriceSince = known || historyOf ? null : now;
+  if (row.firstPriceSince) return [];
+  const changes = historyOf?.(row.sku) ?? [{ priceCents: row.priceCents, at: now }];
+  return known?.firstPriceSince ? [{ priceCents: known.priceCents, at: known.firstPriceSince }, ...changes] : changes;
+}
+
 async function writeProducts(
   tx: Db,
   rows: StaffRow[],
   before: Map<string, StaffRow>,
-  { now, historyOf }: SaveOptions,
+  options: SaveOptions,
 ): Promise<void> {
   const added = rows.filter(({ sku }) => !before.has(sku));
   const updated = rows.filter(({ sku }) => before.has(sku));
-  const prices = rows
-    .filter((row) => row.priceCents !== before.get(row.sku)?.priceCents)
-    .flatMap(({ id, sku, priceCents }) =>
-      (historyOf?.(sku) ?? [{ priceCents, at: now }]).map((change) => ({ productId: id, ...change })),
-    );
+  const prices = rows.flatMap((row) =>
+    recordPrice(row, before.get(row.sku), options).map((change) => ({ productId: row.id, ...change })),
+  );
   if (added.length > 0) await tx.execute(insertRows(products, added));
   if (updated.length > 0)
     await tx.execute(upsertRows(products, { key: [products.id], kept: [products.storeId, products.sku] }, updated));

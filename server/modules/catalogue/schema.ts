@@ -134,6 +134,8 @@ export const products = pgTable(
     depositCents: cents().notNull().default(0),
     soldByWeight: boolean().notNull().default(false),
     labels: text({ enum: DIETARY_LABELS }).array().notNull().default([]),
+    /** Set while the product has no rows in `price_changes`, so that adding a product takes a single row. */
+    firstPriceSince: moment(),
   },
   (table) => [
     uniqueIndex().on(table.storeId, table.sku),
@@ -240,6 +242,7 @@ export const dataRules = [
     'depositCents',
     'soldByWeight',
     'labels',
+    'firstPriceSince',
     'sku',
     'name',
     'brand',

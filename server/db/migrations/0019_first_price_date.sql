@@ -1,0 +1,1 @@
+ALTER TABLE "products" ADD COLUMN "first_price_since" timestamp (3) with time zone;
