@@ -22,7 +22,7 @@ const SEPARATORS = /[\n\r\u2028\u2029,;،؛、。•]/;
 /** Everything but spaces, digits, punctuation, symbols and emoji. */
 const LETTER = 'a-zA-Z\\u00c0-\\u00d6\\u00d8-\\u1fff\\u3040-\\ud7ff';
 const HAS_LETTER = new RegExp(`[${LETTER}]`);
-const MARKS = `[^\\d${LETTER}[(.]|[[(]\\s*[xXvV✓✔]?\\s*[\\])]|\\(?\\d{1,3}(?:\\)|\\.(?!\\d))|\\.(?!\\d)|[oO](?=\\t)`;
+const MARKS = `\\d\\ufe0f?\\u20e3|[^\\d${LETTER}[(.]|[[(]\\s*[xXvV✓✔]?\\s*[\\])]|\\(?\\d{1,3}(?:\\)|\\.(?!\\d))|\\.(?!\\d)|[oO](?=\\t)`;
 const BULLETS = new RegExp(`^(?:${MARKS})+`);
 const TRAILING_MARKS = new RegExp(`[^\\d%)${LETTER}]+$`);
 const BARCODE = /^\d{8,14}$/;
@@ -107,13 +107,22 @@ export function readShoppingList(list: string): ListEntry[] {
 /** A pack may be this much smaller than what was asked for: 450 g will do for 500 g. */
 const SHORTFALL_ALLOWED = 0.15;
 
-/** How many of a product with this pack size make up an entry. "12 eggs" are two boxes of six, but "2 eggs" two boxes. */
-export function packsFor({ count, amount }: Pick<ListEntry, 'count' | 'amount'>, unit: string): number {
+/** Above this, a bare count means pieces: "2 eggs" are two boxes, but "6 eggs" are not six boxes, nor "6 bananas" 6 kg. */
+const BARE_COUNT_MAX_PACKS = 3;
+
+/** How many of a product make up an entry. */
+export function packsFor(
+  { count, amount }: Pick<ListEntry, 'count' | 'amount'>,
+  { unit, soldByWeight }: { unit: string; soldByWeight: boolean },
+): number {
+  const countsPieces = amount ? amount.per === 'each' : count > BARE_COUNT_MAX_PACKS;
+  // What one piece weighs is not known.
+  if (countsPieces && soldByWeight) return 1;
   const pack = parsePackSize(unit);
   const onePiece = PACK_UNITS.get('piece')!;
   const { per, micros } = amount ?? onePiece;
   const wanted = count * micros;
   const packMicros = pack?.per === per ? pack.micros : per === 'each' ? onePiece.micros : undefined;
-  if (!packMicros || (!amount && wanted < packMicros)) return count;
+  if (!packMicros || (!amount && !countsPieces && wanted < packMicros)) return count;
   return Math.min(Math.max(1, Math.ceil(wanted / packMicros - SHORTFALL_ALLOWED)), LIST_MAX_QTY);
 }

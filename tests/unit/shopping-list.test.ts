@@ -11,7 +11,7 @@ const read = (list) =>
 test.each([
   ['2 milk, eggs, 500 g tomatoes', ['2|milk', '1|eggs', '1|tomatoes|0.5 kg']],
   ['Dairy:\r\n- [ ] milk\n- [x] 2 eggs\n\n• tea • jam\n☑️ rice ✅\n* oats\n---', ['1|milk', '2|eggs', '1|tea', '1|jam', '1|rice', '1|oats']],
-  ['1. milk\n2) 3 eggs\n10. tea', ['1|milk', '3|eggs', '1|tea']],
+  ['1. milk\n2) 3 eggs\n10. tea\n4️⃣ jam', ['1|milk', '3|eggs', '1|tea', '1|jam']],
   ['2x milk; milk x3; milk (4); milk 5; 6 × milk; 2 xylitol', ['2|milk', '3|milk', '4|milk', '5|milk', '6|milk', '2|xylitol']],
   ['1,5 kg Kartoffeln,Mehl 1.000 g, ½ l Milch, 1½ kg Äpfel', ['1|Kartoffeln|1.5 kg', '1|Mehl|1 kg', '1|Milch|0.5 l', '1|Äpfel|1.5 kg']],
   ['2 x 400g beans, cola 6x330ml, 2 lemons', ['2|beans|0.4 kg', '6|cola|0.33 l', '2|lemons']],
@@ -34,9 +34,16 @@ test.each([
   ['2 milk', '1 l', 2],
   ['12 eggs', '6 pcs', 2],
   ['2 eggs', '6 pcs', 2],
+  ['6 eggs', '10 pcs', 1],
+  ['6 milk', '1 l', 6],
   ['3 pcs lemons', '', 3],
 ])('%s in packs of %j is %i', (list, unit, packs) => {
-  expect(packsFor(readShoppingList(list)[0], unit)).toBe(packs);
+  expect(packsFor(readShoppingList(list)[0], { unit })).toBe(packs);
+});
+
+test('pieces of what is sold by weight are not taken for kilograms', () => {
+  const entries = readShoppingList('6 bananas, 2 pcs bananas, 2 bananas, 6 kg bananas');
+  expect(entries.map((entry) => packsFor(entry, { unit: '1 kg', soldByWeight: true }))).toEqual([1, 1, 2, 6]);
 });
 
 test('any text gives entries with words and a whole number of packs', () => {
@@ -46,7 +53,7 @@ test('any text gives entries with words and a whole number of packs', () => {
   );
   for (const pieces of fc.sample(fc.array(piece), { seed: 19, numRuns: 2000 })) {
     for (const entry of readShoppingList(pieces.join(''))) {
-      expect(`${packsFor(entry, '250 g')} ${entry.text}`).toMatch(/^[1-9]\d{0,2} \S/);
+      expect(`${packsFor(entry, { unit: '250 g' })} ${entry.text}`).toMatch(/^[1-9]\d{0,2} \S/);
     }
   }
 });

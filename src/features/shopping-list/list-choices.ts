@@ -14,7 +14,7 @@ export function buyable({ products }: ListMatch): Product[] {
 }
 
 export function choose(match: ListMatch, product: Product): Choice {
-  return { match, product, qty: packsFor(match, product.unit) };
+  return { match, product, qty: packsFor(match, product) };
 }
 
 const SMALL_UNITS = { kg: [1e3, 'g'], l: [1e3, 'ml'], each: [1e6, 'pcs'] } as const;

@@ -64,7 +64,7 @@ export async function matchEntries(
       ids.flatMap((id) => byId.get(id) ?? []),
       entry,
     );
-    const qty = packsFor(entry, products[0]?.unit ?? '');
+    const qty = products[0] ? packsFor(entry, products[0]) : entry.count;
     return {
       ...entry,
       qty,
