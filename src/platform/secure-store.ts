@@ -3,7 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 /** Whether this platform has a keychain. The web has none: there the refresh token stays in an HttpOnly cookie. */
 export const hasSecureStore: boolean = true;
 
-type SecretName = 'refresh-token' | 'ended-refresh-token' | 'pin' | 'biometric-secret';
+type SecretName = 'refresh-token' | 'ended-refresh-token' | 'pin' | 'biometric-secret' | 'reset-token';
 
 const ON_THIS_DEVICE = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 

@@ -1,10 +1,9 @@
 import type { RequestOf } from '@core/contract';
 import type { Attempt, CodeProof, SignedIn } from '@core/contract/accounts';
-import { PASS_LIFETIME_SECONDS } from '@core/rules/limits';
 import { callPublic } from '@/api/client';
 import { isRefusal } from '@/api/errors';
 import { deviceName } from '@/platform/device-name';
-import { amendCodeAttempt, currentRequestKey } from '@/state/code-attempts';
+import { currentRequestKey, keepResetToken } from '@/state/code-attempts';
 
 export interface Credentials {
   email: string;
@@ -50,7 +49,7 @@ export function requestReset(body: RequestOf<'POST /auth/reset'>['body']): Promi
 export async function verifyReset(proof: CodeProof): Promise<void> {
   const body = { ...proof, requestKey: await currentRequestKey() };
   const { resetToken } = await callPublic('POST /auth/reset/verify', { body });
-  amendCodeAttempt('reset', { resetToken, expiresAt: Date.now() + PASS_LIFETIME_SECONDS * 1000 });
+  await keepResetToken(resetToken);
 }
 
 export function completeReset(resetToken: string, credentials: Credentials): Promise<SignedIn> {

@@ -1,11 +1,12 @@
 import type { Attempt } from '@core/contract/accounts';
-import { CODE_LIFETIME_SECONDS } from '@core/rules/limits';
+import { CODE_LIFETIME_SECONDS, PASS_LIFETIME_SECONDS } from '@core/rules/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { isRefusal } from '@/api/errors';
 import { i18n } from '@/i18n';
+import { eraseSecret, hasSecureStore, readSecret, writeSecret } from '@/platform/secure-store';
 import { onWipe } from './device-storage';
 import { showToast } from './toast';
 
@@ -34,6 +35,15 @@ type CodeAttempts = Partial<Record<CodePurpose, CodeAttempt>>;
 
 const KEPT_AFTER_EXPIRY_MS = 30 * 60_000;
 const REQUEST_KEY = 'code-request-key';
+/** Stands for a reset token in app storage. The token opens the account, so a phone keeps it in the secure store. */
+const IN_SECURE_STORE = 'in-secure-store';
+
+function withoutResetToken(attempts: CodeAttempts): CodeAttempts {
+  const { reset } = attempts;
+  return hasSecureStore && reset?.resetToken
+    ? { ...attempts, reset: { ...reset, resetToken: IN_SECURE_STORE } }
+    : attempts;
+}
 
 /** On disk, since a phone may kill the app while the shopper reads their mail. */
 export const useCodeAttempts = create<CodeAttempts>()(
@@ -41,6 +51,7 @@ export const useCodeAttempts = create<CodeAttempts>()(
     name: 'code-attempts',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
+    partialize: withoutResetToken,
     skipHydration: true,
   }),
 );
@@ -52,6 +63,11 @@ function keepOnly(keeps: (attempt: CodeAttempt, purpose: string) => boolean): vo
 
 export async function restoreCodeAttempts(): Promise<void> {
   await useCodeAttempts.persist.rehydrate();
+  if (useCodeAttempts.getState().reset?.resetToken === IN_SECURE_STORE) {
+    const resetToken = await readSecret('reset-token').catch(() => null);
+    if (resetToken) amendCodeAttempt('reset', { resetToken });
+    else forgetCodeAttempt('reset');
+  }
   // An expired code can be sent again from its screen. An expired reset token cannot.
   keepOnly(({ expiresAt, resetToken }) => Date.now() < expiresAt + (resetToken ? 0 : KEPT_AFTER_EXPIRY_MS));
 }
@@ -111,6 +127,11 @@ export function amendCodeAttempt(purpose: CodePurpose, changes: Partial<CodeAtte
   if (attempt) useCodeAttempts.setState({ [purpose]: { ...attempt, ...changes } });
 }
 
+export async function keepResetToken(resetToken: string): Promise<void> {
+  if (hasSecureStore) await writeSecret('reset-token', resetToken);
+  amendCodeAttempt('reset', { resetToken, expiresAt: Date.now() + PASS_LIFETIME_SECONDS * 1000 });
+}
+
 export function forgetCodeAttempt(forgotten: CodePurpose): void {
   keepOnly((_, purpose) => purpose !== forgotten);
 }
@@ -122,3 +143,6 @@ export function abandonCodeAttempt(purpose: CodePurpose): void {
 }
 
 onWipe(() => keepOnly(() => false));
+useCodeAttempts.subscribe(({ reset }, before) => {
+  if (before.reset?.resetToken && !reset?.resetToken) void eraseSecret('reset-token');
+});

@@ -34,3 +34,22 @@ test('a killed app reopens on Verify, says and buzzes a wrong code, renews an ex
   await app.waitFor(() => expect(app.screen.getByTestId('welcome-email')).toHaveDisplayValue(email));
   expect(timesSent('POST /api/auth/verify')).toBe(1);
 });
+
+test('a reset token waits in the secure store through a restart, and goes once it is used', async () => {
+  const { email } = await shop.signUp();
+  let app = await launch('/forgot-password');
+  await app.type('forgot-email', email);
+  await app.tap('forgot-submit');
+  await app.see('code-countdown');
+  await app.type('code-input', await shop.lastCode(email));
+  await app.see('reset-password');
+  const { resetToken } = require('@/state/code-attempts').useCodeAttempts.getState().reset;
+  expect(JSON.stringify([...device.secureStore])).toContain(resetToken);
+  expect(JSON.stringify([...device.storage])).not.toContain(resetToken);
+
+  app = await launch();
+  await app.type('reset-password', 'figs and dates 77');
+  await app.tap('reset-submit');
+  await app.see('shop-screen');
+  await app.waitFor(() => expect(storedOnDevice()).not.toContain(resetToken));
+});

@@ -27,6 +27,7 @@ const ALL_VIEWS: Record<string, View> = {
   'notch-sideways': { width: 740, height: 360, insets: { top: 0, right: 59, bottom: 21, left: 59 } },
   keyboard: { width: 360, height: 340 },
   'large-text': { ...phone, fontScale: 2 },
+  'narrow-large-text': { ...narrow, fontScale: 2 },
 };
 const WIDTHS = ['tablet', 'narrow'];
 const IN_ENGLISH = [...WIDTHS, 'narrow-dark', 'tablet-dark', 'notch', 'notch-sideways', 'keyboard', 'large-text'];
@@ -67,7 +68,7 @@ for (const language of LANGUAGES.split(',')) {
     const scene = await regularShopper(shop, language);
     const { settle, show } = await viewer(page);
     const views = VIEWS?.split(',') ?? (language === 'en' ? IN_ENGLISH : WIDTHS);
-    if (views.includes('large-text')) await reportFontScale(page);
+    if (views.some((name) => ALL_VIEWS[name].fontScale)) await reportFontScale(page);
     const visited = new Set(['index', ...PHONE_ONLY]);
     const faults: string[] = [];
     let isRunning = false;
@@ -106,6 +107,16 @@ for (const language of LANGUAGES.split(',')) {
     expect([...visited].sort()).toEqual(routes.sort());
   });
 }
+
+test('the longest tab labels fit a narrow phone with large text', async ({ page }) => {
+  const { show } = await viewer(page);
+  await reportFontScale(page);
+  await page.addInitScript(() => localStorage.setItem('preferences', '{"version":1,"state":{"language":"de"}}'));
+  await page.goto('/cart');
+  await page.getByRole('tab', { name: 'Bestellungen' }).waitFor();
+  await show(ALL_VIEWS['narrow-large-text']);
+  expect(await inspect(page, ALL_VIEWS['narrow-large-text'], false)).toEqual([]);
+});
 
 test('a dark launch is dark before the app has loaded', async ({ page }) => {
   await page.route('**/_expo/**', (route) => route.fulfill({ contentType: 'text/javascript', body: '' }));

@@ -97,7 +97,7 @@ test("a guest's heart is kept through sign-in, and a sold-out product offers one
   await store.stock([{ sku: 'SKU-0', stock: 5 }]);
   await expect.poll(async () => (await shop.mailTo(ann.email))[0].subject).toBe('Back in stock: Figs');
 
-  await see('product-favourite').click();
+  await see('product-favourite').dblclick({ delay: 80 });
   await see('header-back').click();
   await expect(page.getByText('No favourites yet')).toBeVisible();
 });

@@ -15,9 +15,9 @@ export const STYLE = html`<style>
 body { max-width: 40rem; margin: 0 auto; padding: 16px 16px 32px; background: var(--page); color: var(--text);
   font: 500 1rem/1.5 'Nunito Variable', system-ui, sans-serif; overflow-wrap: anywhere; }
 body.wide { max-width: 70rem; }
-header { display: flex; align-items: center; gap: 12px; margin-bottom: 16px; font-size: 1.125rem; font-weight: 800; }
+header { display: flex; align-items: center; gap: 12px; margin-bottom: 16px; font-size: min(1.125rem, 7vw); font-weight: 800; }
 h1, h2, h3 { margin: 0 0 8px; font-weight: 800; line-height: 1.3; }
-h1 { font-size: 1.75rem; }
+h1 { font-size: min(1.75rem, 12vw); }
 h2 { font-size: 1.125rem; }
 h3 { font-size: 1rem; }
 pre { white-space: pre-wrap; }

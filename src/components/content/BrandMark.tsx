@@ -10,7 +10,8 @@ export function BrandMark({ name, size = 48 }: { name?: string; size?: number })
   return (
     <View style={styles.brand}>
       <Image aria-hidden source={mark} style={{ width: size, height: size }} />
-      <Text variant="title" style={styles.name}>
+      {/* The name is part of the mark. Large text would let it push the form off a small screen. */}
+      <Text variant="title" maxFontSizeMultiplier={1.2} style={styles.name}>
         {name ?? t('common.appName')}
       </Text>
     </View>

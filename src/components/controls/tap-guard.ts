@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 
 const useUncoverings = create<{ count: number }>(() => ({ count: 0 }));
 

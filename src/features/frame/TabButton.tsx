@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '@/components/layout/use-theme';
 import { radius, sizes } from '@/theme';
 import { Icon, type IconName } from '@/components/content/Icon';
@@ -17,9 +17,12 @@ interface TabButtonProps {
 }
 
 const LARGEST_BADGE = 99;
+/** The width at which the five labels just fit in every language, at their usual size. */
+const TIGHT_WIDTH = 320;
 
 export function TabButton({ label, icon, selected, badge, ...rest }: TabButtonProps): ReactElement {
   const styles = useStyles();
+  const roomToGrow = Math.max(1, useWindowDimensions().width / TIGHT_WIDTH);
   const tone = selected ? 'accent' : 'muted';
   return (
     <Touchable role="tab" aria-selected={selected} style={styles.tab} {...rest}>
@@ -40,7 +43,7 @@ export function TabButton({ label, icon, selected, badge, ...rest }: TabButtonPr
         tone={tone}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={Math.min(1.2, roomToGrow)}
       >
         {label}
       </Text>

@@ -2,6 +2,7 @@ import type { MarkKind } from '@core/contract/product-marks';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DOUBLE_TAP_MS } from '@/components/controls/tap-guard';
 import { useAction } from '@/components/feedback/use-action';
 import { setMark, useIsMarked } from '@/queries/product-marks';
 import { confirm } from '@/state/dialog';
@@ -15,6 +16,7 @@ export function useMark(kind: MarkKind, productId: string): { marked: boolean; t
   const focused = useIsFocused();
   const marked = useIsMarked(kind, productId);
   const leftToSignIn = useRef(false);
+  const toggledAt = useRef(0);
   const { run, busy } = useAction(async (wanted: boolean) => {
     await setMark(kind, productId, wanted);
     if (kind === 'favourite') showToast(t(wanted ? 'product.favourite.saved' : 'product.favourite.removed'));
@@ -36,5 +38,13 @@ export function useMark(kind: MarkKind, productId: string): { marked: boolean; t
     if (leftToSignIn.current) router.push('/welcome');
   }
 
-  return { marked, busy, toggle: () => (signedIn ? run(!marked) : void offerSignIn()) };
+  function toggle(): void {
+    if (!signedIn) return void offerSignIn();
+    // The second tap of a double tap would undo the first.
+    if (Date.now() - toggledAt.current < DOUBLE_TAP_MS) return;
+    toggledAt.current = Date.now();
+    run(!marked);
+  }
+
+  return { marked, busy, toggle };
 }
