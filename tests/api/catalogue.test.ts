@@ -92,6 +92,17 @@ describe('the product page', () => {
     expect(await get(`/products/${products[1].id}`)).toMatchObject({ allergens: [], mayContain: ['nuts'] });
   });
 
+  test('dates a first price, and keeps it in the history when it changes', async () => {
+    const store = await server.openStore([{ costPrice: '1.00' }]);
+    const history = async () => (await get(`/products/${store.products[0].id}`)).priceHistory;
+    const [first] = await history();
+    await server.advanceClock(DAY);
+    await store.stock([{ sku: 'SKU-0', stock: 3 }]);
+    expect(await history()).toEqual([{ costPrice: '1.00', at: first.at }]);
+    await store.stock([{ sku: 'SKU-0', costPrice: '2.00' }]);
+    expect(await history()).toMatchObject([first, { costPrice: '2.00' }]);
+  });
+
   test('shows the price of 90 days ago and each change since', async () => {
     const store = await server.openStore([{ costPrice: '1.00' }]);
     for (const [days, costPrice] of [

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
+import { saveProducts } from '../../server/modules/catalogue/save-products';
 import { products } from '../../server/modules/catalogue/schema';
 import { useServer } from '../support/server';
 import { ok } from '../support/shop';
@@ -143,5 +144,27 @@ describe('pictures', () => {
     for (const heightThenWidth of [5, 7]) huge.writeUInt16BE(9000, frameHeader + heightThenWidth);
     expect((await upload(huge)).status).toBe(413);
     expect((await server.app.inject(`/pictures/${'0'.repeat(32)}.webp`)).statusCode).toBe(404);
+  });
+});
+
+describe("the staff's search", () => {
+  const find = async (store, q) =>
+    (await ok(server.staff(`GET /staff/stores/${store.id}/products?q=${q}`))).items.map(({ name }) => name);
+
+  test('lists the shortest names of a common word, and long names where there is room', async () => {
+    const named = (name, length) => Array.from({ length }, () => ({ name }));
+    const store = await server.openStore([...named('Dark rye farmhouse loaf', 510), ...named('Rye rolls', 50)]);
+    expect(await find(store, 'rye')).toEqual(Array(50).fill('Rye rolls'));
+    expect(await find(store, 'farmh')).toHaveLength(50);
+  });
+
+  test('finds the start of a word whose first save was rolled back', async () => {
+    const store = await server.openStore([{}]);
+    const { db, clock } = server.ctx;
+    const saveIn = (tx) =>
+      saveProducts(tx, store.id, [{ sku: 'Q', name: 'Quinces', costPrice: '1.00' }], { now: clock.now() });
+    await expect(db.transaction((tx) => saveIn(tx).then(() => tx.rollback()))).rejects.toThrow('Rollback');
+    await db.transaction(saveIn);
+    expect(await find(store, 'quin')).toEqual(['Quinces']);
   });
 });

@@ -1,4 +1,3 @@
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { and, arrayOverlaps, desc, eq, getTableColumns, gt, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Page, PageQuery } from '../../../core/contract/common';
@@ -9,16 +8,18 @@ import { categories, products } from './schema';
 import type { Db } from '../../db/types';
 import { found } from '../../refusal';
 import { factsOf, presentProduct, type ProductRow } from './product-summary';
-import { leadingTerm, otherTerm, storeTerm } from './search/terms';
+import { matchQuery } from './search/index-queries';
+import { readLexicon } from './search/lexicon';
+import { bandsUpTo, storeTerm } from './search/terms';
 import { wordsOf } from './search/words';
 import { findStore } from './stores';
 
 export type StaffRow = ProductRow & { category: string };
 
-const PAGE_OF_WALK = 500;
 const MATCHES_SORTED = 500;
 /** A shorter word would be the start of thousands. */
 const MIN_PREFIX_LENGTH = 3;
+const SHORTEST_NAMES = bandsUpTo(2, 0);
 
 const categoryName = sql<string>`(select name from ${categories} where id = category_id)`;
 const staffColumns = { ...getTableColumns(products), category: categoryName };
@@ -47,17 +48,6 @@ export async function listStaffProducts(db: Db, storeId: string, query: PageQuer
   return toPage(items, query.limit, ({ sku }) => sku);
 }
 
-/** All of a store's products. The embedded database never waits, so other requests get a turn after each page. */
-export async function* pagesOfStaffProducts(db: Db, storeId: string): AsyncGenerator<StaffProduct[], void> {
-  let cursor: string | undefined;
-  do {
-    const page = await listStaffProducts(db, storeId, { cursor, limit: PAGE_OF_WALK });
-    yield page.items;
-    cursor = page.nextCursor ?? undefined;
-    await letRequestsIn();
-  } while (cursor);
-}
-
 async function readWhere(db: Db, storeId: string, where: SQL | undefined): Promise<StaffProduct[]> {
   const store = found(await findStore(db, storeId), 'store');
   const rows = await db
@@ -78,14 +68,26 @@ export async function findStaffProducts(db: Db, storeId: string, text: string): 
   const barcode = readGtin(text);
   const hasBarcode = 'gtins' in barcode ? arrayOverlaps(products.gtins, barcode.gtins) : undefined;
   const byCode = await readWhere(db, storeId, or(inArray(products.sku, [text, text.toUpperCase()]), hasBarcode));
-  const terms = wordsOf(text).map((word) => {
-    const prefix = word.length >= MIN_PREFIX_LENGTH ? ':*' : '';
-    return `(${leadingTerm(word)}${prefix}|${otherTerm(word)}${prefix})`;
-  });
-  if (byCode.length > 0 || terms.length === 0) return byCode;
+  const words = wordsOf(text);
+  if (byCode.length > 0 || words.length === 0) return byCode;
 
+  const reading = words.map((word) => ({
+    word,
+    forms: [word],
+    kinds: new Set<string>(),
+    holders: new Set<string>(),
+    starts: word.length >= MIN_PREFIX_LENGTH ? [word] : [],
+  }));
+  const { vocabulary } = await readLexicon(db, { storeId });
+  const terms = `${storeTerm(storeId)}&${matchQuery([reading], vocabulary)}`;
+  // Short names are listed first. If they fill the page, the rest of a common word's products are never read.
+  const shortest = await readMatches(db, storeId, `${terms}&${SHORTEST_NAMES}`);
+  return shortest.length === PRODUCTS_FOUND_MAX ? shortest : readMatches(db, storeId, terms);
+}
+
+function readMatches(db: Db, storeId: string, terms: string): Promise<StaffProduct[]> {
   // Behind a subquery the planner cannot see the words, so it always takes the index, however common they are.
-  const query = sql`(select ${[storeTerm(storeId), ...terms].join('&')}::tsquery)`;
+  const query = sql`(select ${terms}::tsquery)`;
   const matches = db
     .select({ id: products.id })
     .from(products)
