@@ -113,9 +113,19 @@ async function offerLink(ctx: Context, error: unknown, caps: Limit[], draft: Att
   throw new Refusal(error.code, error.message, { ...error.details, linkMailed: true });
 }
 
-export async function sendCode(ctx: Context, draft: CodeRequest, ip: string): Promise<Attempt> {
+/** `onIssued` runs in the transaction that saves the attempt. */
+export async function sendCode(
+  ctx: Context,
+  draft: CodeRequest,
+  ip: string,
+  onIssued?: (tx: Db, attempt: Attempt) => Promise<void>,
+): Promise<Attempt> {
   const attempt = await ctx.db
-    .transaction((tx) => issueCode(tx, ctx, draft, ip))
+    .transaction(async (tx) => {
+      const issued = await issueCode(tx, ctx, draft, ip);
+      await onIssued?.(tx, issued);
+      return issued;
+    })
     .catch((error: unknown) => offerLink(ctx, error, codeCaps(draft, ip), draft));
   ctx.jobs.wake(sendMail.name);
   return attempt;

@@ -8,9 +8,8 @@ import { findShopper, type Shopper } from '../../modules/accounts';
 import { type CodeAttempt, findAttempt, voidCodes } from '../../modules/codes';
 import { findVisit, startVisit, updateVisit } from '../../modules/codes/deletion-visits';
 import { findPassHolder, issuePass } from '../../modules/codes/passes';
-import { sendMail } from '../../modules/mail';
 import { findOpenLink } from '../accounts/mailed-links';
-import { type CodeEntry, issueCode, redeemCode } from '../accounts/one-time-codes';
+import { type CodeEntry, redeemCode, sendCode } from '../accounts/one-time-codes';
 import { lockPassHolder } from '../accounts/passes';
 import { deleteOrPostpone, type DeletionChoices, keepAccount, startFollowUp } from './delete-account';
 
@@ -46,11 +45,9 @@ export async function mailVisitCode(
   recipient: { email: string; language: Language },
   ip: string,
 ): Promise<void> {
-  await ctx.db.transaction(async (tx) => {
-    const { attemptId } = await issueCode(tx, ctx, { purpose, ...recipient, requestKey: visitKey }, ip);
-    await startVisit(tx, visitKey, attemptId, ctx.clock.now());
-  });
-  ctx.jobs.wake(sendMail.name);
+  await sendCode(ctx, { purpose, ...recipient, requestKey: visitKey }, ip, (tx, { attemptId }) =>
+    startVisit(tx, visitKey, attemptId, ctx.clock.now()),
+  );
 }
 
 /** `triesSeen` is the count of wrong tries when the form was drawn. The same code from the same form is one try. */
