@@ -12,6 +12,7 @@ import { type DeletionLog, readDeletionLog, recordedDeletionLog } from '../flows
 import { eraseAgain, type ErasedAgain } from '../flows/privacy/erase-again';
 import { jobs } from '../jobs';
 import { createJobRunner } from '../jobs/runner';
+import { markPaidAgain } from '../modules/wallet/payouts';
 import { databaseLocation, deletionLogPath } from './with-database';
 
 export interface RestoreOptions {
@@ -22,12 +23,15 @@ export interface RestoreOptions {
 export async function restore(file: string, options: RestoreOptions): Promise<void> {
   const header = await checkBackup(file);
   const database = await openDatabase({ ...databaseLocation(), mode: 'unmigrated' });
-  const { rows, logs, erased, droppedMails } = await database.db
+  const { rows, logs, paidSince, erased, droppedMails } = await database.db
     .transaction(async (tx) => {
       const rows = await restoreBackup(tx, file, header);
       const logs = await findDeletionLogs(tx, options);
       const deletedIds = new Set(logs.flatMap(({ ids }) => [...ids]));
-      return { rows, logs, ...(await eraseAgain(tx, await offlineContext(database), deletedIds)) };
+      const ctx = await offlineContext(database);
+      const paidIds = new Set(logs.flatMap(({ paidPayoutIds }) => [...paidPayoutIds]));
+      const paidSince = await markPaidAgain(tx, paidIds, ctx.clock.now());
+      return { rows, logs, paidSince, ...(await eraseAgain(tx, ctx, deletedIds)) };
     })
     .finally(database.close);
 
@@ -35,6 +39,7 @@ export async function restore(file: string, options: RestoreOptions): Promise<vo
   for (const { path, ids } of logs) console.log(`Deleted accounts listed in ${path}: ${ids.size}.`);
   if (logs.length === 0)
     console.log(`There is no deletion log at ${deletionLogPath()}, so no account was erased again.`);
+  if (paidSince > 0) console.log(`Payouts made since the backup, and marked as paid again: ${paidSince}.`);
   if (erased.length > 0) printErased(erased);
   if (droppedMails > 0) {
     console.log(

@@ -1,10 +1,11 @@
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { Worker, type WorkerOptions } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import { packagePath } from '../paths';
 import { FileError } from './tables/reasons';
 
-const HEAP_MEGABYTES = 700;
+// Nearly all that the thread makes is kept, so a large space for short-lived objects would only add to its memory.
+const HEAP = { maxOldGenerationSizeMb: 700, maxYoungGenerationSizeMb: 6 };
 // Within the minute after which a proxy usually gives up.
 const TIME_LIMIT_MS = 50_000;
 const oneAtATime = pLimit(1);
@@ -20,15 +21,12 @@ interface Thread {
  */
 export function readInThread<Result>(
   bundle: string,
-  task: unknown,
+  task: Pick<WorkerOptions, 'workerData' | 'transferList'>,
   talk: (thread: Thread) => Promise<Result>,
 ): Promise<Result> {
   return oneAtATime(async () => {
     const signal = AbortSignal.timeout(TIME_LIMIT_MS);
-    const worker = new Worker(packagePath(bundle), {
-      workerData: task,
-      resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
-    });
+    const worker = new Worker(packagePath(bundle), { ...task, resourceLimits: HEAP });
     // An error with no listener would end the server, so this one listens for the thread's whole life.
     const failure = new Promise<never>((_, reject) => worker.on('error', reject));
     try {

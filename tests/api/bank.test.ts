@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { accountSteps, outcome, pageVisitor } from '../support/accounts';
 import { creditAtTill, importStatement, referenceOf, waitingEntries } from '../support/bank';
 import { runCommand } from '../support/command';
+import { deskVisitor } from '../support/desk';
 import { dumpDatabase } from '../support/dump';
 import { askForPayment, brokenRules, payRequest } from '../support/money';
 import { useScratchFiles } from '../support/scratch';
@@ -230,6 +231,18 @@ test('the command previews, refuses what is damaged or not ours, and needs a yes
   expect(await ann.balance()).toBe('0.00');
   expect(await server.mailTo(ann.email)).toHaveLength(1);
   expect((await run(unbalanced, '--yes')).json).toMatchObject({ matched: 1 });
+});
+
+test.each([
+  [
+    'Date;Amount\n04.01.2027;<b>5',
+    /Row 2, column &quot;Amount&quot;: &quot;&lt;b&gt;5&quot; is not an amount\. Nothing was/,
+  ],
+  ['', /january\.csv is empty\. Nothing was/],
+])('the desk says why it cannot read %j', async (text, why) => {
+  const desk = deskVisitor(server, await addMember(server, 'manager'));
+  const upload = { fileName: 'january.csv', base64: Buffer.from(text).toString('base64') };
+  expect((await desk.submit('/desk/bank', 'preview', upload)).body).toMatch(why);
 });
 
 test('a till credit is made once for its key, and is undone as far as the wallet allows', async () => {

@@ -6,13 +6,14 @@ import { streamBackup, writeWhole } from '../../server/db/backup/write';
 import { queueMail } from '../../server/modules/mail';
 import { mailOutbox } from '../../server/modules/mail/schema';
 import { accountSteps, outcome } from '../support/accounts';
-import { creditAtTill, referenceOf } from '../support/bank';
+import { creditAtTill, importStatement, referenceOf } from '../support/bank';
 import { dumpDatabase } from '../support/dump';
 import { brokenRules, byCard, cancel, testCard, topUp } from '../support/money';
 import { hasPostgres } from '../support/postgres';
 import { startServer } from '../support/server';
 import { launchCli } from '../support/server-process';
 import { ok } from '../support/shop';
+import { camt } from '../support/statement-files';
 import { newDatabase, serverForTest, tempFolder } from './support';
 
 test(
@@ -89,6 +90,36 @@ test(
     expect(await brokenRules(server)).toEqual([]);
     const { logIn } = accountSteps(server);
     expect([outcome(await logIn(ann.email)), outcome(await logIn(ben.email))]).toEqual(['401 bad_credentials', '200']);
+  },
+);
+
+test(
+  'after a restore, a payout made since is not owed again, and each transfer counts once',
+  { timeout: 180_000 },
+  async () => {
+    const folder = tempFolder();
+    const [backup, source] = [join(folder, 'shop.gz'), { DATA_DIR: join(folder, 'data') }];
+    const { shop, stop } = await serverForTest(source);
+    const [ann, ben] = [await shop.signUp(), await shop.signUp()];
+    const transfer = async (day, shopper) => ({ day, amount: '25.00', text: await referenceOf(shopper) });
+    const early = [await transfer('2027-01-04', ann), await transfer('2027-01-04', ben)];
+    const all = camt([...early, await transfer('2027-01-05', ben)]);
+    await ok(importStatement(shop, camt(early)));
+    await ok(creditAtTill(shop, await referenceOf(ann), '3.00'));
+    await ok(accountSteps(shop).deleteAccount(ann));
+    const [toBank, atTill] = (await ok(shop.staff('GET /staff/payouts'))).items;
+    await launchCli(['backup', backup], source).exit;
+
+    await ok(importStatement(shop, all));
+    await ok(shop.staff(`POST /staff/payouts/${toBank.reference}/paid`));
+    await expect.poll(() => readFileSync(join(folder, 'deletions.log'), 'utf8')).toContain(`paid ${toBank.reference}`);
+    await stop();
+
+    const target = { DATA_DIR: join(folder, 'restored') };
+    expect((await launchCli(['restore', backup], target).exit).output).toMatch(/log: 1\.\n.*marked as paid again: 1/);
+    const { shop: restored } = await serverForTest(target);
+    expect((await ok(restored.staff('GET /staff/payouts'))).items).toEqual([atTill]);
+    expect(await ok(importStatement(restored, all))).toMatchObject({ matched: 1, waiting: 0, repeated: 2 });
   },
 );
 

@@ -1,5 +1,6 @@
 // A backup still holds the accounts that were deleted after it was made. So the ids of deleted accounts are also kept in
-// a file outside the database, one to a line, and a restore erases them again.
+// a file outside the database, one to a line, and a restore erases them again. The file also lists their payouts that
+// staff have marked paid, so that a restore does not show those as owed.
 import { randomBytes } from 'node:crypto';
 import { appendFile, readFile } from 'node:fs/promises';
 import { isNull } from 'drizzle-orm';
@@ -8,6 +9,10 @@ import type { Job } from '../../context';
 import { installation } from '../../db/schema';
 import type { Db } from '../../db/types';
 import { listDeletedIds } from '../../modules/accounts';
+import { listPaidPayoutIds } from '../../modules/wallet/payouts';
+
+const PAID = 'paid ';
+const UUID = String.raw`[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}\b`;
 
 async function ensureDeletionLog(file: string): Promise<void> {
   await appendFile(file, '', { mode: 0o600 }).catch(({ code }: NodeJS.ErrnoException) => {
@@ -34,22 +39,29 @@ export async function recordedDeletionLog(db: Db): Promise<{ path: string | null
 export interface DeletionLog {
   path: string;
   ids: Set<string>;
+  paidPayoutIds: Set<string>;
   /** One for each database whose deletions it lists. */
   marks: Set<string>;
 }
 
 export async function readDeletionLog(path: string): Promise<DeletionLog> {
   const text = await readFile(path, 'utf8');
-  const ids = new Set(text.match(/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}\b/g));
-  return { path, ids, marks: new Set(text.match(/database [\da-f]{32}/g)) };
+  const every = (pattern: string): Set<string> => new Set(text.match(new RegExp(pattern, 'g')));
+  return {
+    path,
+    ids: every(`(?<!${PAID})${UUID}`),
+    paidPayoutIds: every(`(?<=${PAID})${UUID}`),
+    marks: every('database [0-9a-f]{32}'),
+  };
 }
 
 /** Copies from the database, so the log also gets deletions by other servers and any that a crash cut off. */
 async function updateDeletionLog(db: Db, file: string): Promise<void> {
   await ensureDeletionLog(file);
-  const { ids, marks } = await readDeletionLog(file);
+  const { ids, paidPayoutIds, marks } = await readDeletionLog(file);
   const { mark } = await recordedDeletionLog(db);
   const missing = (await listDeletedIds(db)).filter((id) => !ids.has(id));
+  for (const id of await listPaidPayoutIds(db)) if (!paidPayoutIds.has(id)) missing.push(PAID + id);
   if (mark && !marks.has(mark)) missing.push(mark);
   if (missing.length > 0) await appendFile(file, `${missing.join('\n')}\n`, { flush: true });
 }

@@ -19,7 +19,9 @@ export function asReading(error: unknown): Reading {
 }
 
 export function readUpload(upload: Upload): Promise<Reading> {
-  return readInThread('dist/statement-worker.cjs', upload, ({ receive }) => receive() as Promise<Reading>).catch(
-    asReading,
-  );
+  return readInThread(
+    'dist/statement-worker.cjs',
+    { workerData: upload },
+    ({ receive }) => receive() as Promise<Reading>,
+  ).catch(asReading);
 }

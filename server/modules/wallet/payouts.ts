@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { OwedItem } from '../../../core/contract/wallet';
 import { formatCents } from '../../../core/rules/money';
 import { inGroupsOfFour } from '../../../core/rules/wallet-reference';
@@ -50,6 +50,11 @@ export function listPayoutsTo(db: Db, userId: string): Promise<PayoutRow[]> {
   return db.select().from(manualPayouts).where(eq(manualPayouts.userId, userId));
 }
 
+export async function listPaidPayoutIds(db: Db): Promise<string[]> {
+  const rows = await db.select({ id: manualPayouts.id }).from(manualPayouts).where(isNotNull(manualPayouts.paidAt));
+  return rows.map(({ id }) => id);
+}
+
 /** A repeat changes nothing. */
 export async function markPayoutPaid(db: Db, id: string, now: Date): Promise<void> {
   const [paid] = await db
@@ -58,4 +63,12 @@ export async function markPayoutPaid(db: Db, id: string, now: Date): Promise<voi
     .where(eq(manualPayouts.id, id))
     .returning();
   found(paid, 'payout by transfer or at the till');
+}
+
+/** A backup shows as owed what was paid after it was made. Gives how many of these it did. */
+export async function markPaidAgain(tx: Db, paidIds: Set<string>, now: Date): Promise<number> {
+  const owed = await tx.select({ id: manualPayouts.id }).from(manualPayouts).where(isUnpaid);
+  const paid = owed.filter(({ id }) => paidIds.has(id));
+  for (const { id } of paid) await markPayoutPaid(tx, id, now);
+  return paid.length;
 }

@@ -9,6 +9,7 @@ import {
   showWalletOwner,
   undoCredit,
 } from '../../wallet/credit-wallet';
+import { logDeletions } from '../../privacy/deletion-log';
 import { importStatements } from '../../wallet/import-statement';
 import { listOwed } from '../../wallet/pay-back';
 import { findStore } from '../../../modules/catalogue/stores';
@@ -74,6 +75,9 @@ export const walletActions = {
     ...FOR_ALL_STORES,
     logAs: 'payoutPaid',
     logDetail: ({ params }) => params.reference,
-    run: ({ db, clock }, { params }) => markPayoutPaid(db, params.reference, clock.now()),
+    async run({ db, clock, jobs }, { params }) {
+      await markPayoutPaid(db, params.reference, clock.now());
+      jobs.wake(logDeletions.name);
+    },
   },
 } satisfies StaffActions;
