@@ -4,7 +4,9 @@ export { safe };
 
 /** As `safe`, keeping line breaks. */
 export function safeLines(text: string): string {
-  return text.split(/\r?\n/).map(safe).join('\n');
+  return text
+    .replaceAll('\r\n', '\n')
+    .replace(UNSAFE, (character) => (character === '\n' ? character : safe(character)));
 }
 
 export function safeJson(value: unknown): string {

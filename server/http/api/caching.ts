@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import type { FastifyInstance } from 'fastify';
@@ -9,7 +10,7 @@ export async function registerCaching(app: FastifyInstance): Promise<void> {
     reply.header('cache-control', 'no-cache');
     done();
   });
-  await app.register(etag, { weak: true });
+  await app.register(etag, { weak: true, hashFn: (body) => hash('sha1', body, 'base64') });
   // At level 1, compressing a page of products in place costs less than a trip to the thread pool.
   await app.register(compress, {
     encodings: ['gzip'],

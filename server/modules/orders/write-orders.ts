@@ -32,15 +32,15 @@ function linesAsJson(orderId: string, lines: StoredLine[]): string {
 
 /** Stores an order with its lines, events and payments, and wakes its shopper's streams, in one statement. */
 export async function insertOrder(tx: Db, order: Omit<StoredOrder, 'number'>): Promise<StoredOrder> {
-  const { lines, events, payments, ...row } = order;
+  const { lines, events, payments } = order;
   const [placed] = await insertWholeOrder(tx).execute({
-    order: JSON.stringify([row]),
+    order: JSON.stringify([{ ...order, lines: undefined, events: undefined, payments: undefined }]),
     lines: linesAsJson(order.id, lines),
     events: JSON.stringify(events),
     payments: JSON.stringify(payments),
     news: describeNews({ userId: order.userId, orderId: order.id, kind: 'status' }),
   });
-  return { number: placed!.number, ...order };
+  return Object.assign(order, { number: placed!.number });
 }
 
 /** Changes an order's columns, adds its new events and wakes its streams. Flows call it through `recordChange`. */
