@@ -5,7 +5,7 @@ import { PAGE_MAX_SIZE, PAGE_SIZE } from '../rules/limits';
 
 export const id = z.uuid().toLowerCase();
 export const idParams = z.object({ id });
-/** An idempotency key. It also stands in an address, where the router takes 100 characters. */
+/** An idempotency key. It is also sent in a URL's path, where the router allows 100 characters. */
 export const keyOfRequest = z.string().min(1).max(100);
 export const language = z.enum(LANGUAGES);
 

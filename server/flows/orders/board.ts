@@ -8,7 +8,7 @@ import type { Db } from '../../db/types';
 import { readNames, shoppersNamed } from '../../modules/accounts/contacts';
 import { inShelfOrder } from '../../modules/catalogue/shelf-places';
 import { findStore } from '../../modules/catalogue/stores';
-import { findPastOrders, type Headline, listOpenOrders, sumLinesToPick } from '../../modules/orders/board';
+import { findPastOrders, type Headline, listOpenHeadlines, sumLinesToPick } from '../../modules/orders/board';
 import { toSlot } from '../../modules/orders/present-order';
 import { found } from '../../refusal';
 import { foldText } from '../../text/fold-text';
@@ -29,7 +29,7 @@ async function toBoardOrders(db: Db, orders: Headline[]): Promise<BoardOrder[]> 
 }
 
 export async function readBoard(db: Db, storeId: string, text?: string): Promise<Reply<'GET /staff/stores/:id/board'>> {
-  const open = await toBoardOrders(db, await listOpenOrders(db, storeId));
+  const open = await toBoardOrders(db, await listOpenHeadlines(db, storeId));
   if (!text) return wholeList(open);
   const words = text.match(/[\p{L}\p{M}\p{N}]+/gu);
   if (!words) return wholeList([]);

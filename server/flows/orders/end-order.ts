@@ -14,7 +14,7 @@ import { Refusal } from '../../refusal';
 import { refundDownTo } from '../payments/refund-payment';
 import { withShopperLock } from '../shopper-lock';
 import { releaseChanges } from './order-stock';
-import { afterCommit, recordChange, withOrderLocked } from './record-order';
+import { wakeJobsFor, recordChange, withOrderLocked } from './record-order';
 import { hasRefundInJournal, unrefundedPortions } from './sales';
 
 /** A charge that is still in flight is refunded if and when it succeeds. */
@@ -35,7 +35,7 @@ export async function cancelOrder(ctx: Context, userId: string, orderId: string)
     if (!canCancel(order.status)) throw new Refusal('not_cancellable', 'Order can no longer be cancelled');
     return cancelLockedOrder(tx, ctx, order);
   });
-  return toOrder(afterCommit(ctx, cancelled));
+  return toOrder(wakeJobsFor(ctx, cancelled));
 }
 
 /** Ends an order that will never be handed over. Its status stays, and it moves to Past. */
@@ -56,7 +56,7 @@ export async function closeOrder(
     await changeStock(tx, releaseChanges(order, { restock }));
     return recordChange(tx, ctx, order, { current: false, closedReason: reason, refunds });
   });
-  return afterCommit(ctx, closed);
+  return wakeJobsFor(ctx, closed);
 }
 
 /** The status stays PaymentFailed, the stock returns, and the orders move to Past. */
@@ -90,7 +90,7 @@ export async function cancelForgottenOrders(ctx: Context): Promise<boolean> {
       const isStillForgotten = (await listForgottenOrders(tx, dueBy, id)).length > 0;
       return isStillForgotten ? cancelLockedOrder(tx, ctx, order, 'left_unpaid') : order;
     });
-    afterCommit(ctx, order);
+    wakeJobsFor(ctx, order);
   }
   return forgotten.length > 0;
 }

@@ -16,7 +16,7 @@ import { refundDownTo } from '../payments/refund-payment';
 import { payOrder } from '../payments/take-payment';
 import { cancelLockedOrder } from './end-order';
 import { holdChanges, shelfChanges } from './order-stock';
-import { afterCommit, orderChanged, recordChange, withOrderLocked } from './record-order';
+import { wakeJobsFor, orderChanged, recordChange, withOrderLocked } from './record-order';
 
 export async function moveOrder(
   ctx: Context,
@@ -38,7 +38,7 @@ export async function moveOrder(
     if (isAtHandover(to)) return settle(tx, ctx, order, steps);
     return recordChange(tx, ctx, order, { steps, current: to !== 'Completed' });
   });
-  return afterCommit(ctx, moved);
+  return wakeJobsFor(ctx, moved);
 }
 
 /** Makes the pick final: the goods leave the shelf, and what was paid above the final total goes back. */

@@ -15,7 +15,7 @@ import { requireWithinLimits } from './order-limits';
 import { readPlaces } from './basket-places';
 import { planHandover, priceBasket, toQuote } from './price-basket';
 import { startPayment } from '../payments/take-payment';
-import { afterCommit, recordNewOrder } from './record-order';
+import { wakeJobsFor, recordNewOrder } from './record-order';
 import { scheduleOrder } from './schedule-order';
 
 export async function placeOrder(
@@ -73,7 +73,7 @@ export async function placeOrder(
     });
     return { order, charge };
   });
-  return toOrder(afterCommit(ctx, started && !started.charge ? started.order : await findOrder(ctx.db, resultId)));
+  return toOrder(wakeJobsFor(ctx, started && !started.charge ? started.order : await findOrder(ctx.db, resultId)));
 }
 
 function copyOf({ label, line1, line2, city, postcode, note, lat, lng }: Address): OrderRow['address'] {

@@ -104,7 +104,7 @@ export async function withOrderLocked<Result>(
 }
 
 /** Starts the background work that a committed change has left. */
-export function afterCommit(ctx: Context, order: StoredOrder): StoredOrder {
+export function wakeJobsFor(ctx: Context, order: StoredOrder): StoredOrder {
   if (order.refunds.some(({ paidAt }) => !paidAt)) ctx.jobs.wake(SEND_REFUNDS);
   ctx.jobs.wake(sendMail.name);
   return order;

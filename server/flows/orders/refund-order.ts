@@ -9,7 +9,7 @@ import type { RefundedUnits } from '../../modules/payments/schema';
 import { claimStaffKey } from '../../modules/request-keys/request-keys';
 import { invalid, Refusal } from '../../refusal';
 import { refundPayment } from '../payments/refund-payment';
-import { afterCommit, recordChange, withOrderLocked } from './record-order';
+import { wakeJobsFor, recordChange, withOrderLocked } from './record-order';
 import { unrefundedPortions } from './sales';
 
 type RefundRequest = Received<'POST /staff/orders/:id/refunds', 'body'>;
@@ -51,7 +51,7 @@ export async function refundOrder(
     const refund = await refundPayment(tx, ctx, paid, { cause: 'staff', amountCents, reason, ...priced });
     return recordChange(tx, ctx, order, { refunds: [...order.refunds, refund] });
   });
-  return afterCommit(ctx, refunded);
+  return wakeJobsFor(ctx, refunded);
 }
 
 function tooLarge(order: StoredOrder, message?: string): Refusal {

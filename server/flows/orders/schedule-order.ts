@@ -18,7 +18,7 @@ export interface Schedule extends Pick<OrderRow, 'estimatedAt' | 'slotStart' | '
   opensAt: Date | null;
 }
 
-/** An order from before a change of hours counts in the slot within which it now begins. */
+/** If the store has changed its slots since an order was placed, the order counts in the slot that holds its start. */
 async function* slotsWithPlaces(
   db: Db,
   store: StoreRecord,

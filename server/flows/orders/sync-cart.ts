@@ -4,7 +4,7 @@ import { applyCartEdit, obstacleTo } from '../../../core/rules/cart';
 import { formatCents, toCents } from '../../../core/rules/money';
 import type { Context } from '../../context';
 import type { Db } from '../../db/types';
-import { advanceDevice, lastSeqOf, readCart, type StoredLine, writeCart } from '../../modules/cart';
+import { advanceDevice, lastSeqOf, readCart, type StoredCartLine, writeCart } from '../../modules/cart';
 import { readProducts } from '../../modules/catalogue/product-lists';
 import { withShopperLock } from '../shopper-lock';
 
@@ -13,7 +13,7 @@ async function productsOf(db: Db, mentions: { productId: string }[]): Promise<Ma
   return new Map((await readProducts(db, ids)).map((product) => [product.id, product]));
 }
 
-function presentCart(lines: StoredLine[], products: Map<string, Product>): CartItem[] {
+function presentCart(lines: StoredCartLine[], products: Map<string, Product>): CartItem[] {
   return lines.flatMap(({ priceSnapshotCents, ...line }) => {
     const product = products.get(line.productId);
     return product ? { ...line, priceSnapshot: formatCents(priceSnapshotCents), product } : [];
@@ -21,10 +21,10 @@ function presentCart(lines: StoredLine[], products: Map<string, Product>): CartI
 }
 
 function applyEdits(
-  before: StoredLine[],
+  before: StoredCartLine[],
   edits: CartEdit[],
   products: Map<string, Product>,
-): { lines: StoredLine[]; skipped: EditedCart['skipped'] } {
+): { lines: StoredCartLine[]; skipped: EditedCart['skipped'] } {
   const skipped: EditedCart['skipped'] = [];
   let lines = before;
   for (const edit of edits) {

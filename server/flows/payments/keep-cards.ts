@@ -23,7 +23,7 @@ import { Refusal } from '../../refusal';
 import { withShopperLock } from '../shopper-lock';
 import { cardDeclined, refuseExpiredCard, requireProcessor } from './take-payment';
 
-/** So that the route is no use for trying stolen numbers. */
+/** Adding cards is limited, so that nobody can use it to test stolen card numbers. */
 const NEW_CARDS = { name: 'new-cards', max: 30, windowSeconds: 3600 };
 /** A shopper's first cards of a day do not count against their IP, which they may share with a fraudster. */
 const FIRST_CARDS = { name: 'first-cards', max: 2, windowSeconds: 86_400 };
@@ -86,7 +86,7 @@ export async function removeCard(ctx: Context, userId: string, cardId: string): 
   ctx.jobs.wake('forget-cards');
 }
 
-/** Has the processor forget a card that is not saved, unless a charge on it is out or money is owed to it. */
+/** Has the processor forget a card that is not saved, unless a charge on it is in flight or money is owed to it. */
 export async function forgetCard(ctx: Context, { id, userId, tokenRef }: CardRow): Promise<void> {
   const isNeeded = await ctx.db.transaction(async (tx) => {
     await lockShopperEvenIfDeleted(tx, userId);

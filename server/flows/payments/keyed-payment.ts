@@ -32,7 +32,7 @@ const lockAndClaimKey = perDatabase((db) => {
 });
 
 /**
- * The frame of every shopper's request that moves money. One transaction locks the shopper, claims the key and runs
+ * Every shopper's request that moves money runs in this. One transaction locks the shopper, claims the key and runs
  * `start`, unless the key has been seen. A refusal undoes the claim. A card is charged only after that commit.
  */
 export async function payOnce<Started extends Pick<StartedPayment, 'charge'>>(

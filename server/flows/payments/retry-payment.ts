@@ -8,7 +8,7 @@ import type { KeyedRequest } from '../../modules/request-keys/request-keys';
 import { found, Refusal } from '../../refusal';
 import { payOnce } from './keyed-payment';
 import { requireWithinLimits } from '../orders/order-limits';
-import { afterCommit, recordChange } from '../orders/record-order';
+import { wakeJobsFor, recordChange } from '../orders/record-order';
 import { payOrder } from './take-payment';
 
 export async function retryPayment(
@@ -31,5 +31,5 @@ export async function retryPayment(
     await recordChange(tx, ctx, order, { payments, paymentMethod: chosen.method, ...(!charge && outOfFailure(order)) });
     return { charge };
   });
-  return toOrder(afterCommit(ctx, await findOrder(ctx.db, orderId)));
+  return toOrder(wakeJobsFor(ctx, await findOrder(ctx.db, orderId)));
 }

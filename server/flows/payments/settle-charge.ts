@@ -59,7 +59,7 @@ async function bookDecline(tx: Db, ctx: Context, charge: PaymentRow): Promise<vo
   await recordChange(tx, ctx, order, fails ? intoFailure(order, now) : {});
 }
 
-/** Makes one move of a charge, with all that follows from it. A move that is no longer open does nothing. */
+/** Gives a charge its new status, with all that follows. Does nothing if its present status rules that move out. */
 async function bookOutcome(
   ctx: Context,
   { id, userId }: PaymentRow,

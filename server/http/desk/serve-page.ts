@@ -12,7 +12,7 @@ import { stampShown } from './live';
 import { type Download, type Guest, type Outcome, type Page, SIGN_IN_PATH, type View } from './page';
 import { sendAgainView } from './send-again';
 import { readTyped } from './typed';
-import { readUpload } from './upload';
+import { receiveFile } from './upload';
 import { meetGuest } from './visit';
 
 const REPEAT_WINDOW_MS = 60_000;
@@ -79,7 +79,7 @@ export function servePage<Visitor extends Guest>(
   app.post(page.path, options, async (request, reply) => {
     const visitor = await admit(meetGuest(ctx, request, reply), reply);
     // Only after the visitor is admitted, so that a stranger cannot make the server hold a file.
-    if (page.uploadMegabytes && request.isMultipart()) await readUpload(request, page.uploadMegabytes);
+    if (page.uploadMegabytes && request.isMultipart()) await receiveFile(request, page.uploadMegabytes);
     const typed = readTyped(request.body);
     const act = forms.get(typed.text('_form'));
     if (!act || !isOurForm(ctx, request, typed.text('_token'))) {

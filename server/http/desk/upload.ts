@@ -5,7 +5,7 @@ import { inputRefusal } from '../input-guard';
 const FIELD_LIMITS = { files: 1, fields: 100 };
 
 /** Reads a form with a file into the request's body, where the file is `base64` and its name `fileName`. */
-export async function readUpload(request: FastifyRequest, megabytes: number): Promise<void> {
+export async function receiveFile(request: FastifyRequest, megabytes: number): Promise<void> {
   const body: Record<string, string[] | string> = {};
   const size = megabytes * 1024 * 1024;
   let isTooLarge = false;

@@ -7,7 +7,7 @@ import { checkAfterChallenge, RETURN_PATH } from '../../flows/payments/settle-ch
 import { html } from '../../text/html';
 import { readerOf, sendPublicPage } from './public-page';
 
-/** Where a bank sends the browser after 3-D Secure. Anyone with the address can open it, so it shows no detail. */
+/** Where a bank sends the browser after 3-D Secure. Anyone with the URL can open it, so it shows no detail. */
 export function paymentReturnPage(app: FastifyInstance, ctx: Context): void {
   app.get<{ Params: { id: string } }>(
     `${RETURN_PATH}/:id`,

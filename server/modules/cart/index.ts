@@ -4,12 +4,12 @@ import { insertRows } from '../../db/bulk';
 import { cartDevices, cartItems } from './schema';
 import type { Db } from '../../db/types';
 
-export type StoredLine = CartLine & { priceSnapshotCents: number };
+export type StoredCartLine = CartLine & { priceSnapshotCents: number };
 
 const DEVICES_REMEMBERED = 50;
 
 /** Oldest line first. */
-export function readCart(db: Db, userId: string): Promise<StoredLine[]> {
+export function readCart(db: Db, userId: string): Promise<StoredCartLine[]> {
   const { productId, storeId, qty, priceSnapshotCents } = cartItems;
   return db
     .select({ productId, storeId, qty, priceSnapshotCents })
@@ -21,7 +21,7 @@ export function readCart(db: Db, userId: string): Promise<StoredLine[]> {
 }
 
 /** Hold the shopper's lock. */
-export async function writeCart(tx: Db, userId: string, lines: StoredLine[]): Promise<void> {
+export async function writeCart(tx: Db, userId: string, lines: StoredCartLine[]): Promise<void> {
   await tx.delete(cartItems).where(eq(cartItems.userId, userId));
   const rows = lines.map((line, position) => ({ ...line, userId, position }));
   if (rows.length > 0) await tx.execute(insertRows(cartItems, rows));

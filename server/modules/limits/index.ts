@@ -1,5 +1,5 @@
 // Counters in the database, so that a limit survives a restart and holds across servers.
-import { and, inArray, lte, not, sql } from 'drizzle-orm';
+import { and, lte, not, sql } from 'drizzle-orm';
 import type { RefusalCode } from '../../../core/contract/refusals';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
@@ -113,11 +113,6 @@ export async function giveBackUse(tx: Db, ctx: Context, limits: Limit[]): Promis
 
 export async function resetLimit(db: Db, ctx: Context, limit: Limit): Promise<void> {
   await forget(db).execute(keysOf(ctx, [limit]));
-}
-
-export async function eraseLimits(tx: Db, ctx: Context, subjects: string[]): Promise<void> {
-  const hashes = subjects.map((subject) => keyedHash(ctx, 'limit', subject));
-  await tx.delete(counters).where(inArray(counters.subjectHash, hashes));
 }
 
 export async function purgeLimits(db: Db, now: Date): Promise<void> {

@@ -35,7 +35,7 @@ const openOrders = perDatabase((db) =>
     .prepare('open_orders'),
 );
 
-export function listOpenOrders(db: Db, storeId: string): Promise<Headline[]> {
+export function listOpenHeadlines(db: Db, storeId: string): Promise<Headline[]> {
   return openOrders(db).execute({ storeId });
 }
 

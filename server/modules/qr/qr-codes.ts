@@ -35,7 +35,7 @@ function isNamedBy(reference: string): SQL {
     : eq(qrCodes.reference, reference);
 }
 
-/** To a `shopperId`, the code of another shopper's order is as unknown as a forged one. */
+/** With a `shopperId`, the QR code of another shopper's order is refused as if it did not exist. */
 export async function findQrCode(db: Db, kind: QrRow['kind'], reference: string, shopperId?: string): Promise<QrRow> {
   const [qrCode] = await db
     .select()

@@ -18,7 +18,7 @@ export interface KeyedRequest {
   idempotencyKey: string;
 }
 
-/** What a request asks for. It never holds a proof. */
+/** What a request asks for. It never holds the shopper's password or device secret. */
 export interface Intent {
   kind: Exclude<KeyRow['kind'], 'withdrawn'>;
   /** The existing order that it pays. */

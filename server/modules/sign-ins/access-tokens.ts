@@ -6,7 +6,6 @@ import type { Context } from '../../context';
 import { batchedRead } from '../../db/batched-read';
 import { isAmong, perDatabase } from '../../db/prepared';
 import { signIns } from './schema';
-import type { Db } from '../../db/types';
 
 export interface SignIn {
   userId: string;
