@@ -103,6 +103,7 @@ test.each([
   [camt([transfer]).replace('<Document', '<!DOCTYPE Document [<!ENTITY a "aaaa">]><Document'), 'DOCTYPE'],
   ['Date,Text,Amount\n2027-01-04,Gift,25,50', 'Row 2: It has more cells'],
   ['2027-01-04,Gift,,25.50\n2027-01-05,Rent,9.00,', 'which columns hold the date and the amount'],
+  ['2027-01-04,Refund,25.50,', 'which columns hold the date and the amount'],
   ['2027-01-04,Gift,2?.50,125.50', 'which columns hold the date and the amount'],
   ['2027-01-04,Gift,25.50\n2027-01-05,Gift,2?.50', 'Row 2, column "#3"'],
   ['Date,Text,Amount\n31.02.2027,Gift,25.50', '"31.02.2027" is not a date'],
@@ -118,6 +119,7 @@ test.each([
   ['Buchungstag;Umsatz;;Verwendungszweck', '14.01.27;1.250,50;H;', '14.01.27;9,00;S;'],
   ['Posting Date\tAmount\tMemo', '1/14/2027\t+1250.5\t', '1/14/2027\t(9.00)\t'],
   ['Fecha;Importe;Concepto', '14-01-2027;1.250,50 EUR;', '14-01-2027;9,00-;'],
+  ['Date,Unheard of,Amount,Memo', '2027-01-14,CRDT,1250.50,', '2027-01-14,DBIT,9.00,'],
   ['Date,Type,Amount,Reference', '2027-01-14 09:30,Credit,1250.50,', '2027-01-14 09:31,Debit,9.00,'],
 ])('a table headed %j is read', async (headings, incoming, outgoing) => {
   const entries = await entriesOf([headings, incoming + REFERENCE, outgoing + REFERENCE].join('\n'));

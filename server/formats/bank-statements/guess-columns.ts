@@ -1,6 +1,6 @@
 // The columns of a bank's table that has no headings, as far as its cells leave no doubt.
 import { decimalMarkOf } from '../tables/read-number';
-import { type Table, textOf } from '../tables/table';
+import { isBlank, type Table, textOf } from '../tables/table';
 import { INCOMING, NOT_BOOKED, OUTGOING, readCents, readDate, REVERSAL, splitSign } from './table-cells';
 import { type Column, currencyNamedIn, findColumns } from './table-columns';
 
@@ -42,11 +42,15 @@ export function guessColumns({ headings, rows }: Table): Record<Column, number[]
     figures.filter((at) => at !== amount && isRunningBalance(texts[amount]!, texts[at]!));
   const amounts = figures.length === 1 ? figures : figures.filter((at) => balancesFor(at).length > 0);
   const balance = amounts.flatMap(balancesFor);
+  // Unsigned figures beside an empty column may be either half of "paid out" and "paid in".
+  const mayBePaidOut = (at: number): boolean =>
+    texts[at]!.every((text) => splitSign(text).sign > 0) &&
+    [at - 1, at + 1].some((next) => texts[next]?.every(isBlank));
   return {
     ...findColumns([]),
     bookedOn: dates.slice(0, 1),
     valuedOn: dates.slice(1, 2),
-    amount: amounts.length === 1 ? amounts : [],
+    amount: amounts.length === 1 && !mayBePaidOut(amounts[0]!) ? amounts : [],
     // Some banks give the balance both before and after each entry.
     balance: balance.length === 1 ? balance : [],
     direction: take(mostly((text) => INCOMING.test(text) || OUTGOING.test(text))),

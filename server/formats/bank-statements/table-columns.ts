@@ -37,7 +37,7 @@ const HEADINGS = {
     Empfänger, counterparty`,
   bankId: 'transaction id, bank reference, volgnr, id transakce, arkistointitunnus',
   text: `reference, payment reference, description, transaction description, details, memo, narrative, message, notifications,
-    remittance information, purpose, Verwendungszweck, Buchungstext, Zahlungsreferenz, Avisierungstext, Beschreibung, text,
+    remittance information, purpose, Verwendungszweck, VWZ, Buchungstext, Zahlungsreferenz, Avisierungstext, Beschreibung, text,
     betalingskenmerk, omschrijving, mededeling, mededelingen, gestructureerde mededeling, vrije mededeling, libellé,
     libellé opération, label, communication, référence, concepto, descripción, descrizione, causale, descrição, tytuł,
     opis operacji, zpráva, zpráva pro příjemce, meddelande, tekst, viesti, viite, közlemény`,

@@ -119,6 +119,18 @@ function toStatements(bookings: TableBooking[], titleAccount: string, { skipped 
   });
 }
 
+/** Where no amount has a sign, debit and credit are marked elsewhere, and perhaps under a heading that is not known. */
+function unnamedDirections({ headings, rows }: Table, columns: Layout['columns']): number[] {
+  if (rows.some((row) => splitSign(cellOf(row, columns.amount)).sign < 0)) return [];
+  return [...headings.keys()].filter((at) => {
+    const words = rows.map(({ cells }) => textOf(cells[at])).filter(Boolean);
+    if (!words.every((word) => INCOMING.test(word) || OUTGOING.test(word))) return false;
+    // One letter or a dash in every row may mean anything.
+    const hasCredit = words.some((word) => INCOMING.test(word));
+    return words.some((word) => OUTGOING.test(word) && (hasCredit || word.length > 1));
+  });
+}
+
 function requireColumns(table: Table): Layout['columns'] {
   const { headings, rows } = table;
   const columns = headings.every(isBlank) ? guessColumns(table) : findColumns(headings);
@@ -131,6 +143,7 @@ function requireColumns(table: Table): Layout['columns'] {
     .map((at) => at + 1)
     .filter((at) => headings[at] === '');
   if (rows.some((row) => OUTGOING.test(textOf(cellOf(row, next))))) columns.direction.push(...next);
+  if (columns.direction.length === 0) columns.direction = unnamedDirections(table, columns);
   return columns;
 }
 
