@@ -153,6 +153,8 @@ B1;Rye bread;;;2,5;;;;;;`;
     expect(await onSale()).toEqual(['J', 'OLD', 'T']);
     await store.load('sku,cost\nT,1\nJ,tbc', ...flags);
     expect(await onSale()).toEqual(['J', 'T']);
+    await store.load('sku,cost\nT,1\nJ,2\nJ,3', ...flags);
+    expect(await onSale()).toEqual(['J', 'T']);
     expect((await store.load('sku,cost\nT,1\n"7,6E+12",2', ...flags)).error).toContain('none can be withdrawn');
     await store.load('sku,cost\nOLD,4', ...flags);
     expect(await onSale()).toEqual(['OLD']);

@@ -50,7 +50,7 @@ async function makePreview(
     pagesOfListedProducts(db, storeId),
   );
   return {
-    batches,
+    batches: batches.map((batch) => Buffer.from(batch).toString()),
     columns: {
       choices: task.choices,
       previewId: randomUUID(),

@@ -21,8 +21,8 @@ export interface PreviewTask {
 
 export interface PreviewResult {
   preview: PriceListPreview;
-  /** The products to save, each batch as JSON, which passes between threads far more quickly than objects. */
-  batches: string[];
+  /** The products to save, each batch as JSON in UTF-8, which a thread hands over without a copy. */
+  batches: ArrayBuffer[];
   total: number;
 }
 
@@ -39,8 +39,10 @@ export async function previewPriceList(
     const list = await readPriceList({ name: fileName, bytes: Buffer.from(bytes) }, { ...choices, ...store });
     const plan = await planImport(list, stored, choices);
     const inputs = inputsOf(plan);
-    const batches = Array.from({ length: Math.ceil(inputs.length / BATCH_SIZE) }, (_, index) =>
-      JSON.stringify(inputs.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE)),
+    const batches = Array.from(
+      { length: Math.ceil(inputs.length / BATCH_SIZE) },
+      (_, index) =>
+        new TextEncoder().encode(JSON.stringify(inputs.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE))).buffer,
     );
     const { columnLabels: columns, ...report } = buildReport(list, plan);
     return {

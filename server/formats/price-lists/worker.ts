@@ -15,4 +15,6 @@ async function* storedProducts(): AsyncGenerator<ListedProduct[]> {
   }
 }
 
-void previewPriceList(workerData as PreviewTask, storedProducts()).then((result) => server.postMessage(result));
+void previewPriceList(workerData as PreviewTask, storedProducts()).then((result) =>
+  server.postMessage(result, result.batches),
+);
