@@ -3,6 +3,7 @@ import type { PromisedTime } from '@core/rules/slots';
 import { dayAt, toWallTime } from '@core/rules/wall-clock';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from './use-format';
+import { useOwnDirection } from './use-own-direction';
 
 interface StoreClock {
   time(moment: string): string;
@@ -21,13 +22,15 @@ interface StoreClock {
 export function useStoreClock(storeZone: string | undefined): StoreClock {
   const { t } = useTranslation();
   const format = useFormat();
+  const ownDirection = useOwnDirection();
   const timeZone = storeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
   const onWall = (moment: string): string => new Date(toWallTime(Date.parse(moment), timeZone)).toISOString();
   const daysAway = (moment: string): number => dayAt(Date.parse(moment), timeZone) - dayAt(Date.now(), timeZone);
   // The formatters work in the phone's zone. Date and time go apart, so that neither falls in an hour that it skips.
   const time = (moment: string): string => format.time(`2001-01-01T${onWall(moment).slice(11, 16)}`);
   const noon = (moment: string): string => `${onWall(moment).slice(0, 10)}T12:00`;
-  const hours = ({ start, end }: Slot): string => t('common.time.range', { start: time(start), end: time(end) });
+  const hours = ({ start, end }: Slot): string =>
+    ownDirection(t('common.time.range', { start: time(start), end: time(end) }));
   const dateTime = (moment: string): string =>
     t('common.time.dayAndTime', { day: format.date(noon(moment)), time: time(moment) });
 

@@ -58,14 +58,16 @@ export function Timeline({ order, timeZone }: { order: Order; timeZone: string |
                 ]}
               />
             </View>
-            <Text weight={current ? 'heavy' : 'regular'} tone={at ? 'text' : 'muted'} style={styles.name}>
-              {name}
-            </Text>
-            {at && (
-              <Text variant="secondary" tone="muted" align="end" style={styles.time}>
-                {clock.past(at)}
+            <View style={styles.words}>
+              <Text weight={current ? 'heavy' : 'regular'} tone={at ? 'text' : 'muted'} style={styles.name}>
+                {name}
               </Text>
-            )}
+              {at && (
+                <Text variant="secondary" tone="muted">
+                  {clock.past(at)}
+                </Text>
+              )}
+            </View>
           </View>
         );
       })}
@@ -99,6 +101,6 @@ const useStyles = makeStyles(({ colors }) => ({
   line: { flexGrow: 1, width: 2, minHeight: spacing.md / 2, backgroundColor: colors.separator },
   reached: { backgroundColor: colors.accentFill },
   failed: { backgroundColor: colors.danger },
-  name: { flex: 1 },
-  time: { maxWidth: '40%' },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
+  name: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -2,15 +2,13 @@ import type { OrderLine } from '@core/contract/orders';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/domains/formats/use-format';
 import { joinFacts } from '@/domains/formats/join-facts';
-import { useDirection } from '@/i18n/use-language';
+import { useOwnDirection } from '@/domains/formats/use-own-direction';
 
 /** "2 × €1.35 · 400 g" */
 export function useLinePricing(): (line: OrderLine, qty: number) => string {
   const { money, number } = useFormat();
-  const mirrored = useDirection() === 'rtl';
-  // The direction marks stop a Latin "400 g" from showing as "g 400".
-  return ({ unitPrice, unit }, qty) =>
-    joinFacts(`${number(qty)} × ${money(unitPrice)}`, mirrored && unit ? `\u2068${unit}\u2069` : unit);
+  const ownDirection = useOwnDirection();
+  return ({ unitPrice, unit }, qty) => joinFacts(`${number(qty)} × ${money(unitPrice)}`, ownDirection(unit));
 }
 
 /** Says how a line differs from what was ordered: short, weighed or swapped. It gives no sentence for any other line. */

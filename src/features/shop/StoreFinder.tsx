@@ -8,6 +8,7 @@ import { PagedGrid } from '@/components/lists/PagedGrid';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { SectionHeading } from '@/components/content/SectionHeading';
 import { useShopperStore } from '@/domains/catalogue/use-shopper-store';
+import { useOwnDirection } from '@/domains/formats/use-own-direction';
 import { useShopperPlace } from '@/domains/places/use-shopper-place';
 import { hasMap } from '@/platform/map-view';
 import { useAddresses } from '@/queries/addresses';
@@ -23,6 +24,7 @@ const CARD_WIDTH = 360;
 
 export function StoreFinder(): ReactElement {
   const { t } = useTranslation();
+  const ownDirection = useOwnDirection();
   const locator = useLocator();
   const place = useShopperPlace();
   const ownStore = useShopperStore();
@@ -30,7 +32,7 @@ export function StoreFinder(): ReactElement {
   const stores = useStores(place);
   const [opened, setOpened] = useState<boolean>();
   const asking = opened ?? (!place && !ownStore && !mayYetKnowPlace);
-  const nearText = place?.name ? t('shop.nearPlace', { place: place.name }) : t('shop.nearYou');
+  const nearText = place?.name ? t('shop.nearPlace', { place: ownDirection(place.name) }) : t('shop.nearYou');
 
   const header = (
     <View style={styles.header}>

@@ -8,12 +8,14 @@ import { Stepper } from '@/components/controls/Stepper';
 import { Card } from '@/components/layout/Card';
 import { Separator } from '@/components/layout/Separator';
 import { ProductRow } from '@/domains/catalogue/ProductRow';
+import { useOwnDirection } from '@/domains/formats/use-own-direction';
 import { spacing } from '@/theme';
 import { buyable, type Choice, choose, writeEntry } from './list-choices';
 
 /** One entry of the list with its product, which unfolds to the other matches. */
 export function MatchCard({ choice, onChange }: { choice: Choice; onChange: (choice: Choice) => void }): ReactElement {
   const { t } = useTranslation();
+  const ownDirection = useOwnDirection();
   const [unfolded, setUnfolded] = useState(false);
   const { match, product, qty } = choice;
   const stock = stockForSale(product);
@@ -22,8 +24,8 @@ export function MatchCard({ choice, onChange }: { choice: Choice; onChange: (cho
   return (
     <Card style={styles.card} testID="list-match">
       <View style={styles.entry}>
-        <Text variant="secondary" tone="muted" style={styles.written}>
-          {t('shop.list.entry', { text: writeEntry(match) })}
+        <Text variant="secondary" tone="muted" style={[styles.written, styles.besideButton]}>
+          {t('shop.list.entry', { text: ownDirection(writeEntry(match)) })}
         </Text>
         {others.length > 0 && (
           <Button
@@ -84,5 +86,6 @@ export function MatchCard({ choice, onChange }: { choice: Choice; onChange: (cho
 const styles = StyleSheet.create({
   card: { gap: 0, marginBottom: spacing.sm, padding: spacing.xs + 2, paddingTop: 0 },
   entry: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  besideButton: { flexGrow: 1, flexBasis: '45%' },
   written: { flexShrink: 1, paddingStart: spacing.md, paddingVertical: spacing.sm },
 });
