@@ -78,6 +78,9 @@ header {
 .chips {
   width: 100%;
 }
+nav.chips a {
+  padding-inline: 12px;
+}
 .chips a[aria-current] {
   background: var(--text);
   color: var(--card);
@@ -215,9 +218,36 @@ textarea {
   margin: 0;
   accent-color: var(--accent-fill);
 }
+button.camera {
+  flex: none;
+  width: 48px;
+  padding: 0;
+  line-height: 0;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linejoin: round;
+}
+body:not(.can-scan) button.camera {
+  display: none;
+}
+dialog.card {
+  width: 28rem;
+  margin: auto;
+  color: inherit;
+}
+dialog::backdrop {
+  background: #0009;
+}
+dialog video {
+  width: 100%;
+  max-height: 60vh;
+  margin-bottom: 8px;
+}
 .search {
   display: grid;
-  grid-template-columns: 1fr auto;
+  grid-template-columns: 1fr;
+  grid-auto-flow: column;
   gap: 8px;
 }
 .search input {

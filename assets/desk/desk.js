@@ -3,6 +3,7 @@ const editedForms = new Set();
 
 document.querySelector('nav [aria-current]')?.scrollIntoView({ block: 'nearest', inline: 'center' });
 document.querySelector('[aria-invalid]')?.focus();
+if ('BarcodeDetector' in window) void import('./scan.js');
 
 document.addEventListener('input', ({ target }) => {
   if (target.form?.method === 'post' && !target.closest('[data-may-leave]')) editedForms.add(target.form);

@@ -1,19 +1,18 @@
-// Reads a QR code into the page's search form with the camera, in browsers that have a barcode reader of their own.
+// Reads a barcode or QR code into a form with the camera, in browsers that have a barcode reader of their own.
 const LOOK_EVERY_MS = 150;
 
-const panel = document.querySelector('[data-scan]');
-const [button, video, problem] = ['button', 'video', '.error'].map((selector) => panel.querySelector(selector));
-const search = document.querySelector('input[type=search]');
+const make = (tag, properties) => Object.assign(document.createElement(tag), properties);
 
-async function scan() {
-  const detector = new window.BarcodeDetector({ formats: ['qr_code'] });
+/** Gives nothing if the dialog is closed first. */
+async function readCode(dialog, video) {
+  const detector = new window.BarcodeDetector();
   const stream = await navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment' } });
   try {
     video.srcObject = stream;
-    await video.play();
-    while (!video.hidden) {
+    if (dialog.open) await video.play();
+    while (dialog.open) {
       const [found] = await detector.detect(video);
-      if (found) return Object.assign(search, { value: found.rawValue }).form.requestSubmit();
+      if (found && dialog.open) return found.rawValue;
       await new Promise((resolve) => setTimeout(resolve, LOOK_EVERY_MS));
     }
   } finally {
@@ -21,13 +20,26 @@ async function scan() {
   }
 }
 
-panel.hidden = !('BarcodeDetector' in window);
-button.addEventListener('click', () => {
-  video.hidden = !video.hidden;
-  problem.hidden = true;
-  if (video.hidden) return;
-  scan().catch(() => {
-    video.hidden = true;
-    problem.hidden = false;
-  });
+async function scan({ form, dataset, ariaLabel }) {
+  const dialog = make('dialog', { className: 'card', ariaLabel, onclose: () => dialog.remove() });
+  const video = make('video', { muted: true, playsInline: true });
+  dialog.append(
+    video,
+    make('button', { className: 'quiet', textContent: dataset.close, onclick: () => dialog.close() }),
+  );
+  document.body.append(dialog);
+  dialog.showModal();
+  const code = await readCode(dialog, video).catch(() =>
+    video.replaceWith(make('p', { className: 'notice error', role: 'alert', textContent: dataset.failure })),
+  );
+  if (!code) return;
+  dialog.close();
+  form.querySelector('[data-scanner], [type=search]').value = code;
+  form.requestSubmit();
+}
+
+document.body.classList.add('can-scan');
+document.addEventListener('click', ({ target }) => {
+  const button = target.closest('button.camera');
+  if (button) void scan(button);
 });

@@ -1,4 +1,4 @@
-import { payRequest, QR, reload } from '../support/money';
+import { makePayCode, payRequest, QR, reload } from '../support/money';
 import { line, makeReady, orderLines, refund, tick } from '../support/picking';
 import { ok } from '../support/shop';
 import { accessibilityFaults, expect, test } from './support';
@@ -110,6 +110,35 @@ test('a request can be paid by its typed code, and then says so by itself', asyn
   await expectNotice('Paid');
   await follow('Back to the order');
   await expectFact('Still to pay', '0.00');
+});
+
+test('the camera ticks a line and takes a pay-code, and says when it is not allowed', async ({ page, shop }) => {
+  // Desktop Chromium has no barcode reader of its own, so the reader and the camera are stand-ins.
+  await page.addInitScript(() => {
+    (window as any).BarcodeDetector = function () {
+      return { detect: async () => [{ rawValue: sessionStorage.inView }] };
+    };
+    navigator.mediaDevices.getUserMedia = async () => {
+      if (!sessionStorage.inView) throw new DOMException('Denied', 'NotAllowedError');
+      const canvas = document.createElement('canvas');
+      setInterval(() => canvas.getContext('2d').fillRect(0, 0, 9, 9), 50);
+      return canvas.captureStream();
+    };
+  });
+  const { ann, order, orderUrl } = await openBoard(page, shop);
+  const { press, confirm, expectNotice } = deskHands(page);
+  const holdUp = (code) =>
+    page.evaluate((text) => sessionStorage.setItem('inView', text), code).then(() => press('Scan with the camera'));
+  await page.goto(orderUrl);
+  await holdUp('');
+  await expect(page.getByRole('dialog')).toContainText('could not be used');
+  await press('Back to the desk');
+  await holdUp('SKU-1');
+  await expect(item(page, 1, true)).toBeVisible();
+  await confirm('Ready for pickup', 'Yes, all packed');
+  await expectNotice('Packed');
+  await holdUp((await ok(makePayCode(ann, order))).qr);
+  await expectNotice('has been taken');
 });
 
 /** A day's work at a store with slots: orders at every stage, one of them half picked. Gives its pages by name. */

@@ -202,8 +202,25 @@ export function queryForm(
   return html`<form class="card one-line no-print" novalidate>${content(fields)}</form>`;
 }
 
+/** Reads a barcode or QR code into its form, and sends the form. It shows only in browsers that can do so. */
+export function cameraButton({ t }: Guest): Html {
+  return html`<button
+    type="button"
+    class="quiet camera"
+    aria-label="${t('desk:till.camera')}"
+    data-failure="${t('desk:till.noCamera')}"
+    data-close="${t('desk:frame.backToDesk')}"
+  >
+    <svg viewBox="0 0 24 24" width="24" height="24" aria-hidden="true">
+      <path d="M3 7h4l2-3h6l2 3h4v13H3z" />
+      <circle cx="12" cy="13" r="3.5" />
+    </svg>
+  </button>`;
+}
+
 /** Loads this page again with the text as `q` in its query. */
-export function searchForm({ t, query }: Guest, label: string, { autofocus = false } = {}): Html {
+export function searchForm(visitor: Guest, label: string, { autofocus = false, takesScans = true } = {}): Html {
+  const { t, query } = visitor;
   return html`<form role="search" class="card">
     <label for="q">${label}</label>
     <div class="search">
@@ -217,7 +234,7 @@ export function searchForm({ t, query }: Guest, label: string, { autofocus = fal
         autocapitalize="none"
         ${autofocus && 'autofocus'}
       />
-      ${button(t('desk:frame.search'), { look: 'quiet' })}
+      ${takesScans && cameraButton(visitor)} ${button(t('desk:frame.search'), { look: 'quiet' })}
     </div>
   </form>`;
 }

@@ -29,7 +29,7 @@ export const shoppersPage: DeskPage = {
     const { t, query } = visit;
     const body = [
       html`<p>${t('desk:shoppers.lead')}</p>`,
-      searchForm(visit, t('desk:shoppers.search')),
+      searchForm(visit, t('desk:shoppers.search'), { takesScans: false }),
       query.q && (await matches(visit, query.q)),
     ];
     return { title: t('desk:shoppers.title'), body };

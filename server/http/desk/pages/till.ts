@@ -55,12 +55,6 @@ export const tillPage: DeskPage = {
     const credits = await call('GET /staff/wallet-credits', { query: { source, cursor: query.cursor } });
     const body = [
       searchForm(visit, t('desk:till.scan'), { autofocus: !query.q }),
-      !query.q &&
-        html`<div class="field" data-scan hidden>
-          ${button(t('desk:till.camera'))}
-          <video width="280" muted playsinline hidden></video>
-          <p class="error" role="alert" hidden>${t('desk:till.noCamera')}</p>
-        </div>`,
       query.q && (await creditForm(visit, query.q)),
       html`<h2>${t('desk:till.latest')}</h2>`,
       visit.may('GET /staff/bank-entries') &&
@@ -80,7 +74,7 @@ export const tillPage: DeskPage = {
       ),
       nextPage(visit, credits),
     ];
-    return { title: t('desk:till.title'), body, assets: query.q ? [] : ['scan.js'] };
+    return { title: t('desk:till.title'), body };
   },
   forms: {
     async credit({ call }, typed) {

@@ -6,7 +6,7 @@ import { paymentCodeToType, paymentQrText } from '../../../../../core/rules/scan
 import { findPayCode } from '../../../../flows/payments/pay-by-qr';
 import { Refusal } from '../../../../refusal';
 import { type Html, html } from '../../../../text/html';
-import { askFirst, button, form } from '../../forms';
+import { askFirst, button, cameraButton, form } from '../../forms';
 import { livePart, liveStatus } from '../../live';
 import type { DeskPage, Outcome, Visit } from '../../page';
 import { card } from '../../parts';
@@ -23,7 +23,7 @@ export function payCodeForm(visit: Visit, { code, action }: { code?: string; act
       whenInvalid: t('desk:handover.payCodeInvalid'),
       attributes: html`data-scanner data-may-leave autocapitalize="characters" spellcheck="false"`,
     }),
-    button(t('desk:handover.redeem')),
+    html`<div class="actions">${button(t('desk:handover.redeem'))}${cameraButton(visit)}</div>`,
   ]);
 }
 

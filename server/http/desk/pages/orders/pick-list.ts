@@ -6,7 +6,7 @@ import { isAllShort } from '../../../../../core/rules/picking';
 import { lookUpProducts } from '../../../../modules/catalogue/product-lists';
 import { Refusal } from '../../../../refusal';
 import { type Html, type HtmlPart, html } from '../../../../text/html';
-import { askFirst, button, form } from '../../forms';
+import { askFirst, button, cameraButton, form } from '../../forms';
 import type { Outcome, Visit } from '../../page';
 import type { Typed } from '../../typed';
 import { lineChanges, orderParams, orderUrl } from './order-parts';
@@ -64,6 +64,7 @@ export function scanForm(visit: Visit): Html {
   const { t } = visit;
   return form(visit, { name: 'scan', class: 'card in-place one-line no-print' }, ({ input }) => [
     input('code', t('desk:picking.scan'), { attributes: html`data-scanner data-may-leave autocapitalize="none"` }),
+    cameraButton(visit),
     button(t('desk:picking.tick'), { look: 'quiet' }),
   ]);
 }
