@@ -8,7 +8,7 @@ export type HtmlPart = Html | string | number | false | null | undefined | reado
 
 function toMarkup(part: HtmlPart): string {
   if (part instanceof Html) return part.markup;
-  if (Array.isArray(part)) return part.map(toMarkup).join('');
+  if (Array.isArray(part)) return part.reduce<string>((markup, each) => markup + toMarkup(each), '');
   if (part === false || part === null || part === undefined) return '';
   return String(part).replace(/[&<>"']/g, (character) => ESCAPES[character] ?? character);
 }
@@ -17,7 +17,7 @@ const ESCAPES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;'
 
 /** A template tag that escapes every value, unless that value is itself made by this tag. */
 export function html(template: TemplateStringsArray, ...parts: HtmlPart[]): Html {
-  return new Html(template.map((markup, index) => markup + toMarkup(parts[index])).join(''));
+  return new Html(template.reduce((markup, next, index) => markup + toMarkup(parts[index - 1]) + next));
 }
 
 /** Only for the output of a renderer that escapes its input itself. */

@@ -1,4 +1,4 @@
-import { Lru } from 'toad-cache';
+import { LruMap } from 'toad-cache';
 import type { Guest, Visit } from './page';
 
 const TIME_STYLES = {
@@ -7,12 +7,13 @@ const TIME_STYLES = {
   time: { timeStyle: 'short' },
 } as const;
 
-// Making a formatter costs far more than using it.
-const formatters = new Lru<Intl.DateTimeFormat | Intl.NumberFormat>(200);
+// Making a formatter costs far more than using it, and a busy board shows the same hundreds of times at every change.
+const made = new LruMap<unknown>(5000);
 
-function kept<Format extends Intl.DateTimeFormat | Intl.NumberFormat>(key: string, make: () => Format): Format {
-  if (!formatters.get(key)) formatters.set(key, make());
-  return formatters.get(key) as Format;
+function kept<Value>(key: string, make: () => Value): Value {
+  let value = made.get(key);
+  if (!value) made.set(key, (value = make()));
+  return value as Value;
 }
 
 /** "en" as "en-GB" if the browser asks for that, since the region decides between a 12-hour and a 24-hour clock. */
@@ -31,7 +32,8 @@ export function formatsFor(guest: Guest, storeZone: string): Pick<Visit, 'money'
     time(instant, style = 'dateAndTime', timeZone = storeZone) {
       const make = (): Intl.DateTimeFormat =>
         new Intl.DateTimeFormat(locale, { ...TIME_STYLES[style], calendar: 'gregory', timeZone });
-      return kept(locale + style + timeZone, make).format(new Date(instant));
+      const key = locale + style + timeZone;
+      return kept(key + instant, () => kept(key, make).format(new Date(instant)));
     },
   };
 }
