@@ -13,6 +13,7 @@ import { guardInput } from './http/input-guard';
 import { registerWebApp } from './http/web-app';
 import { jobs } from './jobs';
 import { createJobRunner } from './jobs/runner';
+import { foldStoredNames } from './modules/accounts/name-search';
 import { finishSearchRebuilds } from './modules/catalogue/search/rebuild';
 
 /** The only wiring. Jobs wait for `ctx.jobs.start()`; closing the app stops them. */
@@ -27,6 +28,7 @@ export async function buildApp(edges: Edges, settings: HttpSettings): Promise<{ 
   };
 
   await finishSearchRebuilds(ctx.db, () => app.log.warn('Rebuilding the search index before serving'));
+  await foldStoredNames(ctx.db);
 
   useContractSchemas(app);
   app.setErrorHandler(answerError);

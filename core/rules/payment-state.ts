@@ -58,6 +58,11 @@ export type PaymentState = (typeof PAYMENT_STATES)[number];
  */
 export const REFUND_CAUSES = ['cancelled', 'picking', 'staff', 'closed', 'paid_too_late', 'payout'] as const;
 
+/** Money goes back to whatever paid. A wallet is closed with its account, so the till then stands in for it. */
+export function refundMethod(paidWith: PaymentMethod, shopper: { isDeleted: boolean }): PaymentMethod {
+  return paidWith === 'wallet' && shopper.isDeleted ? 'till' : paidWith;
+}
+
 interface OrderMoney {
   payments: { id: string; status: PaymentStatus; amountCents: number }[];
   refunds: { paymentId: string; amountCents: number; paidAt: Date | null }[];

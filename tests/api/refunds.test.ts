@@ -99,7 +99,7 @@ describe('a refund', () => {
     expect((await reportOf(server, store)).byMethod).toEqual({ wallet: '0.00', card: '0.00', till: '15.00' });
   });
 
-  test('is refused when it is unclear or empty, too early, or for a closed wallet', async () => {
+  test('is refused when it is unclear, empty or too early', async () => {
     const { ann, apples } = await shopperAndApples(server, '20.00');
     const order = await ok(ann.order(apples));
     expect(outcome(await refund(server, order, { amount: '1.00' }))).toBe('409 illegal_move');
@@ -112,8 +112,15 @@ describe('a refund', () => {
     ]) {
       expect(outcome(await refund(server, order, what))).toBe('400 invalid');
     }
+  });
+
+  test('is handed back at the till once the wallet that paid has been closed', async () => {
+    const { ann, order, store } = await readyOrder();
+    await ok(server.moveOrder(order, 'Completed'));
+    await ok(refund(server, order, { amount: '2.00' }));
     await deleteAccount(ann);
-    expect(outcome(await refund(server, order, { amount: '1.00' }))).toBe('409 illegal_move');
+    expect((await ok(refund(server, order, { amount: '1.00' }))).refundable).toBe('17.00');
+    expect((await reportOf(server, store)).byMethod).toEqual({ wallet: '18.00', card: '0.00', till: '-1.00' });
   });
 });
 
@@ -219,4 +226,16 @@ test("an order completed at 00:30 in the store's zone counts on that day, and it
   await ok(refund(server, order, { amount: '1.00' }));
   const reports = await Promise.all([1, 2, 3].map((offset) => reportOf(server, store, day(offset), day(offset))));
   expect(reports.map(({ takings }) => takings)).toEqual(['0.00', '4.00', '-1.00']);
+  const takings = async (from, to) => (await reportOf(server, store, day(from), day(to))).takings;
+  expect(await Promise.all([1, 2, 3, 9].map((to) => takings(-5, to)))).toEqual(['0.00', '4.00', '3.00', '3.00']);
+  expect(await Promise.all([2, 3, 4].map((from) => takings(from, 9)))).toEqual(['3.00', '-1.00', '0.00']);
+});
+
+test("a deleted shopper's sales leave the report when the retention period ends", async () => {
+  const { ann, order, store } = await readyOrder(async (shopper) => byCard(await testCard(shopper, 'pays')));
+  await ok(server.moveOrder(order, 'Completed'));
+  await deleteAccount(ann);
+  expect((await reportOf(server, store)).sales).toBe('20.00');
+  await server.advanceClock(11 * 365 * 86_400);
+  expect((await reportOf(server, store)).sales).toBe('0.00');
 });

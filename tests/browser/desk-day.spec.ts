@@ -124,7 +124,9 @@ test('a day from opening a store to reading its report', async ({ page, producti
     await confirm('Refund', 'Yes, refund');
     await expectFact('Paid, less refunds', '15.22');
     await follow('Receipt');
-    await expect(page.getByRole('main')).toContainText(/460 g.*Semi-skimmed.*16\.72.*Paid back.*1\.50/s);
+    await expect(page.getByRole('main')).toContainText(
+      /460 g.*2 × Semi-skimmed.*2 × Hand soap.*16\.72.*Paid back.*1\.50/s,
+    );
   });
 
   await test.step('close a no-show, and bar its shopper', async () => {
@@ -165,5 +167,5 @@ test('a day from opening a store to reading its report', async ({ page, producti
         .map(({ text }) => text)
         .join(),
     )
-    .toContain('Torn bag');
+    .toMatch(/Torn bag.*Farm cheese, 460 g: €5\.52/s);
 });

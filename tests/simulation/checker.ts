@@ -129,7 +129,9 @@ function* checkOrders(tables, world) {
     const rightful = !keepsMoney ? 0 : isSettled ? finalTotal - sum(byStaff) : paid.amount_cents;
     if (again.length > 0 || paid?.amount_cents > total) yield `order ${id} was paid twice, or too much`;
     if (kept < 0 || kept !== rightful) yield `order ${id} keeps ${kept} cents, and should keep ${rightful}`;
-    if (sum(entriesOf(id)) + (paid?.method === 'wallet' ? kept : 0) !== 0) yield `order ${id} and its wallet disagree`;
+    const atTill = deleted.has(order.user_id) ? sum(refunds.filter(({ method }) => method === 'till')) : 0;
+    if (sum(entriesOf(id)) + (paid?.method === 'wallet' ? kept + atTill : 0) !== 0)
+      yield `order ${id} and its wallet disagree`;
     if (byStaff.length !== (world.refundsByOrder.get(id) ?? 0))
       yield `order ${id} has other refunds than were acknowledged`;
     if (!order.current && sum(salesOf(id), (entry) => entry.gross_cents) !== kept) yield `order ${id} is misreported`;
@@ -170,7 +172,7 @@ function* checkProcessor(tables) {
   const sold =
     sum(
       tables.payments.filter(({ order_id, method, status }) => order_id && method !== 'till' && status === 'succeeded'),
-      (payment) => payment.amount_cents - sum(refundsOf(payment.id)),
+      (payment) => payment.amount_cents - sum(refundsOf(payment.id).filter(({ method }) => method !== 'till')),
     ) +
     sum(succeeded.filter(({ id, purpose }) => purpose === 'store_request' && !givenBack.has(id))) -
     sum(tables.wallet_entries.filter((entry) => entry.type === 'payment' && !entry.order_id));

@@ -5,13 +5,13 @@ import { formatCents } from '../../../core/rules/money';
 import { DAY_MS, toInstant } from '../../../core/rules/wall-clock';
 import { wholeList } from '../../db/paging';
 import type { Db } from '../../db/types';
-import { readNames, shoppersNamed } from '../../modules/accounts/contacts';
+import { readNames } from '../../modules/accounts/contacts';
+import { foldedWords, shoppersNamed } from '../../modules/accounts/name-search';
 import { inShelfOrder } from '../../modules/catalogue/shelf-places';
 import { findStore } from '../../modules/catalogue/stores';
-import { findPastOrders, type Headline, listOpenHeadlines, sumLinesToPick } from '../../modules/orders/board';
+import { findOrders, type Headline, listOpenHeadlines, sumLinesToPick } from '../../modules/orders/board';
 import { toSlot } from '../../modules/orders/present-order';
 import { found } from '../../refusal';
-import { foldText } from '../../text/fold-text';
 
 async function toBoardOrders(db: Db, orders: Headline[]): Promise<BoardOrder[]> {
   const names = await readNames(
@@ -29,17 +29,13 @@ async function toBoardOrders(db: Db, orders: Headline[]): Promise<BoardOrder[]> 
 }
 
 export async function readBoard(db: Db, storeId: string, text?: string): Promise<Reply<'GET /staff/stores/:id/board'>> {
-  const open = await toBoardOrders(db, await listOpenHeadlines(db, storeId));
-  if (!text) return wholeList(open);
-  const words = text.match(/[\p{L}\p{M}\p{N}]+/gu);
-  if (!words) return wholeList([]);
+  if (!text) return wholeList(await toBoardOrders(db, await listOpenHeadlines(db, storeId)));
+  const words = foldedWords(text);
+  if (words.length === 0) return wholeList([]);
 
   const number = /^#?(\d{1,15})$/.exec(normaliseDigits(text))?.[1];
-  const folded = words.map(foldText);
-  const isMatch = (order: BoardOrder): boolean =>
-    number ? order.number === number : folded.every((word) => foldText(order.shopperName).includes(word));
-  const past = await findPastOrders(db, storeId, number ? Number(number) : shoppersNamed(db, words));
-  return wholeList([...open.filter(isMatch), ...(await toBoardOrders(db, past))]);
+  const matches = await findOrders(db, storeId, number ? Number(number) : shoppersNamed(db, words));
+  return wholeList(await toBoardOrders(db, matches));
 }
 
 export async function readPickTotals(

@@ -27,6 +27,7 @@ interface Wording {
   t: Translate;
   money: (cents: number) => string;
   number: (value: number) => string;
+  weight: (grams: number) => string;
   clock: Intl.DateTimeFormat;
 }
 
@@ -36,6 +37,7 @@ function wordingOf(deployment: Deployment, language: Language, store: StoreRecor
     t: translator(deployment, language),
     money: (cents) => formatMoney(deployment, language, formatCents(cents)),
     number: (value) => value.toLocaleString(language),
+    weight: (grams) => grams.toLocaleString(language, { style: 'unit', unit: 'gram' }),
     clock: timeFormat(language, store.timeZone),
   };
 }
@@ -64,10 +66,13 @@ function goods({ qty, name, unit }: Pick<OrderLine, 'qty' | 'name'> & { unit?: s
 }
 
 /** What the shopper gets as the order now stands, with the total. */
-function bill({ order, t, money }: Wording): AmountRow[] {
-  const rows = order.lines
-    .flatMap(suppliedItems)
-    .map((item) => ({ label: goods(item), amount: money(item.amountCents) }));
+function bill({ order, t, money, weight }: Wording): AmountRow[] {
+  const rows = order.lines.flatMap((line) =>
+    suppliedItems(line).map((item) => ({
+      label: line.grams && !item.replaces ? oneLine(item.name, weight(line.grams)) : goods(item),
+      amount: money(item.amountCents),
+    })),
+  );
   if (order.mode === 'delivery')
     rows.push({ label: t('mail:order.deliveryFee'), amount: money(order.deliveryFeeCents) });
   return [...rows, { label: t('mail:order.total'), amount: money(order.finalTotalCents), isTotal: true }];
@@ -98,9 +103,8 @@ function payment({ order, t, money }: Wording): string[] {
   return dueCents(order) > 0 ? [t(`mail:order.due.${order.mode}`, { amount: money(dueCents(order)) })] : [];
 }
 
-function refunded({ order, t, money }: Wording, refunds: RefundRow[]): string[] {
-  return refunds.flatMap(({ paymentId, amountCents, cause, reason, lines }) => {
-    const { method } = order.payments.find(({ id }) => id === paymentId)!;
+function refunded({ t, money }: Wording, refunds: RefundRow[]): string[] {
+  return refunds.flatMap(({ method, amountCents, cause, reason, lines }) => {
     return [
       ...(cause === 'paid_too_late' ? [t('mail:order.paidTooLate')] : []),
       t(`mail:order.refund.${method}`, { amount: money(amountCents) }),

@@ -1,6 +1,6 @@
 import type { Received } from '../../../core/contract';
 import { formatCents, sumOf, toCents } from '../../../core/rules/money';
-import { netPaidCents, paymentThatPaid } from '../../../core/rules/payment-state';
+import { netPaidCents, paymentThatPaid, refundMethod } from '../../../core/rules/payment-state';
 import { suppliedItems } from '../../../core/rules/picking';
 import { centsIn, mergePortions, type Portion, portionsOfItem, spreadOver } from '../../../core/rules/vat';
 import type { Context } from '../../context';
@@ -39,16 +39,14 @@ export async function refundOrder(
         'Until the order is ready or out, pick a line short or cancel the order instead',
       );
     }
-    if (!shopper && paid.method === 'wallet') {
-      throw new Refusal('illegal_move', 'The wallet that paid for this order was closed with its account');
-    }
 
     const priced = lines ? priceLines(order, lines) : priceAmount(order, toCents(amount!));
     const amountCents = centsIn(priced.portions);
     if (amountCents === 0) throw invalid({ amount: 'amount_invalid' }, 'A refund must be more than nothing');
     // Free text may name the shopper, so none is kept for one who has been deleted.
     const reason = shopper ? request.reason : null;
-    const refund = await refundPayment(tx, ctx, paid, { cause: 'staff', amountCents, reason, ...priced });
+    const method = refundMethod(paid.method, { isDeleted: !shopper });
+    const refund = await refundPayment(tx, ctx, paid, { cause: 'staff', method, amountCents, reason, ...priced });
     return recordChange(tx, ctx, order, { refunds: [...order.refunds, refund] });
   });
   return wakeJobsFor(ctx, refunded);

@@ -6,12 +6,10 @@ import type { Db } from '../../db/types';
 import { findStore } from '../../modules/catalogue/stores';
 import { toVatRow } from '../../modules/orders/receipt';
 import { sumPaymentsWithoutOrder } from '../../modules/payments/payments';
-import { type JournalTotal, sumJournal } from '../../modules/sales/journal';
+import { type Figure, type JournalTotal, sumJournal } from '../../modules/sales/journal';
 import { found, invalid } from '../../refusal';
 import { sumTillCredits } from '../../modules/wallet/credits';
 import { sumWallets } from '../wallet/history';
-
-type Figure = 'grossCents' | 'feeCents' | 'depositCents' | 'vatCents';
 
 /** Nothing is known of what a payment without an order was for. */
 const UNSPECIFIED_SALE = { isRefund: false, rate: null, depositCents: 0, feeCents: 0, vatCents: 0 };

@@ -31,8 +31,8 @@ export async function bookSales(tx: Db, before: StoredOrder, after: StoredOrder)
   const refunds = after.refunds.slice(before.refunds.length);
   const totals = [
     ...totalsByRate(sale),
-    ...refunds.flatMap(({ id, portions }) =>
-      totalsByRate(negated(portions ?? [])).map((total) => ({ refundId: id, ...total })),
+    ...refunds.flatMap(({ id, method, portions }) =>
+      totalsByRate(negated(portions ?? [])).map((total) => ({ refundId: id, method, ...total })),
     ),
   ];
   const source = { storeId: after.storeId, orderId: after.id, method: paid.method, at: after.updatedAt };

@@ -41,7 +41,7 @@ const RULES: Record<string, SQL> = {
 
   'Each payment from a wallet, and each refund to one, is in that wallet': sql`
     select id from payments where method = 'wallet'
-    union select r.id from refunds r join payments p on p.id = r.payment_id where p.method = 'wallet'
+    union select id from refunds where method = 'wallet'
     except select id from wallet_entries`,
 
   'Each charged top-up reached the wallet or is refunded': sql`
@@ -70,6 +70,14 @@ const RULES: Record<string, SQL> = {
     left join (select order_id, sum(gross_cents) as cents from sales_entries group by 1) booked on booked.order_id = id
     where coalesce(booked.cents, 0) <> coalesce(case when current then -refunded_from_sale else held.cents end, 0)`,
 
+  "Each store's daily sums are the sums of its sales and refunds": sql`
+    select distinct store_id as id from (
+      select store_id, day, method, rate, is_refund, gross_cents, deposit_cents, fee_cents, vat_cents from sales_days
+      union all select store_id, date_trunc('day', at, 'UTC'), method, rate, refund_id is not null,
+        -gross_cents, -deposit_cents, -fee_cents, -vat_cents from sales_entries
+    ) both_ways group by store_id, day, method, rate, is_refund
+    having (sum(gross_cents), sum(deposit_cents), sum(fee_cents), sum(vat_cents)) <> (0, 0, 0, 0)`,
+
   "Each product's held stock is what open orders hold": sql`
     with open_lines as (
       select l.* from orders o join order_lines l on l.order_id = o.id where o.current and o.settled_at is null
@@ -83,6 +91,10 @@ const RULES: Record<string, SQL> = {
   "Each order's status is its newest event": sql`
     select id from orders o
     where status is distinct from (select status from order_events where order_id = o.id order by position desc limit 1)`,
+
+  'Each refund went to whatever paid, or to the till for a closed wallet': sql`
+    select r.id from refunds r join payments p on p.id = r.payment_id join profiles s on s.id = r.user_id
+    where r.method <> p.method and not (p.method = 'wallet' and r.method = 'till' and s.deleted_at is not null)`,
 
   'No payment gets back more than it paid': sql`
     select p.id from refunds r join payments p on p.id = r.payment_id group by p.id

@@ -9,16 +9,27 @@ import { appendEntry } from '../../modules/wallet/ledger';
 /** The job that sends refunds to cards. */
 export const SEND_REFUNDS = 'send-refunds';
 
+type NewRefund = Pick<RefundRow, 'cause' | 'amountCents'> &
+  Partial<Pick<RefundRow, 'method' | 'reason' | 'lines' | 'portions'>>;
+
 /** A wallet gets its money at once, and a till hands it back on the spot. A card gets it when `SEND_REFUNDS` runs. */
 export async function refundPayment(
   tx: Db,
   ctx: Context,
-  { id: paymentId, method, userId, orderId, storeId }: PaymentRow,
-  details: Pick<RefundRow, 'cause' | 'amountCents'> & Partial<Pick<RefundRow, 'reason' | 'lines' | 'portions'>>,
+  { id: paymentId, method: paidWith, userId, orderId, storeId }: PaymentRow,
+  { method = paidWith, ...details }: NewRefund,
 ): Promise<RefundRow> {
   const now = ctx.clock.now();
   const progress = method === 'card' ? { dueAt: now } : { paidAt: now };
-  const refund = await insertRefund(tx, { paymentId, userId, orderId, createdAt: now, ...details, ...progress });
+  const refund = await insertRefund(tx, {
+    paymentId,
+    userId,
+    orderId,
+    method,
+    createdAt: now,
+    ...details,
+    ...progress,
+  });
   const { id, amountCents } = refund;
   if (method === 'wallet')
     await appendEntry(tx, { id, userId, type: 'refund', amountCents, orderId, storeId, at: now });

@@ -6,8 +6,9 @@ import type { Db } from '../../db/types';
 import { eraseCards, listEveryCard, purgeCards } from '../../modules/cards/cards';
 import { countCharges, IN_FLIGHT_SECONDS, listChargesInFlight, purgePayments } from '../../modules/payments/payments';
 import { cardsAwaitingRefund, describeRefund, listRefunds, purgeRefunds } from '../../modules/payments/refunds';
-import { countOrders, listActiveOrders, listFailedOrders } from '../../modules/orders/read-orders';
+import { countOrders, listActiveOrders, listFailedOrders, orderIdsOf } from '../../modules/orders/read-orders';
 import { purgeOrders } from '../../modules/orders/write-orders';
+import { purgeSalesEntries } from '../../modules/sales/journal';
 import { purgeEntries, readWallet } from '../../modules/wallet/ledger';
 import { closeFailedOrders } from '../orders/end-order';
 import { payOutBalance, previewPayouts } from '../wallet/pay-back';
@@ -60,6 +61,7 @@ export async function purgeMoney(tx: Db, userId: string): Promise<boolean> {
   if ((await cardsAwaitingRefund(tx, userId)).length > 0 || (await listChargesInFlight(tx, userId)).length > 0)
     return false;
   if ((await countUnpaidPayouts(tx, userId)) > 0) return false;
+  await purgeSalesEntries(tx, orderIdsOf(tx, userId));
   for (const purge of [purgeRefunds, purgePayments, purgeCards, purgeEntries, purgeOrders]) await purge(tx, userId);
   return true;
 }

@@ -1,4 +1,4 @@
-import { and, ilike, inArray, sql, type SQLWrapper } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import type { StaffOrder } from '../../../core/contract/staff-orders';
 import { perDatabase } from '../../db/prepared';
 import type { Db } from '../../db/types';
@@ -23,12 +23,4 @@ const names = perDatabase((db) =>
 
 export async function readNames(db: Db, userIds: string[]): Promise<Map<string, string>> {
   return new Map((await names(db).execute({ userIds })).map(({ id, name }) => [id, name]));
-}
-
-/** A subquery for the ids of shoppers who have all these words in their name. The words must hold no "%" or "_". */
-export function shoppersNamed(db: Db, words: string[]): SQLWrapper {
-  return db
-    .select({ id: profiles.id })
-    .from(profiles)
-    .where(and(...words.map((word) => ilike(profiles.name, `%${word}%`))));
 }

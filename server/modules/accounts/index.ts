@@ -1,14 +1,16 @@
-import { and, asc, eq, gt, ilike, inArray, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, asc, eq, gt, inArray, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import { PAGE_MAX_SIZE } from '../../../core/rules/limits';
 import { perDatabase, placeholders, type Prepared } from '../../db/prepared';
 import { profiles } from './schema';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../refusal';
+import { foldText } from '../../text/fold-text';
+import { foldedWords, hasInName } from './name-search';
 
 type ProfileRow = typeof profiles.$inferSelect;
 export type Shopper = ProfileRow & { email: string; passwordHash: string };
 type NewShopper = Pick<Shopper, 'email' | 'name' | 'passwordHash' | 'language' | 'createdAt'>;
-type ShopperChanges = Partial<Omit<Shopper, 'id' | 'createdAt' | 'deletedAt'>>;
+type ShopperChanges = Partial<Omit<Shopper, 'id' | 'foldedName' | 'createdAt' | 'deletedAt'>>;
 
 const BATCH_SIZE = 100;
 const UNIQUE_VIOLATION = '23505';
@@ -40,7 +42,7 @@ const lockByEmail = profileBy('email', { lock: true });
 const insertProfile = perDatabase((db) =>
   db
     .insert(profiles)
-    .values(placeholders('email', 'name', 'passwordHash', 'language', 'createdAt'))
+    .values(placeholders('email', 'name', 'foldedName', 'passwordHash', 'language', 'createdAt'))
     .onConflictDoNothing()
     .returning()
     .prepare('insert_profile'),
@@ -89,12 +91,12 @@ export async function findShopperByEmail(db: Db, email: string): Promise<Shopper
 
 /** Every word must be in the name, in any order, since letters are signed "Bakker, Ann" too. */
 export async function findShoppersByName(db: Db, name: string): Promise<Shopper[]> {
-  const words = name.match(/[\p{L}\p{M}\p{N}]+/gu);
-  if (!words) return [];
+  const words = foldedWords(name);
+  if (words.length === 0) return [];
   const rows = await db
     .select()
     .from(profiles)
-    .where(and(...words.map((word) => ilike(profiles.name, `%${word}%`))))
+    .where(hasInName(words))
     .orderBy(asc(profiles.name))
     .limit(PAGE_MAX_SIZE);
   return rows.filter(isLive);
@@ -102,14 +104,19 @@ export async function findShoppersByName(db: Db, name: string): Promise<Shopper[
 
 /** Undefined when the e-mail address is taken. */
 export async function createShopper(db: Db, shopper: NewShopper): Promise<Shopper | undefined> {
-  const [row] = await insertProfile(db).execute(shopper);
+  const [row] = await insertProfile(db).execute({ foldedName: foldText(shopper.name), ...shopper });
   return isLive(row) ? row : undefined;
 }
 
 export async function updateShopper(db: Db, userId: string, changes: ShopperChanges): Promise<Shopper> {
   if (Object.values(changes).every((value) => value === undefined)) return readShopper(db, userId);
   const isTheirs = and(eq(profiles.id, userId), isNull(profiles.deletedAt));
-  const [row] = await db.update(profiles).set(changes).where(isTheirs).returning();
+  const foldedName = changes.name && foldText(changes.name);
+  const [row] = await db
+    .update(profiles)
+    .set({ ...changes, foldedName })
+    .where(isTheirs)
+    .returning();
   return requireLive(row);
 }
 

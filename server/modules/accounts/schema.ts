@@ -11,6 +11,8 @@ export const profiles = pgTable(
     id: primaryId(),
     email: text().unique(),
     name: text().notNull(),
+    /** The name as staff search for it, without case or accents. */
+    foldedName: text(),
     phone: text(),
     passwordHash: text(),
     language: text({ enum: LANGUAGES }).notNull(),
@@ -34,7 +36,7 @@ export const dataRules = [
     rowsOf: ({ id }) => eq(profiles.id, id),
     blank: { name: '', language: 'en' },
     personal: ['email', 'name', 'phone', 'language', 'theme', 'progressMail', 'deletionRequestedAt'],
-    secret: ['passwordHash'],
+    secret: ['passwordHash', 'foldedName'],
     kept: ['id', 'createdAt', 'deletedAt'],
   }),
 ];

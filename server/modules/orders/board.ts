@@ -53,15 +53,22 @@ export async function stampOfOpenOrders(db: Db, storeId: string): Promise<string
   return Object.values(sums!).join('-');
 }
 
-/** The newest of a store's past orders that have this number, or a shopper whose id this query gives. */
-export function findPastOrders(db: Db, storeId: string, sought: number | SQLWrapper): Promise<Headline[]> {
+/** A store's orders with this number, or a shopper whose id this query gives: the open ones, then the newest past ones. */
+export async function findOrders(db: Db, storeId: string, sought: number | SQLWrapper): Promise<Headline[]> {
   const matches = typeof sought === 'number' ? eq(orders.number, sought) : inArray(orders.userId, sought);
-  return db
+  const open = db
+    .select(headline)
+    .from(orders)
+    .where(and(isOpenInStore, matches))
+    .orderBy(orders.estimatedAt, orders.number)
+    .execute({ storeId });
+  const past = db
     .select(headline)
     .from(orders)
     .where(and(eq(orders.storeId, storeId), eq(orders.current, false), matches))
     .orderBy(desc(orders.number))
     .limit(PAST_ORDERS_FOUND);
+  return (await Promise.all([open, past])).flat();
 }
 
 export interface ProductTotal {

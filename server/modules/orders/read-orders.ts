@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray, lt, lte, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, lt, lte, ne, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Page, PageQuery } from '../../../core/contract/common';
 import { PAGE_MAX_SIZE } from '../../../core/rules/limits';
@@ -97,6 +97,11 @@ export function listActiveOrders(db: Db, userId: string): Promise<Pick<OrderRow,
 
 export function listFailedOrders(db: Db, userId: string): Promise<StoredOrder[]> {
   return newestFirst(db, currentOrdersOf(userId, eq(orders.status, 'PaymentFailed')));
+}
+
+/** A subquery. */
+export function orderIdsOf(db: Db, userId: string): SQLWrapper {
+  return db.select({ id: orders.id }).from(orders).where(eq(orders.userId, userId));
 }
 
 export function countOrders(db: Db, userId: string): Promise<number> {

@@ -62,6 +62,8 @@ export const refunds = pgTable(
       .notNull()
       .references(() => payments.id),
     orderId: uuid(),
+    /** Its payment's method, except that the till stands in for a wallet that has been closed. */
+    method: text({ enum: PAYMENT_METHODS }).notNull(),
     cause: text({ enum: REFUND_CAUSES }).notNull(),
     /** A manager's own words. */
     reason: text(),
@@ -109,7 +111,7 @@ export const dataRules = [
   shopperData(refunds, {
     exportAs: 'refunds',
     personal: ['reason'],
-    kept: ['id', 'paymentId', 'orderId', 'cause', 'lines', 'portions', 'amountCents', 'createdAt', 'paidAt'],
+    kept: ['id', 'paymentId', 'orderId', 'method', 'cause', 'lines', 'portions', 'amountCents', 'createdAt', 'paidAt'],
     other: ['userId', 'position', 'dueAt', 'tries'],
   }),
 ];

@@ -1,6 +1,7 @@
 // What several pages say about an order.
 import type { OrderLine } from '../../../../../core/contract/orders';
 import type { BoardOrder, StaffOrder } from '../../../../../core/contract/staff-orders';
+import { toCents } from '../../../../../core/rules/money';
 import { type Html, type HtmlPart, html } from '../../../../text/html';
 import type { Visit } from '../../page';
 import { facts, tag } from '../../parts';
@@ -53,6 +54,18 @@ export function billedLines(visit: Visit, lines: OrderLine[]): [HtmlPart, HtmlPa
     html`${line.qty} × <bdi>${line.name}</bdi> <bdi class="hint">${line.unit}</bdi>${lineChanges(visit, line)}`,
     visit.money(line.finalAmount),
   ]);
+}
+
+type BagItem = Pick<OrderLine, 'productId' | 'name' | 'unit' | 'qty' | 'grams'> & { cents: number };
+
+/** What the shopper got. A substitute stands under its own name. */
+export function itemsInBag(lines: OrderLine[]): BagItem[] {
+  const items = lines.flatMap(({ pickedQty, finalAmount, substitute, ...line }) => {
+    const substituteCents = toCents(substitute?.amount ?? '0');
+    const own = { ...line, qty: pickedQty ?? line.qty, cents: toCents(finalAmount) - substituteCents };
+    return substitute ? [own, { ...substitute, grams: null, cents: substituteCents }] : [own];
+  });
+  return items.filter(({ qty }) => qty > 0);
 }
 
 /** What the order costs, what went back, and what is paid and due. */

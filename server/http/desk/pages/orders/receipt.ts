@@ -1,9 +1,9 @@
 import type { Receipt } from '../../../../../core/contract/orders';
-import { toCents } from '../../../../../core/rules/money';
+import { formatCents, toCents } from '../../../../../core/rules/money';
 import { type Html, html } from '../../../../text/html';
 import type { DeskPage, Visit } from '../../page';
 import { facts, printButton } from '../../parts';
-import { backToOrder, billedLines, ORDER_PATH, orderParams } from './order-parts';
+import { backToOrder, itemsInBag, ORDER_PATH, orderParams } from './order-parts';
 
 export function rateText({ t, language }: Visit, rate: number | null): string {
   return rate === null
@@ -31,6 +31,15 @@ export function vatTable(visit: Visit, rows: Receipt['vat']): Html {
       )}
     </tbody>
   </table>`;
+}
+
+function goods({ t, money }: Visit, lines: Receipt['lines']): Html {
+  return facts(
+    itemsInBag(lines).map(({ qty, name, unit, grams, cents }) => [
+      html`${qty} × <bdi>${name}</bdi> <bdi class="hint">${grams ? t('desk:orders.weighed', { grams }) : unit}</bdi>`,
+      money(formatCents(cents)),
+    ]),
+  );
 }
 
 function refundSection(visit: Visit, { at, amount, lines, vat }: Receipt['refunds'][number]): Html {
@@ -67,7 +76,7 @@ export const receiptPage: DeskPage = {
           </p>
           ${!receipt.final && html`<p class="caution">${t('desk:receipt.notFinal')}</p>`}
         </section>
-        <section>${facts(billedLines(visit, receipt.lines))}</section>
+        <section>${goods(visit, receipt.lines)}</section>
         <section>${sums} ${vatTable(visit, receipt.vat)}</section>
         ${receipt.refunds.map((refund) => refundSection(visit, refund))}
       </div>

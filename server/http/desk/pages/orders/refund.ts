@@ -2,13 +2,14 @@ import type { StaffOrder } from '../../../../../core/contract/staff-orders';
 import { groupBy } from '../../../../../core/rules/group-by';
 import { formatCents, sumOf, toCents } from '../../../../../core/rules/money';
 import { canPick } from '../../../../../core/rules/order-status';
+import { type PaymentMethod, refundMethod } from '../../../../../core/rules/payment-state';
 import { invalid, Refusal } from '../../../../refusal';
 import { html } from '../../../../text/html';
 import { askFirst, button, form } from '../../forms';
 import type { DeskPage } from '../../page';
 import { card } from '../../parts';
 import type { Typed } from '../../typed';
-import { backToOrder, ORDER_PATH, orderParams, orderUrl, readOrder } from './order-parts';
+import { backToOrder, itemsInBag, ORDER_PATH, orderParams, orderUrl, readOrder } from './order-parts';
 
 interface Supplied {
   productId: string;
@@ -20,23 +21,15 @@ interface Supplied {
 
 export const canRefund = (order: StaffOrder): boolean => toCents(order.refundable) > 0 && !canPick(order);
 
-/** What the shopper got, by product. A substitute counts under its own name. */
+const goesBackBy = ({ paidWith, shopper }: StaffOrder): PaymentMethod =>
+  refundMethod(paidWith!, { isDeleted: !shopper });
+
 function suppliedProducts({ lines, refunds }: StaffOrder): Supplied[] {
-  const items = lines.flatMap(({ productId, name, qty, pickedQty, finalAmount, substitute }) => {
-    const substituteCents = toCents(substitute?.amount ?? '0');
-    const own = { productId, name, qty: pickedQty ?? qty, cents: toCents(finalAmount) - substituteCents };
-    return substitute ? [own, { ...substitute, cents: substituteCents }] : [own];
-  });
   const refunded = groupBy(
     refunds.flatMap((refund) => refund.lines),
     ({ productId }) => productId,
   );
-  return [
-    ...groupBy(
-      items.filter(({ qty }) => qty > 0),
-      ({ productId }) => productId,
-    ),
-  ].map(([productId, group]) => ({
+  return [...groupBy(itemsInBag(lines), ({ productId }) => productId)].map(([productId, group]) => ({
     productId,
     name: group[0]!.name,
     qty: sumOf(group, ({ qty }) => qty),
@@ -84,7 +77,7 @@ export const refundPage: DeskPage = {
       html`<div class="card">
         ${input('amount', t('desk:afterwards.byAmount'), { kind: 'amount', whenInvalid: t('desk:afterwards.amountInvalid', { most }) })}
         ${input('reason', t('desk:afterwards.reason'), { hint: t('desk:afterwards.reasonHint') })}
-        ${askFirst(t('desk:afterwards.refund'), t(`desk:afterwards.goesBack.${order.paidWith}`), button(t('desk:afterwards.refundConfirm'), { look: 'danger' }), { isNext: true })}
+        ${askFirst(t('desk:afterwards.refund'), t(`desk:afterwards.goesBack.${goesBackBy(order)}`), button(t('desk:afterwards.refundConfirm'), { look: 'danger' }), { isNext: true })}
       </div>`,
     ]);
     return {
@@ -99,7 +92,7 @@ export const refundPage: DeskPage = {
       const amount = typed.optional('amount') ? typed.amount('amount') : undefined;
       if (!amount && lines.length === 0) throw invalid({ amount: 'invalid' });
       const body = { reason: typed.text('reason'), amount, lines: lines.length > 0 ? lines : undefined };
-      const { id, paidWith } = await visit
+      const order = await visit
         .call('POST /staff/orders/:id/refunds', { params: orderParams(visit), body })
         .catch((error: unknown) => {
           throw amount && error instanceof Refusal && error.code === 'refund_too_large'
@@ -107,8 +100,8 @@ export const refundPage: DeskPage = {
             : error;
         });
       return {
-        goTo: orderUrl(id),
-        notice: paidWith === 'till' ? 'desk:afterwards.handBack' : 'desk:afterwards.refunded',
+        goTo: orderUrl(order.id),
+        notice: goesBackBy(order) === 'till' ? 'desk:afterwards.handBack' : 'desk:afterwards.refunded',
       };
     },
   },
