@@ -9,7 +9,6 @@ import { Text } from '@/components/content/Text';
 import { Separator } from '@/components/layout/Separator';
 import { AmountRow } from '@/components/lists/AmountRow';
 import { useFormat } from '@/domains/formats/use-format';
-import { useStoreClock } from '@/domains/formats/use-store-clock';
 import { useDueText } from '@/domains/orders/use-due-text';
 import { useStore } from '@/queries/stores';
 import { CancelOrder } from './CancelOrder';
@@ -27,7 +26,6 @@ export function OrderDetail({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
   const store = useStore(order.storeId).data;
-  const clock = useStoreClock(store?.timeZone);
   const dueText = useDueText(order);
   const changesOf = useLineChanges();
   // An order that an earlier release saved on the device has no final total and no refunds.
