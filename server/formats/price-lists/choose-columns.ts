@@ -7,7 +7,6 @@ import {
   DRAINED_HEADINGS,
   type Field,
   FIELDS,
-  fold,
   headingKey,
   keysOf,
   QUANTITY_HEADINGS,
