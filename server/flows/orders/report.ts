@@ -11,7 +11,7 @@ import { found, invalid } from '../../refusal';
 import { sumTillCredits } from '../../modules/wallet/credits';
 import { sumWallets } from '../wallet/history';
 
-/** Nothing is known of what a payment without an order was for. */
+/** A payment without an order names no goods, so it has no VAT rate. */
 const UNSPECIFIED_SALE = { isRefund: false, rate: null, depositCents: 0, feeCents: 0, vatCents: 0 };
 
 const cents = (totals: JournalTotal[], figure: Figure): number => sumOf(totals, (total) => total[figure]);

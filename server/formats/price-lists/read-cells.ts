@@ -5,7 +5,7 @@ import { Unreadable } from '../tables/reasons';
 import { type Cell, quote, textOf } from '../tables/table';
 import type { Field } from './headings';
 import { readCents, readStock, readVatRate } from './read-amounts';
-import { readBarcodes, readCode } from './read-codes';
+import { readBarcodes, readProductCode } from './read-codes';
 import {
   type Nutrient,
   NUTRIENTS,
@@ -46,7 +46,7 @@ const nutrientReaders = Object.fromEntries(
 
 const READERS = {
   sku: (cell: Cell) => {
-    const code = spreadsheetError(cell) ?? readCode(cell);
+    const code = spreadsheetError(cell) ?? readProductCode(cell);
     return code instanceof Unreadable ? code : code && tidyText(code, sku, SPACES_AND_CONTROLS);
   },
   name: text(name),

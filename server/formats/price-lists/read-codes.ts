@@ -17,7 +17,7 @@ interface Barcodes {
 }
 
 /** Undoes what spreadsheets and exports do to a code: `'0123'`, `="0123"`, `1.234E+03`, invisible marks. */
-export function readCode(cell: Cell): string | Unreadable {
+export function readProductCode(cell: Cell): string | Unreadable {
   const text = textOf(cell);
   if (/^[\w-]*$/.test(text)) return text;
   const code = text
@@ -37,7 +37,7 @@ export function readCode(cell: Cell): string | Unreadable {
  * the check by chance, so the column as a whole decides.
  */
 export function shortCodesAreBarcodes(cells: Cell[]): boolean {
-  const short = cells.map(readCode).filter((code) => typeof code === 'string' && /^\d{7}$/.test(code));
+  const short = cells.map(readProductCode).filter((code) => typeof code === 'string' && /^\d{7}$/.test(code));
   return short.filter((code) => 'gtins' in readGtin(`0${code}`)).length * 2 >= short.length;
 }
 
@@ -46,7 +46,7 @@ export function readBarcodes(cell: Cell, padsShortCodes = true): Barcodes | Unre
   if (PLAIN_BARCODE.test(text) && isValid(text)) return { valid: [text], others: [] };
   const barcodes: Barcodes = { valid: [], others: [] };
   for (const listed of text.split(/\n|[,;|](?=\s*\d{7})(?!\d+e\+)/i)) {
-    const code = readCode(listed);
+    const code = readProductCode(listed);
     if (code instanceof Unreadable) return code;
     const part = code.replace(/[.,]0{1,2}$/, '');
     const typed = normaliseDigits(part);

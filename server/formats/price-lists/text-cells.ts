@@ -12,7 +12,7 @@ export function unmarkText(text: string): string {
   return text.startsWith("'") && NOT_PLAIN_TEXT.test(text) ? text.slice(1) : text;
 }
 
-/** `readCode` takes one apostrophe off each end, so a code that ends in one gets a second. */
+/** `readProductCode` takes one apostrophe off each end, so a code that ends in one gets a second. */
 export function markCode(code: string): string {
   if (/['’`]$/.test(code)) return `'${code}'`;
   return /^\P{L}/u.test(code) || LOOKS_LIKE_DATE.test(code) ? `'${code}` : code;
