@@ -1,5 +1,9 @@
 // Money that comes from outside the app: transfers, the till, and a bank's 3-D Secure page.
 import { randomUUID } from 'node:crypto';
+import { toCents } from '../../core/rules/money';
+import { findWalletReferences } from '../../core/rules/wallet-reference';
+import { fingerprintOf, keyOf } from '../../server/modules/bank/repeats';
+import { bankEntries } from '../../server/modules/bank/schema';
 import { answerBank, creditAtTill, importStatement } from '../support/bank';
 import { camt, csv, mt940 } from '../support/statement-files';
 
@@ -28,6 +32,26 @@ async function downloadStatement({ world, random }) {
   if (entries.length === 0) return;
   const { status } = await importStatement(world.shop, random.pick([camt, csv, mt940])(entries));
   if (status === 200) for (const entry of entries) entry.imported = true;
+}
+
+/** A manager looks up at the bank each entry that may be a repeat, and books it only if it arrived once more. */
+export async function decideDoubtfulEntries({ server, transfers }) {
+  const rows = await server.db.select().from(bankEntries);
+  const unaccounted = transfers.filter(({ imported }) => imported);
+  function takeTransferOf(row) {
+    const at = unaccounted.findIndex(
+      ({ day, amount, text }) =>
+        keyOf(row) ===
+        keyOf({ bookedOn: day, fingerprint: fingerprintOf(toCents(amount), 'EUR', findWalletReferences(text)) }),
+    );
+    return at === -1 ? undefined : unaccounted.splice(at, 1)[0];
+  }
+  rows.filter(({ reason }) => reason !== 'maybe_repeated').forEach(takeTransferOf);
+  for (const row of rows.filter(({ reason }) => reason === 'maybe_repeated')) {
+    const real = takeTransferOf(row);
+    if (real) await server.staff(`POST /staff/bank-entries/${row.id}/assign`, { body: { reference: real.text } });
+    else await server.staff(`POST /staff/bank-entries/${row.id}/set-aside`);
+  }
 }
 
 async function payAtTill({ world, random, shopper }) {

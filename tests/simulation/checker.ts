@@ -43,7 +43,8 @@ function* checkCredits(tables, world) {
     yield 'the till credits are not those that were acknowledged';
 
   const imported = world.transfers.filter((transfer) => transfer.imported);
-  if (sum(tables.bank_entries) !== sum(imported, cents)) yield 'a transfer was lost, or counted twice';
+  const counted = tables.bank_entries.filter(({ state }) => state !== 'set_aside');
+  if (sum(counted) !== sum(imported, cents)) yield 'a transfer was lost, or counted twice';
   const [sentBy, creditsOf] = [lookUpBy(imported, 'userId'), lookUpBy(given('bank'), 'user_id')];
   for (const { id, deleted_at } of tables.profiles) {
     const missing =

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { dumpDatabase } from '../support/dump';
 import { brokenRules } from '../support/money';
 import { useServer } from '../support/server';
+import { decideDoubtfulEntries } from './bank-operations';
 import { findViolations } from './checker';
 import { openStore, playOne, signUp } from './operations';
 import { createRandom, createWorld, injectFaults } from './world';
@@ -29,6 +30,7 @@ test(
     await Promise.all(Array.from({ length: PLAYERS }, () => play(createRandom(random.between(0, 2 ** 31)))));
 
     stopFaults();
+    await decideDoubtfulEntries(world);
     for (let hour = 0; hour < 4; hour += 1) await server.advanceClock(3601);
     if (process.env.SIMULATION_OPERATIONS)
       console.info(
