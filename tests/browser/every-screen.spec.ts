@@ -81,6 +81,8 @@ for (const language of LANGUAGES.split(',')) {
       await settle();
       if (route !== '+not-found') await expect(page).toHaveURL(new RegExp(`/${route.replace(/\[\w+\]/, '.+')}(\\?|$)`));
       await expect(page.locator('html')).toHaveAttribute('lang', new RegExp(`^${language}`));
+      // A guarded button is dimmed for its first half second.
+      if (SCREENSHOTS) await page.waitForTimeout(600);
       for (const viewName of views) {
         const view = ALL_VIEWS[viewName];
         await show(view);
