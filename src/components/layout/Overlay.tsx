@@ -23,7 +23,8 @@ const WINDOW_FOCUS_MS = 150;
 export function Overlay({ label, placement, onClose, children }: OverlayProps): ReactElement {
   const styles = useStyles();
   const direction = useDirection();
-  const paddingTop = useSafeAreaInsets().top + spacing.xl;
+  const { top, left, right } = useSafeAreaInsets();
+  const clearOfNotch = { paddingTop: top + spacing.xl, paddingHorizontal: Math.max(left, right) };
   const [canRaiseKeyboard, setCanRaiseKeyboard] = useState(Platform.OS !== 'android');
   // Closing uncovers the screen's own buttons.
   useLayoutEffect(() => restartTapGuards, []);
@@ -39,7 +40,7 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
     >
       <Directed direction={direction} style={styles.scrim} onAccessibilityEscape={onClose}>
         <AboveKeyboard style={styles.fill}>
-          <View style={[styles.stage, { justifyContent: placement, paddingTop }]}>
+          <View style={[styles.stage, clearOfNotch, { justifyContent: placement }]}>
             <CanRaiseKeyboard value={canRaiseKeyboard}>{children}</CanRaiseKeyboard>
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
           </View>

@@ -21,7 +21,7 @@ interface SheetProps {
 export function Sheet({ visible, title, onClose, testID, children }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const marginBottom = useSafeAreaInsets().bottom;
   if (!visible) return null;
   const top = (
     <View style={styles.top}>
@@ -37,7 +37,8 @@ export function Sheet({ visible, title, onClose, testID, children }: SheetProps)
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
+          style={{ marginBottom }}
+          contentContainerStyle={styles.content}
         >
           {children}
         </ScrollView>
@@ -65,5 +66,5 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     paddingBottom: spacing.sm,
   },
   title: { flex: 1 },
-  content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
 }));
