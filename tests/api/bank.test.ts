@@ -302,6 +302,16 @@ describe('deletion', () => {
     await markAllPaid();
   });
 
+  test('a transfer that still waits keeps its sender until it is set aside', async () => {
+    const sender = 'AT611904300234573201';
+    await imported(camt([transfer(4, '1500.00')]).replaceAll(SENDER.iban, sender));
+    await ok(deleteAccount(ann));
+    const [entry] = await waitingEntries(server);
+    expect(entry).toMatchObject({ amount: '1500.00', senderIban: sender, senderName: SENDER.name });
+    await ok(server.staff(`POST /staff/bank-entries/${entry.id}/set-aside`));
+    expect(await dump()).not.toMatch(new RegExp(`${sender}|${reference}`));
+  });
+
   test('without an IBAN, till money is claimed with a mailed code', async () => {
     await ok(creditAtTill(server, reference, '5.00'));
     await ok(deleteAccount(ann));

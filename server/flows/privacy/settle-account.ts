@@ -3,6 +3,7 @@ import { formatCents } from '../../../core/rules/money';
 import { secondsAfter } from '../../adapters/clock';
 import type { Context } from '../../context';
 import type { Db } from '../../db/types';
+import { detachWaitingEntries } from '../../modules/bank/entries';
 import { eraseCards, listEveryCard, purgeCards } from '../../modules/cards/cards';
 import { countCharges, IN_FLIGHT_SECONDS, listChargesInFlight, purgePayments } from '../../modules/payments/payments';
 import { cardsAwaitingRefund, describeRefund, listRefunds, purgeRefunds } from '../../modules/payments/refunds';
@@ -51,6 +52,7 @@ export async function settleAccount(tx: Db, ctx: Context, userId: string): Promi
   await closeFailedOrders(tx, ctx, await listFailedOrders(tx, userId));
 
   const payouts = await payOutBalance(tx, ctx, userId);
+  await detachWaitingEntries(tx, userId);
   await eraseCards(tx, userId, now);
   const refunds = (await listRefunds(tx, userId)).filter((refund) => !refund.paidAt).map(describeRefund);
   return [...payouts, ...refunds];

@@ -114,7 +114,7 @@ export async function undoCredit(ctx: Context, id: string): Promise<WalletCredit
     if (cents === 0) throw alreadySpent();
     await takeBack(tx, credit, cents, ctx.clock.now());
     if (credit.bankEntryId && cents === leftCents)
-      await updateBankEntry(tx, credit.bankEntryId, { state: 'waiting', reason: 'undone' });
+      await updateBankEntry(tx, credit.bankEntryId, { state: 'waiting', reason: 'undone', userId: null });
     await tellShopper(tx, ctx, await lockOwner(tx, userId), 'topUpUndone', cents);
   });
   ctx.jobs.wake(sendMail.name);

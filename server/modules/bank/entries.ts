@@ -68,6 +68,14 @@ export async function updateBankEntry(tx: Db, id: string, changes: Partial<BankE
   await tx.update(bankEntries).set(changes).where(eq(bankEntries.id, id));
 }
 
+/** Money that never reached a departing shopper's wallet keeps its sender until a manager has sent it back. */
+export async function detachWaitingEntries(tx: Db, userId: string): Promise<void> {
+  await tx
+    .update(bankEntries)
+    .set({ userId: null })
+    .where(and(eq(bankEntries.userId, userId), eq(bankEntries.state, 'waiting'), gt(bankEntries.amountCents, 0)));
+}
+
 export function toBankEntry(row: BankEntryRow): BankEntry {
   return { ...row, amount: formatCents(row.amountCents) };
 }
