@@ -207,8 +207,8 @@ export function cameraButton({ t }: Guest): Html {
   return html`<button
     type="button"
     class="quiet camera"
-    aria-label="${t('desk:till.camera')}"
-    data-failure="${t('desk:till.noCamera')}"
+    aria-label="${t('desk:frame.camera')}"
+    data-failure="${t('desk:frame.noCamera')}"
     data-close="${t('desk:frame.backToDesk')}"
   >
     <svg viewBox="0 0 24 24" width="24" height="24" aria-hidden="true">
