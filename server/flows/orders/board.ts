@@ -19,10 +19,16 @@ async function toBoardOrders(db: Db, orders: Headline[]): Promise<BoardOrder[]> 
     orders.map(({ userId }) => userId),
   );
   return orders.map((order) => ({
+    id: order.id,
+    mode: order.mode,
+    status: order.status,
+    current: order.current,
+    closedReason: order.closedReason,
+    paymentMethod: order.paymentMethod,
+    paymentState: order.paymentState,
     shopperName: names.get(order.userId) ?? '',
     finalTotal: formatCents(order.finalTotalCents),
     slot: toSlot(order),
-    ...order,
     number: String(order.number),
     estimatedAt: order.estimatedAt.toISOString(),
   }));

@@ -77,8 +77,9 @@ async function applyTicks(
   const totalCents = finalTotalCents({ ...order, lines });
   requireCoveredByPayment(order, totalCents);
 
-  // This locks all the order's products in id order, so the counts that follow cannot deadlock.
-  await changeStock(tx, [...holdChanges(order.lines, -1), ...holdChanges(lines, 1)]);
+  // This locks all the ticked products in id order, so the counts that follow cannot deadlock.
+  const isTicked = (line: StoredLine): boolean => ticks.some(({ productId }) => productId === line.productId);
+  await changeStock(tx, [...holdChanges(order.lines.filter(isTicked), -1), ...holdChanges(lines.filter(isTicked), 1)]);
   // What was picked stays in the shelf count until the order is settled.
   for (const { productId, qty, shelfEmpty } of ticks) if (shelfEmpty) await setShelfCount(tx, productId, qty ?? 0);
   if (changed.size === 0) return order;

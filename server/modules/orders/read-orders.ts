@@ -58,9 +58,17 @@ export async function findOrder(db: Db, id: string, userId?: string): Promise<St
   return found(userId && order?.userId !== userId ? undefined : order, 'order');
 }
 
+const headerById = perDatabase((db) =>
+  db
+    .select()
+    .from(orders)
+    .where(eq(orders.id, sql.placeholder('id')))
+    .prepare('order_header_by_id'),
+);
+
 /** The order's own row, without its lines, events and money. */
 export async function findOrderHeader(db: Db, id: string): Promise<OrderRow> {
-  const [row] = await db.select().from(orders).where(eq(orders.id, id));
+  const [row] = await headerById(db).execute({ id });
   return found(row, 'order');
 }
 

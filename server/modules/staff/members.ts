@@ -1,8 +1,9 @@
-import { and, eq, getTableColumns, gt, lte } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
 import type { Member } from '../../../core/contract/staff';
 import { secondsAfter } from '../../adapters/clock';
 import { keyedHash } from '../../config/secrets';
 import type { Context } from '../../context';
+import { perDatabase } from '../../db/prepared';
 import type { Db } from '../../db/types';
 import { found, Refusal } from '../../refusal';
 import { staffMembers as members, staffSignIns as signIns } from './schema';
@@ -48,12 +49,17 @@ export async function findMemberByEmail(db: Db, email: string): Promise<Member |
 
 const hashOf = (ctx: Context, token: string): string => keyedHash(ctx, 'staff-sign-in', token);
 
-export async function findMemberByToken(ctx: Context, token: string): Promise<Member | undefined> {
-  const [member] = await ctx.db
+const memberByToken = perDatabase((db) =>
+  db
     .select(getTableColumns(members))
     .from(signIns)
     .innerJoin(members, eq(members.id, signIns.memberId))
-    .where(and(eq(signIns.tokenHash, hashOf(ctx, token)), gt(signIns.expiresAt, ctx.clock.now())));
+    .where(and(eq(signIns.tokenHash, sql.placeholder('tokenHash')), gt(signIns.expiresAt, sql.placeholder('now'))))
+    .prepare('member_by_token'),
+);
+
+export async function findMemberByToken(ctx: Context, token: string): Promise<Member | undefined> {
+  const [member] = await memberByToken(ctx.db).execute({ tokenHash: hashOf(ctx, token), now: ctx.clock.now() });
   return member;
 }
 
