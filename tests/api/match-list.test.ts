@@ -53,3 +53,12 @@ test('a list of more than 100 entries is refused, and the refusal names the limi
   const { status, body } = await send('milk\n'.repeat(101));
   expect([status, body.error.message]).toEqual([400, expect.stringContaining('100 entries')]);
 });
+test.each([
+  ['only starts a word', 'ham', [{ name: 'Hamburger buns' }]],
+  ['is spread over a category and a start', 'toilet paper', [{ name: 'Paperstick swabs', category: 'Toilet goods' }]],
+  ['is one slip from a word that describes', 'toaster', [{ name: 'Toasted sesame oil' }]],
+])('an entry that %s is not found', async (_, text, products) => {
+  const { id } = await server.openStore(products);
+  const { items } = await ok(server.call(`POST /stores/${id}/match-list`, { body: { text } }));
+  expect(items).toMatchObject([{ text, products: [], correctedTo: null }]);
+});

@@ -247,3 +247,23 @@ test('any name finds its own product', async () => {
   const store = await storeWith(pieces.map((parts, index) => `${1000 + index} ${parts.join('')}`));
   for (const { name } of store.products) expect(await namesFor(name, store)).toContain(name);
 });
+
+test('a last syllable is no part of a compound, even if both halves are words', async () => {
+  const store = await storeWith(['Alaska Seelachs mit Kräutern', 'Alas Würzmischung für Geflügel', 'Kakao']);
+  expect(await namesFor('ka', store)).toEqual(['Kakao']);
+});
+
+test('a terse price list gives the usual kind first, and is found by the initials that it uses', async () => {
+  const rolls = ['BIJELI', 'VLAŽNI', 'BRESKVA', 'KAMILICA', 'MEKANI'].map((kind) => `TP ${kind} 8/1`);
+  const milks = ['ČOKOLADNO 200ML', 'TRAJNO 2.8% 1L', 'SVJEŽE 2.8% 1L BOCA'].map((kind) => `MLIJEKO ${kind}`);
+  const store = await server.openStore(
+    [
+      ...[...milks, 'SOL ZA PERILICU', 'SOL MORSKA SITNA'].map((name) => ({ name, category: 'TRGOVINA' })),
+      ...['ŠTAPIĆI PAPIRNATI', ...rolls].map((name) => ({ name, category: 'TOALETNE POTREPŠTINE' })),
+    ],
+    { country: 'HR' },
+  );
+  expect((await namesFor('mlijeko', store))[0]).toBe('MLIJEKO TRAJNO 2.8% 1L');
+  expect((await namesFor('sol', store))[0]).toBe('SOL MORSKA SITNA');
+  expect(await namesFor('toaletni papir', store)).toEqual(rolls);
+});

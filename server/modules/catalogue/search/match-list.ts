@@ -7,16 +7,23 @@ import { readProducts } from '../product-lists';
 import { correctedText, findByBarcode } from '.';
 import { readCandidates } from './candidates';
 import { findMatches, openSearcher, type Outcome } from './matches';
-import { type Candidate, rank } from './rank';
+import { type Candidate, hasWholeWord, type Match, rank } from './rank';
 
 const PRODUCTS_PER_ENTRY = 5;
 /** Leaves most of the pool's connections to other shoppers. */
 const SEARCHES_AT_ONCE = 3;
 
+/** A search may show what is merely possible, but a list's first match goes into the cart. */
+function sureMatches({ matches, readings, replaced, keepsTyped }: Outcome): Match[] {
+  const sure = matches.filter(({ candidate, isGuess }) => !isGuess && hasWholeWord(candidate, readings));
+  // A correction that names no product has probably bent a right word for something that the store lacks.
+  return replaced && !keepsTyped && !sure.some(({ isNamed }) => isNamed) ? [] : sure;
+}
+
 /** Having bought milk chocolate does not make it the best match for "milk". */
-function boughtMatches({ matches, readings }: Outcome, bought: Candidate[]): string[] {
-  const fitting = rank(bought, readings).filter(
-    ({ isNamed, isGuess }) => !isGuess && (isNamed || !matches[0]?.isNamed),
+function boughtMatches(outcome: Outcome, bought: Candidate[]): string[] {
+  const fitting = sureMatches({ ...outcome, matches: rank(bought, outcome.readings) }).filter(
+    ({ isNamed }) => isNamed || !outcome.matches[0]?.isNamed,
   );
   const ids = new Set(fitting.map(({ candidate }) => candidate.id));
   return bought.map(({ id }) => id).filter((id) => ids.has(id));
@@ -45,7 +52,7 @@ export async function matchEntries(
   async function choose(entry: ListEntry): Promise<{ entry: ListEntry; outcome: Outcome; ids: string[] }> {
     const scanned = (await findByBarcode(db, entry.text, { storeId })).map(({ id }) => id);
     const outcome = await findMatches(searcher, entry.text);
-    const best = outcome.matches.filter(({ isGuess }) => !isGuess).slice(0, PRODUCTS_PER_ENTRY);
+    const best = sureMatches(outcome).slice(0, PRODUCTS_PER_ENTRY);
     // What cannot be bought gives way to the same thing in stock.
     const ready = best.filter(({ candidate, isNamed }) => candidate.inStock && isNamed === best[0]?.isNamed);
     const ids = [
@@ -69,7 +76,7 @@ export async function matchEntries(
       ...entry,
       qty,
       products,
-      correctedTo: outcome.keepsTyped ? null : correctedText(entry.text, outcome, products),
+      correctedTo: outcome.keepsTyped || products.length === 0 ? null : correctedText(entry.text, outcome, products),
     };
   });
 }

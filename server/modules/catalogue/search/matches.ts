@@ -1,11 +1,11 @@
-// Finds what a text means: as typed, else with its spelling corrected, else without one of its words.
+// Finds what a text means: as typed, else with its spelling corrected, else without one of its words, else by its initials.
 import type { Db } from '../../../db/types';
 import { findCandidates, resultKeyOf, type Scope } from './candidates';
 import { withoutCapital } from './entry';
 import { tierQueries } from './index-queries';
 import { type Catalogues, readLexicon } from './lexicon';
-import { type Candidate, type Match, rank } from './rank';
-import { correctionsOf, type Lexicon, type Reading, readingsOf, requiredWords } from './readings';
+import { type Candidate, hasWholeWord, type Match, rank } from './rank';
+import { correctionsOf, type Lexicon, type Reading, readingsOf, requiredWords, type Sought } from './readings';
 import { withoutDoubles } from '../../../text/typos';
 import { isNumber } from './words';
 
@@ -57,6 +57,8 @@ export async function openSearcher(db: Db, scope: Scope): Promise<Searcher> {
   return searcher;
 }
 
+const exactly = (word: string): Sought => ({ word, forms: [word], kinds: new Set(), holders: new Set(), starts: [] });
+
 /** Word by word, the spelling that most products have. A word that matches as typed gives way only to twice as many. */
 async function likeliestWords(searcher: Searcher, asTyped: Reading, corrections: string[][]): Promise<string[]> {
   if (corrections.flat().length === 1) return asTyped.map(({ word }, at) => corrections[at]![0] ?? word);
@@ -68,7 +70,7 @@ async function likeliestWords(searcher: Searcher, asTyped: Reading, corrections:
     let likeliest = sought.word;
     matches = typedMatches;
     for (const word of corrections[at]!) {
-      const found = rank(candidates, [[{ word, forms: [], kinds: new Set(), holders: new Set(), starts: [] }]]);
+      const found = rank(candidates, [[exactly(word)]]);
       if (found.length > matches.length && found.length >= 2 * typedMatches.length)
         [likeliest, matches] = [word, found];
     }
@@ -93,6 +95,7 @@ async function correct(searcher: Searcher, typed: Outcome): Promise<Outcome> {
   if (replaced.size === 0) return typed;
   const corrected = await searcher.run(readingsOf(words, lexicon));
   if (corrected.matches.length < Math.max(1, 2 * typed.matches.length)) return typed;
+  if (!corrected.matches.some(({ candidate }) => hasWholeWord(candidate, corrected.readings))) return typed;
   if (!hasMatches) return { ...corrected, replaced };
 
   // "mozarella" can only mean mozzarella, but someone who types "batter" wants it before butter.
@@ -128,6 +131,15 @@ function isBrand({ readings, matches, isPartial }: Outcome): boolean {
   return !isPartial && branded.length > FEW_MATCHES && branded.length >= BRAND_SHARE * matches.length;
 }
 
+/** Price lists shorten what many names repeat: "TP" for toilet paper. Initials with a vowel may be a word of their own. */
+async function findByInitials(searcher: Searcher, words: string[]): Promise<Outcome | undefined> {
+  const initials = words.map((word) => word[0]).join('');
+  if (/[^a-z]|[aeiouy]/.test(initials) || !searcher.lexicon.vocabulary.has(initials)) return undefined;
+  const outcome = await searcher.run([[exactly(initials)]]);
+  if (outcome.matches.filter(({ isNamed }) => isNamed).length <= FEW_MATCHES) return undefined;
+  return { ...outcome, replaced: new Map(words.map((word, at) => [word, at === 0 ? initials : ''])) };
+}
+
 /**
  * For a text that finds nothing, what it finds with one word less. That is never its noun, since "red wine" is no
  * reason to show red peppers, unless a brand is left: "Barilla pasta" may be called only "Barilla penne".
@@ -153,5 +165,5 @@ export async function loosen(searcher: Searcher, text: string): Promise<Outcome 
     const outcome = at === nounAt ? undefined : await without(at);
     if (outcome?.matches[0]?.isNamed) return outcome;
   }
-  return undefined;
+  return findByInitials(searcher, words);
 }

@@ -88,6 +88,8 @@ export interface Description {
   name: NameWord[];
   /** The same for all sizes of a product. */
   nameWithoutAmounts: string;
+  /** The numbers in the name, each once. */
+  figures: string[];
   /** The words of the brand and pack size. */
   label: string[];
   categoryOutline: string;
@@ -104,7 +106,8 @@ export function readOutline(outline: string, language: string): Description {
   const [, nameOutline = '', label = '', categoryOutline = ''] = key.split('|');
   const name = findNouns(nameOutline, grammarOf(language));
   const nameWithoutAmounts = name.map(({ word, isFiller }) => (isFiller ? '' : word)).join('');
-  const description = { name, nameWithoutAmounts, label: label.split(' '), categoryOutline };
+  const figures = [...new Set(name.map(({ word }) => word).filter(isNumber))];
+  const description = { name, nameWithoutAmounts, figures, label: label.split(' '), categoryOutline };
   descriptions.set(key, description);
   return description;
 }

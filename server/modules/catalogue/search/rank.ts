@@ -22,6 +22,9 @@ export interface Match {
   isNamed: boolean;
   /** A word is only in a category of several things, as "eggs" is for milk in "Dairy and eggs". */
   isGuess: boolean;
+  figures: string[];
+  /** How often the other matches in its category have the figures of its name. */
+  usualness: number;
 }
 
 /** How well a word of a product matches a typed one. */
@@ -41,7 +44,7 @@ const WEIGHT = {
   farAway: -12,
 };
 const REVERSED_ORDER = 0.4;
-const OTHER_WORDS = { most: 8, whenNotInName: 2 };
+const OTHER_WORDS = { most: 8, whenNotInName: 2, forPreposition: 2 };
 /** At this distance a store loses half of `WEIGHT.farAway`. */
 const FAR_AWAY_KM = 100;
 const VOTERS_PER_CATEGORY = 20;
@@ -52,6 +55,18 @@ function qualityOf(word: string, sought: Sought, grammar: Grammar): number {
   if (sought.kinds.has(word)) return grammar.compounds ? QUALITY.kind : QUALITY.kindWhereRare;
   if (sought.starts.some((start) => word.startsWith(start))) return QUALITY.start;
   return sought.holders.has(word) ? QUALITY.holder : 0;
+}
+
+/** Whether a sought word is whole in the name or brand, or all are in the category. "Egg" only starts "Eggplant". */
+export function hasWholeWord({ outline, language }: Candidate, readings: Reading[]): boolean {
+  const grammar = grammarOf(language);
+  const { name, label, categoryOutline } = readOutline(outline, language);
+  const isIn = (words: string[]) => (sought: Sought) =>
+    words.some((word) => qualityOf(word, sought, grammar) > QUALITY.start);
+  const ownWords = [...name.map(({ word }) => word), ...label];
+  if (readings.some((reading) => reading.some(isIn(ownWords)))) return true;
+  const categoryWords = findNouns(categoryOutline, grammar).map(({ word }) => word);
+  return readings.some((reading) => reading.every(isIn(categoryWords)));
 }
 
 /** How a name or category answers one reading. */
@@ -67,6 +82,9 @@ interface Fit {
 function fit(text: NameWord[], reading: Reading, grammar: Grammar): Fit {
   const content = text.filter(({ isFiller }) => !isFiller);
   const result: Fit = { qualities: [], nounChance: 0, order: reading.length > 1 ? 0 : 1, otherWords: content.length };
+  // "Sal para lavavajillas" opens with its noun as "Sal marina fina" does, but is further from plain salt.
+  if (grammar.noun === 'first' && reading.length === 1 && content.at(-1)?.nounChance === NOUN_CHANCE.afterPreposition)
+    result.otherWords += OTHER_WORDS.forPreposition;
   let previousAt = NaN;
   for (const sought of reading) {
     let best = { quality: 0, merit: 0, at: NaN, chance: 0 };
@@ -131,6 +149,7 @@ function scoreByCategory(candidates: Candidate[], readings: Reading[]): Category
     const {
       name: words,
       nameWithoutAmounts,
+      figures,
       label,
       categoryOutline,
     } = readOutline(candidate.outline, candidate.language);
@@ -149,7 +168,7 @@ function scoreByCategory(candidates: Candidate[], readings: Reading[]): Category
       const score = scoreOf(qualities, name, category) + (index > 0 ? WEIGHT.rewritten : 0);
       if (best && best.score >= score) continue;
       const isGuess = isMixed && category.qualities.some((quality, at) => quality > 0 && name.qualities[at] === 0);
-      best = { candidate, score, isGuess, isNamed: name.nounChance > NOUN_CHANCE.sure / 2 };
+      best = { candidate, score, figures, usualness: 0, isGuess, isNamed: name.nounChance > NOUN_CHANCE.sure / 2 };
     }
     if (!best) continue;
     matches.push(best);
@@ -164,12 +183,20 @@ function votesFor({ voters }: Category): number {
   return Math.sqrt(best.reduce((sum, score) => sum + Math.exp(score), 0));
 }
 
+/** A store has most of the usual grade and size: many a "Milk 3.2% 1 l", and few of "Milk cocoa 200 ml". */
+function markUsualness(matches: Match[]): void {
+  const counts = new Map<string, number>();
+  for (const { figures } of matches) for (const figure of figures) counts.set(figure, (counts.get(figure) ?? 0) + 1);
+  for (const match of matches) for (const figure of match.figures) match.usualness += counts.get(figure)! - 1;
+}
+
 /** The candidates that match, best first. */
 export function rank(candidates: Candidate[], readings: Reading[]): Match[] {
   const categories = scoreByCategory(candidates, readings);
   const votes = categories.map(votesFor);
   const mostVotes = Math.max(...votes);
   for (const [index, { matches }] of categories.entries()) {
+    markUsualness(matches);
     for (const match of matches) {
       const { inStock, distanceKm } = match.candidate;
       match.score += (WEIGHT.categoryVote * votes[index]!) / mostVotes + (inStock ? 0 : WEIGHT.soldOut);
@@ -179,5 +206,5 @@ export function rank(candidates: Candidate[], readings: Reading[]): Match[] {
   const byShelf = (a: Candidate, b: Candidate): number => a.position - b.position || (a.twinKey < b.twinKey ? -1 : 1);
   return categories
     .flatMap(({ matches }) => matches)
-    .sort((a, b) => b.score - a.score || byShelf(a.candidate, b.candidate));
+    .sort((a, b) => b.score - a.score || b.usualness - a.usualness || byShelf(a.candidate, b.candidate));
 }

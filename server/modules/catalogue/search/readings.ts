@@ -91,7 +91,8 @@ function seek(word: string, lexicon: Lexicon): Sought {
   const { forms } = seekWhole(word, lexicon);
   const hasCompounds = lexicon.grammars.some(({ compounds }) => compounds);
   const parts = possibleFormsOf(word, lexicon.grammars).filter((form) => {
-    if (form.length < PART_MIN_LENGTH) return hasCompounds && forms.includes(form);
+    // "Ei" and "Öl" end compounds. Two letters that open with a consonant are just a last syllable: "Alas-ka".
+    if (form.length < PART_MIN_LENGTH) return hasCompounds && forms.includes(form) && /^[aeiou]/.test(form);
     return form.length >= TELLING_LENGTH || forms.includes(form);
   });
   const compounds = new Set(
