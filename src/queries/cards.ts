@@ -2,6 +2,7 @@ import type { RequestOf } from '@core/contract';
 import type { SavedCard } from '@core/contract/payments';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callSignedIn } from '@/api/client';
+import { Unanswered } from '@/api/errors';
 import { ignoreMissing } from '@/api/send-once';
 import { queryClient } from './client';
 import { READABLE_OFFLINE } from './saved-cache';
@@ -27,7 +28,9 @@ function reloadCards(): Promise<void> {
 
 /** The number and security code go straight to the server, and never into a cache or a store. */
 export async function tokeniseCard(body: RequestOf<'POST /cards'>['body']): Promise<SavedCard> {
-  const card = await callSignedIn('POST /cards', { body });
+  const send = (): Promise<SavedCard> => callSignedIn('POST /cards', { body });
+  // The server saves a card only once, so after a lost reply it is safe to send it again.
+  const card = await send().catch((error: unknown) => (error instanceof Unanswered ? send() : Promise.reject(error)));
   if (body.save) await reloadCards();
   return card;
 }
