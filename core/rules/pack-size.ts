@@ -24,13 +24,28 @@ const COULD_BE_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const DRAINED =
   /(?:net )?drained(?: net)?(?: weight| wt\.?)?|abtropfgewicht|abgetropft|\batg\b|(?:poids )?(?:net )?égoutté|(?:peso )?(?:net+o )?(?:escurrido|sgocciolato|drenado|escorrido)|uitlekgewicht|uitgelekt/;
 const NET_WEIGHT = /^(?:net(?: weight| wt\.?)?|netto(?:gewicht)?|füllmenge|poids net|peso net+o):? /;
+const MULTIPACK = /(\d+) ?x ?([\d.,]+ ?[a-z]+)/;
+/** Less than this share of a tin is seldom left when it is drained. */
+const LEAST_DRAINED_SHARE = 0.4;
+const BEFORE_DRAINED = new RegExp(`(?<=\\d ?[a-z]{1,2}) (?=(?:${DRAINED.source}):? ?\\d)`);
+const CONTAINER =
+  'jar|tin|can|bottle|bag|pack|packet|box|tub|pot|carton|punnet|loaf|glas|dose|flasche|beutel|packung|becher|' +
+  'bocal|boîte|bouteille|sachet|paquet|lata|bote|botella|bolsa|paquete|fles|blik|pak|zak';
+/** "340 g jar", "jar of 340 g", "6 x 330 ml cans". With no count, "330 ml cans" may be any number of them. */
+const WITH_CONTAINER = [
+  `^([\\d., x]+[a-z]{1,2})[ -](?:${CONTAINER})$`,
+  `^(\\d+ ?x[\\d., ]+[a-z]{1,2}) (?:${CONTAINER})s$`,
+  `^(?:${CONTAINER})(?: of| de| à|,)? ([\\d., ]+(?:k?g|[mc]?l))$`,
+].map((pattern) => new RegExp(pattern));
+/** "Onions per kg", "Onions (kg)". */
+const LOOSE_IN_NAME = /^\D+(?: per kg| ?\/ ?kg| \((?:per )?kg\))$/i;
 
 /** Anything in a name that looks like an amount with its unit. */
 const AMOUNT_IN_NAME =
   /(^|[\s(,]|[^\d\s.,]\.)((?:\d+ ?x ?)*\d+(?:[.,]\d+)? ?([^\d\s.,()/+]+?)(?: ?x ?\d+)?)(?=$|[\s.,)])/g;
 /** In the rest of a name, these make the amount an estimate, a bound, one part of several or a nutrient. */
 const DOUBT_IN_NAME =
-  /(?:\b(?:ca|cca|approx|about|circa|env|min|max|to|bis|per|from|over|under)\.?|[~<>≈+/]|\d ?[-–]) ?#|# ?(?:[+/]|(?:each|protein)\b)|\d ?x\b|\bx ?\d|\d ?[+/] ?\d|\d ?er\b|\bof \d|(?:multi|twin|duo|six)[ -]?pa/;
+  /(?:\b(?:ca|cca|approx|about|circa|env|min|max|to|bis|per|from|over|under)\.?|[~<>≈+/]|\d ?[-–]) ?#|# ?(?:[+/]|(?:each|protein)\b)|\d ?x\b|\bx ?\d|\d ?[+/] ?\d|\d ?(?:k?g|[mc]?l)[+/]|\d ?er\b|\bof \d|(?:multi|twin|duo|six)[ -]?pa/;
 /** The litres of such things are what they hold. A name that starts with a count may give the litres of each. */
 const NOT_ITS_VOLUME = /^\d+ |\b(?:bags|liners?|sacks|bucket|cups|mug|jug|sacs|bolsas|sacchi)\b|beutel|zakken|vreć/;
 
@@ -43,13 +58,16 @@ export function parsePackSize(unit: string): PackSize | null {
   if (unit.length > MAX_TEXT_LENGTH) return null;
   // Nearly every size is as plain as this, and needs none of the tidying below.
   if (/^\d+ ?(k?g|[mc]?l)$/.test(unit)) return agreedSize([readStatement(unit)]);
-  const text = tidy(unit)
-    .replace(/^(?:per |\/ ?)(?=\D)|^(?=(?:each|kg|kilo|kilogramm?|lb|l|litre|liter|кг)\.?$)/, '1 ')
+  const text = WITH_CONTAINER.reduce((rest, pattern) => rest.replace(pattern, '$1'), tidy(unit))
+    .replace(/^\p{Sc} ?(?=\/|per )/u, '')
+    .replace(/^(?:per |\/ ?)(?=\D)|^(?=(?:each|dozen|kg|kilo|kilogramm?|lb|l|litre|liter|кг)\.?$)/, '1 ')
     .replace(/^per /, '')
     .replace(/^pack of (\d+)$/, '$1 pcs');
   const parts = splitStatements(text);
   const drained = parts.find((part) => DRAINED.test(part));
-  const statements = (drained ? [drained.replace(DRAINED, '').replace(':', '').trim()] : parts).map(readStatement);
+  if (drained)
+    return drainedInAll(agreedSize([readStatement(drained.replace(DRAINED, '').replace(':', '').trim())]), parts);
+  const statements = parts.map(readStatement);
   // Brackets give the weight of all the pieces: `4 pcs (300 g)`. A volume there is as often that of one bottle.
   const isWeighedCount = text.includes('(') && statements.some((statement) => statement?.per === 'kg');
   return agreedSize(isWeighedCount ? statements.filter((statement) => statement?.per !== 'each') : statements);
@@ -57,23 +75,36 @@ export function parsePackSize(unit: string): PackSize | null {
 
 /** A product's pack size: that of its `unit`, or where that names no amount, the one in its name. */
 export function packSizeOf({ name, unit }: { name: string; unit: string }): PackSize | null {
+  const stated = parsePackSize(unit);
   const namesAmount = /\d/.test(unit) && /[^\d\s.,]/.test(unit);
-  return parsePackSize(unit) ?? (namesAmount ? null : packSizeInName(name));
+  // "Each" only says how the product is sold.
+  if (namesAmount || (stated && (stated.per !== 'each' || stated.micros !== MILLION))) return stated;
+  return LOOSE_IN_NAME.test(name) ? { per: 'kg', micros: MILLION } : (packSizeInName(name) ?? stated);
 }
 
 function packSizeInName(name: string): PackSize | null {
   const statements: (Statement | null)[] = [];
   const text = tidy(name);
-  const rest = (splitStatements(text).find((part) => DRAINED.test(part)) ?? text).replace(
-    AMOUNT_IN_NAME,
-    (all, before: string, amount: string, word: string) => {
-      if (!PACK_UNITS.has(word)) return all;
-      statements.push(readStatement(amount));
-      return `${before}#`;
-    },
-  );
-  const size = agreedSize(statements);
+  const parts = splitStatements(text);
+  const drained = parts.find((part) => DRAINED.test(part));
+  const rest = (drained ?? text).replace(AMOUNT_IN_NAME, (all, before: string, amount: string, word: string) => {
+    if (!PACK_UNITS.has(word)) return all;
+    statements.push(readStatement(amount));
+    return `${before}#`;
+  });
+  const size = drained ? drainedInAll(agreedSize(statements), parts) : agreedSize(statements);
   return !size || DOUBT_IN_NAME.test(rest) || (size.per === 'l' && NOT_ITS_VOLUME.test(rest)) ? null : size;
+}
+
+/** In `3 x 80 g (56 g drained)` the drained weight is that of one tin, and in `3 x 80 g (168 g drained)` that of all. */
+function drainedInAll(drained: PackSize | null, parts: string[]): PackSize | null {
+  const [, count, each = ''] = MULTIPACK.exec(parts.filter((part) => !DRAINED.test(part)).join(' ')) ?? [];
+  if (!drained || !count || parts.some((part) => DRAINED.test(part) && MULTIPACK.test(part))) return drained;
+  const one = readStatement(each);
+  if (!one) return null;
+  if (drained.micros > one.micros) return drained;
+  const couldBeAll = drained.micros >= LEAST_DRAINED_SHARE * Number(count) * one.micros;
+  return couldBeAll ? null : { ...drained, micros: drained.micros * Number(count) };
 }
 
 function agreedSize(statements: (Statement | null)[]): PackSize | null {
@@ -103,6 +134,7 @@ function tidy(text: string): string {
 function splitStatements(text: string): string[] {
   return text
     .replace(/([^\d\sx]) ?[,;/]/g, '$1(')
+    .replace(BEFORE_DRAINED, '(')
     .split(/[()]/)
     .map((part) => part.trim().replace(NET_WEIGHT, ''))
     .filter(Boolean);

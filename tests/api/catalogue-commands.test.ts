@@ -179,6 +179,28 @@ B1;Rye bread;;;2,5;;;;;;`;
     expect((await store.products()).OLD.costPrice).toBe('3.00');
   });
 
+  it('only warns of a currency in the heading of a column that was named', async () => {
+    const store = await newStore();
+    const list = 'sku,Cost (GBP)\nOLD,3.00';
+    expect((await store.load(list)).error).toMatch(/another currency.*--yes/);
+    expect((await store.load(list, '--map', 'costPrice=#2', '--json')).json).toMatchObject({
+      written: true,
+      warnings: [{ cause: expect.stringContaining('GBP') }],
+    });
+  });
+
+  it("gives shoppers the names, gross prices and unit prices of a wholesaler's list", async () => {
+    const store = await newStore();
+    await store.load(`Artikelnr;Omschrijving;Inhoud;Nettoprijs;Btw-tarief;Voorraad
+T1;Tonijn;3 x 80 g (56 g uitgelekt);3,08;9;5
+B1;Bloem 1,5 kg;each;2,75;9;5`);
+    const { items } = await ok(server.call(`GET /stores/${store.id}/products`));
+    expect(items.filter(({ name }) => name !== 'Apples')).toMatchObject([
+      { name: 'Tonijn', costPrice: '3.36', unitPrice: { amount: '20.00', per: 'kg' } },
+      { name: 'Bloem 1,5 kg', costPrice: '3.00', unitPrice: { amount: '2.00', per: 'kg' } },
+    ]);
+  });
+
   it('reads its own export back with no change, and no cell of it is a formula', async () => {
     const store = await newStore();
     const awkward = [

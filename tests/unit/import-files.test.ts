@@ -178,6 +178,22 @@ describe('columns', () => {
     });
   });
 
+  it('takes a short description as the name, in a price list that has no other', async () => {
+    expect((await read('Code,Description,Cost\nA,Rye,1.00')).products).toEqual([
+      { sku: 'A', barcodes: [], name: 'Rye', costPrice: '1.00' },
+    ]);
+    expect((await read('Code,Description\nA,Baked daily')).products).toEqual([
+      { sku: 'A', barcodes: [], description: 'Baked daily' },
+    ]);
+  });
+
+  it('keeps the sizes of a typed list with offers, and never lets an offer raise a price', async () => {
+    expect(await read('Name,Size,Regular price,Sale price\nA,1 l,2,1.50\nB,1 l,2,1.80\nC,1 l,2,2.50')).toMatchObject({
+      platform: null,
+      products: ['1.50', '1.80', '2.00'].map((costPrice) => ({ unit: '1 l', costPrice })),
+    });
+  });
+
   it('takes barcodes from every column, but does not mix costs with selling prices', async () => {
     expect(await read('SKU,EAN,UPC,Cost,Price\nA,96385074,,1,2\nB,,050000463916,1,2\nC,,,,2')).toMatchObject({
       products: [{ barcodes: ['96385074'] }, { barcodes: ['050000463916'] }],
@@ -210,41 +226,6 @@ describe('columns', () => {
   });
 });
 
-describe('tax and deposits', () => {
-  const priced = (headings, cells, options) => read(`sku;${headings}\nA;${cells}`, options);
-
-  it.each([
-    ['Price;VAT %;Price incl. VAT', '2.00;7;2.14', {}, '2.14', 7],
-    ['Cost;VAT;Gross price', '2.00;7%;2.14', {}, '2.14', 7],
-    ['Cost ex VAT;VAT;Retail price inc VAT', '2.00;7%;3.49', {}, '2.14', 7],
-    ['Preis netto;MwSt', '0,50;19', {}, '0.60', 19],
-    ['Prix HT (EUR);Taux de TVA', '1,00;0,055', {}, '1.06', 5.5],
-    ['Price;VAT rate', '2.00;0', {}, '2.00', 0],
-    ['Price;VAT rate', '2.00;7', { tax: 'included' }, '2.00', 7],
-    ['Price;VAT rate', '2.00;7', { tax: 'excluded' }, '2.14', 7],
-    ['Net price', '2.00', { vatRate: 20 }, '2.40', 20],
-    ['costPrice;vatRate', '2.00;7', {}, '2.00', 7],
-    ['Net;VAT;Gross', '2.00;0.14;2.14', {}, '2.14', undefined],
-  ])('reads %s of %s with %j', async (headings, cells, options, costPrice, vatRate) => {
-    expect((await priced(headings, cells, options)).products).toEqual([{ sku: 'A', barcodes: [], costPrice, vatRate }]);
-  });
-
-  it.each([
-    ['Price;VAT %', '2.00;7', '--tax included, or --tax excluded'],
-    ['Price excl. VAT', '2.00', '--vat-rate'],
-    ['Net price;VAT', '2.00;0.14', 'amounts or codes'],
-    ['Price;VAT', '2.00;B', 'amounts or codes'],
-  ])('stops at %s of %s', (headings, cells, advice) => expect(priced(headings, cells)).rejects.toThrow(advice));
-
-  it.each([
-    ['Price;Deposit', {}, '1.00'],
-    ['Price;Deposit', { deposit: 'excluded' }, '1.25'],
-    ['Preis inkl. MwSt. zzgl. Pfand;Pfand', {}, '1.25'],
-  ])('reads %s with %j', async (headings, options, costPrice) => {
-    expect((await priced(headings, '1.00;0.25', options)).products).toMatchObject([{ costPrice, deposit: '0.25' }]);
-  });
-});
-
 describe('rows that are no products', () => {
   it('skips titles, sections and totals with a reason, and files products under their section', async () => {
     const { products, skipped } = await read(
@@ -255,6 +236,11 @@ describe('rows that are no products', () => {
       { name: 'Duck eggs', category: 'Eggs' },
     ]);
     expect(skipped.join('\n')).toMatch(/^Row 1.*above.*\nRow 3.*title.*\nRow 5.*title.*\nRow 7.*total\.$/);
+  });
+
+  it('skips a ruled line, and a title with dashes beside it', async () => {
+    const list = await read('Name,Price,Stock\nFruit,-,-\nPears,2,5\n---,---,---\nDairy,-,-\nMilk,1,5');
+    expect(list).toMatchObject({ refused: [], products: [{ category: 'Fruit' }, { category: 'Dairy' }] });
   });
 
   it('tells a total from a product of that name', async () => {

@@ -73,11 +73,28 @@ simple,A,,,"1,50",2
 simple,B,2030-06-16 0:00:00,2030-06-16 23:59:59,"1,50",2
 simple,C,,2030-06-15 23:59:59,"1,50",2
 simple,D,2030-06-17,,"1,50",2
-simple,E,01/02/2030,,"1,50",2`,
+simple,E,01/02/2030,,"1,50",2
+simple,F,01.06.2030 00:00,01.07.2030 23:59,"1,50",2`,
       { now: new Date('2030-06-15T22:30Z'), timeZone: 'Europe/Berlin' },
     );
-    expect(column(list, 'costPrice')).toEqual(['1.50', '1.50', '2.00', '2.00']);
+    expect(column(list, 'costPrice')).toEqual(['1.50', '1.50', '2.00', '2.00', '1.50']);
     expect(list.refused).toEqual([expect.stringContaining('"01/02/2030"')]);
+  });
+
+  it.each([
+    'Type,Artikelnummer,Naam,Gepubliceerd,Zichtbaarheid in catalogus,Einddatum actieprijs,Op voorraad?,Voorraad,Actieprijs,Reguliere prijs,Categorieën,Hoofd,Waarde eigenschap 1',
+    'Tipo,COD,Nome,Pubblicato,Visibilità nel catalogo,Termine data del prezzo di vendita,In stock?,Magazzino,Prezzo in offerta,Prezzo di listino,Categorie,Genitore,Attributo 1 valuta(e)',
+    'Tipo,SKU,Nome,Publicado,Visibilidade no catálogo,Data de preço promocional termina em,Em estoque?,Estoque,Preço promocional,Preço,Categorias,Ascendente,Valores do atributo 1',
+  ])('reads the headings %s', async (header) => {
+    const list = await read(`${header}
+variable,T,Tea,-1,visible,,1,,,,Drinks > Tea,,Green
+variation,T1,Tea,1,visible,,1,3,1.50,2,,T,Green
+simple,S,Salt,1,visible,2030-01-31,0,,0.50,0.80,Pantry,,`);
+    expect(list.unusedColumns).toEqual([]);
+    expect(list.products).toMatchObject([
+      { sku: 'T1', name: 'Tea, Green', category: 'Tea', costPrice: '1.50', stock: 3, active: false },
+      { sku: 'S', costPrice: '0.80', stock: 0, active: true },
+    ]);
   });
 
   it('prefers a cost to a sale price', async () => {
@@ -128,5 +145,32 @@ Glebe Farm,,Chard,,1,,bunch,1.70,6,0`,
     { name: 'Carrots, Muddy', unit: '5 kg', stock: 0 },
     { name: 'Chard', unit: '1 bunch', stock: 20 },
     { name: 'Chard', costPrice: '1.70', supplier: 'Glebe Farm' },
+  ]);
+});
+
+it("leaves Square's token out of a category, and a name out of its variation", async () => {
+  const list = await read(
+    'Token,Item Name,Variation Name,Categories,Price\nT,Milk,Milk 2 l,Dairy (A2B3C4D5E6F7G2H3J4K5L6M7),2',
+  );
+  expect(list.products).toMatchObject([{ name: 'Milk 2 l', category: 'Dairy' }]);
+});
+
+it('reads Open Food Facts, whose quantities are not all sizes', async () => {
+  const list = await read(
+    `code\tproduct_name\tquantity\tbrands\tcategories\tprice
+96385074\tPlum jam\t340g\tOrchard,Orchard Row\tSpreads, Sweet spreads, fr:Confitures\t2
+12\tEggs\t6\t\tEggs\t2`,
+  );
+  expect(list.products).toEqual([
+    {
+      sku: '96385074',
+      barcodes: ['96385074'],
+      name: 'Plum jam',
+      unit: '340g',
+      brand: 'Orchard',
+      category: 'Confitures',
+      costPrice: '2.00',
+    },
+    { sku: '12', barcodes: [], name: 'Eggs', unit: '6', category: 'Eggs', costPrice: '2.00' },
   ]);
 });

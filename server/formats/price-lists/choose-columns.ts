@@ -18,7 +18,7 @@ import { refuseTwins } from './mapping';
 import type { Platform } from './platforms';
 import { offerColumn, priceColumns, priceKey } from './pricing';
 import { LABEL_BY_NAME } from './read-food-facts';
-import type { Survey } from './survey';
+import { SAMPLE_LENGTH, type Survey } from './survey';
 import { yesOrNo } from './yes-or-no';
 
 const USUAL_KEYS = new Set([...Object.values(USUAL_HEADINGS), QUANTITY_HEADINGS].flatMap(keysOf));
@@ -46,7 +46,9 @@ export function chooseColumns(survey: Survey, mapped: Columns, platform: Platfor
   const offer = mapped.salePrice ? undefined : offerColumn(survey, columns.costPrice?.[0]);
   if (offer !== undefined) columns.salePrice ??= [offer];
 
-  // Open Food Facts calls the barcode "code".
+  nameByDescription(survey, columns, mapped);
+
+  // A column headed "Code" is the barcode too, if it holds nothing else.
   const [code] = survey.headed('code').filter(isFilled);
   if (code !== undefined && !mapped.barcode && valuesOf(code).every((value) => /^'?\d{8,14}([.,]0+)?$/.test(value))) {
     columns.barcode ??= [code];
@@ -75,7 +77,7 @@ function candidates({ table, headed, valuesOf }: Survey, field: Field): number[]
   switch (field) {
     case 'unit':
       // A wholesaler's "Pack" may be the number in a case.
-      return [...usual, ...headed('pack').filter((column) => areSizes(valuesOf(column)))];
+      return [...usual, ...headed('pack, Gebinde, conditionnement').filter((column) => areSizes(valuesOf(column)))];
     case 'stock':
       return [...usual, ...headed(USUAL_HEADINGS.inStock).filter(isCount)];
     case 'inStock':
@@ -98,6 +100,16 @@ function candidates({ table, headed, valuesOf }: Survey, field: Field): number[]
   }
 }
 
+/** Wholesalers and tills head the name "Description". A list with no prices may be there only to add descriptions. */
+function nameByDescription({ valuesOf }: Survey, columns: Columns, mapped: Columns): void {
+  const [first, ...others] = columns.description ?? [];
+  if (first === undefined || columns.name || !columns.costPrice || mapped.name || mapped.description) return;
+  if (valuesOf(first).some((text) => text.length >= SAMPLE_LENGTH || /[<\n]/.test(text))) return;
+  columns.name = [first];
+  if (others.length > 0) columns.description = others;
+  else delete columns.description;
+}
+
 /** "Quantity" is a pack size ("400 g"), the figure that goes with a column of units ("400", "g"), or the stock. */
 function placeQuantity({ headed, valuesOf, table }: Survey, columns: Columns, mapped: Columns): void {
   const column = headed(QUANTITY_HEADINGS, sizeKey).find(
@@ -106,7 +118,11 @@ function placeQuantity({ headed, valuesOf, table }: Survey, columns: Columns, ma
   if (column === undefined) return;
   const values = valuesOf(column);
   const units = (columns.unit ?? []).flatMap(valuesOf);
-  const holdsSizes = splitMeasure(table.headings[column]!).measure !== '' || areSizes(values);
+  // Nobody counts stock in grams or millilitres.
+  const holdsSizes =
+    splitMeasure(table.headings[column]!).measure !== '' ||
+    areSizes(values) ||
+    values.some((value) => /\d ?(gr?|[mc]l)$/i.test(value));
   const unitsLackFigures = units.length > 0 && !units.some((unit) => /\d/.test(unit));
   // Nothing is sold by the single gram or millilitre.
   const goesWithUnits = unitsLackFigures && (columns.stock || units.some((unit) => /^(gr?|[mc]l)$/i.test(unit)));

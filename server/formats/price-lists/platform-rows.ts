@@ -27,6 +27,7 @@ const RULES: Record<PlatformName, (file: Export, listings: Listing[]) => RowRule
   WooCommerce: wooCommerceRule,
   Square: squareRule,
   'Open Food Network': openFoodNetworkRule,
+  'Open Food Facts': openFoodFactsRule,
 };
 
 export function applyPlatform(
@@ -116,7 +117,10 @@ function wooCommerceRule(file: Export, listings: Listing[]): RowRule {
 }
 
 function keepSaleToItsDates(listing: Listing, { at, note, today }: Export): void {
-  const dates = [at(listing, 'saleFrom'), at(listing, 'saleUntil')];
+  // A spreadsheet may save them as "31.01.2030". With dots the day comes first, but with slashes it may not.
+  const dates = [at(listing, 'saleFrom'), at(listing, 'saleUntil')].map((date) =>
+    date.replace(/^(\d\d)\.(\d\d)\.(\d{4})/, '$3-$2-$1'),
+  );
   const unreadable = dates.find((date) => date && !/^\d{4}-\d\d-\d\d/.test(date));
   const [from, until] = dates.map((date) => date.slice(0, today.length));
   if (unreadable) note('refused', listing, 'notDate', { value: quote(unreadable) });
@@ -131,6 +135,8 @@ function squareRule({ at, platform }: Export): RowRule {
     if (/^variable$/i.test(textOf(cells.costPrice))) return 'pricedAtTill';
     // An item without variations has a single one of this name.
     if (/^regular$/i.test(textOf(cells.variant))) cells.variant = '';
+    // Square may follow a category's name with its token.
+    cells.category &&= textOf(cells.category).replace(/ \([A-Z\d]{24}\)$/, '');
     // "Unit and Precision" follows the unit with the decimals that the till weighs to.
     cells.unit &&= textOf(cells.unit).replace(/^(\p{L}+)[\s,(]+[\d.]+\)?$/u, '$1');
     const taxes = platform.taxes.filter(({ column }) => yesOrNo(row.cells[column]));
@@ -142,6 +148,18 @@ function squareRule({ at, platform }: Export): RowRule {
 function openFoodNetworkRule({ at }: Export): RowRule {
   return (listing) => {
     if (yesOrNo(at(listing, 'onDemand'))) leaveUncounted(listing);
+    return undefined;
+  };
+}
+
+/** Categories are listed from the widest to the narrowest, some behind their language, as in "fr:Biscuits". */
+function openFoodFactsRule(): RowRule {
+  return ({ cells }) => {
+    cells.category &&= textOf(cells.category)
+      .split(',')
+      .at(-1)!
+      .replace(/^ ?[a-z]{2}:/, '');
+    cells.brand &&= textOf(cells.brand).split(',')[0]!;
     return undefined;
   };
 }

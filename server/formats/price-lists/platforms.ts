@@ -1,6 +1,6 @@
 // The headings of shop platforms' exports, where they differ from the usual ones.
 import { columnError, quote, type Table } from '../tables/table';
-import { type Columns, type Field, fold, keysOf } from './headings';
+import { type Columns, type Field, fold, keysOf, OFFER_HEADINGS } from './headings';
 
 /** Columns that fill no field, but say how a platform's rows are to be read. */
 export type Role =
@@ -40,33 +40,41 @@ const PLATFORMS = {
       giftCard: 'gift card',
     },
   },
-  // WooCommerce writes its headings in the site's language. These are English, German, French and Spanish.
+  // WooCommerce writes its headings in the site's language: here English, German, French, Spanish, Italian, Dutch and
+  // Portuguese. The last calls its regular price just "Preço", so its visibility column gives it away.
   WooCommerce: {
     signature: [
-      'regular price, Regulärer Preis, Tarif régulier, Precio normal',
-      'type, Typ, tipo, categories, published, in stock, sale price',
+      'regular price, Regulärer Preis, Tarif régulier, Precio normal, Prezzo di listino, Reguliere prijs, Visibilidade no catálogo',
+      'type, Typ, tipo, categories, published, parent, date sale price starts, date sale price ends',
     ],
     fields: {
       variant: [1, 2, 3, 4, 5, 6]
         .map(
           (n) =>
-            `attribute ${n} value(s), Attribut ${n} Wert(e), Valeur(s) de l'attribut ${n}, Valor(es) del atributo ${n}`,
+            `attribute ${n} value(s), Attribut ${n} Wert(e), Valeur(s) de l'attribut ${n}, Valor(es) del atributo ${n}, ` +
+            `Attributo ${n} valuta(e), Valore dell'attributo ${n}, Waarde eigenschap ${n}, Attribuut ${n} waarde(n), ` +
+            `Valores do atributo ${n}`,
         )
         .join(),
-      category: 'category, categories, Kategorien, categorías',
+      category: 'category, categories, Kategorien, categorías, Categorie, Categorieën',
       unit: 'unit, pack size',
-      salePrice: 'sale price, Angebotspreis, Tarif promo, Precio rebajado',
+      salePrice: `sale price, ${OFFER_HEADINGS}`,
     },
     roles: {
       id: 'id',
       type: 'type, Typ, tipo',
-      parent: 'parent, Übergeordnetes Produkt, Superior',
+      parent: 'parent, Übergeordnetes Produkt, Superior, Genitore, Hoofd, Ascendente, Produto ascendente',
       visibility:
-        'visibility in catalog, visibility in catalogue, Sichtbarkeit im Katalog, Visibilité dans le catalogue, Visibilidad en el catálogo',
+        'visibility in catalog, visibility in catalogue, Sichtbarkeit im Katalog, Visibilité dans le catalogue, ' +
+        'Visibilidad en el catálogo, Visibilità nel catalogo, Zichtbaarheid in catalogus, Visibilidade no catálogo',
       saleFrom:
-        'date sale price starts, Datum an dem Angebotspreis beginnt, Date de début de promo, Día en que empieza el precio rebajado',
+        'date sale price starts, Datum an dem Angebotspreis beginnt, Date de début de promo, ' +
+        'Día en que empieza el precio rebajado, Data di partenza del prezzo in saldo, Startdatum actieprijs, ' +
+        'Data de preço promocional começa em',
       saleUntil:
-        'date sale price ends, Datum an dem Angebotspreis endet, Date de fin de promo, Día en que termina el precio rebajado',
+        'date sale price ends, Datum an dem Angebotspreis endet, Date de fin de promo, ' +
+        "Día en que termina el precio rebajado, Termine data del prezzo di vendita, Data in cui termina l'offerta, " +
+        'Einddatum actieprijs, Data de preço promocional termina em',
     },
   },
   Square: {
@@ -83,6 +91,11 @@ const PLATFORMS = {
     signature: ['units', 'unit_type, variant_unit_name'],
     fields: { variant: 'display_name', unit: 'units, unit_type, variant_unit_name' },
     roles: { onDemand: 'on_demand' },
+  },
+  'Open Food Facts': {
+    signature: ['code', 'brands', 'categories', 'quantity'],
+    fields: { barcode: 'code' },
+    roles: {},
   },
 } satisfies Record<string, PlatformHeadings>;
 

@@ -49,11 +49,17 @@ const VAT = keysOf('vat, gst, MwSt, USt, TVA, IVA, btw');
 const TAX = [...VAT, 'tax', 'taxe', 'taxes'];
 const DEPOSIT = keysOf('deposit, Pfand, consigne, statiegeld');
 const QUALIFIERS = new Set([...WITH, ...WITHOUT, ...TAX, ...DEPOSIT]);
+/** Where "NetPrice" and "Nettopreis" part. "MwSt" is one word. */
+const JOINED_WORDS = /(?<=\p{Ll})(?=\p{Lu})(?!St\b)|(?<=[Nn]etto|[Bb]rutto)(?=\p{L})/gu;
 const MAX_FIGURE_LENGTH = 40;
 
 function wordsOf(heading: string): string[] {
   return heading
     .replace('+', ' plus ')
+    .replace(/\b(w\/o|s\/)/i, ' without ')
+    .replace(/\b[wc]\//i, ' with ')
+    .replace(/[\d.,]+ ?%/, ' ')
+    .replace(JOINED_WORDS, ' ')
     .split(/[^\p{L}\p{M}\p{N}]+/u)
     .map(fold)
     .filter(Boolean);
@@ -209,7 +215,8 @@ function checkTax(
 
 /** A column that is only headed "VAT" may hold amounts of tax, or a till's codes for the rates. */
 function holdsRates(heading: string, values: string[]): boolean {
-  if (/%|rate|percent|satz|taux/i.test(heading) || values.some((value) => value.includes('%'))) return true;
+  if (/%|rate|percent|satz|taux|aliquota|taxa|stawka/i.test(heading) || values.some((value) => value.includes('%')))
+    return true;
   const isLikelyRate = (rate: number): boolean =>
     rate === 0 || (rate > 2 && rate <= 30 && Number(rate.toFixed(1)) === rate);
   return values.map(roughFigure).every(isLikelyRate);

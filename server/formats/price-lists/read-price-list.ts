@@ -46,6 +46,8 @@ export interface PriceList extends Merged, RowNotes {
   reading: Reading;
   /** The cells of the refused rows, and the names that they inherit. */
   refusedTexts: string[];
+  /** The prices are marked with another currency than the server's, in a way that the operator may not have seen. */
+  otherCurrency: boolean;
 }
 
 /** Everything that can be known from the file alone. Each row ends up as a product, a repeat, skipped or refused. */
@@ -62,6 +64,10 @@ export async function readPriceList(file: NamedFile, options: ReadingChoices & S
   const pricing = settlePricing({ survey, columns, mapped, platform }, options);
 
   const warnings = warnOfOtherCurrencies(table, columns.costPrice ?? [], options.currency);
+  // Whoever chose the price column has read its heading.
+  const unread = mapped.costPrice ? { ...table, headings: [] } : table;
+  const otherCurrency =
+    warnings.length > 0 && warnOfOtherCurrencies(unread, columns.costPrice ?? [], options.currency).length > 0;
   const notes: RowNotes = { refused: [], skipped: table.skipped, warnings };
   const html = await loadHtmlReader();
   const gathered = gatherCells(screenRows(table, columns, platform, notes), headings, columns, mapped);
@@ -91,5 +97,5 @@ export async function readPriceList(file: NamedFile, options: ReadingChoices & S
     ...table.rows.filter(({ number }) => refusedNumbers.has(number)).flatMap(({ cells }) => cells),
     ...gathered.filter(({ row }) => refusedNumbers.has(row.number)).map(({ cells }) => cells.name),
   ].map(textOf);
-  return { ...merged, ...notes, reading, refusedTexts };
+  return { ...merged, ...notes, reading, refusedTexts, otherCurrency };
 }

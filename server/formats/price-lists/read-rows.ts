@@ -94,12 +94,13 @@ export function readRows(listings: Listing[], source: Source, options: RowOption
   return entries;
 }
 
-/** "Coffee" with the options "1 kg" and "Beans" is "Coffee, 1 kg, Beans". Options that the name has are not repeated. */
+/** "Coffee" with the options "1 kg" and "Beans" is "Coffee, 1 kg, Beans". Words that both have are not repeated. */
 function addVariant(values: Values, { variant }: Parts): Remark | null {
   if (!variant || !values.name) return null;
   const named = values.name.toLowerCase().split(/ [-–] |, /);
   const options = variant.split('\n').filter((option) => option && !named.includes(option.toLowerCase()));
-  values.name = [values.name, ...options].join(', ');
+  const hasName = options[0]?.toLowerCase().startsWith(`${values.name.toLowerCase()} `);
+  values.name = (hasName ? options : [values.name, ...options]).join(', ');
   const { length } = values.name;
   return length > PRODUCT_TEXT_LENGTHS.name ? ['name', { key: 'tooLong', values: { length } }] : null;
 }
@@ -107,7 +108,8 @@ function addVariant(values: Values, { variant }: Parts): Remark | null {
 function setPrice(values: Values, parts: Parts, pricing: Pricing, hasPriceColumn: boolean): Remark | null {
   const { deposit } = parts;
   if (deposit !== undefined) values.deposit = deposit > 0 ? formatCents(deposit) : null;
-  const listed = parts.salePrice || parts.costPrice;
+  // An offer that was left standing when the usual price fell below it no longer counts.
+  const listed = parts.salePrice ? Math.min(parts.salePrice, parts.costPrice || Infinity) : parts.costPrice;
   // Our own export may hold a product that is free. The plan accepts that only where it is free already.
   if (listed === undefined || (listed === 0 && !pricing.isOwnFormat)) {
     if (!hasPriceColumn || values.active === false) return null;

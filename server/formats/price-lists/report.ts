@@ -81,7 +81,7 @@ export function buildReport(list: PriceList, plan: Plan): Report {
     withoutStock: plan.added.filter(({ stock, active }) => stock === undefined && active !== false).length,
     largestPriceChanges: priceChanges.slice(0, PRICE_CHANGES_SHOWN),
     hundredfold: priceChanges.filter(isHundredfold).length,
-    otherCurrency: list.warnings.some(({ reason }) => reason.key === 'otherCurrency'),
+    otherCurrency: list.otherCurrency,
     refused: plan.refused,
     skipped: plan.skipped,
     warnings: list.warnings.toSorted((one, other) => one.row - other.row),

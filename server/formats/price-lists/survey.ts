@@ -2,7 +2,7 @@ import { type Cell, isBlank, type Row, type Table, textOf } from '../tables/tabl
 import { headingKey, keysOf } from './headings';
 
 const VALUES_SAMPLED = 200;
-const SAMPLE_LENGTH = 100;
+export const SAMPLE_LENGTH = 100;
 const TOTAL = /^((sub|grand)[ -]?)?(totals?|totale|totaal|sum|summe|gesamt|gesamtsumme|zwischensumme):?$/i;
 
 /** A look over the columns that the operator has not chosen, for deciding what each of them holds. */
@@ -16,10 +16,13 @@ export interface Survey {
   valuesOf(column: number): string[];
 }
 
-/** The position of a row's only filled cell, or -1 if it has several. */
+const saysSomething = (cell: Cell): boolean => /[^\s=_–—-]/.test(String(cell ?? ''));
+
+/** The position of a row's only filled cell, or -1 if it has several. Dashes, as in a ruled line, fill no further cell. */
 export function loneCell({ cells }: Row): number {
-  const first = cells.findIndex((cell) => !isBlank(cell));
-  return first === cells.findLastIndex((cell) => !isBlank(cell)) ? first : -1;
+  const first = cells.findIndex(saysSomething);
+  if (first === -1) return cells.findIndex((cell) => !isBlank(cell));
+  return first === cells.findLastIndex(saysSomething) ? first : -1;
 }
 
 /** The position of a row's first filled cell if that says "Total", and otherwise -1. */

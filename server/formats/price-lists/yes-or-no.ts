@@ -3,12 +3,14 @@ import { fold, keysOf } from './headings';
 
 const MAX_LENGTH = 30;
 const YES = new Set(
-  keysOf('yes, y, x, true, active, published, enabled, available, in stock, ja, wahr, oui, vrai, sí, sim, tak'),
+  keysOf(
+    'yes, y, x, true, active, published, enabled, available, in stock, ja, wahr, oui, vrai, sí, sim, tak, vorrätig, disponible, disponibile',
+  ),
 );
 const NO = new Set(
   keysOf(
     'no, n, false, inactive, draft, archived, unlisted, private, pending, hidden, disabled, discontinued, unavailable, ' +
-      'out of stock, sold out, backorder, on backorder, nein, falsch, ausverkauft, non, faux, não, nee, nie',
+      'out of stock, sold out, backorder, on backorder, nein, falsch, ausverkauft, non, faux, épuisé, agotado, esaurito, uitverkocht, esgotado, não, nee, nie',
   ),
 );
 
