@@ -1,5 +1,5 @@
 import { ok, STORE_POSITION } from '../support/shop';
-import { expect } from './support';
+import { dismissDialog, expect } from './support';
 import { test } from './support/paying';
 
 const savedAddresses = async (shopper) => (await ok(shopper.call('GET /addresses'))).items;
@@ -18,7 +18,7 @@ test('a position far from the typed address is asked about', async ({ page, cont
   await see('address-note').fill('Top bell');
   await see('address-save').click();
   await expect(page.getByTestId('dialog')).toContainText(/3\d(\.\d)? km from Utrecht/);
-  await page.keyboard.press('Escape');
+  await dismissDialog(page);
   expect(await savedAddresses(ann)).toEqual([]);
 
   await see('address-save').click();

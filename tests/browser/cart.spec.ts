@@ -1,5 +1,5 @@
 import { ok } from '../support/shop';
-import { expect, expectAccessible, test } from './support';
+import { dismissDialog, expect, expectAccessible, test } from './support';
 
 const visible = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
@@ -100,7 +100,7 @@ test("a guest's cart from another store replaces the account's only when they ag
   await addToCart(page, other.products[0]);
   await signInFromCart(page, shopper);
   await expect(page.getByText('saved cart from Orchard Stall')).toBeVisible();
-  await page.keyboard.press('Escape');
+  await dismissDialog(page);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(visible(page, 'cart-line')).toContainText('Leeks');
   expect(await savedLines(shopper)).toEqual(['2 Plums']);

@@ -71,3 +71,11 @@ export async function accessibilityFaults(page: Page) {
 export async function expectAccessible(page: Page) {
   expect(await accessibilityFaults(page)).toEqual([]);
 }
+
+/** A dialog listens for Escape only a frame after it is drawn, which a test can beat and a person cannot. */
+export async function dismissDialog(page: Page) {
+  await expect(async () => {
+    await page.keyboard.press('Escape');
+    await expect(page.getByTestId('dialog')).toHaveCount(0, { timeout: 1000 });
+  }).toPass({ timeout: 20_000 });
+}
