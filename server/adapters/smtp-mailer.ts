@@ -1,11 +1,12 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
 import { type Mail, type Mailer, MailRefused, MAILS_AT_ONCE } from './mailer';
+import { watchDeliveries } from './stuck-deliveries';
 
 // Short, so that a silent mail server is given up on before the outbox tries the same mail again.
 const TIMEOUTS = { dnsTimeout: 5_000, connectionTimeout: 5_000, greetingTimeout: 10_000, socketTimeout: 15_000 };
 const THIS_COMPUTER = ['localhost', '127.0.0.1', '[::1]'];
-const WHEN_FULL = { tries: 20, pauseMs: 250 };
+const WHEN_FULL = { tries: 40, pauseMs: 250 };
 
 interface SmtpError {
   command?: string;
@@ -30,10 +31,12 @@ export function createSmtpMailer({ url, from }: { url: string; from: string }): 
   const pool = createTransport({ ...options, pool: true, maxConnections: MAILS_AT_ONCE, maxRequeues: 1 });
   // While slow recipients hold every pooled connection, each further mail gets a connection of its own.
   const overflow = createTransport(options);
+  const deliveries = watchDeliveries();
   let pooled = 0;
 
-  async function sendOnce({ to, ...content }: Mail): Promise<unknown> {
+  async function sendOnce({ to, ...content }: Mail, signal: AbortSignal): Promise<unknown> {
     const message = {
+      signal,
       from,
       to: { name: '', address: to },
       headers: { 'Auto-Submitted': 'auto-generated' },
@@ -48,12 +51,12 @@ export function createSmtpMailer({ url, from }: { url: string; from: string }): 
     async send(mail) {
       for (let tries = 1; ; tries += 1) {
         try {
-          await sendOnce(mail);
-          return;
+          return await deliveries.run((signal) => sendOnce(mail, signal));
         } catch (thrown) {
           const error = thrown as SmtpError;
           if (isPermanent(error)) throw new MailRefused(error.responseCode);
           if (!isFull(error) || tries === WHEN_FULL.tries) throw error;
+          deliveries.dropStuck();
           await pause(WHEN_FULL.pauseMs);
         }
       }

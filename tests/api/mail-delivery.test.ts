@@ -70,12 +70,13 @@ test('a code goes ahead of notices that were queued before it', async () => {
   expect(received.slice(0, 3)).toContain(email);
 });
 
-test('recipients that hang on every pooled connection hold up no other', async () => {
+test.for([10, 3])('three recipients that hang hold up no other, with %i connections allowed', async (maxClients) => {
   const hanging = [];
   const { received, queueCode, send } = await setUp({
+    maxClients,
     onRcptTo: ({ address }, _session, done) => (address.startsWith('slow') ? hanging.push(done) : done()),
   });
-  await Promise.all([1, 2, 3].map((n) => queueCode(`slow-${n}@example.test`)));
+  await Promise.all([1, 2, 3].map((n) => queueCode(`slow-${maxClients}-${n}@example.test`)));
   send();
   await expect.poll(() => hanging, { timeout: 10_000 }).toHaveLength(3);
   const email = newEmail();
