@@ -17,6 +17,11 @@ export const useOtherCart = create<{ storeName?: string }>(() => ({}));
 
 onWipe(() => useOtherCart.setState({}, true));
 
+/** What the last exchange with the server ended in, if it failed. */
+export const useCartFailure = create<{ error?: unknown }>(() => ({}));
+
+onWipe(() => useCartFailure.setState({}, true));
+
 function signedInId(): string | undefined {
   const { status, profile } = useSession.getState();
   return status === 'signedIn' ? profile?.id : undefined;
@@ -107,8 +112,10 @@ async function syncWhileWanted(): Promise<void> {
       await syncOnce();
       wanted ||= signedInId() !== undefined && useCart.getState().queue.length > 0;
     }
-  } catch {
-    // The queue is on disk, and goes out with the next edit, reconnection or return to the app.
+    useCartFailure.setState({}, true);
+  } catch (error) {
+    // The queue is on disk, and goes out with the next edit, retry, reconnection or return to the app.
+    useCartFailure.setState({ error });
   } finally {
     running = undefined;
   }

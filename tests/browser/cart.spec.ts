@@ -122,6 +122,47 @@ test('Add adds to what another device has put in the cart', async ({ page, shop,
   expect(await savedLines(shopper)).toEqual(['7 Plums']);
 });
 
+test("an addition that is taken back leaves another device's units", async ({ page, shop, signIn }) => {
+  const store = await shop.openStore([{ name: 'Plums' }]);
+  const shopper = await shop.signUp();
+  await signIn(shopper);
+  const synced = page.waitForResponse('**/api/cart');
+  await page.goto(`/product/${store.products[0].id}`);
+  await synced;
+  await page.getByTestId('product-qty').fill('3');
+  await saveOnAnotherDevice(shopper, store.products[0], 2);
+  // The stock runs short, and the app learns of that before it hears what the cart holds.
+  await page.route('**/api/products/batch?*', async (route) => {
+    await store.stock([{ sku: 'SKU-0', stock: 2 }]);
+    await route.continue();
+  });
+  const stockChecked = page.waitForResponse('**/api/products/batch?*');
+  await page.route('**/api/cart/edits', async (route) => {
+    await (await stockChecked).finished();
+    await route.continue();
+  });
+  await page.getByTestId('product-add').click();
+  await expect(page.getByTestId('toast')).toContainText('Not added');
+  await expect(page.getByRole('tab', { name: 'Cart, 2 items' })).toBeVisible();
+  await expect.poll(() => savedLines(shopper)).toEqual(['2 Plums']);
+});
+
+test('a cart that met a fault at the server can be loaded again', async ({ page, shop, signIn, consoleErrors }) => {
+  const [plums] = (await shop.openStore([{ name: 'Plums' }])).products;
+  const shopper = await shop.signUp();
+  await saveOnAnotherDevice(shopper, plums, 2);
+  await signIn(shopper);
+  await page.route('**/api/cart', (route) => route.fulfill({ status: 500, json: { error: { code: 'server_error' } } }));
+  await page.goto('/cart');
+  await visible(page, 'cart-screen').waitFor();
+  await visible(page, 'load-again').click({ trial: true });
+  await page.unroute('**/api/cart');
+  await visible(page, 'load-again').click();
+  await expect(visible(page, 'cart-line')).toContainText('Plums');
+  await expect(visible(page, 'load-again')).toHaveCount(0);
+  consoleErrors.length = 0;
+});
+
 test('an offline edit for another store waits on the device until the shopper chooses', async ({
   page,
   shop,
