@@ -173,6 +173,7 @@ const place = z.object({
   name: z.string(),
   country: z.string(),
   postcode: z.string().optional(),
+  small: z.boolean().optional(), // A city of under about 100,000 people.
   lat: z.number(),
   lng: z.number(),
 });

@@ -27,6 +27,28 @@ test('a position far from the typed address is asked about', async ({ page, cont
   expect(await savedAddresses(ann)).toMatchObject([{ postcode: '', approximate: true, lat: expect.closeTo(52.09, 1) }]);
 });
 
+for (const [city, question] of [
+  ['Zaandam', /km from Zaandam/],
+  ['Giethoorn', /find Giethoorn/],
+] as const) {
+  test(`a position in Amsterdam is not taken for ${city} unasked`, async ({ page, context, see, signedInAtStore }) => {
+    const { ann } = await signedInAtStore();
+    await context.grantPermissions(['geolocation']);
+    await context.setGeolocation({ latitude: STORE_POSITION.lat, longitude: STORE_POSITION.lng });
+    await page.goto('/addresses');
+    await see('addresses-add').click();
+    await see('address-use-location').click();
+    await expect(see('address-position')).toContainText('Your current location');
+    await see('address-line1').fill('Dorpsstraat 1');
+    await see('address-city').fill(city);
+    await see('address-save').click();
+    await expect(page.getByTestId('dialog')).toContainText(question);
+    expect(await savedAddresses(ann)).toEqual([]);
+    await page.getByRole('button', { name: 'The position is my door' }).click();
+    await expect.poll(() => savedAddresses(ann)).toMatchObject([{ city, ...STORE_POSITION }]);
+  });
+}
+
 test('an edit keeps what another device changed, and a new street loses the exact position', async ({
   page,
   see,

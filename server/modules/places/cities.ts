@@ -10,6 +10,9 @@ import { packagePath } from '../../paths';
  */
 export const CITIES_FILE = packagePath('server/data/cities.tsv.gz');
 
+/** About this many of the cities have over 100,000 people. */
+const LARGE_CITIES = 4700;
+
 interface Gazetteer {
   cities: string[];
   /** Searched as it is. Parsed into objects, it would take ten times the memory. */
@@ -60,6 +63,6 @@ export async function findCities(
   for (const { city, name } of hits) if (best.size < limit && !best.has(city)) best.set(city, name);
   return [...best].map(([city, matched]) => {
     const [name = '', country = '', lat, lng] = cities[city]?.split('\t') ?? [];
-    return { key: matched, name, country, lat: Number(lat), lng: Number(lng) };
+    return { key: matched, name, country, small: city >= LARGE_CITIES, lat: Number(lat), lng: Number(lng) };
   });
 }

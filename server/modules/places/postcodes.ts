@@ -5,8 +5,10 @@ import { postcodes } from './schema';
 import type { Db } from '../../db/types';
 import { placeKey } from '../../text/fold-text';
 
+export type PostcodePlace = Required<Omit<Place, 'small'>>;
+
 /** A postcode that is sent again with the same country and place name is updated. Gives the number saved. */
-export async function savePostcodes(db: Db, items: Required<Place>[]): Promise<number> {
+export async function savePostcodes(db: Db, items: PostcodePlace[]): Promise<number> {
   const rows = items.map((item) => ({ ...item, key: placeKey(item.postcode) }));
   const distinct = new Map(rows.map((row) => [[row.key, row.country, row.name].join('\n'), row]));
   // In one order, so that two imports of the same file cannot deadlock.

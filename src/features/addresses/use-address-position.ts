@@ -8,7 +8,7 @@ import { useDebounced } from '@/components/forms/use-debounced';
 import { findPlaces, usePlaces } from '@/queries/places';
 import { placeName } from '@/domains/places/place-name';
 import { useFormat } from '@/domains/formats/use-format';
-import { ask } from '@/state/dialog';
+import { ask, confirm } from '@/state/dialog';
 import { liesNear, suggestPlace } from './suggest-place';
 
 export interface AddressPosition extends Position {
@@ -61,12 +61,23 @@ export function useAddressPosition(
       : undefined;
   const kept = inSameArea?.approximate || inSameArea?.line1 === typed.line1.trim() ? inSameArea : undefined;
 
+  /** An exact position cannot be checked against a place that we do not know, so the shopper is asked. */
+  async function isMeant(position: AddressPosition): Promise<boolean> {
+    if (position.approximate || (inSameArea && distanceMetres(position, inSameArea) === 0)) return true;
+    return confirm({
+      title: t('addresses.apart.title'),
+      message: t('addresses.apart.unknownPlace', { place: city }),
+      confirmLabel: t('addresses.apart.usePosition'),
+    });
+  }
+
   async function settle(): ReturnType<PositionChoice['settle']> {
     if (kept && !chosen) return 'unchanged';
     const [byPostcode, byCity] = await Promise.all([findPlaces(postcode), findPlaces(city)]);
     const place = suggestPlace(byPostcode, byCity, postcode);
     if (!chosen) return place ? centreOf(place) : 'unknown';
-    if (!place || liesNear(chosen, place, byCity)) return chosen;
+    if (!place) return (await isMeant(chosen)) ? chosen : 'undecided';
+    if (liesNear(chosen, place, byCity)) return chosen;
 
     const words = { place: placeName(place), distance: format.distance(distanceMetres(chosen, place) / 1000) };
     const answer = await ask({
