@@ -1,9 +1,12 @@
 const CORRECTABLE = /^[\p{L}\p{M}]{4,}$/u;
 const SOUND_ALIKES = ['bv', 'fv', 'ckq', 'csz', 'gj', 'iy'];
+/** Ways to write one sound. */
+const SAME_SOUNDS = ['b v', 'c k qu', 'c s z', 'f ph', 'g j', 'i y', 'll y'].map((ways) => ways.split(' '));
 const VOWEL = /[aeiouyаеиоуі]/;
 
 /** The shortest typed word in which each slip is forgiven. In a shorter one it too often makes another real word. */
 const MIN_LENGTH = { swapped: 4, missing: 5, weakVowel: 5, wrong: 6, extra: 6, firstLetter: 8 };
+const BY_EAR_LENGTH = { least: 6, most: 20 };
 
 /** "brocolli" and "broccoli" are both "brocoli". */
 export function withoutDoubles(word: string): string {
@@ -44,4 +47,22 @@ export function countSlips(typed: string, word: string): 1 | 2 | undefined {
 
 export function isMisspellingOf(typed: string, word: string): boolean {
   return countSlips(typed, word) !== undefined;
+}
+
+function withOneSoundRespelled(word: string): string[] {
+  const spellings: string[] = [];
+  for (const ways of SAME_SOUNDS) {
+    for (const way of ways) {
+      for (let at = word.indexOf(way); at !== -1; at = word.indexOf(way, at + 1)) {
+        spellings.push(...ways.map((other) => word.slice(0, at) + other + word.slice(at + way.length)));
+      }
+    }
+  }
+  return [...new Set(spellings)];
+}
+
+/** What a word that was written by ear may be, with up to two sounds spelled otherwise: "sevolla" is cebolla. */
+export function spellingsByEar(typed: string): string[] {
+  if (typed.length < BY_EAR_LENGTH.least || typed.length > BY_EAR_LENGTH.most) return [];
+  return [...new Set(withOneSoundRespelled(typed).flatMap(withOneSoundRespelled))].filter((word) => word !== typed);
 }

@@ -15,7 +15,7 @@ export interface NameWord {
 export const NOUN_CHANCE = {
   sure: 1,
   /** German puts flavours last too: "Joghurt Erdbeere". */
-  lastCapitalised: 0.75,
+  lastCapitalised: 0.8,
   otherCapitalised: 0.55,
   /** "Apple 100% juice", "Rice & broccoli". */
   contested: 0.55,
@@ -23,6 +23,9 @@ export const NOUN_CHANCE = {
   afterPause: 0.2,
   afterPreposition: 0,
 };
+
+/** A long word that does not end as an adjective does. After the brand it is the product: "Bauer Fruchtjoghurt Banane". */
+const COMPOUND_NOUN = /^.{8,}(?<!e[rs]?)$/;
 
 /** Marks the noun of a phrase: the words up to a comma or a preposition. */
 function markNoun(phrase: NameWord[], tokens: string[], grammar: Grammar): void {
@@ -44,16 +47,26 @@ function markNoun(phrase: NameWord[], tokens: string[], grammar: Grammar): void 
     const capitalised = places.filter((at) => tokens[at] !== phrase[at]!.word);
     for (const at of capitalised) mark(at, NOUN_CHANCE.otherCapitalised);
     mark(capitalised.at(-1) ?? last, NOUN_CHANCE.lastCapitalised);
+    const compoundAt = capitalised.find((at) => at > first && COMPOUND_NOUN.test(phrase[at]!.word)) ?? last;
+    for (const at of capitalised) if (at > compoundAt) mark(at, NOUN_CHANCE.describing);
   }
   // In German too a noun that opens the name is the product, since one that described it would be joined on.
   mark(first, NOUN_CHANCE.sure);
+}
+
+/** The "H" of "H-Milch", or the "ca." of "Banane ca. 200 g". */
+function isAbbreviation(words: string[], at: number): boolean {
+  return words[at]!.length === 1 || (words[at] === 'ca' && isNumber(words[at + 1] ?? ''));
 }
 
 function readPhrase(tokens: string[], grammar: Grammar, ceiling: number): NameWord[] {
   const words = tokens.map(withoutCapital);
   const phrase = words.map((word, at) => {
     const isLink = word === AMPERSAND || isConjunction(word) || grammar.prepositions.has(word);
-    const isFiller = isAmount(words, at) || (isLink && !grammar.negations.has(word));
+    const isFiller =
+      isAmount(words, at) ||
+      (grammar.noun === 'capitalised' && isAbbreviation(words, at)) ||
+      (isLink && !grammar.negations.has(word));
     return { word, isFiller, nounChance: isFiller ? 0 : NOUN_CHANCE.describing };
   });
   if (ceiling === NOUN_CHANCE.sure) markNoun(phrase, tokens, grammar);

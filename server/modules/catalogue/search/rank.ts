@@ -20,6 +20,7 @@ export interface Match {
   score: number;
   /** The search names the product itself, and not something that it contains or tastes of. */
   isNamed: boolean;
+  isInName: boolean;
   /** A word is only in a category of several things, as "eggs" is for milk in "Dairy and eggs". */
   isGuess: boolean;
   figures: string[];
@@ -39,6 +40,8 @@ const WEIGHT = {
   nounOfCategory: 2.5,
   wholeCategory: 2,
   categoryVote: 4,
+  /** A flavour is named in the singular, so "Raspberries" say more about where the fruit is sold than "Raspberry". */
+  pluralVoter: 2,
   soldOut: -1,
   rewritten: -0.3,
   farAway: -12,
@@ -48,6 +51,15 @@ const OTHER_WORDS = { most: 8, whenNotInName: 2, forPreposition: 2 };
 /** At this distance a store loses half of `WEIGHT.farAway`. */
 const FAR_AWAY_KM = 100;
 const VOTERS_PER_CATEGORY = 20;
+const UNNAMED_SHARE = 0.75;
+/** As if the name had the sought noun, and the most other words that count. */
+const SCORE_BY_CATEGORY =
+  WEIGHT.quality +
+  WEIGHT.noun +
+  WEIGHT.order +
+  WEIGHT.nounOfCategory +
+  WEIGHT.wholeCategory +
+  WEIGHT.eachOtherWord * OTHER_WORDS.most;
 
 function qualityOf(word: string, sought: Sought, grammar: Grammar): number {
   if (word === sought.word) return QUALITY.typed;
@@ -77,17 +89,25 @@ interface Fit {
   /** The share of neighbouring sought words that are neighbours here too, in the same order. */
   order: number;
   otherWords: number;
+  /** The text has a sought word in a longer form than some product has, and so in the plural. */
+  isPlural: boolean;
 }
 
 function fit(text: NameWord[], reading: Reading, grammar: Grammar): Fit {
   const content = text.filter(({ isFiller }) => !isFiller);
-  const result: Fit = { qualities: [], nounChance: 0, order: reading.length > 1 ? 0 : 1, otherWords: content.length };
+  const result: Fit = {
+    qualities: [],
+    nounChance: 0,
+    order: reading.length > 1 ? 0 : 1,
+    otherWords: content.length,
+    isPlural: false,
+  };
   // "Sal para lavavajillas" opens with its noun as "Sal marina fina" does, but is further from plain salt.
   if (grammar.noun === 'first' && reading.length === 1 && content.at(-1)?.nounChance === NOUN_CHANCE.afterPreposition)
     result.otherWords += OTHER_WORDS.forPreposition;
   let previousAt = NaN;
   for (const sought of reading) {
-    let best = { quality: 0, merit: 0, at: NaN, chance: 0 };
+    let best = { quality: 0, merit: 0, at: NaN, chance: 0, word: '' };
     for (const candidate of text) {
       let quality = qualityOf(candidate.word, sought, grammar);
       if (quality === 0) continue;
@@ -98,7 +118,7 @@ function fit(text: NameWord[], reading: Reading, grammar: Grammar): Fit {
       const isKind = quality === QUALITY.kind && candidate.nounChance >= NOUN_CHANCE.otherCapitalised;
       const chance = isKind ? NOUN_CHANCE.sure * QUALITY.kind : candidate.nounChance;
       const merit = quality + (at === previousAt + 1 ? 0.3 : 0) + chance / 5;
-      if (merit > best.merit) best = { quality, merit, at, chance };
+      if (merit > best.merit) best = { quality, merit, at, chance, word: candidate.word };
     }
     const step = best.at - previousAt;
     const follows = step === 1 || (step === 0 && best.quality > QUALITY.holder);
@@ -106,6 +126,7 @@ function fit(text: NameWord[], reading: Reading, grammar: Grammar): Fit {
     if (best.at >= 0 && result.otherWords > 0) result.otherWords--;
     result.qualities.push(best.quality);
     result.nounChance = Math.max(result.nounChance, best.chance * best.quality);
+    result.isPlural ||= best.quality >= QUALITY.form && sought.forms.some(({ length }) => length < best.word.length);
     previousAt = best.at;
   }
   return result;
@@ -127,6 +148,8 @@ function scoreOf(qualities: number[], name: Fit, category: Fit): number {
 interface Category {
   fits: Fit[];
   isMixed: boolean;
+  /** The search is the category's whole name. */
+  isSought: boolean;
   matches: Match[];
   /** Scores by name, so that one product in five sizes votes once. */
   voters: Map<string, number>;
@@ -134,8 +157,10 @@ interface Category {
 
 function readCategory(outline: string, readings: Reading[], grammar: Grammar): Category {
   const words = findNouns(outline, grammar, { isList: true });
+  const fits = readings.map((reading) => fit(words, reading, grammar));
   return {
-    fits: readings.map((reading) => fit(words, reading, grammar)),
+    fits,
+    isSought: fits.some(({ otherWords, qualities }) => otherWords === 0 && Math.min(...qualities) >= QUALITY.form),
     isMixed: words.filter(({ nounChance }) => nounChance === NOUN_CHANCE.sure).length > 1,
     matches: [],
     voters: new Map(),
@@ -157,6 +182,7 @@ function scoreByCategory(candidates: Candidate[], readings: Reading[]): Category
       categories.set(categoryOutline, readCategory(categoryOutline, readings, grammar));
     const { fits, isMixed, matches, voters } = categories.get(categoryOutline)!;
     let best: Match | undefined;
+    let vote = 0;
     for (const [index, reading] of readings.entries()) {
       const [name, category] = [fit(words, reading, grammar), fits[index]!];
       const qualities = reading.map(
@@ -167,14 +193,33 @@ function scoreByCategory(candidates: Candidate[], readings: Reading[]): Category
       if (qualities.includes(0)) continue;
       const score = scoreOf(qualities, name, category) + (index > 0 ? WEIGHT.rewritten : 0);
       if (best && best.score >= score) continue;
+      vote = score + (name.isPlural ? WEIGHT.pluralVoter : 0);
       const isGuess = isMixed && category.qualities.some((quality, at) => quality > 0 && name.qualities[at] === 0);
-      best = { candidate, score, figures, usualness: 0, isGuess, isNamed: name.nounChance > NOUN_CHANCE.sure / 2 };
+      best = {
+        candidate,
+        score,
+        figures,
+        usualness: 0,
+        isGuess,
+        isInName: name.qualities.some(Boolean),
+        isNamed: name.nounChance > NOUN_CHANCE.sure / 2,
+      };
     }
     if (!best) continue;
     matches.push(best);
-    voters.set(nameWithoutAmounts, best.score);
+    voters.set(nameWithoutAmounts, vote);
   }
   return [...categories.values()];
+}
+
+/** Few things in "Fruit" are called fruit, yet they are what it means, more than a drink called "Fruit and milk" is. */
+function nameByCategory({ isSought, matches, voters }: Category): void {
+  const unnamed = matches.filter(({ isInName }) => !isInName);
+  if (!isSought || unnamed.length < UNNAMED_SHARE * matches.length) return;
+  for (const match of unnamed) {
+    match.score = Math.max(match.score, SCORE_BY_CATEGORY);
+    voters.set(match.candidate.twinKey, match.score);
+  }
 }
 
 /** The category with the best names is where the thing is sold: "apple" means the fruit, not the juice called Apple. */
@@ -193,6 +238,7 @@ function markUsualness(matches: Match[]): void {
 /** The candidates that match, best first. */
 export function rank(candidates: Candidate[], readings: Reading[]): Match[] {
   const categories = scoreByCategory(candidates, readings);
+  categories.forEach(nameByCategory);
   const votes = categories.map(votesFor);
   const mostVotes = Math.max(...votes);
   for (const [index, { matches }] of categories.entries()) {

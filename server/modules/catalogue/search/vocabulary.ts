@@ -1,4 +1,4 @@
-import { countSlips, isMisspellingOf, withoutDoubles } from '../../../text/typos';
+import { countSlips, isMisspellingOf, spellingsByEar, withoutDoubles } from '../../../text/typos';
 
 const KEY_SOURCE_LENGTH = 4;
 const FRAGMENT_LENGTH = 3;
@@ -67,7 +67,8 @@ export class Vocabulary {
     const near = [...new Set(typoKeysOf(typed).flatMap((key) => this.byTypoKey.get(key) ?? []))];
     const others = near.filter((word) => !word.startsWith(typed) && word.length >= typed.length - 2);
     const whole = others.filter((word) => word.length <= typed.length + 3 && isMisspellingOf(typed, word));
-    const closest = whole.filter((word) => countSlips(typed, word) === 1);
+    const byEar = this.has(typed) ? [] : spellingsByEar(typed).filter((word) => this.has(word));
+    const closest = [...new Set([...whole.filter((word) => countSlips(typed, word) === 1), ...byEar])];
     if (closest.length > 0) return closest.sort(shortestFirst);
     if (whole.length > 0 || typed.length < BEGUN_MIN_LENGTH) return whole.sort(shortestFirst);
     const isBegun = (word: string): boolean =>
