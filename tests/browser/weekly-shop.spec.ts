@@ -96,6 +96,28 @@ test('a list offers other matches, and what was not added stays in sight', async
   await expect(see('list-text')).toHaveValue('250 g saffron\n3 × leeks');
 });
 
+test('rewording one entry keeps the matches and quantities chosen for the others', async ({
+  page,
+  see,
+  signedInAtStore,
+}) => {
+  const items = [{ name: 'Milk', unit: '1 l' }, { name: 'Goat milk', unit: '1 l' }, { name: 'Tea' }];
+  const { ann, store } = await signedInAtStore({ items });
+  await page.goto(`/shopping-list/${store.id}`);
+  await see('list-text').fill('1,5 l milk, 1 lb oolong');
+  await see('list-find').click();
+  await expect(see('list-match')).toContainText('You wrote: 1.5 l milk');
+  await expect(see('list-not-found')).toContainText('454 g oolong');
+  await see('list-others').click();
+  await page.getByRole('button', { name: 'Choose Goat milk' }).click();
+  await see('list-qty-increase').click();
+  await page.getByRole('button', { name: 'Edit the list' }).click();
+  await see('list-text').fill('tea, 1,5 l milk');
+  await see('list-find').click();
+  await see('list-add-all').click();
+  await expect.poll(() => cartOf(ann)).toEqual({ Tea: 1, 'Goat milk': 3 });
+});
+
 test('ordering again names what is sold out or short, with alternatives', async ({
   page,
   see,

@@ -1,7 +1,7 @@
 import type { ListMatch } from '@core/contract/catalogue';
 import { stockForSale } from '@core/rules/availability';
 import { formatCents, toCents } from '@core/rules/money';
-import { type ReactElement, useState } from 'react';
+import type { Dispatch, ReactElement, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/controls/Button';
@@ -12,28 +12,29 @@ import { addAllToCart } from '@/domains/catalogue/add-to-cart';
 import { useFormat } from '@/domains/formats/use-format';
 import { showToast } from '@/state/toast';
 import { spacing } from '@/theme';
-import { buyable, type Choice, choose, writeEntry } from './list-choices';
+import { buyable, type Choice, writeEntry } from './list-choices';
 import { MatchCard } from './MatchCard';
 
 interface ListMatchesProps {
   storeName: string | undefined;
   matches: ListMatch[];
+  choices: Choice[];
+  onChoose: Dispatch<SetStateAction<Choice[]>>;
   onEdit: () => void;
   /** `rest` is the part of the list that did not reach the cart. */
   onAdded: (rest: string) => void;
 }
 
-function bestChoices(matches: ListMatch[]): Choice[] {
-  return matches.flatMap((match) => {
-    const [best] = buyable(match);
-    return best ? choose(match, best) : [];
-  });
-}
-
-export function ListMatches({ storeName, matches, onEdit, onAdded }: ListMatchesProps): ReactElement {
+export function ListMatches({
+  storeName,
+  matches,
+  choices,
+  onChoose,
+  onEdit,
+  onAdded,
+}: ListMatchesProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const [choices, setChoices] = useState(() => bestChoices(matches));
   const notFound = matches.filter((match) => buyable(match).length === 0).map(writeEntry);
   const wanted = choices.filter(({ qty }) => qty > 0);
   const cents = wanted.reduce(
@@ -73,7 +74,7 @@ export function ListMatches({ storeName, matches, onEdit, onAdded }: ListMatches
         renderItem={({ item, index }) => (
           <MatchCard
             choice={item}
-            onChange={(changed) => setChoices((all) => all.map((each, at) => (at === index ? changed : each)))}
+            onChange={(changed) => onChoose((all) => all.map((each, at) => (at === index ? changed : each)))}
           />
         )}
         screenful={6}

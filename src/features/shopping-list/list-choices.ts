@@ -17,12 +17,31 @@ export function choose(match: ListMatch, product: Product): Choice {
   return { match, product, qty: packsFor(match, product) };
 }
 
-const SMALL_UNITS = { kg: [1e3, 'g'], l: [1e3, 'ml'], each: [1e6, 'pcs'] } as const;
+/** Each entry's best match, unless the shopper has already settled that same entry otherwise. */
+export function startingChoices(matches: ListMatch[], earlier: Choice[]): Choice[] {
+  const unused = [...earlier];
+  return matches.flatMap((match) => {
+    const offered = buyable(match);
+    const at = unused.findIndex((choice) => writeEntry(choice.match) === writeEntry(match));
+    const [before] = at < 0 ? [] : unused.splice(at, 1);
+    const product = offered.find(({ id }) => id === before?.product.id);
+    if (before && product) return { match, product, qty: before.qty };
+    return offered[0] ? choose(match, offered[0]) : [];
+  });
+}
+
+const MILLION = 1e6;
+const SMALL_UNITS = { kg: 'g', l: 'ml' };
+
+function writeAmount({ per, micros }: NonNullable<ListEntry['amount']>): string {
+  if (per === 'each') return `${micros / MILLION} pcs`;
+  if (micros >= MILLION) return `${Number((micros / MILLION).toFixed(3))} ${per}`;
+  // A pound written as 453.592 g would read back in thousands.
+  return `${Number((micros / 1000).toPrecision(3))} ${SMALL_UNITS[per]}`;
+}
 
 /** An entry as a line that reads back as the same entry. */
 export function writeEntry({ text, count, amount }: ListEntry): string {
   const times = count > 1 ? `${count} × ` : '';
-  if (!amount) return `${times}${text}`;
-  const [micros, unit] = SMALL_UNITS[amount.per];
-  return `${times}${amount.micros / micros} ${unit} ${text}`;
+  return amount ? `${times}${writeAmount(amount)} ${text}` : `${times}${text}`;
 }
