@@ -43,6 +43,22 @@ test('avoided allergens warn on the page, the shelf and the cart, and never leav
   await expect.poll(() => storedInPage(page)).not.toContain('avoided-allergens');
 });
 
+test('without pictures or allergen facts, alternatives are in sight and a shelf shows six rows', async ({
+  page,
+  see,
+  shop,
+}) => {
+  const items = Array.from({ length: 7 }, (_, index) => ({ name: `Apples ${index}`, stock: index * 10 }));
+  const store = await shop.openStore(items);
+  await page.goto(`/product/${store.products[0].id}`);
+  await expect(see('product-card-name').first()).toBeInViewport({ ratio: 1 });
+  await see('product-avoid').click();
+  await page.getByRole('switch', { name: 'Sesame' }).click();
+  await page.goto(`/store/${store.id}`);
+  await expect(see('allergen-warning').first()).toContainText('information is missing');
+  await expect(see('product-card').nth(5)).toBeInViewport({ ratio: 1 });
+});
+
 test('the price stands once, says what is inside it, and is "about" for weighed goods', async ({ page, see, shop }) => {
   const {
     products: [cola, cheese],

@@ -18,7 +18,7 @@ export function AllergenWarning({
   brief?: boolean;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { tags } = useTheme();
+  const { colors, tags } = useTheme();
   const { contains, mayContain, incomplete } = findAvoided(product, useAvoidedAllergens());
   const found = contains.length + mayContain.length > 0;
   if (!found && !incomplete) return null;
@@ -31,11 +31,13 @@ export function AllergenWarning({
       t(brief ? 'product.avoid.mayContainBrief' : 'product.avoid.mayContain', { allergens: named(mayContain) }),
     incomplete && t('product.avoid.incomplete'),
   ];
-  const { text: color, fill } = tags[contains.length > 0 ? 'failed' : found ? 'pending' : 'neutral'];
+  const { text, fill } = tags[contains.length > 0 ? 'failed' : 'pending'];
+  const color = found ? text : colors.muted;
+  // A price list may lack the facts for every product. That is said quietly, so that a real warning stands out.
   return (
-    <View style={[styles.warning, { backgroundColor: fill }]} testID="allergen-warning">
+    <View style={[styles.line, found && [styles.warning, { backgroundColor: fill }]]} testID="allergen-warning">
       <Icon name={found ? 'warning' : 'help-circle'} size={16} color={color} />
-      <Text variant="caption" weight="heavy" style={[styles.words, { color }]}>
+      <Text variant="caption" weight={found ? 'heavy' : 'bold'} style={[styles.words, { color }]}>
         {sentences.filter(Boolean).join('\n')}
       </Text>
     </View>
@@ -43,6 +45,7 @@ export function AllergenWarning({
 }
 
 const styles = StyleSheet.create({
-  warning: { flexDirection: 'row', gap: spacing.xs, padding: spacing.sm, borderRadius: radius.tag },
+  line: { flexDirection: 'row', gap: spacing.xs },
+  warning: { marginVertical: spacing.xs, padding: spacing.sm, borderRadius: radius.tag },
   words: { flex: 1 },
 });

@@ -1,5 +1,4 @@
 import type { Product } from '@core/contract/catalogue';
-import { PAGE_SIZE } from '@core/rules/limits';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { spacing } from '@/theme';
 import { Card } from '@/components/layout/Card';
 import { PagedGrid } from '@/components/lists/PagedGrid';
+import { mostLackPictures } from './most-lack-pictures';
 import { ProductCard } from './ProductCard';
 import { ProductRow } from './ProductRow';
 import { Skeleton } from '@/components/feedback/Skeleton';
@@ -41,12 +41,6 @@ const ROWS = {
   dense: true,
   columnsFor: (width: number) => Math.floor(width / ROW_WIDTH),
 };
-
-/** Only the first page decides, so that the layout never changes while the shopper scrolls. */
-function mostLackPictures(products: Product[] = []): boolean {
-  const firstPage = products.slice(0, PAGE_SIZE);
-  return firstPage.filter(({ thumbnailUrl }) => !thumbnailUrl).length > firstPage.length / 2;
-}
 
 export function ProductGrid({ namesStores, isFromDevice, notice, empty, ...grid }: ProductGridProps): ReactElement {
   const { t } = useTranslation();
