@@ -38,7 +38,7 @@ dl div { display: flex; justify-content: space-between; gap: 16px; }
 dd { flex: none; font-weight: 700; }
 .card + form, form + .card { margin-top: 24px; }
 .decision { margin: 16px 0 24px; }
-.notice { padding: 12px 16px; border-radius: 16px; background: var(--well); font-weight: 700; }
+.notice { padding: 12px 16px; border-inline-start: 4px solid; border-radius: 8px; background: var(--well); font-weight: 700; }
 .error { color: var(--danger); font-weight: 700; }
 label { display: block; margin-bottom: 4px; font-weight: 700; }
 input, select { width: 100%; min-height: 48px; margin-bottom: 8px; padding: 0 16px; border: 1px solid var(--outline);
