@@ -1,9 +1,17 @@
+import type { Slot } from '@core/contract/catalogue';
 import type { Order } from '@core/contract/orders';
 import type { OrderMode } from '@core/rules/order-status';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { onWipe } from './device-storage';
+
+/** What was chosen for one store's next order. It outlives a trip back to the shelves, and goes with that order. */
+interface Draft {
+  storeId: string;
+  note?: string;
+  slots?: Partial<Record<OrderMode, { slot: Slot; at: number }>>;
+}
 
 /** What the next checkout starts from. */
 interface CheckoutChoices {
@@ -14,8 +22,7 @@ interface CheckoutChoices {
   payment?: string;
   substitutes?: boolean;
   askedForPhone?: boolean;
-  /** A note for one store. It outlives a trip back to the shelves, and goes with the order. */
-  draft?: { storeId: string; note: string };
+  draft?: Draft;
 }
 
 const NONE: CheckoutChoices = {};
@@ -44,11 +51,16 @@ export function fillChoicesFrom({ mode, paymentMethod, substitutes }: Order): vo
   }));
 }
 
-export function wishesAt(
-  storeId: string,
-  { draft, substitutes = false }: CheckoutChoices,
-): { note: string; substitutes: boolean } {
-  return { note: draft?.storeId === storeId ? draft.note : '', substitutes };
+export function draftAt(storeId: string, { draft }: CheckoutChoices): Draft | undefined {
+  return draft?.storeId === storeId ? draft : undefined;
+}
+
+export function amendDraft(storeId: string, changes: Omit<Draft, 'storeId'>): void {
+  useCheckoutChoices.setState((choices) => ({ draft: { ...draftAt(storeId, choices), ...changes, storeId } }));
+}
+
+export function wishesAt(storeId: string, choices: CheckoutChoices): { note: string; substitutes: boolean } {
+  return { note: draftAt(storeId, choices)?.note ?? '', substitutes: choices.substitutes ?? false };
 }
 
 onWipe(() => useCheckoutChoices.setState(NONE, true));

@@ -37,6 +37,40 @@ test("the first free slot is chosen, in the store's time; one that fills is aske
   expect((await ordersOf(ann))[0].slot.start).toBe((await slotsOf(shop, store))[3].start);
 });
 
+test('a chosen slot outlasts a trip to the cart and a restart, and its loss is asked about', async ({
+  page,
+  see,
+  shop,
+  signedInAtStore,
+}) => {
+  const hours = everyDay(['10:00', '12:00']);
+  const closedDates = [0, 1].map((days) => new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10));
+  const { ann, store, products } = await signedInAtStore({
+    balance: '20.00',
+    store: { slots: { pickup: { minutes: 60, capacity: 1, hours } }, closedDates },
+  });
+  const slots = await slotsOf(shop, store);
+  await openCheckout(page, ann, products);
+  await see('checkout-slot').click();
+  await see('slot-time').last().click();
+  await see('header-back').click();
+  await see('cart-checkout').click();
+  await expect(see('checkout-slot')).toContainText('11:00–12:00');
+  await page.reload();
+  await expect(see('checkout-slot')).toContainText('11:00–12:00');
+  await expect(see('checkout-changes')).toBeHidden();
+
+  const bo = await shop.signUp();
+  for (const { start } of slots.slice(0, 2))
+    await ok(bo.order(products[0], { slotStart: start, payment: { method: 'qr' } }));
+  await page.reload();
+  await expect(see('checkout-changes')).toContainText(/Was: .*11:00–12:00.*The earliest now: .*10:00–11:00/);
+  await see('checkout-accept').click();
+  await see('checkout-place').click();
+  await expect(see('order-time')).toBeVisible();
+  expect((await ordersOf(ann))[0].slot.start).toBe(slots[2].start);
+});
+
 test('checkout asks once for a phone number, sends the note, and remembers the rest', async ({
   page,
   see,
@@ -76,6 +110,27 @@ test('checkout asks once for a phone number, sends the note, and remembers the r
   await see('checkout-mode-pickup').click();
   await page.reload();
   await expect(see('checkout-estimate')).toContainText('Estimated pickup');
+});
+
+test('a shopper who is due to be deleted is told at checkout, and can withdraw that there', async ({
+  page,
+  see,
+  shop,
+  signedInAtStore,
+}) => {
+  const { ann, products } = await signedInAtStore({ balance: '20.00' });
+  await ok(ann.order(products[0]));
+  const { attemptId } = await ok(ann.call('POST /account/deletion/code', { body: {} }));
+  await expect.poll(async () => (await shop.mailTo(ann.email))[0].subject).toContain('delete');
+  const body = { attemptId, code: await shop.lastCode(ann.email), whenOrdersEnd: true };
+  await ok(ann.call('DELETE /account', { body }));
+  await openCheckout(page, ann, products);
+  await expect(see('deletion-pending')).toBeInViewport();
+  await see('checkout-estimate').waitFor();
+  await see('deletion-withdraw').click();
+  await expect(see('deletion-pending')).toBeHidden();
+  await see('checkout-place').click();
+  await expect(see('order-status')).toHaveText('Processing');
 });
 
 test('on a new device, checkout starts as the last order ended', async ({ page, see, signedInAtStore }) => {

@@ -1,5 +1,6 @@
 import { fillCart } from '../support/fill-cart';
 import { STORE_POSITION } from '../support/shop';
+import { everyDay } from '../support/slots';
 import { expect } from './support';
 import { openCheckout, ordersOf, test } from './support/paying';
 
@@ -49,6 +50,21 @@ test('a second tap on a screen that closes onto Checkout does not pay', async ({
   await doubleTapOntoPlaceOrder(page, see('top-up-submit'), 300);
   expect(await ordersOf(ann)).toEqual([]);
   expect(await ann.balance()).toBe('4.00');
+});
+
+test('a second tap on the time does not choose a slot', async ({ page, see, signedInAtStore }) => {
+  const slots = { pickup: { minutes: 60, capacity: 1, hours: everyDay(['10:00', '12:00']) } };
+  const { ann, products } = await signedInAtStore({ store: { slots } });
+  await openCheckout(page, ann, products);
+  await see('checkout-slot').waitFor();
+  // The clock stands still, so that a busy machine cannot turn the second tap into a deliberate one.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
+  await see('checkout-slot').click();
+  await expect.poll(() => page.clock.runFor(1).then(() => see('slot-time').count())).toBeGreaterThan(0);
+  await expect(see('slot-time').first()).toBeDisabled();
+  await page.clock.resume();
+  await expect(see('slot-time').first()).toBeEnabled();
 });
 
 test('a second tap after saving an address does not pay', async ({ page, context, see, signedInAtStore }) => {

@@ -6,7 +6,7 @@ import { GeneralRows } from '@/features/account/GeneralRows';
 import { LeavingRows } from '@/features/account/LeavingRows';
 import { SecurityRows } from '@/features/account/SecurityRows';
 import { ShoppingRows } from '@/features/account/ShoppingRows';
-import { PendingDeletion } from '@/features/deletion/PendingDeletion';
+import { PendingDeletion } from '@/domains/identity/PendingDeletion';
 import { useProfile } from '@/state/session';
 
 export default function AccountScreen(): ReactElement {

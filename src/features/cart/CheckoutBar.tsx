@@ -8,7 +8,14 @@ import { useOnline } from '@/api/connectivity';
 import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/content/Text';
 import { useFormat } from '@/domains/formats/use-format';
+import { hideToast } from '@/state/toast';
 import { subtotalCents } from './cart-totals';
+
+function openCheckout(): void {
+  // A toast about the cart would cover the choice of delivery or pickup.
+  hideToast();
+  router.push('/checkout');
+}
 
 export function CheckoutBar({ items }: { items: CartItem[] }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +31,7 @@ export function CheckoutBar({ items }: { items: CartItem[] }): ReactElement {
       <Button
         label={t('cart.checkout', { amount: format.money(formatCents(subtotalCents(items))) })}
         disabled={!online || items.every(({ product }) => stockForSale(product) === 0)}
-        onPress={() => router.push('/checkout')}
+        onPress={openCheckout}
         testID="cart-checkout"
       />
     </>

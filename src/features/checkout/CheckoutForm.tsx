@@ -6,6 +6,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { isRefusal } from '@/api/errors';
+import { PendingDeletion } from '@/domains/identity/PendingDeletion';
 import { PayButton } from '@/domains/payments/PayButton';
 import { PaymentPicker } from '@/domains/payments/PaymentPicker';
 import { Screen } from '@/components/layout/Screen';
@@ -15,6 +16,7 @@ import { playHaptic } from '@/platform/haptics';
 import { placeOrder } from '@/queries/payments';
 import { landOnOrder } from '@/domains/orders/open-order';
 import { rememberChoices, useCheckoutChoices, wishesAt } from '@/state/checkout-choices';
+import { useProfile } from '@/state/session';
 import { Changes } from './Changes';
 import { DestinationPicker } from './DestinationPicker';
 import { PhoneQuestion, usePhoneQuestion } from './PhoneQuestion';
@@ -40,6 +42,7 @@ export function CheckoutForm({ items, store, addresses }: CheckoutFormProps): Re
     items,
     destination,
   );
+  const isLeaving = Boolean(useProfile()?.deletionRequestedAt);
   const lastPayment = useCheckoutChoices((choices) => choices.payment);
   const payer = usePayer(['wallet', 'card', 'qr'], quote?.total, lastPayment);
 
@@ -79,7 +82,7 @@ export function CheckoutForm({ items, store, addresses }: CheckoutFormProps): Re
     <PayButton
       payer={{ ...payer, busy }}
       label={quote ? t('checkout.placeOrderFor', { amount: money(quote.total) }) : t('checkout.placeOrder')}
-      disabled={!quote || hasChanges}
+      disabled={!quote || hasChanges || isLeaving}
       hint={hasChanges ? t('checkout.changes.acceptFirst') : undefined}
       offlineHint={t('cart.checkoutOffline')}
       onPress={phoneForm?.submit ?? pay}
@@ -95,6 +98,7 @@ export function CheckoutForm({ items, store, addresses }: CheckoutFormProps): Re
       scrollRef={scroller}
       testID="checkout-screen"
     >
+      {isLeaving && <PendingDeletion />}
       {quote && hasChanges && (
         <Changes quote={quote} oldFee={oldFee} oldTime={oldTime} timeZone={store.timeZone} onAccept={acceptChanges} />
       )}

@@ -4,16 +4,17 @@ import { dayAt } from '@core/rules/wall-clock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SectionHeading } from '@/components/content/SectionHeading';
 import { Chip } from '@/components/controls/Chip';
 import { ChipRow } from '@/components/controls/ChipRow';
+import { useTapGuard } from '@/components/controls/tap-guard';
 import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
 import { Loaded } from '@/components/feedback/Loaded';
 import { Notice } from '@/components/feedback/Notice';
-import { ChoiceRow } from '@/components/lists/ChoiceRow';
-import { RowGroup } from '@/components/lists/RowGroup';
 import { useStoreClock } from '@/domains/formats/use-store-clock';
 import { useSlots } from '@/queries/stores';
 import { spacing } from '@/theme';
+import { SlotTimes } from './SlotTimes';
 
 interface SlotPickerProps {
   store: Store;
@@ -35,6 +36,8 @@ export function SlotPicker({ store, mode, chosen, onChoose }: SlotPickerProps): 
   const { t } = useTranslation();
   const clock = useStoreClock(store.timeZone);
   const query = useSlots(store.id, mode);
+  // The second tap of a double tap would choose whichever slot came up under the finger.
+  const justOpened = useTapGuard();
   const [wantedDay, setDay] = useState(() => dayAt(Date.parse(chosen.start), store.timeZone));
   const days = [...groupByDay(query.data, store.timeZone)];
   const [shownDay, shownSlots] = days.find(([day]) => day === wantedDay) ?? days[0] ?? [];
@@ -57,19 +60,16 @@ export function SlotPicker({ store, mode, chosen, onChoose }: SlotPickerProps): 
                 ))}
               </ChipRow>
             </View>
-            <RowGroup choiceLabel={t(`checkout.slots.${mode}`)}>
-              {shownSlots.map(({ left, ...slot }) => (
-                <ChoiceRow
-                  key={slot.start}
-                  label={clock.hours(slot)}
-                  value={left === 0 ? t('checkout.slots.full') : undefined}
-                  selected={slot.start === chosen.start}
-                  disabled={left === 0}
-                  onPress={() => onChoose(slot)}
-                  testID="slot-time"
-                />
-              ))}
-            </RowGroup>
+            {/* The chosen day's chip may be out of sight. */}
+            <SectionHeading title={clock.day(shownSlots[0]!.start)} />
+            <SlotTimes
+              label={t(`checkout.slots.${mode}`)}
+              slots={shownSlots}
+              mostSlots={Math.max(...days.map(([, slots]) => slots.length))}
+              timeZone={store.timeZone}
+              disabled={justOpened}
+              {...{ chosen, onChoose }}
+            />
           </>
         ) : (
           <Notice tone="caution" message={t('errors.refusal.slot_full')} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/forms/Field';
 import { Card } from '@/components/layout/Card';
 import { SwitchRow } from '@/components/lists/SwitchRow';
-import { rememberChoices, useCheckoutChoices, wishesAt } from '@/state/checkout-choices';
+import { amendDraft, rememberChoices, useCheckoutChoices, wishesAt } from '@/state/checkout-choices';
 
 /** What the shopper tells whoever packs the order. */
 export function Wishes({ storeId, disabled }: { storeId: string; disabled: boolean }): ReactElement {
@@ -24,7 +24,7 @@ export function Wishes({ storeId, disabled }: { storeId: string; disabled: boole
         multiline
         label={t('checkout.note')}
         value={note}
-        onChangeText={(text) => rememberChoices({ draft: { storeId, note: text } })}
+        onChangeText={(text) => amendDraft(storeId, { note: text })}
         maxLength={ORDER_NOTE_MAX_LENGTH}
         readOnly={disabled}
         testID="checkout-note"

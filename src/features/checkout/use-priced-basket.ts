@@ -2,13 +2,13 @@ import type { CartItem } from '@core/contract/cart';
 import type { Slot, Store } from '@core/contract/catalogue';
 import type { Basket, Quote } from '@core/contract/orders';
 import type { Money } from '@core/rules/money';
-import type { OrderMode } from '@core/rules/order-status';
 import { hasTimeMoved, type PromisedTime } from '@core/rules/slots';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { isRefusal } from '@/api/errors';
 import { useQuote } from '@/queries/orders';
 import { setCartLine } from '@/state/cart';
+import { useChosenSlot } from './use-chosen-slot';
 import type { Destination } from './use-destination';
 
 interface PricedBasket {
@@ -34,32 +34,33 @@ export function usePricedBasket(store: Store, items: CartItem[], { mode, address
   const basket = mode === 'pickup' || address ? { storeId: store.id, mode, addressId: address?.id, lines } : null;
   const place = address ? `${address.id} ${address.lat} ${address.lng}` : mode;
   const query = useQuote(basket, place);
-  const [slots, setSlots] = useState<Partial<Record<OrderMode, Slot>>>({});
-  const slot = slots[mode];
+  const { slot, isGone, choose } = useChosenSlot(store.id, mode, query);
   // The last quote stays on screen while the server is unreachable, but not once the server has refused the basket.
   const offered = isRefusal(query.error) ? undefined : query.data;
-  const quote = offered?.slot && slot ? { ...offered, slot, estimatedAt: slot.start } : offered;
+  const asChosen = offered?.slot && slot ? { ...offered, slot, estimatedAt: slot.start } : offered;
+  const quote = isGone ? offered : asChosen;
 
   // A fee or time that changes because the shopper chose another address needs no acceptance.
   const [seen, setSeen] = useState<{ place: string; fee: Money; time: PromisedTime }>();
   const before = seen?.place === place ? seen : undefined;
-  if (quote && !before) setSeen({ place, fee: quote.deliveryFee, time: quote });
+  if (asChosen && !before) setSeen({ place, fee: asChosen.deliveryFee, time: asChosen });
   const oldFee = quote && before && before.fee !== quote.deliveryFee ? before.fee : undefined;
   const oldTime =
     quote && before && hasTimeMoved(before.time.estimatedAt, quote, store.timeZone) ? before.time : undefined;
 
   function chooseSlot(chosen: Slot): void {
-    setSlots({ ...slots, [mode]: chosen });
+    choose(chosen);
     if (before) setSeen({ ...before, time: { slot: chosen, estimatedAt: chosen.start } });
   }
 
   async function requote(refusal: unknown): Promise<void> {
     await query.refetch();
-    if (isRefusal(refusal, 'slot_full')) setSlots({ ...slots, [mode]: undefined });
+    if (isRefusal(refusal, 'slot_full')) choose(undefined);
   }
 
   function acceptChanges(): void {
     if (!quote) return;
+    if (isGone) choose(undefined);
     setSeen({ place, fee: quote.deliveryFee, time: quote });
     for (const { productId, product } of items) {
       if (!quote.changes.some((change) => change.productId === productId)) continue;

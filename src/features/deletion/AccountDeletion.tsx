@@ -7,6 +7,7 @@ import { goBack } from '@/components/layout/BackButton';
 import { Button } from '@/components/controls/Button';
 import { useCodeFlow } from '@/domains/identity/code-flow';
 import { CodeForm } from '@/domains/identity/CodeForm';
+import { PendingDeletion } from '@/domains/identity/PendingDeletion';
 import { Loaded } from '@/components/feedback/Loaded';
 import { Notice } from '@/components/feedback/Notice';
 import { Skeleton } from '@/components/feedback/Skeleton';
@@ -22,7 +23,6 @@ import { ConfirmDeletion } from './ConfirmDeletion';
 import { DeletionBlockers } from './DeletionBlockers';
 import { DeletionFacts } from './DeletionFacts';
 import { DownloadButton } from './DownloadButton';
-import { PendingDeletion } from './PendingDeletion';
 
 function RequestPageLink(): ReactElement | null {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ function lookForRequest(): void {
   void refreshProfile();
 }
 
-/** A request, made on the web page, to be deleted once the active orders end. */
+/** A request, made here or on the web page, to be deleted once the active orders end. */
 export function PendingDeletion(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
