@@ -2,14 +2,12 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { accountSteps, outcome, pageVisitor } from '../support/accounts';
 import { creditAtTill, importStatement, referenceOf, waitingEntries } from '../support/bank';
 import { runCommand } from '../support/command';
-import { deskVisitor } from '../support/desk';
 import { dumpDatabase } from '../support/dump';
 import { askForPayment, brokenRules, payRequest } from '../support/money';
 import { useScratchFiles } from '../support/scratch';
 import { TEST_DEPLOYMENT, useServer } from '../support/server';
 import { ok } from '../support/shop';
 import { camt, csv, mt940, SENDER, SHOP_IBAN } from '../support/statement-files';
-import { addMember } from '../support/staff';
 
 const server = useServer();
 const { deleteAccount, deletionCode } = accountSteps(server);
@@ -233,16 +231,15 @@ test('the command previews, refuses what is damaged or not ours, and needs a yes
   expect((await run(unbalanced, '--yes')).json).toMatchObject({ matched: 1 });
 });
 
-test.each([
-  [
-    'Date;Amount\n04.01.2027;<b>5',
-    /Row 2, column &quot;Amount&quot;: &quot;&lt;b&gt;5&quot; is not an amount\. Nothing was/,
-  ],
-  ['', /january\.csv is empty\. Nothing was/],
-])('the desk says why it cannot read %j', async (text, why) => {
-  const desk = deskVisitor(server, await addMember(server, 'manager'));
-  const upload = { fileName: 'january.csv', base64: Buffer.from(text).toString('base64') };
-  expect((await desk.submit('/desk/bank', 'preview', upload)).body).toMatch(why);
+test("a batch that shows only its first part waits, and does not all go to that part's sender", async () => {
+  const text = camt([transfer(4, '50.00', { parts: [transfer(4, '20.00')] })]);
+  await imported(text.replace('<NtryDtls>', '<NtryDtls><Btch><NbOfTxs>2</NbOfTxs></Btch>'));
+  expect([await ann.balance(), await reasons()]).toEqual(['0.00', ['batch']]);
+});
+
+test("the shop's own IBAN in a table is not taken for the sender's", async () => {
+  await imported(`IBAN;Booked At;Text;Amount\n${SHOP_IBAN};2027-01-04;${reference};25`);
+  expect(await ok(ann.call('GET /account/deletion'))).toMatchObject({ bankPayouts: [], tillPayout: '25.00' });
 });
 
 test('a till credit is made once for its key, and is undone as far as the wallet allows', async () => {

@@ -5,7 +5,7 @@ import { findWalletReferences, makeWalletReference } from '../../core/rules/wall
 import { OperatorError } from '../../server/config/operator-error';
 import { namesAccount } from '../../server/formats/bank-statements/statement';
 import { readStatement } from '../support/bank';
-import { camt, csv, mt940, SENDER } from '../support/statement-files';
+import { camt, csv, mt940, SENDER, SHOP_IBAN } from '../support/statement-files';
 
 // The example that ISO 11649 itself gives.
 const REFERENCE = 'RF18539007547034';
@@ -108,6 +108,12 @@ test.each([
   ['2027-01-04,Gift,25.50\n2027-01-05,Gift,2?.50', 'Row 2, column "#3"'],
   ['Date,Text,Amount\n31.02.2027,Gift,25.50', '"31.02.2027" is not a date'],
   ['Date,Amount,Text\n2027-01-04,25.50,Gift\n2027-01-04,2', 'may be cut off'],
+  ['Date,Amount,Memo\n2027-01-04,25,50,Gift', 'Row 2: It has more cells'],
+  ['Date,Text,Amount\n2027-01-04,Gift,1.25E+03', '"1.25E+03" is not an amount'],
+  ['Date,Text,Unheard of\n2027-01-04,Rent,25.50', 'which columns hold the date and the amount'],
+  ['Begun,Done,Text,Amount\n2027-01-04,2027-01-04,Gift,5.00\n2027-01-05,,Gift,5.00', 'Row 3, column "Done"'],
+  [Buffer.from('Date,Paid in\n2027-01-04,£5.00', 'latin1'), 'Row 2, column "Paid in": the bytes are not UTF-8'],
+  [`:20:X\n:34F:EUR0,\n:61:270104C5,NTRF\n-\n${mt940([transfer])}`, 'Line 3: The statement has no closing balance'],
 ])('damaged file %# is refused, with its place', (text, message) =>
   expect(readStatement(text)).rejects.toThrow(message),
 );
@@ -121,12 +127,36 @@ test.each([
   ['Fecha;Importe;Concepto', '14-01-2027;1.250,50 EUR;', '14-01-2027;9,00-;'],
   ['Date,Unheard of,Amount,Memo', '2027-01-14,CRDT,1250.50,', '2027-01-14,DBIT,9.00,'],
   ['Date,Type,Amount,Reference', '2027-01-14 09:30,Credit,1250.50,', '2027-01-14 09:31,Debit,9.00,'],
+  ['Date,Type,Amount,Reference', '2027-01-14,Deposit,1250.50,', '2027-01-14,Withdrawal,9.00,'],
+  ['Datum;Art;Betrag;Text', '14.01.2027;Gutschrift;1250,50;', '14.01.2027;Belastung;9,00;'],
+  ['Datum;Umsatzart;Betrag;Text', '14.01.2027;Lastschrift;1250,50;', '14.01.2027;Lastschrift;-9,00;'],
+  ['Buchungstag;Betrag;Soll;Haben;Text', '14.01.2027;;;1.250,50;', '14.01.2027;;-9,00;;'],
+  ['Data;Entrate;Uscite;Stato;Causale', '14/01/2027;1250,5;;Contabilizzato;', '15/01/2027;5;;Autorizzato;'],
+  ['Unheard of,Nor this,Reference', '2027-01-14,1250.50,', '2027-01-14,-9.00,'],
 ])('a table headed %j is read', async (headings, incoming, outgoing) => {
   const entries = await entriesOf([headings, incoming + REFERENCE, outgoing + REFERENCE].join('\n'));
   expect(entries).toMatchObject([{ bookedOn: '2027-01-14', amount: '1250.50', text: REFERENCE }]);
 });
 
+test('a balance among the entries is no payment, but a transfer may have any message', async () => {
+  const rows = [
+    'Buchungstag;Name;IBAN;Verwendungszweck;Betrag',
+    '13.01.2027;;;Tagessaldo;100,00',
+    `14.01.2027;${SENDER.name};${SENDER.iban};Total;25,00`,
+  ];
+  expect(await entriesOf(rows.join('\n'))).toMatchObject([{ amount: '25.00' }]);
+});
+
+test('a message in the last column may hold commas without quotes', async () => {
+  const entries = await entriesOf(`Date,Amount,Memo\n14/01/2027,25.00,SENDER, Z ${REFERENCE}`);
+  expect(entries).toMatchObject([{ amount: '25.00', text: `SENDER Z ${REFERENCE}` }]);
+});
+
 test.each([
+  ['14.01.2027;Dauerauftrag;1250,50;#', '15.01.2027;Lastschrift;-9,00;Fee', '15.01.2027;Lastschrift;-1,00;Fee'],
+  ['15/01/2027,Fee,-9.00', '14/01/2027,#,"1,250.50"'],
+  ['14-01-2027;1.250,50;Credit;#;1.350,50', '15-01-2027;9,00;Debet;Fee;1.341,50'],
+  ['14-01-2027,100.00,1250.50,8810,#', '15-01-2027,1350.50,-9.00,7903,Fee'],
   ['"01/14/2027","1250.50","*","","#"', '"01/15/2027","-9.00","*","","Fee"'],
   ['14/01/2027,#,"1,250.50","1,350.50"', '15/01/2027,Fee,-9.00,"1,341.50"'],
   ['15.01.2027;9,00;S;Gebucht;#', '14.01.2027;1.250,50;H;Gebucht;#', '16.01.2027;5,00;H;Vorgemerkt;#'],
@@ -180,4 +210,24 @@ test('MT940 from a Dutch bank, booked across New Year', async () => {
 test("XML's own escapes are read, however many there are", async () => {
   const entries = await entriesOf(camt(Array(300).fill({ ...transfer, text: '&amp;&#235;'.repeat(400) })));
   expect(entries.at(-1).text).toBe('&ë'.repeat(400));
+});
+
+test.each([
+  [
+    'a time that a line end cuts so that it looks like a tag',
+    mt940([transfer]).replace(':86:166?00GUTSCHRIFT', ':86:166?00AT 10\r\n:25:00'),
+  ],
+  ['decimal points', mt940([transfer]).replaceAll(',', '.')],
+  ['an envelope', `${camt([transfer]).replace('<Document', '<Envelope><AppHdr/><Document')}</Envelope>`],
+])('a statement with %s is read', async (_, text) => {
+  expect((await readStatement(text)).statements).toMatchObject([
+    { account: SHOP_IBAN, entries: [{ amount: '25.00', text: expect.stringContaining(REFERENCE) }] },
+  ]);
+});
+
+test("a batch's part that was sent in another currency counts with what it came to", async () => {
+  const parts = ['20.00', '5.00'].map((amount) => ({ amount, text: REFERENCE }));
+  const converted = '<Amt Ccy="USD">22</Amt><AmtDtls><CntrValAmt><Amt Ccy="EUR">20</Amt></CntrValAmt></AmtDtls>';
+  const text = camt([{ ...transfer, parts }]).replace('<Amt Ccy="EUR">20.00</Amt>', converted);
+  expect(await entriesOf(text)).toMatchObject([{ amount: '20.00' }, { amount: '5.00' }]);
 });

@@ -62,8 +62,11 @@ function reasonToWait(entry: StatementEntry, references: string[], ourCurrency: 
   return cents < TOP_UP_MIN_CENTS || cents > TOP_UP_MAX_CENTS ? 'out_of_range' : null;
 }
 
-function toCandidate(entry: StatementEntry, format: StatementFile['format'], ourCurrency: string): Candidate {
-  const { bookedOn, valuedOn, bankId, senderName, senderIban, text } = entry;
+function toCandidate(entry: StatementEntry, format: StatementFile['format'], deployment: Deployment): Candidate {
+  const { bankAccount, currency: ourCurrency } = deployment;
+  const { bookedOn, valuedOn, bankId, senderName, text } = entry;
+  // In some tables "IBAN" is the shop's own, and a payout must never go there.
+  const senderIban = entry.senderIban === bankAccount?.iban ? null : entry.senderIban;
   const references = findWalletReferences(text);
   const amountCents = toCents(entry.amount);
   const currency = entry.currency ?? ourCurrency;
@@ -91,13 +94,13 @@ function splitIntoDownloads(statements: Statement[]): Statement[][] {
 }
 
 /** Joined downloads may overlap, so an entry waits if an earlier download has its equal. */
-function candidatesOf(statements: Statement[], format: StatementFile['format'], ourCurrency: string): Candidate[] {
+function candidatesOf(statements: Statement[], format: StatementFile['format'], deployment: Deployment): Candidate[] {
   const seen = new Set<string>();
   return splitIntoDownloads(statements).flatMap((download) => {
     const candidates = download
       .flatMap(({ entries }) => entries)
       .filter(({ amount, reversal }) => toCents(amount) > 0 || (reversal && toCents(amount) < 0))
-      .map((entry) => toCandidate(entry, format, ourCurrency));
+      .map((entry) => toCandidate(entry, format, deployment));
     markDayParts(
       candidates,
       download.flatMap(({ days }) => days),
@@ -195,7 +198,7 @@ export async function importStatements(
       throw new Refusal('statement_in_doubt', 'The balances do not add up, or the dates are ambiguous', { doubts });
   }
 
-  const candidates = candidatesOf(chosen, file.format, currency);
+  const candidates = candidatesOf(chosen, file.format, ctx.deployment);
   const wholeFile = wholeFileOf(
     candidates,
     chosen.flatMap(({ days }) => days.map(({ day }) => day)),

@@ -7,10 +7,11 @@ import { type Booking, calendarDay, readPlainCents, toStatement } from './statem
 
 const NOT_BOOKED = ['PDNG', 'INFO', 'FUTR'];
 const RETURN_CODES = ['RRTN', 'RPCR'];
+const PART_AMOUNTS = ['Amt', 'AmtDtls/TxAmt/Amt', 'AmtDtls/CntrValAmt/Amt', 'AmtDtls/InstdAmt/Amt'];
 
 /** Every element at a path such as "RmtInf/Ustrd". */
 function all(element: unknown, path: string): unknown[] {
-  let found = [element];
+  let found = [element].flat();
   for (const name of path.split('/'))
     found = found.flatMap((parent) => (parent as Record<string, unknown> | undefined)?.[name] ?? []);
   return found;
@@ -61,8 +62,10 @@ function readDay(text: string, place: Place): string {
 
 /** The amounts of a batch's parts. Null unless they add up to the entry, as when the bank took a fee out of it. */
 function splitBatch(entry: unknown, parts: unknown[], cents: number, place: Place): number[] | null {
+  const isInOtherCurrency = (part: unknown, path: string): boolean =>
+    textsAt(part, `${path}/@_Ccy`).some((currency) => currency !== textAt(entry, 'Amt/@_Ccy'));
   const amounts = parts.map((part) => {
-    const amount = textAt(part, 'Amt', 'AmtDtls/TxAmt/Amt', 'AmtDtls/InstdAmt/Amt');
+    const amount = textAt(part, ...PART_AMOUNTS.filter((path) => !isInOtherCurrency(part, path)));
     return amount ? signedCents(amount, textAt(part, 'CdtDbtInd') || textAt(entry, 'CdtDbtInd'), place) : NaN;
   });
   return amounts.reduce((sum, amount) => sum + amount) === cents ? amounts : null;
@@ -103,7 +106,8 @@ function readEntry(entry: unknown, place: Place): Booking[] {
   });
 
   const parts = all(entry, 'NtryDtls/TxDtls');
-  const isBatch = parts.length > 1;
+  // A bank may give the details of only a batch's first part, whose sender must not get the whole.
+  const isBatch = parts.length > 1 || (parts.length === 1 && Number(textAt(entry, 'NtryDtls/Btch/NbOfTxs')) > 1);
   const amounts = isBatch && splitBatch(entry, parts, cents, place);
   if (amounts)
     return parts.map((part, at) => ({
@@ -134,9 +138,11 @@ function readStatement(statement: unknown, index: number): Statement {
 }
 
 export function readCamt(xml: string): StatementFile {
-  const document = parseXml(xml);
-  const statements = all(document, 'Document/BkToCstmrStmt/Stmt');
-  const found = [...statements, ...all(document, 'Document/BkToCstmrAcctRpt/Rpt')];
+  const root = parseXml(xml) as Record<string, unknown>;
+  // Some banks wrap the document in an envelope, beside a header.
+  const documents = all([root, ...Object.values(root)], 'Document');
+  const statements = all(documents, 'BkToCstmrStmt/Stmt');
+  const found = [...statements, ...all(documents, 'BkToCstmrAcctRpt/Rpt')];
   if (found.length === 0) throw damaged(null, 'otherXml');
   return {
     format: statements.length > 0 ? 'camt.053' : 'camt.052',

@@ -2,7 +2,9 @@ import { extname } from 'node:path';
 import type { StatementFile } from '../../../core/contract/bank-statements';
 import { decodeText, type NamedFile } from '../tables/decode-text';
 import { readTable } from '../tables/read-table';
+import { FileError } from '../tables/reasons';
 import { readCamt } from './camt';
+import { DamagedStatement } from './damage';
 import { readMt940 } from './mt940';
 import { readBankTable } from './table';
 import type { DateOrder } from './table-cells';
@@ -26,9 +28,22 @@ export async function readStatementFile(
     return readBankTable(await readTable(file, TABLE_OPTIONS), '', dates);
 
   // Amounts, dates, accounts and references are ASCII, so an unreadable letter in a name need not stop an import.
-  const text = decodeText(file, encoding).text.replaceAll('\ufffd', '_');
+  const decoded = decodeText(file, encoding);
+  const text = decoded.text.replaceAll('\ufffd', '_');
   if (text.trimStart().startsWith('<')) return readCamt(text.trimStart());
   if (/^:(25|60F|61):/m.test(text)) return readMt940(text);
   const table = await readTable({ name: file.name, bytes: Buffer.from(text) }, TABLE_OPTIONS);
-  return readBankTable(table, text.split('\n', Math.max(table.rows[0]!.number - 2, 0)).join('\n'), dates);
+  try {
+    return readBankTable(table, text.split('\n', Math.max(table.rows[0]!.number - 2, 0)).join('\n'), dates);
+  } catch (error) {
+    throw decoded.misencoded ? blameEncoding(error, encoding) : error;
+  }
+}
+
+/** A "£" or "€" in another encoding spoils its amount, and the cure is to name the encoding. */
+function blameEncoding(error: unknown, encoding: string): unknown {
+  if (!(error instanceof DamagedStatement)) return error;
+  const { place, value } = error.damage;
+  if (place?.kind !== 'cell' || !value.includes('_')) return error;
+  return new FileError('wrongEncoding', { row: place.row!, column: place.column!, encoding: encoding.toUpperCase() });
 }

@@ -16,10 +16,12 @@ interface Field {
 type Details = Pick<Booking, 'text' | 'senderName' | 'senderAccount' | 'reversal'>;
 
 const TAG = /^(?:\{.*\{4:)?:(\d\d|NS)[A-Z]?:/;
+/** Only these follow an entry's details. Another line that looks like a tag is their text, such as a time cut in two. */
+const TAGS_AFTER_DETAILS = ['60', '61', '62', '86', '90', 'NS'];
 const END_OF_MESSAGE = /^-(\}.*|XXX)?\s*$/;
 const BALANCE = /^([CD])\d{6}([A-Z]{3})?(.*)$/;
 const ENTRY =
-  /^(?<valued>\d{6})(?<booked>\d{4})? {0,4}(?<mark>R?[CD])[A-Z]? ?(?<amount>[\d,]+)(?<type>[NFS][A-Z\d ]{3})(?<references>.*)$/;
+  /^(?<valued>\d{6})(?<booked>\d{4})? {0,4}(?<mark>R?[CD])[A-Z]? ?(?<amount>[\d,.]+)(?<type>[NFS][A-Z\d ]{3})(?<references>.*)$/;
 /** German banks' transaction codes for a direct debit and a transfer that come back. */
 const RETURN_CODES = ['109', '159'];
 const SLASHED_KEYS = /\/(CNTP|REMI|NAME|IBAN|RTRN)\//;
@@ -29,7 +31,8 @@ function splitFields(text: string): Field[] {
   let open: Field | undefined;
   for (const [index, line] of text.split('\n').entries()) {
     const tag = TAG.exec(line);
-    if (tag) {
+    const isInDetails = open?.tag === '86' && fields.at(-2)?.tag === '61';
+    if (tag && (!isInDetails || TAGS_AFTER_DETAILS.includes(tag[1]!))) {
       open = { tag: tag[1]!, lines: [line.slice(tag[0].length)], place: { kind: 'line', line: index + 1 } };
       fields.push(open);
     } else if (END_OF_MESSAGE.test(line)) open = undefined;
@@ -120,6 +123,9 @@ function readStatement(fields: Field[], account: string): Statement {
   const opening = fields.find(({ tag }) => tag === '60');
   const closing = fields.at(-1)!;
   if (!opening) throw damaged(closing.place, 'noOpening');
+  // Such an entry is left from a message with no balances, such as an MT942 report of what is not yet booked.
+  const stray = fields.slice(0, fields.indexOf(opening)).find(({ tag }) => tag === '61');
+  if (stray) throw damaged(stray.place, 'noClosing');
   const entries: { field: Field; detailLines: string[][] }[] = [];
   for (const field of fields) {
     if (field.tag === '61') entries.push({ field, detailLines: [] });

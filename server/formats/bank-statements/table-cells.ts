@@ -6,14 +6,18 @@ import { calendarDay } from './statement';
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-export const INCOMING = /^(c|cr|crdt|credit|crédit|h|haben|bij|in|eingang|\+)$/i;
-export const OUTGOING = /^(d|dr|db|dbit|debit|débit|debet|s|soll|af|out|ausgang|-)$/i;
+export const INCOMING =
+  /^(c|cr|crdt|[ck]r[eé]dit|k|h|haben|bij|in|incoming|deposit|eingang|einnahme|gutschrift|inkomend|abono|ingreso|entrata|accredito|\+)$/i;
+export const OUTGOING =
+  /^(d|dr|db|dbit|d[eé]b[ie]t|s|soll|af|out|outgoing|withdrawal|ausgang|ausgabe|belastung|lastschrift|uitgaand|cargo|gasto|uscita|addebito|-)$/i;
 export const NOT_BOOKED =
-  /pending|pdng|declined|failed|rejected|reverted|cancel|scheduled|vorgemerkt|ausstehend|offen|geweigerd|attente|refus|pendiente|attesa/i;
+  /pending|pdng|declined|failed|rejected|reverted|cancel|scheduled|reserved|reserviert|authori[sz]ed|autorizzat|storniert|vorgemerkt|ausstehend|offen|geweigerd|attente|refus|pendiente|attesa/i;
 export const REVERSAL =
   /revers|return|stor+n|retour|r.{1,2}ck(.{1,2}berweisung|lastschrift|buchung|gabe)|terugboeking/i;
 
 const MAX_CENTS = 1e13;
+/** A spreadsheet that saves "1.25E+03" has lost the cents. */
+const ROUNDED = /\de[+-]\d/i;
 const MINUS = /^([^\d(]{0,5})[-−–]\s?|(?<=\d)\s?(?:[-−]|DR?|S)$|^\((?=.*\)$)|(?<=^\(.*)\)$/g;
 const PLUS = /^(\D{0,5})\+\s?|(?<=\d)\s?(?:\+|CR?|H)$/;
 const YEAR_FIRST = /^(\d{4})(?:[-/.](\d\d?)[-/.](\d\d?)|(\d\d)(\d\d))(?!\d)/;
@@ -33,6 +37,7 @@ export function splitSign(cell: Cell): { sign: number; figure: Cell } {
 
 export function readCents(cell: Cell, mark: DecimalMark | null): number | undefined {
   const { sign, figure } = splitSign(cell);
+  if (ROUNDED.test(String(figure))) return undefined;
   // No amount has three decimals, so "1.000" is a thousand unless the file proves that the point is its decimal mark.
   const amount = readNumber(figure, mark ?? (/\.\d{3}/.test(String(figure)) ? ',' : '.'));
   const cents = typeof amount === 'number' ? amount * 100 : NaN;
@@ -66,3 +71,6 @@ export function readDate(text: string, order: DateOrder): string | undefined {
   const [year, month, day] = yearMonthDay(text, order);
   return calendarDay(Number(year), Number(month), Number(day));
 }
+
+export const isDate = (text: string): boolean =>
+  text.length > 5 && (readDate(text, 'dmy') ?? readDate(text, 'mdy')) !== undefined;

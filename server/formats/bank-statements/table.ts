@@ -11,6 +11,7 @@ import {
   type DateOrder,
   dateOrderOf,
   INCOMING,
+  isDate,
   NOT_BOOKED,
   OUTGOING,
   readCents,
@@ -21,7 +22,7 @@ import {
 import { type Column, currencyNamedIn, findColumns } from './table-columns';
 
 const SUMMARY =
-  /^((opening|closing) balance|(grand |sub)?totals?|summe|totaal|(anfangs|end|begin|eind)saldo|(alter |neuer )?kontostand):?$/i;
+  /^#?((opening|closing|beginning|ending) balance( as of .*)?|balance (brought|carried) forward|(grand |sub)?totals?|turnover|summe|totaal|(anfangs|end|tages|begin|eind)saldo|(alter |neuer )?kontostand|(ancien|nouveau) solde|saldo (ini[cz]iale?|finale?|pocz.tkowe|ko.cowe)):?$/i;
 const IBAN_SHAPE = /\b[A-Z]{2}\d\d(?: ?[A-Z\d]{4}){2,7}(?: ?\d{1,3})?\b/;
 
 interface Layout {
@@ -29,9 +30,13 @@ interface Layout {
   columns: Record<Column, number[]>;
   mark: DecimalMark | null;
   order: DateOrder;
+  /** Some amount has a minus, so the others are money in, whatever their type is called. */
+  isSigned: boolean;
 }
 
 type TableBooking = Booking & { row: number; account: string; balanceCents: number | undefined };
+
+const unknownColumns = (): Error => damaged(null, 'unknownColumns', '"Date", "Amount"');
 
 function cellOf({ cells }: Row, places: number[]): Cell {
   return cells[places[0] ?? -1] ?? '';
@@ -46,13 +51,14 @@ function readAmount(row: Row, layout: Layout): number {
   const cell = (column: Column): Cell => cellOf(row, layout.columns[column]);
   const centsIn = (column: Column): number =>
     readCents(cell(column), layout.mark) ?? refuseCell(row, layout, column, 'notAmount');
-  if (layout.columns.amount.length === 0) {
+  const isInTwoColumns = isBlank(cell('amount')) && layout.columns.moneyIn.length > 0;
+  if (isInTwoColumns) {
     if (isBlank(cell('moneyOut'))) return centsIn('moneyIn');
     return (isBlank(cell('moneyIn')) ? 0 : centsIn('moneyIn')) - Math.abs(centsIn('moneyOut'));
   }
   const cents = centsIn('amount');
   const direction = textOf(cell('direction'));
-  if (OUTGOING.test(direction || textOf(cell('type')))) return -Math.abs(cents);
+  if (OUTGOING.test(direction || (layout.isSigned ? '' : textOf(cell('type'))))) return -Math.abs(cents);
   if (cents <= 0 || layout.columns.direction.length === 0 || INCOMING.test(direction)) return cents;
   return refuseCell(row, layout, 'direction', 'notDirection');
 }
@@ -61,14 +67,23 @@ function readAmount(row: Row, layout: Layout): number {
 function isBookedEntry(row: Row, { columns }: Layout): boolean {
   const date = textOf(cellOf(row, columns.bookedOn));
   if (NOT_BOOKED.test(`${date} ${cellOf(row, columns.status)}`)) return false;
-  if (findWalletReferences(row.cells.join(' ')).length > 0) return true;
+  // A transfer's message may be any word, even "Total".
+  const isTransfer =
+    IBAN_SHAPE.test(textOf(cellOf(row, columns.senderAccount))) && !isBlank(cellOf(row, columns.senderName));
+  if (isTransfer || findWalletReferences(row.cells.join(' ')).length > 0) return true;
   const hasAmount = [columns.amount, columns.moneyIn, columns.moneyOut].some((places) => !isBlank(cellOf(row, places)));
   return (hasAmount || /^\d+[-/.]\d/.test(date)) && !row.cells.some((cell) => SUMMARY.test(textOf(cell)));
 }
 
+/** Some banks do not quote the message in their last column. An amount with its cents was not cut by a comma. */
+function hasExtraCells(row: Row, { headings, columns }: Layout): boolean {
+  const spillsOver = columns.text.includes(headings.length - 1) && /\.\d\d$/.test(textOf(cellOf(row, columns.amount)));
+  return !spillsOver && !row.cells.slice(headings.length).every(isBlank);
+}
+
 function readRow(row: Row, layout: Layout): TableBooking {
   const { columns, headings, order, mark } = layout;
-  if (!row.cells.slice(headings.length).every(isBlank)) throw damaged({ kind: 'row', row: row.number }, 'extraCells');
+  if (hasExtraCells(row, layout)) throw damaged({ kind: 'row', row: row.number }, 'extraCells');
   const text = (column: Column): string => textOf(cellOf(row, columns[column]));
   const bookedOn = readDate(text('bookedOn'), order) ?? refuseCell(row, layout, 'bookedOn', 'notDate');
   const valuedOn = readDate(text('valuedOn'), order);
@@ -76,7 +91,7 @@ function readRow(row: Row, layout: Layout): TableBooking {
   const amountPlace = columns.amount[0] ?? columns.moneyIn[0]!;
   // A reference counts in any column, since not every bank's heading for the message is known.
   const isText = (cell: Cell, at: number): boolean =>
-    columns.text.includes(at) || findWalletReferences(textOf(cell)).length > 0;
+    columns.text.includes(at) || at >= headings.length || findWalletReferences(textOf(cell)).length > 0;
   return {
     bookedOn,
     valuedOn: valuedOn ?? bookedOn,
@@ -119,9 +134,12 @@ function toStatements(bookings: TableBooking[], titleAccount: string, { skipped 
   });
 }
 
+const hasMinus = (rows: Row[], { amount }: Layout['columns']): boolean =>
+  rows.some((row) => splitSign(cellOf(row, amount)).sign < 0);
+
 /** Where no amount has a sign, debit and credit are marked elsewhere, and perhaps under a heading that is not known. */
 function unnamedDirections({ headings, rows }: Table, columns: Layout['columns']): number[] {
-  if (rows.some((row) => splitSign(cellOf(row, columns.amount)).sign < 0)) return [];
+  if (hasMinus(rows, columns)) return [];
   return [...headings.keys()].filter((at) => {
     const words = rows.map(({ cells }) => textOf(cells[at])).filter(Boolean);
     if (!words.every((word) => INCOMING.test(word) || OUTGOING.test(word))) return false;
@@ -131,12 +149,30 @@ function unnamedDirections({ headings, rows }: Table, columns: Layout['columns']
   });
 }
 
+/** Where the date or the amount has a heading that is not known, the cells may show which column it is. */
+function namedColumns(table: Table): Layout['columns'] {
+  const columns = findColumns(table.headings);
+  const named = Object.values(columns).flat();
+  const guess = (column: Column): number[] => guessColumns(table)[column].filter((at) => !named.includes(at));
+  if (columns.bookedOn.length + columns.valuedOn.length === 0) columns.bookedOn = guess('bookedOn');
+  if (columns.amount.length + columns.moneyIn.length === 0) columns.amount = guess('amount');
+  return columns;
+}
+
+/** In a file without headings, a first row whose amount is negative passes for them. Its date gives it away. */
+function withFirstRow(table: Table): Table {
+  if (!table.headings.some(isDate)) return table;
+  const taken = table.skipped.find(({ reason }) => reason.key === 'takenAsHeader');
+  if (!taken) throw unknownColumns();
+  const rows = [{ number: taken.row, cells: table.headings }, ...table.rows];
+  return { ...table, headings: table.headings.map(() => ''), rows };
+}
+
 function requireColumns(table: Table): Layout['columns'] {
   const { headings, rows } = table;
-  const columns = headings.every(isBlank) ? guessColumns(table) : findColumns(headings);
+  const columns = headings.every(isBlank) ? guessColumns(table) : namedColumns(table);
   columns.bookedOn.push(...columns.valuedOn);
-  if (columns.bookedOn.length === 0 || columns.amount.length + columns.moneyIn.length === 0)
-    throw damaged(null, 'unknownColumns', '"Date", "Amount"');
+  if (columns.bookedOn.length === 0 || columns.amount.length + columns.moneyIn.length === 0) throw unknownColumns();
   // Some banks mark debit and credit in a column without a heading, after the amount.
   const next = columns.amount
     .slice(0, 1)
@@ -148,7 +184,8 @@ function requireColumns(table: Table): Layout['columns'] {
 }
 
 /** `title` is the text above the headings, where some banks name the account. */
-export function readBankTable(table: Table, title: string, dates: DateOrder | undefined): StatementFile {
+export function readBankTable(read: Table, title: string, dates: DateOrder | undefined): StatementFile {
+  const table = withFirstRow(read);
   const { headings, rows } = table;
   const columns = requireColumns(table);
   const cellsIn = (...kinds: Column[]): Cell[] =>
@@ -159,7 +196,7 @@ export function readBankTable(table: Table, title: string, dates: DateOrder | un
   const { order, ambiguous = null } = dates
     ? { order: dates }
     : dateOrderOf(cellsIn('bookedOn', 'valuedOn').map(textOf));
-  const layout = { headings, columns, mark, order };
+  const layout = { headings, columns, mark, order, isSigned: hasMinus(rows, columns) };
 
   const entries = rows.filter((row) => isBookedEntry(row, layout));
   const last = entries.at(-1);
