@@ -3,11 +3,22 @@ const editedForms = new Set();
 
 document.querySelector('nav [aria-current]')?.scrollIntoView({ block: 'nearest', inline: 'center' });
 document.querySelector('[aria-invalid]')?.focus();
+// A refused form or a preview is the answer to a post. Going back to it would end on the browser's error page.
+history.replaceState(null, '', location.href);
 if ('BarcodeDetector' in window) void import('./scan.js');
 
 document.addEventListener('input', ({ target }) => {
   if (target.form?.method === 'post' && !target.closest('[data-may-leave]')) editedForms.add(target.form);
 });
+
+/** A search loads the page anew, so it takes along the fields that the page can fill in again. */
+function keepTyping(search) {
+  for (const { name, value, form } of document.querySelectorAll('[data-kept-by-search]')) {
+    const copy = search.elements[name] ?? search.appendChild(document.createElement('input'));
+    Object.assign(copy, { type: 'hidden', name, value });
+    editedForms.delete(form);
+  }
+}
 
 document.addEventListener('submit', (event) => {
   const { target, submitter, defaultPrevented } = event;
@@ -18,6 +29,7 @@ document.addEventListener('submit', (event) => {
     return event.preventDefault();
   }
   editedForms.delete(target);
+  if (target.matches('[role=search]')) keepTyping(target);
   if (!defaultPrevented && editedForms.size === 0) submitter?.setAttribute('aria-busy', 'true');
 });
 

@@ -226,3 +226,13 @@ test('a form that is posted after its sign-in has ended is held, to be sent agai
   expect((await signedOut.submit(`${url}/refund`, 'refund', { _token: 'of another site' })).status).toBe(303);
   expect((await reload(server, order)).refunds).toEqual([]);
 });
+
+test('a request is no longer shown once its order has been paid another way', async () => {
+  const { products } = await server.openStore();
+  const order = await orderLines(await server.signUp(), [[products[0]]], { payment: QR });
+  await makeReady(server, order);
+  const { location } = (await desk.submit(`/desk/orders/${order.id}`, 'request')).headers;
+  expect(textOf(await desk.open(location))).toContain('Scan this with the app');
+  await desk.submit(`/desk/orders/${order.id}`, 'till');
+  expect(textOf(await desk.open(location))).toContain('has run out');
+});

@@ -217,3 +217,24 @@ test('the pages of a busy day are accessible, fit their width, and print without
     await keepPicture(`printed/${name}`);
   }
 });
+
+test('a count is kept through a search for a substitute, and Back passes a refused form', async ({ page, shop }) => {
+  const { products } = await shop.openStore([{ name: 'Whole milk' }, { name: 'Skimmed milk' }]);
+  const order = await orderLines(await shop.signUp(), [[products[0], 6]], { payment: QR, substitutes: true });
+  const { fill, follow, press } = deskHands(page);
+  await page.goto('/demo/desk');
+  await page.goto(`/desk/orders/${order.id}`);
+  await follow('Short: Whole milk');
+  await fill({ 'How many did you find?': '40', 'Find a substitute by name or barcode': 'skimmed' });
+  await press('Search');
+  await expect(page).toHaveURL(/q=skimmed/);
+  await expect(page.getByLabel('How many did you find?')).toHaveValue('40');
+
+  await press('Save');
+  await expect(page.getByText('from 0 to 6')).toBeVisible();
+  await fill({ 'How many did you find?': '4' });
+  await press('Save');
+  await expect(page.getByText('Picked: 4')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: '6 × Whole milk' })).toBeVisible();
+});

@@ -157,9 +157,12 @@ export async function checkPaymentRequest(
   ctx: Context,
   reference: string,
 ): Promise<Reply<'GET /staff/payment-requests/:reference'>> {
+  const { orderId } = await findQrCode(ctx.db, 'request', reference);
+  const isPayable = !orderId || awaitsQrPayment(await findOrder(ctx.db, orderId));
+  // Read after the order, so that a request that has just paid it does not look expired.
   const { paymentId, expiresAt, amountCents } = await findQrCode(ctx.db, 'request', reference);
   const amount = formatCents(amountCents);
-  if (!paymentId) return { amount, state: expiresAt <= ctx.clock.now() ? 'expired' : 'open' };
+  if (!paymentId) return { amount, state: isPayable && expiresAt > ctx.clock.now() ? 'open' : 'expired' };
   const payment = await findPayment(ctx.db, paymentId);
   return { amount, state: payment?.status === 'succeeded' ? 'paid' : 'pending' };
 }

@@ -102,12 +102,13 @@ function substituteFields(
 }
 
 function lineForm(visit: Visit, version: number, line: Line, substitutes: Substitutes | false): Html {
-  const { t } = visit;
+  const { t, query } = visit;
   const { qty, packGrams } = line;
+  const attributes = html`data-kept-by-search`;
   const values = {
     // Whoever opens a line that needs no weighing has found it short.
-    [QTY]: line.pickedQty !== null && line.pickedQty < qty ? line.pickedQty : packGrams ? qty : 0,
-    [GRAMS]: line.grams,
+    [QTY]: query[QTY] ?? (line.pickedQty !== null && line.pickedQty < qty ? line.pickedQty : packGrams ? qty : 0),
+    [GRAMS]: query[GRAMS] ?? line.grams,
     [SUBSTITUTE]: line.substitute?.productId ?? '',
     [SUBSTITUTE_QTY]: line.substitute?.qty,
     shelfEmpty: true,
@@ -119,12 +120,14 @@ function lineForm(visit: Visit, version: number, line: Line, substitutes: Substi
       fields.input(QTY, t('desk:picking.qty'), {
         kind: 'number',
         whenInvalid: t('desk:picking.qtyInvalid', { most: qty }),
+        attributes,
       }),
       packGrams &&
         fields.input(GRAMS, t('desk:picking.grams'), {
           kind: 'number',
           hint: t('desk:picking.gramsHint', { grams: Math.round(packGrams * qty) }),
           whenInvalid: t('desk:picking.gramsInvalid'),
+          attributes,
         }),
       html`<div class="field">${fields.checkbox('shelfEmpty', t('desk:picking.shelfEmpty'))}</div>`,
       substitutes && substituteFields(visit, fields, substitutes),
