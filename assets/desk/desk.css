@@ -107,9 +107,14 @@ footer {
   padding-top: 16px;
   border-top: 1px solid var(--outline);
 }
-footer summary {
+footer summary,
+.options summary {
   padding-block: 14px;
   cursor: pointer;
+}
+
+section.card > :is(dl, form) + form {
+  margin-top: 12px;
 }
 
 .columns {

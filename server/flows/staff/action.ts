@@ -54,6 +54,8 @@ interface Rules<R extends StaffRoute> {
   logDetail?(request: StaffRequest<R>, db: Db): string | undefined | Promise<string>;
   /** The shopper whom the action concerns, where `scope` finds no record of theirs. */
   logShopper?(request: StaffRequest<R>, db: Db): string | Promise<string | undefined>;
+  /** The store whose managers read the entry, where `scope` finds no record of a store. */
+  logStore?(request: StaffRequest<R>, db: Db, actor: Actor): Promise<string | undefined>;
   /** `storeIds` is undefined for staff of every store. */
   run(ctx: Context, call: StaffRequest<R> & { actor: Actor; storeIds?: string[] }): Promise<Reply<R>>;
 }

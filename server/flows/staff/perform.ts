@@ -65,7 +65,7 @@ export async function perform<R extends StaffRoute>(
     memberId: actor.id,
     memberName: actor.name,
     action: action.logAs,
-    storeId: target?.storeId,
+    storeId: target?.storeId ?? (await action.logStore?.(request, db, actor)),
     userId: target?.userId ?? (await action.logShopper?.(request, db)),
     detail: [target?.label, await action.logDetail?.(request, db)].filter(Boolean).join(' · '),
   });

@@ -59,6 +59,10 @@ export async function insertBankEntries(tx: Db, entries: BankEntryRow[]): Promis
   await tx.execute(insertRows(bankEntries, entries));
 }
 
+export async function findBankEntry(db: Db, id: string): Promise<BankEntryRow> {
+  return found((await db.select().from(bankEntries).where(eq(bankEntries.id, id)))[0], 'bank entry');
+}
+
 export async function lockBankEntry(tx: Db, id: string): Promise<BankEntryRow> {
   const [entry] = await tx.select().from(bankEntries).where(eq(bankEntries.id, id)).for('update');
   return found(entry, 'bank entry');

@@ -4,12 +4,13 @@ import type { BankEntry, BankEntryFacts, ImportReport } from '../../../../core/c
 import { findWalletReferences, inGroupsOfFour } from '../../../../core/rules/wallet-reference';
 import { describeDamage } from '../../../formats/bank-statements/damage';
 import { readUpload } from '../../../formats/bank-statements/read-upload';
-import { invalid } from '../../../refusal';
+import { invalid, Refusal } from '../../../refusal';
 import { type Html, type HtmlPart, html } from '../../../text/html';
 import { askFirst, button, form } from '../forms';
 import type { DeskPage, View, Visit } from '../page';
-import { card, facts, nextPage, table, tag } from '../parts';
+import { card, facts, link, nextPage, table, tag } from '../parts';
 import { reasonText } from './price-list-report';
+import { shopperSearchUrl } from './shoppers';
 
 const BANK_PATH = '/desk/bank';
 const UPLOAD_MEGABYTES = 10;
@@ -30,7 +31,7 @@ function uploadForm(visit: Visit): Html {
       whenInvalid: t('desk:bank.tooLarge'),
       hint: t('desk:bank.fileHint', { megabytes: UPLOAD_MEGABYTES }),
     }),
-    html`<details>
+    html`<details class="options">
       <summary>${t('desk:bank.options')}</summary>
       ${fields.select(
         'encoding',
@@ -57,13 +58,13 @@ function waitingEntry(visit: Visit, entry: BankEntry): Html {
     html`<p class="notice">${t(`desk:bank.reasons.${reason}`)}</p>`,
     facts([
       [t('desk:bank.date'), time(entry.bookedOn, 'date', 'UTC')],
-      [t('desk:bank.sender'), senderName && html`<bdi>${senderName}</bdi>`],
+      [t('desk:bank.sender'), senderName && link(shopperSearchUrl(senderName), senderName)],
       [t('desk:bank.iban'), senderIban && html`<bdi>${inGroupsOfFour(senderIban)}</bdi>`],
     ]),
     text && html`<p dir="auto">${text}</p>`,
     entry.currency === visit.deployment.currency &&
       form(visit, { name: 'assign', hidden: { id }, values }, (fields) => [
-        fields.input('reference', t('desk:bank.wallet'), { kind: 'email' }),
+        fields.input('reference', t('desk:bank.wallet'), { kind: 'email', whenInvalid: t('desk:refusals.no_wallet') }),
         button(t(entry.amount.startsWith('-') ? 'desk:bank.takeOut' : 'desk:bank.assign'), { look: 'quiet' }),
       ]),
     form(visit, { name: 'setAside', hidden: { id } }, () =>
@@ -132,9 +133,13 @@ function previewView(visit: Visit, file: StatementFile, report: ImportReport): V
   const more =
     report.matched + report.waiting > report.entries.length &&
     html`<p>${t('desk:bank.firstOnly', { shown: report.entries.length })}</p>`;
+  // A balance is paid back under the sender's name, which their bank may check.
+  const lostLetters =
+    report.entries.some(({ senderName }) => senderName?.includes('_')) &&
+    html`<p class="notice">${t('desk:bank.lostLetters', { options: t('desk:bank.options') })}</p>`;
   return {
     title: t('desk:bank.previewTitle'),
-    body: [warnings(visit, report), summary, report.importable && [entries, more]],
+    body: [warnings(visit, report), lostLetters, summary, report.importable && [entries, more]],
   };
 }
 
@@ -203,6 +208,10 @@ export const bankPage: DeskPage = {
       await call('POST /staff/bank-entries/:id/assign', {
         params: { id: typed.text('id') },
         body: { reference: typed.text('reference') },
+      }).catch((error: unknown) => {
+        throw error instanceof Refusal && error.details.reason === 'no_wallet'
+          ? invalid({ reference: 'invalid' })
+          : error;
       });
       return { goTo: BANK_PATH, notice: 'desk:bank.assigned' };
     },

@@ -8,6 +8,8 @@ import { readEmail, readName } from '../../../../core/rules/fields';
 
 const SHOPPERS_PATH = '/desk/shoppers';
 
+export const shopperSearchUrl = (q: string): string => `${SHOPPERS_PATH}?${new URLSearchParams({ q })}`;
+
 async function matches({ t, call, time }: Visit, text: string): Promise<HtmlPart> {
   const query = readEmail(text).ok ? { email: text } : readName(text).ok && { name: text };
   return table(
