@@ -6,7 +6,7 @@ const VOWEL = /[aeiouyаеиоуі]/;
 
 /** The shortest typed word in which each slip is forgiven. In a shorter one it too often makes another real word. */
 const MIN_LENGTH = { swapped: 4, missing: 5, weakVowel: 5, wrong: 6, extra: 6, firstLetter: 8 };
-const BY_EAR_LENGTH = { least: 6, most: 20 };
+const BY_EAR_LENGTH = { least: 6, most: 14 };
 
 /** "brocolli" and "broccoli" are both "brocoli". */
 export function withoutDoubles(word: string): string {

@@ -104,6 +104,7 @@ describe('in an English catalogue', () => {
 
   test.each([
     ['whole mlik', { correctedTo: 'whole milk' }, ['Whole milk']],
+    ['cream and peaches', { correctedTo: 'peaches' }, ['Peaches']],
     ['ripe peaches', { correctedTo: 'peaches' }, ['Peaches']],
     ['mozarella', { alsoSearched: 'mozzarella' }, ['Mozzarella', 'Grated mozzarella', 'Mozarella sticks']],
     ['batter', { alsoSearched: 'butter' }, ['Pancake batter', 'Salted butter', 'Unsalted butter']],

@@ -8,6 +8,7 @@ import { lookUpProducts, readProducts } from '../product-lists';
 import { readCandidates, resultKeyOf, type Scope } from './candidates';
 import { findOffers, listMatches, type Result } from './results';
 import { findMatches, loosen, openSearcher, type Outcome, type Searcher } from './matches';
+import { isConjunction, isPrepositionAnywhere } from './grammar';
 import { matchQuery } from './index-queries';
 import { findKeptSearch, keepSearch } from './kept-searches';
 import { typedWordsOf } from './words';
@@ -25,7 +26,12 @@ export function correctedText(typed: string, { replaced }: Outcome, found: Produ
     const replacement = replaced.get(folded(word));
     return (replacement && inNames.find((written) => folded(written) === replacement)) ?? replacement ?? word;
   });
-  return text.replace(/\s+/g, ' ').trim();
+  // Leaving a word out can strand the one that linked it: "mac and cheese" must not become "and cheese".
+  const words = text.trim().split(/\s+/);
+  const isContent = (word: string): boolean =>
+    word !== '&' && !isConjunction(folded(word)) && !isPrepositionAnywhere(folded(word));
+  const kept = words.slice(words.findIndex(isContent), words.findLastIndex(isContent) + 1);
+  return ([...replaced.values()].includes('') && kept.length > 0 ? kept : words).join(' ');
 }
 
 export async function findByBarcode(db: Db, code: string, scope: Scope): Promise<Result[]> {
