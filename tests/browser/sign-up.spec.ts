@@ -259,6 +259,15 @@ test("a guest sees the operator's name and terms, and whether a store delivers",
   }
 });
 
+test('an Arabic answer that starts with a Latin place name still reads from the right', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('preferences', '{"version":1,"state":{"language":"ar"}}'));
+  await page.goto('/');
+  await page.getByTestId('welcome-delivery').click();
+  await page.getByTestId('place-search').fill('Madrid');
+  await page.getByTestId('place-result').filter({ hasText: 'Madrid' }).first().click();
+  await expect(page.getByTestId('delivery-answer').getByText('Madrid')).toHaveCSS('direction', 'rtl');
+});
+
 test("going from one address to another and back still takes the first one's code", async ({ page, shop }) => {
   const first = await reachVerify(page);
   const code = await shop.lastCode(first);

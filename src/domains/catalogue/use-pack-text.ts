@@ -3,7 +3,7 @@ import type { Money } from '@core/rules/money';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '@/domains/formats/join-facts';
 import { useFormat } from '@/domains/formats/use-format';
-import { useDirection } from '@/i18n/use-language';
+import { useOwnDirection } from '@/domains/formats/use-own-direction';
 
 type Pack = Pick<Product, 'unit' | 'unitPrice' | 'deposit'>;
 
@@ -12,8 +12,7 @@ export function usePackText({ unit, unitPrice: price, deposit }: Pack): { unitPr
   const { t } = useTranslation();
   const format = useFormat();
   const unitPrice = price ? t(`product.unitPrice.${price.per}`, { price: format.money(price.amount) }) : '';
-  // These direction marks stop a Latin "400 g" from reversing an Arabic line or showing as "g 400".
-  const pack = useDirection() === 'rtl' && unit ? `\u200f\u2068${unit}\u2069` : unit;
+  const pack = useOwnDirection()(unit);
   return {
     unitPrice,
     line: joinFacts(pack, unitPrice, deposit && t('product.includes.deposit', { deposit: format.money(deposit) })),

@@ -13,6 +13,7 @@ import { SearchField } from '@/components/forms/SearchField';
 import { Card } from '@/components/layout/Card';
 import { Sheet } from '@/components/layout/Sheet';
 import { useFormat } from '@/domains/formats/use-format';
+import { useOwnDirection } from '@/domains/formats/use-own-direction';
 import { placeName } from '@/domains/places/place-name';
 import { PlaceResults } from '@/domains/places/PlaceResults';
 import { usePlaceSearch } from '@/domains/places/use-place-search';
@@ -22,6 +23,7 @@ import { setPlace } from '@/state/place';
 function Answer({ place }: { place: Place }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const name = useOwnDirection()(placeName(place));
   const query = useStores(place);
   // The list starts from the stores seen for another place, which must not decide the answer.
   const data = query.isFetching || query.isError ? undefined : query.data;
@@ -36,12 +38,12 @@ function Answer({ place }: { place: Place }): ReactElement {
           .sort((a, b) => a.feeCents - b.feeCents);
         if (cheapest) {
           const fee = format.money(formatCents(cheapest.feeCents));
-          const title = t('auth.delivery.yes', { place: placeName(place) });
+          const title = t('auth.delivery.yes', { place: name });
           const message = t('auth.delivery.fee', { store: cheapest.store.name, fee });
           return <Notice tone="good" {...{ title, message }} testID="delivery-answer" />;
         }
         const pickup = stores.find((store) => store.pickupEnabled);
-        const title = t('auth.delivery.no', { place: placeName(place) });
+        const title = t('auth.delivery.no', { place: name });
         const message = pickup
           ? t('auth.delivery.pickup', {
               store: pickup.name,
