@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { accountSteps, outcome } from '../support/accounts';
 import { startServer, useServer } from '../support/server';
 import { CARD_THAT_PAYS, newEmail, ok } from '../support/shop';
@@ -41,6 +41,21 @@ test('a burst of exports is cut short, for that shopper alone', async () => {
   const replies = await times(40, () => greedy.call('GET /account/export'));
   expect([countOf(replies, 200), countOf(replies, 429)]).toEqual([10, 30]);
   await ok(other.call('GET /account/export'));
+});
+
+test("many shoppers' exports are made one at a time, so they leave the database to others", async () => {
+  const shoppers = await times(4, () => server.signUp());
+  const { transaction } = server.db;
+  const open = new Set();
+  let mostAtOnce = 0;
+  const spy = vi.spyOn(server.db, 'transaction').mockImplementation((work, config) => {
+    if (config?.accessMode !== 'read only') return transaction(work, config);
+    mostAtOnce = Math.max(mostAtOnce, open.add(work).size);
+    return transaction(work, config).finally(() => open.delete(work));
+  });
+  onTestFinished(() => spy.mockRestore());
+  await times(20, (index) => ok(shoppers[index % 4].call('GET /account/export')));
+  expect(mostAtOnce).toBe(1);
 });
 
 test('signed-in shoppers behind one IP are each counted on their own, and a forged token is not', async () => {
