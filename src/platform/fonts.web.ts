@@ -1,4 +1,4 @@
-import icons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import cyrillic from '@fontsource-variable/nunito/files/nunito-cyrillic-wght-normal.woff2';
 import latinExtended from '@fontsource-variable/nunito/files/nunito-latin-ext-wght-normal.woff2';
 import latin from '@fontsource-variable/nunito/files/nunito-latin-wght-normal.woff2';
@@ -17,7 +17,7 @@ const RETRY_AFTER_MS = 3000;
 export const useHasIconFont = create(() => false);
 
 function loadIcons(): void {
-  new FontFace('ionicons', `url("${icons}")`).load().then(
+  new FontFace('ionicons', `url("${Ionicons.font.ionicons}")`).load().then(
     (font) => {
       document.fonts.add(font);
       useHasIconFont.setState(true);

@@ -1,4 +1,4 @@
-import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useDirection } from '@/i18n/use-language';
@@ -6,7 +6,7 @@ import { useTheme } from '@/components/layout/use-theme';
 import { useHasIconFont } from '@/platform/fonts';
 import type { Tone } from '@/theme';
 
-export type IconName = keyof typeof glyphs;
+export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -24,7 +24,7 @@ export function Icon({ name, size = 22, tone = 'text', color }: IconProps): Reac
   const box = { width: size, height: size, fontSize: size, lineHeight: size, color: color ?? colors[tone] };
   return (
     <Text aria-hidden allowFontScaling={false} style={[styles.glyph, box, mirrored && styles.mirrored]}>
-      {useHasIconFont() && String.fromCodePoint(glyphs[name])}
+      {useHasIconFont() && String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
 }
