@@ -67,6 +67,25 @@ test('a second tap on the time does not choose a slot', async ({ page, see, sign
   await expect(see('slot-time').first()).toBeEnabled();
 });
 
+test('a second tap does not close the sheet that the first opened, and a later one does', async ({
+  page,
+  see,
+  signedInAtStore,
+}) => {
+  const { products } = await signedInAtStore();
+  await page.goto(`/product/${products[0].id}`);
+  await see('product-avoid').waitFor();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
+  await see('product-avoid').click();
+  await expect.poll(() => page.clock.runFor(1).then(() => see('sheet-close').count())).toBe(1);
+  await page.mouse.click(5, 5);
+  await page.clock.resume();
+  await page.waitForTimeout(600);
+  await expect(see('sheet-close')).toBeVisible();
+  await expect.poll(() => page.mouse.click(5, 5).then(() => see('sheet-close').count())).toBe(0);
+});
+
 test('a second tap after saving an address does not pay', async ({ page, context, see, signedInAtStore }) => {
   const { ann, products } = await signedInAtStore({ balance: '20.00' });
   await context.grantPermissions(['geolocation']);

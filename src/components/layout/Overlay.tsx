@@ -2,7 +2,7 @@ import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 're
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CanRaiseKeyboard } from '@/components/forms/use-auto-focus';
-import { restartTapGuards } from '@/components/controls/tap-guard';
+import { restartTapGuards, useTapGuard } from '@/components/controls/tap-guard';
 import { useDirection } from '@/i18n/use-language';
 import { makeStyles } from './use-theme';
 import { spacing } from '@/theme';
@@ -26,6 +26,8 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
   const { top, left, right } = useSafeAreaInsets();
   const clearOfNotch = { paddingTop: top + spacing.xl, paddingHorizontal: Math.max(left, right) };
   const [canRaiseKeyboard, setCanRaiseKeyboard] = useState(Platform.OS !== 'android');
+  // The scrim covers the button that opened it, so the second tap of a double tap would close it again.
+  const tooSoon = useTapGuard();
   // Closing uncovers the screen's own buttons.
   useLayoutEffect(() => restartTapGuards, []);
   return (
@@ -42,7 +44,7 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
         <AboveKeyboard style={styles.fill}>
           <View style={[styles.stage, clearOfNotch, { justifyContent: placement }]}>
             <CanRaiseKeyboard value={canRaiseKeyboard}>{children}</CanRaiseKeyboard>
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+            <Pressable aria-hidden tabIndex={-1} disabled={tooSoon} onPress={onClose} style={styles.outside} />
           </View>
         </AboveKeyboard>
       </Directed>
