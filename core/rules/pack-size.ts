@@ -82,6 +82,14 @@ export function packSizeOf({ name, unit }: { name: string; unit: string }): Pack
   return LOOSE_IN_NAME.test(name) ? { per: 'kg', micros: MILLION } : (packSizeInName(name) ?? stated);
 }
 
+/** A pack as a number of pieces, where `6 x 330 ml` in its size or name is six. */
+export function piecesInPack({ name, unit }: { name: string; unit: string }): PackSize {
+  const stated = parsePackSize(unit);
+  if (stated?.per === 'each') return stated;
+  const [, count, each = ''] = MULTIPACK.exec(tidy(`${unit} / ${name}`)) ?? [];
+  return { per: 'each', micros: (readStatement(each) ? Number(count) : 1) * MILLION };
+}
+
 function packSizeInName(name: string): PackSize | null {
   const statements: (Statement | null)[] = [];
   const text = tidy(name);

@@ -1,7 +1,7 @@
 // Reads a shopping list as people type it or paste it from a notes app.
 import { normaliseDigits } from './digits';
 import { SEARCH_MAX_LENGTH } from './limits';
-import { parsePackSize } from './pack-size';
+import { parsePackSize, piecesInPack } from './pack-size';
 import { PACK_UNITS, type PackMeasure } from './pack-units';
 
 export const LIST_MAX_ENTRIES = 100;
@@ -113,16 +113,14 @@ const BARE_COUNT_MAX_PACKS = 3;
 /** How many of a product make up an entry. */
 export function packsFor(
   { count, amount }: Pick<ListEntry, 'count' | 'amount'>,
-  { unit, soldByWeight }: { unit: string; soldByWeight: boolean },
+  product: { name: string; unit: string; soldByWeight: boolean },
 ): number {
   const countsPieces = amount ? amount.per === 'each' : count > BARE_COUNT_MAX_PACKS;
   // What one piece weighs is not known.
-  if (countsPieces && soldByWeight) return 1;
-  const pack = parsePackSize(unit);
-  const onePiece = PACK_UNITS.get('piece')!;
-  const { per, micros } = amount ?? onePiece;
+  if (countsPieces && product.soldByWeight) return 1;
+  const { per, micros } = amount ?? PACK_UNITS.get('piece')!;
+  const pack = per === 'each' ? piecesInPack(product) : parsePackSize(product.unit);
   const wanted = count * micros;
-  const packMicros = pack?.per === per ? pack.micros : per === 'each' ? onePiece.micros : undefined;
-  if (!packMicros || (!amount && !countsPieces && wanted < packMicros)) return count;
-  return Math.min(Math.max(1, Math.ceil(wanted / packMicros - SHORTFALL_ALLOWED)), LIST_MAX_QTY);
+  if (pack?.per !== per || (!amount && !countsPieces && wanted < pack.micros)) return count;
+  return Math.min(Math.max(1, Math.ceil(wanted / pack.micros - SHORTFALL_ALLOWED)), LIST_MAX_QTY);
 }

@@ -37,8 +37,18 @@ test.each([
   ['6 eggs', '10 pcs', 1],
   ['6 milk', '1 l', 6],
   ['3 pcs lemons', '', 3],
+  ['6 beer', '6 x 330 ml', 1],
+  ['12 beer', '6×0,5 L', 2],
+  ['2 beer', '6 x 330 ml', 2],
+  ['4 l beer', '4 x 500 ml', 2],
 ])('%s in packs of %j is %i', (list, unit, packs) => {
-  expect(packsFor(readShoppingList(list)[0], { unit })).toBe(packs);
+  expect(packsFor(readShoppingList(list)[0], { name: 'Goods', unit })).toBe(packs);
+});
+
+test('a multipack may stand in the name, where a length by a width is none', () => {
+  const [six] = readShoppingList('6 things');
+  expect(packsFor(six, { name: 'LAGER 6X0,5L CAN', unit: '3 l' })).toBe(1);
+  expect(packsFor(six, { name: 'Cloth 30 x 40 cm', unit: '' })).toBe(6);
 });
 
 test('pieces of what is sold by weight are not taken for kilograms', () => {
