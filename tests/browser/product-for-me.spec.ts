@@ -2,6 +2,22 @@ import { kmFromStore, ok } from '../support/shop';
 import { expect } from './support';
 import { expectAccessibleInLightAndDark, signOut, storedInPage, submitSignIn } from './support/accounts';
 import { test } from './support/paying';
+import { reportFontScale, viewer } from './support/views';
+
+test('at double text size, a product with no picture shows its allergens without scrolling', async ({
+  page,
+  see,
+  shop,
+}) => {
+  const { products } = await shop.openStore([{ name: 'Hummus', allergens: ['sesame'], mayContain: [] }]);
+  await reportFontScale(page);
+  const { show } = await viewer(page);
+  await page.goto(`/product/${products[0].id}`);
+  await expect(see('product-no-picture')).toBeVisible();
+  await show({ width: 390, height: 740, fontScale: 2 });
+  await expect(see('product-no-picture')).toHaveCount(0);
+  await expect(see('product-diet').getByText('Sesame').first()).toBeInViewport({ ratio: 1 });
+});
 
 test('avoided allergens warn on the page, the shelf and the cart, and never leave the device', async ({
   page,

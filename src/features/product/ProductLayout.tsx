@@ -2,6 +2,7 @@ import type { Product } from '@core/contract/catalogue';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PullToRefresh } from '@/components/lists/PullToRefresh';
+import { useLargeText } from '@/components/layout/use-large-text';
 import { useScreenInsets } from '@/components/layout/use-screen-insets';
 import { radius, sizes, spacing } from '@/theme';
 import { Gallery } from './Gallery';
@@ -28,13 +29,16 @@ export function ProductLayout({ product, offer, facts, onRefresh }: ProductLayou
   const width = Math.min(window.width - paddingStart - paddingEnd, sizes.wide);
   const twoColumns = width >= TWO_COLUMNS_FROM;
   const columnWidth = (width - spacing.lg * 3) / 2;
-  const pictureShare = product.imageUrls.length > 0 ? PICTURE_SHARE : 0;
+  const hasPictures = product.imageUrls.length > 0;
+  const pictureShare = hasPictures ? PICTURE_SHARE : 0;
+  // Large text needs the room that the stand-in for a missing picture would take.
+  const showsGallery = !useLargeText() || hasPictures || twoColumns;
   const pictureHeight = Math.round(
     twoColumns
       ? Math.min(columnWidth, window.height / 2)
       : Math.max(PICTURE_MIN_HEIGHT, (window.height * pictureShare) / Math.max(1, window.fontScale)),
   );
-  const solidFrom = twoColumns ? spacing.xs : pictureHeight - TOP_BAR_HEIGHT;
+  const solidFrom = twoColumns || !showsGallery ? spacing.xs : pictureHeight - TOP_BAR_HEIGHT;
 
   return (
     <>
@@ -49,12 +53,14 @@ export function ProductLayout({ product, offer, facts, onRefresh }: ProductLayou
       >
         {/* One tree for both layouts, so that turning the phone keeps the picture and its open viewer. */}
         <View style={twoColumns && styles.columns}>
-          <View style={twoColumns && styles.column}>
-            <Gallery
-              product={product}
-              width={twoColumns ? columnWidth : width}
-              style={[twoColumns && styles.framed, { height: pictureHeight }]}
-            />
+          <View style={[twoColumns && styles.column, !showsGallery && styles.underTopBar]}>
+            {showsGallery && (
+              <Gallery
+                product={product}
+                width={twoColumns ? columnWidth : width}
+                style={[twoColumns && styles.framed, { height: pictureHeight }]}
+              />
+            )}
             {twoColumns && facts}
           </View>
           <View style={twoColumns ? styles.column : styles.stack}>
@@ -71,5 +77,6 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.md, padding: spacing.lg },
   columns: { flexDirection: 'row', gap: spacing.lg, padding: spacing.lg, paddingTop: TOP_BAR_HEIGHT + spacing.xs },
   column: { flex: 1, gap: spacing.md },
+  underTopBar: { height: TOP_BAR_HEIGHT - spacing.lg },
   framed: { borderRadius: radius.card },
 });
