@@ -184,6 +184,24 @@ test('ordering again adds to the cart, and a second time only puts back what was
   await expect.poll(() => cartOf(ann)).toEqual({ Milk: 3, Eggs: 1 });
 });
 
+test('ordering again says so when the cart and the order together pass the stock', async ({
+  page,
+  see,
+  shop,
+  signedInAtStore,
+}) => {
+  const { ann, products } = await signedInAtStore({
+    balance: '20.00',
+    items: [{ name: 'Milk', stock: 4 }, { name: 'Tea' }],
+  });
+  await pastOrder(shop, ann, [[products[0], 2], [products[1]]]);
+  await fillCart(ann, [products[0]]);
+  await page.goto('/shop');
+  await see('order-again').click();
+  await expect(page.getByText(/already has the whole stock of: Milk$/)).toBeVisible();
+  await expect.poll(() => cartOf(ann)).toEqual({ Milk: 2, Tea: 1 });
+});
+
 test('ordering again takes what was ordered, not its substitute, and asks before replacing a cart', async ({
   page,
   see,

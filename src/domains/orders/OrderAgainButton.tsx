@@ -9,11 +9,12 @@ import { Text } from '@/components/content/Text';
 import { Button } from '@/components/controls/Button';
 import { useAction } from '@/components/feedback/use-action';
 import { addAllToCart } from '@/domains/catalogue/add-to-cart';
+import { joinFacts } from '@/domains/formats/join-facts';
 import { syncCart } from '@/queries/cart-sync';
 import { fetchOrderedProducts } from '@/queries/products';
 import { markOrderAdded, qtyOf, useCart } from '@/state/cart';
 import { showToast } from '@/state/toast';
-import { hasChanged, linesToday, type LineToday } from './order-changes';
+import { hasChanged, isLacking, linesToday, type LineToday } from './order-changes';
 
 /** An order goes into a cart once. After that, only what has been taken out of it is put back. */
 function stillToAdd({ id }: Order, lines: LineToday[]): { product: Product; qty: number }[] {
@@ -26,6 +27,15 @@ function stillToAdd({ id }: Order, lines: LineToday[]): { product: Product; qty:
     product,
     qty: wasAdded ? Math.max(0, line.qty - qtyOf(items, product.id)) : line.qty,
   }));
+}
+
+/** What was left out although the stock covers the order, because the cart already held some of it. */
+function crowdedOut(lines: LineToday[], leftOut: { product: Product }[]): Product[] {
+  const { items } = useCart.getState();
+  return lines
+    .filter((today) => !isLacking(today) && leftOut.some(({ product }) => product === today.product))
+    .map(({ product }) => product)
+    .filter((product) => qtyOf(items, product.id) >= stockForSale(product));
 }
 
 /** Adds an order to the cart. Then opens the cart, or what has changed. */
@@ -42,6 +52,8 @@ export function OrderAgainButton({ order }: { order: Order }): ReactElement {
     markOrderAdded(order.id);
     const changed = lines.some(hasChanged);
     if (!changed && leftOut.length === 0) showToast(t('shop.again.done', { number: order.number }));
+    const names = crowdedOut(lines, leftOut).map(({ name }) => name);
+    if (names.length > 0) showToast(t('shop.again.allInCart', { names: joinFacts(...names) }), 'caution');
     if (changed) router.navigate(`/order-again/${order.id}`);
     else if (navigation.isFocused()) router.navigate('/cart');
   });
