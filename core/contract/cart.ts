@@ -12,6 +12,8 @@ const qty = z.number().int().min(0).max(STOCK_MAX);
 const cartEdit = z.discriminatedUnion('type', [
   /** Adds to whatever the cart holds of the product. */
   z.object({ seq, type: z.literal('add'), productId: id, qty: qty.min(1), priceSnapshot: price }),
+  /** Takes from whatever the cart holds of the product. With nothing left, the line goes. */
+  z.object({ seq, type: z.literal('take'), productId: id, qty: qty.min(1), priceSnapshot: price }),
   /** A quantity of 0 removes the line. */
   z.object({ seq, type: z.literal('set'), productId: id, qty, priceSnapshot: price }),
   z.object({ seq, type: z.literal('clear') }),

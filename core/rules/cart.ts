@@ -6,7 +6,7 @@ export interface CartLine {
   qty: number;
 }
 
-export type CartChange<Line extends CartLine> = { type: 'add' | 'set'; line: Line } | { type: 'clear' };
+export type CartChange<Line extends CartLine> = { type: 'add' | 'take' | 'set'; line: Line } | { type: 'clear' };
 
 /** Why a cart cannot take a line, if it cannot. */
 export function obstacleTo(line: CartLine, lines: CartLine[]): 'other_store' | 'cart_full' | undefined {
@@ -23,8 +23,9 @@ export function applyCartEdit<Line extends CartLine>(lines: Line[], edit: CartCh
   if (edit.type === 'clear') return [];
   if (obstacleTo(edit.line, lines)) return lines;
   const before = lines.find(({ productId }) => productId === edit.line.productId);
-  const qty = Math.min(edit.line.qty + (edit.type === 'add' ? (before?.qty ?? 0) : 0), STOCK_MAX);
-  if (qty === 0) return lines.filter((line) => line !== before);
+  const [held, given] = [before?.qty ?? 0, edit.line.qty];
+  const qty = Math.min({ add: held + given, take: held - given, set: given }[edit.type], STOCK_MAX);
+  if (qty <= 0) return lines.filter((line) => line !== before);
   const after = { ...edit.line, qty };
   return before ? lines.map((line) => (line === before ? after : line)) : [...lines, after];
 }

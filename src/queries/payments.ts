@@ -5,7 +5,7 @@ import type { PaymentRequest, QrCode } from '@core/contract/payments';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callSignedIn } from '@/api/client';
 import { isRefusal } from '@/api/errors';
-import { removeFromCart, useCart } from '@/state/cart';
+import { takeFromCart, useCart } from '@/state/cart';
 import { rememberChoices } from '@/state/checkout-choices';
 import { forgetRefusedProof } from './device-proof';
 import { type Purpose, resumeMoneyRequest, sendMoneyRequest, type Settled, type Settlement } from './money-request';
@@ -20,7 +20,7 @@ const PAY_CODE_POLL_MS = 2000;
 async function takeBoughtLines({ purpose, outcome }: Settled): Promise<void> {
   if (purpose.kind !== 'order' || outcome === 'not_received') return;
   if (!useCart.persist.hasHydrated()) await useCart.persist.rehydrate();
-  removeFromCart(purpose.productIds);
+  takeFromCart(useCart.getState().items.filter(({ productId }) => purpose.productIds.includes(productId)));
   rememberChoices({ draft: undefined });
   // Their stock has changed.
   void queryClient.invalidateQueries({ queryKey: ['products'], refetchType: 'none' });

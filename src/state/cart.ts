@@ -80,14 +80,14 @@ export function setCartLine(product: Product, qty: number, priceSnapshot: string
   edit({ type: 'set', line: lineOf(product, qty, priceSnapshot) });
 }
 
-export function removeFromCart(productIds: readonly string[]): void {
-  const removed = useCart.getState().items.filter((item) => productIds.includes(item.productId));
-  edit(...removed.map((item): LineChange => ({ type: 'set', line: { ...item, qty: 0 } })));
+/** Takes these units from whatever the synced cart holds. Any that another device has added meanwhile stay. */
+export function takeFromCart(lines: readonly CartItem[]): void {
+  edit(...lines.map((line): LineChange => ({ type: 'take', line })));
 }
 
 /** Removes the lines that the shopper can see, one by one. Any that another device has added meanwhile stay. */
 export function clearCart(): void {
-  removeFromCart(useCart.getState().items.map((item) => item.productId));
+  edit(...useCart.getState().items.map((item): LineChange => ({ type: 'set', line: { ...item, qty: 0 } })));
 }
 
 export function qtyOf(items: readonly CartItem[], productId: string): number {

@@ -72,6 +72,15 @@ test('additions from several devices add up, each one once', async () => {
   expect(await phone()).toEqual(['9 apples']);
 });
 
+test('taking leaves what another device added, and never goes below nothing', async () => {
+  const { phone, tablet, apples, pears, plums } = await scene();
+  const take = (seq, product, qty) => ({ ...set(seq, product, qty), type: 'take' });
+  await phone(set(1, apples, 6), set(2, pears, 1));
+  const edits = [take(1, apples, 2), take(2, pears, 3), take(3, plums, 1)];
+  await tablet(...edits);
+  expect(await tablet(...edits)).toEqual(['4 apples']);
+});
+
 test("a line keeps the price that the shopper saw beside today's, for that shopper only", async () => {
   const { store, shopper, phone, apples } = await scene();
   await phone(set(1, apples, 3));

@@ -147,6 +147,20 @@ test("an addition that is taken back leaves another device's units", async ({ pa
   await expect.poll(() => savedLines(shopper)).toEqual(['2 Plums']);
 });
 
+test('an order leaves the units that another device added during checkout', async ({ page, shop, signIn }) => {
+  const [plums] = (await shop.openStore([{ name: 'Plums' }])).products;
+  const shopper = await shop.signUp({ balance: '20.00' });
+  await saveOnAnotherDevice(shopper, plums, 2);
+  await signIn(shopper);
+  await page.goto('/cart');
+  await visible(page, 'cart-checkout').click();
+  await expect(visible(page, 'checkout-place')).toContainText('€8.00');
+  await saveOnAnotherDevice(shopper, plums, 6);
+  await visible(page, 'checkout-place').click();
+  await expect(page.getByRole('tab', { name: 'Cart, 4 items' })).toBeVisible();
+  expect(await savedLines(shopper)).toEqual(['4 Plums']);
+});
+
 test('a cart that met a fault at the server can be loaded again', async ({ page, shop, signIn, consoleErrors }) => {
   const [plums] = (await shop.openStore([{ name: 'Plums' }])).products;
   const shopper = await shop.signUp();

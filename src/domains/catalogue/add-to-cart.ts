@@ -3,9 +3,8 @@ import { stockForSale } from '@core/rules/availability';
 import { applyCartEdit, type CartLine, obstacleTo } from '@core/rules/cart';
 import { isOnline } from '@/api/connectivity';
 import { i18n } from '@/i18n';
-import { syncCart } from '@/queries/cart-sync';
 import { refreshProducts } from '@/queries/product-cache';
-import { addToCartLine, addToCartLines, clearCart, qtyOf, setCartLine, useCart } from '@/state/cart';
+import { addToCartLine, addToCartLines, clearCart, qtyOf, takeFromCart, useCart } from '@/state/cart';
 import { confirm } from '@/state/dialog';
 import { showToast } from '@/state/toast';
 
@@ -25,13 +24,11 @@ function lackOfStock(product: Product, inCart: number, qty: number): string | un
 /** The screen's stock may be old. Takes an addition back if today's cannot cover it, and says whether it did. */
 async function takeBackIfShort(productId: string, qty: number): Promise<boolean> {
   const [product] = isOnline() ? await refreshProducts([productId]).catch(() => []) : [];
-  // Taking back sets the quantity, so it must start from the synced cart, which may hold another device's units.
-  if (product && lackOfStock(product, qtyOf(useCart.getState().items, productId), 0)) await syncCart();
   const line = useCart.getState().items.find((item) => item.productId === productId);
   if (!product || !line || line.qty < qty) return false;
   const lack = lackOfStock(product, line.qty - qty, qty);
   if (!lack) return false;
-  setCartLine(product, line.qty - qty, line.priceSnapshot);
+  takeFromCart([{ ...line, qty }]);
   refuse(lack);
   return true;
 }
