@@ -15,9 +15,9 @@ import { found } from '../../refusal';
 import { ensureCategories } from './categories';
 import { checkProducts } from './check-products';
 import { lockStore } from './save-store';
-import { searchEntryOf } from './search/entry';
+import { searchEntryOf, termsWithBand } from './search/entry';
 import { learnWords } from './search/lexicon';
-import { lockProducts, presentStaffProduct, type StaffRow } from './staff-products';
+import { lockProducts, presentStaffProduct, type StaffRow, storedIds } from './staff-products';
 
 /** A price and when it took effect. */
 export interface PriceChange {
@@ -126,6 +126,12 @@ export async function saveProducts(
   // The id follows from the store and the SKU, so a batch is found by primary key however large the store is.
   const namespace = uuidBytes(storeId);
   const ids = items.map(({ sku }) => nameBasedUuid(Buffer.from(sku), namespace));
+  const asNew = (item: StaffProductInput, index: number): ChangedProduct =>
+    fillDerivedColumns(Object.assign(withInput(BLANK_PRODUCT, item), { id: ids[index]!, storeId }));
+  // This needs no lock, so it is done while the database writes the batch before.
+  const stored = await storedIds(db, ids);
+  const drafts = items.map((item, index) => (stored.has(ids[index]!) ? undefined : asNew(item, index)));
+
   const savedWords = savedWordsOf(db);
   const newWords: string[] = [];
   const saved = await db.transaction(async (tx) => {
@@ -136,10 +142,13 @@ export async function saveProducts(
     const changed: ChangedProduct[] = [];
     const rows = items.map((item, index) => {
       const known = before.get(item.sku);
-      const row = known
-        ? withInput(known, item)
-        : Object.assign(withInput(BLANK_PRODUCT, item), { id: ids[index]!, storeId, position: ++position });
-      if (!known || !isDeepStrictEqual(row, known)) changed.push(fillDerivedColumns(row));
+      if (!known) {
+        const draft = drafts[index] ?? asNew(item, index);
+        changed.push(draft);
+        return Object.assign(draft.row, { position: ++position });
+      }
+      const row = withInput(known, item);
+      if (!isDeepStrictEqual(row, known)) changed.push(fillDerivedColumns(row));
       return row;
     });
     await checkProducts(tx, items, rows, { knownSkus: new Set(before.keys()), onlyNew: options.onlyNew });
@@ -150,16 +159,19 @@ export async function saveProducts(
         storeId,
         changedRows.map(({ category }) => category),
       );
-      for (const row of changedRows) row.categoryId = found(categoryIds.get(row.category), 'category');
+      for (const row of changedRows) {
+        row.categoryId = found(categoryIds.get(row.category), 'category');
+        row.searchTerms = termsWithBand(row, row.position);
+      }
       await writeProducts(tx, changedRows, before, options);
       for (const { words } of changed) newWords.push(...words.filter((word) => !savedWords.has(word)));
       await learnWords(tx, storeId, newWords);
     }
-    return rows.map((row) => presentStaffProduct(row, store.name));
+    return { rows, store };
   });
   afterCommit(db, () => {
     if (savedWords.size > SAVED_WORDS_KEPT) savedWords.clear();
     for (const word of newWords) savedWords.add(word);
   });
-  return saved;
+  return saved.rows.map((row) => presentStaffProduct(row, saved.store.name));
 }

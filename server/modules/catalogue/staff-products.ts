@@ -31,6 +31,8 @@ const {
   ...shownColumns
 } = staffColumns;
 
+const hasIdIn = (ids: string[]): SQL => sql`${products.id} = any(${sql.param(ids)}::uuid[])`;
+
 export function presentStaffProduct(row: Pick<StaffRow, keyof typeof shownColumns>, storeName: string): StaffProduct {
   const { sku, category, stock, held, otherBarcodes } = row;
   return Object.assign(presentProduct(row, storeName), factsOf(row), { sku, category, stock, held, otherBarcodes });
@@ -96,12 +98,17 @@ function readMatches(db: Db, storeId: string, terms: string): Promise<StaffProdu
   return readWhere(db, storeId, sql`${products.id} = any(array${matches})`);
 }
 
+export async function storedIds(db: Db, ids: string[]): Promise<Set<string>> {
+  const rows = await db.select({ id: products.id }).from(products).where(hasIdIn(ids));
+  return new Set(rows.map(({ id }) => id));
+}
+
 /** Locks in id order, as checkout does. */
 export function lockProducts(tx: Db, ids: string[]): Promise<StaffRow[]> {
   return tx
     .select(staffColumns)
     .from(products)
-    .where(sql`${products.id} = any(${sql.param(ids)}::uuid[])`)
+    .where(hasIdIn(ids))
     .orderBy(products.id)
     .for('no key update');
 }

@@ -75,7 +75,6 @@ const WORDS_COUNTED = 9;
 
 interface Described {
   storeId: string;
-  position: number;
   name: string;
   brand: string | null;
   unit: string;
@@ -92,6 +91,7 @@ export interface SearchEntry {
   words: string[];
 }
 
+/** Its terms lack the band, which depends on the product's position. `termsWithBand` adds that. */
 export function searchEntryOf(product: Described): SearchEntry {
   const name = readText(product.name);
   const label = readRepeatedText(`${product.brand ?? ''} ${product.unit}`);
@@ -105,7 +105,6 @@ export function searchEntryOf(product: Described): SearchEntry {
   const nameWordCount = Math.min(nameWords.filter((_, at) => !isAmount(nameWords, at)).length, WORDS_COUNTED);
   const terms = [
     storeTerm(product.storeId),
-    bandTerm(nameWordCount, product.position),
     ...leading.map(leadingTerm),
     ...words.filter((word) => !ends.includes(word)).map(otherTerm),
     ...(nameWordCount <= SHORT_NAME_MAX_WORDS ? leading.map(initialsTerm) : []),
@@ -120,6 +119,10 @@ export function searchEntryOf(product: Described): SearchEntry {
     twinKey: hash('sha256', identity, 'base64url').slice(0, 15),
     words,
   };
+}
+
+export function termsWithBand(entry: Pick<SearchEntry, 'searchTerms' | 'nameWordCount'>, position: number): string {
+  return `${entry.searchTerms} ${bandTerm(entry.nameWordCount, position)}`;
 }
 
 /** A tsquery for products of the same kind: for "Basil pesto", the other pestos. */

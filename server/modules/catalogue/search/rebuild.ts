@@ -2,7 +2,7 @@ import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Db } from '../../../db/types';
 import { lockStore } from '../save-store';
 import { categories, products, searchRebuilds } from '../schema';
-import { searchEntryOf } from './entry';
+import { searchEntryOf, termsWithBand } from './entry';
 import { learnWords } from './lexicon';
 
 const BATCH_SIZE = 2_000;
@@ -30,7 +30,10 @@ async function rebuildBatch(tx: Db, storeId: string): Promise<void> {
     .for('no key update', { of: products });
   if (rows.length === 0) return void (await tx.delete(searchRebuilds).where(ofStore));
 
-  const entries = rows.map((row) => ({ productId: row.id, ...searchEntryOf({ ...row, storeId }) }));
+  const entries = rows.map((row) => {
+    const entry = searchEntryOf({ ...row, storeId });
+    return { ...entry, productId: row.id, searchTerms: termsWithBand(entry, row.position) };
+  });
   await tx
     .update(products)
     .set({
