@@ -29,6 +29,8 @@ test('more matches than are ranked still put the best first, and are paged witho
   for (const scope of [{ storeId: store.id }, {}, STORE_POSITION]) {
     const found = (await everyPage('/products', { q: 'medlar', limit: 70, ...scope })).map(({ name }) => name);
     expect([found[0], found.toSorted()]).toEqual(['Medlars', names.toSorted()]);
+    const begun = await everyPage('/products', { q: 'me', limit: 40, ...scope });
+    expect(begun.map(({ name }) => name).toSorted()).toEqual(names.toSorted());
   }
 });
 

@@ -105,10 +105,5 @@ export async function storedIds(db: Db, ids: string[]): Promise<Set<string>> {
 
 /** Locks in id order, as checkout does. */
 export function lockProducts(tx: Db, ids: string[]): Promise<StaffRow[]> {
-  return tx
-    .select(staffColumns)
-    .from(products)
-    .where(hasIdIn(ids))
-    .orderBy(products.id)
-    .for('no key update');
+  return tx.select(staffColumns).from(products).where(hasIdIn(ids)).orderBy(products.id).for('no key update');
 }

@@ -8,9 +8,10 @@ import type { Catalogues } from './lexicon';
 import type { Candidate } from './rank';
 import { anyOf, bandsUpTo, storeTerm } from './terms';
 
-const RANKED_MAX = 120;
-/** A tier with this many matches is crowded. */
-const READ_MAX = 400;
+/** Two letters that are no word say too little for a long ranking to help, and every typed search begins with them. */
+export const RANKED_MAX = { usual: 120, forTwoLetters: 50 };
+/** A tier with this many matches for each place to fill is crowded. */
+const READ_PER_PLACE = 3;
 /** So many of the nearest store's products are ranked, however many better names other stores have. */
 const RANKED_OF_NEAREST = 24;
 /** Where so many stores have enough matches between them, those of stores further away follow unranked. */
@@ -71,7 +72,7 @@ async function readTiers(db: Db, tiers: string[], limit: number, scope: Scope, c
   const query = (scope.storeId ? inOneStore : inAllStores)(db);
   const values = valuesOf(scope, catalogues);
   const inScope = tiers.map((tier) => within(scope.storeId, tier));
-  const [first] = await query.execute({ ...values, limit, tiers: inScope, readMax: READ_MAX });
+  const [first] = await query.execute({ ...values, limit, tiers: inScope, readMax: limit * READ_PER_PLACE });
   const { crowdedTier, storeVersion } = first!;
   const read = linesOf(first!.lines);
   if (crowdedTier === null) return { lines: read, storeVersion, isPartial: read.length === limit };
@@ -93,12 +94,18 @@ async function readTiers(db: Db, tiers: string[], limit: number, scope: Scope, c
   return { lines, storeVersion, isPartial: lines.length === limit };
 }
 
-async function readNeighbourhood(db: Db, tiers: string[], scope: Scope, catalogues: Catalogues): Promise<Found | null> {
+async function readNeighbourhood(
+  db: Db,
+  tiers: string[],
+  limit: number,
+  scope: Scope,
+  catalogues: Catalogues,
+): Promise<Found | null> {
   const { nearestStores } = catalogues;
   if (nearestStores.length <= NEIGHBOURHOOD.stores) return null;
   const isNear = anyOf(nearestStores.slice(0, NEIGHBOURHOOD.stores).map(({ id }) => storeTerm(id)));
   const nearTiers = tiers.map((tier) => `${tier}&${isNear}`);
-  const found = await readTiers(db, nearTiers, RANKED_MAX, scope, catalogues);
+  const found = await readTiers(db, nearTiers, limit, scope, catalogues);
   return found.lines.length >= NEIGHBOURHOOD.enoughMatches ? { ...found, isPartial: true } : null;
 }
 
@@ -106,12 +113,13 @@ async function readNeighbourhood(db: Db, tiers: string[], scope: Scope, catalogu
 export async function findCandidates(
   db: Db,
   tiers: string[],
+  limit: number,
   scope: Scope,
   catalogues: Catalogues,
 ): Promise<Omit<Found, 'lines'> & { candidates: Candidate[] }> {
   const { lines, storeVersion, isPartial } =
-    (await readNeighbourhood(db, tiers, scope, catalogues)) ??
-    (await readTiers(db, tiers, RANKED_MAX, scope, catalogues));
+    (await readNeighbourhood(db, tiers, limit, scope, catalogues)) ??
+    (await readTiers(db, tiers, limit, scope, catalogues));
   const candidates = candidatesIn(lines, catalogues);
   const [nearest] = catalogues.nearestStores;
   const ofNearest = candidates.filter(({ distanceKm }) => distanceKm === nearest?.distanceKm);

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import type { FoundProduct, Product, SearchPage } from '../../../../core/contract/catalogue';
+import type { Product, SearchPage } from '../../../../core/contract/catalogue';
 import type { PageQuery } from '../../../../core/contract/common';
 import { readGtin } from '../../../../core/rules/barcode';
 import { readCursor, toPage } from '../../../db/paging';
 import type { Db } from '../../../db/types';
-import { lookUpProducts, readProducts } from '../product-lists';
+import { lookUpProducts } from '../product-lists';
 import { readCandidates, resultKeyOf, type Scope } from './candidates';
-import { findOffers, listMatches, type Result } from './results';
+import { listMatches, readResults, type Result } from './results';
 import { findMatches, loosen, openSearcher, type Outcome, type Searcher } from './matches';
 import { isConjunction, isPrepositionAnywhere } from './grammar';
 import { matchQuery } from './index-queries';
@@ -56,12 +56,6 @@ async function stretchOf(
   if (first.length === limit || !(scope.sort || outcome.isPartial)) return first;
   const rest = { skipped: ranked, offset: Math.max(0, offset - ranked.length), limit: limit - first.length };
   return [...first, ...(await listMatches(db, matchQuery(outcome.readings, lexicon.vocabulary), scope, rest))];
-}
-
-async function readResults(db: Db, results: Result[], scope: Scope): Promise<FoundProduct[]> {
-  const offers = new Map((await findOffers(db, results, scope)).map((offer) => [offer.id, offer]));
-  const found = await readProducts(db, [...offers.keys()]);
-  return found.map((product) => Object.assign(product, offers.get(product.id)!));
 }
 
 export async function searchProducts(

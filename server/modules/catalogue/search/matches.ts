@@ -1,6 +1,6 @@
 // Finds what a text means: as typed, else with its spelling corrected, else without one of its words, else by its initials.
 import type { Db } from '../../../db/types';
-import { findCandidates, resultKeyOf, type Scope } from './candidates';
+import { findCandidates, RANKED_MAX, resultKeyOf, type Scope } from './candidates';
 import { withoutCapital } from './entry';
 import { tierQueries } from './index-queries';
 import { type Catalogues, readLexicon } from './lexicon';
@@ -43,13 +43,24 @@ function rankDistinct(candidates: Candidate[], readings: Reading[], scope: Scope
   return rank([...distinct.values()], readings);
 }
 
+function rankedMaxFor([reading]: Reading[], { vocabulary }: Lexicon): number {
+  const text = reading!.map(({ word }) => word).join(' ');
+  return text.length === 2 && !vocabulary.has(text) ? RANKED_MAX.forTwoLetters : RANKED_MAX.usual;
+}
+
 export async function openSearcher(db: Db, scope: Scope): Promise<Searcher> {
   const lexicon = await readLexicon(db, scope);
   const searcher: Searcher = {
     lexicon,
     storeVersion: null,
     async run(readings) {
-      const found = await findCandidates(db, tierQueries(readings, lexicon), scope, lexicon);
+      const found = await findCandidates(
+        db,
+        tierQueries(readings, lexicon),
+        rankedMaxFor(readings, lexicon),
+        scope,
+        lexicon,
+      );
       searcher.storeVersion ??= found.storeVersion;
       return { readings, matches: rankDistinct(found.candidates, readings, scope), isPartial: found.isPartial };
     },

@@ -1,12 +1,14 @@
 // Reads a search's results beyond ranking: in order of price, past the ranked ones, and from the nearest store.
 import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
-import type { ProductSort } from '../../../../core/contract/catalogue';
-import { distanceMetres, type Position } from '../../../../core/rules/distance';
+import type { FoundProduct, ProductSort } from '../../../../core/contract/catalogue';
+import { distanceMetres } from '../../../../core/rules/distance';
 import { perDatabase, type Prepared } from '../../../db/prepared';
 import type { Db } from '../../../db/types';
 import { filterValues, isInStock, passesFilters, SORT_KEYS } from '../product-filters';
+import { readProducts } from '../product-lists';
+import { presentSummary, summaryColumns } from '../product-summary';
 import { products, stores } from '../schema';
-import { remoteness } from '../stores';
+import { positionIn, remoteness } from '../stores';
 import { resultKeyOf, type Scope, within } from './candidates';
 import { shopperPosition } from './lexicon';
 import type { Candidate } from './rank';
@@ -104,7 +106,6 @@ const nearestTwins = perDatabase((db) => {
   const inEachStore = db
     .selectDistinctOn([products.twinKey, products.storeId], {
       id: products.id,
-      storeId: products.storeId,
       twinKey: products.twinKey,
       inStock: isInStock.as('in_stock'),
       distanceKm: distanceKm(db).as('distance_km'),
@@ -115,39 +116,45 @@ const nearestTwins = perDatabase((db) => {
     .orderBy(products.twinKey, products.storeId, desc(isInStock), desc(isAmongIds), products.position)
     .as('twin');
   const { id, twinKey, inStock } = inEachStore;
-  const position = db
-    .select({ position: sql`json_build_object('lat', ${stores.lat}, 'lng', ${stores.lng})` })
-    .from(stores)
-    .where(eq(stores.id, inEachStore.storeId));
-  return db
+  const nearest = db
     .selectDistinctOn([twinKey], {
       id,
-      twinKey,
-      position: sql<Position | null>`case when ${shopperPosition.lat} is not null then ${position} end`,
-      storesWithStock: sql`${count()} filter (where ${inStock}) over (partition by ${twinKey})`.mapWith(Number),
+      storesWithStock: sql<number>`(${count()} filter (where ${inStock}) over (partition by ${twinKey}))::int`.as(
+        'stores_with_stock',
+      ),
     })
     .from(inEachStore)
     .orderBy(twinKey, desc(inStock), inEachStore.distanceKm, desc(inEachStore.wasFound), id)
+    .as('nearest');
+  return db
+    .select({
+      ...summaryColumns,
+      twinKey: products.twinKey,
+      lat: stores.lat,
+      lng: stores.lng,
+      storesWithStock: nearest.storesWithStock,
+    })
+    .from(nearest)
+    .innerJoin(products, eq(products.id, nearest.id))
+    .innerJoin(stores, eq(stores.id, products.storeId))
     .prepare('nearest_twins');
 });
 
-export interface Offer {
-  id: string;
-  distanceKm: number | null;
-  otherStoreCount: number;
-}
-
-/** Each result as the nearest store that has it in stock sells it. */
-export async function findOffers(db: Db, results: Result[], scope: Scope): Promise<Offer[]> {
-  const { storeId, lat = 0, lng = 0 } = scope;
-  if (storeId || results.length === 0) return results.map(({ id }) => ({ id, distanceKm: null, otherStoreCount: 0 }));
+/** Each result as the searched store sells it, or else the nearest store that has it in stock. */
+export async function readResults(db: Db, results: Result[], scope: Scope): Promise<FoundProduct[]> {
   const wanted = { ids: results.map(({ id }) => id), twinKeys: results.map(({ twinKey }) => twinKey) };
+  if (scope.storeId || results.length === 0) {
+    const found = await readProducts(db, wanted.ids);
+    return found.map((product) => Object.assign(product, { distanceKm: null, otherStoreCount: 0 }));
+  }
+  const from = positionIn(scope);
   const twins = await nearestTwins(db).execute({ ...valuesOf(scope), ...wanted });
-  return wanted.twinKeys
+  return [...new Set(wanted.twinKeys)]
     .flatMap((twinKey) => twins.find((twin) => twin.twinKey === twinKey) ?? [])
-    .map(({ id, position, storesWithStock }) => ({
-      id,
-      distanceKm: position && distanceMetres({ lat, lng }, position) / 1000,
-      otherStoreCount: Math.max(0, storesWithStock - 1),
-    }));
+    .map((twin) =>
+      Object.assign(presentSummary(twin), {
+        distanceKm: from ? distanceMetres(from, twin) / 1000 : null,
+        otherStoreCount: Math.max(0, twin.storesWithStock - 1),
+      }),
+    );
 }
