@@ -60,6 +60,18 @@ describe('with more matches than are read at once', () => {
     expect(await firstPages()).toEqual(before);
   });
 
+  test('a repeated search follows the catalogue when its short names are withdrawn', async () => {
+    const [short, long] = [many(400, 'Lovage salt'), many(30, 'Fine smoked lovage salt')];
+    const store = await storeWith([...short, ...long]);
+    const firstNames = async () => (await ok(search({ q: 'lovage salt', limit: 30 }))).items.map(({ name }) => name);
+    const first = await firstNames();
+    expect([await firstNames(), first.filter((name) => short.includes(name))]).toEqual([first, first]);
+    await store.stock(
+      store.products.filter(({ name }) => short.includes(name)).map(({ sku }) => ({ sku, active: false })),
+    );
+    expect((await firstNames()).toSorted()).toEqual(long.toSorted());
+  });
+
   test('the thing itself is found among shorter names that open with it', async () => {
     const store = await storeWith([...many(500, 'Elderflower cordial'), 'Fresh wild elderflower']);
     expect((await namesFor('elderflower', store))[0]).toBe('Fresh wild elderflower');

@@ -1,6 +1,8 @@
 // Reads the few matches that are worth ranking.
+import { LruMap } from 'toad-cache';
 import type { ProductFilters } from '../../../../core/contract/catalogue';
 import type { Position } from '../../../../core/rules/distance';
+import { perDatabase } from '../../../db/prepared';
 import type { Db } from '../../../db/types';
 import { filterValues } from '../product-filters';
 import { byIds, inAllStores, inOneStore } from './candidate-queries';
@@ -67,11 +69,23 @@ function valuesOf(scope: Scope, { languages, nearestStores }: Catalogues): Recor
   };
 }
 
+/** For searches that met a crowd, the narrower tiers that were enough. Common words are searched again and again. */
+const narrowedTiers = perDatabase(() => new LruMap<string[]>(2_000));
+
 /** Up to `limit` products, from the first tier on. They are the same as if every match had been read. */
 async function readTiers(db: Db, tiers: string[], limit: number, scope: Scope, catalogues: Catalogues): Promise<Found> {
   const query = (scope.storeId ? inOneStore : inAllStores)(db);
   const values = valuesOf(scope, catalogues);
   const inScope = tiers.map((tier) => within(scope.storeId, tier));
+  const key = `${limit} ${inScope.join()}`;
+  const narrowed = narrowedTiers(db).get(key);
+  if (narrowed) {
+    // They hold the first products of the whole tiers, so they are right for as long as they fill the list.
+    const [found] = await query.execute({ ...values, limit, tiers: narrowed });
+    const lines = linesOf(found!.lines);
+    if (lines.length === limit) return { lines, storeVersion: found!.storeVersion, isPartial: true };
+  }
+
   const [first] = await query.execute({ ...values, limit, tiers: inScope, readMax: limit * READ_PER_PLACE });
   const { crowdedTier, storeVersion } = first!;
   const read = linesOf(first!.lines);
@@ -87,6 +101,7 @@ async function readTiers(db: Db, tiers: string[], limit: number, scope: Scope, c
     tiers: [inScope[crowdedTier - 1] + bands],
   });
   lines.push(...linesOf(best!.lines));
+  if (bands) narrowedTiers(db).set(key, [...inScope.slice(0, crowdedTier - 1), inScope[crowdedTier - 1] + bands]);
 
   // A crowd may be a few products in many stores, which leave room for more.
   const room = limit - lines.length;

@@ -14,7 +14,7 @@ import { isNumber } from './words';
 
 const { placeholder } = sql;
 const LANGUAGE_SETTLED_PRODUCTS = 5_000;
-/** How long another server's new words may take to be known here. Meanwhile they are found only when typed in full. */
+/** How long another server's new words may take to be known here. */
 const FRESH_MS = 1_000;
 const NEAREST_STORES = 30;
 const NAMES_TO_TELL_LANGUAGE = 64;

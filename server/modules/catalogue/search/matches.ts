@@ -5,7 +5,15 @@ import { withoutCapital } from './entry';
 import { tierQueries } from './index-queries';
 import { type Catalogues, readLexicon } from './lexicon';
 import { type Candidate, hasWholeWord, type Match, rank } from './rank';
-import { correctionsOf, type Lexicon, type Reading, readingsOf, requiredWords, type Sought } from './readings';
+import {
+  correctionsOf,
+  isUnknown,
+  type Lexicon,
+  type Reading,
+  readingsOf,
+  requiredWords,
+  type Sought,
+} from './readings';
 import { withoutDoubles } from '../../../text/typos';
 import { isNumber } from './words';
 
@@ -54,6 +62,8 @@ export async function openSearcher(db: Db, scope: Scope): Promise<Searcher> {
     lexicon,
     storeVersion: null,
     async run(readings) {
+      const mayMatch = readings.some((reading) => !reading.some((sought) => isUnknown(sought, lexicon)));
+      if (!mayMatch) return { readings, matches: [], isPartial: false };
       const found = await findCandidates(
         db,
         tierQueries(readings, lexicon),

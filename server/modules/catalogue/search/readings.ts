@@ -139,6 +139,14 @@ export function readingsOf(words: string[], lexicon: Lexicon): Reading[] {
   return [asTyped, ...joinedReadings(asTyped, lexicon), ...splitReadings(asTyped, lexicon)].slice(0, READINGS_MAX);
 }
 
+/** Whether no product of any store can match. Numbers and single letters are not in the vocabulary. */
+export function isUnknown({ word, forms, kinds, holders, starts }: Sought, { vocabulary }: Lexicon): boolean {
+  if (isNumber(word) || word.length < 2 || kinds.size + holders.size > 0) return false;
+  return (
+    !forms.some((form) => vocabulary.has(form)) && starts.every((start) => vocabulary.startingWith(start)?.length === 0)
+  );
+}
+
 export function correctionsOf({ word, forms }: Sought, { vocabulary }: Lexicon): string[] {
   const corrections = isCorrectable(word) ? vocabulary.correctionsOf(word) : [];
   return corrections.filter((correction) => !forms.includes(correction)).slice(0, CORRECTIONS_MAX);
