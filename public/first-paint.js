@@ -20,6 +20,9 @@
   }
 }
 
+// The first date or price that a page formats loads the browser's locale data. That can happen while the script downloads.
+setTimeout(() => [new Intl.DateTimeFormat(), new Intl.NumberFormat('en', { style: 'currency', currency: 'EUR' })]);
+
 // The app cannot fetch its own first scripts again, so a dropped one would leave the spinner turning for good.
 document.addEventListener(
   'error',
