@@ -41,8 +41,6 @@ export function countSlips(typed: string, word: string): 1 | 2 | undefined {
   if (isForgiven(slipBetween(typed, word), typed.length)) return 1;
   const [plainTyped, plainWord] = [withoutDoubles(typed), withoutDoubles(word)];
   if (plainTyped === plainWord) return 1;
-  // With no doubled letter in either, the first check has settled it.
-  if (plainTyped === typed && plainWord === word) return undefined;
   // Wrong doubling and another slip together need a longer word than either does.
   return isForgiven(slipBetween(plainTyped, plainWord), plainTyped.length - 1) ? 2 : undefined;
 }
