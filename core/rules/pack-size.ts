@@ -87,7 +87,7 @@ export function piecesInPack({ name, unit }: { name: string; unit: string }): Pa
   const stated = parsePackSize(unit);
   if (stated?.per === 'each') return stated;
   const [, count, each = ''] = MULTIPACK.exec(tidy(`${unit} / ${name}`)) ?? [];
-  return { per: 'each', micros: (readStatement(each) ? Number(count) : 1) * MILLION };
+  return { per: 'each', micros: ((readStatement(each) && Number(count)) || 1) * MILLION };
 }
 
 function packSizeInName(name: string): PackSize | null {

@@ -40,6 +40,7 @@ test.each([
   ['6 beer', '6 x 330 ml', 1],
   ['12 beer', '6×0,5 L', 2],
   ['2 beer', '6 x 330 ml', 2],
+  ['2 beer', '0 x 330 ml', 2],
   ['4 l beer', '4 x 500 ml', 2],
 ])('%s in packs of %j is %i', (list, unit, packs) => {
   expect(packsFor(readShoppingList(list)[0], { name: 'Goods', unit })).toBe(packs);
